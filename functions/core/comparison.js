@@ -1,0 +1,48 @@
+import { RANGE_DAYS } from './candles.js';
+import { percentChange } from './quote.js';
+import { lastDateOf, valueOn } from './series.js';
+import { daysBetween, shiftDate } from './time.js';
+
+/** The deepest fall from an earlier high, in percent: 0 or below. */
+export function worstFall(closes) {
+  let high = closes[0];
+  let worst = 0;
+  for (const close of closes) {
+    high = Math.max(high, close);
+    worst = Math.min(worst, percentChange(high, close));
+  }
+  return worst;
+}
+
+function closesFrom({ start, values }, from, length) {
+  const offset = daysBetween(start, from);
+  return Array.from({ length }, (_, day) => values[Math.min(offset + day, values.length - 1)]);
+}
+
+/**
+ * Each asset's daily % change from its last close on or before `from`, up to `to`. All lines start
+ * on the first day when every asset has a price above zero (oil once closed below it). The result
+ * is null if there is no such day.
+ */
+export function compareBetween(assets, from, to) {
+  const firstShared = [from, ...assets.map(({ start }) => start)].sort().at(-1);
+  const isPriced = (date) => assets.every((asset) => valueOn(asset, date) > 0);
+  let start = firstShared;
+  while (start <= to && !isPriced(start)) start = shiftDate(start, 1);
+  if (start > to) return null;
+
+  const lines = assets.map((asset) => {
+    const closes = closesFrom(asset, start, daysBetween(start, to) + 1);
+    const values = closes.map((close) => percentChange(closes[0], close));
+    const { id, name } = asset;
+    return { id, name, values, returnPct: values.at(-1), worstFallPct: worstFall(closes) };
+  });
+  return { start, end: to, lines };
+}
+
+/** `compareBetween` for a chart range that ends on the newest close of any of the assets. */
+export function compareOver(assets, range) {
+  const end = assets.map(lastDateOf).sort().at(-1);
+  const from = range === 'ALL' ? assets[0].start : shiftDate(end, -RANGE_DAYS[range]);
+  return compareBetween(assets, from, end);
+}

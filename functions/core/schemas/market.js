@@ -1,0 +1,157 @@
+import { z } from 'zod';
+
+import { INTERVALS, RANGES } from '../candles.js';
+
+export const NEWS_TAGS = ['ETF', 'Legislation', 'Institutional', 'Markets', 'Mining', 'Technology'];
+export const EVENT_KINDS = [
+  'halving',
+  'protocol',
+  'market',
+  'policy',
+  'institution',
+  'etf',
+  'failure',
+];
+
+const time = z.iso.datetime();
+const date = z.iso.date();
+const positive = z.number().positive();
+const score = z.number().min(0).max(100);
+const listOf = (item) => z.object({ items: z.array(item), at: time });
+
+/** One value for each calendar day from `start`. See ../series.js. */
+const dailySeries = z.object({ start: date, values: z.array(z.number()).min(1) });
+
+export const quoteSchema = z.object({
+  priceUsd: positive,
+  change24hPct: z.number(),
+  sources: z.array(z.string()).min(1),
+  at: time,
+});
+
+/** The last candle is still open. `warmUp` holds the closes before the first. */
+export const candlesSchema = listOf(
+  z.object({ t: z.int(), o: positive, h: positive, l: positive, c: positive, v: z.number() }),
+).extend({ interval: z.enum(INTERVALS), range: z.enum(RANGES), warmUp: z.array(positive) });
+
+/** `date` is the day scored, the last completed one. A part's `value` is its raw measure. */
+export const sentimentSchema = z.object({
+  score: score.int(),
+  band: z.string(),
+  date,
+  components: z.array(
+    z.object({ id: z.string(), label: z.string(), weight: positive, value: z.number(), score }),
+  ),
+  history: z.array(z.object({ date, score: score.int() })),
+  at: time,
+});
+
+/**
+ * The parts come from different sources. One that was never fetched is null, as is its entry in
+ * `times`. `at` is the newest of those times.
+ */
+export const onChainSchema = z.object({
+  hashRateEhs: positive.nullable(),
+  activeAddresses: positive.nullable(),
+  medianFeeSatVb: z.number().nonnegative().nullable(),
+  blockHeight: z.int().nullable(),
+  hashRateHistory: dailySeries.nullable(),
+  activeAddressHistory: dailySeries.nullable(),
+  times: z.object({
+    hashRateEhs: time.nullable(),
+    activeAddresses: time.nullable(),
+    medianFeeSatVb: time.nullable(),
+    blockHeight: time.nullable(),
+  }),
+  at: time,
+});
+
+export const halvingSchema = z.object({
+  nextHeight: z.int(),
+  estDate: time,
+  blockHeight: z.int(),
+  blocksLeft: z.int(),
+  progress: z.number().min(0).max(1),
+  at: time,
+});
+
+/**
+ * `flows` are trading days, oldest first. `estimated` means that the BTC figures were worked out
+ * from dollars. A fund's `btc` is as of `fundsDate`, and its `netFlowBtc` is for `date`.
+ */
+export const etfSchema = z.object({
+  date,
+  netFlowBtc: z.number(),
+  netFlowUsd: z.number().nullable(),
+  totalBtc: positive,
+  estimated: z.boolean(),
+  credit: z.string(),
+  flows: z.array(z.object({ date, netFlowBtc: z.number(), netFlowUsd: z.number().nullable() })),
+  funds: z.array(
+    z.object({
+      ticker: z.string(),
+      issuer: z.string(),
+      feePct: z.number(),
+      btc: z.number(),
+      netFlowBtc: z.number().nullable(),
+    }),
+  ),
+  fundsDate: date,
+  fundsCredit: z.string(),
+  at: time,
+});
+
+/** Oldest first. `time` is the exact moment, where it is known. */
+export const eventsSchema = listOf(
+  z.object({
+    id: z.string(),
+    date,
+    time: time.nullable(),
+    label: z.string(),
+    kind: z.enum(EVENT_KINDS),
+    story: z.string(),
+  }),
+);
+
+export const storySchema = z.object({
+  id: z.string(),
+  title: z.string().min(1),
+  source: z.string().min(1),
+  url: z.url({ protocol: /^https?$/ }),
+  publishedAt: time,
+  tags: z.array(z.enum(NEWS_TAGS)),
+  pinned: z.boolean(),
+});
+
+/** Pinned stories, then the newest first. `nextCursor` asks for the next page, if there is one. */
+export const newsSchema = listOf(storySchema).extend({ nextCursor: z.string().nullable() });
+
+/** Units of each currency for one dollar. */
+export const ratesSchema = z.object({ date, rates: z.record(z.string(), positive), at: time });
+
+export const rateHistorySchema = dailySeries.extend({ currency: z.string(), at: time });
+
+const assetOutline = z.object({ id: z.string(), name: z.string(), unit: z.string() });
+
+export const assetsSchema = listOf(assetOutline);
+
+/** Daily closes. A closed day repeats the close before it. */
+export const assetSchema = assetOutline.extend({
+  ...dailySeries.shape,
+  source: z.string(),
+  at: time,
+});
+
+export const statusSchema = z.object({
+  feeds: z.enum(['live', 'demo']),
+  engine: z.enum(['builtin', 'model']),
+  sources: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      credit: z.string(),
+      lastSuccess: time.nullable(),
+    }),
+  ),
+  at: time,
+});

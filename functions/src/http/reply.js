@@ -1,0 +1,36 @@
+import { hash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+
+const GZIP_FROM_BYTES = 1024;
+
+const encodings = new WeakMap();
+
+function encode(value) {
+  if (!encodings.has(value)) {
+    const plain = Buffer.from(JSON.stringify(value));
+    encodings.set(value, {
+      plain,
+      gzipped: plain.length >= GZIP_FROM_BYTES ? gzipSync(plain) : null,
+      etag: `W/"${hash('sha1', plain, 'base64url')}"`,
+    });
+  }
+  return encodings.get(value);
+}
+
+/**
+ * Sends an object as JSON with an ETag, or a 304 if the caller already has it. The same object is
+ * serialised and compressed only once, so it must not change after it is first sent.
+ */
+export function sendJson(req, res, value, { personal = false } = {}) {
+  const { plain, gzipped, etag } = encode(value);
+  res.setHeader('Cache-Control', personal ? 'no-store' : 'no-cache');
+  res.setHeader('ETag', etag);
+  if (gzipped) res.vary('Accept-Encoding');
+  if (req.fresh) return res.status(304).end();
+
+  const body = gzipped && req.acceptsEncodings('gzip') ? gzipped : plain;
+  if (body === gzipped) res.setHeader('Content-Encoding', 'gzip');
+  res.setHeader('Content-Type', 'application/json; charset=utf-8');
+  res.setHeader('Content-Length', body.length);
+  res.end(body);
+}
