@@ -1,0 +1,16 @@
+import '@/theme/global.css';
+
+import * as SplashScreen from 'expo-splash-screen';
+
+import { AppProviders } from '@/components/shell/AppProviders';
+import { AppStack } from '@/components/shell/AppStack';
+
+SplashScreen.preventAutoHideAsync();
+
+export default function RootLayout() {
+  return (
+    <AppProviders>
+      <AppStack />
+    </AppProviders>
+  );
+}

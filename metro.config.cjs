@@ -1,0 +1,32 @@
+const { createHash } = require('node:crypto');
+const path = require('node:path');
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const { buildSettings } = require('./config/buildSettings.cjs');
+
+const settings = buildSettings(process.env);
+const config = getDefaultConfig(__dirname);
+
+// Metro inlines the settings but leaves them out of its cache key.
+config.cacheVersion = createHash('sha256').update(JSON.stringify(settings)).digest('hex');
+
+// The server's own packages would put a second copy of zod in the bundle.
+const folderPattern = (folder) =>
+  new RegExp(`^${path.join(__dirname, folder).replace(/\W/g, '\\$&')}`);
+config.resolver.blockList = [
+  config.resolver.blockList,
+  ['functions/node_modules', 'bench/node_modules', '.satlight'].map(folderPattern),
+].flat();
+
+config.resolver.resolveRequest = (context, name, platform) => {
+  const found = context.resolveRequest(context, name, platform);
+  const replacement = settings.replacements[found.filePath];
+  return replacement ? { ...found, filePath: replacement } : found;
+};
+
+module.exports = withNativeWind(config, {
+  input: './src/theme/global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

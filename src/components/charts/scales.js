@@ -1,0 +1,17 @@
+import { scaleLinear, scaleLog } from 'd3-scale';
+
+export const valueScale = (domain, { log } = {}) =>
+  (log ? scaleLog() : scaleLinear()).domain(domain);
+
+/** About `count` round values. A log scale offers far more than it is asked for, so thin them. */
+export function valueTicks(scale, count = 4) {
+  const ticks = scale.ticks(count);
+  if (ticks.length <= count + 2) return ticks;
+  const position = scale.copy().range([0, count + 1]);
+  const powers = ticks.filter((tick) => Number.isInteger(Math.log10(tick)));
+  return (powers.length >= 3 ? powers : ticks).reduce(
+    (kept, tick) =>
+      kept.length === 0 || position(tick) - position(kept.at(-1)) >= 1 ? [...kept, tick] : kept,
+    [],
+  );
+}

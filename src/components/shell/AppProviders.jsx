@@ -1,0 +1,60 @@
+import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
+import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
+import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+
+import { useSettings } from '@/hooks/useSettings';
+import { ThemeScope } from '@/theme/ThemeScope';
+import { useTheme } from '@/theme/useTheme';
+
+import { CrashBoundary } from './CrashBoundary';
+import { StoreGate } from './StoreGate';
+import { ToastHost } from './ToastHost';
+
+const FONTS = { Manrope_500Medium, Manrope_700Bold, Manrope_800ExtraBold, ...Ionicons.font };
+
+function SystemBars() {
+  const { colors, scheme } = useTheme();
+  useEffect(() => {
+    setBackgroundColorAsync(colors.background);
+  }, [colors]);
+  return <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />;
+}
+
+function ChosenTheme({ children }) {
+  return (
+    <ThemeScope scheme={useSettings().theme}>
+      <SystemBars />
+      {children}
+    </ThemeScope>
+  );
+}
+
+export function AppProviders({ children }) {
+  const systemScheme = useColorScheme();
+  const [fontsLoaded, fontError] = useFonts(FONTS);
+  if (!fontsLoaded && !fontError) return null;
+
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <ThemeScope scheme={systemScheme}>
+          <CrashBoundary>
+            <StoreGate>
+              <ChosenTheme>
+                <ToastHost>{children}</ToastHost>
+              </ChosenTheme>
+            </StoreGate>
+          </CrashBoundary>
+        </ThemeScope>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,87 @@
+import { router } from 'expo-router';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LEVEL_DETAILS } from '@/components/preferences/levels';
+import {
+  Appear,
+  GradientFill,
+  Icon,
+  IconButton,
+  Logo,
+  Overlay,
+  Row,
+  RowGroup,
+  Text,
+} from '@/components/ui';
+import { useSettings } from '@/hooks/useSettings';
+import { useTier } from '@/hooks/useTier';
+
+const PANEL = { flex: 1, width: '80%', maxWidth: 320 };
+
+const LINKS = [
+  { href: '/news', icon: 'newspaper', title: 'News', detail: 'ETFs, law, institutions' },
+  { href: '/holdings', icon: 'earth', title: 'Holdings', detail: 'Countries and companies' },
+  { href: '/settings', icon: 'settings', title: 'Settings', detail: 'Level, currency, your data' },
+];
+
+const PLANS = {
+  free: { name: 'Free plan', title: 'Go Premium', detail: 'Lift the free limits' },
+  premium: { name: 'Premium', title: 'Satlight Premium', detail: 'Your subscription' },
+};
+
+export function Drawer({ onClose }) {
+  const insets = useSafeAreaInsets();
+  const { level } = useSettings();
+  const { name: planName, ...plan } = PLANS[useTier().tier];
+  const links = [...LINKS, { href: '/paywall', icon: 'diamond', tone: 'gold', ...plan }];
+
+  const open = (href) => {
+    onClose();
+    router.push(href);
+  };
+
+  return (
+    <Overlay label="Menu" onClose={onClose}>
+      <Appear fromX={-120} fromY={0} style={PANEL}>
+        <View className="flex-1 overflow-hidden rounded-r-sheet bg-background">
+          <View className="bg-featureInk pb-6 pl-5 pr-2" style={{ paddingTop: insets.top + 24 }}>
+            <GradientFill name="feature" />
+            <View className="mb-3 flex-row justify-between">
+              <Logo size={56} />
+              <IconButton
+                icon="close"
+                label="Close"
+                variant="plain"
+                tone="onFeature"
+                onPress={onClose}
+              />
+            </View>
+            <Text variant="title" tone="onFeature">
+              Satlight
+            </Text>
+            <Text variant="detail" tone="onFeatureSoft">
+              {LEVEL_DETAILS[level].title} · {planName}
+            </Text>
+          </View>
+          <ScrollView contentContainerClassName="px-5 py-2">
+            <RowGroup bare>
+              {links.map(({ href, ...row }) => (
+                <Row key={href} {...row} onPress={() => open(href)} />
+              ))}
+            </RowGroup>
+          </ScrollView>
+          <View
+            className="flex-row items-center gap-2 px-5"
+            style={{ paddingBottom: insets.bottom + 24 }}
+          >
+            <Icon name="lock-closed" size={14} tone="soft" />
+            <Text variant="caption" className="flex-1">
+              Your portfolio stays on this device.
+            </Text>
+          </View>
+        </View>
+      </Appear>
+    </Overlay>
+  );
+}

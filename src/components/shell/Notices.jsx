@@ -1,0 +1,38 @@
+import { Banner, Button } from '@/components/ui';
+import { useMoney } from '@/hooks/useMoney';
+import { useOnline } from '@/hooks/useOnline';
+import { useSaving } from '@/hooks/useSaving';
+
+export function SaveNotice() {
+  const { failed, saveNow } = useSaving();
+  if (!failed) return null;
+  return (
+    <Banner
+      icon="warning"
+      tone="down"
+      message="Your latest changes aren’t saved. Free some space on this device."
+    >
+      <Button title="Retry" label="Retry saving" variant="link" size="small" onPress={saveNow} />
+    </Banner>
+  );
+}
+
+export function OfflineNotice({ message = 'You’re offline. Showing saved values.' }) {
+  return useOnline() ? null : <Banner icon="cloud-offline" message={message} />;
+}
+
+/** What a screen of market figures may need to say about them. */
+export function MarketNotices() {
+  const { missingRate } = useMoney();
+  return (
+    <>
+      <OfflineNotice />
+      {missingRate && (
+        <Banner
+          icon="swap-horizontal"
+          message={`No ${missingRate} rate yet. Showing US dollars.`}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { Appear, Button, Text } from '@/components/ui';
+import { ToastContext } from '@/hooks/useToast';
+import { layout } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+import { useBottomMargin } from './tabs';
+
+const SHOWN_MS = 3500;
+const SHOWN_WITH_ACTION_MS = 8000;
+
+function Toast({ message, action, onDone }) {
+  const { shadows } = useTheme();
+  const act = () => {
+    onDone();
+    action.onPress();
+  };
+
+  return (
+    <View
+      className="min-h-12 flex-row items-center gap-3 rounded-control border border-brandLine bg-card px-4"
+      style={{ boxShadow: shadows.floating }}
+    >
+      <Text variant="detail" weight="bold" tone="ink" className="flex-1 py-2">
+        {message}
+      </Text>
+      {action && <Button title={action.title} variant="link" size="small" onPress={act} />}
+    </View>
+  );
+}
+
+export function ToastHost({ children }) {
+  const [toast, setToast] = useState(null);
+  const bottom = useBottomMargin() + layout.tabBarHeight + layout.gap;
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      <View
+        role="status"
+        className="absolute w-full max-w-[432px] self-center px-4"
+        style={{ bottom }}
+      >
+        {toast && (
+          <Appear key={toast.message}>
+            <Toast {...toast} onDone={() => setToast(null)} />
+          </Appear>
+        )}
+      </View>
+    </ToastContext>
+  );
+}

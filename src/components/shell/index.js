@@ -1,0 +1,5 @@
+export { DemoPill, Header } from './Header';
+export { MarketNotices, OfflineNotice } from './Notices';
+export { NotFound } from './NotFound';
+export { FixedScreen, ListScreen, Screen } from './Screen';
+export { useBottomClearance } from './tabs';

@@ -1,0 +1,24 @@
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+
+import { motion } from '@/theme/tokens';
+
+import { useEased } from './useEased';
+
+const LAST_STAGGERED = 4;
+
+/** Fades its children in from a short distance, after those with a lower `order`. */
+export function Appear({ order = 0, fromX = 0, fromY = 8, style, children }) {
+  const shown = useEased(1, {
+    duration: motion.quick,
+    delay: Math.min(order, LAST_STAGGERED) * motion.stagger,
+  });
+  const entrance = useAnimatedStyle(() => ({
+    opacity: shown.get(),
+    transform: [
+      { translateX: (1 - shown.get()) * fromX },
+      { translateY: (1 - shown.get()) * fromY },
+    ],
+  }));
+
+  return <Animated.View style={[style, entrance]}>{children}</Animated.View>;
+}

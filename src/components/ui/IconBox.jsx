@@ -1,0 +1,20 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { Icon } from './Icon';
+import { TINTS } from './tints';
+
+/** An icon on its tone's tint. Children, such as a number, stand in for the icon. */
+export function IconBox({ icon, tone = 'brand', filled, round, children }) {
+  return (
+    <View
+      className={clsx(
+        'h-10 w-10 items-center justify-center',
+        TINTS[tone],
+        round ? 'rounded-full' : 'rounded-xl',
+      )}
+    >
+      {children ?? <Icon name={icon} tone={tone} filled={filled} />}
+    </View>
+  );
+}

@@ -1,0 +1,47 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** One of a few. `options` are `{ value, title, label?, disabled? }`. */
+export function Segmented({ label, options, value, onChange, className }) {
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={clsx('flex-row rounded-control bg-tint px-1', className)}
+    >
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.label}
+            aria-checked={selected}
+            disabled={option.disabled}
+            className="min-h-11 shrink grow basis-auto py-1"
+            onPress={() => onChange(option.value)}
+          >
+            <View
+              className={clsx(
+                'grow items-center justify-center rounded-[11px] px-2',
+                selected && 'bg-raised',
+              )}
+            >
+              <Text
+                variant="detail"
+                weight="bold"
+                tone={selected ? 'ink' : 'soft'}
+                className="text-center"
+              >
+                {option.title}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { QUOTE_STALE_MS } from '@satlight/core/quote';
+import {
+  assetSchema,
+  assetsSchema,
+  candlesSchema,
+  etfSchema,
+  eventsSchema,
+  halvingSchema,
+  onChainSchema,
+  quoteSchema,
+  rateHistorySchema,
+  ratesSchema,
+  sentimentSchema,
+} from '@satlight/core/schemas/market';
+import { HOUR_MS, MINUTE_MS } from '@satlight/core/time';
+
+import { useResource } from './useResource';
+
+const LIVE = { pollMs: 15_000, oldAfterMs: QUOTE_STALE_MS };
+const EACH_MINUTE = { pollMs: MINUTE_MS, oldAfterMs: 15 * MINUTE_MS };
+const EVERY_FEW_MINUTES = { pollMs: 5 * MINUTE_MS, oldAfterMs: HOUR_MS };
+const HOURLY = { freshMs: HOUR_MS, oldAfterMs: 24 * HOUR_MS };
+
+const hookFor = (path, schema, pace) =>
+  function useEndpoint(options) {
+    return useResource(path, { schema, ...pace, ...options });
+  };
+
+export const useQuote = hookFor('quote', quoteSchema, LIVE);
+export const useOnChain = hookFor('onchain', onChainSchema, EACH_MINUTE);
+export const useHalving = hookFor('halving', halvingSchema, EACH_MINUTE);
+export const useSentiment = hookFor('sentiment', sentimentSchema, EVERY_FEW_MINUTES);
+export const useEtf = hookFor('etf', etfSchema, HOURLY);
+export const useRates = hookFor('rates', ratesSchema, HOURLY);
+export const useEvents = hookFor('events', eventsSchema, { freshMs: HOUR_MS });
+export const useAssets = hookFor('assets', assetsSchema, { freshMs: HOUR_MS });
+
+export const useCandles = (interval, range, options) =>
+  useResource(`candles?interval=${interval}&range=${range}`, {
+    schema: candlesSchema,
+    ...EVERY_FEW_MINUTES,
+    ...options,
+  });
+
+export const useRateHistory = (currency) =>
+  useResource(`rates/${currency}`, {
+    schema: rateHistorySchema,
+    ...HOURLY,
+    enabled: currency !== 'USD',
+  });
+
+/** All the daily closes of a comparison asset, or of 'bitcoin'. With no id, nothing is fetched. */
+export const useAsset = (id) =>
+  useResource(`assets/${id}`, { schema: assetSchema, ...HOURLY, enabled: Boolean(id) });

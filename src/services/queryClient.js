@@ -1,0 +1,25 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+// NetInfo would otherwise poll an outside address to learn whether the internet is reachable.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+onlineManager.setEventListener((setOnline) =>
+  NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
+);
+
+focusManager.setEventListener((setFocused) => {
+  const subscription = AppState.addEventListener('change', (state) =>
+    setFocused(state === 'active'),
+  );
+  return () => subscription.remove();
+});
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    // Retries and the offline pause would hold back the saved value or the retry card.
+    queries: { networkMode: 'always', refetchOnReconnect: true, retry: false },
+    mutations: { networkMode: 'always' },
+  },
+});

@@ -1,0 +1,23 @@
+export const REQUEST_TIMEOUT_MS = 10_000;
+
+/** A failed call to the server. `message` is fit to show; `status` is absent with no reply. */
+export class RequestError extends Error {
+  constructor({
+    code = 'unreachable',
+    message = 'Check your connection and try again.',
+    status,
+  } = {}) {
+    super(message);
+    this.code = code;
+    this.status = status;
+  }
+}
+
+/** Holds a call that has no time-out of its own, such as Firebase's, to the app's. */
+export function withTimeout(promise) {
+  let timer;
+  const timeout = new Promise((_, reject) => {
+    timer = setTimeout(() => reject(new RequestError()), REQUEST_TIMEOUT_MS);
+  });
+  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
+}

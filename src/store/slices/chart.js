@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+import { createSavedSlice } from '../savedSlice';
+
+export const chartSlice = createSavedSlice({
+  name: 'chart',
+  schema: z.object({}),
+  initialState: {},
+  reducers: {},
+});

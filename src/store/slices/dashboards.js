@@ -1,0 +1,10 @@
+import { z } from 'zod';
+
+import { createSavedSlice } from '../savedSlice';
+
+export const dashboardsSlice = createSavedSlice({
+  name: 'dashboards',
+  schema: z.object({}),
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,22 @@
+import { chartSlice } from './chart';
+import { chatSlice } from './chat';
+import { dashboardsSlice } from './dashboards';
+import { entitlementSlice } from './entitlement';
+import { ledgerSlice } from './ledger';
+import { newsSlice } from './news';
+import { plansSlice } from './plans';
+import { progressSlice } from './progress';
+import { settingsSlice } from './settings';
+
+/** Everything that the device keeps. A slice listed here is loaded, saved and erased with the rest. */
+export const savedSlices = [
+  settingsSlice,
+  entitlementSlice,
+  dashboardsSlice,
+  chartSlice,
+  chatSlice,
+  progressSlice,
+  ledgerSlice,
+  plansSlice,
+  newsSlice,
+];
