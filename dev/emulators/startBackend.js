@@ -1,0 +1,32 @@
+import { LOOPBACK } from '../setup/ports.js';
+import { startSimulator } from '../simulator/startSimulator.js';
+import { createFeedCache } from './feedCache.js';
+import { EMULATORS } from './project.js';
+import { startEmulators } from './startEmulators.js';
+
+export const BACKEND_PORT_NAMES = [...EMULATORS, 'simulator'];
+
+/**
+ * Starts the simulator and the emulators, joined up. With `dataSpace: 'demo'` the feeds go to the
+ * simulator; with 'live' it serves only the fakes. The settings in `env` win over the fakes' own.
+ */
+export async function startBackend({ dataSpace, webOrigins, dataDir, env, ...options }) {
+  const { ports, log, host = LOOPBACK, publicHost = LOOPBACK } = options;
+  const simulator = await startSimulator({
+    host,
+    port: ports.simulator,
+    feeds: dataSpace === 'demo' && { feedCache: createFeedCache(options), dataDir, publicHost },
+    webOrigins,
+    log,
+  });
+  const emulators = await startEmulators({
+    ...options,
+    host,
+    env: { ...simulator.env, WEB_ORIGINS: webOrigins.join(), ...env },
+  });
+
+  return {
+    waitForEnd: emulators.waitForEnd,
+    stop: () => emulators.stop().then(simulator.stop),
+  };
+}

@@ -1,0 +1,2 @@
+/** The stand-ins for outside services that the local server hosts. */
+export const FAKES = [];

@@ -1,0 +1,38 @@
+const errorPage = (res, status, text) =>
+  res.status(status).send(`<html><body><h1>${status} ${text}</h1></body></html>`);
+
+/** The ways in which a source can be made to answer. */
+export const BEHAVIOURS = {
+  ok: (_res, next) => next(),
+  fail: (res) => errorPage(res, 503, 'Service Unavailable'),
+  limit: (res) => errorPage(res, 429, 'Too Many Requests'),
+  broken: (res) => res.type('json').send('{"data":{"last":"70'),
+  hang() {},
+};
+
+/** Stands in front of one source: notes each request, and answers badly when told to. */
+export function createGate() {
+  let behaviour = 'ok';
+  let requests = [];
+  const hanging = new Set();
+
+  function behave(next) {
+    behaviour = next;
+    hanging.forEach((res) => res.destroy());
+    hanging.clear();
+  }
+
+  return {
+    behave,
+    requests: () => requests,
+    handle(req, res, next) {
+      requests.push(req.url);
+      if (behaviour === 'hang') hanging.add(res);
+      BEHAVIOURS[behaviour](res, next);
+    },
+    reset() {
+      behave('ok');
+      requests = [];
+    },
+  };
+}

@@ -1,0 +1,34 @@
+import { bisector } from 'd3-array';
+
+import { DAY_MS } from '../time.js';
+import { createWalk, datedPoints } from './walk.js';
+
+const rowsUpTo = bisector(([day]) => day).right;
+
+/**
+ * One value for each day that `isOpen`, as `[day, value]` rows: the `recorded` rows and a walk on
+ * from the last, or with none recorded, a walk through the landmarks.
+ */
+export function createDailySeries(options) {
+  const { name, landmarks, volatility, persistence, recorded = [], isOpen = () => true } = options;
+  const points = recorded.length > 0 ? recorded.slice(-1) : datedPoints(landmarks);
+  const walk = createWalk({ name, landmarks: points, volatilityOn: () => volatility, persistence });
+  const rows = recorded.length > 0 ? [...recorded] : [];
+  let nextDay = points[0][0] + (recorded.length > 0 ? DAY_MS : 0);
+
+  function countUpTo(lastDay) {
+    for (; nextDay <= lastDay; nextDay += DAY_MS) {
+      if (isOpen(nextDay)) rows.push([nextDay, Number(walk(nextDay).toPrecision(6))]);
+    }
+    return rowsUpTo(rows, lastDay);
+  }
+
+  return {
+    rowsBetween(firstDay, lastDay) {
+      const end = countUpTo(lastDay);
+      return rows.slice(rowsUpTo(rows, firstDay - 1), end);
+    },
+    /** The day's value, or the last one before it. */
+    valueOn: (day) => rows[countUpTo(day) - 1]?.[1],
+  };
+}

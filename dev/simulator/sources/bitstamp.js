@@ -1,0 +1,47 @@
+import { Router } from 'express';
+
+import { round } from '../market/candles.js';
+import { toSeconds } from '../time.js';
+import { asStrings } from './exchange.js';
+
+const STEPS = ['3600', '14400', '86400'];
+const MAX_ROWS = 1000;
+
+export function bitstamp({ bitcoin, ether }) {
+  const routes = Router();
+
+  routes.get('/api/v2/ticker/btcusd', (_req, res) => {
+    const { t, o, h, l, c, v, midnight } = bitcoin.ticker();
+    const day = { open: midnight, high: h, low: l, last: c, volume: v, bid: c, ask: c };
+    const change = { open_24: o, percent_change_24: round((c / o - 1) * 100, 2) };
+    res.json(asStrings({ timestamp: toSeconds(t), ...day, ...change }));
+  });
+
+  for (const [symbol, coin] of Object.entries({ BTC: bitcoin, ETH: ether })) {
+    routes.get(`/api/v2/ohlc/${symbol.toLowerCase()}usd`, ({ query }, res) => {
+      const count = Number(query.limit);
+      if (!STEPS.includes(query.step) || !(count >= 1 && count <= MAX_ROWS)) {
+        return res.status(400).json({ status: 'error', reason: 'Invalid step or limit.' });
+      }
+      const stepMs = query.step * 1000;
+      // As on the real exchange, `start` counts only when there is no `end`.
+      const fromStart = query.start ? query.start * 1000 + count * stepMs - 1 : undefined;
+      const candles = coin.candles({
+        stepMs,
+        count,
+        end: query.end ? query.end * 1000 : fromStart,
+      });
+      const [open] =
+        query.exclude_current_candle === 'true' ? coin.candles({ stepMs, count: 1 }) : [];
+
+      const ohlc = candles
+        .filter(({ t }) => t !== open?.t)
+        .map(({ t, o, h, l, c, v }) =>
+          asStrings({ timestamp: toSeconds(t), open: o, high: h, low: l, close: c, volume: v }),
+        );
+      res.json({ data: { pair: `${symbol}/USD`, ohlc } });
+    });
+  }
+
+  return routes;
+}

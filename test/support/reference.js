@@ -1,0 +1,14 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { readCsv } from '../../dev/setup/readCsv.js';
+
+/** A folder of reference data kept outside the repository. docs/development.md gives its layout. */
+export const referenceDir = process.env.SATLIGHT_REFERENCE_DIR;
+
+/** Test options that skip a test when there is no reference folder. */
+export const needsReference = { skip: referenceDir ? false : 'SATLIGHT_REFERENCE_DIR is not set' };
+
+export const referencePath = (...parts) => path.resolve(referenceDir, ...parts);
+export const readReference = (...parts) => readFileSync(referencePath(...parts), 'utf8');
+export const readReferenceCsv = (...parts) => readCsv(referencePath(...parts));

@@ -1,0 +1,45 @@
+import { randomBytes } from 'node:crypto';
+
+import { isServerLog } from '../../dev/emulators/serverLog.js';
+import { BACKEND_PORT_NAMES, startBackend } from '../../dev/emulators/startBackend.js';
+import { freePorts } from '../../dev/setup/ports.js';
+import { connectBackend } from './backendClient.js';
+import { serveWebBuild } from './webBuild.js';
+
+// A model or feed that the developer set in the shell must never be called by a test.
+const SERVER_SETTING = /^(MODEL_|FEEDS?_|ASSISTANT_|WEB_ORIGINS$)|_ADAPTER$/;
+
+const shellWithoutSettings = () =>
+  Object.fromEntries(Object.entries(process.env).filter(([name]) => !SERVER_SETTING.test(name)));
+
+/**
+ * Starts a backend on demo data, with free ports and a project id of its own. Scripts and
+ * benchmarks call this and then `stop`; test files call `useBackend`.
+ */
+export async function startTestBackend({ env, dataDir } = {}) {
+  const web = await serveWebBuild();
+  const location = {
+    projectId: `demo-satlight-${randomBytes(4).toString('hex')}`,
+    ports: await freePorts(BACKEND_PORT_NAMES),
+    appUrl: web.url,
+  };
+
+  const logs = [];
+  const backend = await startBackend({
+    projectId: location.projectId,
+    ports: location.ports,
+    dataSpace: 'demo',
+    dataDir,
+    isolated: true,
+    webOrigins: [web.url],
+    env: { ...shellWithoutSettings(), ...env },
+    log(line) {
+      logs.push(line);
+      const shown = process.env.SATLIGHT_SERVER_LOG ? isServerLog(line) : line.includes('"ERROR"');
+      if (shown) console.error(line);
+    },
+  });
+
+  const stop = () => backend.stop().then(web.stop);
+  return { ...(await connectBackend(location)), location, logs, stop };
+}
