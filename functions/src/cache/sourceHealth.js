@@ -1,0 +1,48 @@
+import { HOUR_MS, isoTime, MINUTE_MS } from '@satlight/core/time';
+
+import { now } from '../clock.js';
+import { db } from '../firebase.js';
+import { MEMORY_MS, memoryEntry } from './memory.js';
+
+const FIRST_REST_MS = MINUTE_MS;
+const LONGEST_REST_MS = HOUR_MS;
+
+// One document for all feeds, because a source that limits one feed's calls limits them all.
+const healthRef = () => db().doc('feedHealth/sources');
+
+/** Tracks the sources through one refresh. `save` adds what it learned to that refresh's batch. */
+export async function trackSources() {
+  const rests = (await healthRef().get()).get('rests') ?? {};
+  const changes = {};
+  const note = (field, id, value) => Object.assign((changes[field] ??= {}), { [id]: value });
+
+  return {
+    isResting: (id) => now() < rests[id]?.until,
+    succeeded(id) {
+      note('lastSuccess', id, isoTime(now()));
+      if (rests[id]) note('rests', id, null);
+    },
+    limited(id, retryAfterMs) {
+      const doubled = rests[id] ? Math.min(rests[id].ms * 2, LONGEST_REST_MS) : 0;
+      const ms = retryAfterMs > 0 ? retryAfterMs : Math.max(doubled, FIRST_REST_MS);
+      note('rests', id, { until: now() + ms, ms });
+    },
+    save(batch) {
+      if (Object.keys(changes).length > 0) batch.set(healthRef(), changes, { merge: true });
+    },
+  };
+}
+
+/** `{ lastSuccess, at }`: when each source last gave a good answer, by id, and when that was read. */
+export async function readSourceHealth() {
+  const time = now();
+  const entry = memoryEntry('sourceHealth');
+  if (time >= entry.trustedUntil) {
+    const lastSuccess = (await healthRef().get()).get('lastSuccess') ?? {};
+    Object.assign(entry, {
+      saved: { lastSuccess, at: isoTime(time) },
+      trustedUntil: time + MEMORY_MS,
+    });
+  }
+  return entry.saved;
+}

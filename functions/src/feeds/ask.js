@@ -1,0 +1,57 @@
+import * as logger from 'firebase-functions/logger';
+
+import { createGet, RateLimitError } from './request.js';
+import { isEnabled } from './settings.js';
+
+const CALL_MS = 4000;
+// The app gives up after 10 s, so a source and all its fall-backs must be done before that.
+const FALL_BACKS_MS = 8000;
+
+/**
+ * How a refresh calls sources: by the name of an adapter's method, with that method's arguments
+ * after `get`. Sources that are off or resting are left out. An answer is `{ source, value }`, and
+ * both ways of asking throw if there is none.
+ */
+export function createAsker(health) {
+  const usable = (sources) =>
+    sources.filter((source) => isEnabled(source) && !health.isResting(source.id));
+
+  async function attempt(source, method, args, limitMs) {
+    try {
+      const get = createGet(source, AbortSignal.timeout(Math.max(0, Math.floor(limitMs))));
+      const value = await source[method](get, ...args);
+      health.succeeded(source.id);
+      return { source, value };
+    } catch (error) {
+      if (error instanceof RateLimitError) health.limited(source.id, error.retryAfterMs);
+      logger.warn('Source failed', {
+        source: source.id,
+        method,
+        reason: error.message.slice(0, 300),
+      });
+      return null;
+    }
+  }
+
+  /** Tries the sources in turn. Each leaves half of the remaining time to those after it. */
+  async function first(sources, method, ...args) {
+    const deadline = performance.now() + FALL_BACKS_MS;
+    const queue = usable(sources);
+    for (const source of queue) {
+      const shareMs = (deadline - performance.now()) / (source === queue.at(-1) ? 1 : 2);
+      const answer = await attempt(source, method, args, Math.min(CALL_MS, shareMs));
+      if (answer) return answer;
+    }
+    throw new Error('No source answered');
+  }
+
+  /** Asks all the sources at once, and keeps whichever answer. */
+  async function all(sources, method, ...args) {
+    const asked = usable(sources).map((source) => attempt(source, method, args, CALL_MS));
+    const answers = (await Promise.all(asked)).filter(Boolean);
+    if (answers.length === 0) throw new Error('No source answered');
+    return answers;
+  }
+
+  return { first, all };
+}

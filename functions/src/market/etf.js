@@ -1,0 +1,41 @@
+import { HOUR_MS, isoTime } from '@satlight/core/time';
+
+import { defineFeed } from '../cache/defineFeed.js';
+import { derive } from '../cache/derive.js';
+import { tftc } from '../feeds/sources/tftc.js';
+import { readEtfFile } from './content.js';
+
+const readFlows = defineFeed({
+  key: 'etf',
+  periodMs: 3 * HOUR_MS,
+  refresh: async (ask) => (await ask.first([tftc], 'etfFlows')).value,
+});
+
+/** The editors' file, in the form of a saved feed. */
+function curatedFlows({ date, credit, funds, netFlowBtc }) {
+  const days = Object.keys(netFlowBtc).sort();
+  const flows = days.map((day) => ({ date: day, netFlowBtc: netFlowBtc[day], netFlowUsd: null }));
+  const totalBtc = Math.round(funds.reduce((sum, { btc }) => sum + btc, 0));
+  return { value: { credit, totalBtc, flows, fundFlows: {} }, at: isoTime(date) };
+}
+
+const toEtf = derive((fetched) => {
+  const curated = readEtfFile();
+  const { value, at } = fetched ?? curatedFlows(curated);
+  const { credit, totalBtc, flows, fundFlows } = value;
+  return {
+    ...flows.at(-1),
+    totalBtc,
+    estimated: fetched !== null,
+    credit,
+    flows,
+    funds: curated.funds
+      .map((fund) => ({ ...fund, netFlowBtc: fundFlows[fund.ticker] ?? null }))
+      .sort((a, b) => b.btc - a.btc),
+    fundsDate: curated.date,
+    fundsCredit: curated.credit,
+    at,
+  };
+});
+
+export const getEtf = async () => toEtf(await readFlows());

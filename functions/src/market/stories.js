@@ -1,0 +1,65 @@
+import { DAY_MS, isoTime } from '@satlight/core/time';
+import { hash } from 'node:crypto';
+
+import { isAboutBitcoin, tagsOf } from './newsTags.js';
+
+const ARCHIVE_SIZE = 2000;
+const SAME_HEADLINE_MS = 2 * DAY_MS;
+
+const idOf = (url) => hash('sha1', url).slice(0, 16);
+const headlineOf = ({ title }) => title.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+/** A story's place in the list, as text that sorts: pinned stories highest, then the newest. */
+export const cursorOf = ({ pinned, publishedAt, id }) => `${pinned ? 1 : 0}_${publishedAt}_${id}`;
+
+const inListOrder = (a, b) => (cursorOf(a) < cursorOf(b) ? 1 : -1);
+
+/** Keeps the first of stories with one link, or with one headline at about the same time. */
+function withoutRepeats(stories) {
+  const ids = new Set();
+  const headlines = new Map();
+  return stories.filter((story) => {
+    const time = Date.parse(story.publishedAt);
+    const times = headlines.get(headlineOf(story)) ?? [];
+    if (ids.has(story.id) || times.some((seen) => Math.abs(seen - time) < SAME_HEADLINE_MS))
+      return false;
+    ids.add(story.id);
+    headlines.set(headlineOf(story), [...times, time]);
+    return true;
+  });
+}
+
+/** The Bitcoin stories in one outlet's feed. None may be dated after it was fetched. */
+export function storiesOf({ source, value: { outlet, items } }, nowMs) {
+  return items
+    .filter((item) => source.bitcoinOnly || isAboutBitcoin(item))
+    .map((item) => ({
+      id: idOf(item.url),
+      title: item.title,
+      source: outlet,
+      url: item.url,
+      publishedAt: isoTime(Math.min(Date.parse(item.publishedAt), nowMs)),
+      tags: tagsOf(item),
+    }));
+}
+
+/** A story that is already saved keeps its place, and takes any correction to its headline. */
+export function addToArchive(archive, fetched) {
+  const titles = new Map(fetched.map(({ id, title }) => [id, title]));
+  const corrected = archive.map((story) => ({
+    ...story,
+    title: titles.get(story.id) ?? story.title,
+  }));
+  return withoutRepeats([...corrected, ...fetched])
+    .sort(inListOrder)
+    .slice(0, ARCHIVE_SIZE);
+}
+
+/** The list that readers see: the archive with the editors' additions, pins and removals. */
+export function applyEdits(archive, { add, pin, hide }) {
+  const added = add.map((story) => ({ id: idOf(story.url), ...story }));
+  return withoutRepeats([...added, ...archive])
+    .filter(({ url }) => !hide.includes(url))
+    .map((story) => ({ ...story, pinned: pin.includes(story.url) }))
+    .sort(inListOrder);
+}
