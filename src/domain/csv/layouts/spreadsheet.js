@@ -1,0 +1,72 @@
+import { assetCode, isBitcoin, isMoney, quoteOfPair } from '../assets.js';
+import { isBlank, isNonZero, unitOf } from '../numbers.js';
+import { skip, skipKind } from '../skips.js';
+import { tradeType } from './words.js';
+
+const isCoinUnit = (unit) => ['BTC', 'SATS'].includes(assetCode(unit));
+
+/** Matches one of `names`, alone or followed by a unit that `allows`, bracketed or not. */
+function withUnit(names, allows) {
+  const pattern = new RegExp(
+    String.raw`^(?:${names})(?: ?[([](.+?)(?:/btc)?[)\]]| (?:in )?(\S+))?$`,
+  );
+  return (name) => {
+    const match = pattern.exec(name);
+    const unit = match?.[1] ?? match?.[2] ?? '';
+    return match && (!unit || allows(unit)) ? unit : undefined;
+  };
+}
+
+const NEEDED = { date: ['date'], amount: ['btc'], price: ['price', 'total'] };
+
+export const missingFrom = (columns) =>
+  Object.keys(NEEDED).filter((name) => !NEEDED[name].some((field) => columns.has(field)));
+
+export const spreadsheet = {
+  name: 'Spreadsheet',
+  columns: {
+    date: /^(?:date|trade date|timestamp)(?: ?\(.*\)| utc)?$/,
+    time: /^time(?: ?\(.*\)| utc)?$/,
+    // Beside a column that is plainly the coins, a bare Amount is usually the money.
+    btc: [
+      /^(btc|sats|satoshis)(?: amount)?$/,
+      withUnit('btc amount|btc|quantity', isCoinUnit),
+      /^amount ?[([]?(btc|sats)[)\]]?$/,
+      withUnit('amount', isCoinUnit),
+    ],
+    price: withUnit('price per btc|btc price|price|rate', isMoney),
+    total: withUnit('total|paid|spent', isMoney),
+    fee: withUnit('fees?', (unit) => !/^(currency|coin|asset|rate|type)$/.test(unit)),
+    feeAsset: /^fee (?:currency|coin|asset)$/,
+    kind: ['side', 'type', 'action', 'transaction type', 'buy/sell'],
+    currency: 'currency',
+    asset: ['asset', 'coin', 'symbol', 'pair'],
+    note: ['note', 'notes'],
+  },
+  read({ btc, price, total, fee, feeAsset, kind, currency, asset, units }) {
+    const coinUnit = unitOf(btc) || units.btc || 'BTC';
+    const quote = quoteOfPair(asset);
+    const inBtc = isCoinUnit(coinUnit) && (!asset || isBitcoin(asset) || quote !== undefined);
+    const type = tradeType(kind);
+    if (kind !== undefined && !type) return skipKind(kind, inBtc && isNonZero(btc));
+    if (!inBtc) return skip('otherCoin');
+    if (!type && [btc, price, total].every(isBlank)) return skip('other');
+
+    const [money, moneyUnit] = isBlank(total) ? [price, units.price] : [total, units.total];
+    const named = (isBitcoin(currency) ? '' : currency) || quote;
+    if (named && !isMoney(named)) return skip('swap', true);
+
+    const inHeader = [moneyUnit, units.price, units.total, units.fee].find(isMoney);
+    const inCells = unitOf(money) || [price, fee].map(unitOf).find(isMoney);
+    return {
+      type,
+      currency: named || inHeader || inCells || 'USD',
+      btc,
+      inSats: assetCode(coinUnit) === 'SATS',
+      value: total,
+      price,
+      fees: [{ amount: fee, asset: feeAsset || units.fee }],
+      feeInValue: true,
+    };
+  },
+};

@@ -1,0 +1,133 @@
+import { HOUR_MS, utcDate } from '@satlight/core/time';
+
+import {
+  FIRST_DAY,
+  MAX_NOTE_LENGTH,
+  MAX_TRANSACTIONS,
+  tradeSchema,
+} from '../ledger/transaction.js';
+import { assetCode } from './assets.js';
+import { readDay, readSeconds, settleDateOrder } from './dates.js';
+import { ImportProblem, problemAt, unreadableCell } from './ImportProblem.js';
+import { provenMark } from './numbers.js';
+import { skip } from './skips.js';
+import { readTable } from './table.js';
+import { numberCellsOf, tradeFigures } from './tradeFigures.js';
+
+export const MAX_FILE_BYTES = 10_000_000;
+
+// A file's dates are in its own time zone, where it may already be tomorrow.
+const FURTHEST_ZONE_MS = 14 * HOUR_MS;
+
+/** The rows of each entry: one, unless the layout spreads a trade over several. */
+function entriesOf(rows, layout) {
+  const entries = new Map();
+  for (const row of rows) {
+    const key = layout.tradeKey?.(row) || row;
+    if (entries.has(key)) entries.get(key).push(row);
+    else entries.set(key, [row]);
+  }
+  return [...entries.values()];
+}
+
+function draftOf(rows, layout) {
+  const [row] = rows;
+  const outcome = row.isHeading ? skip('heading') : layout.read(row, rows);
+  if (!outcome.reason && row.overflows) {
+    throw problemAt(
+      row.line,
+      'there are more cells than columns, as when a comma is not in quotes',
+    );
+  }
+  const { line, date, time = '', note = '' } = row;
+  return {
+    line,
+    date,
+    time,
+    note,
+    rowCount: rows.length,
+    ...outcome,
+    currency: assetCode(outcome.currency),
+  };
+}
+
+function settleDecimalMark(drafts, separator) {
+  for (const draft of drafts) {
+    const mark = numberCellsOf(draft).map(provenMark).find(Boolean);
+    if (mark) return mark;
+  }
+  return separator === ';' ? ',' : '.';
+}
+
+function dayOf({ date, line }, dateOrder, latestDay) {
+  const day = readDay(date, dateOrder);
+  if (!day) throw unreadableCell(line, 'date', date);
+  if (day < FIRST_DAY) throw problemAt(line, `the date ${day} is before Bitcoin began`);
+  if (day > latestDay) throw problemAt(line, `the date ${day} is in the future`);
+  return day;
+}
+
+const compareMoments = (a, b) => a.moment - b.moment;
+
+function oldestFirst(found) {
+  if (found.length > 1 && compareMoments(found[0], found.at(-1)) > 0) found.reverse();
+  return found.sort(compareMoments);
+}
+
+/**
+ * Reads the trades in a CSV file of any known layout, or throws an `ImportProblem`.
+ * `dateOrder` is the user's answer for a file that does not show whether day or month is first.
+ */
+export function readTrades(text, { nowMs, dateOrder }) {
+  const { layout, separator, rows } = readTable(text);
+  const outcomes = entriesOf(rows, layout).map((entry) => draftOf(entry, layout));
+  const skips = outcomes.filter((outcome) => outcome.reason);
+  const drafts = outcomes.filter((outcome) => !outcome.reason);
+  if (drafts.length > MAX_TRANSACTIONS) {
+    throw new ImportProblem(
+      'too many trades',
+      'The file has more than the 15,000 trades that Satlight can keep.',
+    );
+  }
+
+  const order = layout.dateOrder ?? dateOrder ?? settleDateOrder(outcomes.map(({ date }) => date));
+  const decimalMark = settleDecimalMark(drafts, separator);
+  const latestDay = utcDate(nowMs + FURTHEST_ZONE_MS);
+  const found = [];
+  for (const draft of drafts) {
+    const date = dayOf(draft, order, latestDay);
+    const figures = tradeFigures(draft, decimalMark);
+    if (!figures) {
+      skips.push({ ...draft, ...skip('dust') });
+      continue;
+    }
+    const { currency, note, dcaPlanId = null } = draft;
+    const trade = tradeSchema.safeParse({
+      ...figures,
+      date,
+      currency,
+      dcaPlanId,
+      note: note.slice(0, MAX_NOTE_LENGTH).trim(),
+    });
+    if (!trade.success) throw problemAt(draft.line, 'a figure is too large to be a real trade');
+    found.push({
+      trade: trade.data,
+      moment: Date.parse(date) + readSeconds(draft.time || draft.date) * 1000,
+      feeLeftOut: figures.feeLeftOut,
+      noteCut: note.length > MAX_NOTE_LENGTH,
+    });
+  }
+
+  return {
+    source: layout.name,
+    trades: oldestFirst(found).map(({ trade }) => trade),
+    skips: skips.map(({ reason, movedBtc, line, rowCount }) => ({
+      reason,
+      movedBtc,
+      line,
+      rowCount,
+    })),
+    feesLeftOut: found.filter(({ feeLeftOut }) => feeLeftOut).length,
+    notesCut: found.filter(({ noteCut }) => noteCut).length,
+  };
+}

@@ -1,0 +1,30 @@
+import { figuresAt, replay } from '../ledger/replay.js';
+import { coversDay, isPausedOn, plannedBy } from './plan.js';
+
+export const buysOf = (plan, transactions) =>
+  transactions.filter(({ type, dcaPlanId }) => type === 'buy' && dcaPlanId === plan.id);
+
+/** A plan's logged buys against what was planned. Dollars are null while a buy waits for a rate. */
+export function progressOf(plan, transactions, rateOf, today) {
+  const buys = buysOf(plan, transactions);
+  const { sats, cost: loggedUsd } = figuresAt(replay(buys, 'USD', rateOf), null);
+  const planned = plannedBy(plan, today);
+  const comparable = loggedUsd !== null && planned.plannedUsd > 0;
+
+  return {
+    ...planned,
+    sats,
+    loggedUsd,
+    buyCount: buys.length,
+    loggedDays: new Set(buys.map(({ date }) => date)),
+    adherencePct: comparable ? (100 * loggedUsd) / planned.plannedUsd : null,
+  };
+}
+
+/** How a calendar marks a day: 'logged', 'due', 'missed', 'paused' or 'outside' the plan so far. */
+export function markOf(plan, loggedDays, date, today) {
+  if (loggedDays.has(date)) return 'logged';
+  if (date > today || !coversDay(plan, date)) return 'outside';
+  if (isPausedOn(plan, date)) return 'paused';
+  return date === today ? 'due' : 'missed';
+}

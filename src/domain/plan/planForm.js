@@ -1,0 +1,17 @@
+import { z } from 'zod';
+
+import { dayField } from '../ledger/tradeForm.js';
+import { parseTyped } from '../ledger/typedNumbers.js';
+import { MAX_DAILY_USD, MIN_DAILY_USD, planSchema } from './plan.js';
+
+export const planFormSchema = ({ mark }) =>
+  z.object({
+    dailyUsd: z
+      .string()
+      .transform((text) => parseTyped(text, mark)?.toNumber())
+      .refine(
+        (amount) => planSchema.shape.dailyUsd.safeParse(amount).success,
+        `Enter a whole amount from $${MIN_DAILY_USD} to $${MAX_DAILY_USD}.`,
+      ),
+    startDate: dayField,
+  });
