@@ -5,7 +5,7 @@ import { now } from '../clock.js';
 import { createAsker } from '../feeds/ask.js';
 import { db } from '../firebase.js';
 import { createFeedStore } from './feedStore.js';
-import { MEMORY_MS, memoryEntry } from './memory.js';
+import { isTrusted, memoryEntry, trust } from './memory.js';
 import { fromPages } from './pages.js';
 import { trackSources } from './sourceHealth.js';
 
@@ -28,7 +28,7 @@ export function defineFeed({ key, periodMs, pageOf, refresh }) {
     const { at, pages, refreshAt, leased } = record;
     if (at !== entry.saved?.at) entry.saved = at && { value: fromPages(pages, pageOf), at };
     entry.record = record;
-    entry.trustedUntil = Math.min(refreshAt, now() + (leased ? LEASE_POLL_MS : MEMORY_MS));
+    trust(entry, leased ? now() + LEASE_POLL_MS : refreshAt);
   }
 
   /** Catches up with Firestore, once for all who ask together. True for the one that must refresh. */
@@ -74,7 +74,7 @@ export function defineFeed({ key, periodMs, pageOf, refresh }) {
   return async function read(waitedMs = 0) {
     const time = now();
     const entry = memoryEntry(key);
-    if (time >= entry.trustedUntil) await update(entry);
+    if (!isTrusted(entry, time)) await update(entry);
     if (entry.saved) return entry.saved;
     if (!entry.record.leased || waitedMs >= LONGEST_WAIT_MS) return null;
     await delay(LEASE_POLL_MS);

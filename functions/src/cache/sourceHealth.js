@@ -2,7 +2,7 @@ import { HOUR_MS, isoTime, MINUTE_MS } from '@satlight/core/time';
 
 import { now } from '../clock.js';
 import { db } from '../firebase.js';
-import { MEMORY_MS, memoryEntry } from './memory.js';
+import { isTrusted, memoryEntry, trust } from './memory.js';
 
 const FIRST_REST_MS = MINUTE_MS;
 const LONGEST_REST_MS = HOUR_MS;
@@ -37,12 +37,10 @@ export async function trackSources() {
 export async function readSourceHealth() {
   const time = now();
   const entry = memoryEntry('sourceHealth');
-  if (time >= entry.trustedUntil) {
+  if (!isTrusted(entry, time)) {
     const lastSuccess = (await healthRef().get()).get('lastSuccess') ?? {};
-    Object.assign(entry, {
-      saved: { lastSuccess, at: isoTime(time) },
-      trustedUntil: time + MEMORY_MS,
-    });
+    entry.saved = { lastSuccess, at: isoTime(time) };
+    trust(entry);
   }
   return entry.saved;
 }
