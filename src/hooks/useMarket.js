@@ -13,8 +13,10 @@ import {
   sentimentSchema,
 } from '@satlight/core/schemas/market';
 import { HOUR_MS, MINUTE_MS } from '@satlight/core/time';
+import { useQueries } from '@tanstack/react-query';
+import { useIsFocused } from 'expo-router';
 
-import { useResource } from './useResource';
+import { resourceQuery, useResource } from './useResource';
 
 const LIVE = { pollMs: 15_000, oldAfterMs: QUOTE_STALE_MS };
 const EACH_MINUTE = { pollMs: MINUTE_MS, oldAfterMs: 15 * MINUTE_MS };
@@ -42,13 +44,26 @@ export const useCandles = (interval, range, options) =>
     ...options,
   });
 
-export const useRateHistory = (currency) =>
-  useResource(`rates/${currency}`, {
-    schema: rateHistorySchema,
-    ...HOURLY,
-    enabled: currency !== 'USD',
-  });
-
 /** All the daily closes of a comparison asset, or of 'bitcoin'. With no id, nothing is fetched. */
 export const useAsset = (id) =>
   useResource(`assets/${id}`, { schema: assetSchema, ...HOURLY, enabled: Boolean(id) });
+
+const rateHistory = (currency) => [
+  `rates/${currency}`,
+  { schema: rateHistorySchema, ...HOURLY, enabled: currency !== 'USD' },
+];
+
+export const useRateHistory = (currency) => useResource(...rateHistory(currency));
+
+const combineHistories = (queries) => ({
+  histories: queries.map(({ data }) => data),
+  loading: queries.some(({ isLoading }) => isLoading),
+});
+
+/** The rate history of each currency, undefined for the dollar and until it has loaded. */
+export const useRateHistories = (currencies) =>
+  useQueries({
+    queries: currencies.map((currency) => resourceQuery(...rateHistory(currency))),
+    combine: combineHistories,
+    subscribed: useIsFocused(),
+  });

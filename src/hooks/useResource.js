@@ -18,28 +18,17 @@ function statusOf({ data, error }, outdated) {
 }
 
 /**
- * One server resource, backed by its last saved reply. It fetches only while its screen shows.
- * `status` is 'loading', 'failed', 'fresh' or 'saved'; a saved one is shown with `asOf`.
+ * The query for a server path, backed by its last saved reply.
  *
  * - `freshMs`: how long a reply is used without asking again. `pollMs`: how often to ask.
- * - `oldAfterMs`: the age of the reply's own `at` past which it counts as saved.
  * - `tier`: for a reply that premium changes. Only a subscriber's request carries an identity.
- * - `keepPrevious`: show the last path's data, with `isPrevious`, until this one's arrives.
  */
-export function useResource(
+export function resourceQuery(
   path,
-  {
-    schema,
-    pollMs,
-    freshMs = pollMs ?? DEFAULT_FRESH_MS,
-    oldAfterMs = Infinity,
-    tier,
-    keepPrevious,
-    enabled,
-  },
+  { schema, pollMs, freshMs = pollMs ?? DEFAULT_FRESH_MS, tier, enabled },
 ) {
   const key = tier ? `${path}#${tier}` : path;
-  const query = useQuery({
+  return {
     queryKey: [key],
     async queryFn({ signal }) {
       const payload = await request(path, { schema, signal, personal: tier === 'premium' });
@@ -48,12 +37,26 @@ export function useResource(
     },
     initialData: () => savedReplies.read(key, schema),
     initialDataUpdatedAt: () => savedReplies.fetchedAt(key),
-    placeholderData: keepPrevious ? keepPreviousData : undefined,
     // A reply from an earlier run is shown at once, and always checked.
     staleTime: ({ state }) => (state.dataUpdateCount > 0 ? freshMs : 0),
-    refetchInterval: ({ state }) => pollMs ?? (mayRecover(state.error) ? RECOVERY_POLL_MS : false),
-    subscribed: useIsFocused(),
+    refetchInterval: ({ state }) =>
+      mayRecover(state.error) ? Math.min(pollMs ?? Infinity, RECOVERY_POLL_MS) : pollMs,
     enabled,
+  };
+}
+
+/**
+ * One server resource, fetched only while its screen shows. `status` is 'loading', 'failed',
+ * 'fresh' or 'saved'; a saved one is shown with `asOf`. Beside the query's options:
+ *
+ * - `oldAfterMs`: the age of the reply's own `at` past which it counts as saved.
+ * - `keepPrevious`: show the last path's data, with `isPrevious`, until this one's arrives.
+ */
+export function useResource(path, { oldAfterMs = Infinity, keepPrevious, ...options }) {
+  const query = useQuery({
+    ...resourceQuery(path, options),
+    placeholderData: keepPrevious ? keepPreviousData : undefined,
+    subscribed: useIsFocused(),
   });
 
   const { data, error } = query;
