@@ -1,0 +1,26 @@
+import assert from 'node:assert/strict';
+
+import { openPage } from './appPage.js';
+import { useBackend } from './backend.js';
+
+/** What Chromium itself logs for a request that fails or is refused. */
+export const FAILED_REQUESTS = /^Failed to load resource/;
+
+/**
+ * Opens the app for the length of test `t`, which then fails on a request beyond loopback or on a
+ * console error that no pattern in `allowErrors` matches.
+ */
+export async function openApp(t, { backend, allowErrors = [], ...options } = {}) {
+  const problems = [];
+  const onProblem = (problem) => problems.push(problem);
+  const page = await openPage(backend ?? (await useBackend()), { ...options, onProblem });
+
+  t.after(async () => {
+    const unexpected = problems.filter(
+      (text) => !allowErrors.some((pattern) => pattern.test(text)),
+    );
+    await page.context().close();
+    assert.deepEqual(unexpected, []);
+  });
+  return page;
+}

@@ -1,0 +1,40 @@
+const ONBOARDED = {
+  level: 'beginner',
+  currency: 'USD',
+  theme: 'system',
+  userId: null,
+  onboarded: true,
+};
+
+// Where the Firebase SDK keeps its session, under the key that dev/app/backend.js gives it.
+const SESSION_KEY = 'firebase:authUser:emulator-demo:[DEFAULT]';
+
+export const sliceKey = (name) => `satlight:demo:state:${name}`;
+
+// An expired token has the SDK fetch a new one, whatever the page's clock says.
+const sessionOf = ({ uid, token, refreshToken }) => ({
+  uid,
+  isAnonymous: true,
+  emailVerified: false,
+  stsTokenManager: { accessToken: token, refreshToken, expirationTime: 1 },
+});
+
+/** The localStorage rows of a device with these slices saved. A slice given as null has no row. */
+export function storageRows(state, user) {
+  const settings = state.settings === null ? null : { ...ONBOARDED, ...state.settings };
+  const rows = Object.entries({ ...state, settings })
+    .filter(([, slice]) => slice !== null)
+    .map(([name, slice]) => [
+      sliceKey(name),
+      { _persist: { version: 1, rehydrated: true }, ...slice },
+    ]);
+  if (user) rows.push([SESSION_KEY, sessionOf(user)]);
+  return rows.map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+}
+
+const readRow = (page, key) => page.evaluate((key) => JSON.parse(localStorage.getItem(key)), key);
+
+export const savedSlice = (page, name) => readRow(page, sliceKey(name));
+
+/** The uid of the page's account, if it has made one. */
+export const uidOf = async (page) => (await readRow(page, SESSION_KEY))?.uid;
