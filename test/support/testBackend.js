@@ -12,10 +12,7 @@ const SERVER_SETTING = /^(MODEL_|FEEDS?_|ASSISTANT_|WEB_ORIGINS$)|_ADAPTER$/;
 const shellWithoutSettings = () =>
   Object.fromEntries(Object.entries(process.env).filter(([name]) => !SERVER_SETTING.test(name)));
 
-/**
- * Starts a backend on demo data, with free ports and a project id of its own. Scripts and
- * benchmarks call this and then `stop`; test files call `useBackend`.
- */
+/** Starts a backend on demo data, with free ports and a project id of its own. */
 export async function startTestBackend({ env, dataDir } = {}) {
   const web = await serveWebBuild();
   const location = {
@@ -42,4 +39,17 @@ export async function startTestBackend({ env, dataDir } = {}) {
 
   const stop = () => backend.stop().then(web.stop);
   return { ...(await connectBackend(location)), location, logs, stop };
+}
+
+/** An empty backend: the one that a parent process shares, wiped, or else a new one. */
+export async function joinOrStartBackend() {
+  if (!process.env.SATLIGHT_TEST_BACKEND) return startTestBackend();
+  const backend = await connectBackend(JSON.parse(process.env.SATLIGHT_TEST_BACKEND));
+  await backend.wipe();
+  return backend;
+}
+
+/** Starts one backend for all the processes that this one goes on to start. */
+export async function shareBackend() {
+  process.env.SATLIGHT_TEST_BACKEND ??= JSON.stringify((await startTestBackend()).location);
 }
