@@ -28,12 +28,13 @@ const CODE_BY_NAME = new Map(
 
 /** The one code for an asset, however a file spells it: `xbt` is BTC; `ZUSD` and `$` are USD. */
 export function assetCode(name = '') {
-  const upper = name.toUpperCase();
+  const upper = name.toUpperCase().replace(/\.$/, '');
   if (upper.startsWith('Z') && CURRENCIES.has(upper.slice(1))) return upper.slice(1);
   return CODE_BY_NAME.get(upper) ?? upper;
 }
 
 export const isBitcoin = (name) => assetCode(name) === 'BTC';
+export const isBitcoinUnit = (name) => ['BTC', 'SATS'].includes(assetCode(name));
 export const isMoney = (name) => CURRENCIES.has(assetCode(name));
 
 /** What BTC is priced in, for a pair such as `XXBTZUSD` or `BTC/EUR`. Undefined for other coins. */

@@ -1,5 +1,8 @@
+/** East Asian keyboards type digits, letters and brackets in full-width forms. */
+const narrow = (text) => text.replace(/[！-～]+/g, (wide) => wide.normalize('NFKC'));
+
 export const columnName = (cell) =>
-  cell
+  narrow(cell)
     .toLowerCase()
     .replace(/[\s_]+/g, ' ')
     .trim();
@@ -40,7 +43,8 @@ export function fieldsOf(cells, columns) {
   const row = { units: {} };
   for (const [field, candidates] of columns) {
     const { index, unit } = candidates.find((column) => cells[column.index]) ?? candidates[0];
-    row[field] = cells[index] ?? '';
+    const text = cells[index] ?? '';
+    row[field] = field === 'note' ? text : narrow(text);
     row.units[field] = unit;
   }
   return row;

@@ -7,8 +7,8 @@ const MINUS = /[-−–(]/;
 const SIGNS = /[-−–+()]/g;
 const PARTS = /^([^\d.,]*)([\d.,]*\d[.,]?)(e[+-]?\d{1,2})?([^\d.,]*)$/i;
 
-// `60k` and `1.5%` are not the plain numbers that dropping their endings would make of them.
-const SCALE = /^(k|m|mm|b|bn|thousand|million|%|[mµμu]btc|bits?)$/i;
+// Dropping the rest would make plain numbers of `60k`, `1.5%` and `#DIV/0!`.
+const NOT_A_UNIT = /^(k|m|mm|b|bn|thousand|million|[mµμu]btc|bits?)$|[!"#%&*/:;<=>?@^_|~]/i;
 
 const GROUPED = {
   '.': /^(\d*|[1-9]\d{0,2}(,\d{2,3})*,\d{3})(\.\d*)?$/,
@@ -41,11 +41,15 @@ export function provenMark(text) {
   return marks.length > 1 && marks[0] === last ? otherMark(last) : last;
 }
 
-/** The cell's exact value with its sign, or undefined if it is not a number. */
-export function readNumber(text, decimalMark) {
+/**
+ * The cell's exact value with its sign, or undefined if it is not a number. `usualMark` decides a
+ * cell that proves no decimal mark itself; without one, such a cell cannot be read.
+ */
+export function readNumber(text, usualMark) {
   const parts = partsOf(text);
-  if (!parts || SCALE.test(parts.unit) || !GROUPED[decimalMark].test(parts.digits))
-    return undefined;
-  const digits = parts.digits.replaceAll(otherMark(decimalMark), '').replace(',', '.');
+  if (!parts || NOT_A_UNIT.test(parts.unit)) return undefined;
+  const mark = /[.,]/.test(parts.digits) ? (provenMark(text) ?? usualMark) : '.';
+  if (!GROUPED[mark]?.test(parts.digits)) return undefined;
+  const digits = parts.digits.replaceAll(otherMark(mark), '').replace(',', '.');
   return Big(`${parts.negative ? '-' : ''}${digits}${parts.exponent}`);
 }

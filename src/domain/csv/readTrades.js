@@ -6,7 +6,7 @@ import {
   MAX_TRANSACTIONS,
   tradeSchema,
 } from '../ledger/transaction.js';
-import { assetCode } from './assets.js';
+import { assetCode, isMoney } from './assets.js';
 import { readDay, readSeconds, settleDateOrder } from './dates.js';
 import { ImportProblem, problemAt, unreadableCell } from './ImportProblem.js';
 import { provenMark } from './numbers.js';
@@ -51,12 +51,11 @@ function draftOf(rows, layout) {
   };
 }
 
+/** Undefined for a file that shows both marks, as one saved again in another locale may. */
 function settleDecimalMark(drafts, separator) {
-  for (const draft of drafts) {
-    const mark = numberCellsOf(draft).map(provenMark).find(Boolean);
-    if (mark) return mark;
-  }
-  return separator === ';' ? ',' : '.';
+  const [mark, rival] = new Set(drafts.flatMap(numberCellsOf).map(provenMark).filter(Boolean));
+  if (rival) return undefined;
+  return mark ?? (separator === ';' ? ',' : '.');
 }
 
 function dayOf({ date, line }, dateOrder, latestDay) {
@@ -96,6 +95,7 @@ export function readTrades(text, { nowMs, dateOrder }) {
   const found = [];
   for (const draft of drafts) {
     const date = dayOf(draft, order, latestDay);
+    if (!isMoney(draft.currency)) throw unreadableCell(draft.line, 'currency', draft.currency);
     const figures = tradeFigures(draft, decimalMark);
     if (!figures) {
       skips.push({ ...draft, ...skip('dust') });

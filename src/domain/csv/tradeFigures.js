@@ -35,7 +35,8 @@ function feesOf({ fees, currency }, read) {
 export function tradeFigures(draft, decimalMark) {
   function read(field, text) {
     const number = readNumber(text, decimalMark);
-    if (!number) throw unreadableCell(draft.line, field, text);
+    const wrongUnit = field === 'amount' && !isBitcoinUnit(unitOf(text) || 'BTC');
+    if (!number || wrongUnit) throw unreadableCell(draft.line, field, text);
     return number;
   }
   const readAll = (field, texts) => sum([texts].flat().map((text) => read(field, text)));

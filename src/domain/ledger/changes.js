@@ -25,3 +25,7 @@ export function applyChange(current, { put = [], remove = [] }) {
   const refusal = refusalOf(transactions);
   return refusal ? { refusal } : { transactions };
 }
+
+/** Whether transactions from storage or a backup could have come from such changes. */
+export const isWholeLedger = (transactions) =>
+  applyChange([], { put: transactions }).transactions?.length === transactions.length;

@@ -36,11 +36,14 @@ const sentAndReceived = ({ size, sellIsAfterFee = false, ...layout }) => ({
   },
 });
 
+// The two share seven columns and differ in what a sell's money means.
+const KOINLY_COLUMNS = /^(net worth|label|description|tx ?hash)/;
+
 export const river = sentAndReceived({
   name: 'River',
   size: 'amount',
   sellIsAfterFee: true,
-  fits: (names) => names.includes('tag') && names.filter(Boolean).length === 8,
+  fits: (names) => names.includes('tag') && !names.some((name) => KOINLY_COLUMNS.test(name)),
 });
 
 export const koinly = sentAndReceived({ name: 'Koinly', size: 'amount' });

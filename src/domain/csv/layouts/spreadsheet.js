@@ -1,9 +1,7 @@
-import { assetCode, isBitcoin, isMoney, quoteOfPair } from '../assets.js';
+import { assetCode, isBitcoin, isBitcoinUnit, isMoney, quoteOfPair } from '../assets.js';
 import { isBlank, isNonZero, unitOf } from '../numbers.js';
 import { skip, skipKind } from '../skips.js';
 import { tradeType } from './words.js';
-
-const isCoinUnit = (unit) => ['BTC', 'SATS'].includes(assetCode(unit));
 
 /** Matches one of `names`, alone or followed by a unit that `allows`, bracketed or not. */
 function withUnit(names, allows) {
@@ -15,6 +13,11 @@ function withUnit(names, allows) {
     const unit = match?.[1] ?? match?.[2] ?? '';
     return match && (!unit || allows(unit)) ? unit : undefined;
   };
+}
+
+function namesOtherCoin(amount) {
+  const ticker = /\d ?([A-Z]{3,5})$/.exec(amount)?.[1];
+  return ticker !== undefined && !isBitcoinUnit(ticker) && !isMoney(ticker);
 }
 
 const NEEDED = { date: ['date'], amount: ['btc'], price: ['price', 'total'] };
@@ -30,9 +33,9 @@ export const spreadsheet = {
     // Beside a column that is plainly the coins, a bare Amount is usually the money.
     btc: [
       /^(btc|sats|satoshis)(?: amount)?$/,
-      withUnit('btc amount|btc|quantity', isCoinUnit),
+      withUnit('btc amount|btc|quantity', isBitcoinUnit),
       /^amount ?[([]?(btc|sats)[)\]]?$/,
-      withUnit('amount', isCoinUnit),
+      withUnit('amount', isBitcoinUnit),
     ],
     price: withUnit('price per btc|btc price|price|rate', isMoney),
     total: withUnit('total|paid|spent', isMoney),
@@ -44,9 +47,8 @@ export const spreadsheet = {
     note: ['note', 'notes'],
   },
   read({ btc, price, total, fee, feeAsset, kind, currency, asset, units }) {
-    const coinUnit = unitOf(btc) || units.btc || 'BTC';
     const quote = quoteOfPair(asset);
-    const inBtc = isCoinUnit(coinUnit) && (!asset || isBitcoin(asset) || quote !== undefined);
+    const inBtc = !namesOtherCoin(btc) && (!asset || isBitcoin(asset) || quote !== undefined);
     const type = tradeType(kind);
     if (kind !== undefined && !type) return skipKind(kind, inBtc && isNonZero(btc));
     if (!inBtc) return skip('otherCoin');
@@ -62,7 +64,7 @@ export const spreadsheet = {
       type,
       currency: named || inHeader || inCells || 'USD',
       btc,
-      inSats: assetCode(coinUnit) === 'SATS',
+      inSats: assetCode(unitOf(btc) || units.btc) === 'SATS',
       value: total,
       price,
       fees: [{ amount: fee, asset: feeAsset || units.fee }],
