@@ -1,0 +1,45 @@
+import android from 'jest-expo/android/jest-preset.js';
+import ios from 'jest-expo/ios/jest-preset.js';
+
+// Packages that ship as ES modules or JSX, which Jest must compile first.
+const COMPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@?firebase',
+  '@reduxjs',
+  '@flyerhq',
+  '@jsamr',
+  '@noble',
+  '@scure',
+  'country-to-currency',
+  'd3-',
+  'internmap',
+  'immer',
+  'marked',
+  'github-slugger',
+  'nativewind',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const project = ({ watchPlugins, ...preset }) => ({
+  ...preset,
+  testMatch: ['<rootDir>/test/components/**/*.test.jsx'],
+  roots: ['<rootDir>/test/components'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${COMPILED_PACKAGES.join('|')})`,
+    ...preset.transformIgnorePatterns.slice(1),
+  ],
+  moduleNameMapper: {
+    '\\.css$': '<rootDir>/test/components/support/noStyles.js',
+    ...preset.moduleNameMapper,
+    '^@/(.*)$': '<rootDir>/src/$1',
+    '^zod$': '<rootDir>/node_modules/zod',
+  },
+  setupFilesAfterEnv: ['<rootDir>/test/components/support/nativeModules.js'],
+});
+
+export default { projects: [ios, android].map(project), testTimeout: 120_000 };
