@@ -14,8 +14,8 @@ export function createFeedCache(location) {
   return {
     /** Makes every feed due for a refresh and ends any rest. The last good values stay. */
     async expire() {
-      await deleteAll('feedHealth');
-      await changeAll('feeds', (ref) => ref.update({ triedAt: 0 }));
+      await changeAll('feedHealth', (ref) => ref.update({ rests: {} }));
+      await changeAll('feeds', (ref) => ref.update({ refreshAt: 0 }));
     },
     async forget() {
       await Promise.all(['feeds', 'feedHealth'].map(deleteAll));

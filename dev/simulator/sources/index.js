@@ -22,7 +22,7 @@ export const SOURCES = {
   gemini: ['api.gemini.com', gemini],
   bitfinex: ['api-pub.bitfinex.com', bitfinex],
   mempool: ['mempool.space', mempool],
-  blockstream: ['blockstream.info', esplora],
+  esplora: ['blockstream.info', esplora],
   blockchain: ['api.blockchain.info', blockchain],
   frankfurter: ['api.frankfurter.dev', frankfurter],
   ecb: ['www.ecb.europa.eu', ecb],
