@@ -11,6 +11,8 @@ export const settingsSlice = createSavedSlice({
     theme: z.enum(['system', 'light', 'dark']),
     userId: z.string().nullable(),
     onboarded: z.boolean(),
+    amountsHidden: z.boolean().default(false),
+    lastBackupAt: z.iso.datetime().nullable().default(null),
   }),
   initialState: {
     level: 'beginner',
@@ -18,6 +20,8 @@ export const settingsSlice = createSavedSlice({
     theme: 'system',
     userId: null,
     onboarded: false,
+    amountsHidden: false,
+    lastBackupAt: null,
   },
   reducers: {
     settingsChanged: (state, { payload }) => ({ ...state, ...payload }),
