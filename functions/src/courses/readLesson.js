@@ -1,0 +1,58 @@
+import { figureMark } from '@satlight/core/lessons';
+import { lexer, walkTokens } from 'marked';
+import path from 'node:path';
+import { z } from 'zod';
+
+import { countWords } from '../assistant/prose.js';
+import { ContentError, readMarkdown } from '../content/files.js';
+import { readFigure } from './readFigure.js';
+import { idSchema, readQuiz } from './readQuiz.js';
+
+const WORDS_PER_MINUTE = 180;
+const MINUTES_PER_FIGURE = 0.3;
+const MINUTES_PER_QUESTION = 0.25;
+
+const lessonFileSchema = z.strictObject({
+  title: z.string().min(1).max(34),
+  summary: z.string().min(1),
+  topics: z.array(idSchema).min(1),
+});
+
+/** The headings and glossary terms, by which a search finds the lesson. */
+function keywordsIn(tokens) {
+  const keywords = new Set();
+  walkTokens(tokens, ({ type, text }) => {
+    if (type === 'link' || (type === 'heading' && text !== 'Recap')) keywords.add(text);
+  });
+  return [...keywords];
+}
+
+export function readLesson(file) {
+  const { body: markdown, ...fields } = readMarkdown(file, lessonFileSchema);
+  const tokens = lexer(markdown);
+  const last = tokens.pop();
+  if (last?.lang !== 'quiz') throw new ContentError(file, 'it must end with its ```quiz block');
+  const quiz = readQuiz(file, last.text);
+
+  const figures = [];
+  const pieces = tokens.map((token) => {
+    const figure = readFigure(file, token);
+    return figure ? `${figureMark(figures.push(figure) - 1)}\n` : token.raw;
+  });
+  const body = pieces.join('').trim();
+  const minutes =
+    countWords(body) / WORDS_PER_MINUTE +
+    figures.length * MINUTES_PER_FIGURE +
+    quiz.length * MINUTES_PER_QUESTION;
+
+  return {
+    id: path.basename(file, '.md'),
+    ...fields,
+    keywords: keywordsIn(tokens),
+    minutes: Math.max(1, Math.round(minutes)),
+    questionIds: quiz.map(({ id }) => id),
+    body,
+    figures,
+    quiz,
+  };
+}
