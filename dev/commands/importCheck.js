@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 
 import { ImportProblem } from '../../src/domain/csv/ImportProblem.js';
 import { rowsIn } from '../../src/domain/csv/preview.js';
-import { MAX_FILE_BYTES, readTrades } from '../../src/domain/csv/readTrades.js';
+import { FILE_TOO_LARGE, MAX_FILE_BYTES, readTrades } from '../../src/domain/csv/readTrades.js';
 import { SetupError } from '../setup/setupError.js';
 
 const USAGE = 'Usage: npm run -s import:check -- [--day-first | --month-first] FILE...';
@@ -15,7 +15,7 @@ function readFile(name) {
   if (!existsSync(file) || statSync(file).isDirectory())
     throw new SetupError(`There is no file at ${file}.`);
   if (statSync(file).size > MAX_FILE_BYTES)
-    throw new ImportProblem('file too large', 'The file is over 10 MB.');
+    throw new ImportProblem('file too large', FILE_TOO_LARGE);
   return readFileSync(file, 'utf8');
 }
 

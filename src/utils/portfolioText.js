@@ -1,8 +1,11 @@
 import { code as findCurrency } from 'currency-codes';
+import { getLocales } from 'expo-localization';
 
 import { MAX_TRANSACTIONS } from '@/domain/ledger/transaction';
 
 import { format } from './format';
+
+export const DECIMAL_MARK = getLocales()[0].decimalSeparator === ',' ? ',' : '.';
 
 const WHOLE_FROM = 1_000_000;
 
@@ -13,6 +16,8 @@ export function exactMoney(amount, currency, options) {
 }
 
 export const wholeDollars = (usd) => format.money(usd, 'USD', { decimals: 0 });
+
+export const gainPercent = (percent) => format.percent(percent, { decimals: 2, signed: true });
 
 /** 1, -1, or 0 for an amount that shows as nothing. */
 export const directionOf = (amount) => Math.sign(Math.round(amount * 100));

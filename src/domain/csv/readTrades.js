@@ -15,6 +15,7 @@ import { readTable } from './table.js';
 import { numberCellsOf, tradeFigures } from './tradeFigures.js';
 
 export const MAX_FILE_BYTES = 10_000_000;
+export const FILE_TOO_LARGE = 'The file is over 10 MB, the most that Satlight reads.';
 
 // A file's dates are in its own time zone, where it may already be tomorrow.
 const FURTHEST_ZONE_MS = 14 * HOUR_MS;

@@ -2,7 +2,7 @@ import { SATS_PER_BTC } from '@satlight/core/money';
 import Big from 'big.js';
 
 import { MONEY_DECIMALS } from '../ledger/transaction.js';
-import { assetCode } from './assets.js';
+import { assetCode, isBitcoinUnit } from './assets.js';
 import { problemAt, unreadableCell } from './ImportProblem.js';
 import { isBlank, readNumber, unitOf } from './numbers.js';
 

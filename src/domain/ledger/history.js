@@ -2,8 +2,7 @@ import { fromUsd } from '@satlight/core/money';
 import { valueOn } from '@satlight/core/series';
 import { daysBetween, shiftDate } from '@satlight/core/time';
 
-import { toAmount, worthOf } from './exact.js';
-import { NOTHING_HELD } from './replay.js';
+import { figuresAt } from './replay.js';
 
 /** A day's closing price in a currency, or null if the close or the rate is not known. */
 export function closeOn(closes, date, currency, rateOf) {
@@ -11,23 +10,12 @@ export function closeOn(closes, date, currency, rateOf) {
   return usd ? fromUsd(usd, rateOf(currency, date)) : null;
 }
 
-function pointAt(date, { sats, cost, realised, spent }, price) {
-  const value = worthOf(sats, price);
-  return {
-    date,
-    sats,
-    value: toAmount(value),
-    cost: toAmount(cost),
-    spent: toAmount(spent),
-    gained: toAmount(value - cost + realised),
-  };
-}
-
 /**
  * A point for each of the `dayCount` days before today, from the eve of the first trade at the
  * earliest. A day on which BTC was held at an unknown price is left out.
  */
-export function pastPoints({ days, currency }, { closes, rateOf, today, dayCount }) {
+export function pastPoints(position, { closes, rateOf, today, dayCount }) {
+  const { days, currency } = position;
   if (days.length === 0) return [];
   const span = Math.min(dayCount, daysBetween(days[0].date, today) + 1);
   const points = [];
@@ -36,22 +24,23 @@ export function pastPoints({ days, currency }, { closes, rateOf, today, dayCount
   for (let ago = Math.max(span, 1); ago > 0; ago--) {
     const date = shiftDate(today, -ago);
     while (next < days.length && days[next].date <= date) next += 1;
-    const totals = days[next - 1] ?? NOTHING_HELD;
-    const price = totals.sats === 0 ? 0 : closeOn(closes, date, currency, rateOf);
-    if (price !== null) points.push(pointAt(date, totals, price));
+    const price = days[next - 1]?.sats > 0 ? closeOn(closes, date, currency, rateOf) : 0;
+    if (price !== null) points.push({ date, ...figuresAt(position, price, next - 1) });
   }
   return points;
 }
 
-export const pointNow = ({ days }, today, price) =>
-  pointAt(today, days.at(-1) ?? NOTHING_HELD, price);
+export const pointNow = (position, today, price) => ({
+  date: today,
+  ...figuresAt(position, price),
+});
 
 /**
  * What was gained between two points. Money put in is not gain, and money taken out is not loss.
  * The percentage is of the value at the start plus the money put in since.
  */
 export function gainBetween(start, end) {
-  const amount = end.gained - start.gained;
+  const amount = end.profit + end.realised - (start.profit + start.realised);
   const staked = start.value + (end.spent - start.spent);
   return { amount, pct: staked > 0 ? (100 * amount) / staked : null };
 }

@@ -41,14 +41,14 @@ export function replay(transactions, currency, rateOf) {
   return { currency, days, waiting };
 }
 
-export const NOTHING_HELD = { sats: 0, cost: 0n, realised: 0n, spent: 0n };
+const NOTHING_HELD = { sats: 0, cost: 0n, realised: 0n, spent: 0n };
 
 /**
  * A replayed position's figures at a price, in constant time. A figure is null if it needs a price
  * or a rate that is not known: a cost that left some trades out would show a false profit.
  */
-export function figuresAt({ currency, days, waiting }, price) {
-  const { sats, cost, realised } = days.at(-1) ?? NOTHING_HELD;
+export function figuresAt({ currency, days, waiting }, price, dayIndex = days.length - 1) {
+  const { sats, cost, realised, spent } = days[dayIndex] ?? NOTHING_HELD;
   const value = price === null ? null : worthOf(sats, price);
   const hasCost = waiting === 0;
   const profit = hasCost && value !== null ? toAmount(value - cost) : null;
@@ -62,5 +62,6 @@ export function figuresAt({ currency, days, waiting }, price) {
     profit,
     profitPct: profit !== null && cost > 0n ? (100 * profit) / toAmount(cost) : null,
     realised: hasCost ? toAmount(realised) : null,
+    spent: hasCost ? toAmount(spent) : null,
   };
 }

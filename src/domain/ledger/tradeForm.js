@@ -67,20 +67,36 @@ export const dayField = z.iso
   .refine((date) => date >= FIRST_DAY, 'Bitcoin began in January 2009.');
 
 /** Turns the form's fields into a trade. `mark` is the locale's decimal mark. */
-export const tradeFormSchema = ({ mark, latestDay }) =>
+export const tradeFormSchema = ({
+  mark,
+  latestDay,
+  tooLate = 'The date can’t be in the future.',
+}) =>
   tradeSchema
     .omit({ sats: true })
     .extend({
       amount: z.any().transform(readWith((amount) => readSats(amount, mark))),
       price: z.string().transform(readWith((text) => readMoney(text, 'price', mark))),
       fee: z.string().transform(readWith((text) => readMoney(text.trim() || '0', 'fee', mark))),
-      date: dayField.refine((date) => date <= latestDay, 'The date can’t be in the future.'),
+      date: dayField.refine((date) => date <= latestDay, tooLate),
       note: z
         .string()
         .trim()
         .max(MAX_NOTE_LENGTH, `Keep the note to ${MAX_NOTE_LENGTH} characters.`),
     })
-    .transform(({ amount, ...trade }) => ({ ...trade, sats: amount }));
+    .transform(({ amount, ...trade }) => ({
+      ...trade,
+      sats: amount,
+      dcaPlanId: trade.type === 'buy' ? trade.dcaPlanId : null,
+    }));
+
+export const BLANK_TRADE_FORM = {
+  type: 'buy',
+  amount: { unit: 'BTC', text: '' },
+  price: '',
+  fee: '',
+  note: '',
+};
 
 export const tradeFormValues = (
   { type, date, sats, price, fee, currency, dcaPlanId, note },

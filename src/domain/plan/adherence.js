@@ -1,7 +1,9 @@
+import { shiftDate } from '@satlight/core/time';
+
 import { figuresAt, replay } from '../ledger/replay.js';
 import { coversDay, isPausedOn, plannedBy } from './plan.js';
 
-export const buysOf = (plan, transactions) =>
+const buysOf = (plan, transactions) =>
   transactions.filter(({ type, dcaPlanId }) => type === 'buy' && dcaPlanId === plan.id);
 
 /** A plan's logged buys against what was planned. Dollars are null while a buy waits for a rate. */
@@ -9,6 +11,7 @@ export function progressOf(plan, transactions, rateOf, today) {
   const buys = buysOf(plan, transactions);
   const { sats, cost: loggedUsd } = figuresAt(replay(buys, 'USD', rateOf), null);
   const planned = plannedBy(plan, today);
+  const loggedDays = new Set(buys.map(({ date }) => date));
   const comparable = loggedUsd !== null && planned.plannedUsd > 0;
 
   return {
@@ -16,7 +19,9 @@ export function progressOf(plan, transactions, rateOf, today) {
     sats,
     loggedUsd,
     buyCount: buys.length,
-    loggedDays: new Set(buys.map(({ date }) => date)),
+    loggedDays,
+    // A pause or a new amount begins here, so that it never takes away a day already bought.
+    nextOpenDay: loggedDays.has(today) ? shiftDate(today, 1) : today,
     adherencePct: comparable ? (100 * loggedUsd) / planned.plannedUsd : null,
   };
 }

@@ -58,13 +58,17 @@ export const resumePlan = (plan, today) => ({
     .filter(({ from, resumed }) => from < resumed),
 });
 
-export const endPlan = (plan, lastDay) => ({ ...plan, endDate: plan.endDate ?? lastDay });
+/** Ends the running plan. One that ends before its first day leaves no record. */
+export const endRunningPlan = (plans, lastDay) =>
+  plans
+    .map((plan) => ({ ...plan, endDate: plan.endDate ?? lastDay }))
+    .filter(({ startDate, endDate }) => startDate <= endDate);
 
-/** Adds a plan. One that is still running ends, by the eve of the new one at the latest. */
+/** Adds a plan. One that is still running ends today, or on the eve of the new one if that is sooner. */
 export function startPlan(plans, { id, dailyUsd, startDate }, today) {
   const lastDay = earlier(today, shiftDate(startDate, -1));
   return [
-    ...plans.map((plan) => endPlan(plan, lastDay)),
+    ...endRunningPlan(plans, lastDay),
     { id, dailyUsd, startDate, endDate: null, pauses: [] },
   ];
 }

@@ -1,6 +1,6 @@
 import { useSettings } from '@/hooks/useSettings';
 import { format } from '@/utils/format';
-import { exactMoney } from '@/utils/portfolioText';
+import { exactMoney, wholeDollars } from '@/utils/portfolioText';
 
 const mask = () => '••••';
 
@@ -12,5 +12,6 @@ export function useAmounts() {
     toggle: () => change({ amountsHidden: !hidden }),
     btc: hidden ? () => `${mask()} BTC` : format.btc,
     money: hidden ? mask : exactMoney,
+    dollars: hidden ? mask : wholeDollars,
   };
 }

@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import {
+  AsOf,
+  Card,
+  Divider,
+  Resource,
+  Segmented,
+  Skeleton,
+  Stat,
+  StatRow,
+  Text,
+} from '@/components/ui';
+import { gainBetween } from '@/domain/ledger/history';
+import { useAmounts } from '@/hooks/portfolio/useAmounts';
+import { usePortfolioHistory } from '@/hooks/portfolio/usePortfolioHistory';
+import { format } from '@/utils/format';
+import { gainPercent, toneOf } from '@/utils/portfolioText';
+
+import { ProfitBadge } from './ProfitBadge';
+import { ValueChart, ValueLegend } from './ValueChart';
+
+const CHART_HEIGHT = 120;
+const PERIODS = { '1W': 'past week', '1M': 'past month', '1Y': 'past year', ALL: 'all time' };
+const RANGES = Object.keys(PERIODS).map((value) => ({ value, title: value }));
+
+/** The holdings and their value: now, or on the day under the crosshair. */
+function Headline({ figures, date, quote }) {
+  const { btc, money } = useAmounts();
+
+  return (
+    <View className="gap-1">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+        <Text variant="detail" figure>
+          {btc(figures.sats)}
+        </Text>
+        {date ? (
+          <Text variant="detail" weight="bold">
+            {format.date(date)}
+          </Text>
+        ) : (
+          <AsOf resource={quote} />
+        )}
+      </View>
+      {quote.status === 'loading' ? (
+        <Skeleton className="h-11 w-44" />
+      ) : (
+        <Text variant={figures.value < 1e8 ? 'display' : 'title'} figure>
+          {money(figures.value, figures.currency)}
+        </Text>
+      )}
+      <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-2">
+        <ProfitBadge figures={figures} />
+        {date ? (
+          <Text variant="caption" figure>
+            Cost {money(figures.cost, figures.currency)}
+          </Text>
+        ) : (
+          <ValueLegend />
+        )}
+      </View>
+    </View>
+  );
+}
+
+function RangeGain({ period, gain, currency }) {
+  const { money } = useAmounts();
+  return (
+    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
+      <Text variant="detail">Total gain, {period}</Text>
+      <Text variant="detail" weight="bold" tone={toneOf(gain.amount)} figure>
+        {money(gain.amount, currency, { signed: true })} ({gainPercent(gain.pct)})
+      </Text>
+    </View>
+  );
+}
+
+export function SummaryCard({ portfolio }) {
+  const { figures, text, quote } = portfolio;
+  const [range, setRange] = useState('ALL');
+  const [scrubbed, setScrubbed] = useState(null);
+  const { closes, points } = usePortfolioHistory(portfolio, range);
+  const point = points[scrubbed];
+  const gain =
+    points.length > 1 && figures.profit !== null && gainBetween(points[0], points.at(-1));
+
+  return (
+    <Card className="gap-3">
+      <Headline figures={{ ...figures, ...point }} date={point?.date} quote={quote} />
+      <Resource
+        bare
+        ownAsOf
+        of={quote.data ? closes : quote}
+        what={quote.data ? 'past prices' : 'the price'}
+        skeleton={<Skeleton style={{ height: CHART_HEIGHT }} />}
+      >
+        {() => (
+          <ValueChart
+            label={`Value against cost, ${PERIODS[range]}. Now worth ${text.value}, at a cost of ${text.cost}.`}
+            height={CHART_HEIGHT}
+            points={points}
+            activeIndex={point ? scrubbed : null}
+            onScrub={setScrubbed}
+          />
+        )}
+      </Resource>
+      <Segmented label="Range" options={RANGES} value={range} onChange={setRange} />
+      {gain && <RangeGain period={PERIODS[range]} gain={gain} currency={figures.currency} />}
+      <Divider />
+      <StatRow>
+        <Stat label="Cost basis" value={text.cost} />
+        <Stat label="Average cost" value={text.averageCost} />
+        <Stat label="Realised" value={text.realised} tone={toneOf(figures.realised)} />
+      </StatRow>
+    </Card>
+  );
+}

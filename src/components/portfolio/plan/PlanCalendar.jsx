@@ -1,0 +1,134 @@
+import { clsx } from 'clsx';
+import { getCalendars } from 'expo-localization';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { monthOf, weekEndingOn, weeksOf } from '@/domain/plan/calendar';
+import { format } from '@/utils/format';
+
+import { logPlanBuy } from '../routes';
+
+// Expo counts from Sunday as 1. Some browsers do not say, and there the week starts on Monday.
+const FIRST_WEEKDAY = (getCalendars()[0].firstWeekday ?? 2) - 1;
+
+const MARKS = {
+  logged: { box: 'bg-upTint', tone: 'up', icon: 'checkmark', words: 'logged' },
+  due: {
+    box: 'border border-brand bg-tint',
+    tone: 'brand',
+    icon: 'add',
+    words: 'log a buy',
+    loggable: true,
+  },
+  missed: {
+    box: 'bg-tint',
+    tone: 'brand',
+    icon: 'remove',
+    words: 'missed, log a buy',
+    loggable: true,
+  },
+  paused: { box: 'bg-goldTint', tone: 'gold', icon: 'pause', words: 'paused' },
+  outside: { box: '', tone: 'soft', words: 'not a plan day' },
+};
+
+function Day({ date, mark, children }) {
+  const label = `${format.date(date, 'weekdayAndDay')}, ${mark.words}`;
+  const className = 'min-h-11 flex-1 items-center justify-center gap-1';
+  return mark.loggable ? (
+    <Touchable label={label} className={className} onPress={() => logPlanBuy(date)}>
+      {children}
+    </Touchable>
+  ) : (
+    <View accessible role="img" aria-label={label} className={className}>
+      {children}
+    </View>
+  );
+}
+
+/** The last seven days. `markOf(date)` names each day's mark. */
+export function PlanWeek({ today, markOf }) {
+  return (
+    <View className="-mx-2 flex-row">
+      {weekEndingOn(today).map((date) => {
+        const mark = MARKS[markOf(date)];
+        return (
+          <Day key={date} date={date} mark={mark}>
+            <View
+              className={clsx(
+                'h-9 w-9 items-center justify-center rounded-full',
+                mark.box || 'border border-line',
+              )}
+            >
+              {mark.icon && <Icon name={mark.icon} size={18} tone={mark.tone} />}
+            </View>
+            <Text variant="caption">{format.date(date, 'weekdayInitial')}</Text>
+          </Day>
+        );
+      })}
+    </View>
+  );
+}
+
+function MonthDay({ date, mark }) {
+  return (
+    <Day date={date} mark={mark}>
+      <View className={clsx('h-9 w-9 items-center justify-center rounded-full', mark.box)}>
+        <Text variant="detail" weight="bold" tone={mark.tone} figure maxFontSizeMultiplier={1.2}>
+          {format.number(Number(date.slice(-2)))}
+        </Text>
+        <View className="-mt-1 h-2.5">
+          {mark.icon && <Icon name={mark.icon} size={10} tone={mark.tone} />}
+        </View>
+      </View>
+    </Day>
+  );
+}
+
+/** A month at a time, from the plan's first to this one. */
+export function PlanMonths({ startDate, today, markOf }) {
+  const [month, setMonth] = useState(monthOf(today));
+  const weeks = weeksOf(month, FIRST_WEEKDAY);
+
+  return (
+    <View className="-mx-2">
+      <View className="flex-row items-center justify-between">
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          variant="plain"
+          disabled={month <= startDate}
+          onPress={() => setMonth(monthOf(month, -1))}
+        />
+        <Text weight="bold" aria-live="polite">
+          {format.date(month, 'month')}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          variant="plain"
+          disabled={month >= monthOf(today)}
+          onPress={() => setMonth(monthOf(month, 1))}
+        />
+      </View>
+      <View aria-hidden className="flex-row">
+        {weeks[0].map((date) => (
+          <Text key={date} variant="caption" className="flex-1 text-center">
+            {format.date(date, 'weekdayInitial')}
+          </Text>
+        ))}
+      </View>
+      {weeks.map((week) => (
+        <View key={week[0]} className="flex-row">
+          {week.map((date) =>
+            monthOf(date) === month ? (
+              <MonthDay key={date} date={date} mark={MARKS[markOf(date)]} />
+            ) : (
+              <View key={date} className="flex-1" />
+            ),
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}

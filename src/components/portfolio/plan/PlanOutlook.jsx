@@ -1,0 +1,106 @@
+import { useMemo, useState } from 'react';
+import { View } from 'react-native';
+
+import { BarChart } from '@/components/charts';
+import {
+  Card,
+  Resource,
+  SectionTitle,
+  Segmented,
+  Skeleton,
+  Stat,
+  StatRow,
+  Text,
+} from '@/components/ui';
+import { pointNow } from '@/domain/ledger/history';
+import { lookBack, OUTLOOK_YEARS, project } from '@/domain/plan/outlook';
+import { useAmounts } from '@/hooks/portfolio/useAmounts';
+import { useToday } from '@/hooks/useClock';
+import { useAsset, useQuote } from '@/hooks/useMarket';
+import { countOf } from '@/utils/format';
+
+import { ProfitBadge } from '../ProfitBadge';
+import { ValueChart, ValueLegend } from '../ValueChart';
+
+const SPANS = OUTLOOK_YEARS.map((value) => ({ value, title: countOf(value, 'year') }));
+const BARS_A_YEAR = { 1: 12, 3: 4, 5: 4 };
+const LOADING = <Skeleton className="h-36" />;
+
+export function Projection({ dailyUsd }) {
+  const [years, setYears] = useState(3);
+  const { dollars, btc } = useAmounts();
+  const quote = useQuote();
+  const { putInUsd, sats } = project(dailyUsd, years, quote.data?.priceUsd);
+  const length = years * BARS_A_YEAR[years];
+  const shares = Array.from({ length }, (_, index) => (index + 1) / length);
+
+  return (
+    <Card className="gap-3">
+      <SectionTitle title="If you keep going" note="At today’s price, not a forecast" />
+      <Segmented label="Years ahead" options={SPANS} value={years} onChange={setYears} />
+      <StatRow>
+        <Stat label="You would put in" value={dollars(putInUsd)} />
+        <Stat label="You would add" value={btc(sats, { decimals: 4 })} />
+      </StatRow>
+      <Resource bare of={quote} what="the price" skeleton={<Skeleton className="h-24" />}>
+        {() => (
+          <BarChart
+            label={`Money put in grows evenly to ${dollars(putInUsd)} over ${countOf(years, 'year')}.`}
+            height={96}
+            values={shares}
+            toneOf={() => 'brand'}
+            opacityOf={(share) => 0.25 + 0.75 * share}
+            xLabels={['Now', `In ${countOf(years, 'year')}`]}
+          />
+        )}
+      </Resource>
+    </Card>
+  );
+}
+
+function PastResult({ dailyUsd, years, closes }) {
+  const today = useToday();
+  const { dollars, btc } = useAmounts();
+  const price = useQuote().data?.priceUsd ?? closes.values.at(-1);
+  const past = useMemo(
+    () => lookBack(dailyUsd, years, closes, today),
+    [dailyUsd, years, closes, today],
+  );
+  if (!past) return <Text tone="soft">Prices don’t go back that far yet.</Text>;
+
+  const now = pointNow(past.position, today, price);
+  return (
+    <>
+      <StatRow>
+        <Stat label="Put in" value={dollars(past.putInUsd)} />
+        <Stat label="Gathered" value={btc(now.sats, { decimals: 4 })} />
+        <Stat label="Worth now" value={dollars(now.value)} />
+      </StatRow>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <ProfitBadge short figures={now} />
+        <ValueLegend />
+      </View>
+      <ValueChart
+        label={`${dollars(past.putInUsd)} put in over ${countOf(years, 'year')} would be worth ${dollars(now.value)}.`}
+        height={110}
+        points={[...past.points, now]}
+      />
+      <Text variant="caption">
+        Bought at each day’s close, with no fees. The past doesn’t tell you what comes next.
+      </Text>
+    </>
+  );
+}
+
+export function LookBack({ dailyUsd }) {
+  const [years, setYears] = useState(3);
+  return (
+    <Card className="gap-3">
+      <SectionTitle title="If you had started earlier" note="A look back" />
+      <Segmented label="Years back" options={SPANS} value={years} onChange={setYears} />
+      <Resource bare of={useAsset('bitcoin')} what="past prices" skeleton={LOADING}>
+        {(closes) => <PastResult dailyUsd={dailyUsd} years={years} closes={closes} />}
+      </Resource>
+    </Card>
+  );
+}

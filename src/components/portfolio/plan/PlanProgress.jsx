@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, Card, ProgressRing, Stat, StatRow, Text } from '@/components/ui';
+import { markOf } from '@/domain/plan/adherence';
+import { useAmounts } from '@/hooks/portfolio/useAmounts';
+import { useToday } from '@/hooks/useClock';
+import { countOf, format } from '@/utils/format';
+
+import { logPlanBuy } from '../routes';
+import { PlanMonths, PlanWeek } from './PlanCalendar';
+
+export function PlanHero({ plan, progress: { activeDays, pausedDays, adherencePct } }) {
+  const today = useToday();
+  const { dollars } = useAmounts();
+
+  return (
+    <Card variant="feature" className="min-h-[108px] flex-row items-center gap-3">
+      <View className="flex-1">
+        <Text variant="eyebrow" tone="onFeatureSoft">
+          {plan.startDate > today ? 'Starts' : 'Since'} {format.date(plan.startDate)}
+        </Text>
+        <Text variant="heading" tone="onFeature">
+          {dollars(plan.dailyUsd)}{' '}
+          <Text weight="bold" tone="onFeature" className="tracking-normal">
+            a day
+          </Text>
+        </Text>
+        <Text variant="detail" tone="onFeatureSoft">
+          {countOf(activeDays, 'active day')}
+          {pausedDays > 0 && ` · ${format.number(pausedDays)} paused`}
+        </Text>
+      </View>
+      {adherencePct !== null && <ProgressRing onFeature label="Adherence" percent={adherencePct} />}
+    </Card>
+  );
+}
+
+function Balance({ plannedUsd, loggedUsd }) {
+  const { dollars } = useAmounts();
+  if (loggedUsd === null) return <Stat label="Waiting for" value="A rate" />;
+
+  const ahead = Math.round(loggedUsd - plannedUsd);
+  if (ahead === 0) return <Stat label="Standing" value="On track" tone="up" />;
+  return (
+    <Stat
+      label={ahead > 0 ? 'Ahead by' : 'Behind by'}
+      value={dollars(Math.abs(ahead))}
+      tone={ahead > 0 ? 'up' : 'gold'}
+    />
+  );
+}
+
+export function PlanProgress({ plan, progress }) {
+  const today = useToday();
+  const { dollars, btc } = useAmounts();
+  const [byMonth, setByMonth] = useState(false);
+  const markOn = (date) => markOf(plan, progress.loggedDays, date, today);
+  const Calendar = byMonth ? PlanMonths : PlanWeek;
+
+  return (
+    <Card flush className="gap-3 px-4 pb-1 pt-4">
+      <StatRow>
+        <Stat label="Planned to date" value={dollars(progress.plannedUsd)} />
+        <Stat label="Logged" value={dollars(progress.loggedUsd)} />
+        <Balance {...progress} />
+      </StatRow>
+      <Calendar startDate={plan.startDate} today={today} markOf={markOn} />
+      {markOn(today) === 'due' && (
+        <Button title="Log today’s buy" onPress={() => logPlanBuy(today)} />
+      )}
+      <View className="-mt-2 flex-row items-center justify-between gap-3">
+        <Text variant="detail" figure className="shrink">
+          {countOf(progress.buyCount, 'buy')} · {btc(progress.sats)}
+        </Text>
+        <Button
+          title="Calendar"
+          variant="link"
+          size="small"
+          aria-expanded={byMonth}
+          iconAfter={byMonth ? 'chevron-up' : 'chevron-down'}
+          onPress={() => setByMonth(!byMonth)}
+        />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,10 @@
+import { router } from 'expo-router';
+
+export const openPlan = () => router.navigate('/plan');
+export const openImport = () => router.navigate('/import');
+export const addTransaction = () => router.navigate('/transaction');
+export const editTransaction = (id) =>
+  router.navigate({ pathname: '/transaction', params: { id } });
+
+/** The day goes in the fragment, the one part of an address that a browser never sends. */
+export const logPlanBuy = (date) => router.navigate(`/transaction#${date}`);

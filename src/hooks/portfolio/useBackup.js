@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+
+import { useSettings } from '@/hooks/useSettings';
+import { useToast } from '@/hooks/useToast';
+import { pickTextFile } from '@/services/pickTextFile';
+import { readBackup, selectBackedUp, writeBackup } from '@/store/backup';
+import { dataRestored } from '@/store/savedSlice';
+import { saveNow } from '@/store/saving';
+
+import { useFileOffer } from './useFileOffer';
+
+export function useBackup() {
+  const store = useStore();
+  const { lastBackupAt, change } = useSettings();
+  const offer = useFileOffer();
+
+  async function backUp() {
+    const createdAt = new Date().toISOString();
+    if (await offer('backup', 'json', writeBackup(store.getState(), createdAt)))
+      change({ lastBackupAt: createdAt });
+  }
+  return { lastBackupAt, backUp };
+}
+
+/** `chosen` is the checked file that waits for the user's go-ahead, or its `{ problem }`. */
+export function useRestore() {
+  const { dispatch, getState } = useStore();
+  const showToast = useToast();
+  const [chosen, setChosen] = useState(null);
+
+  async function choose() {
+    const file = await pickTextFile();
+    if (file) setChosen(file.problem ? file : readBackup(file.text, getState()));
+  }
+
+  async function restore() {
+    const before = selectBackedUp(getState());
+    const undo = { title: 'Undo', onPress: () => dispatch(dataRestored(before)) };
+    setChosen(null);
+    dispatch(dataRestored(chosen.states));
+    if (await dispatch(saveNow())) showToast({ message: 'Backup restored', action: undo });
+  }
+  return { chosen, choose, restore, cancel: () => setChosen(null) };
+}

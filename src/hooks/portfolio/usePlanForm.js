@@ -1,0 +1,29 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { planFormSchema } from '@/domain/plan/planForm';
+import { haptics } from '@/utils/haptics';
+import { DECIMAL_MARK } from '@/utils/portfolioText';
+
+import { usePlanActions } from './usePlans';
+
+const schema = planFormSchema({ mark: DECIMAL_MARK });
+
+/** The form that starts a plan. `dailyUsd` is the amount typed so far, once it is a valid one. */
+export function usePlanForm(startDate) {
+  const { start } = usePlanActions();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(schema),
+    mode: 'onChange',
+    defaultValues: { dailyUsd: '', startDate },
+  });
+
+  return {
+    control,
+    dailyUsd: schema.shape.dailyUsd.safeParse(useWatch({ control, name: 'dailyUsd' })).data,
+    save: handleSubmit((fields) => {
+      haptics.success();
+      start(fields);
+    }),
+  };
+}
