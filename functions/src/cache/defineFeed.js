@@ -3,7 +3,6 @@ import { setTimeout as delay } from 'node:timers/promises';
 
 import { now } from '../clock.js';
 import { createAsker } from '../feeds/ask.js';
-import { db } from '../firebase.js';
 import { createFeedStore } from './feedStore.js';
 import { isTrusted, memoryEntry, trust } from './memory.js';
 import { fromPages } from './pages.js';
@@ -18,7 +17,7 @@ const LONGEST_WAIT_MS = 8500;
  * there has never been one. One request refreshes a feed that is due. The others get the saved
  * value at once, or wait if there is none.
  *
- * `refresh(ask, saved)` returns the new value or throws. A list that could outgrow one document
+ * `refresh(ask, saved)` resolves to the new value or rejects. A list that could outgrow one document
  * gives `pageOf(item)`, which must keep neighbours together.
  */
 export function defineFeed({ key, periodMs, pageOf, refresh }) {
@@ -47,19 +46,16 @@ export function defineFeed({ key, periodMs, pageOf, refresh }) {
   async function renew(entry) {
     const { record, saved } = entry;
     const sources = await trackSources();
-    const batch = db().batch();
-    let renewed;
-    try {
-      renewed = store.saveValue(batch, record, await refresh(createAsker(sources), saved?.value));
-    } catch (error) {
-      logger.warn('Feed not refreshed', { feed: key, reason: error.message });
-      renewed = store.saveFailure(batch, record);
-    }
-    sources.save(batch);
-    await batch.commit();
-    // A look at Firestore that began before the commit must not land after it.
+    const renewed = await refresh(createAsker(sources), saved?.value).then(
+      (value) => store.saveValue(record, value, sources),
+      (error) => {
+        logger.warn('Feed not refreshed', { feed: key, reason: error.message });
+        return store.saveFailure(record, sources);
+      },
+    );
+    // A look at Firestore that began before the save must not land after it.
     await entry.opening;
-    remember(entry, renewed);
+    if (renewed) remember(entry, renewed);
   }
 
   async function update(entry) {

@@ -28,28 +28,34 @@ export function createFeedStore({ key, periodMs, pageOf }) {
     };
   }
 
-  function release(batch, record, changes) {
-    batch.set(ref(), { ...changes, leased: false }, { merge: true });
-    return { ...record, ...changes, leased: false };
+  /** Ends a lease with the changes that `write(batch)` returns. Null if the lease was lost. */
+  async function release(record, write) {
+    const current = await ref().get();
+    // A holder that overran must not overwrite what the next one saved.
+    if (current.get('refreshAt') !== record.refreshAt) return null;
+    const batch = db().batch();
+    const next = { ...record, ...write(batch), leased: false };
+    const pages = next.pages.map(({ id, hash }) => ({ id, hash }));
+    await batch.update(ref(), { ...next, pages }, { lastUpdateTime: current.updateTime }).commit();
+    return next;
   }
 
-  function saveValue(batch, record, value) {
-    const pages = toPages(value, pageOf);
-    const changes = {
-      at: isoTime(now()),
-      pages: writePages(batch, key, pages, record.pages),
-      refreshAt: now() + periodMs,
-      failures: 0,
-    };
-    return { ...release(batch, record, changes), pages };
-  }
+  const saveValue = (record, value, sources) =>
+    release(record, (batch) => {
+      const pages = toPages(value, pageOf);
+      writePages(batch, key, pages, record.pages);
+      sources.save(batch);
+      return { at: isoTime(now()), pages, refreshAt: now() + periodMs, failures: 0 };
+    });
 
   /** The value and its time stay. A slow feed is tried again before its period is over. */
-  function saveFailure(batch, record) {
-    const { failures = 0 } = record;
-    const waitMs = Math.min(periodMs, FIRST_RETRY_MS * 2 ** failures);
-    return release(batch, record, { refreshAt: now() + waitMs, failures: failures + 1 });
-  }
+  const saveFailure = (record, sources) =>
+    release(record, (batch) => {
+      const { failures = 0 } = record;
+      const waitMs = Math.min(periodMs, FIRST_RETRY_MS * 2 ** failures);
+      sources.save(batch);
+      return { refreshAt: now() + waitMs, failures: failures + 1 };
+    });
 
   return { open, saveValue, saveFailure };
 }

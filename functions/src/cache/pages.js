@@ -43,7 +43,7 @@ export function readPages(key, listed, held) {
   );
 }
 
-/** Adds to a batch the writes that turn the `held` pages into `pages`, and returns their list. */
+/** Adds to a batch the writes that turn the `held` pages into `pages`. */
 export function writePages(batch, key, pages, held) {
   for (const { id, hash, content } of pages.filter((page) => !findSame(held, page))) {
     batch.set(pageRef(key, id), { hash, json: JSON.stringify(content) });
@@ -51,5 +51,4 @@ export function writePages(batch, key, pages, held) {
   for (const { id } of held.filter((old) => !pages.some((page) => page.id === old.id))) {
     batch.delete(pageRef(key, id));
   }
-  return pages.map(({ id, hash }) => ({ id, hash }));
 }

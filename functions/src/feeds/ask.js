@@ -1,9 +1,9 @@
 import * as logger from 'firebase-functions/logger';
 
-import { createGet, RateLimitError } from './request.js';
-import { isEnabled } from './settings.js';
+import { RateLimitError } from './rateLimitError.js';
+import { createGet } from './request.js';
+import { feedSettings, isEnabled } from './settings.js';
 
-const CALL_MS = 4000;
 // The app gives up after 10 s, so a source and all its fall-backs must be done before that.
 const FALL_BACKS_MS = 8000;
 
@@ -16,7 +16,8 @@ export function createAsker(health) {
   const usable = (sources) =>
     sources.filter((source) => isEnabled(source) && !health.isResting(source.id));
 
-  async function attempt(source, method, args, limitMs) {
+  async function attempt(source, method, args, shareMs = Infinity) {
+    const limitMs = Math.min(feedSettings().FEED_CALL_SECONDS * 1000, shareMs);
     try {
       const get = createGet(source, AbortSignal.timeout(Math.max(0, Math.floor(limitMs))));
       const value = await source[method](get, ...args);
@@ -39,7 +40,7 @@ export function createAsker(health) {
     const queue = usable(sources);
     for (const source of queue) {
       const shareMs = (deadline - performance.now()) / (source === queue.at(-1) ? 1 : 2);
-      const answer = await attempt(source, method, args, Math.min(CALL_MS, shareMs));
+      const answer = await attempt(source, method, args, shareMs);
       if (answer) return answer;
     }
     throw new Error('No source answered');
@@ -47,7 +48,7 @@ export function createAsker(health) {
 
   /** Asks all the sources at once, and keeps whichever answer. */
   async function all(sources, method, ...args) {
-    const asked = usable(sources).map((source) => attempt(source, method, args, CALL_MS));
+    const asked = usable(sources).map((source) => attempt(source, method, args));
     const answers = (await Promise.all(asked)).filter(Boolean);
     if (answers.length === 0) throw new Error('No source answered');
     return answers;

@@ -49,7 +49,7 @@ function readEntry(entry) {
   const link = data.link.find(({ rel = 'alternate' }) => rel === 'alternate');
   const url = cleanLink(decodeXML(link?.href ?? link?.text ?? ''));
   const time = Date.parse((data.pubDate ?? data.published ?? data.updated)?.trim());
-  if (!url || Number.isNaN(time)) return [];
+  if (!url || !(time > 0)) return [];
   return {
     title: data.title.slice(0, MAX_TITLE_LENGTH),
     url,

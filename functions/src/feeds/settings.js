@@ -1,11 +1,21 @@
 import { z } from 'zod';
 
 import { commaList, defineSettings } from '../settings.js';
+import { SOURCES } from './sources/index.js';
+
+const settingOf = ({ id }, name) => `FEED_${id.toUpperCase()}_${name}`;
+
+const sourceSettings = SOURCES.flatMap((source) => [
+  [settingOf(source, 'URL'), z.url().default(source.origin)],
+  [settingOf(source, 'USER_AGENT'), z.string().default(source.userAgent ?? 'Satlight/1.0')],
+]);
 
 export const feedSettings = defineSettings({
   FEEDS_URL: z.url().optional(),
-  FEED_SOURCES: commaList.optional(),
+  FEED_SOURCES: commaList.pipe(z.array(z.enum(SOURCES.map(({ id }) => id)))).optional(),
+  FEED_CALL_SECONDS: z.coerce.number().positive().max(8).default(4),
   FUNCTIONS_EMULATOR: z.stringbool().default(false),
+  ...Object.fromEntries(sourceSettings),
 });
 
 /** A local run is personal use and may read every source. A deployed server reads those listed. */
@@ -14,21 +24,10 @@ export function isEnabled({ id }) {
   return FEED_SOURCES?.includes(id) ?? (FUNCTIONS_EMULATOR || FEEDS_URL !== undefined);
 }
 
-/** The reader of one source's address and User-Agent, which an operator can change. */
-export function defineSourceSettings({ id, origin, userAgent = 'Satlight/1.0' }) {
-  const urlName = `FEED_${id.toUpperCase()}_URL`;
-  const agentName = `FEED_${id.toUpperCase()}_USER_AGENT`;
-  const settings = defineSettings({
-    [urlName]: z.url().default(origin),
-    [agentName]: z.string().default(userAgent),
-  });
-
-  return () => {
-    const { FEEDS_URL } = feedSettings();
-    const base = (FEEDS_URL ?? settings()[urlName]).replace(/\/$/, '');
-    return {
-      baseUrl: FEEDS_URL ? `${base}/${new URL(origin).host}` : base,
-      userAgent: settings()[agentName],
-    };
-  };
+export function baseUrlOf(source) {
+  const { FEEDS_URL, [settingOf(source, 'URL')]: ownUrl } = feedSettings();
+  const base = (FEEDS_URL ?? ownUrl).replace(/\/$/, '');
+  return FEEDS_URL ? `${base}/${new URL(source.origin).host}` : base;
 }
+
+export const userAgentOf = (source) => feedSettings()[settingOf(source, 'USER_AGENT')];

@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { candlesWithin } from '../candleWindows.js';
 import { closesFromCandles } from '../closesFromCandles.js';
 import { nonNegative, positive, readJson, row, unixTime } from '../parse.js';
-import { RateLimitError } from '../request.js';
+import { RateLimitError } from '../rateLimitError.js';
 
 const PAIRS = { bitcoin: 'XBTUSD', gold: 'PAXGUSD' };
 

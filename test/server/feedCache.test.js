@@ -1,0 +1,117 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
+import { createServer } from 'node:http';
+import { test } from 'node:test';
+
+import { adapters } from '../../functions/src/adapters.js';
+import { defineFeed } from '../../functions/src/cache/defineFeed.js';
+import { memory } from '../../functions/src/cache/memory.js';
+import { getQuote } from '../../functions/src/market/quote.js';
+import { useBackend } from '../support/backend.js';
+
+// These run the cache in this process, with the memory that a deployed instance has.
+const { db } = await useBackend();
+
+const PERIOD_MS = 600_000;
+let time = Date.parse('2026-01-05');
+adapters.clock = { now: () => time };
+
+const startAnotherInstance = () => memory.clear();
+
+/** A feed whose refreshes are answered by hand, through the `answer` that `begin` resolves to. */
+function manualFeed(options) {
+  const key = randomUUID();
+  const asked = new EventEmitter();
+  const refresh = () => new Promise((answer) => assert.ok(asked.emit('refresh', answer)));
+  const read = defineFeed({ key, periodMs: PERIOD_MS, refresh, ...options });
+
+  async function begin() {
+    const reading = read();
+    const [resolve] = await once(asked, 'refresh');
+    return function answer(value) {
+      resolve(value);
+      return reading;
+    };
+  }
+  return { key, read, begin, refreshTo: async (value) => (await begin())(value) };
+}
+
+test('a fresh value is served from memory, as the same object', async () => {
+  const { key, read, refreshTo } = manualFeed();
+  const first = await refreshTo('one');
+  await db.doc(`feeds/${key}`).delete();
+  assert.equal(await read(), first);
+});
+
+test('while one request refreshes, the others get the saved value at once', async () => {
+  const { read, begin, refreshTo } = manualFeed();
+  const old = await refreshTo('old');
+  time += PERIOD_MS;
+  const answer = await begin();
+  assert.deepEqual(await read(), old);
+  startAnotherInstance();
+  assert.deepEqual(await read(), old);
+
+  const fresh = await answer('new');
+  time += 1000;
+  assert.deepEqual([fresh.value, await read()], ['new', fresh]);
+});
+
+test('with nothing saved, the others wait for that request', async () => {
+  const { read, begin } = manualFeed();
+  const answer = await begin();
+  startAnotherInstance();
+  const waiting = read();
+  await answer('first');
+  time += 1000;
+  assert.equal((await waiting).value, 'first');
+});
+
+test('a lease that runs out passes on, and its late holder overwrites nothing', async () => {
+  const { read, begin, refreshTo } = manualFeed();
+  await refreshTo('old');
+  time += PERIOD_MS;
+  const answerLate = await begin();
+  time += 20_000;
+  startAnotherInstance();
+  await refreshTo('new');
+  await answerLate('late');
+  startAnotherInstance();
+  assert.equal((await read()).value, 'new');
+});
+
+test('only the pages that changed are written', async () => {
+  const { key, read, refreshTo } = manualFeed({ pageOf: (number) => Math.floor(number / 10) });
+  const page = (id) => db.doc(`feedPages/${key}:${id}`).get();
+  await refreshTo([1, 11, 12, 21]);
+  const before = await page(1);
+  time += PERIOD_MS;
+  await refreshTo([11, 12, 21, 22]);
+
+  assert.equal((await page(0)).exists, false);
+  assert.deepEqual((await page(1)).updateTime, before.updateTime);
+  startAnotherInstance();
+  assert.deepEqual((await read()).value, [11, 12, 21, 22]);
+});
+
+test('one wild price and one error page neither set nor break the quote', async (t) => {
+  const bodies = {
+    'api.exchange.coinbase.com': '{"last":"70000","open":"70000"}',
+    'api.kraken.com': '{"error":[],"result":{"XXBTZUSD":{"c":["70100"]}}}',
+    'www.bitstamp.net': '{"last":"70300","open_24":"70300"}',
+    'api.gemini.com': '{"close":"31000","open":"70000"}',
+    'api-pub.bitfinex.com': '<html>Bad gateway</html>',
+  };
+  const exchanges = createServer((req, res) => res.end(bodies[req.url.split('/')[1]]));
+  await once(exchanges.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => exchanges.close());
+  process.env.FEEDS_URL = `http://127.0.0.1:${exchanges.address().port}`;
+
+  assert.deepEqual(await getQuote(), {
+    priceUsd: 70_050,
+    change24hPct: 0,
+    sources: ['Coinbase', 'Kraken', 'Bitstamp', 'Gemini'],
+    at: new Date(time).toISOString(),
+  });
+});

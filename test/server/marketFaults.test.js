@@ -1,0 +1,148 @@
+import { onChainSchema } from '@satlight/core/schemas/market';
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+
+import { useBackend } from '../support/backend.js';
+
+const { controls, get } = await useBackend();
+const read = async (path) => (await get(path)).body;
+const callsTo = async (source) => (await controls.requests())[source];
+
+async function leaveOnly(source) {
+  await controls.setSource('all', 'fail');
+  await controls.setSource(source, 'ok');
+}
+
+beforeEach(() => controls.reset());
+
+test('price, chart and sentiment work on Bitstamp alone', async () => {
+  await leaveOnly('bitstamp');
+  assert.deepEqual((await read('quote')).sources, ['Bitstamp']);
+  assert.equal((await read('candles')).items.length, 365);
+  assert.equal((await read('sentiment')).history.length, 30);
+});
+
+test('with Kraken alone, the 24-hour change comes from its candles', async () => {
+  await controls.setClock('2026-12-09T12:10:00Z');
+  const dayAgo = (await read('candles?interval=1h&range=1W')).items.at(-25).o;
+  await leaveOnly('kraken');
+  const { priceUsd, change24hPct, sources } = await read('quote');
+  assert.deepEqual([sources, change24hPct], [['Kraken'], (priceUsd / dayAgo - 1) * 100]);
+});
+
+test('a broken first source gives way to its fall-back', async () => {
+  for (const source of ['mempool', 'frankfurter', 'fred', 'tftc'])
+    await controls.setSource(source, 'broken');
+  assert.ok(
+    Object.values(onChainSchema.parse(await read('onchain'))).every((part) => part !== null),
+  );
+  assert.ok((await read('rates')).rates.EUR > 0);
+  assert.ok((await read('rates/GBP')).values.length > 5000);
+  assert.equal((await read('assets/sp500')).source, 'Cboe');
+  assert.equal((await read('assets/gold')).source, 'PAXG token on Kraken');
+  const { estimated, at, fundsDate } = await read('etf');
+  assert.deepEqual([estimated, at.slice(0, 10)], [false, fundsDate]);
+});
+
+test('the gold token is never joined to the metal', async () => {
+  const metal = await read('assets/gold');
+  await controls.setSource('frankfurter', 'fail');
+  assert.deepEqual(await read('assets/gold'), metal);
+});
+
+test('Bitstamp fills the history once it is back, and then fetches only the newest candles', async () => {
+  await controls.setSource('bitstamp', 'fail');
+  assert.equal((await read('assets/bitcoin')).source, 'Coinbase');
+  assert.equal((await read('sentiment')).history.length, 30);
+
+  await controls.setSource('bitstamp', 'ok');
+  const { source, start, values } = await read('assets/bitcoin');
+  assert.deepEqual([source, start], ['Bitstamp', '2011-08-18']);
+
+  const { length: calls } = await callsTo('bitstamp');
+  await controls.advanceClock('3d');
+  const later = await read('assets/bitcoin');
+  assert.deepEqual(later.values.slice(0, values.length - 1), values.slice(0, -1));
+  assert.ok(later.values.length >= values.length + 3);
+  assert.equal((await callsTo('bitstamp')).length, calls + 1);
+});
+
+test("two hanging sources leave the third time to answer within the app's ten seconds", async () => {
+  await controls.setSource('bitstamp', 'hang');
+  await controls.setSource('coinbase', 'hang');
+  // The fall-backs share an 8-second deadline, so any answer from the third came inside it.
+  assert.equal((await read('assets/bitcoin')).source, 'Kraken');
+});
+
+test('with every source down or broken, saved data is served with its own time', async () => {
+  const paths = [
+    'quote',
+    'candles',
+    'sentiment',
+    'onchain',
+    'halving',
+    'news',
+    'rates',
+    'etf',
+    'assets/oil',
+  ];
+  const readAll = () => Promise.all(paths.map(read));
+  const saved = await readAll();
+  assert.ok(saved.every(({ at }) => at));
+  for (const behaviour of ['fail', 'broken']) {
+    await controls.setSource('all', behaviour);
+    await controls.advanceClock('2d');
+    assert.deepEqual(await readAll(), saved);
+  }
+});
+
+test('a broken news feed loses no saved story', async () => {
+  const { items } = await read('news?limit=100');
+  await controls.setSource('coindesk', 'broken');
+  const kept = (await read('news?limit=100')).items.map(({ id }) => id);
+  assert.deepEqual(
+    items.slice(0, 90).filter(({ id }) => !kept.includes(id)),
+    [],
+  );
+  assert.equal((await callsTo('coindesk')).length, 2);
+});
+
+test('with nothing saved a read says so, and one missing part does not stop the others', async () => {
+  await leaveOnly('mempool');
+  for (const path of [
+    'quote',
+    'candles',
+    'sentiment',
+    'news',
+    'rates',
+    'rates/EUR',
+    'assets/oil',
+  ]) {
+    const { status, body } = await get(path);
+    assert.deepEqual([status, body.error.code], [503, 'unavailable'], path);
+  }
+  const { activeAddresses, blockHeight, times } = onChainSchema.parse(await read('onchain'));
+  assert.deepEqual([activeAddresses, times.activeAddresses], [null, null]);
+  assert.ok(blockHeight > 0);
+});
+
+test('many reads on several workers make one call to the source', async () => {
+  const replies = await Promise.all(Array.from({ length: 12 }, () => read('rates')));
+  assert.ok(replies.every(({ at }) => at && at === replies[0].at));
+  assert.equal((await callsTo('frankfurter')).length, 1);
+});
+
+test('a source that limits us is rested by every feed, for longer each time', async () => {
+  await controls.setSource('bitstamp', 'limit');
+  async function callsAfter(wait) {
+    await controls.advanceClock(wait);
+    await read('quote');
+    await read('candles');
+    return (await callsTo('bitstamp')).length;
+  }
+  assert.equal(await callsAfter('1s'), 1);
+  assert.equal(await callsAfter('15s'), 1);
+  assert.equal(await callsAfter('50s'), 2);
+  assert.equal(await callsAfter('65s'), 2);
+  assert.equal(await callsAfter('60s'), 3);
+});

@@ -1,0 +1,85 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { RateLimitError } from '../../../functions/src/feeds/rateLimitError.js';
+import { bitfinex } from '../../../functions/src/feeds/sources/bitfinex.js';
+import { bitstamp } from '../../../functions/src/feeds/sources/bitstamp.js';
+import { coinbase } from '../../../functions/src/feeds/sources/coinbase.js';
+import { gemini } from '../../../functions/src/feeds/sources/gemini.js';
+import { kraken } from '../../../functions/src/feeds/sources/kraken.js';
+import { answering, spanOf } from './answers.js';
+
+const DAY = Date.parse('2026-01-05') / 1000;
+const ONE_DAY = spanOf('1d', '2026-01-05', '2026-01-05T09:00Z');
+const CANDLE = { t: DAY * 1000, o: 20, h: 40, l: 10, c: 30, v: 5 };
+
+test("each ticker gives its last price and the price 24 hours ago, never the day's open", async () => {
+  const bodies = [
+    [coinbase, { last: '110', open: '100' }],
+    [bitstamp, { last: '110', open: '105', open_24: '100' }],
+    [gemini, { close: 110, open: '100' }],
+    [bitfinex, [1, 1, 1, 1, 10, 0.1, 110, 1, 1, 1, 1358182043000]],
+  ];
+  for (const [source, body] of bodies) {
+    assert.deepEqual(await source.ticker(answering(body)), { last: 110, dayAgo: 100 });
+  }
+  const result = { XXBTZUSD: { c: ['110', '0.1'], o: '105' } };
+  assert.deepEqual(await kraken.ticker(answering({ error: [], result })), { last: 110 });
+});
+
+test('a price that is empty, zero, negative or not a number is refused', async () => {
+  for (const last of ['', ' ', null, '0', -5, 'NaN', 'Infinity', true, [7]]) {
+    await assert.rejects(coinbase.ticker(answering({ last, open: '100' })));
+  }
+});
+
+test("Kraken's rate limit is recognised behind its status 200", async () => {
+  await assert.rejects(
+    kraken.ticker(answering({ error: ['EGeneral:Too many requests'] })),
+    RateLimitError,
+  );
+});
+
+test('three layouts give the same candle, once, and none from outside the span', async () => {
+  const bitstampRow = (time) => ({
+    timestamp: `${time}`,
+    open: '20',
+    high: '40',
+    low: '10',
+    close: '30',
+    volume: '5',
+  });
+  const krakenRow = (time) => [time, '20', '40', '10', '30', '25', '5', 9];
+  const times = [DAY - 86_400, DAY, DAY];
+  const bodies = [
+    [bitstamp, { data: { ohlc: times.map(bitstampRow) } }],
+    [coinbase, times.map((time) => [time, 10, 40, 20, 30, 5])],
+    [kraken, { error: [], result: { last: DAY, XXBTZUSD: times.map(krakenRow) } }],
+  ];
+  for (const [source, body] of bodies) {
+    assert.deepEqual(await source.candles(answering(body), ONE_DAY), [CANDLE]);
+  }
+});
+
+test('Bitstamp is asked for pages that meet with no gap, and empty ones are no answer', async () => {
+  const get = answering({ data: { ohlc: [] } });
+  await assert.rejects(bitstamp.candles(get, { ...ONE_DAY, from: (DAY - 2000 * 86_400) * 1000 }));
+  assert.deepEqual(
+    get.calls.map(({ end, limit }) => [(DAY - end) / 86_400, limit]),
+    [
+      [0, 1000],
+      [1000, 1000],
+      [2000, 1],
+    ],
+  );
+});
+
+test("Coinbase's four-hour candles are built from its hours", async () => {
+  const get = answering(
+    [4, 3, 2, 1, 0].map((n) => [DAY + n * 3600, 10 + n, 40 + n, 20 + n, 30 + n, 5]),
+  );
+  const [first, open] = await coinbase.candles(get, { ...ONE_DAY, interval: '4h' });
+  assert.equal(get.calls[0].granularity, 3600);
+  assert.deepEqual(first, { ...CANDLE, h: 43, c: 33, v: 20 });
+  assert.equal(open.c, 34);
+});
