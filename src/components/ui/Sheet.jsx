@@ -13,7 +13,7 @@ const DISMISS_DISTANCE = 90;
 const STAGE = { flex: 1, justifyContent: 'flex-end', alignItems: 'center' };
 const PANEL = { width: '100%', maxWidth: 560, flexShrink: 1 };
 
-function Panel({ title, tall, top, footer, onClose, children }) {
+function Panel({ title, tall, top, footer, scrollKey, onClose, children }) {
   const insets = useSafeAreaInsets();
   const dragged = useSharedValue(0);
   const follow = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));
@@ -46,6 +46,7 @@ function Panel({ title, tall, top, footer, onClose, children }) {
           </GestureDetector>
           {top && <View className="px-4 pb-2">{top}</View>}
           <ScrollView
+            key={scrollKey}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="gap-3 px-4 pb-4 pt-1"
@@ -61,7 +62,7 @@ function Panel({ title, tall, top, footer, onClose, children }) {
 
 /**
  * A bottom sheet whose children scroll between `top` and `footer`. A `tall` one keeps its height
- * as a search shortens its list.
+ * as a search shortens its list. A new `scrollKey` returns it to the top.
  */
 export function Sheet({ visible = true, ...panel }) {
   if (!visible) return null;
