@@ -1,0 +1,55 @@
+import { View } from 'react-native';
+
+import { ProgressBar, Text } from '@/components/ui';
+import { useTimeLeft } from '@/hooks/markets/useTimeLeft';
+import { countOf, format } from '@/utils/format';
+
+const unitFor = (count, unit) => (count === 1 ? unit : `${unit}s`);
+
+function Days({ estDate }) {
+  const { days } = useTimeLeft(estDate);
+  return (
+    <View accessible>
+      <Text variant="heading" figure>
+        {format.number(days)}
+      </Text>
+      <Text variant="detail">
+        {unitFor(days, 'day')} · {format.date(estDate, 'month')}
+      </Text>
+    </View>
+  );
+}
+
+function Clock({ estDate }) {
+  const { days, hours, minutes } = useTimeLeft(estDate);
+  return (
+    <View accessible role="timer" className="flex-row gap-2">
+      {Object.entries({ day: days, hour: hours, minute: minutes }).map(([unit, count]) => (
+        <View key={unit} className="flex-1 items-center rounded-control bg-tint py-3">
+          <Text variant="title" figure maxFontSizeMultiplier={1.2}>
+            {format.number(count)}
+          </Text>
+          <Text variant="caption">{unitFor(count, unit)}</Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** The wait for the next halving: in days, which fits half a row, or `detailed` to the minute. */
+export function HalvingCountdown({ halving: { estDate, blocksLeft, progress }, detailed }) {
+  return (
+    <View className="grow justify-between gap-3">
+      {detailed ? <Clock estDate={estDate} /> : <Days estDate={estDate} />}
+      <View className="gap-2">
+        <ProgressBar label="Progress to the next halving" percent={progress * 100} />
+        <View className="flex-row flex-wrap justify-between gap-x-3">
+          <Text variant="caption" figure>
+            {countOf(blocksLeft, 'block')} left
+          </Text>
+          {detailed && <Text variant="caption">Around {format.date(estDate)}</Text>}
+        </View>
+      </View>
+    </View>
+  );
+}

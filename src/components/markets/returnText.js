@@ -1,0 +1,8 @@
+import { format } from '@/utils/format';
+
+/** A signed percentage of any size: "+4.2%", "+1,250%", "+652K%". `short` drops a ".0". */
+export function returnText(percent, { short } = {}) {
+  if (percent >= 10_000) return `${format.compact(percent, { signed: true })}%`;
+  const whole = percent >= 1000 || (short && Math.round(percent * 10) % 10 === 0);
+  return format.percent(percent, { signed: true, decimals: whole ? 0 : 1 });
+}
