@@ -57,6 +57,15 @@ function startingLines(data) {
   });
 }
 
+/** A spare separator at a row's end is harmless, unless an unquoted `60,000` pushed it there. */
+function overflows(cells, width) {
+  if (cells.length <= width) return false;
+  const splitNumber = cells.some(
+    (cell, at) => /^\D?\d{1,3}$/.test(cell) && /^\d{3}(\.\d+)?$/.test(cells[at + 1]),
+  );
+  return splitNumber || cells.slice(width).some(Boolean);
+}
+
 /** Finds a file's layout, and gives the rows under its header by that layout's fields. */
 export function readTable(fileText) {
   const text = fileText.replace(/\r\n?/g, '\n');
@@ -77,7 +86,7 @@ export function readTable(fileText) {
       isHeading:
         /^(grand |sub)?totals?:?$/i.test(cells[0]) ||
         names.every((name, at) => name === columnName(cells[at] ?? '')),
-      overflows: cells.slice(names.length).some(Boolean),
+      overflows: overflows(cells, names.length),
       cell: (name) => cells[names.indexOf(columnName(name))],
     });
   });

@@ -1,0 +1,159 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { outcome, read } from './csvFiles.js';
+
+const HEADER = 'Date,BTC,Price';
+const ONE_BUY = ['2024-03-05 buy 1000000 at 60000 USD fee 0', 0];
+const withDates = (...dates) => [HEADER, ...dates.map((date) => `"${date}",0.01,60000`)];
+const withPrice = (price) => [HEADER, `2024-03-05,0.01,"${price}"`];
+
+test('a byte order mark, any line ending and any separator are read', () => {
+  for (const text of [
+    '\uFEFF"Date",BTC,Price\r\n2024-03-05,0.01,60000\r\n',
+    'My coins; all of them\n\nDATE;BTC;PRICE;\n05.03.2024;0,01;60.000;\n;;;',
+    ' date \tbtc\tprice\r2024-03-05\t 0.01 \t６００００',
+  ]) {
+    assert.deepEqual(outcome(text), ONE_BUY, text);
+  }
+});
+
+test('numbers are read however they are dressed', () => {
+  for (const price of [
+    '$60,000.00',
+    "60'000",
+    '60\u202f000,00',
+    '($60000)',
+    '$-60000',
+    '6E4',
+    '60000 USD',
+    '60,000',
+  ]) {
+    assert.deepEqual(outcome(withPrice(price)), ONE_BUY, price);
+  }
+});
+
+test('what is not a plain number stops the import at its line', () => {
+  for (const price of [
+    'abc',
+    '',
+    '60k',
+    '#DIV/0!',
+    '6.0.0',
+    '5%',
+    '60000-61000',
+    'about 60000',
+    '1e99',
+  ]) {
+    assert.equal(outcome(withPrice(price)), 'line 2', price);
+  }
+  assert.equal(outcome([HEADER, '2024-03-05,$600,60000']), 'line 2');
+});
+
+test('the other numbers of a file decide what 61.500 means', () => {
+  const priceBeside = (amount) =>
+    read(['Date;BTC;Price', `2024-03-05;${amount};61.500`]).trades[0].price;
+  assert.deepEqual(['0,5', '0.5', '1'].map(priceBeside), [61_500, 61.5, 61_500]);
+  assert.equal(
+    outcome(['Date;BTC;Price', '2024-03-05;0,5;60000.5', '2024-03-06;1;61.500']),
+    'line 3',
+  );
+});
+
+test('BTC rounds to the nearest sat in decimal, halves up', () => {
+  const { trades, skips } = read([
+    HEADER,
+    ...['1.000000005', '0.000000014999', '0.000000004'].map((btc) => `2024-03-05,${btc},1`),
+  ]);
+  assert.deepEqual([trades.map(({ sats }) => sats), skips[0].reason], [[100_000_001, 1], 'dust']);
+});
+
+for (const zone of ['America/Los_Angeles', 'Australia/Sydney']) {
+  test(`a date stays as written in ${zone}`, () => {
+    process.env.TZ = zone;
+    for (const date of [
+      '2024-03-05',
+      '2024-03-05T23:59:59-08:00',
+      '2024/3/5 00:01',
+      'Mar 05 2024',
+      'Tue, March 5th, 2024',
+      '5 March 2024',
+      '05-Mar-24',
+      '5.3.24',
+    ]) {
+      assert.deepEqual(outcome(withDates(date)), ONE_BUY, date);
+    }
+  });
+}
+
+test('a date that cannot be stops the import at its line', () => {
+  for (const date of [
+    '2024-02-30',
+    '2024-13-01',
+    '',
+    'soon',
+    '45356',
+    '2008-01-01',
+    '2026-01-02',
+  ]) {
+    assert.equal(outcome(withDates('2024-03-05', date)), 'line 3', date);
+  }
+});
+
+test('day or month first is settled by the whole file, or asked', () => {
+  assert.equal(read(withDates('05/03/2024', '13/03/2024')).trades[0].date, '2024-03-05');
+  assert.deepEqual(
+    outcome(['Date,Type,BTC,Price', '03/05/24,Buy,0.01,60000', '03/13/24,Transfer,1,']),
+    [ONE_BUY[0], 1],
+  );
+  assert.equal(read(withDates('03/03/2024')).trades[0].date, '2024-03-03');
+  assert.equal(outcome(withDates('05/03/2024')), 'day or month first');
+  assert.equal(outcome(withDates('13/03/2024', '03/13/2024')), 'day or month first');
+  assert.deepEqual(outcome(withDates('05/03/2024'), 'dayFirst'), ONE_BUY);
+  assert.deepEqual(outcome(withDates('03/05/2024'), 'monthFirst'), ONE_BUY);
+});
+
+test('trades come oldest first, and ties follow the direction of the file', () => {
+  const { trades } = read([
+    HEADER,
+    '2024-03-05 1:00 PM,1,4',
+    '2024-03-05 11:00 AM,1,3',
+    '2024-03-05 11:00 AM,1,2',
+    '2024-03-05 12:30 AM,1,1',
+  ]);
+  assert.deepEqual(
+    trades.map(({ price }) => price),
+    [1, 2, 3, 4],
+  );
+});
+
+test('a repeated header and a total are skipped', () => {
+  assert.deepEqual(outcome([...withPrice(60_000), HEADER, 'Total,0.01,60000']), [ONE_BUY[0], 2]);
+});
+
+test('line numbers count the lines inside a quoted note', () => {
+  assert.equal(
+    outcome(['Title', `${HEADER},Note`, '2024-03-05,1,1,"two', 'lines"', '', '2024-03-05,x,1,']),
+    'line 6',
+  );
+});
+
+test('a stray quote or comma is refused, since it would shift or swallow cells', () => {
+  assert.equal(outcome([`${HEADER},Note`, '2024-03-05,1,1,"open', '2024-03-06,1,1,']), 'line 2');
+  assert.equal(outcome([HEADER, '2024-03-05,0.01,60,000']), 'line 2');
+  assert.equal(outcome([`${HEADER},Note`, '2024-03-05,0.01,60,000,']), 'line 2');
+  assert.deepEqual(outcome([HEADER, '2024-03-05,0.01,60000,']), ONE_BUY);
+});
+
+test('a file of something else names the columns that it lacks', () => {
+  assert.equal(
+    outcome(['Name,Colour', 'Ada,Violet']),
+    'missing date, missing amount, missing price',
+  );
+  assert.equal(outcome(['Date,BTC', '2024-03-05,1']), 'missing price');
+  assert.equal(outcome(['Date,Amount (USD),Price', '2024-03-05,1,1']), 'missing amount');
+});
+
+test('more trades than the ledger holds are refused', () => {
+  assert.equal(outcome([HEADER, ...Array(15_001).fill('2024-03-05,1,1')]), 'too many trades');
+});

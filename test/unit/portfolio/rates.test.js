@@ -1,0 +1,76 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { positionIn, rateLookup } from '../../../src/domain/ledger/rates.js';
+import { figuresAt } from '../../../src/domain/ledger/replay.js';
+import { buy } from '../../support/trades.js';
+
+const LATEST = { date: '2025-06-02', rates: { EUR: 0.9, JPY: 150 } };
+const EURO = { currency: 'EUR', start: '2025-02-28', values: [0.7, 0.8, 0.85] };
+const YEN = { currency: 'JPY', start: '2025-02-28', values: [160] };
+
+function shown(wanted, transactions, priceUsd, latest, histories = []) {
+  const rateOf = rateLookup(latest, histories);
+  const { position, waitingTrades } = positionIn(wanted, transactions, rateOf);
+  const { currency, cost, value, profit } = figuresAt(
+    position,
+    priceUsd * rateOf(position.currency),
+  );
+  return [currency, cost, value, profit, waitingTrades];
+}
+
+test('a cost converts at the rate of its date, and the value at the latest', () => {
+  assert.deepEqual(shown('EUR', [buy(0.1, 50_000)], 50_000, LATEST, [EURO]), [
+    'EUR',
+    4000,
+    4500,
+    500,
+    0,
+  ]);
+  assert.deepEqual(shown('USD', [buy(0.1, 50_000)], 50_000, LATEST, [EURO]), [
+    'USD',
+    5000,
+    5000,
+    0,
+    0,
+  ]);
+});
+
+test('a date takes the last rate before it, never a later one', () => {
+  const rateOf = rateLookup(LATEST, [EURO]);
+  assert.deepEqual(
+    ['2025-02-27', '2025-06-01', '2025-06-02'].map((date) => rateOf('EUR', date)),
+    [null, 0.85, 0.9],
+  );
+});
+
+test('a trade in the display currency is not converted, so it needs no past rate', () => {
+  assert.deepEqual(shown('EUR', [buy(0.1, 41_234.56, { currency: 'EUR' })], 50_000, LATEST), [
+    'EUR',
+    4123.456,
+    4500,
+    376.544,
+    0,
+  ]);
+});
+
+test('a trade in a third currency converts through both rates of its date', () => {
+  assert.deepEqual(
+    shown('JPY', [buy(0.1, 40_000, { currency: 'EUR' })], 50_000, LATEST, [EURO, YEN]),
+    ['JPY', 800_000, 750_000, -50_000, 0],
+  );
+});
+
+test('with no rate the figures stay in dollars until one comes', () => {
+  const held = [buy(0.01, 60_000)];
+  assert.deepEqual(shown('JPY', held, 70_000), ['USD', 600, 700, 100, 1]);
+  assert.deepEqual(shown('JPY', held, 70_000, LATEST), ['USD', 600, 700, 100, 1]);
+  assert.deepEqual(shown('JPY', held, 70_000, LATEST, [YEN]), ['JPY', 96_000, 105_000, 9000, 0]);
+});
+
+test('no cost or profit is shown while a trade waits for its rate', () => {
+  assert.deepEqual(
+    shown('USD', [buy(0.01, 60_000), buy(0.01, 50_000, { currency: 'EUR' })], 70_000),
+    ['USD', null, 1400, null, 1],
+  );
+});
