@@ -2,10 +2,11 @@
 import { installPackages } from './setup/packages.js';
 import { FUNCTIONS_DIR, ROOT_DIR } from './setup/paths.js';
 import { requireNode } from './setup/requireNode.js';
-import { SetupError } from './setup/setupError.js';
-import { isShuttingDown, shutDown } from './setup/shutdown.js';
+import { printError } from './setup/setupError.js';
+import { shutDown, stopWithParent } from './setup/shutdown.js';
 
 const [name, ...args] = process.argv.slice(2);
+if (process.env.npm_lifecycle_event) stopWithParent();
 
 try {
   requireNode();
@@ -13,11 +14,10 @@ try {
   await installPackages(FUNCTIONS_DIR);
   const { run } = await import(`./commands/${name}.js`);
   process.exitCode = await run(args);
-} catch (error) {
-  const isUsersToFix = error instanceof SetupError || /^ERR_PARSE_ARGS/.test(error.code);
-  // After Ctrl-C, whatever was still starting fails because it was stopped.
-  if (!isShuttingDown()) console.error(isUsersToFix ? error.message : error);
-  process.exitCode = 1;
-} finally {
   await shutDown();
+} catch (error) {
+  printError(error);
+  await shutDown();
+  // Steps that ran beside the failed one must not go on to start anything.
+  process.exit(1);
 }

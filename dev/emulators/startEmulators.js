@@ -37,9 +37,6 @@ export async function startEmulators({ projectId, host, ports, env, isolated, sa
     ...options,
     name: 'The Firebase emulators',
     command: [firebase, 'emulators:start', '--only', EMULATORS.join(), ...project, ...saving],
-    stdin: 'ignore',
-    // In our process group it would get Ctrl-C and our signal too, and a second one orphans Java.
-    detached: true,
     onLine(line) {
       if (listening || /downloading/i.test(line)) log(line);
       listening ||= line.includes('All emulators ready');

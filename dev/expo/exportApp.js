@@ -9,6 +9,5 @@ export function exportApp({ build, platform, outputDir, env, flags = [] }) {
     command: expoCommand('export', '--platform', platform, '--output-dir', outputDir, ...flags),
     cwd: ROOT_DIR,
     env: { ...expoEnvironment(build), EXPO_NO_DOTENV: '1', ...env },
-    stdin: 'ignore',
   }).waitForEnd();
 }

@@ -6,3 +6,6 @@ export const FUNCTIONS_DIR = path.join(ROOT_DIR, 'functions');
 
 /** A path in the git-ignored folder that holds what the commands save, build and install. */
 export const workPath = (...parts) => path.join(ROOT_DIR, '.satlight', ...parts);
+
+/** A path as the user meant it. npm runs scripts from the root, wherever they were typed. */
+export const fromUsersFolder = (file) => path.resolve(process.env.INIT_CWD ?? '', file);

@@ -16,15 +16,27 @@ const terminate = (child) =>
     ? execa('taskkill', ['/pid', child.pid, '/t', '/f'], { reject: false })
     : child.kill();
 
+function endGroup({ pid }) {
+  try {
+    process.kill(-pid, 'SIGKILL');
+  } catch {
+    // It left nothing behind, or had no group of its own.
+  }
+}
+
 /** Starts a long-running program that ends when this process does. Other options go to execa. */
 export function startService({ name, command: [file, ...args], onLine, beforeStop, ...options }) {
   const child = execa(file, args, {
+    // In our process group it would get Ctrl-C as well as our signal, and two cut its clean-up short.
+    detached: true,
+    stdio: ['ignore', 'pipe', 'pipe'],
     all: true,
     buffer: false,
     reject: false,
     forceKillAfterDelay: STOP_LIMIT_MS,
     ...options,
   });
+  child.once('exit', () => endGroup(child));
 
   const lastLines = [];
   if (child.all) {

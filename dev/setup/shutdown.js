@@ -1,6 +1,7 @@
 import { constants } from 'node:os';
 
 const SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
+const PARENT_POLL_MS = 200;
 
 const stops = [];
 let listening = false;
@@ -21,6 +22,12 @@ async function stopAll() {
 async function exitOnSignal(signal) {
   await shutDown();
   process.exit(128 + constants.signals[signal]);
+}
+
+/** npm passes a signal only to the shell that runs its script, and some shells just die of it. */
+export function stopWithParent() {
+  const parent = process.ppid;
+  setInterval(() => process.ppid !== parent && exitOnSignal('SIGTERM'), PARENT_POLL_MS).unref();
 }
 
 /** Has `stop` run once: at shutdown, on a signal, or sooner through the returned function. */

@@ -1,13 +1,15 @@
-import { mkdtempSync } from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { onShutdown } from './shutdown.js';
+const dirs = [];
 
-/** A new empty folder that is removed at shutdown. */
+process.on('exit', () => {
+  for (const dir of dirs) rmSync(dir, { recursive: true, force: true, maxRetries: 3 });
+});
+
+/** A new empty folder that is removed when this process ends. */
 export function makeTempDir() {
-  const dir = mkdtempSync(path.join(tmpdir(), 'satlight-'));
-  onShutdown(() => rm(dir, { recursive: true, force: true, maxRetries: 3 }));
-  return dir;
+  dirs.push(mkdtempSync(path.join(tmpdir(), 'satlight-')));
+  return dirs.at(-1);
 }

@@ -1,10 +1,7 @@
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
+import { DAY_MS } from '@satlight/core/time';
 
 export const floorTo = (time, stepMs) => Math.floor(time / stepMs) * stepMs;
 export const toSeconds = (time) => Math.floor(time / 1000);
-export const isoDate = (time) => new Date(time).toISOString().slice(0, 10);
 export const isWeekday = (time) => new Date(time).getUTCDay() % 6 !== 0;
 
 /** The start of the last whole UTC day, which is as far as daily sources reach. */

@@ -1,5 +1,5 @@
 import { launchChromium } from './chromium.js';
-import { storageRows } from './savedState.js';
+import { storageState } from './savedState.js';
 import { ensureWebBuild, metroUrl } from './webBuild.js';
 
 const WAIT_LIMIT_MS = 30_000;
@@ -38,10 +38,9 @@ export async function openPage(backend, options = {}) {
 
   const account = user ?? (premium && (await backend.newUser({ premium })));
   const entitlement = { premium: true, expiresAt: null, lastChecked: new Date().toISOString() };
-  const localStorage = storageRows({ ...(premium && { entitlement }), ...state }, account);
   const context = await newDevice({
     baseURL: appUrl,
-    storageState: { cookies: [], origins: [{ origin: appUrl, localStorage }] },
+    storageState: storageState(appUrl, { ...(premium && { entitlement }), ...state }, account),
     ...deviceOptions,
   });
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import { readCsv } from '../../dev/setup/readCsv.js';
 
-/** A folder of reference data kept outside the repository. docs/development.md gives its layout. */
+/** A folder of reference data kept outside the repository. */
 export const referenceDir = process.env.SATLIGHT_REFERENCE_DIR;
 
 /** Test options that skip a test when there is no reference folder. */

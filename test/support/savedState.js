@@ -19,8 +19,8 @@ const sessionOf = ({ uid, token, refreshToken }) => ({
   stsTokenManager: { accessToken: token, refreshToken, expirationTime: 1 },
 });
 
-/** The localStorage rows of a device with these slices saved. A slice given as null has no row. */
-export function storageRows(state, user) {
+/** Playwright's storage state with these slices saved. A slice given as null has no row. */
+export function storageState(origin, state = {}, user) {
   const settings = state.settings === null ? null : { ...ONBOARDED, ...state.settings };
   const rows = Object.entries({ ...state, settings })
     .filter(([, slice]) => slice !== null)
@@ -29,7 +29,8 @@ export function storageRows(state, user) {
       { _persist: { version: 1, rehydrated: true }, ...slice },
     ]);
   if (user) rows.push([SESSION_KEY, sessionOf(user)]);
-  return rows.map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+  const localStorage = rows.map(([name, value]) => ({ name, value: JSON.stringify(value) }));
+  return { cookies: [], origins: [{ origin, localStorage }] };
 }
 
 const readRow = (page, key) => page.evaluate((key) => JSON.parse(localStorage.getItem(key)), key);

@@ -13,7 +13,7 @@ const shellWithoutSettings = () =>
   Object.fromEntries(Object.entries(process.env).filter(([name]) => !SERVER_SETTING.test(name)));
 
 /** Starts a backend on demo data, with free ports and a project id of its own. */
-export async function startTestBackend({ env, dataDir } = {}) {
+export async function startTestBackend({ env, ...options } = {}) {
   const web = await serveWebBuild();
   const location = {
     projectId: `demo-satlight-${randomBytes(4).toString('hex')}`,
@@ -23,10 +23,10 @@ export async function startTestBackend({ env, dataDir } = {}) {
 
   const logs = [];
   const backend = await startBackend({
+    ...options,
     projectId: location.projectId,
     ports: location.ports,
     dataSpace: 'demo',
-    dataDir,
     isolated: true,
     webOrigins: [web.url],
     env: { ...shellWithoutSettings(), ...env },

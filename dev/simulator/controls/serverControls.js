@@ -1,6 +1,5 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@satlight/core/time';
 import { z } from 'zod';
-
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.js';
 
 const UNIT_MS = { '': 1, s: 1000, m: MINUTE_MS, h: HOUR_MS, d: DAY_MS };
 const DURATION = /^(\d+(?:\.\d+)?)([smhd]?)$/;

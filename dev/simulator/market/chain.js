@@ -1,4 +1,5 @@
-import { DAY_MS, MINUTE_MS } from '../time.js';
+import { DAY_MS, MINUTE_MS } from '@satlight/core/time';
+
 import { seededNormal } from './random.js';
 
 export const BLOCK_MS = 10 * MINUTE_MS;

@@ -1,6 +1,7 @@
+import { DAY_MS, HOUR_MS } from '@satlight/core/time';
 import { group } from 'd3-array';
 
-import { DAY_MS, floorTo, HOUR_MS, isWeekday } from '../time.js';
+import { floorTo, isWeekday } from '../time.js';
 import { round, split, toCents } from './candles.js';
 import { seededNormal } from './random.js';
 import { createWalk, datedPoints, lineThrough } from './walk.js';

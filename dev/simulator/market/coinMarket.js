@@ -1,6 +1,7 @@
+import { DAY_MS, HOUR_MS } from '@satlight/core/time';
 import { range } from 'd3-array';
 
-import { DAY_MS, floorTo, HOUR_MS } from '../time.js';
+import { floorTo } from '../time.js';
 import { merge, mergeEvery } from './candles.js';
 
 const flatAt = (price, candle) => ({ ...candle, o: price, h: price, l: price, c: price });
@@ -56,11 +57,11 @@ export function createCoinMarket(history, clock) {
   }
 
   return {
+    firstDay: history.firstDay,
     candles,
     ticker,
     closeOn: (day) => candles({ stepMs: DAY_MS, count: 1, end: day })[0].c,
     lastTradeAt: () => lastTradeAt(clock.now()),
-    isListed: () => clock.now() >= history.firstDay,
     hold({ price = ticker().c, dayAgo = held?.dayAgo } = {}) {
       held = { price, dayAgo, since: lastTradeAt(clock.now()) };
     },

@@ -1,3 +1,5 @@
+import { DAY_MS } from '@satlight/core/time';
+
 import { yesterday } from '../time.js';
 import { candleOfClose } from './candles.js';
 import { createChain } from './chain.js';
@@ -49,7 +51,7 @@ export function createMarket(clock, recorded = {}) {
     setSentiment: history.setSentiment,
     freeze(bitcoinPrices) {
       bitcoin.hold(bitcoinPrices);
-      if (ether.isListed()) ether.hold();
+      if (clock.now() > ether.firstDay + DAY_MS) ether.hold();
     },
     resume,
     reset() {

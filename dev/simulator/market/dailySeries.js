@@ -1,6 +1,6 @@
+import { DAY_MS } from '@satlight/core/time';
 import { bisector } from 'd3-array';
 
-import { DAY_MS } from '../time.js';
 import { createWalk, datedPoints } from './walk.js';
 
 const rowsUpTo = bisector(([day]) => day).right;

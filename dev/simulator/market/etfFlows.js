@@ -43,9 +43,9 @@ export function createEtfFlows({ totalBtc, bitcoin, recorded = [] }) {
   const lastRecorded = recorded.at(-1)?.t ?? -Infinity;
 
   return (lastDay) => [
-    ...recorded.filter(({ t }) => t <= lastDay).map(recordedFlows),
+    ...recorded.filter(({ t }) => t >= bitcoin.firstDay && t <= lastDay).map(recordedFlows),
     ...pairs(totalBtc.rowsBetween(0, lastDay))
-      .filter(([, [day]]) => day > lastRecorded)
+      .filter(([, [day]]) => day >= bitcoin.firstDay && day > lastRecorded)
       .map(([[, before], [day, held]]) => inventFlows(day, (held - before) * bitcoin.closeOn(day))),
   ];
 }

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@satlight/core/time';
 import { SENTIMENT_DAYS, sentimentOf } from '@satlight/core/sentiment';
 
-import { DAY_MS, yesterday } from '../time.js';
+import { yesterday } from '../time.js';
 import { round, toCents } from './candles.js';
 
 const TREND_DAYS = 100;
@@ -25,7 +26,7 @@ function bend(history, lastDay, heat) {
   let shift = 0;
   for (let age = 0; age < FADE_DAYS && lastDay - age * DAY_MS >= history.firstDay; age++) {
     const day = history.dayAt(lastDay - age * DAY_MS);
-    const calm = 0.9 * Math.max(0, age < 30 ? heat : -heat);
+    const calm = 0.98 * Math.max(0, age < 30 ? heat : -heat);
     const step =
       age < TREND_DAYS
         ? heat * STEEPEST_DAILY_TREND - calm * Math.log(day.c / day.o)

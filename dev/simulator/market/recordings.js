@@ -1,9 +1,9 @@
+import { DAY_MS } from '@satlight/core/time';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 import { readCsv } from '../../setup/readCsv.js';
 import { SetupError } from '../../setup/setupError.js';
-import { DAY_MS } from '../time.js';
 import { candleOfClose } from './candles.js';
 
 const DAILY_CANDLES = 'btc-usd-1d.csv';

@@ -1,7 +1,7 @@
+import { DAY_MS } from '@satlight/core/time';
 import { bisectLeft, extent } from 'd3-array';
 import { scaleLinear } from 'd3-scale';
 
-import { DAY_MS } from '../time.js';
 import { seededNormal } from './random.js';
 
 /** The broken line through `[x, y]` points, level beyond both ends. */
@@ -44,7 +44,7 @@ function reflectInto([low, high], value) {
  * A seeded walk that passes exactly through each `[day, value]` landmark and wanders on around the
  * last. Between two of its `turns`, the landmarks that are highs and lows, it passes neither.
  */
-export function createWalk({ name, landmarks, turns = [], volatilityOn, persistence = 0.98 }) {
+export function createWalk({ name, landmarks, turns = [], volatilityOn, persistence = 0.96 }) {
   const noiseOn = createNoise({ name, start: landmarks[0][0], volatilityOn, persistence });
   const trendOn = lineThrough(
     landmarks.map(([day, value]) => [day, Math.log(value) - noiseOn(day)]),

@@ -1,7 +1,7 @@
+import { MINUTE_MS } from '@satlight/core/time';
 import { transpose } from 'd3-array';
 
 import { seededNormal } from '../market/random.js';
-import { MINUTE_MS } from '../time.js';
 import { HEADLINES } from './headlines.js';
 
 export const OUTLETS = [

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@satlight/core/time';
 import { Router } from 'express';
 
-import { DAY_MS, toSeconds } from '../time.js';
+import { toSeconds } from '../time.js';
 
 const UNIT_DAYS = { day: 1, week: 7, month: 30, year: 365 };
 

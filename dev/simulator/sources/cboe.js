@@ -1,9 +1,8 @@
+import { utcDate } from '@satlight/core/time';
 import { Router } from 'express';
 
-import { isoDate } from '../time.js';
-
 function toLine([time, close]) {
-  const [year, month, day] = isoDate(time).split('-');
+  const [year, month, day] = utcDate(time).split('-');
   return `${month}/${day}/${year},${close.toFixed(6)}`;
 }
 

@@ -1,11 +1,11 @@
+import { DAY_MS, utcDate } from '@satlight/core/time';
 import { Router } from 'express';
 
-import { DAY_MS, isoDate } from '../time.js';
 import { createExchangeRates } from './exchangeRates.js';
 
 function dayCube([day, rates]) {
   const cubes = rates.map(([code, rate]) => `<Cube currency="${code}" rate="${rate}"/>`);
-  return `<Cube time="${isoDate(day)}">${cubes.join('')}</Cube>`;
+  return `<Cube time="${utcDate(day)}">${cubes.join('')}</Cube>`;
 }
 
 const envelope = (days) => `<?xml version="1.0" encoding="UTF-8"?>

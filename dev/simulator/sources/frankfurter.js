@@ -1,6 +1,7 @@
+import { utcDate } from '@satlight/core/time';
 import { Router } from 'express';
 
-import { isoDate, parseOptionalDate } from '../time.js';
+import { parseOptionalDate } from '../time.js';
 import { createExchangeRates } from './exchangeRates.js';
 
 export function frankfurter(market) {
@@ -16,7 +17,7 @@ export function frankfurter(market) {
       const [from, to] = [query.from, query.to ?? query.date].map(parseOptionalDate);
       res.json(
         table({ base, quotes, from, to }).flatMap(([day, rates]) =>
-          rates.map(([quote, rate]) => ({ date: isoDate(day), base, quote, rate })),
+          rates.map(([quote, rate]) => ({ date: utcDate(day), base, quote, rate })),
         ),
       );
     })
@@ -28,7 +29,7 @@ export function frankfurter(market) {
       const rows = knowsAll(base, quotes) ? table({ base, quotes, from, to }) : [];
       if (rows.length === 0) return res.status(404).json({ message: 'not found' });
 
-      const days = rows.map(([day, rates]) => [isoDate(day), Object.fromEntries(rates)]);
+      const days = rows.map(([day, rates]) => [utcDate(day), Object.fromEntries(rates)]);
       const [date, rates] = days.at(-1);
       const body = isRange
         ? { start_date: days[0][0], end_date: date, rates: Object.fromEntries(days) }

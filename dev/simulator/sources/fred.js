@@ -1,7 +1,8 @@
+import { DAY_MS, utcDate } from '@satlight/core/time';
 import { range } from 'd3-array';
 import { Router } from 'express';
 
-import { DAY_MS, isoDate, isWeekday, parseOptionalDate } from '../time.js';
+import { isWeekday, parseOptionalDate } from '../time.js';
 
 const TEN_YEARS_MS = 3652 * DAY_MS;
 
@@ -22,7 +23,7 @@ export function fred({ series, lastWholeDay }) {
     const closes = new Map(rows);
     const lines = range(rows[0]?.[0], rows.at(-1)?.[0] + 1, DAY_MS)
       .filter((day) => isWeekday(day) || closes.has(day))
-      .map((day) => `${isoDate(day)},${closes.get(day) ?? ''}`);
+      .map((day) => `${utcDate(day)},${closes.get(day) ?? ''}`);
     res.type('csv').send([`observation_date,${id}`, ...lines, ''].join('\n'));
   });
 }

@@ -1,7 +1,8 @@
+import { MINUTE_MS } from '@satlight/core/time';
 import { Router } from 'express';
 
 import { toCents } from '../market/candles.js';
-import { MINUTE_MS, toSeconds } from '../time.js';
+import { toSeconds } from '../time.js';
 import { tickerAt } from './exchange.js';
 
 const INTERVALS = ['60', '240', '1440'];

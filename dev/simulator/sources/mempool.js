@@ -1,8 +1,9 @@
+import { DAY_MS } from '@satlight/core/time';
 import { mean, range } from 'd3-array';
 import { Router } from 'express';
 
 import { BLOCK_MS } from '../market/chain.js';
-import { DAY_MS, toSeconds } from '../time.js';
+import { toSeconds } from '../time.js';
 
 const PERIOD_DAYS = {
   '3d': 3,

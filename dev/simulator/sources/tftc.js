@@ -1,13 +1,12 @@
+import { utcDate } from '@satlight/core/time';
 import { Router } from 'express';
-
-import { isoDate } from '../time.js';
 
 export function tftc({ bitcoin, series, etfFlowsUpTo, lastWholeDay }) {
   function toDay({ day, netUsd, perFundUsd }) {
     const btcCloseUsd = bitcoin.closeOn(day);
     const totalBtc = series.etfTotalBtc.valueOn(day);
     return {
-      date: isoDate(day),
+      date: utcDate(day),
       netFlowUsd: netUsd,
       vendorNetFlowUsd: netUsd,
       totalNetAssetsUsd: totalBtc ? Math.round(totalBtc * btcCloseUsd) : null,

@@ -1,0 +1,39 @@
+import { networkInterfaces } from 'node:os';
+
+import { EMULATORS } from '../emulators/project.js';
+import { ROOT_DIR } from '../setup/paths.js';
+import { freePorts, LOOPBACK, requireFreePorts } from '../setup/ports.js';
+import { readJson } from '../setup/readJson.js';
+import { SetupError } from '../setup/setupError.js';
+
+const { emulators } = readJson(ROOT_DIR, 'firebase.json');
+
+export const USUAL_PORTS = {
+  app: 8081,
+  ...Object.fromEntries(EMULATORS.map((name) => [name, emulators[name].port])),
+  simulator: 5002,
+};
+
+function lanAddresses() {
+  const addresses = Object.values(networkInterfaces())
+    .flat()
+    .filter(({ family, internal }) => family === 'IPv4' && !internal)
+    .map(({ address }) => address);
+  if (addresses.length === 0) throw new SetupError('Join the network that the phone is on first.');
+  return addresses;
+}
+
+/** Where this run listens, and which web origins may call it. Only a phone run leaves loopback. */
+export async function planNetwork({ forPhone, onFreePorts }) {
+  if (!onFreePorts) await requireFreePorts(USUAL_PORTS);
+  const { app, ...ports } = onFreePorts ? await freePorts(Object.keys(USUAL_PORTS)) : USUAL_PORTS;
+  const lan = forPhone ? lanAddresses() : [];
+
+  return {
+    host: forPhone ? '0.0.0.0' : LOOPBACK,
+    publicHost: lan[0],
+    appPort: app,
+    ports,
+    webOrigins: ['localhost', LOOPBACK, ...lan].map((host) => `http://${host}:${app}`),
+  };
+}
