@@ -28,6 +28,7 @@ test('no close passes the high or the low of its cycle', () => {
   assert.equal(dateOf(greatest, inYears(2011, 2019)), '2017-12-16');
   assert.equal(dateOf(least, inYears(2018, 2026)), '2018-12-15');
   assert.equal(dateOf(least, inYears(2021, 2026)), '2022-11-09');
+  assert.equal(dateOf(least, inYears(2026, 2026)), '2026-07-01');
 });
 
 test('a later run has the same past', () => {
