@@ -24,7 +24,7 @@ function saveCurrency(store, currency) {
   return store.dispatch(saveNow());
 }
 
-beforeEach(() => savedReplies.clear().then(AsyncStorage.clear));
+beforeEach(() => savedReplies.clear().then(() => AsyncStorage.clear()));
 
 describe('loading', () => {
   test('a failed read writes nothing, and the next launch has it all', async () => {
