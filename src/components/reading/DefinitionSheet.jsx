@@ -65,8 +65,11 @@ function Definition({ topic, related, onOpen }) {
   );
 }
 
-/** A topic at the user's level. Its own terms open in the same sheet, with a way back. */
-export function DefinitionSheet({ topicId, onClose }) {
+/**
+ * A topic at the user's level. Its own terms open in the same sheet, with a way back. `onLeave`
+ * runs in place of `onClose` when it leads to another screen.
+ */
+export function DefinitionSheet({ topicId, onClose, onLeave = onClose }) {
   const glossary = useGlossary();
   const [trail, setTrail] = useState([topicId]);
   const find = (id) => glossary.data?.items.find((item) => item.id === id);
@@ -74,7 +77,7 @@ export function DefinitionSheet({ topicId, onClose }) {
 
   function open(target) {
     if (target.topicId) return setTrail([...trail, target.topicId]);
-    onClose();
+    onLeave();
     return openRoute(target.route);
   }
 
@@ -95,7 +98,7 @@ export function DefinitionSheet({ topicId, onClose }) {
           about={{ kind: 'topic', id: topic.id }}
           question={topic.question}
           className="flex-1"
-          onAsk={onClose}
+          onAsk={onLeave}
         />
       )}
     </View>

@@ -1,4 +1,3 @@
-import { clsx } from 'clsx';
 import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 

@@ -80,11 +80,8 @@ export const chatSlice = createSavedSlice({
     usageChanged(state, { payload: usage }) {
       state.usage = usage;
     },
-    threadCleared(state) {
-      state.messages = [];
-    },
-    threadRestored(state, { payload: messages }) {
-      state.messages = trimThread([...messages, ...state.messages]);
+    threadReplaced(state, { payload: messages }) {
+      state.messages = messages;
     },
   },
   selectors: {
@@ -101,7 +98,6 @@ export const {
   answerEnded,
   answerReported,
   usageChanged,
-  threadCleared,
-  threadRestored,
+  threadReplaced,
 } = chatSlice.actions;
 export const { selectMessages, selectUsage, selectReportCount } = chatSlice.selectors;

@@ -1,0 +1,76 @@
+import { memo } from 'react';
+import { Linking, View } from 'react-native';
+
+import { PortfolioCard } from '@/components/portfolio/PortfolioCard';
+import { Markdown } from '@/components/reading/Markdown';
+import { openRoute } from '@/components/reading/openRoute';
+import { SourceLink } from '@/components/reading/SourceLink';
+import { Card } from '@/components/ui';
+import { isDelivered } from '@/domain/assistant/thread';
+import { lessonRoute } from '@/domain/reading/links';
+import { closeUnfinished } from '@/domain/reading/unfinished';
+import { useLiveText } from '@/hooks/assistant/useLiveText';
+
+import { AnswerFooter } from './AnswerFooter';
+import { FigureCard } from './FigureCard';
+import { RetryRow } from './RetryRow';
+import { TypingDots } from './TypingDots';
+
+const TAIL = { borderBottomLeftRadius: 6 };
+
+const openStory = ({ url }) => /^https?:/.test(url) && Linking.openURL(url);
+
+function AnswerText({ answer: { id, status, text, sources = [] }, onOpenStory }) {
+  const arriving = useLiveText(id);
+  if (status === 'streaming' && !arriving) return <TypingDots />;
+
+  const shown = status === 'done' ? text : closeUnfinished(text || arriving);
+  const stories = sources.filter(({ kind }) => kind === 'story');
+  return shown ? <Markdown text={shown} stories={stories} onOpenStory={onOpenStory} /> : null;
+}
+
+function Source({ source, onOpenStory }) {
+  return source.kind === 'lesson' ? (
+    <SourceLink
+      icon="book"
+      title={`Lesson: ${source.title}`}
+      onPress={() => openRoute(lessonRoute(source))}
+    />
+  ) : (
+    <SourceLink
+      icon="newspaper"
+      title={`${source.source}: ${source.title}`}
+      onPress={() => onOpenStory(source)}
+    />
+  );
+}
+
+export const Answer = memo(function Answer({ answer }) {
+  const { status, figures = [], sources = [], portfolioCard } = answer;
+  const Ending = isDelivered(answer) ? AnswerFooter : RetryRow;
+
+  return (
+    <Card
+      role="article"
+      aria-label="Answer"
+      aria-live="polite"
+      aria-busy={status === 'streaming'}
+      className="gap-3"
+      style={TAIL}
+    >
+      <AnswerText answer={answer} onOpenStory={openStory} />
+      {figures.map((figure, index) => (
+        <FigureCard key={index} {...figure} />
+      ))}
+      {portfolioCard && <PortfolioCard />}
+      {sources.length > 0 && (
+        <View className="-mb-3 -mt-2">
+          {sources.map((source, index) => (
+            <Source key={index} source={source} onOpenStory={openStory} />
+          ))}
+        </View>
+      )}
+      {status !== 'streaming' && <Ending answer={answer} />}
+    </Card>
+  );
+});

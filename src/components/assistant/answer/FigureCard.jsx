@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+
+import { Sparkline } from '@/components/charts';
+import { openRoute } from '@/components/reading/openRoute';
+import { Card, Icon, Text } from '@/components/ui';
+import { screenRoute } from '@/domain/reading/links';
+
+const TRENDS = { 1: 'Up', 0: 'Flat', '-1': 'Down' };
+
+export function FigureCard({ label, value, series, screen }) {
+  const trend = TRENDS[Math.sign(series.at(-1) - series[0])];
+
+  return (
+    <Card
+      flush
+      variant="tint"
+      role="link"
+      className="min-h-[68px] flex-row items-center gap-3 py-2.5 pl-3.5 pr-2.5"
+      onPress={() => openRoute(screenRoute(screen))}
+    >
+      <View className="min-w-[84px] shrink">
+        <Text variant="caption">{label}</Text>
+        <Text variant="title" figure>
+          {value}
+        </Text>
+      </View>
+      <View className="min-w-10 flex-1">
+        {series.length > 1 && (
+          <Sparkline values={series} height={46} label={`${trend} over the period shown`} />
+        )}
+      </View>
+      <Icon name="chevron-forward" size={18} tone="soft" />
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import { View } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
+
+import { FieldError, IconButton, Text } from '@/components/ui';
+import { useAllowance } from '@/hooks/assistant/useAllowance';
+import { useDraft } from '@/hooks/assistant/useDraft';
+import { useOnline } from '@/hooks/useOnline';
+import { haptics } from '@/utils/haptics';
+
+import { QuestionField } from './QuestionField';
+import { SecretSheet } from './SecretSheet';
+
+// A subscriber sees the count only once it starts to matter.
+const FEW_LEFT = 10;
+
+function SmallPrint() {
+  const { left, limit } = useAllowance();
+  return (
+    <Text variant="caption" className="text-center">
+      {left <= FEW_LEFT && (
+        <Text variant="caption" weight="heavy">
+          {left} of {limit} messages left today ·{' '}
+        </Text>
+      )}
+      Education, not financial advice
+    </Text>
+  );
+}
+
+export function Composer({ thread: { messages, answering, stop, startNew } }) {
+  const draft = useDraft();
+  const online = useOnline();
+  const ready = online && draft.canSend && !answering;
+
+  function submit() {
+    if (!ready) return;
+    haptics.tap();
+    KeyboardController.dismiss();
+    draft.submit();
+  }
+
+  return (
+    <View className="-mb-1 gap-2">
+      <FieldError message={draft.error} />
+      <View className="flex-row items-end gap-2">
+        {messages.length > 0 && (
+          <IconButton
+            icon="create"
+            label="New thread"
+            tone="brand"
+            disabled={answering}
+            className="mb-1"
+            onPress={startNew}
+          />
+        )}
+        <QuestionField
+          value={draft.text}
+          invalid={Boolean(draft.error)}
+          editable={online}
+          onChangeText={draft.setText}
+          onSubmit={submit}
+        >
+          {answering ? (
+            <IconButton variant="primary" icon="stop" label="Stop" filled onPress={stop} />
+          ) : (
+            <IconButton
+              variant="primary"
+              icon="arrow-up"
+              label="Send"
+              disabled={!ready}
+              onPress={submit}
+            />
+          )}
+        </QuestionField>
+      </View>
+      <SmallPrint />
+      {draft.secret && <SecretSheet {...draft.secret} />}
+    </View>
+  );
+}

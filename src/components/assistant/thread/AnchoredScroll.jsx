@@ -1,0 +1,46 @@
+import { createContext, useContext, useImperativeHandle, useRef } from 'react';
+import { ScrollView } from 'react-native';
+
+/** `{ id, ref }` of the message whose top should stay on the screen. */
+export const AnchorContext = createContext(null);
+
+/**
+ * The thread's scroll view. A chat list sticks to its end, which would push the first sentence of
+ * a long answer out of sight. This holds the anchor in view until the user takes over.
+ */
+export function AnchoredScroll({ ref, onLayout, onContentSizeChange, ...props }) {
+  const { id: anchorId, ref: anchor } = useContext(AnchorContext);
+  const scroll = useRef(null);
+  const height = useRef(0);
+  const releasedId = useRef(null);
+  useImperativeHandle(ref, () => scroll.current);
+
+  function holdAnchor() {
+    if (releasedId.current === anchorId || height.current === 0) return;
+    // The list is upside down, so offsets run from the newest message.
+    anchor.current?.measureLayout(scroll.current.getInnerViewRef(), (_x, y, _width, size) =>
+      scroll.current?.scrollTo({ y: Math.max(0, y + size - height.current), animated: false }),
+    );
+  }
+
+  const release = () => (releasedId.current = anchorId);
+
+  return (
+    <ScrollView
+      {...props}
+      ref={scroll}
+      onTouchMove={release}
+      onScrollEndDrag={release}
+      onWheel={release}
+      onLayout={(event) => {
+        onLayout(event);
+        height.current = event.nativeEvent.layout.height;
+        holdAnchor();
+      }}
+      onContentSizeChange={(...size) => {
+        onContentSizeChange(...size);
+        holdAnchor();
+      }}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import { validateMnemonic } from '@scure/bip39';
+import { wordlist } from '@scure/bip39/wordlists/english.js';
+
+import { folded, isEnglishWord, isListed, isMistyped } from './wordlists.js';
+
+const PHRASE_WORDS = 12;
+// A computer finds two missing words in minutes, so ten give the phrase away.
+const TELLING_WORDS = 10;
+const LEAST_EXACT = 7;
+// Ordinary words are often one letter from a listed one, so a slip counts for less.
+const MISTYPED_WEIGHT = 0.6;
+const LONGEST_WORD = 8;
+
+const wordSet = (text) => new Set(text.split(' '));
+
+// What people put between the words as they list them.
+const FILLERS = wordSet(
+  'and is word number no first third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth',
+);
+
+// Sentences are full of these, and a random phrase has hardly any.
+const GRAMMAR = wordSet(
+  'a about after again all also am an any are as at be because been before between but by can ' +
+    'could did do does for from get had has have how i if in into it its just like me more much ' +
+    'must my not now of off on one only or other our out over should so some still than that the ' +
+    'their them then there they this to too until use very was we were what when where which who why ' +
+    'while will with would you your',
+);
+
+const SEPARATORS = /(?:\d+(?:st|nd|rd|th)\b|[^a-z\u1100-\u11ff\u3040-\u9fff])+/;
+
+const runsOf = (words) =>
+  words.flatMap((_, start) =>
+    [TELLING_WORDS, PHRASE_WORDS].map((length) => words.slice(start, start + length)),
+  );
+
+function looksLikePhrase(run) {
+  const exact = run.filter(isListed);
+  if (exact.length < LEAST_EXACT) return false;
+  if (validateMnemonic(run.join(' '), wordlist)) return true;
+  const grammar = new Set(run.filter((word) => GRAMMAR.has(word)));
+  if (grammar.size > (exact.length === PHRASE_WORDS ? 4 : 2)) return false;
+  const mistyped = run.filter((word) => !isListed(word) && !GRAMMAR.has(word) && isMistyped(word));
+  return exact.length + mistyped.length * MISTYPED_WEIGHT >= TELLING_WORDS;
+}
+
+/** The most listed words that follow one another in letters typed without spaces. */
+function longestChain(letters) {
+  const endingAt = new Array(letters.length + 1).fill(0);
+  for (let end = 1; end <= letters.length; end++) {
+    for (let start = Math.max(0, end - LONGEST_WORD); start < end; start++) {
+      if (isEnglishWord(letters.slice(start, end))) {
+        endingAt[end] = Math.max(endingAt[end], endingAt[start] + 1);
+      }
+    }
+  }
+  return Math.max(...endingAt);
+}
+
+/** Whether the text holds most of a BIP-39 phrase: numbered, shortened, run together or mistyped. */
+export function hasRecoveryPhrase(text) {
+  const words = folded(text).split(SEPARATORS).filter(Boolean);
+  const listed = words.filter((word) => !FILLERS.has(word));
+  return (
+    [...runsOf(words), ...runsOf(listed)].some(looksLikePhrase) ||
+    words.some((letters) => longestChain(letters) >= TELLING_WORDS)
+  );
+}

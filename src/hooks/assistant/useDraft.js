@@ -1,0 +1,49 @@
+import { MAX_QUESTION_CHARACTERS } from '@satlight/core/schemas/assistant';
+import { useState } from 'react';
+
+import { findSecret } from '@/domain/assistant/secrets/findSecret';
+import { countOf, format } from '@/utils/format';
+
+import { useAsk } from './useAsk';
+
+const tooLong = (excess) =>
+  `A question can be at most ${format.number(MAX_QUESTION_CHARACTERS)} characters. Cut ${countOf(excess, 'character')} to send it.`;
+
+/**
+ * The question being typed. It is held only in memory, as it may hold a secret; `submit()` then
+ * sets `secret` and sends nothing.
+ */
+export function useDraft() {
+  const { ask } = useAsk();
+  const [text, setText] = useState('');
+  const [secret, setSecret] = useState(null);
+  const question = text.trim();
+  const excess = question.length - MAX_QUESTION_CHARACTERS;
+
+  function clear() {
+    setSecret(null);
+    setText('');
+  }
+
+  // It goes out even with no messages left, since the server always answers about a scam.
+  async function send() {
+    clear();
+    const { overLimit } = await ask(question);
+    if (overLimit) setText((typedSince) => typedSince || question);
+  }
+
+  function submit() {
+    const found = findSecret(question);
+    if (found) setSecret(found);
+    else send();
+  }
+
+  return {
+    text,
+    setText,
+    error: excess > 0 ? tooLong(excess) : null,
+    canSend: question !== '' && excess <= 0,
+    submit,
+    secret: secret && { kind: secret, clear, edit: () => setSecret(null), sendAnyway: send },
+  };
+}

@@ -1,0 +1,6 @@
+import { useSyncExternalStore } from 'react';
+
+import { liveText } from '@/store/liveText';
+
+export const useLiveText = (answerId) =>
+  useSyncExternalStore(liveText.subscribe, () => liveText.read(answerId));

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { stopAnswer } from '@/store/receiveAnswer';
+import { selectMessages, threadReplaced } from '@/store/slices/chat';
+
+/** The thread. After `startNew()`, `undoNew()` brings the old one back until a question is asked. */
+export function useThread() {
+  const dispatch = useDispatch();
+  const messages = useSelector(selectMessages);
+  const [previous, setPrevious] = useState(null);
+  if (previous && messages.length > 0 && messages !== previous) setPrevious(null);
+
+  function startNew() {
+    setPrevious(messages);
+    dispatch(threadReplaced([]));
+  }
+
+  return {
+    messages,
+    answering: messages.some(({ status }) => status === 'streaming'),
+    stop: stopAnswer,
+    startNew,
+    undoNew: previous && (() => dispatch(threadReplaced(previous))),
+  };
+}

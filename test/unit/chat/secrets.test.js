@@ -1,0 +1,82 @@
+import { entropyToMnemonic } from '@scure/bip39';
+import { wordlist as english } from '@scure/bip39/wordlists/english.js';
+import { wordlist as japanese } from '@scure/bip39/wordlists/japanese.js';
+import { wordlist as korean } from '@scure/bip39/wordlists/korean.js';
+import { wordlist as chinese } from '@scure/bip39/wordlists/simplified-chinese.js';
+import { wordlist as spanish } from '@scure/bip39/wordlists/spanish.js';
+import assert from 'node:assert/strict';
+import { hash } from 'node:crypto';
+import { test } from 'node:test';
+
+import { findSecret } from '../../../src/domain/assistant/secrets/findSecret.js';
+
+const phrase = (seed, wordlist = english, bytes = 16) =>
+  entropyToMnemonic(hash('sha256', String(seed), 'buffer').subarray(0, bytes), wordlist);
+
+const swapLetters = (word) => word[0] + word[2] + word[1] + word.slice(3);
+
+const WAYS_TO_TYPE = {
+  'in a sentence': (words) => `my words are ${words.join(' ')} so is my wallet safe?`,
+  'in capitals with commas': (words) => words.join(', ').toUpperCase(),
+  'as a numbered list': (words) => words.map((word, at) => `${at + 1}. ${word}`).join('\n'),
+  'numbered without spaces': (words) => words.map((word, at) => `${at + 1}${word}`).join(''),
+  'with labels': (words) => words.map((word, at) => `word ${at + 1} is "${word}"`).join(' and '),
+  'without spaces': (words) => words.join(''),
+  'as four-letter stems': (words) => words.map((word) => word.slice(0, 4)).join('-'),
+  'in the wrong order': (words) => words.reverse().join(' '),
+  'with a word missing': (words) => `I lost one: ${words.slice(1).join(' ')}`,
+  'with two words mistyped': (words) =>
+    words.map((word, at) => (at % 6 === 2 ? swapLetters(word) : word)).join(' '),
+};
+
+for (const [way, type] of Object.entries(WAYS_TO_TYPE)) {
+  test(`catches a recovery phrase typed ${way}`, () => {
+    for (let seed = 0; seed < 100; seed++) {
+      const text = type(phrase(seed).split(' '));
+      assert.equal(findSecret(text), 'phrase', text);
+    }
+  });
+}
+
+test('catches 24 words, and phrases in other languages', () => {
+  assert.equal(findSecret(phrase(1, english, 32)), 'phrase');
+  for (const wordlist of [spanish, japanese, korean, chinese]) {
+    assert.equal(findSecret(phrase(1, wordlist).normalize('NFC')), 'phrase');
+  }
+});
+
+const HEX = hash('sha256', 'an example');
+
+test('catches private keys, even with a character missing', () => {
+  for (const key of [
+    '5HueCGU8rMjxEXxiPuD5BDku4MkFqeZyd4dZ1jvhTVqvbTLvyTJ',
+    'p2wpkh:KwdMAjGmerYanjeui5SHS7JkmpZvVipYvB2LJGU1ZxJwYvP98617',
+    'KwdMAjGmerYanjeui5SHS7JkmpZvVipYvB2LJGU1ZxJwYvP9861',
+    'xprv9s21ZrQH143K3QTDL4LXw2F7HEK3wJUD2nW2nRk4stbPy6cq3jPPqjiChkVvvNKmPGJxWUtg6LnF5kejMRNNU3TGtRBeJgk33yuGBxrMPHi',
+    `my private key 0x${HEX}`,
+    `secret ${HEX.toUpperCase().match(/.{8}/g).join(' ')}`,
+  ]) {
+    assert.equal(findSecret(`Is ${key} safe?`), 'key', key);
+  }
+});
+
+test('asks about hex that could be a key or a transaction id', () => {
+  assert.equal(findSecret(HEX), 'possibleKey');
+  assert.equal(findSecret(`The transaction failed with key ${HEX}`), 'possibleKey');
+});
+
+test('lets ordinary sentences and public ids through', () => {
+  for (const text of [
+    'What is a recovery phrase, and should I ever share my private key?',
+    'what will happen when you sell more coin before they can ever know',
+    'price market trade profit risk asset wealth',
+    'Can you please explain how people safely store large amounts over many years without losing access?',
+    'hardware wallet versus paper wallet versus exchange account security comparison please',
+    `Why is transaction ${HEX} still pending?`,
+    `https://mempool.space/tx/${HEX}`,
+    '000000000019d6689c085ae165831e934ff763ae46a2a6c172b3f1b60a8ce26f',
+    'Who owns 1A1zP1eP5QGefi2DMPTfTL5SLmv7DivfNa or bc1qar0srrr7xfkvy5l643lydnw9re59gtzzwf5mdq?',
+  ]) {
+    assert.equal(findSecret(text), null, text);
+  }
+});
