@@ -1,5 +1,1 @@
-import { Header, Screen } from '@/components/shell';
-
-export default function Tab() {
-  return <Screen header={<Header title="markets" />} />;
-}
+export { MarketsScreen as default } from '@/components/markets/MarketsScreen';

@@ -6,6 +6,7 @@ import { Legend, LineChart, SERIES_TONES } from '@/components/charts';
 import { Text } from '@/components/ui';
 import { format } from '@/utils/format';
 
+import { dateLabels } from './dateLabels';
 import { returnText } from './returnText';
 
 // Past a tenfold rise, a plain axis would flatten every other line.
@@ -15,7 +16,6 @@ const START_LINE = [{ value: 1 }];
 const growthText = (growth) => returnText((growth - 1) * 100, { short: true });
 
 function chartOf({ start, end, lines }) {
-  const days = daysBetween(start, end);
   return {
     label: `Change since ${format.date(start)}: ${lines.map(({ name, returnPct }) => `${name} ${returnText(returnPct)}`).join(', ')}`,
     series: lines.map(({ values, slot }) => ({
@@ -24,9 +24,7 @@ function chartOf({ start, end, lines }) {
       endDot: true,
     })),
     log: lines.some(({ values }) => values.some((percent) => percent > LOG_FROM_PCT)),
-    xLabels: [...new Set([0, Math.round(days / 2), days])].map((day) =>
-      format.date(shiftDate(start, day), days > 90 ? 'shortMonth' : 'day'),
-    ),
+    xLabels: dateLabels(start, end),
   };
 }
 

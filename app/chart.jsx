@@ -1,0 +1,1 @@
+export { FullChartScreen as default } from '@/components/markets/chart/FullChartScreen';

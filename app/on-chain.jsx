@@ -1,0 +1,1 @@
+export { OnChainScreen as default } from '@/components/markets/onchain/OnChainScreen';

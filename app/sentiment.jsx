@@ -1,0 +1,1 @@
+export { SentimentScreen as default } from '@/components/markets/sentiment/SentimentScreen';

@@ -1,0 +1,100 @@
+import { memo, useMemo, useState } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { Badge, Touchable } from '@/components/ui';
+import { placeEvents } from '@/domain/chart/markers';
+
+import { chartGestures } from './chartGestures';
+import { Crosshair } from './Crosshair';
+import { Drawing } from './Drawing';
+import { chartSummary } from './figures';
+import { MarkerButtons } from './Markers';
+import { AXIS_WIDTH, PANEL_NAMES, plotOf } from './plot';
+import { CandleReadout, PanelReadout } from './Readouts';
+import { useChartControls } from './useChartControls';
+import { useDesktopInput } from './useDesktopInput';
+
+const PANEL_HEIGHT = 76;
+
+// It holds nothing that changes, so the gestures are not set up again on every frame.
+const TouchSurface = memo(function TouchSurface({ controls }) {
+  return (
+    <GestureDetector gesture={chartGestures(controls)} touchAction="pan-y">
+      <View collapsable={false} className="absolute inset-0 web:cursor-crosshair" />
+    </GestureDetector>
+  );
+});
+
+const ResetZoom = memo(function ResetZoom({ above, onPress }) {
+  return (
+    <Touchable
+      className="absolute h-11 justify-center"
+      style={{ top: above - 44 }}
+      onPress={onPress}
+    >
+      <Badge title="Reset zoom" icon="contract" className="border border-brandLine" />
+    </Touchable>
+  );
+});
+
+/**
+ * Candles with volume, indicators and event markers on one time axis.
+ *
+ * - `chart` comes from `chartData`, and `overlays` switches ema20, ema50, rsi and macd on.
+ * - `height` is the height without panels, each of which adds its own. With none it fills its parent.
+ * - `onOpenEvents(events)` gets the events of a marker that was pressed.
+ */
+export function CandleChart({ chart, overlays, log, events, height, onOpenEvents }) {
+  const [size, setSize] = useState(null);
+  const { view, pointer, controls, isZoomed } = useChartControls(chart, size?.width - AXIS_WIDTH);
+  const placed = useMemo(() => placeEvents(events, chart.candles, chart.interval), [events, chart]);
+  const plot = useMemo(
+    () => size && plotOf({ chart, overlays, log, events: placed }, view, size),
+    [chart, overlays, log, placed, view, size],
+  );
+
+  const index = pointer && plot ? plot.time.indexAt(pointer.x) : chart.candles.length - 1;
+  const desktopInput = useDesktopInput({ controls, plot, index, isZoomed });
+  const panels = PANEL_NAMES.filter((name) => overlays[name]);
+  // A hidden screen measures as nothing.
+  const measure = ({ nativeEvent: { layout } }) => layout.width > AXIS_WIDTH && setSize(layout);
+
+  return (
+    <View className={height ? 'gap-1' : 'flex-1 gap-1'}>
+      <CandleReadout chart={chart} overlays={overlays} index={index} />
+      <View
+        style={height ? { height: height + panels.length * PANEL_HEIGHT } : { flex: 1 }}
+        onLayout={measure}
+        {...desktopInput}
+      >
+        {plot && (
+          <>
+            <View
+              accessible
+              role="img"
+              tabIndex={0}
+              aria-label={chartSummary(chart, plot.time)}
+              className="absolute inset-0"
+            >
+              <Drawing plot={plot} />
+              <TouchSurface controls={controls} />
+            </View>
+            {panels.map((name) => (
+              <PanelReadout
+                key={name}
+                name={name}
+                top={plot.panels[name].top}
+                chart={chart}
+                index={index}
+              />
+            ))}
+            <MarkerButtons markers={plot.markers} onOpen={onOpenEvents} />
+            {isZoomed && <ResetZoom above={plot.panels.price.bottom} onPress={controls.reset} />}
+            {pointer && <Crosshair plot={plot} index={index} pointerY={pointer.y} />}
+          </>
+        )}
+      </View>
+    </View>
+  );
+}

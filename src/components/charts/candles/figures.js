@@ -1,0 +1,34 @@
+import { INTERVAL_MS } from '@satlight/core/candles';
+import { percentChange } from '@satlight/core/quote';
+import { DAY_MS } from '@satlight/core/time';
+
+import { countOf, format } from '@/utils/format';
+
+const MILLION = 1e6;
+
+export const INTERVAL_NAMES = { '1h': 'hourly', '4h': 'four-hour', '1d': 'daily', '1w': 'weekly' };
+
+/** A price that fits the axis in any currency: "4.25", "71,119", "1,151.2M". `round` drops zeros. */
+export function priceText(value, { round, signed } = {}) {
+  const size = Math.abs(value);
+  const places = (count) => ({ [round ? 'maxDecimals' : 'decimals']: count, signed });
+  if (!(size >= MILLION)) return format.number(value, places(size < 1000 ? 2 : 0));
+  return `${format.number(value / MILLION, places(Math.max(0, 10 - Math.floor(Math.log10(size)))))}M`;
+}
+
+export const candleTime = (time, interval) =>
+  INTERVAL_MS[interval] < DAY_MS
+    ? `${format.date(time, 'dayAndTime', { utc: true })} UTC`
+    : format.date(time, 'full', { utc: true });
+
+/** The candles on screen in one sentence, for screen readers. */
+export function chartSummary({ candles, interval, currency }, { first, last }) {
+  const [from, to] = [candles[first], candles[last]];
+  const change = percentChange(from.o, to.c);
+  return [
+    `Bitcoin, ${countOf(last - first + 1, `${INTERVAL_NAMES[interval]} candle`)}`,
+    `from ${candleTime(from.t, interval)} to ${candleTime(to.t, interval)},`,
+    `${change < 0 ? 'down' : 'up'} ${format.percent(Math.abs(change))}`,
+    `to ${format.money(to.c, currency)}`,
+  ].join(' ');
+}

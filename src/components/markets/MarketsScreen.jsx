@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+
+import { Header, MarketNotices, Screen } from '@/components/shell';
+import { Chip } from '@/components/ui';
+import { usePriceChart } from '@/hooks/markets/usePriceChart';
+import { useRefreshShown } from '@/hooks/markets/useRefreshShown';
+
+import { ChartCard } from './chart/ChartCard';
+import { LearnMore } from './LearnMore';
+import { LivePrice } from './LivePrice';
+import { HalvingLink, MarketTiles, SourcesLink } from './MarketLinks';
+
+/** A question about the chart, and one for each indicator on it. */
+function asksFor({ choices: { interval, range }, overlays: { ema20, ema50, rsi, macd } }) {
+  return [
+    { id: 'price', question: 'What does this chart show?' },
+    (ema20 || ema50) && { id: 'ema', title: 'Explain EMA', question: 'What do the EMAs show?' },
+    rsi && { id: 'rsi', title: 'Explain RSI', question: 'What does the RSI show?' },
+    macd && { id: 'macd', title: 'Explain MACD', question: 'What does the MACD show?' },
+  ]
+    .filter(Boolean)
+    .map(({ id, ...ask }) => ({ ...ask, about: { kind: 'chart', id, interval, range } }));
+}
+
+export function MarketsScreen() {
+  const priceChart = usePriceChart();
+  const refresh = useRefreshShown();
+
+  const header = (
+    <Header market title="Markets">
+      <Chip accent icon="git-compare" title="Compare" onPress={() => router.push('/compare')} />
+    </Header>
+  );
+
+  return (
+    <Screen wide header={header} notices={<MarketNotices />} onRefresh={refresh}>
+      <LivePrice />
+      <ChartCard priceChart={priceChart} />
+      <MarketTiles />
+      <HalvingLink />
+      <LearnMore asks={asksFor(priceChart)} topicId="candlesticks" />
+      <SourcesLink />
+    </Screen>
+  );
+}

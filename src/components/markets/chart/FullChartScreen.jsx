@@ -1,0 +1,69 @@
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+
+import { FixedScreen, Header, MarketNotices } from '@/components/shell';
+import { AsOf, ChipRow } from '@/components/ui';
+import { usePriceChart } from '@/hooks/markets/usePriceChart';
+import { useQuote } from '@/hooks/useMarket';
+import { useMoney } from '@/hooks/useMoney';
+
+import { QuoteChange } from '../QuoteParts';
+import {
+  ChartRangePicker,
+  FinerOffer,
+  IntervalPicker,
+  LogToggle,
+  OverlayChips,
+} from './ChartControls';
+import { PriceChart } from './PriceChart';
+
+// From this width the controls share two rows, which leaves a turned phone room for the chart.
+const SIDE_BY_SIDE_FROM = 560;
+
+export function FullChartScreen() {
+  const priceChart = usePriceChart();
+  const { choices } = priceChart;
+  const quote = useQuote();
+  const money = useMoney();
+  const wide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
+
+  const header = (
+    <Header
+      market
+      leading="close"
+      backTo="/markets"
+      title={quote.data ? money.fromUsd(quote.data.priceUsd) : 'Bitcoin'}
+    >
+      <View>
+        {quote.status === 'fresh' && <QuoteChange quote={quote.data} short={!wide} />}
+        <AsOf resource={quote} prefix="Stale" />
+      </View>
+      {wide && <IntervalPicker choices={choices} className="w-52" />}
+      <LogToggle choices={choices} />
+    </Header>
+  );
+
+  const footer = wide ? (
+    <ScrollView horizontal contentContainerClassName="grow items-center gap-2">
+      <ChartRangePicker choices={choices} className="mr-auto w-72" />
+      <FinerOffer choices={choices} />
+      <OverlayChips priceChart={priceChart} />
+    </ScrollView>
+  ) : (
+    <>
+      <FinerOffer choices={choices} />
+      <IntervalPicker choices={choices} />
+      <ChartRangePicker choices={choices} />
+      <ChipRow>
+        <OverlayChips priceChart={priceChart} />
+      </ChipRow>
+    </>
+  );
+
+  return (
+    <FixedScreen wide header={header} notices={<MarketNotices />} footer={footer}>
+      <View className="flex-1 px-4">
+        <PriceChart priceChart={priceChart} />
+      </View>
+    </FixedScreen>
+  );
+}

@@ -1,0 +1,77 @@
+import { lastDateOf } from '@satlight/core/series';
+import { View } from 'react-native';
+
+import { SERIES_TONES } from '@/components/charts';
+import { Card, Text } from '@/components/ui';
+import { useMoney } from '@/hooks/useMoney';
+import { useTheme } from '@/theme/useTheme';
+import { format } from '@/utils/format';
+
+import { returnText } from '../returnText';
+
+const NAME = 'flex-[3]';
+const FIGURE = 'flex-[2] text-right';
+
+function AssetRow({ line: { name, slot, asset, returnPct, worstFallPct }, end }) {
+  const { colors } = useTheme();
+  const money = useMoney();
+  const close = asset.values.at(-1);
+  const closedOn = lastDateOf(asset);
+
+  return (
+    <View role="row" className="min-h-14 flex-row items-center gap-2 border-t border-line py-2">
+      <View role="rowheader" className={NAME}>
+        <View className="flex-row items-center gap-2">
+          <View
+            className="h-2 w-2 rounded-full"
+            style={{ backgroundColor: colors[SERIES_TONES[slot]] }}
+          />
+          <Text weight="bold" className="shrink">
+            {name}
+          </Text>
+        </View>
+        <Text variant="caption" figure className="pl-4">
+          {asset.unit.startsWith('USD') ? money.fromUsd(close) : `${format.number(close)} points`}
+          {closedOn !== end && ` · ${format.date(closedOn, 'day')}`}
+        </Text>
+      </View>
+      <Text
+        role="cell"
+        weight="bold"
+        figure
+        tone={returnPct < 0 ? 'down' : 'up'}
+        className={FIGURE}
+      >
+        {returnText(returnPct)}
+      </Text>
+      <Text role="cell" figure className={FIGURE}>
+        {returnText(worstFallPct)}
+      </Text>
+    </View>
+  );
+}
+
+export function ReturnsTable({ comparison: { lines, end } }) {
+  return (
+    <Card className="gap-1">
+      <View role="table" aria-label="Return and worst fall">
+        <View role="row" className="flex-row gap-2 pb-3">
+          {Object.entries({ Asset: NAME, Return: FIGURE, 'Worst fall': FIGURE }).map(
+            ([title, className]) => (
+              <Text key={title} role="columnheader" variant="eyebrow" className={className}>
+                {title}
+              </Text>
+            ),
+          )}
+        </View>
+        {lines.map((line) => (
+          <AssetRow key={line.id} line={line} end={end} />
+        ))}
+      </View>
+      <Text variant="caption">
+        Worst fall is the deepest drop from an earlier high in this range. Both figures use daily
+        closes in US dollars, without dividends.
+      </Text>
+    </Card>
+  );
+}

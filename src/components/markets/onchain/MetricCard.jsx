@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import { AsOf, Text } from '@/components/ui';
+
+import { TitledCard } from '../TitledCard';
+
+/**
+ * One on-chain figure and what it means. Each has its own source, so it may be missing (a null
+ * `figure`) or have fallen behind the others (`savedAt`).
+ */
+export function MetricCard({ figure, badge, meaning, savedAt, children, ...card }) {
+  return (
+    <TitledCard {...card}>
+      {savedAt && <AsOf resource={{ status: 'saved', asOf: savedAt }} />}
+      <View className="gap-1">
+        {figure === null ? (
+          <Text weight="bold">Its source isn’t answering. Satlight keeps trying.</Text>
+        ) : (
+          <View className="flex-row flex-wrap items-center gap-x-3">
+            <Text variant="heading" figure>
+              {figure}
+            </Text>
+            {badge}
+          </View>
+        )}
+        <Text variant="detail">{meaning}</Text>
+      </View>
+      {figure !== null && children}
+    </TitledCard>
+  );
+}

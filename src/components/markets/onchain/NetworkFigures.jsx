@@ -1,0 +1,89 @@
+import { TYPICAL_PAYMENT_VBYTES, typicalFeeSats } from '@satlight/core/fees';
+import { issuedAt } from '@satlight/core/halving';
+import { MAX_SUPPLY_BTC, satsToBtc } from '@satlight/core/money';
+import { DAY_MS, MINUTE_MS } from '@satlight/core/time';
+
+import { Stat, StatRow } from '@/components/ui';
+import { useQuote } from '@/hooks/useMarket';
+import { useMoney } from '@/hooks/useMoney';
+import { format } from '@/utils/format';
+
+import { hashRateText } from './hashRateText';
+import { HistoryCard } from './HistoryCard';
+import { MetricCard } from './MetricCard';
+
+const LIVE_LAG_MS = 15 * MINUTE_MS;
+
+function FeeCard({ rate, ...card }) {
+  const money = useMoney();
+  const priceUsd = useQuote().data?.priceUsd;
+  const sats = typicalFeeSats(rate);
+  return (
+    <MetricCard
+      {...card}
+      title="Median fee"
+      figure={rate === null ? null : `${format.number(rate, { maxDecimals: 1 })} sat/vB`}
+      meaning={`The going price of room in a block. A typical payment takes ${TYPICAL_PAYMENT_VBYTES} vB, whatever amount it sends.`}
+    >
+      <StatRow>
+        <Stat label="A typical payment costs" value={money.fromUsd(satsToBtc(sats) * priceUsd)} />
+        <Stat label="In bitcoin" value={format.sats(sats)} />
+      </StatRow>
+    </MetricCard>
+  );
+}
+
+function HeightCard({ height, ...card }) {
+  const issued = issuedAt(height);
+  return (
+    <MetricCard
+      {...card}
+      title="Block height"
+      figure={height && format.number(height)}
+      meaning="The blocks mined since January 2009. A new one comes about every ten minutes."
+    >
+      <StatRow>
+        <Stat label="Issued so far" value={`${format.number(issued)} BTC`} />
+        <Stat label="Of the 21 million" value={format.percent((100 * issued) / MAX_SUPPLY_BTC)} />
+      </StatRow>
+    </MetricCard>
+  );
+}
+
+export function NetworkFigures({ onChain }) {
+  const savedAt = (name, lagMs) =>
+    Date.parse(onChain.at) - Date.parse(onChain.times[name]) > lagMs ? onChain.times[name] : null;
+
+  return (
+    <>
+      <HistoryCard
+        order={1}
+        title="Hash rate"
+        meaning="The computing power that secures the network. More makes it harder to attack."
+        latest={onChain.hashRateEhs}
+        history={onChain.hashRateHistory}
+        write={hashRateText}
+        savedAt={savedAt('hashRateEhs', DAY_MS)}
+      />
+      <HistoryCard
+        order={2}
+        title="Active addresses"
+        meaning="The addresses used in a day. It is a rough guide to use, since one person can have many."
+        latest={onChain.activeAddresses}
+        history={onChain.activeAddressHistory}
+        write={format.number}
+        savedAt={savedAt('activeAddresses', DAY_MS)}
+      />
+      <FeeCard
+        order={3}
+        rate={onChain.medianFeeSatVb}
+        savedAt={savedAt('medianFeeSatVb', LIVE_LAG_MS)}
+      />
+      <HeightCard
+        order={4}
+        height={onChain.blockHeight}
+        savedAt={savedAt('blockHeight', LIVE_LAG_MS)}
+      />
+    </>
+  );
+}

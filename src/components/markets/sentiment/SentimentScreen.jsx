@@ -1,0 +1,61 @@
+import { Appear, Card, Resource, Skeleton, Text } from '@/components/ui';
+import { useSentiment } from '@/hooks/useMarket';
+import { format } from '@/utils/format';
+
+import { DetailScreen } from '../DetailScreen';
+import { SentimentGauge } from '../SentimentGauge';
+import { TitledCard } from '../TitledCard';
+import { ScoreHistory } from './ScoreHistory';
+import { ScoreParts } from './ScoreParts';
+
+const ASKS = [
+  {
+    about: { kind: 'topic', id: 'sentiment' },
+    question: 'What is the market sentiment right now, and why?',
+  },
+];
+
+const SKELETON = (
+  <>
+    <Skeleton className="h-60" />
+    <Skeleton className="h-96" />
+  </>
+);
+
+function Method({ date }) {
+  return (
+    <TitledCard title="How it is computed" order={3}>
+      <Text variant="detail" tone="ink">
+        Each part scores from 0, as cold as markets get, to 100, as hot. The score is their average,
+        by the weights above. It uses only Bitcoin’s daily price and volume, up to the close of{' '}
+        {format.date(date)} in UTC, so it changes once a day.
+      </Text>
+      <Text variant="detail">
+        It describes the mood and is no forecast. It is not the Fear & Greed index, and in a panic
+        it tends to read warmer than that index does.
+      </Text>
+    </TitledCard>
+  );
+}
+
+export function SentimentScreen() {
+  const sentiment = useSentiment();
+  return (
+    <DetailScreen title="Market sentiment" asks={ASKS} topicId="sentiment">
+      <Resource of={sentiment} what="the sentiment" skeleton={SKELETON}>
+        {({ score, components, history, date }) => (
+          <>
+            <Appear>
+              <Card>
+                <SentimentGauge legend score={score} />
+              </Card>
+            </Appear>
+            <ScoreParts parts={components} />
+            {history.length > 1 && <ScoreHistory history={history} />}
+            <Method date={date} />
+          </>
+        )}
+      </Resource>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,39 @@
+/**
+ * The candles on screen, at most one to a pixel. Those that share a pixel become one, with the true
+ * high and low. `index` is the last candle in a column, whose close and indicators it shows.
+ */
+export function columnsOf(candles, { first, last, x: pixelOf }) {
+  const columns = [];
+  let column;
+  for (let index = first; index <= last; index++) {
+    const { o, h, l, c, v } = candles[index];
+    const x = pixelOf(index);
+    if (column?.x === x) {
+      column.index = index;
+      column.h = Math.max(column.h, h);
+      column.l = Math.min(column.l, l);
+      column.c = c;
+      // Columns hold unequal numbers of candles, so sums would draw stripes that are not there.
+      column.v = Math.max(column.v, v);
+    } else {
+      column = { x, index, o, h, l, c, v };
+      columns.push(column);
+    }
+  }
+  return columns;
+}
+
+/** An odd number of pixels, so that a one-pixel wick stands in the middle. */
+export const barWidth = (pitch) =>
+  Math.min(2 * Math.floor(pitch * 0.36) + 1, 25, Math.max(1, 2 * Math.floor(pitch / 2) - 1));
+
+/** One path with an upright stroke for each column, between two heights and never invisible. */
+export function barsPath(columns, fromOf, toOf) {
+  let path = '';
+  for (const column of columns) {
+    const from = Math.round(fromOf(column));
+    const to = Math.round(toOf(column));
+    path += `M${column.x}.5 ${from}v${to - from || -1}`;
+  }
+  return path;
+}

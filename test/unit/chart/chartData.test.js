@@ -1,0 +1,81 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { indicatorsFor, selectRange } from '@satlight/core/candles';
+import { followQuote } from '@satlight/core/liveCandles';
+
+import { candleRates, chartData } from '../../../src/domain/chart/chartData.js';
+import { someCandles } from './someCandles.js';
+
+const NOON = '2024-04-09T12:00:00.000Z';
+const REPLY = {
+  interval: '1d',
+  range: '1W',
+  at: NOON,
+  ...selectRange(someCandles(100), '1d', '1W'),
+};
+const OPEN_CANDLE = REPLY.items.at(-1);
+const EUROS = { currency: 'EUR', start: '2024-04-03', values: [0.5, 0.5, 0.8] };
+
+const quoteOf = (priceUsd, at = NOON) => ({ priceUsd, at });
+
+test('the open candle closes at the quote, which stretches its high or low', () => {
+  assert.deepEqual(followQuote(REPLY, quoteOf(5000)).items.at(-1), {
+    ...OPEN_CANDLE,
+    h: 5000,
+    c: 5000,
+  });
+  assert.deepEqual(followQuote(REPLY, quoteOf(5)).items.at(-1), { ...OPEN_CANDLE, l: 5, c: 5 });
+});
+
+test('a quote after midnight opens the next candle', () => {
+  const { items } = followQuote(REPLY, quoteOf(900, '2024-04-10T00:00:05.000Z'));
+  assert.deepEqual(items.slice(-2), [
+    OPEN_CANDLE,
+    { t: Date.parse('2024-04-10'), o: 900, h: 900, l: 900, c: 900, v: 0 },
+  ]);
+});
+
+test('no quote, an old one, or one from days later leaves the candles alone', () => {
+  for (const quote of [
+    undefined,
+    quoteOf(5, '2024-04-09T11:00:00.000Z'),
+    quoteOf(5, '2024-04-12T00:00:00.000Z'),
+  ]) {
+    assert.equal(followQuote(REPLY, quote), REPLY);
+  }
+});
+
+test('each candle takes the rate of its own date or the last before it, never a later one', () => {
+  assert.deepEqual(candleRates(REPLY.items, EUROS, 'EUR'), [0.5, 0.5, 0.8, 0.8, 0.8, 0.8, 0.8]);
+  assert.equal(candleRates(REPLY.items, { ...EUROS, start: '2024-04-04' }, 'EUR'), null);
+  assert.equal(candleRates(REPLY.items, undefined, 'EUR'), null);
+});
+
+test('past candles convert at their own rates, the live one at the latest, and RSI not at all', () => {
+  const quote = quoteOf(1000);
+  const pastRates = candleRates(REPLY.items, EUROS, 'EUR');
+  const { currency, candles, indicators } = chartData(REPLY, quote, {
+    currency: 'EUR',
+    rate: 0.9,
+    pastRates,
+  });
+  const inDollars = indicatorsFor(followQuote(REPLY, quote));
+
+  assert.deepEqual(
+    [currency, candles[0].h, candles.at(-1).c],
+    ['EUR', REPLY.items[0].h * 0.5, 900],
+  );
+  assert.equal(indicators.ema20[0], inDollars.ema20[0] * 0.5);
+  assert.equal(indicators.macd.at(-1), inDollars.macd.at(-1) * 0.9);
+  assert.deepEqual(indicators.rsi, inDollars.rsi);
+});
+
+test('without past rates the chart stays in dollars and says so', () => {
+  const { currency, candles } = chartData(REPLY, quoteOf(1000), {
+    currency: 'JPY',
+    rate: 150,
+    pastRates: null,
+  });
+  assert.deepEqual([currency, candles.at(-1).c], ['USD', 1000]);
+});
