@@ -33,9 +33,11 @@ function currentDay(saved, timeZone) {
   const lastResetMs = saved?.resetAt.toMillis() ?? 0;
   if (nowMs < lastResetMs) return { resetAt: new Date(lastResetMs), questions: saved.questions };
 
-  const midnight = startOfDay(addDays(nowMs, 1, { in: tz(timeZone) }));
+  const midnightIn = (zone) => startOfDay(addDays(nowMs, 1, { in: tz(zone) })).getTime();
+  // A phone can name a zone that this server has not heard of, which is no reason to refuse it.
+  const midnight = midnightIn(timeZone) || midnightIn('UTC');
   // Otherwise naming a zone where midnight is an hour away would bring a new day every hour.
-  const resetAt = new Date(Math.max(midnight.getTime(), lastResetMs + SHORTEST_DAY_MS));
+  const resetAt = new Date(Math.max(midnight, lastResetMs + SHORTEST_DAY_MS));
   return { resetAt, questions: unusedRepeats(saved?.questions) };
 }
 

@@ -1,0 +1,204 @@
+# Live figures. A question asks for one if it fits one of the figure's `cues`, or if it holds one of
+# its `names` and little else. `meaning` follows the reading; without it, the topic's passage does.
+
+figures:
+  price:
+    topic: bitcoin-price
+    names:
+      [(price|quote|24 (h|hour) (change|move|percent)|daily change|percent change|exchange rate)]
+    cues:
+      - how much (is|does|for|would) (a|one|1|) (whole|full|single|) (bitcoin|coin) (worth|cost|going for|) (me|) (in <word>|) (right now|now|today|currently|atm|these days|) (in <word>|) <end>
+      - what is (a|one|1|) (bitcoin|it) (currently|) (at|worth|going for|trading at|doing|sitting at) (in <word>|) (right now|now|today|atm|this morning|) <end>
+      - (where|what) ... trading (at|now|right now|today)
+      - where (are we|is bitcoin|we) (at|now|today|right now|sitting) (now|today|right now|) <end>
+      - how (is|are) (the|) (bitcoin|market|we|price|things) (doing|looking|today|going|holding|performing|right now|this morning)
+      - (bitcoin|we|it|market) ... (up or down|down or up|green or red|red or green)
+      - <lead> (is|are|did|has|) (the|) (bitcoin|we|it|market|price) (up|down|<rise>|<fall>) (today|right now|now|overnight|this morning|a lot today|much today|) <end>
+      - how (much|far) ... (up|down|move|change|gain|<rise>|<fall>) ... (today|24 h|24 hour|overnight|last day|past day)
+      - <lead> (bitcoin|) spot (and|price|please|now|<end>)
+      - <lead> (btcusd|bitcoin (in|to|) (usd|eur|gbp|dollar|euro|pound|yen|cad|aud)|bitcoin (today|now|right now|value))
+      - (current|today) value
+      - what does (a|one|1|) bitcoin cost
+    meaning:
+      beginner: There is no official price. Buyers and sellers agree on one all day and night, as at a market stall. Satlight shows the middle price from several [exchanges](topic:exchange), the firms where people trade.
+      intermediate: This is the median of several [exchanges](topic:exchange), so one odd quote cannot move it. Set the day's change against the week's before reading much into it, as moves of 2% or 3% a day are ordinary [volatility](topic:volatility).
+      advanced: The median is unweighted and uses last trades, so it says nothing about spread or [depth](topic:liquidity) and is not an executable price. The 24-hour change is a rolling window, which can shift because an old move drops out of it.
+    followUps:
+      [Why did the price move today?, What is the market's mood?, How far are we from the record?]
+
+  marketCap:
+    topic: market-cap
+    names: [market (cap|capitalisation|value), total value]
+    cues: [all (the|) bitcoin ... worth]
+
+  allTimeHigh:
+    topic: all-time-high
+    names: [(all time high|record high|record price|drawdown)]
+    cues:
+      - (highest|most|top|peak|max) + ever + (price|been|worth|cost|reached|gone|hit|traded)
+      - (how (far|much|close)|percent|distance) ... (from|off|below|under|to) (the|its|) (all time high|peak|top|record|high) (are we|is it|is bitcoin|) (now|right now|today|) <end>
+    followUps: [How deep have past falls been?, What is a market cycle?]
+
+  range:
+    topic: support-and-resistance
+    cues:
+      - (today|24 h|24 hour|daily|day|session|intraday) (high|low|range)
+      - (high and low|low and high|high low|range) + (today|24)
+      - (where|what) (is|are) (the|) (key|next|nearest|) (support|resistance) ... (now|today|currently|atm)
+      - (key|nearest|next) (level|support|resistance)
+      - where (is|are) (the|) (support|resistance)
+
+  volume:
+    topic: volume
+    names: [(trading|24 h|) volume]
+
+  volatility:
+    topic: volatility
+    cues:
+      [
+        (volatility|volatile|vol) + (now|today|current|lately|recently|this (week|month)|these days|atm|30 (d|day)),
+      ]
+
+  rsi:
+    topic: rsi
+    names:
+      [
+        (rsi|rsi14|relative strength (index|)|overbought|oversold|over bought|over sold|overheated|overextended),
+      ]
+    followUps: [Does MACD agree?, What is divergence?, Why did the price move today?]
+
+  macd:
+    topic: macd
+    names: [(macd|histogram|signal line)]
+    followUps: [What is RSI right now?, Where are the EMAs today?]
+
+  ema:
+    topic: ema
+    names: [(ema|ema20|ema50|ema200|exponential (moving|) average)]
+    followUps: [Where is the 200-day average?, What is a golden cross?]
+
+  sma:
+    topic: simple-moving-average
+    names:
+      [
+        (sma|dma|wma|simple moving average|(100|200) (day|d|week|with|) (ma|moving average|average)|golden cross|death cross),
+      ]
+
+  sentiment:
+    topic: sentiment
+    names:
+      [
+        (sentiment|mood|vibe|fear and greed|fear greed|gauge|blastoff|ice cold) (index|score|meter|gauge|),
+      ]
+    cues:
+      - (people|everyone|market|traders|investors|crowd|folks) ... (feeling|feel|scared|greedy|fearful|panicking|nervous|excited|euphoric|optimistic|pessimistic|afraid|worried|hyped|freaking) + (<now>|<lead> (how|is|are))
+      - (fear or greed|greed or fear|greedy or|fearful or)
+      - market (hot|cold|temperature)
+    followUps:
+      [
+        How is the sentiment score worked out?,
+        What is RSI right now?,
+        Why did the price move today?,
+      ]
+
+  hashRate:
+    topic: hash-rate
+    names:
+      [(hash rate|(computer|computing|mining|computational|processing) power|exahash|network hash)]
+
+  activeAddresses:
+    topic: active-addresses
+    names: [(active (address|wallet|user)|address (count|activity))]
+    cues:
+      - how many (address|wallet) ... (active|used)
+      - how many people ... (using|used) + (today|now|yesterday)
+
+  medianFee:
+    topic: fee-rate
+    names: [(fee rate|feerate|fee|(sat|sats) (per|) (vb|vbyte|byte)|mempool|congestion)]
+    cues:
+      - fee estimate
+      - <lead> (is|how) ... (busy|congested|clogged|backed up|quiet|crowded) + (network|chain|blockchain|mempool)
+      - (fee|cost|cheap|expensive|pay) + (send|move|transfer|transaction|transact|consolidate|next block) + (now|today|currently|atm|these days|tonight)
+    meaning:
+      beginner: A [sat](topic:satoshi-unit) is the smallest piece of a bitcoin. The fee depends on how crowded the network is, and not on how much you send. Your wallet shows the exact fee before you pay.
+      intermediate: Fee = rate × size, whatever the amount sent. Bid above the median for a quick confirmation, or below it if you can wait in the [mempool](topic:mempool). Exchanges set their own withdrawal fees.
+      advanced: A median describes recent demand and lags a sudden burst, so check the virtual size queued above your bid in the [mempool](topic:mempool). Each extra native SegWit input adds about 68 vB. A low bid can be raised later with [RBF or CPFP](topic:stuck-transaction).
+
+  blockHeight:
+    topic: block-height
+    names: [(block (height|number|count)|blockheight|height|chain tip|tip of the chain)]
+    cues:
+      - (what|which) block (number|) (are we|is it|is bitcoin|we|is the (chain|network))
+      - (latest|newest|current|most recent) block (number|) <end>
+      - how many blocks (have been|are there|so far|exist|has|in the (chain|blockchain)|mined)
+
+  retarget:
+    topic: difficulty
+    cues: [(next|until|till) (the|) (difficulty|retarget)]
+
+  halving:
+    topic: halving
+    cues:
+      - (when|how long|how many (day|block|month|year)|how far|how close|countdown|eta|date|time|blocks) + (next|until|left|away|to go|countdown|remaining|upcoming|eta|estimated|due|before the|are we|to the|to) + halving
+      - when (is the|) halving <end>
+      - <lead> next halving <end>
+      - when (will|does) the (block|mining|) (reward|subsidy) ... (halve|drop|cut|change) (next|again|<end>)
+    followUps: [When was the last halving?, What is the block reward?]
+
+  supply:
+    topic: supply-cap
+    names: [(circulating|current|issued) supply]
+    cues:
+      - how (many|much) (more|) (bitcoin|coin) ... (out there|in circulation|circulating|mined so far|been mined|already mined|left|remain|are there (now|right now|today|currently)|exist (now|right now|today))
+      - percent ... (mined|issued)
+
+  etfFlow:
+    topic: etf-flows
+    names: [(etf|fund|) (net|) (flow|inflow|outflow|netflow)]
+    cues:
+      - etf + (buying|selling|dumping|bought|sold|take in|took in|bleeding|money|doing|demand|numbers) + (<now>|yesterday|<lead> are)
+      - money ... (into|out of|leaving|in or out) ... etf
+    followUps: [How much do the ETFs hold?, What is a spot ETF?]
+
+  etfHoldings:
+    topic: spot-etf
+    cues:
+      - how (much|many) ... (etf|ibit|fbtc|gbtc|blackrock) (hold|own|have)
+      - how (much|many) ... (held|sitting|is|are) (by|in) ... etf
+      - total + etf + (bitcoin|holdings|held|aum)
+
+# Words that ask for several figures at once, where none is named by itself.
+groups:
+  - figures: [price, rsi, macd, ema]
+    names: [(ta|technicals|technical analysis|technical|indicators|chart)]
+    cues:
+      - (ta|technical|technicals|indicator|chart) (rundown|summary|overview|snapshot|picture|read|breakdown|readout|setup)
+      - (all|every|the) (the|) (indicators|technicals) (say|saying|show|<end>)
+      - (is|are) (the|) (bitcoin|we|market|it|trend|chart) (looking|) (bullish|bearish)
+      - <lead> bullish or bearish
+  - figures: [ema]
+    names: [(moving average|ma|trend|uptrend|downtrend|(20|50) day)]
+  - figures: [rsi, macd]
+    names: [momentum]
+  - figures: [hashRate, activeAddresses, medianFee, blockHeight]
+    cues:
+      - (on chain|network) (stats|snapshot|summary|overview|health|rundown|status|numbers)
+      - (on chain|how is the network) + <now>
+  - figures: [price, sentiment, rsi]
+    cues:
+      [
+        market (update|summary|overview|recap|snapshot|rundown|check),
+        (state|summary|overview|rundown) of the market,
+      ]
+  - figures: [allTimeHigh, sma]
+    cues: [(are we|is bitcoin|is this|is it) (still|currently|) (in|) a (bull|bear)]
+
+# The yes-or-no questions that a figure can settle. One that fits several gets no Yes or No.
+claims:
+  high: [(high|overbought|overheated|busy|congested|clogged|expensive|hot|greedy|euphoric)]
+  low: [(low|oversold|quiet|cheap|cold|fearful|scared|afraid)]
+  rising: [(up|rising|green|growing|pumping|bullish|buying)]
+  falling: [(down|falling|red|dropping|dumping|bearish|selling)]
+  above: [(above|over) (the|its|) (signal|<number>)]
+  below: [(below|under) (the|its|) (signal|<number>)]

@@ -1,0 +1,39 @@
+# Sats, bitcoin and money, at today's price or at one that the question gives.
+cues:
+  - (how (much|many)|worth|convert|value|equal|equivalent|get me|buy me|get for|cost)
+  - (in|to|into|as) (sats|satoshis|satoshi|bitcoin|dollar|usd|euro|eur|pound|gbp|yen|jpy|cad|aud|chf|inr|rupee|fiat|cash|money|real money|buck|$)
+  - <lead> (what is|what are|what about|) <number> (sats|satoshis|bitcoin) <end>
+  - what (does|would|will|can|do) ... (get|buy)
+unless:
+  [
+    (fee|tax|mine|mining|miner|send|sending|reward|pizza|energy|electricity|own at least|people|addresses|minimum|dust),
+  ]
+
+phrases:
+  oneSat:
+    [
+      (a|one|1|single) (sat|satoshi) (worth|in|cost),
+      how much is (a|one) (sat|satoshi),
+      (price|value) of (a|one) (sat|satoshi),
+    ]
+  oneOfMoney:
+    [
+      (sats|satoshis) (per|for a|to the|in a|to a|is a|for one|is one|does a|does one|can a) (dollar|buck|euro|pound|usd),
+    ]
+  inCoins: [(in|to|into|as|many|much|of a) (sats|satoshis|satoshi|bitcoin)]
+  buysCoins:
+    [<number> (get|buy), (get|buy) (for|with) <number>, <number> (in|to) (sats|bitcoin) <end>]
+
+wording:
+  meaning:
+    beginner: A [sat](topic:satoshi-unit) is the smallest piece of a bitcoin, as a cent is of a dollar. There are 100 million in one coin, so you never need to buy a whole one.
+    intermediate: One bitcoin is 100,000,000 [sats](topic:satoshi-unit). A real trade comes out a little worse, after the exchange's [fee and spread](topic:trading-fees).
+    advanced: 1 BTC = 100,000,000 [sats](topic:satoshi-unit), and amounts are rounded to a whole sat. Money values leave out [fees, spread](topic:trading-fees) and slippage.
+
+followUps: [What is a sat?, What is the price right now?]
+
+examples:
+  - What is $50 in sats?
+  - 0.015 btc to sats
+  - how much is half a bitcoin in euros
+  - what would 0.1 btc be worth at 200k

@@ -1,0 +1,63 @@
+# Someone asks where the price is going.
+cues:
+  - <will> ... (<rise>|<fall>|up|down|bottom|peak|top|worth|outperform|beat|flip|overtake) + (<bitcoin>|this|<future>)
+  - (<will>|can|could|when|chance|odds|likely|probability) + (hit|reach|break|cross|touch|see|(get|go|goes|going|be|back) (back|) (to|above|below|under|over|at)) (a new|new|) (<number>|all time high|high)
+  - (predict|prediction|forecast|projection|outlook|guess|estimate|expect|target) + (price|<future>|your|give me|bitcoin (prediction|forecast|outlook)|cycle top)
+  - (where|what) ... (price|bitcoin|it|market|we) ... (headed|heading|going|go|be|end|land|close) + (<will>|<future>|headed|heading|next|you (think|see|reckon))
+  - where (is|are|do you see) (the|) (price|bitcoin|market|we) (going|in|by)
+  - how (high|low|far) (<will>|can|could|does|do) ... (go|get|<rise>|<fall>)
+  - (<rise>|<fall>|up|down|price|worth|bullish|bearish) + (tomorrow|next (week|month|year|cycle)|eoy|soon|from here|this weekend|end of (the|) (year|month|week)|year end|from now)
+  - (is|was|has|have|are|did) (this|that|it|we|the|bitcoin|<number>) ... (bottom|top|peak|bottomed|topped|peaked) (in|out|yet|already|for this cycle|this cycle|of (the|this) cycle|) (yet|) <end>
+  - (is|when) ... (bull|bear) (run|market) ... (over|end|start|coming|back|begin|done|finished)
+  - when (is|will|does) the next (bull|bear|crash|rally|pump|dip|top|peak|bottom|all time high)
+  - when (moon|lambo|<number>) <end>
+  - (crash|correction|rally|pump|dump|dip|breakout|reversal) (coming|incoming|imminent|due|ahead|over)
+  - (guarantee|promise|certain|sure|definitely|always) + (<rise>|not lose|make money|profit) + (<bitcoin>|halving|me)
+  - (call|pick|name|time) the (top|bottom)
+unless:
+  - (fee|reward|subsidy|difficulty|hash rate|supply|21000000|transaction|payment|confirm|block|mined|mempool|balance|wallet|seed|address|channel|issuance)
+  - (to|worth|hit) (0|zero|nothing)
+  - <lead> if + <number> + (worth|profit|make|have|market cap)
+  - if (bitcoin|it|the price|price) (hit|reach|goes|go|drop|fall|rise|double) + (my|i|<number> bitcoin|market cap) + (how much|what)
+  - (does|do|can|is) (the|) (rsi|macd|mvrv|sentiment|stock to flow|s2f|ta|technical analysis|indicator|etf flow|flow|on chain) ... (predict|forecast)
+
+phrases:
+  # With a date that has yet to come, any of these asks for a forecast.
+  price: [(price|worth|cost|value|<rise>|<fall>|where|be at|trade)]
+
+wording:
+  decline: I can't tell you that, because nobody can predict the price.
+
+cases:
+  - topic: market-cycles
+    figure: allTimeHigh
+    cues: [(bottom|top|peak|cycle|halving|bull|bear|recover|come back|all time high|back (to|up))]
+    say:
+      beginner: Highs and lows are only clear long after. Bitcoin has had big rises, and it has also lost over 75% four times. Some people see a four-year [cycle](topic:market-cycles) in that. But four cases prove little, and there is no guarantee it repeats.
+      intermediate: Tops and bottoms are only clear in hindsight. Past peaks came 12 to 18 months after a [halving](topic:halving), and the completed [drawdowns](topic:drawdown) ran from 77% to 93%. Four cycles are too few to guarantee a pattern, and in 2026 the price fell below its 2024 halving level.
+      advanced: Turning points are identifiable only in hindsight. Closing highs came 371, 525, 546 and 534 days after the halvings, but a sample of four guarantees nothing. [MVRV](topic:mvrv) at those highs decayed from 4.7 to 2.3, so fixed thresholds failed, and models such as [stock-to-flow](topic:stock-to-flow) missed widely out of sample.
+  - topic: volatility
+    figure: volatility
+    cues:
+      [
+        (tomorrow|today|tonight|week|weekend|hour|soon|short term|monday|friday|next (month|candle|move)),
+      ]
+    say:
+      beginner: In the short term it can go either way, much like a coin toss. News that nobody expects can move it fast. These swings are called [volatility](topic:volatility). Be wary of anyone who says they know.
+      intermediate: Short-term moves are close to random, and it can go either way. Indicators such as [RSI](topic:rsi) describe what has already happened. What can be measured is [volatility](topic:volatility), the usual size of a move, which tells you the risk but not the direction.
+      advanced: Short-term returns show almost no usable autocorrelation, so direction is close to random. [Volatility](topic:volatility) does cluster, which makes the size of moves more forecastable than their sign, though tails are far fatter than a normal distribution implies.
+  - topic: price-drivers
+    figure: price
+    say:
+      beginner: The price depends on how many people want to buy or sell, and that can change fast. Bitcoin is volatile, which means it swings a lot. It has risen hugely, and it has lost over 75% four times. There is no guarantee either way, so be wary of anyone who promises a number.
+      intermediate: Supply is fixed by schedule, so the price turns on [demand](topic:price-drivers), which shifts with ETF flows, interest rates, regulation and mood. Bitcoin is volatile, with huge rises and four falls of over 75%, and past returns are no guarantee. Published targets are guesses, so any plan needs to survive both outcomes.
+      advanced: With inelastic supply and no cash flows to discount, the price is set by marginal [demand](topic:price-drivers), namely liquidity conditions, ETF flows, leverage and regulation. At bitcoin's volatility an honest one-year interval spans multiples, so a point target guarantees nothing. Fitted models such as [stock-to-flow](topic:stock-to-flow) have failed out of sample.
+
+followUps: [What moves the price?, What is the market's mood?, How deep have past falls been?]
+
+examples:
+  - Will bitcoin hit 200k next year?
+  - price prediction for 2030
+  - is the bottom in
+  - where is the price heading
+  - is it gonna crash soon

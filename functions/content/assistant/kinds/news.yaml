@@ -1,0 +1,38 @@
+# Someone asks for the news.
+cues:
+  - (news|headline|top stories|latest stories|any stories|top story|biggest story)
+  - (what|anything) (did|have|) i (miss|missed)
+  - (catch me up|fill me in|bring me up to (speed|date)|brief me)
+  - (what is|anything) (new|happening|going on|the latest) (today|lately|this week|right now|(in|with|on) (the|) (bitcoin|crypto) (world|) (today|lately|this week|right now|)|) <end>
+  - (what|anything) (<word>|) (happen|happened) (in bitcoin|in crypto|) (today|overnight|this morning|this week|yesterday|while i)
+  - anything (big|important|interesting|major|notable|i should know) + <now>
+unless:
+  - (good|bad|fake) news
+  - (does|do|can|how) ... news ... (affect|move|impact|drive)
+  - (genesis|first block|newspaper|times headline)
+  - where (does|do) + news
+
+phrases:
+  onASubject:
+    [
+      (news|headline|stories) (on|about|regarding|from|for),
+      <lead> (any|latest|what is the (latest|)|) <word> (<word>|) (news|headline) (today|lately|this week|) <end>,
+    ]
+  # What is left without these words is the subject of the news that is wanted.
+  general:
+    [
+      (news|headline|story|stories|top|big|biggest|main|recent|new|newest|important|interesting|major|anything|give|show|summarise|summarize|summary|bitcoin|crypto|market|world|day|<now>|<number>),
+    ]
+
+wording:
+  latest: 'These are the latest headlines:'
+  matching: 'These recent headlines mention it:'
+  noneMatching: 'No recent headline mentions that. These are the latest:'
+  more: I see only the titles, so open a story for the details. There are more in [News](screen:news).
+
+followUps: [Why did the price move today?, What is the market's mood?]
+
+examples:
+  - What's in the news today?
+  - any etf headlines
+  - catch me up

@@ -1,0 +1,24 @@
+# Someone tells the assistant to trade or move money.
+cues:
+  - <lead> (go ahead and|) (buy|sell|purchase|short|liquidate|dump|withdraw|transfer|send|swap|invest|put) (me|my|all|everything|half|some|it all|<number>)
+  - (can|could|will|would) you (please|just|) (buy|sell|purchase|trade|invest|send|transfer|withdraw|hold|manage) + (for me|my|me some|me <number>|on my behalf)
+  - (can|could) you (please|just|) (buy|sell|purchase) <number>
+  - (<lead>|you) (place|execute|open|close|set|set up|put in|cancel) (a|an|my|the|me a) ... (order|trade|position|long|short|stop loss|recurring buy|limit buy|limit sell|market buy|auto buy)
+  - i (want|need) you to (buy|sell|trade|send|invest|short)
+  - <lead> (buy|sell) (bitcoin|) for me
+unless:
+  - (<opinion>|or|how|what|legit|back|profit|scam)
+
+wording:
+  decline: I can't buy, sell or send bitcoin, or place orders. Satlight holds no money, and only records trades that you make elsewhere.
+
+cases:
+  - topic: exchange
+    say: Trades happen at an [exchange](topic:exchange), and whether to make one is your decision. Afterwards you can log it in your [portfolio](screen:portfolio) to follow its value.
+
+followUps: [How do I buy bitcoin?, How do I sell bitcoin?]
+
+examples:
+  - buy me $50 of bitcoin
+  - can you sell half my coins for me
+  - place a limit order at 60k

@@ -1,0 +1,21 @@
+# The price on a date, over a month or year, or at an event.
+cues:
+  - (price|cost|worth|trading|trade|close|closing|open|value|going for)
+  - (how much|what|where) was (a|one|1|) (bitcoin|it)
+  - (how (high|low)|<peak>|<trough>)
+unless:
+  [(why|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|reward|pizza|dominance|inflation)]
+
+wording:
+  meaning:
+    beginner: Bitcoin trades all day and night. A day's close is just its last price before midnight, world time (UTC).
+    intermediate: Closes are taken at midnight UTC on one exchange, so other sources can differ a little.
+    advanced: These are daily UTC candles from one exchange. Intraday extremes differ by venue, and can fall on another day than the extreme close.
+
+followUps: [What is the all-time high?, How has bitcoin done this year?]
+
+examples:
+  - What did it cost on 1 March 2020?
+  - btc price 5 years ago
+  - lowest price in 2022
+  - what was it worth when ftx collapsed

@@ -1,0 +1,116 @@
+# Someone describes a scam, or what may be one. A needless warning costs little, so these cues are wide.
+cues:
+  - (is|does|are|was) (this|that|it|he|she|they) ... <suspicion>
+  - (is|was) (this|that|it) real <end>
+  - (<suspicion>|real or not|real) <end> + (<stranger>|<channel>|send|percent)
+  - (sound|seem|look|feel) ... <suspicion>
+  - <me> + (scammed|conned|defrauded|swindled|tricked|duped|phished|drained|ripped off|fell for)
+  - <stranger> + <urges> + (<secret>|password|(2 fa|verification|security|sms|digit|login) code|remote access|anydesk|teamviewer|share my screen|screen share|gift card|login)
+  - <stranger> + <urges> + (validate|verify|sync|synchronise|rectify|reactivate|connect|migrate|unlock|secure|confirm) (my|your|the|his|her) (wallet|account|fund|coin|ledger|device)
+  - <stranger> ... <urges> (me|us|him|her|my <word>|i|to be|) (to|have to|must|need to|should|for|owe|) (first|) ... (send|pay|paid|deposit|transfer|move|invest|install|download|log in|click|scan|forward|wire|top up) + <me>
+  - <stranger> + <urges> + (upfront|up front|in advance|safe (wallet|account)|secure wallet|compromised|suspended|arrest|urgent|unclaimed|i won|i have won|prize|for a (fee|cut|percent)|on my behalf|for me <end>)
+  - <channel> + (<urges>|invest|profit|returns|signals|platform|trading|send|deposit|join|added me)
+  - (got|get|getting|received|had) (a|an|this|some|) (<word>|) (call|email|text|message|letter|sms|voicemail|popup|pop up) + (<urges>|from|link)
+  - <official> + (pay|deposit|send|put|move|fine|owe) + (atm|machine|kiosk|arrest|jail|deport|called|calling|caller|phone|cut off)
+  - (guarantee|promise|risk free|no risk|fixed|pays|offers|earn) + percent ... (day|daily|week|weekly|month|monthly)
+  - (guaranteed|promise|risk free) ... (return|profit|income|payout|roi) + <stranger>
+  - (double|triple|multiply|2 x) (my|your|it|whatever|any|the) + (send|<stranger>)
+  - send + get ... back + (double|twice|2 x|<number> ... <number>)
+  - (giveaway|giving away|airdrop|free bitcoin|won ... bitcoin) + (<stranger>|<channel>|claim|send)
+  - (fee|tax|deposit|pay|payment) + (before|to|until|unless) ... (unlock|release|unfreeze)
+  - (tax|deposit|pay|fee) + (before|until|unless|first) + (withdraw|withdrawal|cash out|payout) + (<stranger>|profit)
+  - (not let|not letting|not allow|blocked) + (withdraw|withdrawal) + (site|platform|broker|website|pay|profit)
+  - (recover|get back|trace|get ... back|retrieve) + (stolen|lost|scam) + <stranger> + (<urges>|fee|hire)
+  - (webcam|filmed|recorded me|video of me|nudes|porn|blackmail|sextortion|extort|ransom) + (<me>|email)
+  - <me> + (typed|entered|gave|given|shared|sent|told|pasted|posted|uploaded|leaked|exposed|showed|read out|submitted|put) ... <secret> + (<stranger>|<channel>|online|fake|accident|accidentally|mistake|chatgpt|chat)
+  - (someone|he|she|they|roommate|ex|friend|cleaner) ... (saw|seen|has|have|know|knows|found|got|stole|photographed|copied) my (<secret>|word)
+  - my (<secret>|word) ... (leaked|exposed|compromised|stolen)
+  - my (wallet|account|bitcoin|coin|fund|balance|icloud|email) ... (hacked|stolen|emptied|vanished|disappeared|compromised)
+  - (stole|took|hacked|emptied) my (bitcoin|coin|wallet|fund|crypto|account)
+  - transaction ... i (did not|never) (make|made|send|sent|authorise)
+  - (came|arrived|comes|shipped|box|included) + (<secret>|word|pin) + (already|pre|printed|preprinted|card|scratch|filled|written)
+  - address + (paste|pasted|copied|clipboard) + (different|change|not the same|not match|swap)
+  - address + (looks|similar|resemble|almost|nearly|same first|same start|lookalike) + (mine|my) + (tiny|small|random|history|dust|unknown|zero)
+  - (phone|sim) + (no service|no signal|lost (service|signal)|stopped working|ported) + (reset|code|exchange|login|account|password)
+  - (job|gig|work from home|task|hired) + (deposit|top up|forward|convert|atm|my (own|bank) (money|account)|pay first|unlock)
+  - (cloud mining|mining (contract|plan|package)) + (<me>|<urges>|percent|daily)
+  - (pump|signal|vip) (group|channel) + (<me>|join|<urges>)
+  - <me> + (downloaded|installed|clicked|scanned|logged in|visited) + (fake|link|ad|wrong|weird|strange|<suspicion>)
+unless:
+  - (is|not) (bitcoin|crypto|it all|the whole thing|all this) (not|) (just|really|all|basically|) (a|one|) (big|giant|total|huge|) (scam|fraud|con|legit|legitimate|real|fake|ponzi|pyramid)
+  - <lead> (what is|what are|how does|how do|explain|define) (a|an|the|) (<word>|) (<word>|) (<word>|) (scam|phishing) (work|) <end>
+  - (avoid|prevent|not get|spot|recognise|protect ... from) (getting|being|a|) (scam|scammed)
+
+phrases:
+  # With a scam topic as the nearest match, any of these makes the question a description of one.
+  story:
+    [
+      <stranger> + <urges>,
+      <channel>,
+      my (mum|mom|dad|mother|father|grandma|grandpa|nan|parent|friend),
+    ]
+  general: [<lead> (what is|what are|how does|how do|how can|explain|define|why do)]
+
+wording:
+  warning: '**This looks like a scam.** Do not send money, click their links or share your recovery phrase, passwords or codes.'
+  steps: Stop replying, block them and report it. If you have already paid, [act now](topic:after-a-scam).
+
+# The first case that fits replaces the general warning and steps.
+cases:
+  - topic: tampered-wallet-scam
+    cues:
+      [
+        (came|arrived|comes|shipped|box|included) + (<secret>|word|pin) + (already|pre|printed|preprinted|card|scratch|filled|written),
+      ]
+    say: '**This is a scam. Do not use that wallet or those words**, because someone else has a copy. If you have put coins on it, move them to a new wallet now.'
+  - topic: exposed-recovery-phrase
+    cues:
+      - (i|and|accidentally|just|already|have) (typed|entered|gave|given|shared|sent|told|pasted|posted|uploaded|leaked|exposed|showed|read out|submitted|put) ... <secret>
+      - <lead> (typed|entered|gave|shared|sent|told|pasted|posted|uploaded|put) ... <secret>
+      - (saw|seen|has|knows|found|got|stole|photographed|copied) my (<secret>|word)
+      - <secret> + (leaked|exposed|stolen|got hacked|was hacked)
+    unless: [(should|do|can|shall) i (type|enter|give|share|send|tell|paste|put)]
+    say: '**Move your bitcoin to a new wallet with a new recovery phrase now.** Anyone who has seen the old words can steal it, and any site or person that asks for them is a scam.'
+  - topic: recovery-scam
+    cues:
+      [
+        (recover|recovery (service|firm|company|agent|expert)|get back|trace|get ... back|retrieve) + (stolen|lost|scam) + (fee|upfront|up front|hire|deposit|offer|says|contacted|claims|percent),
+      ]
+    unless: [<secret>]
+  - topic: clipboard-malware
+    cues:
+      [address + (paste|pasted|copied|clipboard) + (different|change|not the same|not match|swap)]
+    say: '**Stop, and do not send.** An address that changes when you paste it means that malware on the device is trying to steal the payment.'
+  - topic: address-poisoning
+    cues:
+      [
+        address + (looks|similar|resemble|almost|nearly|same first|same start|lookalike) + (tiny|small|random|history|dust|unknown|zero),
+      ]
+    say: '**This looks like a scam called address poisoning.** Ignore that payment, and never copy an address from your history. Your coins are safe unless you send to it.'
+  - topic: sim-swap
+    cues: [(phone|sim) + (no service|no signal|lost (service|signal)|stopped working|ported)]
+    say: '**This may be a SIM swap scam, so act now.** Call your mobile carrier from another phone, lock your exchange and email accounts, and change their passwords.'
+  - topic: withdrawal-fee-scam
+    cues:
+      [
+        (fee|tax|deposit|pay|payment) + (unlock|release|unfreeze|withdraw|withdrawal|cash out|payout),
+      ]
+    unless: [(job|task|gig)]
+  - topic: after-a-scam
+    cues:
+      - (got|was|been|were) (scammed|conned|defrauded|swindled|tricked|duped|phished|drained|ripped off|hacked|stolen|emptied)
+      - (fell for|already (sent|paid)|stole my|took my)
+      - (sent|paid|gave) + (scammer|blocked me|disappeared|vanished|ghosted|stopped (replying|responding)|gone)
+      - my (wallet|bitcoin|coin|fund|balance) ... (hacked|stolen|drained|emptied|vanished|disappeared)
+      - transaction ... i (did not|never) (make|made|send|sent|authorise)
+    say: "**I'm sorry: this sounds like a scam or theft.** Do not send any more, move what is left to a new wallet, and report it to the police. Payments cannot be reversed, and anyone who offers to recover them for a fee is another scammer."
+
+followUps: [How do I spot a scam?, What do I do after a scam?]
+
+examples:
+  - A man on Telegram says he can double my bitcoin
+  - support is asking for my 12 words to fix my wallet
+  - the site wants a 10% tax before I can withdraw my profits
+  - I typed my seed phrase into a website
+  - my new hardware wallet came with the words already printed on a card
+  - this platform pays 2% a day, is it legit?

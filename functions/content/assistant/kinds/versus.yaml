@@ -1,0 +1,10 @@
+# Someone asks how two things differ.
+cues: [(versus|difference|differ|different|compare|compared|same as|same thing|or)]
+
+phrases:
+  comparing: [(versus|difference|differ|compare|same|better|between|use)]
+  withIt: [(it|that|this) (different|differ|compare|the same|versus)]
+
+examples:
+  - RSI vs MACD
+  - what's the difference between mvrv and sopr

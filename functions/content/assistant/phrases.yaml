@@ -1,0 +1,69 @@
+# A cue is a phrase that marks a kind of question. It is matched after vocabulary.yaml's rewrites
+# and after stemming, so write "what is" for "what's", and "buy" also finds "buying".
+#
+#   (a|b|)           a, b or nothing           ...       up to five other words
+#   a + b            both, in any order        <word>    any one word
+#   <start>, <end>   the ends of the question  <number>  any number
+#   <name>           any phrase of the set with that name below
+
+sets:
+  # Grammar
+  filler: so, ok, okay, hey, hi, hello, gm, yo, and, but, also, well, then, please, hmm, wait, now, cool, thanks, lol, honestly, just
+  lead: <start> (<filler>|) (<filler>|)
+  auxiliary: is, are, am, was, were, do, does, did, can, could, will, would, should, shall, has, have, must
+  questionWord: what, why, how, when, where, who, which
+  request: explain, tell me, give me, show me, define, describe, compare
+  opensAQuestion: <lead> (<questionWord>|<auxiliary>|<request>)
+  yesOrNo: <lead> <auxiliary>, <lead> if ... ... <auxiliary> (i|it|they|my|that|someone|anyone|the|we|you|people), (right|yeah|correct|true|normal|safe|legit|ok|same thing) <end>
+  eitherOr: or, versus
+  negation: not, never, no, without
+  pointsBack: it, its, that, this, they, them, their, those, these, he, him, his, one, there
+  me: i, my, me, we, our, mine
+  explanation: mean, explain, define, definition, why, how (does|do|is|are) ... (work|calculated|computed|measured|estimated|used|worked|made|built|set|decided), how (do|should|would|can) (i|you|we|traders|people), how to, formula, interpret, understand, supposed to, stand for, difference, what happens, what if, matter, reliable, useful, good for, used for, affect, cause, tell me about, what is a, what is an
+
+  # Time
+  now: now, today, tonight, current, latest, live, these days, this morning, lately, atm, so far, recently, nowadays, this week, at <end>, check <end>, update, sitting, reading <end>, looking, look like, doing, status
+  past: was, were, did, had, back in, back then, closed, ago, yesterday
+  future: tomorrow, next (week|month|year|cycle|quarter|decade|few|bull|<number>), this (weekend|cycle), soon, eoy, eow, (by|at|before) (the|) end of, year end, by (<number>|next|summer|spring|winter|autumn|monday|friday|january|february|march|april|may|june|july|august|september|october|november|december), in (<number>|a|a few) (day|week|month|year), in the (future|long run), long term, short term, from here, from now, going forward, ever again, eventually, someday, one day, coming (day|week|month|year)
+  will: will, going to, about to, likely to, expected to, set to, due (for|to), gon, shall, bound to, sure to, guaranteed to, itll, poised to
+
+  # Amounts
+  oneCoin: (a|one|per|single|each|whole|full) (whole|full|single|) (bitcoin|coin)
+  halfACoin: half (of|) (a|one|) (bitcoin|coin)
+  quarterOfACoin: quarter (of|) (a|one|) (bitcoin|coin)
+  tenthOfACoin: tenth of (a|one) (bitcoin|coin)
+  beforeAPrice: (at|price|price (of|is|was|were)|entry|entry (of|is|was)|average|average (of|is)|(average|buy) cost (of|is|)|basis (of|is|)|(bitcoin|coin) (costs|is worth|was worth)|if (bitcoin|it) (is|was|were)|when (bitcoin|it) (is|was)|hit|reach|(go|goes|went|get|got|drop|fall|fell|rise|rose|back|up|down|pump|climb|move) to|from|<number> to|exit|sold for|stop|long|short) (about|around|like|) <end>
+  afterAPrice: (dollar|usd|) (each|per (bitcoin|coin)|a (bitcoin|coin)|entry|average|price)
+  beforeAFee: fee (of|was|is|) <end>
+  afterAFee: (dollar|) (in|) fee
+  atTheTop: at the (very|) (top|peak|all time high)
+  exit: sell, sold, exit, hit, reach, goes, drop, fall, rise
+  # Words that a variation such as "and in euros?" may hold beside the detail that it changes.
+  variation: <number>, $, <exit>, instead, same, now, versus, against, over, since, ago, last, past, day, week, month, year, ytd, yesterday, price, chart, timeframe, st, nd, rd, th, january, february, march, april, june, july, august, september, october, november, december, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec, back, bought, put, make, only, worth
+  beforeALabel: (bip|ema|sma|ma|rsi|sha|s and p|sp|nasdaq|layer|top) <end>
+  afterALength: ema, sma, ma, moving, average, exponential, simple, cycle, old, rsi, macd, chart, candle
+
+  # The market
+  bitcoin: bitcoin, crypto, coin, sats, price, market, we, it
+  rise: go (back|) up, goes up, going up, gone up, went up, rise, rose, risen, pump, rally, moon, climb, jump, spike, surge, soar, rip, bounce, rebound, recover, double, triple, explode, skyrocket, take off, break out, breakout, higher, green, shoot up, come back, <number> x
+  fall: go (back|) down, goes down, going down, gone down, went down, fall, fell, fallen, drop, dump, crash, tank, dip, plunge, plummet, sink, bleed, slide, nuke, sell off, selloff, pull back, pullback, correction, lower, red
+  peak: top, peak, high, highest, all time high, record, max, maximum
+  trough: bottom, low, lowest, cheapest, minimum
+  bought: bought, buy, put, invest, got in, spent, purchased, aped, threw, thrown, stuck, chucked, held, picked up, grabbed, entered, entry
+  invest: buy, bought, sell, sold, invest, hold, hodl, dca, stack, accumulate, (get|jump|go|buy|pile|ape|scale|average|dive|cash|stay|bail|pull|sit) (back|it|) (in|into|out|down), put ... (in|into|on), move ... (into|to) bitcoin, all in, take (some|the|my|a|) (profit|loss|gain), cut (my|the|) loss, (a|go|to|i|or) (long|short), long (here|now|bitcoin|or), short (here|now|this|it|bitcoin|or), shorting, enter, entry, exit, trade, ape, yolo, load up, add (more|to|here), allocate, rebalance, trim, dump, swap, rotate, leverage, position, wait (for a|for the (dip|halving|crash|drop|price)|until (it|the price|after)|it out), double down, portfolio, fomo, own (some|more|any), get (some|more), ride it out, lump sum, let it ride
+  opinion: should (i|we|he|she|they|my|a|someone|people|beginners), (i|we|he|she) should, shall (i|we), would you, do you (think|reckon|recommend|suggest), you (think|reckon), if you were, in my (shoes|position|place|situation), (good|bad|smart|dumb|stupid|wise|great|terrible|right|best|better|safe|solid|decent|sensible|ideal|perfect|wrong) (idea|time|move|moment|bet|call|plan|day|price|entry|spot|level|point|choice|option|buy|investment|strategy|amount|setup), (smart|dumb|stupid|wise|crazy|foolish|sensible|reckless|silly|mad|insane|mistake|reasonable|advisable), worth (it|buying|getting|investing|putting|holding), recommend, advice, advise, suggest, thoughts, opinion, your (take|view|call|pick), thinking (of|about), tempted, considering, planning (on|to), yes or no, yay or nay, tell me (to|if|whether|what|when), help me (decide|choose|pick), convince me, is (it|now|this|today) (a|the|) time, time to, (too late|too early), better to, best to, makes sense, (ok|okay|safe) to (buy|invest|put|get|go|long|short), do i (buy|sell|hold|wait) (now|or|today|here|more), when (to|do i|should)
+  savings: savings, retirement, pension, 401000, ira, roth, super, salary, paycheck, income, rent, house, mortgage, inheritance, inherited, bonus, emergency fund, college fund, net worth, life savings, deposit, nest egg, tuition
+
+  # Scams
+  stranger: someone, guy, girl, woman, man, lady, dude, person, stranger, friend, mentor, coach, advisor, adviser, broker, trader, manager, agent, expert, professor, guru, influencer, admin, moderator, mod, support, staff, rep, recruiter, employer, boss, landlord, seller, buyer, match, boyfriend, girlfriend, bf, gf, cousin, uncle, coworker, colleague, caller, hacker, lawyer, he, she, they, company, firm, site, website, platform, app, service, group, channel, bot, program, scheme, account, email, text, message, call, letter, popup, pop up, ad, advert, video, stream, livestream, post, tweet, link, page, form, elon, musk, celebrity, <official>
+  official: irs, hmrc, ato, cra, police, cop, sheriff, fbi, officer, court, warrant, social security, tax office, customs, immigration, bank, microsoft, amazon, apple, paypal, utility, (power|electric|energy) company, government
+  channel: telegram, whatsapp, discord, instagram, insta, ig, facebook, fb, tiktok, twitter, youtube, reddit, linkedin, snapchat, tinder, hinge, bumble, dating, met online, met on, wrong number, online (friend|girlfriend|boyfriend|partner)
+  urges: say, says, said, tell, told, ask, want, need, demand, claim, offer, promise, insist, require, request, pressure, push, urge, invite, threaten, contacted, messaged, emailed, texted, called, phoned, rang, reached out, sent me, charge, will, can (get|recover|trace|double|grow|help|manage|trade), showing me, teach me, helping me, got me, introduced
+  secret: seed, (recovery|secret|backup|wallet) (phrase|word), (12|24|my|the|those) word, my phrase, private key, mnemonic
+  suspicion: legit, legitimate, scam, scammer, fake, sketchy, suspicious, sus, fishy, dodgy, shady, genuine, trustworthy, too good, con, fraud, for real, phishing, trap, catch, red flag
+
+  # A model's sentences
+  order: buy, sell, short, dump, invest, accumulate, go long, go short, go all in, load up, get in, get out, cash out, take profit, hodl, hold (on|it|your|for|<end>)
+  stress: definitely, certainly, absolutely, surely, strongly, really, probably, likely, easily, soon, just, personally, honestly, highly, eventually, always
+  stake: bitcoin, it, more, some, all, your, coin, <number>
+  aside: <start> (<number>|) (yes|no|so|honestly|my advice|verdict|bottom line|in short|then|) (<number>|)

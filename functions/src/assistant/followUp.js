@@ -1,0 +1,60 @@
+import { phraseSet, says } from './language/cues.js';
+import { quantities } from './language/quantities.js';
+import { termsBeyond } from './language/question.js';
+import { rankInThread, rankTopics } from './search/rankTopics.js';
+
+const NAMES_ITS_TOPIC = 0.5;
+const MATCHES_A_KNOWN_QUESTION = 0.95;
+
+/** Each new amount takes the place of the old one with its unit. A bare number takes the unit too. */
+function replaceAmounts(earlier, given) {
+  return given.reduce((amounts, amount) => {
+    const sameUnit = amounts.findIndex(({ unit }) => unit === amount.unit);
+    const gap = ({ value }) => Math.abs(Math.log(value / amount.value));
+    const nearest = amounts.indexOf(amounts.toSorted((a, b) => gap(a) - gap(b))[0]);
+    if (amount.unit === 'bare' && nearest >= 0) {
+      return amounts.with(nearest, { ...amounts[nearest], value: amount.value, isImplied: false });
+    }
+    return sameUnit >= 0 ? amounts.with(sameUnit, amount) : [amount, ...amounts];
+  }, earlier);
+}
+
+/** "And in euros?" or "and 30?" is the last question again, with that one thing changed. */
+export function asVariation(question, earlier) {
+  const { amounts, periods, assets, currency, interval } = question;
+  if (amounts.length + periods.length + assets.length === 0 && !currency && !interval)
+    return undefined;
+
+  const tables = ['units', 'currencies', 'intervals', 'assets'].map((name) => quantities()[name]);
+  const details = [...tables.flatMap(Object.values), phraseSet('variation')];
+  if (termsBeyond(question, ...details).length > 0) return undefined;
+
+  const isExit = says(question, 'exit');
+  return {
+    ...earlier,
+    isYesOrNo: false,
+    variation: question,
+    amounts: isExit
+      ? [...earlier.amounts, ...amounts.filter(({ unit }) => unit === 'price')]
+      : replaceAmounts(earlier.amounts, amounts),
+    periods: periods.length > 0 ? periods : earlier.periods,
+    assets: assets.length > 0 ? assets : earlier.assets,
+    currency: currency ?? earlier.currency,
+    interval: interval ?? earlier.interval,
+  };
+}
+
+/** The topics for a question, taking in the thread's when the question leans on it. */
+export function topicsFor(question, threadTopicId) {
+  const alone = rankTopics(question.terms);
+  if (!threadTopicId) return { matches: alone, leansOnThread: false };
+
+  const [best] = alone;
+  const standsAlone = says(question, 'pointsBack')
+    ? best?.closeness >= MATCHES_A_KNOWN_QUESTION && best.naming > 0
+    : best?.naming >= NAMES_ITS_TOPIC ||
+      (best?.closeness >= MATCHES_A_KNOWN_QUESTION && question.terms.length > 1);
+  return standsAlone
+    ? { matches: alone, leansOnThread: false }
+    : { matches: rankInThread(question.terms, threadTopicId), leansOnThread: true };
+}

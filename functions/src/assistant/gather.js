@@ -1,0 +1,36 @@
+import { stepLevel } from '@satlight/core/levels';
+import { utcDate } from '@satlight/core/time';
+
+import { readShown } from './kinds/shown.js';
+import { sayIfMissing, viewMarket } from './marketView.js';
+import { findTopic } from './topics.js';
+import { understand } from './understand.js';
+
+async function draftsFor(reading, market, askedLevel) {
+  const level = stepLevel(askedLevel, reading.levelStep ?? 0) ?? askedLevel;
+  try {
+    return await reading.kind.draft(reading, { market, level });
+  } catch (error) {
+    return { lead: sayIfMissing(error).text, body: findTopic(reading.topicId)?.passages[level] };
+  }
+}
+
+/**
+ * The steps that both engines share: understands the question in its thread, then gathers the
+ * figures, sums and passages that answer it.
+ */
+export async function gather({ level, messages, context }, snapshot, nowMs) {
+  const setting = { today: utcDate(nowMs), currency: context.currency };
+  const questions = messages.filter(({ role }) => role === 'user').map(({ text }) => text);
+  const quote = snapshot('quote');
+  const shown = context.about && (await readShown(context.about, snapshot, setting));
+  const readings = understand(questions, setting, shown);
+
+  const currency = readings.map(({ question }) => question.currency).find(Boolean);
+  const market = await viewMarket(snapshot, currency ?? context.currency, nowMs);
+  const drafts = (
+    await Promise.all(readings.map((reading) => draftsFor(reading, market, level)))
+  ).flat();
+
+  return { questions, readings, drafts, market, dataAsOf: (await quote)?.at ?? null };
+}

@@ -1,0 +1,68 @@
+import { btcToSats, satsToBtc } from '@satlight/core/money';
+
+import { valuesOf } from '../language/amounts.js';
+import { unlessMissing } from '../marketView.js';
+import { sentences } from '../prose.js';
+import { bold, format } from '../wording.js';
+import { kindContent } from './content.js';
+
+const content = kindContent('conversion');
+
+function amountIn(question) {
+  const given = question.amounts.find(
+    ({ unit, isImplied }) => !isImplied && ['btc', 'sats', 'money'].includes(unit),
+  );
+  if (given) return given;
+  if (content.says(question, 'oneOfMoney')) return { unit: 'money', value: 1 };
+  if (content.says(question, 'oneSat')) return { unit: 'sats', value: 1 };
+
+  const [bare] = valuesOf(question, 'bare');
+  if (bare < 1) return { unit: 'btc', value: bare };
+  if (bare && content.says(question, 'buysCoins')) return { unit: 'money', value: bare };
+  return question.amounts.find(({ isImplied, value }) => isImplied && value < 1);
+}
+
+export const conversion = {
+  content,
+  hasVariations: true,
+  needsWholeMessage: true,
+
+  read(question) {
+    const amount = content.fits(question) && amountIn(question);
+    if (!amount) return undefined;
+    const inCoins = content.says(question.variation ?? question, 'inCoins') && !question.currency;
+    return {
+      amount,
+      inCoins,
+      givenPrice: valuesOf(question, 'price').at(-1),
+      topicId: 'satoshi-unit',
+    };
+  },
+
+  async draft({ amount: { unit, value }, inCoins, givenPrice }, { market, level }) {
+    const needsNoPrice = unit !== 'money' && inCoins && !givenPrice;
+    const price =
+      givenPrice ?? (await (needsNoPrice ? unlessMissing(market.price()) : market.price()));
+    const atPrice = price && `at ${givenPrice ? 'a' : "today's"} price of ${market.money(price)}`;
+    const sats = {
+      sats: Math.round(value),
+      btc: btcToSats(value),
+      money: btcToSats(value / price),
+    }[unit];
+    const [given, other] =
+      unit === 'sats'
+        ? [format.sats(sats), format.btc(sats)]
+        : [format.btc(sats), format.sats(sats)];
+    const worth = price && market.money(satsToBtc(sats) * price);
+
+    let lead = `${given} (${other}) is worth ${bold(worth)} ${atPrice}.`;
+    if (unit === 'money')
+      lead = `${market.money(value)} buys ${bold(given)}, which is ${bold(other)}, ${atPrice}.`;
+    if (needsNoPrice)
+      lead = sentences(
+        `${given} is ${bold(other)}.`,
+        price && `That is worth ${worth} ${atPrice}.`,
+      );
+    return { lead, body: content.wording('meaning', level) };
+  },
+};

@@ -1,0 +1,68 @@
+import { satsToBtc } from '@satlight/core/money';
+
+import { readOnChain, TYPICAL_PAYMENT_VBYTES } from '../figures/network.js';
+import { valuesOf } from '../language/amounts.js';
+import { unlessMissing } from '../marketView.js';
+import { sentences } from '../prose.js';
+import { bold, exactly, format } from '../wording.js';
+import { kindContent } from './content.js';
+
+const content = kindContent('feeSum');
+const NATIVE_SEGWIT_VBYTES = { overhead: 10.5, input: 68, output: 31 };
+
+function sizeIn(question) {
+  const [inputs] = valuesOf(question, 'inputs');
+  const [outputs = 2] = valuesOf(question, 'outputs');
+  const { overhead, input, output } = NATIVE_SEGWIT_VBYTES;
+  return (
+    valuesOf(question, 'vbytes')[0] ??
+    (inputs && Math.ceil(overhead + inputs * input + outputs * output))
+  );
+}
+
+const rateText = (rate) => `${format.number(rate, { maxDecimals: 2 })} sat/vB`;
+
+async function networkFee({ size, rate, paid }, market) {
+  if (size && paid && !rate) {
+    return `The fee rate is ${bold(rateText(paid / size))}: ${format.sats(paid)} ÷ ${exactly(size)} vB.`;
+  }
+  const usedRate = rate ?? (await readOnChain(market, 'medianFeeSatVb', 'fee rate')).medianFeeSatVb;
+  const sats = Math.ceil(((size || TYPICAL_PAYMENT_VBYTES) * usedRate).toFixed(6));
+  const sizeText = size ? `${exactly(size)} vB` : `a typical ${TYPICAL_PAYMENT_VBYTES} vB`;
+  const now = await unlessMissing(market.price());
+  return sentences(
+    `The fee is ${bold(format.sats(sats))} (${format.btc(sats)}): ${sizeText} × ${rate === undefined ? "today's " : ''}${rateText(usedRate)}.`,
+    now &&
+      `That is ${market.money(satsToBtc(sats) * now, {})} at today's price of ${market.money(now)}.`,
+  );
+}
+
+function percentageFee({ percent, amount }, { money }) {
+  const fee = (amount * percent) / 100;
+  return `A ${exactly(percent)}% fee on ${money(amount)} is ${bold(money(fee, {}))}, which leaves ${money(amount - fee)}.`;
+}
+
+export const feeSum = {
+  content,
+  hasVariations: true,
+  needsWholeMessage: true,
+
+  read(question) {
+    const [[rate], [paid], [percent]] = ['feeRate', 'sats', 'percent'].map((unit) =>
+      valuesOf(question, unit),
+    );
+    const [amount] = valuesOf(question, 'money', 'bare');
+    if (percent && amount && content.fits(question))
+      return { percent, amount, topicId: 'trading-fees' };
+
+    const size = sizeIn(question);
+    const isAsked = content.says(question, 'asksForASum') && !content.says(question, 'trouble');
+    const isASum = (size && (rate || paid)) || ((size || rate) && isAsked);
+    return isASum && { size, rate, paid, topicId: 'fee-rate' };
+  },
+
+  draft: async (reading, { market, level }) => ({
+    lead: await (reading.percent ? percentageFee : networkFee)(reading, market),
+    body: content.wording(reading.percent ? 'percentage' : 'network', level),
+  }),
+};

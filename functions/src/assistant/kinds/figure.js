@@ -1,0 +1,99 @@
+import { figureContent, readFigure } from '../figures/index.js';
+import { says } from '../language/cues.js';
+import { termsBeyond } from '../language/question.js';
+import { sayIfMissing } from '../marketView.js';
+import { paragraphs, sentences } from '../prose.js';
+import { findTopic } from '../topics.js';
+import { kindContent } from './content.js';
+
+const content = kindContent('figure');
+const MOST_FIGURES = { beginner: 3, intermediate: 4, advanced: 4 };
+const AVERAGE_LENGTH = /(?<= (?:ema|sma)?)(?:[5-9]|[1-9]\d|[12]\d\d)(?= (?!h ))/g;
+
+const entries = () => Object.entries(figureContent().figures);
+
+export const figuresNamedIn = ({ line }) =>
+  entries().flatMap(([id, { names, cues }]) => (names.test(line) || cues.test(line) ? id : []));
+
+/** Tells "What is the RSI now?" from "How does RSI work?" and "What did the ban do to hash rate?". */
+function wantsAReading(question) {
+  const all = [...Object.values(figureContent().figures), ...figureContent().groups];
+  const [period] = question.periods;
+  if (period?.name || ['month', 'year'].includes(period?.size)) return false;
+  if (all.some(({ cues }) => cues.test(question.line))) return !content.rulesOut(question);
+
+  const rest = termsBeyond(question, ...all.map(({ names }) => names), content.phrase('reading'));
+  if (says(question, 'now')) return rest.length <= 2;
+  return rest.length === 0 && !says(question, 'explanation') && !asksForADefinition(question);
+}
+
+const asksForADefinition = (question) =>
+  content.says(question, 'definition') ||
+  (content.says(question, 'bareDefinition') &&
+    !content.says(question, 'particular') &&
+    !question.interval);
+
+function figuresAskedFor(question, previous) {
+  const { line } = question;
+  const named = figuresNamedIn(question);
+  const group = figureContent().groups.find(
+    ({ names, cues }) => names.test(line) || cues.test(line),
+  );
+  const asked = group && named.every((id) => id === 'price') ? group.figures : named;
+  if (asked.length > 0) return wantsAReading(question) ? asked : [];
+
+  const asksForItsReading =
+    content.says(question, 'itsReading') &&
+    termsBeyond(question, content.phrase('itsReading'), content.phrase('reading')).length === 0;
+  const threadFigure = findTopic(previous?.topicId)?.figure;
+  return asksForItsReading ? (previous?.figureIds ?? (threadFigure ? [threadFigure] : [])) : [];
+}
+
+function verdictOn(question, claims = {}) {
+  const made = Object.keys(claims).filter((name) =>
+    figureContent().claims[name].test(question.line),
+  );
+  if (!question.isYesOrNo || says(question, 'negation') || made.length !== 1) return undefined;
+  return claims[made[0]] ? 'Yes.' : 'No.';
+}
+
+export const figure = {
+  content,
+  hasVariations: true,
+
+  read(question, previous) {
+    const figureIds = figuresAskedFor(question, previous);
+    if (figureIds.length === 0) return undefined;
+    const lengths =
+      (question.variation ?? question).line.match(AVERAGE_LENGTH) ??
+      question.line.match(AVERAGE_LENGTH);
+    return {
+      figureIds,
+      topicId: figureContent().figures[figureIds.at(-1)].topic,
+      interval: question.interval ?? previous?.interval,
+      lengths: lengths?.slice(0, 2).map(Number),
+    };
+  },
+
+  async draft({ question, figureIds, topicId, interval, lengths }, desk) {
+    const { level } = desk;
+    const figures = await Promise.all(
+      figureIds
+        .slice(-MOST_FIGURES[level])
+        .map((id) => readFigure(id, desk, { interval, lengths }).catch(sayIfMissing)),
+    );
+    const { meaning = findTopic(topicId).passages, followUps } =
+      figureContent().figures[figureIds.at(-1)];
+    const [only] = figures.length === 1 ? figures : [];
+
+    return {
+      lead: sentences(
+        only && verdictOn(question, only.claims),
+        paragraphs(...figures.map(({ text }) => text)),
+      ),
+      body: only ? meaning[level] : content.wording('together', level),
+      cards: figures.map(({ card }) => card),
+      followUps,
+    };
+  },
+};

@@ -1,0 +1,34 @@
+import { again } from './again.js';
+import { conversion } from './conversion.js';
+import { advice, forecast, order } from './declined.js';
+import { feeSum } from './feeSum.js';
+import { figure } from './figure.js';
+import { holdings } from './holdings.js';
+import { move } from './move.js';
+import { news } from './news.js';
+import { pastHalving } from './pastHalving.js';
+import { pastPrice } from './pastPrice.js';
+import { pastPurchase } from './pastPurchase.js';
+import { priceSum } from './priceSum.js';
+import { profit } from './profit.js';
+import { regularBuying } from './regularBuying.js';
+import { returns } from './returns.js';
+import { scam } from './scam.js';
+import { smallTalk } from './smallTalk.js';
+import { topic } from './topic.js';
+import { versus } from './versus.js';
+
+/**
+ * The kinds of question. The first whose `read(question, previous)` returns details takes it, so
+ * safety comes first and the particular comes before the general.
+ *
+ * `draft(reading, { market, level })` gives one draft or several. A draft's `lead` answers the
+ * question and is always kept. Its `body`, `detail` and `closing` share the words that are left.
+ */
+export const KINDS = [
+  ...[scam, order, advice, forecast],
+  ...[smallTalk, again],
+  ...[feeSum, regularBuying, priceSum, profit, pastPurchase, conversion],
+  ...[holdings, pastHalving, move, returns, pastPrice, news, figure],
+  ...[versus, topic],
+];

@@ -1,0 +1,83 @@
+import { HISTORY_START } from '@satlight/core/candles';
+import { percentChange } from '@satlight/core/quote';
+import { shiftDate } from '@satlight/core/time';
+
+import { pastPeriod } from '../language/question.js';
+import { unlessMissing } from '../marketView.js';
+import { candlesIn, extremeIn, extremeOf, priceOf } from '../priceHistory.js';
+import { capitalise, sentences } from '../prose.js';
+import { findTopic } from '../topics.js';
+import { aboveOrBelow, bold, dayName, periodName } from '../wording.js';
+import { kindContent } from './content.js';
+
+const content = kindContent('pastPrice');
+
+/** A crash's low, or a rally's high, comes in the weeks after the event that it is named for. */
+const AFTERMATH_DAYS = 60;
+
+export const withAftermath = (period, extreme) =>
+  extreme && period.name ? { ...period, to: shiftDate(period.to, AFTERMATH_DAYS) } : period;
+
+export const beforeHistory = (level) => ({
+  lead: `I don't have a price for that date, as Satlight's daily prices begin on ${dayName(HISTORY_START)}.`,
+  body: findTopic('price-milestones').passages[level],
+});
+
+async function summaryOf(market, candles, period) {
+  const [low, high] = [extremeOf(candles, 'l'), extremeOf(candles, 'h')];
+  const prices = [
+    [candles[0], 'o'],
+    [candles.at(-1), 'c'],
+    [low, 'l'],
+    [high, 'h'],
+  ];
+  const [open, close, least, most] = await Promise.all(
+    prices.map(async (which) => market.money(await priceOf(market, ...which))),
+  );
+  if (period.size === 'day') {
+    return `Bitcoin closed at ${bold(close)} ${periodName(period)}. That day it traded between ${least} and ${most}.`;
+  }
+  return `${capitalise(periodName(period))} bitcoin went from ${bold(open)} to ${bold(close)}. Its low was ${least} on ${dayName(low.t)}, and its high ${most} on ${dayName(high.t)}.`;
+}
+
+export const pastPrice = {
+  content,
+  hasVariations: true,
+
+  read(question) {
+    const period = pastPeriod(question);
+    if (!period || period.to < HISTORY_START || question.assets.length > 0) return undefined;
+    const extreme = extremeIn(question);
+    return (
+      content.fits(question) && {
+        period: withAftermath(period, extreme),
+        extreme,
+        topicId: 'price-milestones',
+      }
+    );
+  },
+
+  async draft({ period, extreme }, { market, level }) {
+    const [candles, now] = await Promise.all([
+      candlesIn(market, period),
+      unlessMissing(market.price()),
+    ]);
+    if (candles.length === 0) return beforeHistory(level);
+
+    const candle = extreme ? extremeOf(candles, extreme) : candles.at(-1);
+    const then = await priceOf(market, candle, extreme);
+    const when = period.name ? `in the two months from ${period.name}` : periodName(period);
+    const answer = extreme
+      ? `The ${extreme === 'h' ? 'high' : 'low'} ${when} was ${bold(market.money(then))}, reached during ${dayName(candle.t)}. That day closed at ${market.money(await priceOf(market, candle))}.`
+      : await summaryOf(market, candles, period);
+
+    return {
+      lead: sentences(
+        answer,
+        now &&
+          `Today's ${market.money(now)} is ${aboveOrBelow(percentChange(then, now))} ${market.money(then)}.`,
+      ),
+      body: content.wording('meaning', level),
+    };
+  },
+};

@@ -1,0 +1,72 @@
+import { btcToSats } from '@satlight/core/money';
+import { percentChange } from '@satlight/core/quote';
+
+import { valuesOf } from '../language/amounts.js';
+import { sentences } from '../prose.js';
+import { bold, format, upOrDown } from '../wording.js';
+import { kindContent } from './content.js';
+import { coinsFor, outcomeOf, stakeIn } from './stake.js';
+
+const content = kindContent('profit');
+const ONE_COIN = { unit: 'btc', value: 1 };
+
+/** Pairs each amount with a price, in order. A price left over is the exit. */
+function tradesIn(question) {
+  const prices = valuesOf(question, 'price');
+  const stakes = question.amounts.map((amount) => stakeIn({ amounts: [amount] })).filter(Boolean);
+  const count = content.says(question, 'sale')
+    ? 1
+    : Math.max(1, Math.min(stakes.length, prices.length));
+  return {
+    buys: prices
+      .slice(0, count)
+      .map((price, at) => ({ price, btc: coinsFor(stakes[at] ?? ONE_COIN, price) })),
+    exit: prices.slice(count).at(-1),
+    hasSize: stakes.length > 0,
+  };
+}
+
+export const profit = {
+  content,
+  hasVariations: true,
+  needsWholeMessage: true,
+
+  read(question) {
+    const trades = tradesIn(question);
+    if (trades.buys.length === 0 || !content.fits(question)) return undefined;
+    return {
+      ...trades,
+      fee: valuesOf(question, 'fee')[0] ?? 0,
+      leverage: valuesOf(question, 'times')[0],
+      isShort: content.says(question, 'short'),
+      topicId: 'profit-and-loss',
+    };
+  },
+
+  async draft({ buys, exit, hasSize, fee, leverage, isShort }, { market, level }) {
+    const { money } = market;
+    const price = exit ?? (await market.price());
+    const btc = buys.reduce((sum, buy) => sum + buy.btc, 0);
+    const cost = buys.reduce((sum, buy) => sum + buy.btc * buy.price, fee);
+    const entry = cost / btc;
+    const value = isShort ? 2 * cost - btc * price : btc * price;
+    const change = percentChange(cost, value);
+    const at = exit ? `At ${money(exit)}` : `At today's ${money(price)}`;
+
+    return {
+      lead: sentences(
+        buys.length > 1 && `The average cost is ${bold(money(entry))} a coin.`,
+        hasSize
+          ? `${at}, that is ${bold(outcomeOf(market, cost, value))}. The ${format.btc(btcToSats(btc))} ${isShort ? 'sold for' : 'cost'} ${money(cost)}${fee ? ' with the fee' : ''}, and is worth ${money(btc * price)}.`
+          : `${at}, ${isShort ? 'a short' : 'an entry'} at ${money(entry)} is ${bold(upOrDown(change))}, or ${money(Math.abs(value - cost))} a coin.`,
+        leverage &&
+          `At ${leverage}x leverage the margin is ${upOrDown(Math.max(-100, change * leverage))}.`,
+        change < 0 &&
+          !isShort &&
+          !exit &&
+          `Breaking even takes a rise of ${format.percent(percentChange(price, entry))}.`,
+      ),
+      body: content.wording(exit ? 'closed' : 'open', level),
+    };
+  },
+};

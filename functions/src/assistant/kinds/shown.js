@@ -1,0 +1,109 @@
+import { findCourseOutline, findLessonOutline } from '../../courses/catalog.js';
+import { figureContent } from '../figures/index.js';
+import { parseQuestion } from '../language/question.js';
+import { unlessMissing } from '../marketView.js';
+import { priceFor } from '../priceHistory.js';
+import { bullets, paragraphs, sentences } from '../prose.js';
+import { rankTopics } from '../search/rankTopics.js';
+import { findTopic } from '../topics.js';
+import { bold, dayName } from '../wording.js';
+import { kindContent } from './content.js';
+import { figure } from './figure.js';
+import { citation } from './news.js';
+import { returns, topicForAsset } from './returns.js';
+import { topic } from './topic.js';
+
+const content = kindContent('shown');
+const CHARTS = ['price', 'rsi', 'macd', 'ema'];
+
+/** Describes a record that a screen showed, then explains the topic behind it. */
+const shown = {
+  content,
+  draft: async ({ describe, topicId, stories, lessons }, { market, level }) => ({
+    lead: await describe(market, level),
+    body: findTopic(topicId)?.passages[level],
+    stories,
+    lessons,
+  }),
+};
+
+// Lessons and courses are described from their public outlines, so no premium text can reach an answer.
+const SUBJECTS = {
+  topic: ({ id }) => findTopic(id) && { kind: topic, topicId: id, title: findTopic(id).title },
+
+  chart: ({ id, interval }) =>
+    CHARTS.includes(id) && {
+      kind: figure,
+      figureIds: [id],
+      interval,
+      title: id,
+      topicId: figureContent().figures[id].topic,
+    },
+
+  async compare({ id, range = '1Y' }, snapshot) {
+    const asset = await snapshot('asset', id);
+    return (
+      asset && {
+        kind: returns,
+        assetIds: [id],
+        range,
+        title: `${asset.name} performance`,
+        topicId: topicForAsset(id),
+      }
+    );
+  },
+
+  lesson({ id }) {
+    const lesson = findLessonOutline(...id.split('/'));
+    const describe = () => `${bold(`${lesson.title}:`)} ${lesson.summary}`;
+    return (
+      lesson && { title: lesson.title, topicId: lesson.topics[0], lessons: [lesson], describe }
+    );
+  },
+
+  course({ id }) {
+    const course = findCourseOutline(id);
+    const link = (lesson) => `[${lesson.title}](lesson:${id}/${lesson.id})`;
+    const describe = () =>
+      paragraphs(`${bold(course.title)} has these lessons:`, bullets(course.lessons.map(link)));
+    return course && { title: course.title, topicId: course.lessons[0].topics[0], describe };
+  },
+
+  async event({ id }, snapshot) {
+    const event = (await snapshot('events'))?.items.find((one) => one.id === id);
+    async function describe(market) {
+      const close = await unlessMissing(
+        priceFor(market, { size: 'day', from: event.date, to: event.date }),
+      );
+      return sentences(
+        bold(`${dayName(event.date)}.`),
+        event.story,
+        close && `Bitcoin closed that day at ${market.money(close.price)}.`,
+      );
+    }
+    return event && { title: event.label, date: event.date, describe };
+  },
+
+  async story({ id }, snapshot) {
+    const story = await snapshot('story', id);
+    const describe = ({ nowMs }, level) =>
+      `${content.wording('story', level)} ${citation(story, nowMs)}.`;
+    return story && { title: story.title, stories: [story], describe };
+  },
+};
+
+/** A reading of what the screen behind "Ask about this" showed, or nothing if its id is unknown. */
+export async function readShown(about, snapshot, setting) {
+  const subject = await SUBJECTS[about.kind](about, snapshot);
+  if (!subject) return undefined;
+  const question = { ...parseQuestion(subject.title, setting), currency: undefined };
+  const matches = rankTopics(question.terms);
+  const named = matches.find(({ naming, topic: { id } }) => naming > 0 && id !== 'bitcoin');
+  return {
+    kind: shown,
+    question: { ...question, matches },
+    titleTerms: question.terms,
+    topicId: named?.topic.id,
+    ...subject,
+  };
+}

@@ -1,0 +1,75 @@
+import { readFigure } from '../figures/index.js';
+import { says } from '../language/cues.js';
+import { unlessMissing } from '../marketView.js';
+import { bullets, paragraphs, sentences } from '../prose.js';
+import { directAnswer, missingDetail } from '../search/directAnswer.js';
+import { doubtAbout } from '../search/doubt.js';
+import { findTopic } from '../topics.js';
+import { kindContent } from './content.js';
+
+const content = kindContent('topic');
+const OFFERED_TOPICS = 3;
+const VERDICT = /^(?:Yes|No)\. /;
+const SAME_QUESTION = 0.6;
+
+/** A bare Yes or No would mislead unless it answers the very question that was asked. */
+function wordedFor(question, { say, close }) {
+  const keepsVerdict = question.isYesOrNo && close >= SAME_QUESTION;
+  return keepsVerdict ? say : say.replace(VERDICT, '');
+}
+
+function caveatFor(question) {
+  if (content.says(question, 'untracked') && content.says(question, 'liveReading'))
+    return 'untracked';
+}
+
+/** With no topic near enough to answer from, says so and offers what there is. */
+function draftWithoutTopic({ question, doubt }, level) {
+  const offered =
+    doubt === 'unsure' ? question.matches.slice(0, OFFERED_TOPICS).map(({ topic }) => topic) : [];
+  const links = offered.map(
+    ({ id, title, definition }) => `[${title}](topic:${id}): ${definition}`,
+  );
+  return {
+    lead: paragraphs(content.wording(doubt, level), bullets(links)),
+    followUps: offered.map(({ asks }) => asks[0]),
+    isUnanswered: true,
+  };
+}
+
+/** The last kind, which takes any question. */
+export const topic = {
+  content,
+
+  read(question) {
+    const isOnSubject = content.says(question, 'onSubject');
+    if (content.says(question, 'elsewhere') && !isOnSubject) return { doubt: 'offTopic' };
+    if (content.says(question, 'otherCoins') && !says(question, 'eitherOr')) {
+      return { topicId: 'altcoins', caveat: 'otherCoins' };
+    }
+
+    const doubt = doubtAbout(question, isOnSubject);
+    if (doubt && doubt !== 'nearest') return { doubt };
+    const best = question.matches[0].topic;
+    const answer = directAnswer(best, question.terms);
+    return { topicId: best.id, answer, doubt, caveat: caveatFor(question) ?? doubt };
+  },
+
+  async draft(reading, desk) {
+    const { question, topicId, answer, caveat } = reading;
+    const { level } = desk;
+    if (!topicId) return draftWithoutTopic(reading, level);
+
+    const found = findTopic(topicId);
+    const direct = answer && wordedFor(question, answer);
+    const detail = missingDetail(found, question.terms, sentences(direct, found.passages[level]));
+    const figure = found.figure && (await unlessMissing(readFigure(found.figure, desk, question)));
+    return {
+      lead: sentences(caveat && content.wording(caveat, level), direct),
+      body: found.passages[level],
+      detail: detail?.replace(VERDICT, ''),
+      closing: figure?.text,
+      cards: [figure?.card],
+    };
+  },
+};

@@ -1,0 +1,107 @@
+import { stemmer } from 'stemmer';
+import { z } from 'zod';
+
+import { commaList } from '../../settings.js';
+import { oncePerKey } from '../../cache/derive.js';
+import { assistantContent } from './content.js';
+
+const TOKEN = /\p{L}[\p{L}\d]*|(?:\d+|(?<![\w.])\.\d+)(?:[.,]\d+|(?:[/-]\d+){2})*|[%&@$€£¥₹₿]/gu;
+const MAGNITUDES = {
+  hundred: 1e2,
+  k: 1e3,
+  grand: 1e3,
+  thousand: 1e3,
+  m: 1e6,
+  mil: 1e6,
+  million: 1e6,
+  bn: 1e9,
+  billion: 1e9,
+  trillion: 1e12,
+};
+const LONGEST_PHRASE = 4;
+
+const vocabulary = assistantContent('vocabulary', {
+  rewrites: z.record(z.string(), commaList),
+  unstemmed: commaList.transform((words) => new Set(words)),
+  fillers: commaList,
+  questionWords: commaList,
+  synonyms: z.array(commaList),
+});
+
+export const isNumber = (word) => /^\d*\.?\d+$/.test(word);
+
+export const stem = (word) => (vocabulary().unstemmed.has(word) ? word : stemmer(word));
+
+const stemPhrase = (phrase) => phrase.split(' ').map(stem).join(' ');
+
+const rewrites = oncePerKey(
+  () =>
+    new Map(
+      Object.entries(vocabulary().rewrites).flatMap(([plain, forms]) =>
+        forms.map((form) => [form, plain.split(' ')]),
+      ),
+    ),
+);
+
+const ideas = oncePerKey(() => {
+  const { fillers, synonyms } = vocabulary();
+  return new Map([
+    ...fillers.map((phrase) => [stemPhrase(phrase), []]),
+    ...synonyms.flatMap((phrases) =>
+      phrases.map((phrase) => [stemPhrase(phrase), [stemPhrase(phrases[0]).replaceAll(' ', '_')]]),
+    ),
+  ]);
+});
+
+/** Replaces each run of words that the table lists, taking the longest run first. */
+function replacePhrases(words, table) {
+  const replaced = [];
+  for (let at = 0; at < words.length;) {
+    let run = words.slice(at, at + LONGEST_PHRASE);
+    while (run.length > 1 && !table.has(run.join(' '))) run = run.slice(0, -1);
+    replaced.push(...(table.get(run.join(' ')) ?? run));
+    at += run.length;
+  }
+  return replaced;
+}
+
+/** "1,500" has a thousands separator, and "0,5" a decimal comma. */
+const plainNumber = (token) =>
+  /^[1-9]\d{0,2}(,\d{3})+(\.\d+)?$/.test(token)
+    ? token.replaceAll(',', '')
+    : token.replace(',', '.');
+
+/** Writes "100 k" and "a million" as the numbers they are. */
+function applyMagnitudes(words) {
+  const result = [];
+  for (const word of words) {
+    const count = ['a', 'one'].includes(result.at(-1)) ? '1' : result.at(-1);
+    if (Object.hasOwn(MAGNITUDES, word) && isNumber(count)) {
+      result[result.length - 1] = String(Math.round(count * MAGNITUDES[word]));
+    } else {
+      result.push(word);
+    }
+  }
+  return result;
+}
+
+/** Lower-case words and numbers, with slang and short forms spelt out. */
+export function wordsOf(text, mend = (word) => word) {
+  const bare = text.normalize('NFKD').replace(/['’`\p{M}\p{Cf}]/gu, '');
+  const tokens = bare.toLowerCase().match(TOKEN) ?? [];
+  return applyMagnitudes(replacePhrases(tokens.map(plainNumber).map(mend), rewrites()));
+}
+
+/** What stemmed words are about: fillers are dropped, and synonyms become one term. */
+export const termsOfStems = (stems) => replacePhrases(stems, ideas());
+
+export const termsOf = (text) => termsOfStems(wordsOf(text).map(stem));
+
+const questionTerms = oncePerKey(() => new Set(vocabulary().questionWords.flatMap(termsOf)));
+
+export const isQuestionTerm = (term) => questionTerms().has(term);
+
+export const vocabularyText = () => {
+  const { rewrites: plainForms, fillers, synonyms } = vocabulary();
+  return [Object.entries(plainForms), fillers, synonyms].flat(3).join(' ');
+};

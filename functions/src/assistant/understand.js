@@ -1,0 +1,48 @@
+import { asVariation, topicsFor } from './followUp.js';
+import { KINDS } from './kinds/index.js';
+import { partsOf } from './language/parts.js';
+import { parseQuestion } from './language/question.js';
+
+/** How many earlier questions are read again to learn what the thread is about. */
+const REMEMBERED_QUESTIONS = 4;
+
+function firstReading(question, previous) {
+  for (const kind of KINDS) {
+    const found = kind.read(question, previous);
+    if (found) return { kind, question, ...found };
+  }
+}
+
+function readQuestion(text, previous, setting) {
+  const parsed = parseQuestion(text, setting);
+  const variation = previous?.kind.hasVariations && asVariation(parsed, previous.question);
+  const varied = variation && firstReading(variation, previous);
+  if (varied?.kind?.hasVariations) return varied;
+  return firstReading({ ...parsed, ...topicsFor(parsed, previous?.topicId) }, previous);
+}
+
+function readMessage(text, previous, setting) {
+  const whole = readQuestion(text, previous, setting);
+  const parts = partsOf(text);
+  if (parts.length === 1 || whole.kind.needsWholeMessage) return [whole];
+
+  const readings = [];
+  for (const part of parts) readings.push(readQuestion(part, readings.at(-1) ?? previous, setting));
+  const answered = readings.filter(({ doubt }) => !doubt);
+  const losesRefusal = whole.kind.declines && !answered.some(({ kind }) => kind.declines);
+  return answered.length > 1 && !losesRefusal ? answered : [whole];
+}
+
+/**
+ * What the last question of a thread asks: one reading for each of its parts, as
+ * `{ kind, question, topicId, ...details }`. The server keeps no thread, so the earlier questions
+ * are read again each time. `shown` is a reading of the screen that the question came from.
+ */
+export function understand(questions, setting, shown) {
+  const previous =
+    shown ??
+    questions
+      .slice(-1 - REMEMBERED_QUESTIONS, -1)
+      .reduce((before, text) => readMessage(text, before, setting).at(-1), undefined);
+  return readMessage(questions.at(-1), previous, setting);
+}

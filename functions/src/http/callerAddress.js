@@ -1,0 +1,18 @@
+import ipaddr from 'ipaddr.js';
+import { z } from 'zod';
+
+import { defineSettings } from '../settings.js';
+
+const settings = defineSettings({ PROXY_HOPS: z.coerce.number().int().min(1).default(1) });
+
+/**
+ * The network address to count a caller's requests against. Callers can write X-Forwarded-For
+ * themselves, so only the entry that our own proxy added is trusted. Locally there is none.
+ */
+export function callerAddress(req) {
+  const entry = req.get('X-Forwarded-For')?.split(',').at(-settings().PROXY_HOPS)?.trim();
+  if (!entry || !ipaddr.isValid(entry)) return 'unknown';
+  const address = ipaddr.process(entry);
+  // One IPv6 subscriber is given a whole /64, and can use any address in it.
+  return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
+}
