@@ -1,5 +1,1 @@
-import { Header, Screen } from '@/components/shell';
-
-export default function Tab() {
-  return <Screen header={<Header title="learn" />} />;
-}
+export { LearnScreen as default } from '@/components/learn/home/LearnScreen';

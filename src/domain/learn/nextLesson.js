@@ -18,3 +18,7 @@ export function nextLesson({ courses }, lastLessonId, level) {
   const course = onwardFrom(open, start).find((each) => nextInCourse(each, lastLessonId));
   return course && { course, lesson: nextInCourse(course, lastLessonId) };
 }
+
+/** The next lesson of a course that is not passed, other than this one. */
+export const lessonAfter = ({ lessons }, { id, number }) =>
+  onwardFrom(lessons, number).find((lesson) => lesson.id !== id && isUnpassed(lesson));

@@ -7,7 +7,12 @@ import { reschedule } from './review.js';
 // Each step takes the progress and an event, and returns the new progress. Records are kept by
 // lesson id alone, so a lesson keeps its record wherever an editor moves it.
 
-export const NO_PROGRESS = { lessons: {}, lastLessonId: null, activity: NO_ACTIVITY };
+export const NO_PROGRESS = {
+  lessons: {},
+  lastLessonId: null,
+  levelOffered: null,
+  activity: NO_ACTIVITY,
+};
 
 const NEW_RECORD = {
   position: 0,
@@ -46,7 +51,8 @@ const markAttempt = (progress, { lesson, now }) =>
 /** `position` is how far down the lesson the learner is, from 0 to 1. */
 export const readTo = (progress, { lesson, position }) => ({
   ...changeRecord(progress, lesson, () => ({ position: Math.min(Math.max(position || 0, 0), 1) })),
-  lastLessonId: lesson.id,
+  // Looking something up in a passed lesson does not move the bookmark.
+  lastLessonId: progress.lessons[lesson.id]?.completedAt ? progress.lastLessonId : lesson.id,
 });
 
 /** Starts an attempt, or keeps one that is under way. An edit may have left it fully answered. */

@@ -33,6 +33,7 @@ const record = z.object({
 export const progressSchema = z.object({
   lessons: z.record(z.string(), record),
   lastLessonId: z.string().nullable(),
+  levelOffered: z.string().nullable(),
   activity: z.object({
     days: z.record(day, count),
     last: z

@@ -1,4 +1,5 @@
 import { utcDate } from '@satlight/core/time';
+import { ascending, groups } from 'd3-array';
 import { createEmptyCard, fsrs, Rating, State } from 'ts-fsrs';
 
 import { dayOf } from './activity.js';
@@ -32,27 +33,26 @@ export function reschedule(card, right, now) {
   return { stability, difficulty, seen: today, due: utcDate(due), missed: !right };
 }
 
-/** The review cards of the questions that a lesson has today. */
-export function cardsOf(progress, lesson) {
-  const cards = progress.lessons[lesson.id]?.cards ?? {};
+/** The review cards of the questions that a lesson has today. It comes with its `record`. */
+function cardsOf(lesson) {
+  const cards = lesson.record?.cards ?? {};
   return lesson.questionIds
     .filter((questionId) => Object.hasOwn(cards, questionId))
     .map((questionId) => ({ lesson, questionId, card: cards[questionId] }));
 }
 
 /** What is waiting for review: missed questions first, then the longest overdue. */
-export const dueQuestions = (progress, lessons, today) =>
+export const dueQuestions = (lessons, today) =>
   lessons
-    .flatMap((lesson) => cardsOf(progress, lesson))
+    .flatMap(cardsOf)
     .filter(({ card }) => card.missed || card.due <= today)
-    .sort(({ card: a }, { card: b }) => b.missed - a.missed || (a.due > b.due) - (a.due < b.due));
+    .sort(({ card: a }, { card: b }) => b.missed - a.missed || ascending(a.due, b.due));
 
-/** The lessons with questions whose latest answer was wrong, the most such first. */
-export const lessonsToRevisit = (progress, lessons) =>
-  lessons
-    .map((lesson) => ({
-      lesson,
-      missed: cardsOf(progress, lesson).filter(({ card }) => card.missed).length,
-    }))
-    .filter(({ missed }) => missed > 0)
+/** The lessons behind the missed ones of those questions, the one with the most first. */
+export const lessonsToRevisit = (due) =>
+  groups(
+    due.filter(({ card }) => card.missed),
+    ({ lesson }) => lesson,
+  )
+    .map(([lesson, questions]) => ({ lesson, missed: questions.length }))
     .sort((a, b) => b.missed - a.missed);

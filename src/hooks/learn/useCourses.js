@@ -1,5 +1,6 @@
 import { courseSchema, coursesSchema } from '@satlight/core/schemas/courses';
 
+import { useGlossary } from '../useGlossary';
 import { useResource } from '../useResource';
 import { useTier } from '../useTier';
 
@@ -22,6 +23,9 @@ export function useCourse(courseId) {
   const course = useResource(
     ...courseRequest(courseId, { premium: outline?.premium, tier, enabled: Boolean(outline) }),
   );
+  // Saved along with it, so that its terms and "Ask why" work offline too.
+  useGlossary();
+
   if (!courses.data) return courses;
-  return { ...course, outline: course.data ?? outline, missing: !outline };
+  return { ...course, outline: outline && (course.data ?? outline), missing: !outline };
 }

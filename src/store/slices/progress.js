@@ -27,10 +27,20 @@ export const progressSlice = createSavedSlice({
     questionLeft: reducerFor(leaveQuestion),
     reviewAnswered: reducerFor(answerReview),
     lessonsReset: reducerFor(resetLessons),
+    levelOfferAnswered(state, { payload: level }) {
+      state.levelOffered = level;
+    },
   },
 });
 
-export const { lessonRead, quizOpened, quizAnswered, questionLeft, reviewAnswered, lessonsReset } =
-  progressSlice.actions;
+export const {
+  lessonRead,
+  quizOpened,
+  quizAnswered,
+  questionLeft,
+  reviewAnswered,
+  lessonsReset,
+  levelOfferAnswered,
+} = progressSlice.actions;
 
 export const selectProgress = (state) => state.progress;

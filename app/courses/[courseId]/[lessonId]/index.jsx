@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { LessonGate } from '@/components/learn/lesson/LessonGate';
+import { LessonScreen } from '@/components/learn/lesson/LessonScreen';
+
+export default function Lesson() {
+  const { courseId, lessonId } = useLocalSearchParams();
+  return <LessonGate courseId={courseId} lessonId={lessonId} screen={LessonScreen} />;
+}

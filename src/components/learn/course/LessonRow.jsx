@@ -1,0 +1,43 @@
+import { router } from 'expo-router';
+
+import { Badge, Icon, IconBox, Row, Text } from '@/components/ui';
+import { useToday } from '@/hooks/useClock';
+
+import { lessonPath } from '../paths';
+import { statusLine, wholePercent } from '../wording';
+import { unlockCourses } from './Unavailable';
+
+const MARKS = {
+  started: { icon: 'play', filled: true },
+  retry: { icon: 'refresh', tone: 'gold' },
+  passed: { icon: 'checkmark', tone: 'up' },
+};
+
+function StatusMark({ status, number }) {
+  if (status !== 'new') return <IconBox round {...MARKS[status]} />;
+  return (
+    <IconBox round>
+      <Text variant="detail" weight="heavy" tone="brand">
+        {number}
+      </Text>
+    </IconBox>
+  );
+}
+
+export function LessonRow({ lesson, locked }) {
+  const today = useToday();
+  const { status, number, title, summary, record } = lesson;
+  const score = record?.attempts ? (
+    <Badge title={wholePercent(record.quizScore)} tone={MARKS[status].tone} />
+  ) : undefined;
+
+  return (
+    <Row
+      leading={<StatusMark status={status} number={number} />}
+      title={title}
+      detail={locked && status === 'new' ? summary : statusLine(lesson, today)}
+      trailing={locked ? <Icon name="lock-closed" size={16} tone="gold" /> : score}
+      onPress={locked ? unlockCourses : () => router.push(lessonPath(lesson))}
+    />
+  );
+}

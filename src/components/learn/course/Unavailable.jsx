@@ -1,0 +1,61 @@
+import { Header, Screen } from '@/components/shell';
+import { Button, EmptyState, Resource, RowsSkeleton, Skeleton } from '@/components/ui';
+import { openPaywall, openTab } from '@/utils/navigation';
+
+const SKELETONS = {
+  course: <RowsSkeleton count={6} />,
+  lesson: ['h-4', 'h-4', 'h-4 w-2/3', 'h-40', 'h-4', 'h-4 w-1/2'].map((size, index) => (
+    <Skeleton key={index} className={size} />
+  )),
+};
+
+export const unlockCourses = () => openPaywall('advancedCourses');
+
+export function UnlockButton() {
+  return <Button title="Unlock with Premium" icon="lock-open" onPress={unlockCourses} />;
+}
+
+function Reason({ resource, what }) {
+  if (resource.standing?.locked) {
+    return (
+      <EmptyState
+        icon="lock-closed"
+        title="A Premium lesson"
+        message={`${resource.standing.title} is an advanced course. Any progress you’ve made in it is kept.`}
+      >
+        <UnlockButton />
+      </EmptyState>
+    );
+  }
+  const gone = (
+    <EmptyState
+      icon="school"
+      title={`No such ${what}`}
+      message="It may have been moved or retired. Your progress is safe."
+    >
+      <Button title="See all courses" onPress={() => openTab('/learn')} />
+    </EmptyState>
+  );
+  if (resource.missing) return gone;
+
+  const skeleton = (
+    <>
+      <Skeleton className="h-16 w-3/4" />
+      {SKELETONS[what]}
+    </>
+  );
+  return (
+    <Resource of={resource} what={`this ${what}`} skeleton={skeleton}>
+      {() => gone}
+    </Resource>
+  );
+}
+
+/** The page for a course or lesson that is loading, failed to load, is locked or does not exist. */
+export function Unavailable({ backTo, ...reason }) {
+  return (
+    <Screen header={<Header title={reason.resource.standing?.title ?? 'Learn'} backTo={backTo} />}>
+      <Reason {...reason} />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { proseOf } from '@satlight/core/lessons';
+import { router } from 'expo-router';
+
+import { AskAbout } from '@/components/assistant/AskAbout';
+import { Header, Screen } from '@/components/shell';
+import { Button, IconButton, ProgressBar, Text } from '@/components/ui';
+import { useQuiz } from '@/hooks/learn/useQuiz';
+import { useReadingPlace } from '@/hooks/learn/useReadingPlace';
+import { useReadAloud } from '@/hooks/useReadAloud';
+
+import { coursePath, quizPath } from '../paths';
+import { LessonBody } from './LessonBody';
+
+function quizButtonFor({ status, questionNumber }) {
+  if (questionNumber) return { title: 'Resume the quiz', icon: 'play' };
+  if (status === 'retry') return { title: 'Retry the quiz', icon: 'refresh' };
+  if (status === 'passed') return { title: 'Retake the quiz', icon: 'refresh', variant: 'quiet' };
+  return { title: 'Mark complete', icon: 'checkmark' };
+}
+
+export function LessonScreen({ course, lesson }) {
+  const quiz = useQuiz(lesson);
+  const { position, scrollProps } = useReadingPlace(lesson);
+  const { speaking, toggle } = useReadAloud(`${lesson.title}\n\n${proseOf(lesson)}`);
+
+  const openQuiz = () => {
+    quiz.open();
+    router.replace(quizPath(lesson));
+  };
+
+  return (
+    <Screen
+      header={
+        <Header
+          title={`Lesson ${lesson.number} of ${course.lessons.length}`}
+          backTo={coursePath(course.id)}
+        >
+          <IconButton
+            icon={speaking ? 'stop' : 'volume-medium'}
+            label={speaking ? 'Stop reading' : 'Read aloud'}
+            variant={speaking ? 'primary' : 'outline'}
+            filled={speaking}
+            onPress={toggle}
+          />
+        </Header>
+      }
+      notices={<ProgressBar label="Reading progress" percent={100 * position} />}
+      footer={<Button {...quizButtonFor(lesson)} onPress={openQuiz} />}
+      {...scrollProps}
+    >
+      <Text variant="heading" role="heading" aria-level={2}>
+        {lesson.title}
+      </Text>
+      <LessonBody body={lesson.body} figures={lesson.figures} />
+      <AskAbout
+        about={{ kind: 'lesson', id: `${course.id}/${lesson.id}` }}
+        question={`Explain the lesson “${lesson.title}”`}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,38 @@
+import { lastDateOf } from '@satlight/core/series';
+import { shiftDate } from '@satlight/core/time';
+import { maxIndex } from 'd3-array';
+
+import { drawdowns } from '@/domain/learn/calculators';
+import { useAsset } from '@/hooks/useMarket';
+import { format } from '@/utils/format';
+
+import { LineDiagram } from '../diagrams/LineDiagram';
+import { dateLabels, LiveData, Reading } from './parts';
+
+function Falls({ closes }) {
+  const { start, values } = closes;
+  const falls = drawdowns(values);
+  const peak = maxIndex(values);
+
+  return (
+    <>
+      <Reading
+        value={format.percent(falls.at(-1))}
+        note={`Highest close: ${format.money(values[peak], 'USD')} on ${format.date(shiftDate(start, peak))}`}
+      />
+      <LineDiagram
+        suffix="%"
+        series={[{ name: 'Below the highest close so far', values: falls }]}
+        labels={dateLabels(Date.parse(start), Date.parse(lastDateOf(closes)), 'year')}
+      />
+    </>
+  );
+}
+
+export function Drawdown() {
+  return (
+    <LiveData of={useAsset('bitcoin')} what="past prices">
+      {(closes) => <Falls closes={closes} />}
+    </LiveData>
+  );
+}

@@ -1,0 +1,67 @@
+import { LookBack } from '@/components/portfolio/plan/PlanOutlook';
+import { keptAfterFees, riseToRecover } from '@/domain/learn/calculators';
+import { MAX_DAILY_USD, MIN_DAILY_USD } from '@/domain/plan/plan';
+import { format } from '@/utils/format';
+import { wholeDollars } from '@/utils/portfolioText';
+
+import { BarsDiagram } from '../diagrams/BarsDiagram';
+import { Calculator } from './Calculator';
+import { Reading } from './parts';
+
+const STAKE_USD = 10_000;
+const DAILY = {
+  label: 'Dollars a day',
+  initial: 10,
+  min: MIN_DAILY_USD,
+  max: MAX_DAILY_USD,
+  step: 5,
+};
+const FEE = { label: 'Yearly fee in %', initial: 0.25, min: 0, max: 10, step: 0.25 };
+const YEARS = { label: 'Years held', initial: 10, min: 0, max: 60, step: 5 };
+const FALL = { label: 'Fall in %', initial: 50, min: 0, max: 99, step: 10 };
+
+function DollarBars({ amounts }) {
+  const bars = Object.entries(amounts).map(([label, value]) => ({
+    label,
+    value,
+    text: wholeDollars(value),
+  }));
+  return <BarsDiagram track="bg-tint" bars={bars} />;
+}
+
+export const DcaLookBack = () => (
+  <Calculator fields={[DAILY]}>{(dailyUsd) => <LookBack bare dailyUsd={dailyUsd} />}</Calculator>
+);
+
+export const FundFeeCalculator = () => (
+  <Calculator fields={[FEE, YEARS]}>
+    {(feePct, years) => {
+      const kept = keptAfterFees(STAKE_USD, feePct, years);
+      return (
+        <>
+          <Reading
+            value={format.percent(100 * (1 - kept / STAKE_USD))}
+            note={`of ${wholeDollars(STAKE_USD)} goes in fees, with the price held still`}
+          />
+          <DollarBars amounts={{ 'You keep': kept, 'The fund takes': STAKE_USD - kept }} />
+        </>
+      );
+    }}
+  </Calculator>
+);
+
+export const LossCalculator = () => (
+  <Calculator fields={[FALL]}>
+    {(fallPct) => (
+      <>
+        <Reading
+          value={format.percent(riseToRecover(fallPct), { decimals: 0, signed: true })}
+          note="is the rise needed to get back to the start"
+        />
+        <DollarBars
+          amounts={{ 'Before the fall': STAKE_USD, 'After it': STAKE_USD * (1 - fallPct / 100) }}
+        />
+      </>
+    )}
+  </Calculator>
+);

@@ -1,0 +1,62 @@
+import { lastDateOf } from '@satlight/core/series';
+import { DAY_MS } from '@satlight/core/time';
+
+import { HalvingCountdown } from '@/components/markets/HalvingCountdown';
+import { Text } from '@/components/ui';
+import { useHalving, useOnChain } from '@/hooks/useMarket';
+import { format } from '@/utils/format';
+
+import { LineDiagram } from '../diagrams/LineDiagram';
+import { dateLabels, LiveData, Reading } from './parts';
+
+const HISTORY_DAYS = 90;
+
+/** The on-chain figures come from several sources, so those that a block `needs` may be absent. */
+export function ChainData({ needs, ...props }) {
+  const lacking = (chain) =>
+    needs.some((field) => chain[field] === null) && (
+      <Text>This figure isn’t available just now.</Text>
+    );
+  return <LiveData of={useOnChain()} what="the network’s figures" empty={lacking} {...props} />;
+}
+
+function History({ name, series }) {
+  const values = series.values.slice(-HISTORY_DAYS);
+  const end = Date.parse(lastDateOf(series));
+  return (
+    <LineDiagram
+      series={[{ name, values }]}
+      labels={dateLabels(end - (values.length - 1) * DAY_MS, end, 'day')}
+    />
+  );
+}
+
+const chainFigure = (field, unit, historyField) =>
+  function ChainFigure() {
+    return (
+      <ChainData needs={[field]}>
+        {(chain) => (
+          <>
+            <Reading
+              value={`${format.number(chain[field], { maxDecimals: chain[field] < 100 ? 1 : 0 })} ${unit}`.trim()}
+              note={`As of ${format.moment(chain.times[field])}`}
+            />
+            {chain[historyField] && <History name="Recent days" series={chain[historyField]} />}
+          </>
+        )}
+      </ChainData>
+    );
+  };
+
+export const MedianFee = chainFigure('medianFeeSatVb', 'sat/vB');
+export const BlockHeight = chainFigure('blockHeight', '');
+export const HashRate = chainFigure('hashRateEhs', 'EH/s', 'hashRateHistory');
+export const ActiveAddresses = chainFigure('activeAddresses', '', 'activeAddressHistory');
+
+export function Halving() {
+  return (
+    <LiveData of={useHalving()} what="the countdown">
+      {(halving) => <HalvingCountdown detailed halving={halving} />}
+    </LiveData>
+  );
+}

@@ -1,0 +1,86 @@
+import { satsToBtc } from '@satlight/core/money';
+import { useState } from 'react';
+
+import { AsOf, Segmented } from '@/components/ui';
+import { networkFeeSats } from '@/domain/learn/calculators';
+import { satsBought } from '@/domain/plan/outlook';
+import { useOnChain, useQuote } from '@/hooks/useMarket';
+import { useMoney } from '@/hooks/useMoney';
+import { format } from '@/utils/format';
+
+import { Calculator } from './Calculator';
+import { LiveData, Reading } from './parts';
+
+const SATS = { label: 'Amount in sats', initial: 10_000, min: 0, max: 1e10, step: 1000 };
+const MONEY = { initial: 10, min: 0, max: 1e8, step: 5 };
+const SIZE = { label: 'Size in vB', initial: 140, min: 60, max: 100_000, step: 20 };
+const RATE = { label: 'Fee rate in sat/vB', min: 0, max: 5000, step: 1 };
+const EXAMPLE_RATE = 5;
+
+export function SatsCalculator() {
+  const { currency, rate } = useMoney();
+  const [fromSats, setFromSats] = useState(false);
+  const directions = [
+    { value: false, title: `${currency} to sats` },
+    { value: true, title: `Sats to ${currency}` },
+  ];
+
+  function convert(amount, price) {
+    const sats = fromSats ? Math.round(amount) : satsBought(amount, price);
+    return (
+      <Reading
+        value={fromSats ? format.price(satsToBtc(sats) * price, currency) : format.sats(sats)}
+        note={`${format.btc(sats)} at ${format.money(price, currency)}`}
+      />
+    );
+  }
+
+  return (
+    <LiveData of={useQuote()} what="the price">
+      {({ priceUsd }) => (
+        <>
+          <Segmented
+            label="Direction"
+            options={directions}
+            value={fromSats}
+            onChange={setFromSats}
+          />
+          <Calculator fields={[fromSats ? SATS : { ...MONEY, label: `Amount in ${currency}` }]}>
+            {(amount) => convert(amount, priceUsd * rate)}
+          </Calculator>
+        </>
+      )}
+    </LiveData>
+  );
+}
+
+/** The sum needs no feed, so it works without today's rate or price and only says less. */
+export function FeeCalculator() {
+  const chain = useOnChain();
+  const quote = useQuote();
+  const { fromUsd } = useMoney();
+  const median = chain.data?.medianFeeSatVb ?? null;
+  const initial = Number((median ?? EXAMPLE_RATE).toFixed(1));
+
+  const noteFor = (sats) =>
+    [
+      quote.data && `About ${fromUsd(satsToBtc(sats) * quote.data.priceUsd)}.`,
+      median === null
+        ? 'Today’s rate isn’t available.'
+        : `The median rate is ${format.number(initial, { maxDecimals: 1 })} sat/vB.`,
+    ]
+      .join(' ')
+      .trim();
+
+  return (
+    <>
+      <AsOf resource={chain.status === 'saved' ? chain : quote} />
+      <Calculator fields={[SIZE, { ...RATE, initial }]}>
+        {(size, rate) => {
+          const sats = networkFeeSats(size, rate);
+          return <Reading value={format.sats(sats)} note={noteFor(sats)} />;
+        }}
+      </Calculator>
+    </>
+  );
+}

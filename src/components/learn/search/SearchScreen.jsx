@@ -1,0 +1,78 @@
+import { useDeferredValue, useState } from 'react';
+import { Keyboard, View } from 'react-native';
+
+import { DefinitionSheet } from '@/components/reading/DefinitionSheet';
+import { Header, ListScreen } from '@/components/shell';
+import { Button, Divider, EmptyState, Resource, SearchField, SectionTitle } from '@/components/ui';
+import { useSearch } from '@/hooks/learn/useSearch';
+import { countOf } from '@/utils/format';
+
+import { LessonResult, TermResult } from './results';
+
+export function SearchScreen() {
+  const [typed, setTyped] = useState('');
+  const [topicId, setTopicId] = useState(null);
+  const query = useDeferredValue(typed.trim());
+  const { courses, glossary, results } = useSearch(query);
+
+  const define = (id) => {
+    Keyboard.dismiss();
+    setTopicId(id);
+  };
+  const heading = query
+    ? { title: 'Lessons and terms', note: countOf(results.length, 'result') }
+    : { title: 'Glossary', note: countOf(results.length, 'term') };
+
+  return (
+    <>
+      <ListScreen
+        header={
+          <Header
+            backTo="/learn"
+            middle={
+              <SearchField
+                autoFocus
+                label="Search lessons and terms"
+                placeholder="Lessons and terms"
+                value={typed}
+                onChangeText={setTyped}
+              />
+            }
+          />
+        }
+        keyboardDismissMode="on-drag"
+        data={results}
+        keyExtractor={({ lesson, term }) => (lesson ? `lesson:${lesson.id}` : term.id)}
+        renderItem={({ item: { lesson, term } }) =>
+          lesson ? (
+            <LessonResult lesson={lesson} />
+          ) : (
+            <TermResult term={term} onPress={() => define(term.id)} />
+          )
+        }
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={
+          <View className="gap-3 pt-2">
+            {!courses.data && <Resource of={courses} what="the lessons" skeleton={null} />}
+            <Resource of={glossary} what="the glossary">
+              {() => results.length > 0 && <SectionTitle {...heading} />}
+            </Resource>
+          </View>
+        }
+        ListEmptyComponent={
+          courses.data &&
+          glossary.data && (
+            <EmptyState
+              icon="search"
+              title="Nothing found"
+              message="Try another word, or check the spelling."
+            >
+              <Button title="Browse the glossary" variant="quiet" onPress={() => setTyped('')} />
+            </EmptyState>
+          )
+        }
+      />
+      {topicId && <DefinitionSheet topicId={topicId} onClose={() => setTopicId(null)} />}
+    </>
+  );
+}

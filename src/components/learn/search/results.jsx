@@ -1,0 +1,26 @@
+import { isLocked } from '@satlight/core/lessons';
+import { router } from 'expo-router';
+
+import { Badge, PremiumBadge, Row } from '@/components/ui';
+import { useTier } from '@/hooks/useTier';
+
+import { lessonPath } from '../paths';
+
+export function LessonResult({ lesson }) {
+  const { limits } = useTier();
+  return (
+    <Row
+      icon="school"
+      title={lesson.title}
+      detail={lesson.summary}
+      trailing={isLocked(lesson, limits) ? <PremiumBadge /> : <Badge title="Lesson" />}
+      onPress={() => router.push(lessonPath(lesson))}
+    />
+  );
+}
+
+export function TermResult({ term, onPress }) {
+  return (
+    <Row icon="text" tone="gold" title={term.title} detail={term.definition} onPress={onPress} />
+  );
+}

@@ -1,0 +1,34 @@
+import { BLOCK_MS, HALVING_INTERVAL, issuedAt, subsidyAt } from '@satlight/core/halving';
+import { DAY_MS } from '@satlight/core/time';
+
+const TERAHASHES_PER_EXAHASH = 1e6;
+const YEARS_PER_HALVING = 4;
+
+export const riseToRecover = (fallPct) => (100 * fallPct) / (100 - fallPct);
+
+/** What is left of an amount after a yearly fee, with the price held still. */
+export const keptAfterFees = (amount, feePct, years) => amount * (1 - feePct / 100) ** years;
+
+export const networkFeeSats = (sizeVb, rateSatVb) => Math.round(sizeVb * rateSatVb);
+
+/** A machine's day in dollars, from the subsidy alone. */
+export function miningDay({ terahashes, joulesPerTerahash, usdPerKwh }, network) {
+  const issuedUsd = (DAY_MS / BLOCK_MS) * subsidyAt(network.blockHeight) * network.priceUsd;
+  const revenue = (issuedUsd * terahashes) / (network.hashRateEhs * TERAHASHES_PER_EXAHASH);
+  const kwh = (terahashes * joulesPerTerahash * 24) / 1000;
+  const cost = kwh * usdPerKwh;
+  return { revenue, cost, margin: revenue - cost, breakEvenUsdPerKwh: revenue / kwh };
+}
+
+/** How far each price stands below the highest so far, in percent. */
+export function drawdowns(prices) {
+  let highest = 0;
+  return prices.map((price) => {
+    highest = Math.max(highest, price);
+    return 100 * (price / highest - 1);
+  });
+}
+
+// The supply schedule in years of ten-minute blocks. Real blocks have come a little faster.
+export const scheduleYearAt = (height) => (height / HALVING_INTERVAL) * YEARS_PER_HALVING;
+export const issuedByYear = (year) => issuedAt((year * HALVING_INTERVAL) / YEARS_PER_HALVING);

@@ -1,0 +1,39 @@
+import MiniSearch from 'minisearch';
+
+const MOST_RESULTS = 40;
+
+const OPTIONS = {
+  fields: ['title', 'names', 'text'],
+  searchOptions: {
+    boost: { title: 4, names: 2 },
+    prefix: (_word, index, words) => index === words.length - 1,
+    fuzzy: (word) => word.length > 4 && 0.2,
+  },
+};
+
+/** Returns `search(query)`, whose results are `{ lesson }` or `{ term }`, the best first. */
+export function createSearch(lessons, terms) {
+  const namesOf = new Map(terms.map(({ id, title, aliases }) => [id, [title, ...aliases]]));
+  const entries = [
+    ...lessons.map((lesson) => ({
+      result: { lesson },
+      title: lesson.title,
+      names: lesson.topics.flatMap((id) => namesOf.get(id) ?? id).join(' '),
+      text: [lesson.summary, ...lesson.keywords].join(' '),
+    })),
+    ...terms.map((term) => ({
+      result: { term },
+      title: term.title,
+      names: term.aliases.join(' '),
+      text: term.definition,
+    })),
+  ];
+  const index = new MiniSearch(OPTIONS);
+  index.addAll(entries.map((entry, id) => ({ ...entry, id })));
+
+  return (query) => {
+    const withEveryWord = index.search(query, { combineWith: 'AND' });
+    const hits = withEveryWord.length > 0 ? withEveryWord : index.search(query);
+    return hits.slice(0, MOST_RESULTS).map(({ id }) => entries[id].result);
+  };
+}
