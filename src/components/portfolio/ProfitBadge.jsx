@@ -9,7 +9,7 @@ export function ProfitBadge({ figures: { profit, profitPct, currency }, short, .
 
   const percent = gainPercent(profitPct);
   const title =
-    short || hidden ? percent : `${percent} · ${money(profit, currency, { signed: true })}`;
+    short || hidden ? percent : `${money(profit, currency, { signed: true })} (${percent})`;
   return (
     <ChangeBadge change={directionOf(profit)} title={title} className="self-start" {...badge} />
   );

@@ -40,7 +40,7 @@ function Headline({ figures, date, quote }) {
             {format.date(date)}
           </Text>
         ) : (
-          <AsOf resource={quote} />
+          <ValueLegend />
         )}
       </View>
       {quote.status === 'loading' ? (
@@ -50,16 +50,15 @@ function Headline({ figures, date, quote }) {
           {money(figures.value, figures.currency)}
         </Text>
       )}
-      <View className="min-h-[26px] flex-row flex-wrap items-center justify-between gap-2">
-        <ProfitBadge figures={figures} />
-        {date ? (
+      {figures.profit !== null && (
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <ProfitBadge figures={figures} />
           <Text variant="caption" figure>
-            Cost {money(figures.cost, figures.currency)}
+            {date ? `Cost ${money(figures.cost, figures.currency)}` : 'Unrealised P/L'}
           </Text>
-        ) : (
-          <ValueLegend />
-        )}
-      </View>
+        </View>
+      )}
+      <AsOf resource={quote} />
     </View>
   );
 }

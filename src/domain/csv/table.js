@@ -43,7 +43,7 @@ function findHeader(text) {
   if (!missing) return { ...header, layout: spreadsheet, columns };
   throw new ImportProblem(
     missing,
-    `The file’s columns don’t describe trades: ${missing}. Head them Date, BTC, and Price or Total, and save it as CSV (UTF-8).`,
+    `Check the file’s columns: ${missing}. It needs Date, BTC, and Price or Total, saved as CSV (UTF-8).`,
   );
 }
 

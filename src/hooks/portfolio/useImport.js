@@ -33,10 +33,12 @@ export function useImport() {
   const transactions = useTransactions();
   const change = useLedgerChange();
   const [step, setStep] = useState({});
-  const [saving, setSaving] = useState(false);
+  const [busy, setBusy] = useState(false);
 
   async function chooseFile() {
+    setBusy(true);
     const file = await pickTextFile();
+    setBusy(false);
     if (file) setStep(file.problem ? file : examine(file, transactions));
   }
 
@@ -45,7 +47,7 @@ export function useImport() {
       ...(openingBuy ? [{ ...openingBuy, id: newId() }] : []),
       ...step.preview.additions,
     ];
-    setSaving(true);
+    setBusy(true);
     const refusal = await change(
       { put },
       {
@@ -54,13 +56,13 @@ export function useImport() {
       },
     );
     if (!refusal) return goBack('/portfolio');
-    setSaving(false);
+    setBusy(false);
     setStep({ problem: refusalText(refusal) });
   }
 
   return {
     ...step,
-    saving,
+    busy,
     chooseFile,
     confirm,
     answer: (dateOrder) => setStep(examine(step.file, transactions, dateOrder)),

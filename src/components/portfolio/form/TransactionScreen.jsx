@@ -21,6 +21,9 @@ const TYPES = [
   { value: 'sell', title: 'Sell' },
 ];
 
+// A refused sell is reported at the amount, though another type or date may mend it.
+const RECHECK_AMOUNT = { deps: ['amount'] };
+
 function Total({ control }) {
   const values = useWatch({ control });
   return (
@@ -64,6 +67,7 @@ function TransactionForm({ original, ...draft }) {
       <Controller
         control={control}
         name="type"
+        rules={RECHECK_AMOUNT}
         render={({ field: { value, onChange } }) => (
           <Segmented label="Type" options={TYPES} value={value} onChange={onChange} />
         )}
@@ -82,6 +86,7 @@ function TransactionForm({ original, ...draft }) {
         <DateField
           control={control}
           name="date"
+          rules={RECHECK_AMOUNT}
           label="Date"
           max={latestDay}
           className="grow basis-44"

@@ -31,11 +31,11 @@ export function TextField({ control, name, onType, ...props }) {
   );
 }
 
-export function DateField({ control, name, label, min = FIRST_DAY, max, className }) {
+export function DateField({ control, name, rules, label, min = FIRST_DAY, max, className }) {
   const {
     field: { value, onChange },
     fieldState: { error },
-  } = useController({ control, name });
+  } = useController({ control, name, rules });
 
   return (
     <View className={clsx('gap-1.5', className)}>

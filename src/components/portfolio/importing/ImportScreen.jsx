@@ -23,7 +23,7 @@ import { Additions, PreviewSummary, PreviewWarnings, SkipReasons } from './Previ
 const SOURCES = [...new Set(NAMED_LAYOUTS.map(({ name }) => name))].sort();
 const HEADER = <Header title="Import trades" backTo="/portfolio" />;
 
-function Start({ problem, chooseFile }) {
+function Start({ problem, busy, chooseFile }) {
   return (
     <Screen
       header={HEADER}
@@ -31,6 +31,7 @@ function Start({ problem, chooseFile }) {
         <Button
           title={problem ? 'Choose another file' : 'Choose a CSV file'}
           icon="folder-open"
+          loading={busy}
           onPress={chooseFile}
         />
       }
@@ -74,7 +75,7 @@ function DateQuestion({ question, answer }) {
   );
 }
 
-function Preview({ file, preview, saving, confirm, chooseFile }) {
+function Preview({ file, preview, busy, confirm, chooseFile }) {
   const { additions, refusal: shortfall } = preview;
   const [opening, setOpening] = useState(false);
   const action = shortfall
@@ -86,7 +87,7 @@ function Preview({ file, preview, saving, confirm, chooseFile }) {
       header={HEADER}
       footer={
         <>
-          {additions.length > 0 && <Button {...action} loading={saving} />}
+          {additions.length > 0 && <Button {...action} loading={busy} />}
           <Button title="Choose another file" variant="quiet" onPress={chooseFile} />
         </>
       }
@@ -105,7 +106,7 @@ function Preview({ file, preview, saving, confirm, chooseFile }) {
       {opening && (
         <OpeningBuySheet
           preview={preview}
-          saving={saving}
+          busy={busy}
           onConfirm={confirm}
           onClose={() => setOpening(false)}
         />

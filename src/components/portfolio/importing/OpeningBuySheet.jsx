@@ -10,7 +10,7 @@ import { DECIMAL_MARK } from '@/utils/portfolioText';
 import { DateField, TextField } from '../form/fields';
 
 /** Asks what was paid for the BTC that a file sells without ever buying. */
-export function OpeningBuySheet({ preview, saving, onConfirm, onClose }) {
+export function OpeningBuySheet({ preview, busy, onConfirm, onClose }) {
   const proposed = openingBuy(preview);
   const latestDay = preview.refusal.date;
   const { control, handleSubmit } = useForm({
@@ -30,7 +30,7 @@ export function OpeningBuySheet({ preview, saving, onConfirm, onClose }) {
       footer={
         <Button
           title="Add it and import"
-          loading={saving}
+          loading={busy}
           onPress={handleSubmit((trade) => onConfirm(trade))}
         />
       }

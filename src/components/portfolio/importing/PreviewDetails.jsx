@@ -42,7 +42,7 @@ export function PreviewWarnings({
     skippedBtcMoves > 0 &&
       `${countOf(skippedBtcMoves, 'skipped row')} moved BTC, so your total here may differ from that account’s balance.`,
     feesLeftOut > 0 &&
-      `${countOf(feesLeftOut, 'fee was', 'fees were')} paid in another asset and will count as 0.`,
+      `${countOf(feesLeftOut, 'fee was', 'fees were')} paid in another asset, such as BNB, and will be left out.`,
     notesCut > 0 && `${countOf(notesCut, 'note')} will be cut to 200 characters.`,
   ]
     .filter(Boolean)
@@ -52,11 +52,13 @@ export function PreviewWarnings({
 export function Additions({ additions }) {
   const [shown, setShown] = useState(FIRST_SHOWN);
   if (additions.length === 0) return null;
+
+  const span = new Set([additions[0].date, additions.at(-1).date]);
   return (
     <>
       <SectionTitle
         title="Will be added"
-        note={`${format.date(additions[0].date)} to ${format.date(additions.at(-1).date)}`}
+        note={[...span].map((date) => format.date(date)).join(' to ')}
       />
       <RowGroup>
         {additions.slice(0, shown).map((transaction) => (

@@ -29,59 +29,66 @@ const MARKS = {
     loggable: true,
   },
   paused: { box: 'bg-goldTint', tone: 'gold', icon: 'pause', words: 'paused' },
-  outside: { box: '', tone: 'soft', words: 'not a plan day' },
+  outside: { tone: 'soft', words: 'not a plan day' },
 };
 
-function Day({ date, mark, children }) {
-  const label = `${format.date(date, 'weekdayAndDay')}, ${mark.words}`;
-  const className = 'min-h-11 flex-1 items-center justify-center gap-1';
-  return mark.loggable ? (
-    <Touchable label={label} className={className} onPress={() => logPlanBuy(date)}>
-      {children}
-    </Touchable>
-  ) : (
-    <View accessible role="img" aria-label={label} className={className}>
-      {children}
+function Day({ date, mark: { box, tone, icon, words, loggable }, numbered }) {
+  const label = `${format.date(date, 'weekdayAndDay')}, ${words}`;
+  const [Box, props] = loggable
+    ? [Touchable, { label, onPress: () => logPlanBuy(date) }]
+    : [View, { accessible: true, role: 'img', 'aria-label': label }];
+
+  return (
+    <Box className="min-h-11 flex-1 items-center justify-center" {...props}>
+      <View
+        className={clsx(
+          'h-9 w-9 items-center justify-center rounded-full',
+          box ?? (!numbered && 'border border-line'),
+        )}
+      >
+        {numbered && (
+          <Text
+            variant="detail"
+            weight="bold"
+            tone={tone}
+            maxFontSizeMultiplier={1.2}
+            className="-mb-1"
+          >
+            {format.number(Number(date.slice(-2)))}
+          </Text>
+        )}
+        <View className="min-h-2.5">
+          {icon && <Icon name={icon} size={numbered ? 10 : 18} tone={tone} />}
+        </View>
+      </View>
+    </Box>
+  );
+}
+
+function WeekdayInitials({ week }) {
+  return (
+    <View aria-hidden className="flex-row">
+      {week.map((date) => (
+        <Text key={date} variant="caption" className="flex-1 text-center">
+          {format.date(date, 'weekdayInitial')}
+        </Text>
+      ))}
     </View>
   );
 }
 
 /** The last seven days. `markOf(date)` names each day's mark. */
 export function PlanWeek({ today, markOf }) {
+  const week = weekEndingOn(today);
   return (
-    <View className="-mx-2 flex-row">
-      {weekEndingOn(today).map((date) => {
-        const mark = MARKS[markOf(date)];
-        return (
-          <Day key={date} date={date} mark={mark}>
-            <View
-              className={clsx(
-                'h-9 w-9 items-center justify-center rounded-full',
-                mark.box || 'border border-line',
-              )}
-            >
-              {mark.icon && <Icon name={mark.icon} size={18} tone={mark.tone} />}
-            </View>
-            <Text variant="caption">{format.date(date, 'weekdayInitial')}</Text>
-          </Day>
-        );
-      })}
-    </View>
-  );
-}
-
-function MonthDay({ date, mark }) {
-  return (
-    <Day date={date} mark={mark}>
-      <View className={clsx('h-9 w-9 items-center justify-center rounded-full', mark.box)}>
-        <Text variant="detail" weight="bold" tone={mark.tone} figure maxFontSizeMultiplier={1.2}>
-          {format.number(Number(date.slice(-2)))}
-        </Text>
-        <View className="-mt-1 h-2.5">
-          {mark.icon && <Icon name={mark.icon} size={10} tone={mark.tone} />}
-        </View>
+    <View className="-mx-2">
+      <View className="flex-row">
+        {week.map((date) => (
+          <Day key={date} date={date} mark={MARKS[markOf(date)]} />
+        ))}
       </View>
-    </Day>
+      <WeekdayInitials week={week} />
+    </View>
   );
 }
 
@@ -111,18 +118,12 @@ export function PlanMonths({ startDate, today, markOf }) {
           onPress={() => setMonth(monthOf(month, 1))}
         />
       </View>
-      <View aria-hidden className="flex-row">
-        {weeks[0].map((date) => (
-          <Text key={date} variant="caption" className="flex-1 text-center">
-            {format.date(date, 'weekdayInitial')}
-          </Text>
-        ))}
-      </View>
+      <WeekdayInitials week={weeks[0]} />
       {weeks.map((week) => (
         <View key={week[0]} className="flex-row">
           {week.map((date) =>
             monthOf(date) === month ? (
-              <MonthDay key={date} date={date} mark={MARKS[markOf(date)]} />
+              <Day numbered key={date} date={date} mark={MARKS[markOf(date)]} />
             ) : (
               <View key={date} className="flex-1" />
             ),

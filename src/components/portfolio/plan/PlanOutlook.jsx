@@ -24,7 +24,6 @@ import { ValueChart, ValueLegend } from '../ValueChart';
 
 const SPANS = OUTLOOK_YEARS.map((value) => ({ value, title: countOf(value, 'year') }));
 const BARS_A_YEAR = { 1: 12, 3: 4, 5: 4 };
-const LOADING = <Skeleton className="h-36" />;
 
 export function Projection({ dailyUsd }) {
   const [years, setYears] = useState(3);
@@ -92,15 +91,19 @@ function PastResult({ dailyUsd, years, closes }) {
   );
 }
 
-export function LookBack({ dailyUsd }) {
+/** `bare` leaves out the card and its title, for use inside another. */
+export function LookBack({ dailyUsd, bare }) {
   const [years, setYears] = useState(3);
+  const closes = useAsset('bitcoin');
+  const Box = bare ? View : Card;
+
   return (
-    <Card className="gap-3">
-      <SectionTitle title="If you had started earlier" note="A look back" />
+    <Box className="gap-3">
+      {!bare && <SectionTitle title="If you had started earlier" note="A look back" />}
       <Segmented label="Years back" options={SPANS} value={years} onChange={setYears} />
-      <Resource bare of={useAsset('bitcoin')} what="past prices" skeleton={LOADING}>
-        {(closes) => <PastResult dailyUsd={dailyUsd} years={years} closes={closes} />}
+      <Resource bare of={closes} what="past prices" skeleton={<Skeleton className="h-36" />}>
+        {(data) => <PastResult dailyUsd={dailyUsd} years={years} closes={data} />}
       </Resource>
-    </Card>
+    </Box>
   );
 }

@@ -59,13 +59,13 @@ function RunningPlan({ plan }) {
       <Appear order={1}>
         <PlanProgress plan={plan} progress={progress} />
       </Appear>
+      <RecordOnlyNote />
       <Appear order={2}>
         <Projection dailyUsd={plan.dailyUsd} />
       </Appear>
       <LookBack dailyUsd={plan.dailyUsd} />
       <PlanControls plan={plan} nextOpenDay={progress.nextOpenDay} />
       <PastPlans />
-      <RecordOnlyNote />
     </Screen>
   );
 }
