@@ -1,0 +1,21 @@
+import { CONTENT_DIR } from '../../functions/src/content/files.js';
+import { readEtfFile, readEventsFile, readNewsFile } from '../../functions/src/market/content.js';
+import { checkCourses } from '../content/courseChecks.js';
+import { readEach } from '../content/readEach.js';
+import { checkTopics } from '../content/topicChecks.js';
+
+const FILE_READERS = [readEventsFile, readNewsFile, readEtfFile];
+
+/** Prints every fault in the files that editors change, each as "file: fault". */
+export function run() {
+  const faults = [
+    ...checkCourses(CONTENT_DIR),
+    ...checkTopics(CONTENT_DIR),
+    ...readEach(FILE_READERS, (read) => read(CONTENT_DIR)).faults,
+  ];
+  for (const fault of faults) console.error(fault);
+  console.log(
+    faults.length > 0 ? `Content faults: ${faults.length}` : 'The content has no faults.',
+  );
+  return faults.length > 0 ? 1 : 0;
+}

@@ -1,0 +1,56 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import { topicFiles } from '../../functions/src/assistant/topics.js';
+import { ContentError } from '../../functions/src/content/files.js';
+import { courseFiles, readCourseFile } from '../../functions/src/courses/readCourses.js';
+import { readLesson } from '../../functions/src/courses/readLesson.js';
+import { idSchema } from '../../functions/src/courses/readQuiz.js';
+import { iconFaults, lessonFaults } from './lessonChecks.js';
+import { guessingFaults, repeatsIn } from './quizChecks.js';
+import { readEach } from './readEach.js';
+
+const idOf = (file) => path.basename(file, '.md');
+const inFile = (file, faults) => faults.map((fault) => new ContentError(file, fault).message);
+
+function courseFaults({ file, id, icon, lessonFiles }) {
+  const listed = [file, ...lessonFiles].map((each) => path.basename(each));
+  return [
+    ...(idSchema.safeParse(id).error?.issues ?? []).map(
+      ({ message }) => `its folder’s name ${message}`,
+    ),
+    ...iconFaults([icon]),
+    ...readdirSync(path.dirname(file))
+      .filter((name) => name.endsWith('.md') && !listed.includes(name))
+      .map((name) => `its lessons leave out ${name}`),
+  ];
+}
+
+/** Every fault in the courses, each as "file: fault". */
+export function checkCourses(contentDir) {
+  const courses = readEach(courseFiles(contentDir), (file) => ({ file, ...readCourseFile(file) }));
+  const lessonFiles = courses.read.flatMap((course) => course.lessonFiles);
+  const lessons = readEach(lessonFiles, (file) => ({ file, ...readLesson(file) }));
+  const repeatedIds = repeatsIn(lessonFiles.map(idOf));
+  const links = new Set([
+    ...topicFiles(contentDir).map((file) => `topic:${idOf(file)}`),
+    ...courses.read.flatMap((course) =>
+      course.lessonFiles.map((file) => `lesson:${course.id}/${idOf(file)}`),
+    ),
+  ]);
+
+  const faults = [
+    ...courses.faults,
+    ...courses.read.flatMap((course) => inFile(course.file, courseFaults(course))),
+    ...lessonFiles
+      .filter((file) => repeatedIds.includes(idOf(file)))
+      .flatMap((file) => inFile(file, [`the lesson id ${idOf(file)} is repeated`])),
+    ...lessons.faults,
+    ...lessons.read.flatMap((lesson) => inFile(lesson.file, lessonFaults(lesson, links))),
+    ...inFile(
+      path.join(contentDir, 'courses'),
+      guessingFaults(lessons.read.flatMap(({ quiz }) => quiz)),
+    ),
+  ];
+  return [...new Set(faults)];
+}
