@@ -1,17 +1,12 @@
 import { HOUR_MS, utcDate } from '@satlight/core/time';
 
-import {
-  FIRST_DAY,
-  MAX_NOTE_LENGTH,
-  MAX_TRANSACTIONS,
-  tradeSchema,
-} from '../ledger/transaction.js';
-import { assetCode, isMoney } from './assets.js';
+import { FIRST_DAY, MAX_NOTE_LENGTH, tradeSchema } from '../ledger/transaction.js';
+import { isMoney } from './assets.js';
 import { readDay, readSeconds, settleDateOrder } from './dates.js';
-import { ImportProblem, problemAt, unreadableCell } from './ImportProblem.js';
+import { readDrafts } from './drafts.js';
+import { problemAt, unreadableCell } from './ImportProblem.js';
 import { provenMark } from './numbers.js';
 import { skip } from './skips.js';
-import { readTable } from './table.js';
 import { numberCellsOf, tradeFigures } from './tradeFigures.js';
 
 export const MAX_FILE_BYTES = 10_000_000;
@@ -19,38 +14,6 @@ export const FILE_TOO_LARGE = 'The file is over 10 MB, the most that Satlight re
 
 // A file's dates are in its own time zone, where it may already be tomorrow.
 const FURTHEST_ZONE_MS = 14 * HOUR_MS;
-
-/** The rows of each entry: one, unless the layout spreads a trade over several. */
-function entriesOf(rows, layout) {
-  const entries = new Map();
-  for (const row of rows) {
-    const key = layout.tradeKey?.(row) || row;
-    if (entries.has(key)) entries.get(key).push(row);
-    else entries.set(key, [row]);
-  }
-  return [...entries.values()];
-}
-
-function draftOf(rows, layout) {
-  const [row] = rows;
-  const outcome = row.isHeading ? skip('heading') : layout.read(row, rows);
-  if (!outcome.reason && row.overflows) {
-    throw problemAt(
-      row.line,
-      'there are more cells than columns, as when a comma is not in quotes',
-    );
-  }
-  const { line, date, time = '', note = '' } = row;
-  return {
-    line,
-    date,
-    time,
-    note,
-    rowCount: rows.length,
-    ...outcome,
-    currency: assetCode(outcome.currency),
-  };
-}
 
 /** Undefined for a file that shows both marks, as one saved again in another locale may. */
 function settleDecimalMark(drafts, separator) {
@@ -79,18 +42,9 @@ function oldestFirst(found) {
  * `dateOrder` is the user's answer for a file that does not show whether day or month is first.
  */
 export function readTrades(text, { nowMs, dateOrder }) {
-  const { layout, separator, rows } = readTable(text);
-  const outcomes = entriesOf(rows, layout).map((entry) => draftOf(entry, layout));
-  const skips = outcomes.filter((outcome) => outcome.reason);
-  const drafts = outcomes.filter((outcome) => !outcome.reason);
-  if (drafts.length > MAX_TRANSACTIONS) {
-    throw new ImportProblem(
-      'too many trades',
-      'The file has more than the 15,000 trades that Satlight can keep.',
-    );
-  }
-
-  const order = layout.dateOrder ?? dateOrder ?? settleDateOrder(outcomes.map(({ date }) => date));
+  const { layout, separator, drafts, skips } = readDrafts(text);
+  const order =
+    layout.dateOrder ?? dateOrder ?? settleDateOrder([...drafts, ...skips].map(({ date }) => date));
   const decimalMark = settleDecimalMark(drafts, separator);
   const latestDay = utcDate(nowMs + FURTHEST_ZONE_MS);
   const found = [];
@@ -104,11 +58,11 @@ export function readTrades(text, { nowMs, dateOrder }) {
     }
     const { currency, note, dcaPlanId = null } = draft;
     const trade = tradeSchema.safeParse({
-      ...figures,
       date,
       currency,
       dcaPlanId,
       note: note.slice(0, MAX_NOTE_LENGTH).trim(),
+      ...figures,
     });
     if (!trade.success) throw problemAt(draft.line, 'a figure is too large to be a real trade');
     found.push({
@@ -122,12 +76,7 @@ export function readTrades(text, { nowMs, dateOrder }) {
   return {
     source: layout.name,
     trades: oldestFirst(found).map(({ trade }) => trade),
-    skips: skips.map(({ reason, movedBtc, line, rowCount }) => ({
-      reason,
-      movedBtc,
-      line,
-      rowCount,
-    })),
+    skips,
     feesLeftOut: found.filter(({ feeLeftOut }) => feeLeftOut).length,
     notesCut: found.filter(({ noteCut }) => noteCut).length,
   };

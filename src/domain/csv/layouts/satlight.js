@@ -36,8 +36,8 @@ export const satlight = {
   needs: ['date', 'btc', 'price', 'plan'],
   columns: { ...spreadsheet.columns, plan: 'satlight plan' },
   read: (row) => ({
-    ...spreadsheet.read(row),
     note: (row.note ?? '').replace(/^'/, ''),
     dcaPlanId: row.plan || null,
+    ...spreadsheet.read(row),
   }),
 };
