@@ -9,6 +9,13 @@ import { prepareCliEnvironment, WORKERS } from './cliEnvironment.js';
 import { findFirebaseCli, requireJava } from './programs.js';
 import { EMULATORS, writeProject } from './project.js';
 
+const NOISE = [
+  /functions: (Beginning execution|Finished)/,
+  /Emulator Hub|reserved ports|Issues\? Report|drop support for Java/,
+  /^\s*([│┌├└]|$)/,
+];
+const isNoise = (line) => NOISE.some((pattern) => pattern.test(line));
+
 /** Whether the function itself answers: the emulator's own errors are not JSON. */
 async function functionAnswers(apiUrl) {
   const response = await fetch(`${apiUrl}/`);
@@ -37,8 +44,10 @@ export async function startEmulators({ projectId, host, ports, env, isolated, sa
     ...options,
     name: 'The Firebase emulators',
     command: [firebase, 'emulators:start', '--only', EMULATORS.join(), ...project, ...saving],
+    isNoise,
     onLine(line) {
-      if (listening || /downloading/i.test(line)) log(line);
+      if (listening && !isNoise(line)) log(line);
+      if (!listening && /downloading/i.test(line)) console.error(line);
       listening ||= line.includes('All emulators ready');
     },
     async beforeStop() {
@@ -54,7 +63,6 @@ export async function startEmulators({ projectId, host, ports, env, isolated, sa
   const { apiUrl } = addressesOf({ projectId, ports });
   const answers = await Promise.all(Array.from({ length: WORKERS }, () => functionAnswers(apiUrl)));
   if (answers.includes(false)) {
-    await service.stop();
     throw service.failure("could not load the server's code or settings");
   }
   return service;

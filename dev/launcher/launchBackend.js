@@ -2,7 +2,6 @@ import { execa } from 'execa';
 import path from 'node:path';
 
 import { addressesOf } from '../emulators/addresses.js';
-import { isServerLog } from '../emulators/serverLog.js';
 import { startBackend } from '../emulators/startBackend.js';
 import { FUNCTIONS_DIR } from '../setup/paths.js';
 import { SetupError } from '../setup/setupError.js';
@@ -21,7 +20,7 @@ async function launch({ dataSpace, savedDir, beforeWarmUp, ...options }) {
     projectId: PROJECT_ID,
     dataSpace,
     savedDataDir: path.resolve(savedDir, dataSpace),
-    log: (line) => isServerLog(line) && !isShuttingDown() && print(line),
+    log: (line) => !isShuttingDown() && print(line),
   });
   const addresses = addressesOf({ projectId: PROJECT_ID, ports: options.ports });
   await beforeWarmUp?.(addresses);

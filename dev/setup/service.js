@@ -5,7 +5,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { SetupError } from './setupError.js';
 import { onShutdown } from './shutdown.js';
 
-const KEPT_LINES = 40;
+const KEPT_LINES = 60;
 const POLL_MS = 200;
 const START_LIMIT_MS = 5 * 60_000;
 const STOP_LIMIT_MS = 60_000;
@@ -25,8 +25,8 @@ function endGroup({ pid }) {
 }
 
 /** Starts a long-running program that ends when this process does. Other options go to execa. */
-export function startService({ name, command: [file, ...args], onLine, beforeStop, ...options }) {
-  const child = execa(file, args, {
+export function startService({ name, command, onLine, isNoise, beforeStop, ...options }) {
+  const child = execa(command[0], command.slice(1), {
     // In our process group it would get Ctrl-C as well as our signal, and two cut its clean-up short.
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
@@ -41,7 +41,7 @@ export function startService({ name, command: [file, ...args], onLine, beforeSto
   const lastLines = [];
   if (child.all) {
     createInterface(child.all).on('line', (line) => {
-      if (lastLines.push(line) > KEPT_LINES) lastLines.shift();
+      if (!isNoise?.(line) && lastLines.push(line) > KEPT_LINES) lastLines.shift();
       onLine?.(line);
     });
   }

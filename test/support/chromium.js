@@ -8,15 +8,13 @@ import { onShutdown } from '../../dev/setup/shutdown.js';
 
 const NAMES_ON_PATH = ['chromium', 'chromium-browser', 'google-chrome', 'microsoft-edge'];
 
-const LAUNCH_OPTIONS = {
-  args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1'],
-  // Playwright would exit on a signal before the emulators have stopped.
-  handleSIGINT: false,
-  handleSIGTERM: false,
-  handleSIGHUP: false,
-};
+const LOOPBACK_ONLY = '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1';
 
-async function launchInstalled() {
+// Playwright would exit on a signal before the emulators have stopped.
+const NO_SIGNALS = { handleSIGINT: false, handleSIGTERM: false, handleSIGHUP: false };
+
+async function launchInstalled(flags) {
+  const options = { ...NO_SIGNALS, args: [LOOPBACK_ONLY, ...flags] };
   const programs = [process.env.CHROMIUM_PATH, ...NAMES_ON_PATH].filter(Boolean);
   const found = programs.flatMap((name) => which.sync(name, { nothrow: true }) ?? []);
   const choices = [
@@ -24,7 +22,7 @@ async function launchInstalled() {
     ...['chrome', 'msedge', 'chromium'].map((channel) => ({ channel })),
   ];
   for (const choice of choices) {
-    const browser = await chromium.launch({ ...LAUNCH_OPTIONS, ...choice }).catch(() => undefined);
+    const browser = await chromium.launch({ ...options, ...choice }).catch(() => undefined);
     if (browser) return browser;
   }
 }
@@ -41,8 +39,9 @@ async function install() {
 }
 
 /** Starts the Chromium, Chrome or Edge on this machine, installing one if there is none. */
-export async function launchChromium() {
-  const browser = (await launchInstalled()) ?? (await install().then(launchInstalled));
+export async function launchChromium(flags = []) {
+  const launch = () => launchInstalled(flags);
+  const browser = (await launch()) ?? (await install().then(launch));
   if (!browser) {
     throw new SetupError('No browser would start: install Chrome, or set CHROMIUM_PATH to one.');
   }

@@ -1,6 +1,5 @@
 import { randomBytes } from 'node:crypto';
 
-import { isServerLog } from '../../dev/emulators/serverLog.js';
 import { BACKEND_PORT_NAMES, startBackend } from '../../dev/emulators/startBackend.js';
 import { freePorts } from '../../dev/setup/ports.js';
 import { connectBackend } from './backendClient.js';
@@ -32,8 +31,7 @@ export async function startTestBackend({ env, ...options } = {}) {
     env: { ...shellWithoutSettings(), ...env },
     log(line) {
       logs.push(line);
-      const shown = process.env.SATLIGHT_SERVER_LOG ? isServerLog(line) : line.includes('"ERROR"');
-      if (shown) console.error(line);
+      if (process.env.SATLIGHT_SERVER_LOG || line.includes('"ERROR"')) console.error(line);
     },
   });
 
