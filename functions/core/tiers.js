@@ -1,3 +1,5 @@
+import { DAY_MS } from './time.js';
+
 export const TIERS = {
   free: {
     messagesPerDay: 10,
@@ -19,7 +21,7 @@ export const TIERS = {
   },
 };
 
-export const OFFLINE_TRUST_MS = 7 * 24 * 60 * 60 * 1000;
+export const OFFLINE_TRUST_DAYS = 7;
 
 export function tierOf({ premium, expiresAt }, nowMs) {
   return premium && (expiresAt === null || nowMs < Date.parse(expiresAt)) ? 'premium' : 'free';
@@ -27,6 +29,7 @@ export function tierOf({ premium, expiresAt }, nowMs) {
 
 /** The tier that a phone may assume from an entitlement it last confirmed at `lastChecked`. */
 export function cachedTierOf(entitlement, nowMs) {
-  const trusted = nowMs - Date.parse(entitlement.lastChecked) <= OFFLINE_TRUST_MS;
-  return trusted ? tierOf(entitlement, nowMs) : 'free';
+  // Either way, since a check made with the clock set years ahead would otherwise never grow old.
+  const age = Math.abs(nowMs - Date.parse(entitlement.lastChecked));
+  return age <= OFFLINE_TRUST_DAYS * DAY_MS ? tierOf(entitlement, nowMs) : 'free';
 }

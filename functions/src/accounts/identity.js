@@ -10,17 +10,24 @@ const REFUSED_TOKEN_CODES = [
   'auth/user-not-found',
 ];
 
-const unauthenticated = () =>
-  new ApiError(401, 'unauthenticated', 'Your session has ended. Try again.');
-
-/** The uid behind the request's ID token. */
-export async function requireUid(req) {
+/** The claims of the request's ID token, or null if it has none that holds. */
+export async function claimsOf(req) {
   const token = req.get('Authorization')?.match(/^Bearer (\S+)$/)?.[1];
-  if (!token) throw unauthenticated();
+  if (!token) return null;
   try {
     // Without the revocation check, a deleted user's token would work for another hour.
-    return (await auth().verifyIdToken(token, true)).uid;
+    return await auth().verifyIdToken(token, true);
   } catch (error) {
-    throw REFUSED_TOKEN_CODES.includes(error.code) ? unauthenticated() : error;
+    if (REFUSED_TOKEN_CODES.includes(error.code)) return null;
+    throw error;
   }
+}
+
+export const sessionEnded = () =>
+  new ApiError(401, 'unauthenticated', 'Your session has ended. Try again.');
+
+export async function requireClaims(req) {
+  const claims = await claimsOf(req);
+  if (!claims) throw sessionEnded();
+  return claims;
 }

@@ -1,0 +1,39 @@
+import * as logger from 'firebase-functions/logger';
+import { setTimeout } from 'node:timers/promises';
+
+import { adapters } from '../adapters.js';
+import { ApiError } from '../http/errors.js';
+
+// The app gives up after 10 seconds, and should hear the reason before then.
+const DEADLINE_MS = 7000;
+
+const WORDING = {
+  mail: {
+    absent: 'Sign-in by email is unavailable.',
+    failed: 'The email couldn’t be sent. Try again shortly.',
+  },
+  sms: {
+    absent: 'Sign-in by text message is unavailable.',
+    failed: 'The text message couldn’t be sent. Check the number and try again.',
+  },
+  receipts: {
+    absent: 'Purchases are unavailable.',
+    failed: 'The store couldn’t be reached. Try again shortly.',
+  },
+};
+
+async function deadline() {
+  await setTimeout(DEADLINE_MS, null, { ref: false });
+  throw new Error(`No answer in ${DEADLINE_MS} ms`);
+}
+
+/** Runs `call(adapter)`. An adapter that is absent, fails or hangs becomes a 503. */
+export async function callAdapter(role, call) {
+  if (!adapters[role]) throw new ApiError(503, 'unavailable', WORDING[role].absent);
+  try {
+    return await Promise.race([call(adapters[role]), deadline()]);
+  } catch (error) {
+    logger.warn('Adapter failed', { role, stack: error.stack });
+    throw new ApiError(503, 'adapter_failed', WORDING[role].failed);
+  }
+}

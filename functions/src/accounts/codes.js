@@ -1,0 +1,50 @@
+import { CODE_LENGTH, CODE_MINUTES } from '@satlight/core/schemas/account';
+import { MINUTE_MS } from '@satlight/core/time';
+import { randomBytes, randomInt, scrypt, timingSafeEqual } from 'node:crypto';
+import { promisify } from 'node:util';
+
+import { changeDocument } from '../changeDocument.js';
+import { now } from '../clock.js';
+import { ApiError } from '../http/errors.js';
+import { codeRef } from './documents.js';
+
+const MAX_TRIES = 5;
+
+// There are only a million codes, so a quick hash would hide nothing.
+const digestOf = (code, salt) => promisify(scrypt)(code, salt, 32);
+
+const wrongCode = () =>
+  new ApiError(400, 'wrong_code', 'That code isn’t right. Check it and try again.');
+const spentCode = () =>
+  new ApiError(400, 'spent_code', 'That code no longer works. Ask for a new one.');
+
+/** Makes a code for a recipient, in place of any earlier one. */
+export async function issueCode(to) {
+  const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+  const salt = randomBytes(16);
+  await codeRef(to).set({
+    salt,
+    digest: await digestOf(code, salt),
+    tries: 0,
+    used: false,
+    expireAt: new Date(now() + CODE_MINUTES * MINUTE_MS),
+  });
+  return code;
+}
+
+/** Uses up the recipient's code, or throws. A try is counted before the code is compared. */
+export async function redeemCode(to, code) {
+  const ref = codeRef(to);
+  const { salt, digest } = await changeDocument(ref, (saved) => {
+    if (!saved || saved.used || saved.tries >= MAX_TRIES || now() >= saved.expireAt.toMillis()) {
+      throw spentCode();
+    }
+    return { write: { tries: saved.tries + 1 }, result: saved };
+  });
+  if (!timingSafeEqual(await digestOf(code, salt), digest)) throw wrongCode();
+
+  await changeDocument(ref, (saved) => {
+    if (!saved?.digest.equals(digest) || saved.used) throw spentCode();
+    return { write: { used: true } };
+  });
+}
