@@ -1,5 +1,5 @@
 # US spot Bitcoin funds. The list of funds always comes from here. The total and the flows are used
-# only until the flows feed first answers.
+# only if the flows feed has not answered since this date.
 date: 2026-10-09
 credit: Fund holdings and flows as tracked by Bitbo
 

@@ -1,7 +1,8 @@
-import { HOUR_MS, isoTime } from '@satlight/core/time';
+import { HOUR_MS, isoTime, utcDate } from '@satlight/core/time';
 
 import { defineFeed } from '../cache/defineFeed.js';
 import { derive } from '../cache/derive.js';
+import { now } from '../clock.js';
 import { tftc } from '../feeds/sources/tftc.js';
 import { readEtfFile } from './content.js';
 
@@ -21,12 +22,15 @@ function curatedFlows({ date, credit, funds, netFlowBtc }) {
 
 const toEtf = derive((fetched) => {
   const curated = readEtfFile();
-  const { value, at } = fetched ?? curatedFlows(curated);
+  // The file takes over from a feed that last answered before the file's date.
+  const superseded = fetched?.at < curated.date && curated.date <= utcDate(now());
+  const estimated = fetched !== null && !superseded;
+  const { value, at } = estimated ? fetched : curatedFlows(curated);
   const { credit, totalBtc, flows, fundFlows } = value;
   return {
     ...flows.at(-1),
     totalBtc,
-    estimated: fetched !== null,
+    estimated,
     credit,
     flows,
     funds: curated.funds
