@@ -14,7 +14,7 @@ export const STARTERS = {
 const WORDING = {
   beginner: {
     calm: 'What is the price today?',
-    mood: 'What is the market’s mood today?',
+    mood: 'What is the mood today?',
     fees: 'Are fees high right now?',
     halving: 'When is the next halving?',
   },

@@ -64,12 +64,14 @@ export const chatSlice = createSavedSlice({
       const index = indexOf(state, answer.id);
       if (index < 0) state.messages.push(answer);
       else state.messages[index] = answer;
+      // Counted now, as the app may close before the answer ends.
+      questionOf(state.messages, answer).sends += 1;
     },
     answerEnded(state, { payload: { answer, counted } }) {
       const index = indexOf(state, answer.id);
       if (index < 0) return;
       state.messages[index] = answer;
-      if (counted) questionOf(state.messages, answer).sends += 1;
+      if (!counted) questionOf(state.messages, answer).sends -= 1;
       state.messages = trimThread(state.messages);
     },
     answerReported(state, { payload: id }) {

@@ -21,7 +21,7 @@ test('a busy market suggests asking about its move and its fees', () => {
   };
   assert.deepEqual(prompts(market, 'beginner'), [
     ['Why is the price down today?', '-4.2% in 24 hours'],
-    ['What is the market’s mood today?', '18 · Ice Cold'],
+    ['What is the mood today?', '18 · Ice Cold'],
     ['Are fees high right now?', '64 sat/vB'],
   ]);
 });

@@ -1,0 +1,90 @@
+import { DAY_MS } from '@satlight/core/time';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { assistantOn } from '../support/assistantPage.js';
+import { useBackend } from '../support/backend.js';
+import { FAILED_REQUESTS, openApp } from '../support/browser.js';
+import { scriptAssistant } from '../support/scriptedAssistant.js';
+
+const backend = await useBackend();
+
+// A zone where it is about noon, so that no midnight falls inside the test.
+const hoursWest = new Date().getUTCHours() - 12;
+const timezoneId = `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+
+test('a free user’s day with the assistant', async (t) => {
+  const user = await backend.newUser();
+  const page = await openApp(t, {
+    path: '/assistant',
+    user,
+    timezoneId,
+    allowErrors: [FAILED_REQUESTS],
+    beforeLoad: (page) => page.clock.install(),
+  });
+  t.after(() => backend.controls.reset());
+  const chat = assistantOn(page);
+
+  async function askUntil(left, from) {
+    for (let next = from - 1; next >= left; next--) {
+      await chat.ask('What is a block?');
+      await chat.seesLeft(next);
+    }
+  }
+
+  await t.test('a dropped answer costs nothing, and its retry costs one message', async () => {
+    await askUntil(7, 10);
+    await chat.button('New thread').click();
+    const relay = await scriptAssistant(page);
+    await chat.ask('What is a wallet?');
+    const reply = await relay.next();
+    const real = await fetch(`${backend.apiUrl}/assistant`, {
+      method: 'POST',
+      headers: { Authorization: `Bearer ${user.token}`, 'Content-Type': 'application/json' },
+      body: JSON.stringify(reply.request),
+    });
+    const [start, firstText] = (await real.text()).split('\n');
+    await reply.write(`${start}\n${firstText}\n`);
+    await chat.answers
+      .getByText(/wallet/i)
+      .first()
+      .waitFor();
+    reply.drop();
+    await chat.retry.waitFor();
+    await chat.seesLeft(7);
+
+    await relay.handBack();
+    await chat.retry.click();
+    await chat.seesLeft(6);
+    assert.equal(await page.getByText('What is a wallet?').count(), 1);
+    assert.match(await chat.answers.innerText(), /built-in engine\s+Market data as of \d/);
+  });
+
+  await t.test('the 11th message is blocked, offers the Paywall and stays a draft', async () => {
+    await askUntil(0, 6);
+    await chat.ask('What is Taproot?');
+    await page.waitForURL('**/paywall?reason=messagesPerDay');
+    await page.goBack();
+    await chat.seesLeft(0);
+    assert.equal(await chat.field.inputValue(), 'What is Taproot?');
+    assert.doesNotMatch(await chat.answers.first().innerText(), /Taproot|failed/);
+  });
+
+  await t.test('scam guidance and definitions stay open with no messages left', async () => {
+    await page.getByRole('button', { name: 'Scam help' }).click();
+    await page.getByRole('button', { name: 'I’ve been scammed' }).click();
+    await page.getByRole('dialog', { name: 'After a scam' }).getByLabel('Close').click();
+    await page.getByRole('dialog', { name: 'Scam help' }).getByLabel('Close').click();
+
+    await chat.ask('Wallet support messaged me and wants my recovery phrase');
+    await chat.answers.first().getByText(/scam/i).first().waitFor();
+    await chat.button('Get more with Premium').waitFor();
+  });
+
+  await t.test('sending works again the next day', async () => {
+    await backend.controls.advanceClock(DAY_MS);
+    await page.clock.setSystemTime(Date.now() + DAY_MS);
+    await chat.seesLeft(10);
+    await askUntil(9, 10);
+  });
+});
