@@ -17,6 +17,7 @@ const folderPattern = (folder) =>
 config.resolver.blockList = [
   config.resolver.blockList,
   ['functions/node_modules', 'bench/node_modules', '.satlight'].map(folderPattern),
+  settings.blockedFolders.map((folder) => folderPattern(folder + path.sep)),
 ].flat();
 
 config.resolver.resolveRequest = (context, name, platform) => {

@@ -2,6 +2,7 @@ import '@/theme/global.css';
 
 import * as SplashScreen from 'expo-splash-screen';
 
+import { AccountUpkeep } from '@/components/account/AccountUpkeep';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { AppStack } from '@/components/shell/AppStack';
 
@@ -11,6 +12,7 @@ export default function RootLayout() {
   return (
     <AppProviders>
       <AppStack />
+      <AccountUpkeep />
     </AppProviders>
   );
 }

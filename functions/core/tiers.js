@@ -21,6 +21,7 @@ export const TIERS = {
   },
 };
 
+export const ACCOUNTS_PER_RECEIPT = 5;
 export const OFFLINE_TRUST_DAYS = 7;
 
 export function tierOf({ premium, expiresAt }, nowMs) {

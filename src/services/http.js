@@ -1,27 +1,10 @@
-import { create } from 'axios';
-
-import { backend } from './backend';
 import { withIdentity } from './identity';
-import { REQUEST_TIMEOUT_MS, RequestError } from './requestError';
+import { callServer } from './server';
 
-const client = create({ baseURL: backend.apiUrl, timeout: REQUEST_TIMEOUT_MS });
+export { serverUrl } from './server';
 
-/** The full address of a path on our server, for pictures and streams. */
-export const serverUrl = (path) => client.getUri({ url: path });
-
-/**
- * Calls the server once and returns the reply as `schema` reads it, or throws a RequestError.
- * Only a `personal` request says who is asking.
- */
-export async function request(path, { method, body, schema, personal, signal } = {}) {
-  const send = (headers) =>
-    client.request({ url: path, method, data: body, headers, signal }).catch(({ response }) => {
-      throw new RequestError({ ...response?.data?.error, status: response?.status });
-    });
-
-  const { data } = await (personal ? withIdentity(send) : send());
-  if (!schema) return undefined;
-  const result = schema.safeParse(data);
-  if (result.success) return result.data;
-  throw new RequestError({ code: 'bad_reply', message: 'The reply was unreadable. Try again.' });
-}
+/** Takes `callServer`'s options. Only a `personal` request says who is asking. */
+export const request = (path, { personal, ...options } = {}) =>
+  personal
+    ? withIdentity((headers) => callServer(path, { ...options, headers }))
+    : callServer(path, options);

@@ -1,52 +1,18 @@
-import { signInAnonymously, signOut } from 'firebase/auth';
+import { finishDeletion } from './pendingDeletion';
+import { asUser, SESSION_ENDED, sessionUser, startAnonymousSession } from './session';
 
-import { firebase } from './firebase';
-import { RequestError, withTimeout } from './requestError';
+/** The current account, or null. One that is waiting to be deleted is never used again. */
+export const currentUser = () => finishDeletion().then(sessionUser);
 
-const ENDED_SESSION_CODES = [
-  'auth/invalid-refresh-token',
-  'auth/invalid-user-token',
-  'auth/user-disabled',
-  'auth/user-not-found',
-  'auth/user-token-expired',
-];
+/** The first call that needs an account makes an anonymous one. */
+export const requireUser = async () => (await currentUser()) ?? startAnonymousSession();
 
-let signingIn;
-
-/** The current account. The first call that needs one makes an anonymous account. */
-export async function requireUser() {
-  const { auth } = firebase();
-  // Until the saved session is read there seems to be no user, and a new one would replace it.
-  await auth.authStateReady();
-  if (auth.currentUser) return auth.currentUser;
-  signingIn ??= signInAnonymously(auth).finally(() => (signingIn = undefined));
-  return (await signingIn).user;
-}
-
-async function idToken(renew) {
-  try {
-    return await (await requireUser()).getIdToken(renew);
-  } catch (error) {
-    if (!ENDED_SESSION_CODES.includes(error.code)) throw error;
-    await signOut(firebase().auth);
-    return (await requireUser()).getIdToken();
-  }
-}
-
-async function identityHeaders(renew) {
-  const token = await withTimeout(idToken(renew)).catch(() => Promise.reject(new RequestError()));
-  return { Authorization: `Bearer ${token}` };
-}
-
-/**
- * Calls `send(headers)` as the current account. A 401 means that the server did nothing, so it
- * is safe to go once more with a renewed token.
- */
+/** Calls `send(headers)` as the current account, or as a new one if that has gone. */
 export async function withIdentity(send) {
   try {
-    return await send(await identityHeaders(false));
+    return await asUser(await requireUser(), send);
   } catch (error) {
-    if (error.status !== 401) throw error;
-    return send(await identityHeaders(true));
+    if (error.code !== SESSION_ENDED) throw error;
+    return asUser(await requireUser(), send);
   }
 }

@@ -15,7 +15,10 @@ export function storageArea(area) {
     read: (name) => AsyncStorage.getItem(prefix + name),
     write: (name, text) => AsyncStorage.setItem(prefix + name, text),
     remove: (name) => AsyncStorage.removeItem(prefix + name),
-    clear: async () => Promise.all((await ownKeys()).map((key) => AsyncStorage.removeItem(key))),
+    async clear({ except } = {}) {
+      const keys = (await ownKeys()).filter((key) => key.slice(prefix.length) !== except);
+      await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
+    },
     readAll: async () =>
       (await AsyncStorage.multiGet(await ownKeys())).map(([key, text]) => [
         key.slice(prefix.length),

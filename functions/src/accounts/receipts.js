@@ -1,3 +1,4 @@
+import { ACCOUNTS_PER_RECEIPT } from '@satlight/core/tiers';
 import { HOUR_MS } from '@satlight/core/time';
 import { z } from 'zod';
 
@@ -9,7 +10,6 @@ import { receiptRef, tombstoneRef } from './documents.js';
 import { entitlementRef } from './entitlements.js';
 import { sessionEnded } from './identity.js';
 
-const ACCOUNTS_PER_RECEIPT = 5;
 const RECHECK_MS = HOUR_MS;
 
 // An expiry that is left out must not pass for a purchase that never ends.

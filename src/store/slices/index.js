@@ -1,3 +1,4 @@
+import { accountSlice } from './account';
 import { chartSlice } from './chart';
 import { chatSlice } from './chat';
 import { dashboardsSlice } from './dashboards';
@@ -11,6 +12,7 @@ import { settingsSlice } from './settings';
 /** Everything that the device keeps. A slice listed here is loaded, saved and erased with the rest. */
 export const savedSlices = [
   settingsSlice,
+  accountSlice,
   entitlementSlice,
   dashboardsSlice,
   chartSlice,

@@ -1,0 +1,6 @@
+import { LegalScreen } from '@/components/account/legal/LegalScreen';
+import { PRIVACY } from '@/components/account/legal/privacy';
+
+export default function PrivacyRoute() {
+  return <LegalScreen {...PRIVACY} />;
+}

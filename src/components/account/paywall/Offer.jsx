@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Header, OfflineNotice, Screen } from '@/components/shell';
+import { Badge, Banner, Button } from '@/components/ui';
+import { periodOf } from '@/domain/account/plans';
+import { useBillingPlans } from '@/hooks/account/useOffers';
+
+import { SmallPrint } from '../SmallPrint';
+import { PlanChoices, priceText } from './PlanChoices';
+import { PremiumCard } from './PremiumCard';
+import { TierTable } from './TierTable';
+import { LIMITS, OUTCOMES } from './wording';
+
+const PITCH = 'More answers, more dashboards and every course.';
+
+function Checkout({ plan, purchase: { outcome, running, buy } }) {
+  return (
+    <>
+      {OUTCOMES[outcome] && <Banner {...OUTCOMES[outcome]} />}
+      <View className="-mb-3">
+        {plan && (
+          <Button
+            title={`Subscribe for ${priceText(plan.price, plan.currency)} ${periodOf(plan)}`}
+            loading={running === 'buy'}
+            // Once it is paid for, another tap could only charge twice.
+            disabled={running === 'restore' || outcome === 'unconfirmed'}
+            onPress={() => buy(plan.id)}
+          />
+        )}
+        <SmallPrint lead="Renews until you cancel" pages={['terms', 'privacy']} />
+      </View>
+    </>
+  );
+}
+
+export function Offer({ reason, purchase }) {
+  const plans = useBillingPlans();
+  const [chosenId, setChosenId] = useState(null);
+  const chosen = plans.data?.find(({ id }) => id === chosenId) ?? plans.data?.[0];
+
+  return (
+    <Screen
+      header={
+        <Header leading="close">
+          {purchase.restore && (
+            <Button
+              title="Restore purchases"
+              variant="link"
+              size="small"
+              loading={purchase.running === 'restore'}
+              disabled={purchase.running === 'buy'}
+              onPress={purchase.restore}
+            />
+          )}
+        </Header>
+      }
+      notices={<OfflineNotice message="You’re offline. Reconnect to subscribe or restore." />}
+      footer={<Checkout plan={chosen} purchase={purchase} />}
+    >
+      <PremiumCard message={LIMITS.find(({ key }) => key === reason)?.met ?? PITCH} />
+      <TierTable reason={reason} />
+      <PlanChoices plans={plans} chosen={chosen} onChoose={setChosenId} />
+      {purchase.notice && (
+        <Badge tone="gold" icon="flask" title={purchase.notice} className="self-center" />
+      )}
+    </Screen>
+  );
+}

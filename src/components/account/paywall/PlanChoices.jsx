@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+
+import { Badge, Card, Choice, RadioMark, Resource, Row, Skeleton, Text } from '@/components/ui';
+import { format } from '@/utils/format';
+
+/** A price is shown to its last cent, however large. */
+export const priceText = (amount, currency) =>
+  format.money(amount, currency, { decimals: Number.isInteger(amount) ? undefined : 2 });
+
+function PlanChoice({ plan, ...choice }) {
+  const { title, price, currency, months, perMonth, savingPct } = plan;
+  return (
+    <Choice
+      {...choice}
+      leading={<RadioMark selected={choice.selected} />}
+      title={title}
+      detail={months > 1 && `${format.money(perMonth, currency)} a month`}
+      trailing={
+        <View className="max-w-[48%] flex-row flex-wrap-reverse items-center justify-end gap-x-2">
+          {savingPct > 0 && (
+            <Badge tone="gold" title={`Save ${format.percent(savingPct, { decimals: 0 })}`} />
+          )}
+          <Text weight="bold" figure>
+            {priceText(price, currency)}
+          </Text>
+        </View>
+      }
+    />
+  );
+}
+
+function Unavailable() {
+  return (
+    <Card flush className="px-4">
+      <Row
+        icon="storefront"
+        title="Purchases are unavailable"
+        detail="This version of Satlight has no store to buy from. Everything in the free plan still works."
+      />
+    </Card>
+  );
+}
+
+export function PlanChoices({ plans, chosen, onChoose }) {
+  return (
+    <Resource
+      of={plans}
+      what="the plans"
+      skeleton={[1, 2].map((key) => (
+        <Skeleton key={key} className="h-[74px] rounded-card" />
+      ))}
+      empty={(items) => items.length === 0 && <Unavailable />}
+    >
+      {(items) => (
+        <View role="radiogroup" aria-label="Plan" className="gap-3">
+          {items.map((plan) => (
+            <PlanChoice
+              key={plan.id}
+              plan={plan}
+              selected={plan === chosen}
+              onPress={() => onChoose(plan.id)}
+            />
+          ))}
+        </View>
+      )}
+    </Resource>
+  );
+}

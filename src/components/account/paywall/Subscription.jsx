@@ -1,0 +1,31 @@
+import { Header, Screen } from '@/components/shell';
+import { Icon, Row, RowGroup } from '@/components/ui';
+import { format } from '@/utils/format';
+
+import { AccountRow } from '../settings/AccountRow';
+import { SmallPrint } from '../SmallPrint';
+import { PremiumCard } from './PremiumCard';
+import { TierTable } from './TierTable';
+
+export function Subscription({ expiresAt, manage, notice }) {
+  const paidUntil = expiresAt ? `, and paid up to ${format.date(expiresAt)}` : '';
+
+  return (
+    <Screen header={<Header leading="close" />}>
+      <PremiumCard message={`Your subscription is active${paidUntil}.`} />
+      <TierTable />
+      <RowGroup>
+        <Row
+          icon="card"
+          tone="gold"
+          title="Change or cancel"
+          detail="In the store that you bought it from"
+          trailing={manage && <Icon name="open" size={18} tone="soft" />}
+          onPress={manage}
+        />
+        <AccountRow />
+      </RowGroup>
+      <SmallPrint lead={notice ?? 'Renews until you cancel'} pages={['terms', 'privacy']} />
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { View } from 'react-native';
+
+import { Button, Field, Row, RowGroup, Segmented } from '@/components/ui';
+import { useRecipientForm } from '@/hooks/account/useSignIn';
+
+import { SmallPrint } from '../SmallPrint';
+import { Step } from './Step';
+
+const CHANNEL_TITLES = { mail: 'Email', sms: 'Text message' };
+
+const FIELDS = {
+  mail: {
+    label: 'Email address',
+    icon: 'mail',
+    placeholder: 'name@example.com',
+    inputMode: 'email',
+    autoComplete: 'email',
+  },
+  sms: {
+    label: 'Phone number',
+    icon: 'call',
+    placeholder: '+44 7700 900123',
+    inputMode: 'tel',
+    autoComplete: 'tel',
+  },
+};
+
+export function RecipientStep({ channels, recipient, onSent }) {
+  const form = useRecipientForm(recipient ?? { channel: channels[0], to: '' }, onSent);
+
+  return (
+    <Step
+      title="Take Premium with you"
+      message="There’s no password. We’ll send you a code to type in."
+      footer={
+        <View className="-mb-3">
+          <Button title="Send code" loading={form.busy} onPress={form.submit} />
+          <SmallPrint lead="Signing in is optional" pages={['terms', 'privacy']} />
+        </View>
+      }
+    >
+      {channels.length > 1 && (
+        <Segmented
+          label="Send the code by"
+          options={channels.map((value) => ({ value, title: CHANNEL_TITLES[value] }))}
+          value={form.channel}
+          onChange={form.setChannel}
+        />
+      )}
+      <Field
+        key={form.channel}
+        {...FIELDS[form.channel]}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="send"
+        value={form.to}
+        error={form.error}
+        onChangeText={form.setTo}
+        onSubmitEditing={form.submit}
+      />
+      <RowGroup className="mt-3">
+        <Row
+          icon="diamond"
+          tone="gold"
+          title="Only Premium syncs"
+          detail="Use your subscription on another device"
+        />
+        <Row
+          icon="lock-closed"
+          title="The rest stays here"
+          detail="Your portfolio, chats and progress"
+        />
+      </RowGroup>
+    </Step>
+  );
+}

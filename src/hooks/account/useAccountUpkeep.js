@@ -1,0 +1,37 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { useTier } from '@/hooks/useTier';
+import { resumeWipe } from '@/store/account/deleteData';
+import { syncAccount } from '@/store/account/signIn';
+import { retryFailedSyncs } from '@/store/account/tasks';
+import { selectEntitlement } from '@/store/slices/entitlement';
+
+const RETRY_MS = 20_000;
+
+const whenReachable = (thunk) => (dispatch) => {
+  if (focusManager.isFocused() && onlineManager.isOnline()) dispatch(thunk);
+};
+
+/** Syncs the account at start, on return to the app, on reconnecting and as premium runs out. */
+export function useAccountUpkeep() {
+  const dispatch = useDispatch();
+  const { tier } = useTier();
+  const hasRunOut = useSelector(selectEntitlement).premium && tier === 'free';
+
+  useEffect(() => {
+    const sync = () => dispatch(whenReachable(syncAccount()));
+    dispatch(resumeWipe()).then(sync, sync);
+    const unsubscribers = [focusManager.subscribe(sync), onlineManager.subscribe(sync)];
+    const retries = setInterval(() => dispatch(whenReachable(retryFailedSyncs())), RETRY_MS);
+    return () => {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      clearInterval(retries);
+    };
+  }, [dispatch]);
+
+  useEffect(() => {
+    if (hasRunOut) dispatch(whenReachable(syncAccount()));
+  }, [dispatch, hasRunOut]);
+}

@@ -1,0 +1,94 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { CODE_LENGTH, codeSchema, recipientSchema } from '@satlight/core/schemas/account';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useDispatch } from 'react-redux';
+
+import { useClock } from '@/hooks/useClock';
+import { useToast } from '@/hooks/useToast';
+import { requestCode } from '@/services/accountApi';
+import { signIn } from '@/store/account/signIn';
+import { haptics } from '@/utils/haptics';
+import { goBack } from '@/utils/navigation';
+
+const RESEND_AFTER_SECONDS = 30;
+
+/** Where to send a code. `onSent` gets the checked `{ channel, to }`. */
+export function useRecipientForm(defaultValues, onSent) {
+  const { control, handleSubmit, setError, reset } = useForm({
+    resolver: zodResolver(recipientSchema),
+    defaultValues,
+  });
+  const { field, fieldState } = useController({ control, name: 'to' });
+  const sending = useMutation({
+    mutationFn: requestCode,
+    onSuccess: (_reply, recipient) => onSent(recipient),
+    onError: ({ message }) => setError('to', { message }),
+  });
+
+  return {
+    channel: useController({ control, name: 'channel' }).field.value,
+    setChannel: (channel) => reset({ channel, to: '' }),
+    to: field.value,
+    setTo: field.onChange,
+    error: fieldState.error?.message,
+    busy: sending.isPending,
+    submit: handleSubmit((recipient) => sending.isPending || sending.mutate(recipient)),
+  };
+}
+
+/** The code that was sent to `recipient`. Its last digit submits it. */
+export function useCodeForm(recipient) {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const [sentAt, setSentAt] = useState(Date.now);
+  const { control, handleSubmit, setError, clearErrors, reset } = useForm({
+    resolver: zodResolver(codeSchema),
+    defaultValues: { code: '' },
+    reValidateMode: 'onSubmit',
+  });
+  const { field, fieldState } = useController({ control, name: 'code' });
+
+  const onError = ({ message }) => setError('code', { message });
+  const signingIn = useMutation({
+    mutationFn: (code) => dispatch(signIn(recipient, code)),
+    onError,
+  });
+  const resending = useMutation({
+    mutationFn: () => requestCode(recipient),
+    onError,
+    onSuccess() {
+      reset();
+      setSentAt(Date.now());
+    },
+  });
+
+  function onSuccess() {
+    haptics.success();
+    showToast({ message: `Signed in as ${recipient.to}` });
+    goBack();
+  }
+  const submit = handleSubmit(({ code }) => signingIn.mutate(code, { onSuccess }));
+
+  function setCode(text) {
+    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    if (signingIn.isPending || code === field.value) return;
+    clearErrors();
+    field.onChange(code);
+    if (code.length === CODE_LENGTH) submit();
+  }
+
+  return {
+    code: field.value,
+    setCode,
+    error: fieldState.error?.message,
+    busy: signingIn.isPending,
+    submit,
+    resend: () => resending.mutate(),
+    resending: resending.isPending,
+    secondsToResend: useClock((now) =>
+      Math.max(0, RESEND_AFTER_SECONDS - Math.floor((now - sentAt) / 1000)),
+    ),
+  };
+}

@@ -1,0 +1,76 @@
+import { fetchEntitlement, handInReceipt } from '@/services/accountApi';
+import { billing } from '@/services/billing';
+import { currentUser, requireUser } from '@/services/identity';
+import { SESSION_ENDED } from '@/services/session';
+
+import { accountChanged } from '../slices/account';
+import {
+  accountLeft,
+  entitlementChecked,
+  purchaseSaved,
+  receiptHandedIn,
+  receiptRefused,
+  selectEntitlement,
+} from '../slices/entitlement';
+import { selectSettings, settingsChanged } from '../slices/settings';
+import { syncTask } from './tasks';
+
+/** Records who is signed in, and resolves to the account, which may be anonymous or null. */
+async function noteAccount({ dispatch, getState }) {
+  const user = await currentUser();
+  const userId = user && !user.isAnonymous ? user.uid : null;
+  const earlierId = selectSettings(getState()).userId;
+  if (userId !== earlierId) {
+    if (earlierId) dispatch(accountLeft());
+    dispatch(accountChanged({ signedInAs: userId && (user.email ?? user.phoneNumber) }));
+    dispatch(settingsChanged({ userId }));
+  }
+  return user;
+}
+
+/** Picks up a renewal, an end, or a purchase that went through after the app was closed. */
+async function followStore({ dispatch, getState }) {
+  const { followsStore, purchase } = selectEntitlement(getState());
+  if (!billing || !followsStore) return;
+  const latest = await billing.getEntitlement();
+  if (latest.premium === purchase?.premium && latest.expiresAt === purchase.expiresAt) return;
+
+  const changed = { ...purchase, ...(latest.premium ? await billing.restore() : latest) };
+  const isOvertaken = selectEntitlement(getState()).purchase !== purchase;
+  if (changed.receipt && !isOvertaken) dispatch(purchaseSaved(changed));
+}
+
+async function handIn({ dispatch, getState }) {
+  const user = await requireUser();
+  // Read only now: after a deletion, this user may be a new one that the receipt must not reach.
+  const { receipt } = selectEntitlement(getState()).purchase;
+  try {
+    const entitlement = await handInReceipt(user, receipt);
+    dispatch(receiptHandedIn({ receipt, uid: user.uid }));
+    return entitlement;
+  } catch (error) {
+    if (error.code === 'bad_receipt') dispatch(receiptRefused(receipt));
+    throw error;
+  }
+}
+
+async function askServer(store) {
+  const user = await noteAccount(store);
+  // The server's word is worth having even when the store cannot be reached.
+  await Promise.allSettled([followStore(store)]);
+  const { purchase } = selectEntitlement(store.getState());
+  const isOwed = purchase && purchase.handedInFor !== user?.uid;
+  return isOwed ? handIn(store) : user && fetchEntitlement(user);
+}
+
+async function sync(store) {
+  // A session ends when the account is deleted on another device. This one then goes on without.
+  const entitlement = await askServer(store).catch((error) =>
+    error.code === SESSION_ENDED ? askServer(store) : Promise.reject(error),
+  );
+  if (!entitlement) return;
+  store.dispatch(entitlementChecked({ ...entitlement, lastChecked: new Date().toISOString() }));
+}
+
+/** Checks the entitlement with the server. It makes an account only to hand in a receipt. */
+export const syncEntitlement = () => syncTask(sync);
