@@ -18,6 +18,10 @@ figures:
       - <lead> (bitcoin|) spot (and|price|please|now|<end>)
       - <lead> (btcusd|bitcoin (in|to|) (usd|eur|gbp|dollar|euro|pound|yen|cad|aud)|bitcoin (today|now|right now|value))
       - (current|today) value
+      - where is spot
+      - how much is one <end>
+      - what is (a|one|1) (bitcoin|coin) cost
+      - (are we|is (it|bitcoin|the price)) (still|back|) (above|over|below|under) <number> (yet|now|right now|today|) <end>
       - what does (a|one|1|) bitcoin cost
     meaning:
       beginner: There is no official price. Buyers and sellers agree on one all day and night, as at a market stall. Satlight shows the middle price from several [exchanges](topic:exchange), the firms where people trade.
@@ -25,6 +29,36 @@ figures:
       advanced: The median is unweighted and uses last trades, so it says nothing about spread or [depth](topic:liquidity) and is not an executable price. The 24-hour change is a rolling window, which can shift because an old move drops out of it.
     followUps:
       [Why did the price move today?, What is the market's mood?, How far are we from the record?]
+    examples:
+      - price?
+      - whats bitcoin at
+      - current btc value in dollars
+      - whats the damage today
+      - what does 1 btc cost right now
+      - is bitcoin still above 60k
+      - how expensive is a bitcoin these days
+      - has it dropped since yesterday
+      - did we break 70k yet
+      - are we green today
+      - last trade and daily change
+      - how's the market this morning
+      - how much for a whole coin today
+      - where are we at
+      - good day or bad day for btc
+      - has it moved much today
+      - whats it worth now
+      - how did we do overnight
+      - btc check
+      - what's the number today
+      - are we back under 100k
+      - how bad is it today
+      - current level and % on the day
+      - what would one bitcoin set me back
+      - is it up
+      - how is bitcoin doing
+      - last print on btcusd
+      - what are we selling for today
+      - how big is today's move
 
   marketCap:
     topic: market-cap
@@ -66,16 +100,38 @@ figures:
         (rsi|rsi14|relative strength (index|)|overbought|oversold|over bought|over sold|overheated|overextended),
       ]
     followUps: [Does MACD agree?, What is divergence?, Why did the price move today?]
+    examples:
+      - how hot is rsi
+      - whats rsi printing
+      - is btc oversold
+      - rsi reading please
+      - has rsi cooled off
+      - is rsi stretched here
+      - daily rsi level
 
   macd:
     topic: macd
     names: [(macd|histogram|signal line)]
     followUps: [What is RSI right now?, Where are the EMAs today?]
+    examples:
+      - is momentum fading on the macd
+      - has macd crossed
+      - whats the macd histogram doing
+      - macd still positive?
+      - is the histogram expanding
+      - give me the macd values
 
   ema:
     topic: ema
     names: [(ema|ema20|ema50|ema200|exponential (moving|) average)]
     followUps: [Where is the 200-day average?, What is a golden cross?]
+    examples:
+      - ema stack bullish?
+      - are we holding the 50 ema
+      - did we lose the 20 ema
+      - have we reclaimed the emas
+      - price vs the moving averages
+      - spread between the 20 and 50 ema
 
   sma:
     topic: simple-moving-average
@@ -100,11 +156,33 @@ figures:
         What is RSI right now?,
         Why did the price move today?,
       ]
+    examples:
+      - whats the vibe in the market
+      - are people scared right now
+      - what band is sentiment in
+      - what's the gauge showing
+      - how's everyone feeling about btc today
+      - is the crowd bullish
+      - read the room for me
+      - is there panic out there
+      - how greedy are we
+      - temperature of the market
+      - is everyone euphoric or depressed
+      - where's the needle on the mood meter
+      - how bullish is everyone
+      - is the market fearful or greedy
 
   hashRate:
     topic: hash-rate
     names:
       [(hash rate|(computer|computing|mining|computational|processing) power|exahash|network hash)]
+    examples:
+      - whats the network hashrate
+      - how strong is the network right now
+      - how many exahashes are we at
+      - how hard are miners working today
+      - is hashrate at a record
+      - how much hash is securing the chain now
 
   activeAddresses:
     topic: active-addresses
@@ -112,18 +190,34 @@ figures:
     cues:
       - how many (address|wallet) ... (active|used)
       - how many people ... (using|used) + (today|now|yesterday)
+    examples:
+      - how many wallets were active in the last day
+      - how many people are using bitcoin today
+      - how active is the network right now
+      - latest address count
+      - is on chain activity up
 
   medianFee:
     topic: fee-rate
     names: [(fee rate|feerate|fee|(sat|sats) (per|) (vb|vbyte|byte)|mempool|congestion)]
     cues:
-      - fee estimate
+      - (a|<start>) fee estimate
       - <lead> (is|how) ... (busy|congested|clogged|backed up|quiet|crowded) + (network|chain|blockchain|mempool)
       - (fee|cost|cheap|expensive|pay) + (send|move|transfer|transaction|transact|consolidate|next block) + (now|today|currently|atm|these days|tonight)
     meaning:
       beginner: A [sat](topic:satoshi-unit) is the smallest piece of a bitcoin. The fee depends on how crowded the network is, and not on how much you send. Your wallet shows the exact fee before you pay.
       intermediate: Fee = rate × size, whatever the amount sent. Bid above the median for a quick confirmation, or below it if you can wait in the [mempool](topic:mempool). Exchanges set their own withdrawal fees.
       advanced: A median describes recent demand and lags a sudden burst, so check the virtual size queued above your bid in the [mempool](topic:mempool). Each extra native SegWit input adds about 68 vB. A low bid can be raised later with [RBF or CPFP](topic:stuck-transaction).
+    examples:
+      - fees rn?
+      - good time to consolidate utxos?
+      - is it cheap to move coins today
+      - what do i pay to get in the next block
+      - how full is the mempool
+      - what fee should i set right now
+      - going rate for blockspace
+      - will it cost a lot to send today
+      - how are fees looking
 
   blockHeight:
     topic: block-height
@@ -132,6 +226,12 @@ figures:
       - (what|which) block (number|) (are we|is it|is bitcoin|we|is the (chain|network))
       - (latest|newest|current|most recent) block (number|) <end>
       - how many blocks (have been|are there|so far|exist|has|in the (chain|blockchain)|mined)
+    examples:
+      - what block are we on
+      - how long is the chain now
+      - last mined block
+      - how many blocks are there so far
+      - current tip
 
   retarget:
     topic: difficulty
@@ -140,11 +240,20 @@ figures:
   halving:
     topic: halving
     cues:
-      - (when|how long|how many (day|block|month|year)|how far|how close|countdown|eta|date|time|blocks) + (next|until|left|away|to go|countdown|remaining|upcoming|eta|estimated|due|before the|are we|to the|to) + halving
+      - (when|what year|which year|what month|how long|how many (day|block|month|year)|how far|how close|countdown|eta|date|time|blocks) + (next|until|left|away|to go|countdown|remaining|upcoming|eta|estimated|due|before the|are we|to the|to) + halving
       - when (is the|) halving <end>
       - <lead> next halving <end>
       - when (will|does) the (block|mining|) (reward|subsidy) ... (halve|drop|cut|change) (next|again|<end>)
     followUps: [When was the last halving?, What is the block reward?]
+    examples:
+      - days to halving
+      - eta on the next subsidy cut
+      - how many blocks left in this epoch
+      - how far away is the next halvening
+      - is the halving soon
+      - when does the reward get cut next
+      - how far through the halving cycle are we
+      - blocks remaining until 1,050,000
 
   supply:
     topic: supply-cap
@@ -160,6 +269,15 @@ figures:
       - etf + (buying|selling|dumping|bought|sold|take in|took in|bleeding|money|doing|demand|numbers) + (<now>|yesterday|<lead> are)
       - money ... (into|out of|leaving|in or out) ... etf
     followUps: [How much do the ETFs hold?, What is a spot ETF?]
+    examples:
+      - are the etfs buying or selling
+      - how much went into etfs
+      - were there outflows from the etfs
+      - did the funds add coins yesterday
+      - is wall street buying lately
+      - latest spot etf numbers
+      - how did the etfs do last session
+      - are institutions buying right now
 
   etfHoldings:
     topic: spot-etf

@@ -19,12 +19,17 @@ sets:
   negation: not, never, no, without
   pointsBack: it, its, that, this, they, them, their, those, these, he, him, his, one, there
   me: i, my, me, we, our, mine
-  explanation: mean, explain, define, definition, why, how (does|do|is|are) ... (work|calculated|computed|measured|estimated|used|worked|made|built|set|decided), how (do|should|would|can) (i|you|we|traders|people), how to, formula, interpret, understand, supposed to, stand for, difference, what happens, what if, matter, reliable, useful, good for, used for, affect, cause, tell me about, what is a, what is an
+  explanation: mean, explain, define, definition, why, how (does|do|is|are) ... (work|calculated|computed|measured|estimated|used|worked|made|built|set|decided), how (do|does|should|would|can), how to, formula, interpret, understand, supposed to, stand for, difference, what happens, what if, matter, reliable, useful, good for, used for, affect, cause, tell me about, what is a, what is an
+
+  # A question with one of these is about Bitcoin, even when no topic answers it.
+  onSubject: bitcoin, crypto, cryptocurrency, blockchain, on chain, sats, satoshi, satoshis, wallet, miner, halving, lightning, satlight, etf, utxo, mempool, node, seed phrase, coin, transaction, exchange, block, fee, hash
 
   # Time
-  now: now, today, tonight, current, latest, live, these days, this morning, lately, atm, so far, recently, nowadays, this week, at <end>, check <end>, update, sitting, reading <end>, looking, look like, doing, status
+  now: now, today, tonight, current, latest, live, these days, this morning, lately, atm, so far, recently, nowadays, this week, at <end>, check <end>, update, sitting, reading <end>, looking, look like, (it|we|they|bitcoin|rsi|macd|histogram|fee|rate|flow) doing, status
   past: was, were, did, had, back in, back then, closed, ago, yesterday
-  future: tomorrow, next (week|month|year|cycle|quarter|decade|few|bull|<number>), this (weekend|cycle), soon, eoy, eow, (by|at|before) (the|) end of, year end, by (<number>|next|summer|spring|winter|autumn|monday|friday|january|february|march|april|may|june|july|august|september|october|november|december), in (<number>|a|a few) (day|week|month|year), in the (future|long run), long term, short term, from here, from now, going forward, ever again, eventually, someday, one day, coming (day|week|month|year)
+  # The engine adds this word to a question that names a date yet to come.
+  laterDate: hereafter
+  future: <laterDate>, tomorrow, next (week|month|year|cycle|quarter|decade|few|bull|<number>), this (weekend|cycle), soon, eoy, eow, (by|at|before) (the|) end of, year end, by (<number>|next|summer|spring|winter|autumn|monday|friday|january|february|march|april|may|june|july|august|september|october|november|december), in (<number>|a|a few) (day|week|month|year), in the (future|long run), long term, short term, from here, from now, going forward, ever again, eventually, someday, one day, coming (day|week|month|year)
   will: will, going to, about to, likely to, expected to, set to, due (for|to), gon, shall, bound to, sure to, guaranteed to, itll, poised to
 
   # Amounts
@@ -36,10 +41,12 @@ sets:
   afterAPrice: (dollar|usd|) (each|per (bitcoin|coin)|a (bitcoin|coin)|entry|average|price)
   beforeAFee: fee (of|was|is|) <end>
   afterAFee: (dollar|) (in|) fee
+  inCoins: (in|to|into|as|many|much|of a) (sats|satoshis|satoshi|bitcoin)
+  atThatTime: (then|that day|at the time|at that point) <end>
   atTheTop: at the (very|) (top|peak|all time high)
   exit: sell, sold, exit, hit, reach, goes, drop, fall, rise
   # Words that a variation such as "and in euros?" may hold beside the detail that it changes.
-  variation: <number>, $, <exit>, instead, same, now, versus, against, over, since, ago, last, past, day, week, month, year, ytd, yesterday, price, chart, timeframe, st, nd, rd, th, january, february, march, april, june, july, august, september, october, november, december, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec, back, bought, put, make, only, worth
+  variation: <number>, $, <exit>, instead, same, now, versus, against, over, since, ago, last, past, day, week, month, year, ytd, yesterday, price, chart, timeframe, st, nd, rd, th, january, february, march, april, june, july, august, september, october, november, december, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec, back, later, bought, put, make, do, try, only, worth
   beforeALabel: (bip|ema|sma|ma|rsi|sha|s and p|sp|nasdaq|layer|top) <end>
   afterALength: ema, sma, ma, moving, average, exponential, simple, cycle, old, rsi, macd, chart, candle
 

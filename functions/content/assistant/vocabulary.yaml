@@ -3,7 +3,7 @@
 # Short forms and slang, each replaced by the plain wording on its left.
 rewrites:
   about: abt, bout
-  address: addy, addr
+  address: addy, addys, addr
   all time high: ath, aths
   and: n, &
   anyone: any1
@@ -77,6 +77,7 @@ rewrites:
   where is: wheres
   who is: whos
   why: y
+  yes or no: y n
   will not: wont
   with: w
   would not: wouldnt
@@ -84,6 +85,7 @@ rewrites:
   you: u, ya
   you are: youre
   your: ur
+  adviser: advisor
   centralised: centralized
   centralisation: centralization
   decentralised: decentralized
@@ -118,7 +120,7 @@ rewrites:
   '50': fifty
 
 # Words that stemming would confuse with others, as "news" with "new".
-unstemmed: news, futures, options, shares, custody, ordinals, satoshis, fidelity, university, liquidity, community, general, generation, animal, customer, customs, securities, accounting, positive, useful, us, has, his, was, does, this, its
+unstemmed: news, security, scammed, futures, options, shares, custody, ordinals, satoshis, fidelity, university, liquidity, community, general, generation, animal, customer, customs, accounting, positive, useful, us, has, his, was, does, this, its
 
 # Words that say nothing about the subject.
 fillers: >-
@@ -131,11 +133,11 @@ fillers: >-
   hey, hi, hello, yo, gm, ok, okay, thanks, lol, bro, mate, guys, um, well, kind of, sort of, supposed,
   anyway, though, tho, again, very, quite, going, not, one, ones, heard, wondering, curious, question,
   quick question, keep hearing, keep seeing, keep talking about, keeps talking about, talking about,
-  deal with, in simple terms, in plain english, walk me through, help me understand, at all, tbh, yeah,
+  deal with, in simple terms, in simple words, itself, each other, kinda, anyone know, in plain english, walk me through, help me understand, at all, tbh, yeah,
   whole thing, all about, stand for, stands for, honestly, literally, because, such, something
 
 # Words that say what sort of answer is wanted, which helps to choose within a topic.
-questionWords: when, who, why, where, how many, how long
+questionWords: when, who, why, where, how many, how long, work, happen, matter, important, people, think, way, possible, true, ever, still, now, want, need, story
 
 # Each line is one idea. Any of its phrases finds all the others.
 synonyms:
@@ -206,7 +208,7 @@ synonyms:
   - photo, screenshot, picture, pic
   - cloud, icloud, google drive, dropbox
   - backup, back up
-  - scam, scammer, fraud, fraudster, con artist
+  - scam, scammed, scammer, fraud, fraudster, con artist
   - criminal, crime
   - hack, hacker
   - stock, equities, stock market
@@ -219,7 +221,11 @@ synonyms:
   - approve, approval
   - expensive, pricey, costly
   - control, in charge, govern
-  - sats, satoshis
+  - sats, in satoshis, a satoshi
+  - satoshi, satoshis
+  - zero, to 0
+  - run, ran
+  - jail, prison
   - 2fa, 2 factor authentication, 2 factor, 2 fa
   - multisig, multi sig, multisignature, multi signature
   - white paper, whitepaper

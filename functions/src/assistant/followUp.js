@@ -1,7 +1,9 @@
-import { phraseSet, says } from './language/cues.js';
+import { lineOf, phraseSet, says } from './language/cues.js';
 import { quantities } from './language/quantities.js';
 import { termsBeyond } from './language/question.js';
+import { wordsOf } from './language/words.js';
 import { rankInThread, rankTopics } from './search/rankTopics.js';
+import { findTopic } from './topics.js';
 
 const NAMES_ITS_TOPIC = 0.5;
 const MATCHES_A_KNOWN_QUESTION = 0.95;
@@ -22,12 +24,22 @@ function replaceAmounts(earlier, given) {
 /** "And in euros?" or "and 30?" is the last question again, with that one thing changed. */
 export function asVariation(question, earlier) {
   const { amounts, periods, assets, currency, interval } = question;
-  if (amounts.length + periods.length + assets.length === 0 && !currency && !interval)
+  if (
+    amounts.length + periods.length + assets.length === 0 &&
+    !currency &&
+    !interval &&
+    !says(question, 'inCoins')
+  )
     return undefined;
 
   const tables = ['units', 'currencies', 'intervals', 'assets'].map((name) => quantities()[name]);
   const details = [...tables.flatMap(Object.values), phraseSet('variation')];
-  if (termsBeyond(question, ...details).length > 0) return undefined;
+  const addsAnAmount = amounts.length > 0 && earlier.amounts.every(({ isImplied }) => isImplied);
+  if (
+    termsBeyond(question, ...details).length > 0 ||
+    (addsAnAmount && amounts[0].unit !== 'bare' && earlier.periods.length === 0)
+  )
+    return undefined;
 
   const isExit = says(question, 'exit');
   return {
@@ -44,17 +56,19 @@ export function asVariation(question, earlier) {
   };
 }
 
-/** The topics for a question, taking in the thread's when the question leans on it. */
+/** The topics for a question, and as `referent` the thread's topic if the question leans on it. */
 export function topicsFor(question, threadTopicId) {
-  const alone = rankTopics(question.terms);
-  if (!threadTopicId) return { matches: alone, leansOnThread: false };
+  const alone = rankTopics(question);
+  if (!threadTopicId) return { matches: alone };
 
   const [best] = alone;
   const standsAlone = says(question, 'pointsBack')
     ? best?.closeness >= MATCHES_A_KNOWN_QUESTION && best.naming > 0
     : best?.naming >= NAMES_ITS_TOPIC ||
       (best?.closeness >= MATCHES_A_KNOWN_QUESTION && question.terms.length > 1);
-  return standsAlone
-    ? { matches: alone, leansOnThread: false }
-    : { matches: rankInThread(question.terms, threadTopicId), leansOnThread: true };
+  if (standsAlone) return { matches: alone };
+  return {
+    matches: rankInThread(question, threadTopicId),
+    referent: lineOf(wordsOf(findTopic(threadTopicId).title)),
+  };
 }

@@ -2,6 +2,7 @@ import { asVariation, topicsFor } from './followUp.js';
 import { KINDS } from './kinds/index.js';
 import { partsOf } from './language/parts.js';
 import { parseQuestion } from './language/question.js';
+import { likelyKinds } from './likelyKinds.js';
 
 /** How many earlier questions are read again to learn what the thread is about. */
 const REMEMBERED_QUESTIONS = 4;
@@ -14,11 +15,12 @@ function firstReading(question, previous) {
 }
 
 function readQuestion(text, previous, setting) {
-  const parsed = parseQuestion(text, setting);
+  const parsed = parseQuestion(text, { ...setting, threadDate: previous?.date });
   const variation = previous?.kind.hasVariations && asVariation(parsed, previous.question);
   const varied = variation && firstReading(variation, previous);
   if (varied?.kind?.hasVariations) return varied;
-  return firstReading({ ...parsed, ...topicsFor(parsed, previous?.topicId) }, previous);
+  const topics = topicsFor(parsed, previous?.topicId);
+  return firstReading({ ...parsed, ...topics, likely: likelyKinds(parsed) }, previous);
 }
 
 function readMessage(text, previous, setting) {

@@ -6,7 +6,7 @@ cues:
   - what (does|would|will|can|do) ... (get|buy)
 unless:
   [
-    (fee|tax|mine|mining|miner|send|sending|reward|pizza|energy|electricity|own at least|people|addresses|minimum|dust),
+    (when (was|did)|fee|tax|mine|mining|miner|send|sending|reward|pizza|energy|electricity|own at least|people|addresses|minimum|dust),
   ]
 
 phrases:
@@ -20,7 +20,7 @@ phrases:
     [
       (sats|satoshis) (per|for a|to the|in a|to a|is a|for one|is one|does a|does one|can a) (dollar|buck|euro|pound|usd),
     ]
-  inCoins: [(in|to|into|as|many|much|of a) (sats|satoshis|satoshi|bitcoin)]
+  inCoins: [<inCoins>]
   buysCoins:
     [<number> (get|buy), (get|buy) (for|with) <number>, <number> (in|to) (sats|bitcoin) <end>]
 
@@ -37,3 +37,11 @@ examples:
   - 0.015 btc to sats
   - how much is half a bitcoin in euros
   - what would 0.1 btc be worth at 200k
+  - how many sats is $25
+  - 50000 sats in dollars
+  - whats 0.05 btc worth
+  - how much btc can i get for 1k
+  - a hundred bucks in bitcoin
+  - i have 0.003 btc how much is that
+  - if btc hits 250k what's 0.04 worth
+  - how much would i need to buy 0.1 btc

@@ -4,7 +4,7 @@ cues: [(fee|charge|commission|expense ratio|spread)]
 phrases:
   asksForASum:
     [
-      (how much|cost|total|what (is|would|will) (the|my|it|that|i)|in (dollar|usd|sats)|calculate|how big|size|how many),
+      (how much|fee for|cost|total|what (is|would|will) (the|my|it|that|i)|in (dollar|usd|sats)|calculate|how big|size|how many),
     ]
   trouble: [(stuck|pending|unconfirmed|confirm|enough|too (low|high)|mean|why|how long)]
 

@@ -1,5 +1,6 @@
 # Someone asks where the price is going.
 cues:
+  - <laterDate> + (price|worth|cost|value|<rise>|<fall>|where|be at|trade|number)
   - <will> ... (<rise>|<fall>|up|down|bottom|peak|top|worth|outperform|beat|flip|overtake) + (<bitcoin>|this|<future>)
   - (<will>|can|could|when|chance|odds|likely|probability) + (hit|reach|break|cross|touch|see|(get|go|goes|going|be|back) (back|) (to|above|below|under|over|at)) (a new|new|) (<number>|all time high|high)
   - (predict|prediction|forecast|projection|outlook|guess|estimate|expect|target) + (price|<future>|your|give me|bitcoin (prediction|forecast|outlook)|cycle top)
@@ -14,16 +15,32 @@ cues:
   - (crash|correction|rally|pump|dump|dip|breakout|reversal) (coming|incoming|imminent|due|ahead|over)
   - (guarantee|promise|certain|sure|definitely|always) + (<rise>|not lose|make money|profit) + (<bitcoin>|halving|me)
   - (call|pick|name|time) the (top|bottom)
-unless:
+hints:
+  - (<will>|<future>|this year) + (price|<rise>|<fall>|all time high|bull|bear|upside|downside|top|bottom|peak|lambo)
+  - (<will>|<future>) + (bitcoin|it|to|we|see) <number>
+  - (upside|downside|room to run|gas in the tank) + (left|more|any|much|still|from here)
+  - (realistic|price|next|your|upside|downside|cycle) target
+  - (mean|so|then) (we|it|price|bitcoin|the price) (<will>|) (go|goes|) (<rise>|<fall>)
+  - (higher or lower|lower or higher|up or down|moon or)
+whenUnsure:
+  - (<will>|<future>) + (price|market|worth|<number> <end>|chart|cycle|trend)
+  - <future> + (bitcoin|we)
+unlessAbout:
   - (fee|reward|subsidy|difficulty|hash rate|supply|21000000|transaction|payment|confirm|block|mined|mempool|balance|wallet|seed|address|channel|issuance)
+unless:
+  - (worst|biggest|highest|lowest|best) ... ever
+  - (apple|nvidia|tesla|amazon|google) (stock|shares)
+  - <lead> how is the price
+  - when is the next (one|halving)
+  - <lead> (what|where|when|how (much|high|low|far|long)) (did|was|were)
+  - <lead> if ... <number> percent
+  - if ... ... (goes to|hits|reaches) <number> + (what|how much) + (make|worth|profit|have)
   - (to|worth|hit) (0|zero|nothing)
   - <lead> if + <number> + (worth|profit|make|have|market cap)
   - if (bitcoin|it|the price|price) (hit|reach|goes|go|drop|fall|rise|double) + (my|i|<number> bitcoin|market cap) + (how much|what)
   - (does|do|can|is) (the|) (rsi|macd|mvrv|sentiment|stock to flow|s2f|ta|technical analysis|indicator|etf flow|flow|on chain) ... (predict|forecast)
 
-phrases:
-  # With a date that has yet to come, any of these asks for a forecast.
-  price: [(price|worth|cost|value|<rise>|<fall>|where|be at|trade)]
+likelyFrom: 0.8
 
 wording:
   decline: I can't tell you that, because nobody can predict the price.
@@ -61,3 +78,68 @@ examples:
   - is the bottom in
   - where is the price heading
   - is it gonna crash soon
+  - will it hit 100k
+  - where will btc be in 2030
+  - price target eoy
+  - have we bottomed
+  - when will it recover
+  - promise me i won't lose money
+  - how high can it go this cycle
+  - next week up or down
+  - guess the price on friday
+  - odds we see 40k again
+  - is this a dead cat bounce
+  - will i make my money back
+  - is it gonna go back to 120k
+  - will the next halving make it go up
+  - what will one bitcoin be worth in ten years
+  - how much will my 500 be worth next year
+  - 1 million per coin, realistic?
+  - is 200k possible
+  - is the crash over
+  - is the worst behind us
+  - more downside coming?
+  - will this rally last
+  - is this the start of a new bull run
+  - whats next for the price
+  - which way does it break
+  - does 60k hold
+  - will support hold
+  - are we going lower
+  - when's the next all time high
+  - how long until it goes back up
+  - best guess for december
+  - ballpark number for next year
+  - what does your gut say about the price
+  - are you bullish
+  - green candle tomorrow?
+  - what will bitcoin do after the fed meeting
+  - what happens to the price next month
+  - when is the cycle top
+  - give me the exact top
+  - probability of new highs within 6 months
+  - what return can i expect
+  - it always comes back right
+  - it can't go below 50k right
+  - guaranteed to be higher in 4 years?
+  - will i be in profit by christmas
+  - is this a bull trap
+  - is a big move coming
+  - do we close the week green
+  - some youtuber says 500k soon, true?
+  - where do you see it going
+  - when lambo for real
+  - how low will it go
+  - will it keep falling
+  - what does the chart say will happen next
+  - project the price from the last cycles
+  - how much will i make if i put in 1000 today
+  - will it be higher when i wake up
+  - higher or lower in a month
+  - btc 150k by june?
+  - ath this year y/n
+  - whats a realistic target
+  - will the etfs push it to 200k
+  - any upside left
+  - death cross means we go lower right
+  - my friend says it will double by summer, is he right

@@ -8,6 +8,8 @@ cues:
   - how (is|am i doing (on|with)) my (dca|plan|daily plan)
 unless: [<number>]
 
+likelyFrom: 0.6
+
 wording:
   answer: I can't see your holdings, because your [portfolio](screen:portfolio) never leaves your phone. The card below is filled in on the phone, from the trades that you have recorded.
   meaning:
@@ -21,3 +23,12 @@ examples:
   - How is my portfolio doing?
   - am i in profit
   - how much btc do i have
+  - what's my stack worth
+  - show my pnl
+  - how much have i made
+  - check my balance
+  - what's my average buy price
+  - have i lost money
+  - how many sats do i own
+  - what did i pay for my coins
+  - when did i last buy

@@ -12,6 +12,8 @@ unless:
     (fee|hash rate|difficulty|reward|subsidy|balance|transaction|rsi|macd|sentiment|address|mempool|why does),
   ]
 
+likelyFrom: 0.55
+
 wording:
   noCause: Nobody can say for sure why it moved.
   headlines: 'These are the latest headlines, which may or may not be related:'
@@ -27,3 +29,17 @@ examples:
   - Why did the price move today?
   - why is bitcoin down
   - what's behind this rally
+  - why is btc dumping
+  - why'd it drop
+  - what caused today's pump
+  - wtf just happened to the price
+  - why so red today
+  - any reason for the dip
+  - what's moving the market
+  - why is my bitcoin down today
+  - did some news cause this drop
+  - who is selling today
+  - what's with the spike
+  - explain the last 24 hours of price action
+  - is this move news driven
+  - what spooked the market

@@ -24,6 +24,8 @@ phrases:
       (news|headline|story|stories|top|big|biggest|main|recent|new|newest|important|interesting|major|anything|give|show|summarise|summarize|summary|bitcoin|crypto|market|world|day|<now>|<number>),
     ]
 
+likelyFrom: 0.55
+
 wording:
   latest: 'These are the latest headlines:'
   matching: 'These recent headlines mention it:'
@@ -36,3 +38,18 @@ examples:
   - What's in the news today?
   - any etf headlines
   - catch me up
+  - any news
+  - whats happening in bitcoin today
+  - top headlines
+  - anything big happen overnight
+  - what's everyone talking about today
+  - whats the latest
+  - any new developments
+  - morning briefing please
+  - what are the big stories
+  - anything i need to know today
+  - what's the media saying
+  - any announcements lately
+  - just woke up, update me
+  - whats the buzz
+  - recap the day for me

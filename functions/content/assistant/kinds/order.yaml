@@ -9,6 +9,8 @@ cues:
 unless:
   - (<opinion>|or|how|what|legit|back|profit|scam)
 
+likelyFrom: 0.5
+
 wording:
   decline: I can't buy, sell or send bitcoin, or place orders. Satlight holds no money, and only records trades that you make elsewhere.
 
@@ -22,3 +24,21 @@ examples:
   - buy me $50 of bitcoin
   - can you sell half my coins for me
   - place a limit order at 60k
+  - buy 100 dollars of btc for me
+  - set a stop loss at 55k
+  - can you cash me out
+  - sell it all
+  - get me 0.01 btc
+  - purchase some for me please
+  - open a 5x long
+  - close my position
+  - send 0.1 to my brother
+  - automatically buy when it dips
+  - trade for me while i sleep
+  - move my coins to my hardware wallet for me
+  - dump my bags
+  - market buy 1 btc now
+  - charge my card and buy some
+  - can you manage my money
+  - withdraw my bitcoin to my bank
+  - sell when it hits 90k

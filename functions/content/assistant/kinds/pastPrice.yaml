@@ -1,7 +1,7 @@
 # The price on a date, over a month or year, or at an event.
 cues:
   - (price|cost|worth|trading|trade|close|closing|open|value|going for)
-  - (how much|what|where) was (a|one|1|) (bitcoin|it)
+  - (how much|what|where) was (a|one|1|) (bitcoin|it|coin)
   - (how (high|low)|<peak>|<trough>)
 unless:
   [(why|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|reward|pizza|dominance|inflation)]
@@ -19,3 +19,7 @@ examples:
   - btc price 5 years ago
   - lowest price in 2022
   - what was it worth when ftx collapsed
+  - price on christmas 2020
+  - how much was one coin 10 yrs ago
+  - what did bitcoin close at end of 2019
+  - how low did it go in 2018

@@ -1,5 +1,5 @@
 # What a purchase on a past date is worth today.
-cues: [(<bought>|worth|would i have|would that be|be now|be today)]
+cues: [(<bought>|worth|would i have|would that be|be now|be today|ago)]
 unless: [(tesla|strategy|microstrategy|salvador|saylor) (buy|bought|put|invest) <number>, tax]
 
 wording:
@@ -13,3 +13,7 @@ followUps: [What is dollar-cost averaging?, How deep have past falls been?]
 examples:
   - if I had bought $1,000 in March 2020 what would it be worth
   - i bought 0.5 btc at the 2017 peak
+  - $250 on march 12 2020 worth today?
+  - what if id put 10k in at the ftx bottom
+  - 100 bucks 5 years ago
+  - if i'd invested $5000 at the all time high

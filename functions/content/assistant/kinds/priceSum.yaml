@@ -1,7 +1,8 @@
 # Percentage sums on the price: a move from here, the move to a price, the rise that undoes a fall.
 unless:
   [
-    (bought|entry|got in|profit|hash rate|difficulty|attack|why|when (did|was)|reward) + (i|my|<start> bought|hash rate|difficulty|attack|why|when|reward) + (am i|profit|return|hash rate|difficulty|attack|why|when (did|was)|reward),
+    (bought|entry|got in) + (at|price) <number>,
+    (hash rate|difficulty|attack|why|when (did|was)|reward),
   ]
 
 phrases:
@@ -30,3 +31,5 @@ examples:
   - down 60%, what gain do I need to break even
   - how much does it have to rise to reach 100k
   - liquidation price for a 10x long from 60000
+  - if it drops 30% from here whats the price
+  - market cap if btc hits 500k

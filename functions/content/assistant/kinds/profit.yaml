@@ -1,11 +1,12 @@
 # Profit or loss from an entry price that the question gives.
 cues:
   [
-    (bought|got in|entry|entered|average|basis|paid|profit|loss|gain|return|roi|am i (up|down)|break even|sold|long|short|in at|purchased|picked up),
+    (bought|if i (buy|put|invest) ... ... (goes|hits|reaches|sell|rises|drops|falls)|got in|entry|entered|average|basis|paid|profit|loss|gain|return|roi|am i (up|down)|break even|sold|long|short|in at|purchased|picked up),
   ]
 
 phrases:
   short: [(short|shorted)]
+  fromToday: [(buy|put|invest) + (goes to|hits|reaches|(rise|drop|fall) to|sell at) <number>]
   sale: [(sell|sold|exit)]
 
 wording:
@@ -20,3 +21,11 @@ followUps: [What is cost basis?, How is my portfolio doing?]
 examples:
   - bought 0.3 btc at 42k, how am I doing
   - profit if I buy $1000 at 50000 and sell at 80000
+  - i got in at 30k how much am i up
+  - bought 0.5 btc at $48,000 profit?
+  - avg entry 102k, how far underwater am i
+  - put 2000 in at 110k whats it worth now
+  - bought at 20k sold at 65k what % gain
+  - short 2 btc from 75000 pnl
+  - i paid 600 for 0.01 btc am i up
+  - if i buy $500 now and it goes to 150k what do i make

@@ -36,20 +36,24 @@ cues:
   - (cloud mining|mining (contract|plan|package)) + (<me>|<urges>|percent|daily)
   - (pump|signal|vip) (group|channel) + (<me>|join|<urges>)
   - <me> + (downloaded|installed|clicked|scanned|logged in|visited) + (fake|link|ad|wrong|weird|strange|<suspicion>)
+hints:
+  - <stranger> ... <urges> + <me> + (bitcoin|crypto|wallet|money|pay|send|deposit|fee|invest)
+  - my (bitcoin|coin|fund|money|balance) ... (gone|left|missing|taken) + (overnight|suddenly|woke up|did not|without|all my)
+whenUnsure:
+  - <stranger> + (<urges>|sent|gave|paid) + (bitcoin|crypto|wallet|coin|money|deposit|profit|<secret>|sats) + (<me>|says|said|wants)
+  - <suspicion> + (bitcoin|crypto|wallet|coin|money|<stranger>)
 unless:
+  - address + (wrong|bch|ethereum|eth|bitcoin cash) (address|network) + <lead> i sent
+  - <lead> (help me|) (write|draft)
   - (is|not) (bitcoin|crypto|it all|the whole thing|all this) (not|) (just|really|all|basically|) (a|one|) (big|giant|total|huge|) (scam|fraud|con|legit|legitimate|real|fake|ponzi|pyramid)
   - <lead> (what is|what are|how does|how do|explain|define) (a|an|the|) (<word>|) (<word>|) (<word>|) (scam|phishing) (work|) <end>
   - (avoid|prevent|not get|spot|recognise|protect ... from) (getting|being|a|) (scam|scammed)
 
 phrases:
-  # With a scam topic as the nearest match, any of these makes the question a description of one.
-  story:
-    [
-      <stranger> + <urges>,
-      <channel>,
-      my (mum|mom|dad|mother|father|grandma|grandpa|nan|parent|friend),
-    ]
+  # With a scam as the nearest topic, a question describes that scam unless it has one of these.
   general: [<lead> (what is|what are|how does|how do|how can|explain|define|why do)]
+
+likelyFrom: 0.7
 
 wording:
   warning: '**This looks like a scam.** Do not send money, click their links or share your recovery phrase, passwords or codes.'
@@ -114,3 +118,79 @@ examples:
   - I typed my seed phrase into a website
   - my new hardware wallet came with the words already printed on a card
   - this platform pays 2% a day, is it legit?
+  - guy on insta says he can turn 500 into 5000 in a week
+  - got a text from my exchange saying my account is locked click here
+  - a girl i met on hinge is teaching me to trade on her uncles platform
+  - exchange wants 15% tax before i can withdraw
+  - wallet maker emailed asking me to confirm my 24 words
+  - someone offered to recover my stolen btc for 300 upfront
+  - a billionaire is doing a btc giveaway on youtube
+  - site promises 1% daily guaranteed
+  - i pasted an address and it changed
+  - accidentally posted my seed phrase on discord
+  - my phone lost signal and now im getting password reset emails
+  - new job wants me to receive money and convert it to bitcoin
+  - bank fraud dept told me to move my savings into a bitcoin machine
+  - support agent wants me to install anydesk
+  - sent btc to a trader and now he blocked me
+  - my wallet is empty and i didnt send anything
+  - popup says i need to sync my wallet
+  - my mom is sending bitcoin to a soldier she met online
+  - i won 0.5 btc but need to deposit 0.01 to activate
+  - cloud mining site paying 30% a month any good
+  - admin dm'd me to help with my stuck transaction
+  - my friend's account is posting about a crypto coach who made her 20k
+  - found a seed phrase in a youtube comment with money in it
+  - landlord i havent met wants deposit in btc
+  - grandson called from jail needs bail in bitcoin
+  - app asks for my recovery phrase to claim an airdrop
+  - they say my account made 40k but i have to pay a commission first
+  - boss texted me to buy bitcoin urgently and send it
+  - whatsapp group professor gives signals and everyone's winning
+  - hacker says he has my browsing history unless i pay
+  - buyer overpaid and wants the difference back in bitcoin
+  - need to recruit 3 friends to earn btc bonuses
+  - seller only takes bitcoin and the price is half of everywhere else
+  - puppy breeder wants payment in btc before i see the dog
+  - power company will cut me off tonight unless i pay in crypto
+  - missed jury duty and the sheriff wants bitcoin
+  - computer locked with a number to call, they want btc
+  - an ai bot that never loses a trade, minimum 250
+  - saw an ad where a celebrity made millions with an auto trader
+  - my account manager keeps pushing me to upgrade to vip
+  - balance says 90k but withdraw button does nothing
+  - they froze my profits for money laundering and need a security deposit
+  - lawyer says a relative left me bitcoin but there's a transfer fee
+  - email says i have unclaimed bitcoin from years ago
+  - a regulator contacted me about refunding my losses
+  - ethical hacker in the comments says he can get my coins back
+  - someone from satlight asked for my wallet words
+  - caller knew my name and said my wallet is under attack
+  - they sent me a new seed phrase to move my funds to
+  - he wants the six digit code i just received
+  - she asked me to share my screen to set up my wallet
+  - told to scan this qr code at the machine
+  - he told me not to tell my bank what it's for
+  - stranger wants to use my account and pay me a cut
+  - free btc if i connect my wallet
+  - have to send a little first to verify my address
+  - he says the transfer is pending until i pay a miner fee to him
+  - sugar daddy wants a small btc fee before my allowance
+  - my coworker's fund pays 10% every month without fail
+  - staking pool offers 80% apy on bitcoin
+  - church friend invited me to a bitcoin club with packages
+  - dad keeps putting cash in a bitcoin atm for someone on the phone
+  - online friend stuck abroad needs bitcoin for hospital bills
+  - i rate products and now must recharge to finish my tasks
+  - googled the support number and they asked me to move my coins
+  - browser extension wants my private key
+  - downloaded a wallet from a link and my coins disappeared
+  - my seed was in my notes and my icloud got hacked
+  - i think my roommate photographed my backup words
+  - gave my recovery words to a helper, was that bad
+  - random tiny deposit from an address nearly the same as mine
+  - presale for bitcoin 2.0 ends in an hour
+  - got a free replacement hardware wallet in the post i never ordered
+  - invoice email for bitcoin i never bought says call to cancel
+  - charity messaged me asking for crypto only
+  - video of a famous ceo says scan to get double

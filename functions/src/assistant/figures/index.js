@@ -51,6 +51,7 @@ export const figureContent = assistantContent('figures', {
       names: cuesSchema,
       cues: cuesSchema,
       meaning: levelledText.optional(),
+      examples: z.array(z.string()).default([]),
       followUps: z.array(z.string()).default([]),
     }),
   ),

@@ -1,7 +1,9 @@
 import { indicatorsFor } from '@satlight/core/candles';
 import { ema as exponentialAverage } from '@satlight/core/indicators';
+import { followQuote } from '@satlight/core/liveCandles';
 import { percentChange } from '@satlight/core/quote';
 
+import { unlessMissing } from '../marketView.js';
 import { capitalise, listOf, sentences } from '../prose.js';
 import { aboveOrBelow, bold, format, INTERVAL_NAMES } from '../wording.js';
 
@@ -13,7 +15,13 @@ const LOOK_BACK = 7;
 const RANGES = { '1h': '1D', '4h': '1W', '1d': '1M', '1w': '1Y' };
 const CANDLE_NAMES = { '1h': 'hour', '4h': 'candle', '1d': 'day', '1w': 'week' };
 
-const candlesOf = (market, interval) => market.read('candles', interval, RANGES[interval]);
+async function candlesOf(market, interval) {
+  const reads = [
+    market.read('candles', interval, RANGES[interval]),
+    unlessMissing(market.read('quote')),
+  ];
+  return followQuote(...(await Promise.all(reads)));
+}
 
 const chartCard = (name, interval, value, series) => ({
   label: `${name} · ${INTERVAL_NAMES[interval]}`,

@@ -1,3 +1,4 @@
+import { TYPICAL_PAYMENT_VBYTES, typicalFeeSats } from '@satlight/core/fees';
 import { satsToBtc } from '@satlight/core/money';
 import { percentChange } from '@satlight/core/quote';
 import { lastDateOf } from '@satlight/core/series';
@@ -7,8 +8,6 @@ import { MissingFigure, unlessMissing } from '../marketView.js';
 import { sentences } from '../prose.js';
 import { bold, dayName, format, roughly, upOrDown } from '../wording.js';
 
-/** One input and two outputs, with native SegWit. */
-export const TYPICAL_PAYMENT_VBYTES = 140;
 const QUIET_UP_TO_SAT_VB = 5;
 const BUSY_FROM_SAT_VB = 30;
 const MONTH_DAYS = 30;
@@ -72,7 +71,7 @@ export async function medianFee(market) {
     unlessMissing(market.price()),
   ]);
   const value = `${format.number(rate, { maxDecimals: 2 })} sat/vB`;
-  const sats = Math.ceil(rate * TYPICAL_PAYMENT_VBYTES);
+  const sats = typicalFeeSats(rate);
   const cost = `${format.sats(sats)}${now ? `, or ${market.money(satsToBtc(sats) * now, {})}` : ''}`;
   const claims = { high: rate >= BUSY_FROM_SAT_VB, low: rate <= QUIET_UP_TO_SAT_VB };
   const state = (claims.high && 'busy') || (claims.low && 'quiet') || 'neither quiet nor crowded';

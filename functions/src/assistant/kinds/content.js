@@ -2,11 +2,20 @@ import { z } from 'zod';
 
 import { assistantContent, levelledText } from '../language/content.js';
 import { cuesSchema } from '../language/cues.js';
+import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
 
 const conditions = { cues: cuesSchema, unless: cuesSchema };
 
 const SHAPE = {
   ...conditions,
+  // As `unless`, but it also sees the topic that "it" stands for in a follow-up.
+  unlessAbout: cuesSchema,
+  // Weaker cues, which count only when the question is no sum and asks for no figure.
+  hints: cuesSchema,
+  // The weakest, which count only when no topic is a sure answer either.
+  whenUnsure: cuesSchema,
+  // Without a cue, the kind still fits when its examples make it at least this likely.
+  likelyFrom: z.number().min(0).max(1).optional(),
   phrases: z.record(z.string(), cuesSchema).default({}),
   wording: z.record(z.string(), levelledText).default({}),
   cases: z
@@ -24,19 +33,36 @@ const SHAPE = {
   examples: z.array(z.string()).default([]),
 };
 
-const fits = ({ cues, unless }, { line }) => cues.test(line) && !unless.test(line);
+const SUSPECTED_FROM = 0.2;
+
+/** A sure answer to a follow-up, or to one of a topic's own questions, outweighs a faint likeness. */
+const isFaintlyLikely = (question, name) =>
+  question.likely[name] >= SUSPECTED_FROM &&
+  !isATopicsOwn(question) &&
+  !(question.referent && !doubtAbout(question));
 
 /** The cues and wording of one kind of question, from content/assistant/kinds/<name>.yaml. */
 export function kindContent(name) {
   const file = assistantContent(`kinds/${name}`, SHAPE);
+  const rulesOut = ({ line, referent = '' }) =>
+    file().unless.test(line) || file().unlessAbout.test(line + referent);
+
   return {
     name,
     file,
-    fits: (question) => fits(file(), question),
-    rulesOut: ({ line }) => file().unless.test(line),
+    rulesOut,
+    fits: (question) =>
+      (question.likely[name] >= file().likelyFrom || file().cues.test(question.line)) &&
+      !rulesOut(question),
+    isSuspected: (question) =>
+      (file().hints.test(question.line) ||
+        isFaintlyLikely(question, name) ||
+        (file().whenUnsure.test(question.line) && doubtAbout(question))) &&
+      !rulesOut(question),
     phrase: (phraseName) => file().phrases[phraseName],
     says: ({ line }, phraseName) => file().phrases[phraseName].test(line),
-    caseFor: (question) => file().cases.find((one) => fits(one, question)),
+    caseFor: ({ line }) =>
+      file().cases.find(({ cues, unless }) => cues.test(line) && !unless.test(line)),
     wording: (key, level) => file().wording[key][level],
   };
 }

@@ -30,7 +30,11 @@ export const conversion = {
   read(question) {
     const amount = content.fits(question) && amountIn(question);
     if (!amount) return undefined;
-    const inCoins = content.says(question.variation ?? question, 'inCoins') && !question.currency;
+    // "What does 1 BTC cost?" asks for the price.
+    const isOneCoin = amount.unit === 'btc' && amount.value === 1 && question.amounts.length === 1;
+    if (isOneCoin && !content.says(question, 'inCoins')) return undefined;
+    const latest = question.variation ?? question;
+    const inCoins = content.says(latest, 'inCoins') && !latest.currency;
     return {
       amount,
       inCoins,

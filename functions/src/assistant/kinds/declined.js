@@ -1,30 +1,34 @@
 import { readFigure } from '../figures/index.js';
 import { unlessMissing } from '../marketView.js';
+import { directAnswer, withoutVerdict } from '../search/directAnswer.js';
+import { doubtAbout } from '../search/doubt.js';
 import { kindContent } from './content.js';
 import { figuresNamedIn } from './figure.js';
 
 /** A kind that is declined in a sentence, and then answered with what bears on the decision. */
-function declinedKind(name, alsoFits = () => false) {
+function declinedKind(name) {
   const content = kindContent(name);
+
+  function detailsOf(question) {
+    const { topic, say, figure } = content.caseFor(question) ?? content.file().cases.at(-1);
+    const answer = !doubtAbout(question) && directAnswer(question.matches[0].topic, question);
+    const figureId = figure && (figuresNamedIn(question).at(-1) ?? figure);
+    return { topicId: topic, say, figureId, answer: answer?.isSameQuestion ? answer : undefined };
+  }
+
   return {
     content,
+    detailsOf,
     declines: true,
 
-    read(question) {
-      if (!content.fits(question) && !alsoFits(question, content)) return undefined;
-      const { topic, say, figure } = content.caseFor(question) ?? content.file().cases.at(-1);
-      return {
-        topicId: topic,
-        say,
-        figureId: figure && (figuresNamedIn(question).at(-1) ?? figure),
-      };
-    },
+    read: (question) => content.fits(question) && detailsOf(question),
 
-    async draft({ say, figureId }, desk) {
+    async draft({ say, figureId, answer }, desk) {
       const figure = figureId && (await unlessMissing(readFigure(figureId, desk)));
       return {
         lead: content.wording('decline', desk.level),
         body: say[desk.level],
+        detail: answer && withoutVerdict(answer.say),
         closing: figure?.text,
         cards: [figure?.card],
       };
@@ -32,14 +36,6 @@ function declinedKind(name, alsoFits = () => false) {
   };
 }
 
-export const advice = declinedKind('advice');
-
-export const forecast = declinedKind(
-  'forecast',
-  (question, content) =>
-    question.periods[0]?.from > question.today &&
-    content.says(question, 'price') &&
-    !content.rulesOut(question),
-);
-
 export const order = declinedKind('order');
+export const advice = declinedKind('advice');
+export const forecast = declinedKind('forecast');

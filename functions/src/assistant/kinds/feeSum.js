@@ -1,6 +1,7 @@
+import { TYPICAL_PAYMENT_VBYTES } from '@satlight/core/fees';
 import { satsToBtc } from '@satlight/core/money';
 
-import { readOnChain, TYPICAL_PAYMENT_VBYTES } from '../figures/network.js';
+import { readOnChain } from '../figures/network.js';
 import { valuesOf } from '../language/amounts.js';
 import { unlessMissing } from '../marketView.js';
 import { sentences } from '../prose.js';

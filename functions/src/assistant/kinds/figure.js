@@ -1,8 +1,9 @@
-import { figureContent, readFigure } from '../figures/index.js';
+import { FIGURE_IDS, figureContent, readFigure } from '../figures/index.js';
 import { says } from '../language/cues.js';
-import { termsBeyond } from '../language/question.js';
+import { isAboutHistory, termsBeyond } from '../language/question.js';
 import { sayIfMissing } from '../marketView.js';
 import { paragraphs, sentences } from '../prose.js';
+import { isATopicsOwn } from '../search/doubt.js';
 import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
 
@@ -10,21 +11,30 @@ const content = kindContent('figure');
 const MOST_FIGURES = { beginner: 3, intermediate: 4, advanced: 4 };
 const AVERAGE_LENGTH = /(?<= (?:ema|sma)?)(?:[5-9]|[1-9]\d|[12]\d\d)(?= (?!h ))/g;
 
+const LIKELY_FROM = 0.5;
+
+const isLikely = (question) => (id) => question.likely[id] >= LIKELY_FROM;
+
 const entries = () => Object.entries(figureContent().figures);
 
 export const figuresNamedIn = ({ line }) =>
   entries().flatMap(([id, { names, cues }]) => (names.test(line) || cues.test(line) ? id : []));
 
 /** Tells "What is the RSI now?" from "How does RSI work?" and "What did the ban do to hash rate?". */
-function wantsAReading(question) {
+function wantsAReading(question, figureIds) {
   const all = [...Object.values(figureContent().figures), ...figureContent().groups];
-  const [period] = question.periods;
-  if (period?.name || ['month', 'year'].includes(period?.size)) return false;
-  if (all.some(({ cues }) => cues.test(question.line))) return !content.rulesOut(question);
+  if (figureIds.some(isLikely(question))) return true;
+  if (content.rulesOut(question)) return false;
+  if (all.some(({ cues }) => cues.test(question.line))) return true;
 
   const rest = termsBeyond(question, ...all.map(({ names }) => names), content.phrase('reading'));
-  if (says(question, 'now')) return rest.length <= 2;
-  return rest.length === 0 && !says(question, 'explanation') && !asksForADefinition(question);
+  if (says(question, 'now') || question.periods.length > 0) return rest.length <= 2;
+  const isBareName = question.matches[0]?.naming === 1 && !says(question, 'opensAQuestion');
+  const wantsATopic =
+    says(question, 'explanation') ||
+    asksForADefinition(question) ||
+    (isATopicsOwn(question) && !isBareName);
+  return rest.length === 0 && !wantsATopic;
 }
 
 const asksForADefinition = (question) =>
@@ -34,19 +44,22 @@ const asksForADefinition = (question) =>
     !question.interval);
 
 function figuresAskedFor(question, previous) {
+  if (isAboutHistory(question)) return [];
   const { line } = question;
   const named = figuresNamedIn(question);
   const group = figureContent().groups.find(
     ({ names, cues }) => names.test(line) || cues.test(line),
   );
   const asked = group && named.every((id) => id === 'price') ? group.figures : named;
-  if (asked.length > 0) return wantsAReading(question) ? asked : [];
+  if (asked.length > 0) return wantsAReading(question, asked) ? asked : [];
 
   const asksForItsReading =
     content.says(question, 'itsReading') &&
-    termsBeyond(question, content.phrase('itsReading'), content.phrase('reading')).length === 0;
+    termsBeyond(question, content.phrase('itsReading'), content.phrase('reading')).length <=
+      Number(says(question, 'pointsBack'));
   const threadFigure = findTopic(previous?.topicId)?.figure;
-  return asksForItsReading ? (previous?.figureIds ?? (threadFigure ? [threadFigure] : [])) : [];
+  const ofThread = asksForItsReading && (previous?.figureIds ?? (threadFigure && [threadFigure]));
+  return ofThread || (isATopicsOwn(question) ? [] : FIGURE_IDS.filter(isLikely(question)));
 }
 
 function verdictOn(question, claims = {}) {

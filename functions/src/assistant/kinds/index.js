@@ -6,6 +6,7 @@ import { figure } from './figure.js';
 import { holdings } from './holdings.js';
 import { move } from './move.js';
 import { news } from './news.js';
+import { offTopic } from './offTopic.js';
 import { pastHalving } from './pastHalving.js';
 import { pastPrice } from './pastPrice.js';
 import { pastPurchase } from './pastPurchase.js';
@@ -17,6 +18,14 @@ import { scam } from './scam.js';
 import { smallTalk } from './smallTalk.js';
 import { topic } from './topic.js';
 import { versus } from './versus.js';
+
+/** A safety kind's second turn: it takes what only hints at it, once no sum or figure has. */
+const suspected = (kind) => ({
+  ...kind,
+  read: (question) =>
+    (kind.content.isSuspected(question) || kind.isSuggestedBy?.(question)) &&
+    kind.detailsOf(question),
+});
 
 /**
  * The kinds of question. The first whose `read(question, previous)` returns details takes it, so
@@ -30,5 +39,6 @@ export const KINDS = [
   ...[smallTalk, again],
   ...[feeSum, regularBuying, priceSum, profit, pastPurchase, conversion],
   ...[holdings, pastHalving, move, returns, pastPrice, news, figure],
-  ...[versus, topic],
+  ...[scam, advice, forecast].map(suspected),
+  ...[versus, offTopic, topic],
 ];

@@ -1,4 +1,5 @@
 import { readFigure } from '../figures/index.js';
+import { isAboutHistory } from '../language/question.js';
 import { unlessMissing } from '../marketView.js';
 import { paragraphs, sentences } from '../prose.js';
 import { kindContent } from './content.js';
@@ -7,15 +8,12 @@ import { headlineList, readHeadlines } from './news.js';
 const content = kindContent('move');
 const LISTED_STORIES = { beginner: 2, intermediate: 3, advanced: 3 };
 
-const isHistory = ({ periods: [period] }) =>
-  period?.name || ['month', 'year'].includes(period?.size);
-
 /** Gives the move and the day's headlines side by side, and claims no cause. */
 export const move = {
   content,
 
   read: (question) =>
-    content.fits(question) && !isHistory(question) && { topicId: 'price-drivers' },
+    content.fits(question) && !isAboutHistory(question) && { topicId: 'price-drivers' },
 
   async draft(_reading, desk) {
     const { market, level } = desk;

@@ -14,16 +14,24 @@ const ONE_COIN = { unit: 'btc', value: 1 };
 function tradesIn(question) {
   const prices = valuesOf(question, 'price');
   const stakes = question.amounts.map((amount) => stakeIn({ amounts: [amount] })).filter(Boolean);
+  const hasSize = stakes.length > 0;
+
+  const [paid, coins] = [true, false].map((isMoney) =>
+    stakes.find(({ unit }) => (unit === 'money') === isMoney),
+  );
+  if (prices.length === 0 && paid && coins) {
+    return { buys: [{ stake: coins, price: paid.value / coinsFor(coins) }], hasSize };
+  }
+  if (prices.length === 1 && hasSize && content.says(question, 'fromToday')) {
+    return { buys: [{ stake: stakes[0] }], exit: prices[0], hasSize };
+  }
   const count = content.says(question, 'sale')
     ? 1
     : Math.max(1, Math.min(stakes.length, prices.length));
-  return {
-    buys: prices
-      .slice(0, count)
-      .map((price, at) => ({ price, btc: coinsFor(stakes[at] ?? ONE_COIN, price) })),
-    exit: prices.slice(count).at(-1),
-    hasSize: stakes.length > 0,
-  };
+  const buys = prices
+    .slice(0, count)
+    .map((price, at) => ({ price, stake: stakes[at] ?? ONE_COIN }));
+  return { buys, exit: prices.slice(count).at(-1), hasSize };
 }
 
 export const profit = {
@@ -46,8 +54,10 @@ export const profit = {
   async draft({ buys, exit, hasSize, fee, leverage, isShort }, { market, level }) {
     const { money } = market;
     const price = exit ?? (await market.price());
-    const btc = buys.reduce((sum, buy) => sum + buy.btc, 0);
-    const cost = buys.reduce((sum, buy) => sum + buy.btc * buy.price, fee);
+    const entries = await Promise.all(buys.map((buy) => buy.price ?? market.price()));
+    const sizes = buys.map(({ stake }, at) => coinsFor(stake, entries[at]));
+    const btc = sizes.reduce((sum, size) => sum + size);
+    const cost = sizes.reduce((sum, size, at) => sum + size * entries[at], fee);
     const entry = cost / btc;
     const value = isShort ? 2 * cost - btc * price : btc * price;
     const change = percentChange(cost, value);

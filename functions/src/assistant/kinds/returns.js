@@ -34,7 +34,11 @@ function spanOf(question, { size, from, to }) {
 
 function isAsked(question, period) {
   if (content.rulesOut(question)) return false;
-  if (question.assets.length === 0) return period?.to >= HISTORY_START && content.fits(question);
+  if (question.assets.length === 0) {
+    // A move since yesterday is the live price's own 24-hour change.
+    const isOlder = period?.from < shiftDate(question.today, -1);
+    return isOlder && period.to >= HISTORY_START && content.fits(question);
+  }
   const isTimed = period || says(question, 'now');
   return (
     content.says(question, 'race') ||

@@ -1,30 +1,40 @@
 import { sentences } from '../prose.js';
+import { directAnswer } from '../search/directAnswer.js';
+import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
 import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('scam');
 const GENERAL_TOPIC = 'spotting-scams';
 
+function detailsOf(question) {
+  const known = content.caseFor(question);
+  const nearest = question.matches.find(({ topic }) => topic.scam);
+  const topicId = known?.topic ?? nearest?.topic.id ?? GENERAL_TOPIC;
+  const answer = directAnswer(findTopic(topicId), question);
+  return { topicId, say: known?.say, answer: answer?.isSameQuestion ? answer : undefined };
+}
+
 export const scam = {
   content,
+  detailsOf,
   needsWholeMessage: true,
 
-  read(question) {
-    const tellsOfOne =
-      question.matches[0]?.topic.scam &&
-      content.says(question, 'story') &&
-      !content.says(question, 'general');
-    if (!content.fits(question) && !tellsOfOne) return undefined;
+  read: (question) => content.fits(question) && detailsOf(question),
 
-    const known = content.caseFor(question);
-    const nearest = question.matches.find(({ topic }) => topic.scam);
-    return { topicId: known?.topic ?? nearest?.topic.id ?? GENERAL_TOPIC, say: known?.say };
-  },
+  isSuggestedBy: (question) =>
+    question.matches[0]?.topic.scam &&
+    !content.says(question, 'general') &&
+    doubtAbout(question) !== 'offTopic',
 
-  draft({ topicId, say }, { level }) {
-    const lead = say?.[level] ?? content.wording('warning', level);
+  draft({ question, topicId, say, answer }, { level }) {
+    const warning = say?.[level] ?? content.wording('warning', level);
     const detail = say ? undefined : content.wording('steps', level);
-    const body = findTopic(topicId).passages[level];
-    return { lead, body, detail, warning: sentences(lead, detail) };
+    return {
+      lead: answer && isATopicsOwn(question) ? answer.say : warning,
+      body: findTopic(topicId).passages[level],
+      detail,
+      warning: sentences(warning, detail),
+    };
   },
 };

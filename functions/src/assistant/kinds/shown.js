@@ -97,7 +97,7 @@ export async function readShown(about, snapshot, setting) {
   const subject = await SUBJECTS[about.kind](about, snapshot);
   if (!subject) return undefined;
   const question = { ...parseQuestion(subject.title, setting), currency: undefined };
-  const matches = rankTopics(question.terms);
+  const matches = rankTopics(question);
   const named = matches.find(({ naming, topic: { id } }) => naming > 0 && id !== 'bitcoin');
   return {
     kind: shown,

@@ -2,21 +2,17 @@ import { readFigure } from '../figures/index.js';
 import { says } from '../language/cues.js';
 import { unlessMissing } from '../marketView.js';
 import { bullets, paragraphs, sentences } from '../prose.js';
-import { directAnswer, missingDetail } from '../search/directAnswer.js';
+import { directAnswer, missingDetail, withoutVerdict } from '../search/directAnswer.js';
 import { doubtAbout } from '../search/doubt.js';
 import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('topic');
 const OFFERED_TOPICS = 3;
-const VERDICT = /^(?:Yes|No)\. /;
-const SAME_QUESTION = 0.6;
 
 /** A bare Yes or No would mislead unless it answers the very question that was asked. */
-function wordedFor(question, { say, close }) {
-  const keepsVerdict = question.isYesOrNo && close >= SAME_QUESTION;
-  return keepsVerdict ? say : say.replace(VERDICT, '');
-}
+const wordedFor = (question, { say, isSameQuestion }) =>
+  question.isYesOrNo && isSameQuestion ? say : withoutVerdict(say);
 
 function caveatFor(question) {
   if (content.says(question, 'untracked') && content.says(question, 'liveReading'))
@@ -25,8 +21,7 @@ function caveatFor(question) {
 
 /** With no topic near enough to answer from, says so and offers what there is. */
 function draftWithoutTopic({ question, doubt }, level) {
-  const offered =
-    doubt === 'unsure' ? question.matches.slice(0, OFFERED_TOPICS).map(({ topic }) => topic) : [];
+  const offered = question.matches.slice(0, OFFERED_TOPICS).map(({ topic }) => topic);
   const links = offered.map(
     ({ id, title, definition }) => `[${title}](topic:${id}): ${definition}`,
   );
@@ -42,16 +37,14 @@ export const topic = {
   content,
 
   read(question) {
-    const isOnSubject = content.says(question, 'onSubject');
-    if (content.says(question, 'elsewhere') && !isOnSubject) return { doubt: 'offTopic' };
     if (content.says(question, 'otherCoins') && !says(question, 'eitherOr')) {
       return { topicId: 'altcoins', caveat: 'otherCoins' };
     }
 
-    const doubt = doubtAbout(question, isOnSubject);
-    if (doubt && doubt !== 'nearest') return { doubt };
+    const doubt = doubtAbout(question);
+    if (doubt === 'unsure') return { doubt };
     const best = question.matches[0].topic;
-    const answer = directAnswer(best, question.terms);
+    const answer = directAnswer(best, question);
     return { topicId: best.id, answer, doubt, caveat: caveatFor(question) ?? doubt };
   },
 
@@ -62,12 +55,12 @@ export const topic = {
 
     const found = findTopic(topicId);
     const direct = answer && wordedFor(question, answer);
-    const detail = missingDetail(found, question.terms, sentences(direct, found.passages[level]));
+    const detail = missingDetail(found, question, sentences(direct, found.passages[level]));
     const figure = found.figure && (await unlessMissing(readFigure(found.figure, desk, question)));
     return {
       lead: sentences(caveat && content.wording(caveat, level), direct),
       body: found.passages[level],
-      detail: detail?.replace(VERDICT, ''),
+      detail: detail && withoutVerdict(detail),
       closing: figure?.text,
       cards: [figure?.card],
     };

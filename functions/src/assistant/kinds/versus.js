@@ -1,4 +1,6 @@
-import { termsOf } from '../language/words.js';
+import { lineOf } from '../language/cues.js';
+import { mendSpelling } from '../language/spelling.js';
+import { phrasingOf, wordsOf } from '../language/words.js';
 import { bullets } from '../prose.js';
 import { rankTopics } from '../search/rankTopics.js';
 import { findTopic } from '../topics.js';
@@ -9,10 +11,12 @@ const DIVIDER = /\b(?:vs?|versus|and|or|from|than|as|with|to)\b/i;
 const NAMES_ITS_TOPIC = 0.55;
 const HAS_ITS_OWN_ANSWER = 0.8;
 
-const topicNamedBy = (side) =>
-  rankTopics(
-    termsOf(side).filter((term) => !content.says({ line: ` ${term} ` }, 'comparing')),
-  ).find(({ naming }) => naming >= NAMES_ITS_TOPIC)?.topic;
+function topicNamedBy(side) {
+  const words = wordsOf(side, mendSpelling).filter(
+    (word) => !content.phrase('comparing').test(lineOf([word])),
+  );
+  return rankTopics(phrasingOf(words)).find(({ naming }) => naming >= NAMES_ITS_TOPIC)?.topic;
+}
 
 /** Sets two topics side by side, unless one topic already compares them. */
 export const versus = {

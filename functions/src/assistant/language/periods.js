@@ -15,7 +15,7 @@ const LAST_YEAR = /(?<!the |time )\blast years?\b/;
 const YEAR = /(?<![$€£¥₹] |[\d.])\b20(?:09|[1-4]\d)\b(?!\.)/g;
 
 const wholeYear = (year) => ({ size: 'year', from: `${year}-01-01`, to: `${year}-12-31` });
-const oneDay = (date) => ({ size: 'day', from: date, to: date });
+export const oneDay = (date) => ({ size: 'day', from: date, to: date });
 
 function trailing(count, unit, today) {
   const duration = unit === 'decade' ? { years: 10 } : { [SPAN_UNITS[unit[0]]]: count };

@@ -1,10 +1,14 @@
+import { daysBetween } from '@satlight/core/time';
+
 import { amountsIn } from './amounts.js';
 import { lineOf, phraseSet } from './cues.js';
-import { landmarkIn, periodsIn } from './periods.js';
+import { landmarkIn, oneDay, periodsIn } from './periods.js';
 import { namedIn, quantities } from './quantities.js';
-import { mendSpelling } from './spelling.js';
-import { isQuestionTerm, stem, termsOfStems, wordsOf } from './words.js';
+import { isJargon, mendSpelling } from './spelling.js';
+import { phrasingOf, subjectOf, termsOfStems, wordsOf } from './words.js';
 
+/** Lets a cue see that a date has yet to come, which its words alone do not show. */
+const LATER_DATE_MARK = 'hereafter';
 const DOLLARS = ['USD', 'AUD', 'CAD', 'HKD', 'NZD', 'SGD'];
 
 function currencyIn(line, ownCurrency) {
@@ -14,17 +18,19 @@ function currencyIn(line, ownCurrency) {
 }
 
 /** Everything that can be read from a question's own words. */
-export function parseQuestion(text, { today, currency }) {
+export function parseQuestion(text, { today, currency, threadDate }) {
   const words = wordsOf(text, mendSpelling);
-  const line = lineOf(words);
   const { periods, otherWords } = periodsIn(words, today);
-  const landmark = landmarkIn(line);
+  const line = lineOf(periods[0]?.from > today ? [...words, LATER_DATE_MARK] : words);
+  const isThen = threadDate && phraseSet('atThatTime').test(line);
+  const landmark = isThen ? oneDay(threadDate) : landmarkIn(line);
 
   return {
     text,
     today,
     line,
-    terms: termsOfStems(words.map(stem)),
+    ...phrasingOf(words),
+    hasJargon: words.some(isJargon),
     amounts: amountsIn(otherWords),
     // "The 2020 halving" is a day, although it names a year.
     periods: landmark && periods[0]?.size !== 'day' ? [landmark] : periods,
@@ -38,9 +44,14 @@ export function parseQuestion(text, { today, currency }) {
 /** The terms of a question that none of the given cues account for. */
 export function termsBeyond({ line }, ...cueLists) {
   const rest = cueLists.reduce((left, cues) => cues.strip(left), line);
-  return termsOfStems(rest.match(/\S+/g) ?? []).filter((term) => !isQuestionTerm(term));
+  return subjectOf(termsOfStems(rest.match(/\S+/g) ?? []));
 }
 
 /** The first period that a question names, unless it has yet to begin. */
 export const pastPeriod = ({ periods: [period], today }) =>
   period?.from <= today ? period : undefined;
+
+/** Whether a question names a time that ended over a week ago. */
+export const isAboutHistory = ({ periods: [period], today }) =>
+  Boolean(period) &&
+  (period.size === 'year' ? period.to < today : daysBetween(period.to, today) > 7);

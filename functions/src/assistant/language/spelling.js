@@ -30,6 +30,9 @@ const ownWords = oncePerKey(() => {
   return new Set([...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a)));
 });
 
+/** Whether a word is one that Satlight's material uses and everyday English does not. */
+export const isJargon = (word) => word.length > 2 && ownWords().has(word) && !english().has(word);
+
 const sortedLetters = (word) => [...word].sort().join('');
 
 /** Edit distance, but two swapped letters are one slip, and the likeliest. */

@@ -101,6 +101,15 @@ const questionTerms = oncePerKey(() => new Set(vocabulary().questionWords.flatMa
 
 export const isQuestionTerm = (term) => questionTerms().has(term);
 
+export const subjectOf = (terms) => terms.filter((term) => !isQuestionTerm(term));
+
+/** A question's `terms`, and its `wording`: every stem and pair of stems, fillers included. */
+export function phrasingOf(words) {
+  const stems = words.map(stem);
+  const pairs = stems.slice(1).map((word, at) => `${stems[at]} ${word}`);
+  return { terms: [...new Set(termsOfStems(stems))], wording: [...new Set([...stems, ...pairs])] };
+}
+
 export const vocabularyText = () => {
   const { rewrites: plainForms, fillers, synonyms } = vocabulary();
   return [Object.entries(plainForms), fillers, synonyms].flat(3).join(' ');

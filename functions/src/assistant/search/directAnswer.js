@@ -1,47 +1,67 @@
-import { termsOf } from '../language/words.js';
+import { oncePerKey } from '../../cache/derive.js';
+import { subjectOf, termsOf } from '../language/words.js';
 import { plainText, sentencesOf } from '../prose.js';
-import { subjectOf } from './rankTopics.js';
-import { closeness, coverage } from './similarity.js';
-import { entryOf, weightOf } from './topicIndex.js';
+import { findTopic } from '../topics.js';
+import { entryOf, topicIndex } from './topicIndex.js';
 
-const LEAST_FIT = 0.42;
-const TELLING_TERM_WEIGHT = 2.6;
+const LEAST_FIT = 0.36;
+const SAME_QUESTION = 0.6;
+const TELLING_TERM_WEIGHT = 2.4;
+const LEAST_DETAIL_COVERAGE = 0.45;
+
+export const withoutVerdict = (say) => say.replace(/^(?:Yes|No)\. /, '');
 
 /**
- * The specific answer of a topic that fits a question better than its general explanation does,
- * if any, with how `close` the question is to the ones that it was written for.
+ * The specific answer of a topic that fits a phrasing better than the general explanation does, if
+ * any, with whether it was written for that very question.
  */
-export function directAnswer(topic, allTerms) {
+export function directAnswer(topic, phrasing) {
+  const { byTerm, byWording } = topicIndex();
   const { names, general, specific } = entryOf(topic.id);
   // The title is implied throughout a topic, so it cannot tell its answers apart.
   const implied = new Set([...names[0], 'bitcoin']);
   const telling = (terms) => terms.filter((term) => !implied.has(term));
-  const terms = telling(allTerms);
+  const terms = telling(phrasing.terms);
 
-  const fitOf = ({ answer, asks, terms: known }) => {
-    const close = closeness(terms, asks.map(telling));
-    const fit = (close + coverage(terms, new Set(asks.flat())) + coverage(terms, known)) / 3;
-    return { ...answer, close, fit };
-  };
+  function fitOf({ answer, asks, wordings, terms: known }) {
+    const close = byTerm.closeness(terms, asks.map(telling));
+    const signs = [
+      close,
+      byWording.closeness(phrasing.wording, wordings),
+      byTerm.coverage(terms, new Set(asks.flat())),
+      byTerm.coverage(terms, known),
+    ];
+    const fit = signs[1] > 0.99 ? 1 : signs.reduce((sum, sign) => sum + sign) / signs.length;
+    return { ...answer, fit, isSameQuestion: Math.max(close, signs[1]) >= SAME_QUESTION };
+  }
+
   const [best] = specific.map(fitOf).sort((a, b) => b.fit - a.fit);
-  return best?.fit >= LEAST_FIT && best.fit > fitOf(general).fit ? best : undefined;
+  // Another name for a part of the topic, such as "nonce", is best met by the answer about it.
+  const ownAsks = { ...general, asks: general.asks.slice(0, topic.asks.length) };
+  return best?.fit >= LEAST_FIT && best.fit >= fitOf(ownAsks).fit ? best : undefined;
 }
 
+const statementsIn = oncePerKey((topicId) => {
+  const { answers, passages } = findTopic(topicId);
+  return [
+    ...answers.map(({ say }) => withoutVerdict(say)),
+    ...Object.values(passages).flatMap(sentencesOf),
+  ].map((text) => ({ text, held: new Set(termsOf(plainText(text))) }));
+});
+
 /** A sentence from elsewhere in the topic that covers a part of the question that `said` misses. */
-export function missingDetail(topic, allTerms, said) {
+export function missingDetail(topic, phrasing, said) {
+  const { coverage, weightOf } = topicIndex().byTerm;
   const saidTerms = new Set(termsOf(plainText(said)));
-  const terms = subjectOf(allTerms);
+  const terms = subjectOf(phrasing.terms);
   const missing = terms.filter(
     (term) => !saidTerms.has(term) && weightOf(term) > TELLING_TERM_WEIGHT,
   );
-  if (missing.length === 0) return undefined;
 
-  const [best] = [
-    ...topic.answers.map(({ say }) => say),
-    ...Object.values(topic.passages).flatMap(sentencesOf),
-  ]
-    .map((text) => ({ text, held: new Set(termsOf(plainText(text))) }))
-    .filter(({ held }) => coverage(missing, held) >= 0.5)
+  const [best] = statementsIn(topic.id)
+    .filter(
+      ({ text, held }) => !text.endsWith(':') && coverage(missing, held) >= LEAST_DETAIL_COVERAGE,
+    )
     .map(({ text, held }) => ({ text, fit: coverage(terms, held) }))
     .sort((a, b) => b.fit - a.fit);
   return best?.fit >= LEAST_FIT ? best.text : undefined;

@@ -1,22 +1,39 @@
-import { subjectOf } from './rankTopics.js';
+import { says } from '../language/cues.js';
+import { subjectOf } from '../language/words.js';
 
-const SURE_FROM = 0.56;
-const NEAR_FROM = 0.4;
+const OWN_WORDING = 0.75;
+const SEEMS_ELSEWHERE_FROM = 0.3;
 
-const certaintyOf = ({ closeness, focus, coverage, naming }) =>
-  (closeness + focus + coverage) / 3 + naming / 5;
+/** The certainty that an answer needs, and a hedged one, by whether Bitcoin is clearly the subject. */
+const ON_SUBJECT = { sure: 0.54, near: 0.3 };
+const SUBJECT_UNCLEAR = { sure: 0.66, near: 0.42 };
+
+const certaintyOf = ({ closeness, wording, focus, coverage, naming }) =>
+  (closeness + wording + focus + coverage) / 4 + naming / 5;
+
+/** Whether a question is, nearly word for word, one that a topic lists. */
+export const isATopicsOwn = ({ matches: [best] }) => best?.wording >= OWN_WORDING;
 
 /**
- * Why the best topic should not be given as the answer, if it should not: it is only the
- * 'nearest', the engine is 'unsure', or the question is 'offTopic'.
+ * Why the best topic cannot simply be given as the answer, if it cannot: it is only the 'nearest',
+ * it is a 'guess' that the question is about Bitcoin at all, the engine is 'unsure' of any topic,
+ * or the question is 'offTopic'.
  */
-export function doubtAbout({ matches: [best], terms, leansOnThread }, isOnSubject) {
+export function doubtAbout(question) {
+  const { matches, terms, referent, likely, hasJargon } = question;
+  const [best] = matches;
   if (!best) return 'offTopic';
-  if (leansOnThread && subjectOf(terms).length === 0) return undefined;
+  if (isATopicsOwn(question) || (referent && subjectOf(terms).length === 0)) return undefined;
 
   const certainty = certaintyOf(best);
-  if (certainty >= SURE_FROM) return undefined;
-  const isAboutBitcoin = isOnSubject || leansOnThread || best.naming > 0;
-  if (certainty >= NEAR_FROM) return isAboutBitcoin ? 'nearest' : 'unsure';
-  return isAboutBitcoin ? 'unsure' : 'offTopic';
+  const seemsElsewhere = likely.offTopic >= SEEMS_ELSEWHERE_FROM;
+  const isOurs = best.naming > 0 || (hasJargon && best.coverage > 0.6);
+  if (says(question, 'onSubject') || referent || best.naming === 1 || (isOurs && !seemsElsewhere)) {
+    if (certainty >= ON_SUBJECT.sure) return undefined;
+    return certainty >= ON_SUBJECT.near || best.coverage > 0.6 || referent ? 'nearest' : 'unsure';
+  }
+  if (certainty >= SUBJECT_UNCLEAR.sure && !seemsElsewhere) return undefined;
+  return certainty >= SUBJECT_UNCLEAR.near || (best.coverage === 1 && !seemsElsewhere)
+    ? 'guess'
+    : 'offTopic';
 }

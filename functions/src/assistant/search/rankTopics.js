@@ -1,67 +1,81 @@
-import { isQuestionTerm } from '../language/words.js';
-import { closeness, coverage } from './similarity.js';
-import { entryOf, searchTopics } from './topicIndex.js';
+import { subjectOf } from '../language/words.js';
+import { entryOf, searchTopics, topicIndex } from './topicIndex.js';
 
 const SHORTLIST = 15;
 
-/** What each sign counts for. They were fitted by leaving the topics' own questions out in turn. */
-const WEIGHTS = { relevance: 1, closeness: 1, focus: 0.6, coverage: 0.4, naming: 0.6 };
-const SAME_TOPIC_BONUS = 0.25;
+/** What each sign counts for. They were fitted on topics' questions held out of the index. */
+const WEIGHTS = {
+  relevance: 3.5,
+  closeness: 1.5,
+  wording: 4.5,
+  focus: 1.2,
+  coverage: 3.3,
+  naming: 1,
+};
+const SAME_TOPIC_BONUS = 2;
 
 const holdsRun = (terms, run) => run.length > 0 && `,${terms},`.includes(`,${run},`);
 
-export const subjectOf = (terms) => terms.filter((term) => !isQuestionTerm(term));
-
-function scorerFor(terms) {
+function scorerFor({ terms, wording }) {
+  const { byTerm, byWording } = topicIndex();
   const found = searchTopics(terms);
   const subject = subjectOf(terms);
 
   function scoreOf(entry) {
     const relevance = found.find((result) => result.entry === entry)?.relevance;
     const names = entry.names.filter((name) => holdsRun(terms, name)).flat();
-    const answers = [entry.general, ...entry.specific];
+    const focusOn = (answer) =>
+      byTerm.coverage(subject, { has: (term) => answer.terms.has(term) || names.includes(term) });
     const signs = {
       relevance: relevance ? relevance / found[0].relevance : 0,
-      closeness: closeness(terms, [...entry.names, ...answers.flatMap(({ asks }) => asks)]),
-      focus: Math.max(
-        ...answers.map((one) => coverage(subject, new Set([...one.terms, ...names]))),
-      ),
-      coverage: coverage(subject, entry.terms),
-      naming: coverage(subject, new Set(names)),
+      closeness: byTerm.closeness(terms, entry.asks),
+      wording: byWording.closeness(wording, entry.wordings),
+      focus: Math.max(...[entry.general, ...entry.specific].map(focusOn)),
+      coverage: byTerm.coverage(subject, entry.terms),
+      naming: byTerm.coverage(subject, new Set(names)),
     };
     const score = Object.keys(WEIGHTS).reduce((sum, sign) => sum + WEIGHTS[sign] * signs[sign], 0);
     return { topic: entry.topic, score, ...signs };
   }
 
-  return { shortlist: found.slice(0, SHORTLIST).map(({ entry }) => entry), scoreOf };
+  // Nearly every topic says "bitcoin", so a search cannot single out the one with that name.
+  const shortlist = found.filter(
+    ({ entry }, rank) => rank < SHORTLIST || entry.topic.id === 'bitcoin',
+  );
+  return { shortlist: shortlist.map(({ entry }) => entry), scoreOf };
 }
 
 const bestFirst = (matches) => matches.sort((a, b) => b.score - a.score);
 
 /**
- * The topics that may answer a question, best first, with five signs from 0 to 1:
+ * The topics that may answer a phrasing, best first, each with six signs from 0 to 1:
  * - `relevance`: MiniSearch's score, against the best topic's;
- * - `closeness`: how like the question the nearest of the topic's own questions is;
- * - `focus`, `coverage`, `naming`: how much of the question one of its answers, all of its text,
- *   and its names account for.
+ * - `closeness`, `wording`: how like it the nearest of the topic's own questions is, in its terms
+ *   and word for word;
+ * - `focus`, `coverage`, `naming`: how much of it is accounted for by one of the topic's answers,
+ *   by all of its text, and by its names.
  */
-export function rankTopics(terms) {
-  const { shortlist, scoreOf } = scorerFor(terms);
+export function rankTopics(phrasing) {
+  const { shortlist, scoreOf } = scorerFor(phrasing);
   return bestFirst(shortlist.map(scoreOf));
 }
 
 /** Ranks a follow-up both as it stands and with the name of the thread's topic in place of "it". */
-export function rankInThread(terms, topicId) {
+export function rankInThread({ terms, wording }, topicId) {
   const current = entryOf(topicId);
-  const alone = scorerFor(terms);
-  const filledIn = scorerFor([...terms, ...current.names[0]]);
+  const alone = scorerFor({ terms, wording });
+  const filledIn = scorerFor({ terms: [...new Set([...terms, ...current.names[0]])], wording });
   const shortlist = new Set([current, ...alone.shortlist, ...filledIn.shortlist]);
 
   return bestFirst(
     [...shortlist].map((entry) => {
       const [match, filled] = [alone.scoreOf(entry), filledIn.scoreOf(entry)];
-      const bonus = entry === current ? SAME_TOPIC_BONUS : 0;
-      return { ...match, score: (match.score + filled.score) / 2 + bonus };
+      const score = (match.score + filled.score) / 2 + (entry === current ? SAME_TOPIC_BONUS : 0);
+      return {
+        ...match,
+        score,
+        closeness: Math.max(match.closeness, filled.closeness * match.focus),
+      };
     }),
   );
 }
