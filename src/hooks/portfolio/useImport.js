@@ -5,10 +5,10 @@ import { previewImport } from '@/domain/csv/preview';
 import { readTrades } from '@/domain/csv/readTrades';
 import { pickTextFile } from '@/services/pickTextFile';
 import { countOf } from '@/utils/format';
-import { goBack } from '@/utils/navigation';
 import { newId } from '@/utils/newId';
 import { refusalText } from '@/utils/portfolioText';
 
+import { useFinish } from './useFinish';
 import { useLedgerChange, useTransactions } from './useLedger';
 
 function examine(file, transactions, dateOrder) {
@@ -34,6 +34,8 @@ export function useImport() {
   const change = useLedgerChange();
   const [step, setStep] = useState({});
   const [busy, setBusy] = useState(false);
+  const [openingBuyId] = useState(newId);
+  const { finish } = useFinish();
 
   async function chooseFile() {
     setBusy(true);
@@ -44,7 +46,7 @@ export function useImport() {
 
   async function confirm(openingBuy) {
     const put = [
-      ...(openingBuy ? [{ ...openingBuy, id: newId() }] : []),
+      ...(openingBuy ? [{ ...openingBuy, id: openingBuyId }] : []),
       ...step.preview.additions,
     ];
     setBusy(true);
@@ -55,7 +57,7 @@ export function useImport() {
         undo: { remove: put.map(({ id }) => id) },
       },
     );
-    if (!refusal) return goBack('/portfolio');
+    if (!refusal) return finish();
     setBusy(false);
     setStep({ problem: refusalText(refusal) });
   }

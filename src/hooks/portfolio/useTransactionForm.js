@@ -1,15 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { BLANK_TRADE_FORM, tradeFormSchema, tradeFormValues } from '@/domain/ledger/tradeForm';
 import { useToday } from '@/hooks/useClock';
 import { useSettings } from '@/hooks/useSettings';
 import { haptics } from '@/utils/haptics';
-import { goBack } from '@/utils/navigation';
 import { newId } from '@/utils/newId';
 import { DECIMAL_MARK, refusalText } from '@/utils/portfolioText';
 
+import { useFinish } from './useFinish';
 import { useLeaveGuard } from './useLeaveGuard';
 import { useLedgerChange } from './useLedger';
 import { usePrefill } from './usePrefill';
@@ -21,7 +21,7 @@ export function useTransactionForm({ original, plan, date }) {
   const change = useLedgerChange();
   // One id for the form's whole life makes a second tap on Save replace the first.
   const [id] = useState(() => original?.id ?? newId());
-  const [finished, setFinished] = useState(false);
+  const { finished, finish } = useFinish();
 
   // An imported trade can be dated tomorrow, in the time zone of its file.
   const latestDay = original?.date > today ? original.date : today;
@@ -34,15 +34,9 @@ export function useTransactionForm({ original, plan, date }) {
   const prefill = usePrefill(form, { isNew: !original, dailyUsd: plan?.dailyUsd });
   const guard = useLeaveGuard(!finished && Object.keys(form.formState.dirtyFields).length > 0);
 
-  useEffect(() => {
-    if (!finished) return;
-    haptics.success();
-    goBack('/portfolio');
-  }, [finished]);
-
   async function commit(field, ...request) {
     const refusal = await change(...request);
-    if (!refusal) return setFinished(true);
+    if (!refusal) return finish();
     haptics.failure();
     form.setError(
       refusal.kind === 'shortfall' ? field : 'root',

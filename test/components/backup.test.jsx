@@ -1,0 +1,90 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { readBackup, writeBackup } from '@/store/backup';
+import { openStore } from '@/store/openStore';
+import { dataErased, dataRestored } from '@/store/savedSlice';
+import { saveNow } from '@/store/saving';
+import { changeLedger } from '@/store/slices/ledger';
+import { plansChanged } from '@/store/slices/plans';
+import { settingsChanged } from '@/store/slices/settings';
+
+import { buy, manyTrades, sell } from '../support/trades';
+
+const CREATED_AT = '2025-06-02T10:00:00.000Z';
+const PLAN = { id: 'plan', dailyUsd: 25, startDate: '2025-03-01', endDate: null, pauses: [] };
+const TRADES = [buy(0.5, 60_000, { dcaPlanId: PLAN.id, note: '=Ünïcode ₿' }), sell(0.1, 70_000)];
+
+let store;
+let backup;
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  ({ store } = await openStore());
+  store.dispatch(plansChanged([PLAN]));
+  store.dispatch(settingsChanged({ currency: 'EUR', userId: 'first-account' }));
+  await store.dispatch(changeLedger({ put: TRADES }));
+  backup = JSON.parse(writeBackup(store.getState(), CREATED_AT));
+  store.dispatch(dataErased());
+});
+
+afterEach(() => store.dispatch(saveNow()));
+
+const read = () => readBackup(JSON.stringify(backup), store.getState());
+
+test('a backup holds five parts and no account, and brings them back', () => {
+  expect(Object.keys(backup.parts)).toEqual([
+    'ledger',
+    'plans',
+    'dashboards',
+    'progress',
+    'settings',
+  ]);
+  expect(JSON.stringify(backup)).not.toContain('first-account');
+
+  store.dispatch(dataRestored(read().states));
+  expect(store.getState()).toMatchObject({
+    ledger: { transactions: TRADES },
+    plans: { items: [PLAN] },
+    settings: { currency: 'EUR', lastBackupAt: CREATED_AT },
+  });
+});
+
+test('an edited backup grants neither premium nor an account', () => {
+  backup.parts.entitlement = {
+    version: 1,
+    data: { premium: true, expiresAt: null, lastChecked: CREATED_AT },
+  };
+  backup.parts.settings.data.userId = 'someone';
+
+  store.dispatch(dataRestored(read().states));
+  expect(store.getState()).toMatchObject({
+    entitlement: { premium: false },
+    settings: { userId: null },
+  });
+});
+
+test.each([
+  ['lacks a part', /damaged/, ({ parts }) => delete parts.progress],
+  [
+    'has a fault in its last part',
+    /damaged/,
+    ({ parts }) => (parts.settings.data.level = 'wizard'),
+  ],
+  ['sells what it never bought', /damaged/, ({ parts }) => parts.ledger.data.transactions.shift()],
+  ['is in a newer format', /newer/, (file) => (file.version += 1)],
+  ['has a part in a newer format', /newer/, ({ parts }) => (parts.plans.version += 1)],
+  ['was made with demo data', /demo/, (file) => (file.dataSpace = 'demo')],
+])('a backup that %s is refused whole', (_, problem, spoil) => {
+  spoil(backup);
+  expect(read()).toEqual({ problem: expect.stringMatching(problem) });
+});
+
+test('10,000 transactions fit one Android row and come back after a restart', async () => {
+  const trades = manyTrades(10_000);
+  await store.dispatch(changeLedger({ put: trades }));
+  const row = await AsyncStorage.getItem('satlight:live:state:ledger');
+  expect(Buffer.byteLength(row)).toBeLessThan(2_000_000);
+
+  ({ store } = await openStore());
+  expect(store.getState().ledger.transactions).toEqual(trades);
+});

@@ -1,0 +1,91 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { act, fireEvent, renderRouter, screen, waitFor } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+
+import { replay } from '@/domain/ledger/replay';
+import { queryClient } from '@/services/queryClient';
+
+import { buy, ledgerOf } from '../support/trades';
+
+jest.mock('@/services/http', () => ({ request: () => new Promise(() => {}) }));
+jest.mock('@/domain/ledger/replay', () => {
+  const actual = jest.requireActual('@/domain/ledger/replay');
+  return { ...actual, replay: jest.fn(actual.replay) };
+});
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const SAVED = {
+  settings: { level: 'beginner', currency: 'USD', theme: 'system', userId: null, onboarded: true },
+  ledger: ledgerOf(buy(0.01, 60_000, { fee: 5 })),
+};
+
+async function press(name) {
+  const button = await screen.findByRole('button', { name });
+  await act(async () => fireEvent.press(button));
+}
+
+const tick = (priceUsd) =>
+  act(() =>
+    queryClient.setQueryData(['quote'], {
+      priceUsd,
+      change24hPct: 0,
+      sources: ['Kraken'],
+      at: new Date().toISOString(),
+    }),
+  );
+
+beforeEach(async () => {
+  await AsyncStorage.multiSet(
+    Object.entries(SAVED).map(([name, row]) => [
+      `satlight:live:state:${name}`,
+      JSON.stringify({ ...row, _persist: { version: 1 } }),
+    ]),
+  );
+  renderRouter('./app', { initialUrl: '/portfolio' });
+  await screen.findByText('0.01 BTC');
+});
+
+test('a new price revalues the portfolio and replays nothing', async () => {
+  expect(replay).toHaveBeenCalled();
+  replay.mockClear();
+  tick(70_000);
+  await screen.findByText('$700.00');
+  tick(71_000);
+  await screen.findByText('$710.00');
+  expect(replay).not.toHaveBeenCalled();
+});
+
+test('the system’s calendar opens on the day of the trade and gives back a local day', async () => {
+  await press(/Bought 0.01 BTC/);
+  await press('Date, Mar 1, 2025');
+  const [picker] = (Platform.OS === 'android' ? DateTimePickerAndroid.open : DateTimePicker).mock
+    .lastCall;
+  expect(picker.value).toEqual(new Date(2025, 2, 1));
+
+  await act(async () => picker.onValueChange({}, new Date(2025, 1, 14, 23, 59)));
+  await press('Save');
+  expect(await screen.findByText(/^Feb 14, 2025 ·/)).toBeOnTheScreen();
+});
+
+test('an export goes to the share sheet, and a picked copy is read and then removed', async () => {
+  await press('Export');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri] = shareAsync.mock.lastCall;
+  expect(uri).toContain(Paths.cache.uri);
+
+  getDocumentAsync.mockResolvedValue({ assets: [{ uri, name: 'trades.csv', size: 100 }] });
+  await press('Import');
+  await press('Choose a CSV file');
+  await screen.findByText(/already in your portfolio/);
+  expect(new File(uri).exists).toBe(false);
+});
