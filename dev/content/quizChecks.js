@@ -8,11 +8,10 @@ const QUESTIONS_PER_QUIZ = 5;
 const STANDS_OUT_BY_CHARACTERS = 15;
 const NAMES_A_POSITION = /\b[Oo]ption [A-D1-4]\b|\bof the above\b/;
 
-// Ways to answer without reading. Each picks the option that it rates highest.
+// Ways to answer without reading that a shuffle does not stop. Each picks the option that it rates highest.
 const GUESSES = {
   longest: (option) => option.length,
   shortest: (option) => -option.length,
-  first: (_option, index) => -index,
 };
 
 export const repeatsIn = (items) => [
@@ -47,8 +46,7 @@ export const quizFaults = (quiz) => [
   ...(quiz.length === QUESTIONS_PER_QUIZ ? [] : [`the quiz needs ${QUESTIONS_PER_QUIZ} questions`]),
   ...repeatsIn(quiz.map(({ id }) => id)).map((id) => `the question id ${id} is repeated`),
   ...quiz.flatMap(questionFaults),
-  // The app shuffles each attempt, so within one quiz only the lengths can give anything away.
-  ...['longest', 'shortest']
+  ...Object.keys(GUESSES)
     .filter((guess) => guessScore(quiz, guess) >= PASS_MARK)
     .map((guess) => `the quiz can be guessed: ${guessFault(quiz, guess)}`),
 ];

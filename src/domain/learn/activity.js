@@ -24,17 +24,18 @@ export function recordActivity({ days, last }, now) {
 
 /** Days in a row with some learning. Today does not break the run until it is over. */
 export function streakOf({ days, last }, now) {
-  // After a journey west, the latest day of the run can be tomorrow.
-  const ends = [1, 0, -1].map((shift) => shiftDate(dayOf(now), shift));
-  if (followsOn(last, now)) ends.push(dayOf(last));
+  const today = dayOf(now);
+  const recent = [today, shiftDate(today, -1), followsOn(last, now) && dayOf(last)];
+  const anchor = recent.find((day) => day in days);
+  if (!anchor) return 0;
 
-  const runTo = (end) => {
-    let length = 0;
-    for (let day = end; day in days; day = shiftDate(day, -1)) length += Math.sign(days[day]);
-    return length;
+  const countFrom = (first, step) => {
+    let count = 0;
+    for (let day = first; day in days; day = shiftDate(day, step)) count += Math.sign(days[day]);
+    return count;
   };
-  const isEndOfRun = (day) => !(shiftDate(day, 1) in days && ends.includes(shiftDate(day, 1)));
-  return Math.max(...[...new Set(ends)].filter(isEndOfRun).map(runTo));
+  // After a journey west, the run can reach past today.
+  return countFrom(anchor, -1) + countFrom(shiftDate(anchor, 1), 1);
 }
 
 /** The latest weeks, oldest first, each from Monday. The last stops at today. */

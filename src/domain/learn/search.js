@@ -11,6 +11,16 @@ const OPTIONS = {
   },
 };
 
+const tokenize = MiniSearch.getDefault('tokenize');
+
+/** Keeps each word only in its best field, or a term with many aliases would beat an exact title. */
+function withoutRepeats(entry) {
+  const seen = new Set();
+  const unseen = (text) =>
+    tokenize(text.toLowerCase()).filter((word) => !seen.has(word) && seen.add(word));
+  return Object.fromEntries(OPTIONS.fields.map((field) => [field, unseen(entry[field]).join(' ')]));
+}
+
 /** Returns `search(query)`, whose results are `{ lesson }` or `{ term }`, the best first. */
 export function createSearch(lessons, terms) {
   const namesOf = new Map(terms.map(({ id, title, aliases }) => [id, [title, ...aliases]]));
@@ -29,7 +39,7 @@ export function createSearch(lessons, terms) {
     })),
   ];
   const index = new MiniSearch(OPTIONS);
-  index.addAll(entries.map((entry, id) => ({ ...entry, id })));
+  index.addAll(entries.map((entry, id) => ({ ...withoutRepeats(entry), id })));
 
   return (query) => {
     const withEveryWord = index.search(query, { combineWith: 'AND' });

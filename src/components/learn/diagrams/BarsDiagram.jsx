@@ -8,7 +8,7 @@ import { Measure } from './Measure';
 /** Bars that run sideways from zero. Beside a negative one, the positive ones are green. */
 export function BarsDiagram({ bars, track = 'bg-card' }) {
   const [lowest, highest] = extent([0, ...bars.map(({ value }) => value)]);
-  const percentAt = scaleLinear([lowest, highest], [0, 100]);
+  const percentAt = scaleLinear([lowest, highest], highest > 0 ? [0, 100] : [100, 0]);
   const positive = lowest < 0 ? 'bg-up' : 'bg-brand';
 
   return (
@@ -24,7 +24,7 @@ export function BarsDiagram({ bars, track = 'bg-card' }) {
                 value !== 0 && 'min-w-[3px]',
               )}
               style={{
-                left: `${percentAt(Math.min(value, 0))}%`,
+                left: `${Math.min(percentAt(value), percentAt(0))}%`,
                 width: `${Math.abs(percentAt(value) - percentAt(0))}%`,
               }}
             />

@@ -21,10 +21,13 @@ const KINDS = {
   transaction: TransactionDiagram,
 };
 
+// Grid lines would vanish on the tint.
+const GRIDDED = ['line', 'candles'];
+
 export function Diagram({ kind, caption, ...data }) {
   const Drawing = KINDS[kind];
   return (
-    <Card variant="tint" role="figure" className="gap-3">
+    <Card variant={GRIDDED.includes(kind) ? 'plain' : 'tint'} role="figure" className="gap-3">
       <Drawing {...data} />
       <Caption>{caption}</Caption>
     </Card>

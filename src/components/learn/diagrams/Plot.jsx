@@ -45,7 +45,10 @@ export function Plot({
   const tonedGuides = guides.map((guide, index) => ({ ...guide, tone: GUIDE_TONES[index] }));
   const keys = [
     ...legend,
-    ...tonedGuides.map((guide) => ({ ...guide, title: `${guide.label}: ${write(guide.value)}` })),
+    ...tonedGuides.map((guide) => ({
+      ...guide,
+      title: guide.value === 0 ? guide.label : `${guide.label}: ${write(guide.value)}`,
+    })),
   ];
 
   function draw({ width, height }) {

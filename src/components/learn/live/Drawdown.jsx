@@ -1,6 +1,6 @@
 import { lastDateOf } from '@satlight/core/series';
 import { shiftDate } from '@satlight/core/time';
-import { maxIndex } from 'd3-array';
+import { maxIndex, min, range } from 'd3-array';
 
 import { drawdowns } from '@/domain/learn/calculators';
 import { useAsset } from '@/hooks/useMarket';
@@ -9,9 +9,14 @@ import { format } from '@/utils/format';
 import { LineDiagram } from '../diagrams/LineDiagram';
 import { dateLabels, LiveData, Reading } from './parts';
 
+const DAYS_PER_POINT = 45;
+
 function Falls({ closes }) {
   const { start, values } = closes;
   const falls = drawdowns(values);
+  const deepest = range(0, falls.length, DAYS_PER_POINT).map((day) =>
+    min(falls.slice(day, day + DAYS_PER_POINT)),
+  );
   const peak = maxIndex(values);
 
   return (
@@ -22,7 +27,7 @@ function Falls({ closes }) {
       />
       <LineDiagram
         suffix="%"
-        series={[{ name: 'Below the highest close so far', values: falls }]}
+        series={[{ name: 'Below the highest close so far', values: [...deepest, falls.at(-1)] }]}
         labels={dateLabels(Date.parse(start), Date.parse(lastDateOf(closes)), 'year')}
       />
     </>

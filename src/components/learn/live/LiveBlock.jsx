@@ -15,13 +15,13 @@ import { SupplyCurve } from './SupplyCurve';
 // A `handsOn` block takes input, and a `timeless` one uses no market figure.
 const KINDS = {
   price: { title: 'Bitcoin price', Body: Price },
-  sentiment: { title: 'Market sentiment', Body: Sentiment },
-  'etf-flows': { title: 'US spot ETF flows', Body: EtfFlows },
+  sentiment: { title: 'Sentiment', Body: Sentiment },
+  'etf-flows': { title: 'US ETF flows', Body: EtfFlows },
   candles: { title: 'Daily candles', Body: Candles },
-  ema: { title: 'Price and its EMAs', Body: Ema },
+  ema: { title: 'Price and EMA', Body: Ema },
   rsi: { title: 'RSI 14', Body: Rsi },
   macd: { title: 'MACD 12, 26, 9', Body: Macd },
-  drawdown: { title: 'Fall from the high', Body: Drawdown },
+  drawdown: { title: 'Drawdown', Body: Drawdown },
   'median-fee': { title: 'Median fee', Body: MedianFee },
   'block-height': { title: 'Block height', Body: BlockHeight },
   'hash-rate': { title: 'Hash rate', Body: HashRate },
@@ -52,7 +52,7 @@ export function LiveBlock({ kind, caption }) {
         ) : (
           <Badge title="Latest" icon="pulse" tone="up" />
         )}
-        <Text variant="eyebrow" className="grow">
+        <Text variant="eyebrow" className="min-w-20 flex-1">
           {title}
         </Text>
         {!timeless && <DemoPill />}

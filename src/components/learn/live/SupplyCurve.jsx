@@ -20,7 +20,7 @@ const CURVE = {
 export function SupplyCurve() {
   const halving = useHalving();
   const year =
-    halving.data && Math.min(Math.round(scheduleYearAt(halving.data.blockHeight)), YEARS);
+    halving.data && Math.min(Math.floor(scheduleYearAt(halving.data.blockHeight)), YEARS);
 
   return (
     <>

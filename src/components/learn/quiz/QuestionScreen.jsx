@@ -1,3 +1,4 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { FixedScreen, Header, useBottomClearance } from '@/components/shell';
@@ -15,6 +16,7 @@ function verdictOn(choice, question, given) {
 
 /** The current question of a quiz or a review, and the feedback once it is answered. */
 export function QuestionScreen({ quiz, eyebrow, backTo }) {
+  const scroller = useRef(null);
   const clearance = useBottomClearance();
   const { questions, index, order, answers } = quiz;
   const [question, given] = [questions[index], answers[index]];
@@ -25,12 +27,15 @@ export function QuestionScreen({ quiz, eyebrow, backTo }) {
     quiz.answer({ choice, right });
   }
 
+  // On a small phone the feedback would otherwise cover the marked options.
+  const showOptions = () => given && scroller.current?.scrollToEnd();
+
   return (
     <FixedScreen
       header={<Header leading="close" backTo={backTo} middle={<QuizSteps quiz={quiz} />} />}
     >
       <View key={index} className="w-full max-w-reading flex-1 self-center">
-        <ScrollView tabIndex={0}>
+        <ScrollView ref={scroller} tabIndex={0} onLayout={showOptions}>
           <View className="gap-3 px-4 pt-3" style={{ paddingBottom: clearance }}>
             {eyebrow && <Text variant="eyebrow">{eyebrow}</Text>}
             <Text variant="title" role="heading" className="mb-1">

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui';
 
 function fillOf(answer, isCurrent) {
   if (answer) return answer.right ? 'bg-up' : 'bg-down';
-  return isCurrent ? 'bg-brandLine' : 'bg-line';
+  return isCurrent ? 'bg-brand' : 'bg-brandLine opacity-40';
 }
 
 export function QuizSteps({ quiz: { questions, answers, index } }) {

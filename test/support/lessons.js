@@ -1,0 +1,23 @@
+import { lessonsOf, proseOf } from '@satlight/core/lessons';
+
+import { plainText } from '../../functions/src/assistant/prose.js';
+import { CONTENT_DIR } from '../../functions/src/content/files.js';
+import { readCourses } from '../../functions/src/courses/readCourses.js';
+
+// Shorter pieces are plain statements of fact, which a free topic may make in the same words.
+const SHORTEST_TELLING = 60;
+
+export const wholeLessons = lessonsOf(readCourses(CONTENT_DIR));
+
+const pieces = wholeLessons
+  .filter(({ premium }) => premium)
+  .flatMap((lesson) => [
+    plainText(proseOf(lesson)),
+    ...lesson.figures.map((figure) => Object.values(figure)[0].caption),
+    ...lesson.quiz.flatMap(({ question, explanation }) => [question, explanation]),
+  ])
+  .flatMap((text) => text.split(/\. |\n/))
+  .filter(({ length }) => length >= SHORTEST_TELLING);
+
+/** The sentences of premium lessons, captions and quizzes that some text gives away. */
+export const premiumTextIn = (text) => pieces.filter((piece) => text.includes(piece));

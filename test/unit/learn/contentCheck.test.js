@@ -1,0 +1,92 @@
+import assert from 'node:assert/strict';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { test } from 'node:test';
+
+import { checkCourses } from '../../../dev/content/courseChecks.js';
+
+const fence = (kind, text) => `\`\`\`${kind}\n${text}\n\`\`\``;
+const question = (id) =>
+  `- { id: ${id}, question: Which?, right: Red, wrong: [Tan, Ash, Sky], explanation: So., topic: wallet }`;
+
+const COURSE =
+  '---\ntitle: Wallets\nlevel: beginner\norder: 1\nicon: wallet\nlessons: [keys]\n---\nAbout.';
+const PICTURE = '![A card](card.png)';
+const LESSON = [
+  '---\ntitle: Keys\nsummary: What keys do.\ntopics: [wallet]\n---',
+  `A [wallet](topic:wallet) ${'holds keys. '.repeat(210)}`,
+  PICTURE,
+  '## Recap',
+  fence('quiz', ['q1', 'q2', 'q3', 'q4', 'q5'].map(question).join('\n')),
+].join('\n\n');
+
+/** The faults of a one-lesson course once `files` are written over it. */
+function faultsWith(t, files) {
+  const dir = mkdtempSync(path.join(tmpdir(), 'satlight-content-'));
+  t.after(() => rmSync(dir, { recursive: true }));
+  const all = {
+    '../../topics/wallet.md': '',
+    'course.md': COURSE,
+    'keys.md': LESSON,
+    'card.png': 'x',
+    ...files,
+  };
+  for (const [name, text] of Object.entries(all)) {
+    const file = path.join(dir, 'courses', 'wallets', name);
+    mkdirSync(path.dirname(file), { recursive: true });
+    writeFileSync(file, text);
+  }
+  return checkCourses(dir).join('\n');
+}
+
+const inLesson = (from, to) => ({ 'keys.md': LESSON.replaceAll(from, to) });
+const inCourse = (from, to) => ({ 'course.md': COURSE.replace(from, to) });
+
+test('a sound course has no faults, also as Windows saves it or with blank lines at its end', (t) => {
+  assert.equal(faultsWith(t, {}), '');
+  assert.equal(faultsWith(t, { 'keys.md': `\ufeff${LESSON}\n\n\n`.replaceAll('\n', '\r\n') }), '');
+});
+
+const FAULTS = {
+  'keys.md: broken link: topic:walet': inLesson('topic:wallet', 'topic:walet'),
+  'keys.md: broken link: lesson:wallets/fees': inLesson('topic:wallet', 'lesson:wallets/fees'),
+  'keys.md: broken link: https://shop.example': inLesson('topic:wallet', 'https://shop.example'),
+  'keys.md: there is no topic called purse': inLesson('topic: wallet', 'topic: purse'),
+  'keys.md: the picture gone.png is missing': inLesson('card.png', 'gone.png'),
+  'keys.md: the picture ../card.png must be': inLesson('card.png', '../card.png'),
+  'keys.md: the picture card.png is over 60 KB': { 'card.png': 'x'.repeat(61 * 1024) },
+  'keys.md: missing picture': inLesson(PICTURE, ''),
+  'keys.md: candles.0 must be [open, high, low, close]': inLesson(
+    PICTURE,
+    fence('diagram', 'kind: candles\ncaption: A day.\ncandles: [[5, 1, 9, 6]]'),
+  ),
+  'keys.md: a ```diagrm block does not belong here': inLesson(
+    PICTURE,
+    fence('diagrm', 'kind: flow'),
+  ),
+  'keys.md: a lesson cannot show Markdown’s html': inLesson('A [wallet]', '<b>A</b> [wallet]'),
+  'keys.md: it has 4 words': inLesson('holds keys. ', ''),
+  'keys.md: the question id q1 is repeated': inLesson('q2', 'q1'),
+  'keys.md: the question q1 has the same option twice': inLesson('Tan', 'Red'),
+  'keys.md: the question q1 refers to an option’s position': inLesson('Tan', 'All of the above'),
+  'keys.md: the quiz can be guessed: always choosing the longest option scores 100%': inLesson(
+    'Red',
+    'Crimson',
+  ),
+  'keys.md: it must end with its ```quiz block': { 'keys.md': `${LESSON}\n\nMore.` },
+  'keys.md: the lesson id keys is repeated': {
+    '../safety/course.md': COURSE,
+    '../safety/keys.md': LESSON,
+  },
+  'course.md: the lesson fees.md is missing': inCourse('[keys]', '[keys, fees]'),
+  'course.md: its lessons leave out fees.md': { 'fees.md': LESSON },
+  'course.md: there is no icon called purse': inCourse('icon: wallet', 'icon: purse'),
+};
+
+for (const [fault, files] of Object.entries(FAULTS)) {
+  test(`the check reports “${fault}”`, (t) => {
+    const faults = faultsWith(t, files);
+    assert.ok(faults.includes(fault), faults);
+  });
+}
