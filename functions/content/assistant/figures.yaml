@@ -266,7 +266,8 @@ figures:
     topic: etf-flows
     names: [(etf|fund|) (net|) (flow|inflow|outflow|netflow)]
     cues:
-      - etf + (buying|selling|dumping|bought|sold|take in|took in|bleeding|money|doing|demand|numbers) + (<now>|yesterday|<lead> are)
+      - etf + (buying|selling|dumping|bought|sold|take in|took in|bleeding|money|demand|numbers) + (<now>|yesterday|<lead> are)
+      - how (are|did) the (spot|) etf do (<now>|yesterday|) <end>
       - money ... (into|out of|leaving|in or out) ... etf
     followUps: [How much do the ETFs hold?, What is a spot ETF?]
     examples:
@@ -318,5 +319,5 @@ claims:
   low: [(low|oversold|quiet|cheap|cold|fearful|scared|afraid)]
   rising: [(up|rising|green|growing|pumping|bullish|buying)]
   falling: [(down|falling|red|dropping|dumping|bearish|selling)]
-  above: [(above|over) (the|its|) (signal|<number>)]
-  below: [(below|under) (the|its|) (signal|<number>)]
+  above: [(above|over) (the|its|) (signal|ema|sma|<number>)]
+  below: [(below|under) (the|its|) (signal|ema|sma|<number>)]

@@ -1,9 +1,7 @@
 import { countWords, paragraphs, paragraphsOf, sentencesOf, WORD_LIMITS } from './prose.js';
 
-/** An explanation shorter than this is not worth giving up for a figure that the card also shows. */
-const LEAST_BODY_SHARE = 0.9;
-
-const totalWords = (texts) => countWords(paragraphs(...texts));
+/** What may follow a draft's body, each with the share of the body that it must leave room for. */
+const EXTRAS = { detail: 0.7, closing: 0.9, aside: 1 };
 
 /** The opening sentences of a text that fit a number of words. */
 function shorten(markdown, limit) {
@@ -23,34 +21,35 @@ function withoutRepeats(drafts) {
   return drafts.map((draft, at) => {
     const fresh = (part) => {
       const text = draft[part] ?? '';
-      const comesLater = drafts.slice(at + 1).some((later) => later[part] === text);
-      return comesLater || leads.some((lead) => lead.includes(text)) ? '' : text;
+      const sharing = drafts.filter((other) => other[part] === text);
+      const owner = sharing.find(({ lead }) => !lead) ?? sharing.at(-1);
+      return owner !== draft || leads.some((lead) => lead.includes(text)) ? '' : text;
     };
     const lead = leads.indexOf(leads[at]) < at ? '' : leads[at];
-    return { lead, body: fresh('body'), detail: fresh('detail'), closing: fresh('closing') };
+    const rest = ['body', ...Object.keys(EXTRAS)].map((name) => [name, fresh(name)]);
+    return { lead, ...Object.fromEntries(rest) };
   });
 }
 
 /** The built-in engine's writing step: joins drafts into one answer within the level's words. */
 export function compose(drafts, caveats, level) {
   const parts = withoutRepeats(drafts);
-  const all = (name) => parts.map((part) => part[name]);
-  let left = WORD_LIMITS[level] - totalWords([...all('lead'), ...caveats]);
-
-  const take = (name, reserved) => {
-    const fits = totalWords(all(name)) <= left - reserved;
-    if (fits) left -= totalWords(all(name));
-    return fits;
-  };
-  const hasDetails = take('detail', 0);
-  const hasClosings = take('closing', totalWords(all('body')) * LEAST_BODY_SHARE);
-
-  const texts = parts.flatMap(({ lead, body, detail, closing }, at) => {
-    const bodiesLeft = all('body').slice(at).filter(Boolean).length;
-    const explanation = shorten(body, left / bodiesLeft);
-    left -= countWords(explanation);
-    return [lead, explanation, hasDetails && detail, hasClosings && closing];
-  });
+  const wordsOf = (name) => countWords(paragraphs(...parts.map((part) => part[name])));
   const notes = caveats.join(' ');
-  return paragraphs(shorten(paragraphs(...texts), WORD_LIMITS[level] - countWords(notes)), notes);
+  const limit = WORD_LIMITS[level] - countWords(notes);
+  let left = limit - wordsOf('lead');
+
+  const extras = Object.keys(EXTRAS).filter((name) => {
+    const fits = wordsOf(name) <= left - wordsOf('body') * EXTRAS[name];
+    if (fits) left -= wordsOf(name);
+    return fits;
+  });
+
+  const texts = parts.flatMap((part, at) => {
+    const bodiesLeft = parts.slice(at).filter(({ body }) => body).length;
+    const explanation = shorten(part.body, left / bodiesLeft);
+    left -= countWords(explanation);
+    return [part.lead, explanation, ...extras.map((name) => part[name])];
+  });
+  return paragraphs(shorten(paragraphs(...texts), limit), notes);
 }

@@ -2,11 +2,12 @@ import { lineOf, phraseSet, says } from './language/cues.js';
 import { quantities } from './language/quantities.js';
 import { termsBeyond } from './language/question.js';
 import { wordsOf } from './language/words.js';
+import { isATopicsOwn } from './search/doubt.js';
 import { rankInThread, rankTopics } from './search/rankTopics.js';
 import { findTopic } from './topics.js';
 
 const NAMES_ITS_TOPIC = 0.5;
-const MATCHES_A_KNOWN_QUESTION = 0.95;
+const PULL = { withAPronoun: 3, without: 2 };
 
 /** Each new amount takes the place of the old one with its unit. A bare number takes the unit too. */
 function replaceAmounts(earlier, given) {
@@ -62,13 +63,14 @@ export function topicsFor(question, threadTopicId) {
   if (!threadTopicId) return { matches: alone };
 
   const [best] = alone;
-  const standsAlone = says(question, 'pointsBack')
-    ? best?.closeness >= MATCHES_A_KNOWN_QUESTION && best.naming > 0
-    : best?.naming >= NAMES_ITS_TOPIC ||
-      (best?.closeness >= MATCHES_A_KNOWN_QUESTION && question.terms.length > 1);
+  const pointsBack = says(question, 'pointsBack');
+  const namesATopic = best?.naming >= NAMES_ITS_TOPIC && best.topic.id !== 'bitcoin';
+  const isComplete =
+    isATopicsOwn({ matches: alone }) && (best.naming > 0 || says(question, 'onSubject'));
+  const standsAlone = isComplete || (namesATopic && !pointsBack);
   if (standsAlone) return { matches: alone };
   return {
-    matches: rankInThread(question, threadTopicId),
+    matches: rankInThread(question, threadTopicId, pointsBack ? PULL.withAPronoun : PULL.without),
     referent: lineOf(wordsOf(findTopic(threadTopicId).title)),
   };
 }

@@ -3,7 +3,7 @@ import { QUOTE_STALE_MS } from '@satlight/core/quote';
 import { DAY_MS, HOUR_MS } from '@satlight/core/time';
 import { setTimeout as wait } from 'node:timers/promises';
 
-import { format, inWords, timeName } from './wording.js';
+import { format, inWords, moneyText, timeName } from './wording.js';
 
 /** A feed can hang for longer than an answer should wait. */
 const PATIENCE_MS = 3000;
@@ -105,9 +105,7 @@ export async function viewMarket(snapshot, wantedCurrency, nowMs) {
     convert,
     convertOn,
     price: async () => convert((await read('quote')).priceUsd),
-    money: printer((amount, options) =>
-      options ? format.money(amount, currency, options) : format.price(amount, currency),
-    ),
+    money: printer((amount, options) => moneyText(amount, currency, options)),
     largeMoney: printer((amount) => inWords(format.compact(amount, { currency }))),
   };
 }

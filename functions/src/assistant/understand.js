@@ -1,4 +1,5 @@
 import { asVariation, topicsFor } from './followUp.js';
+import { again } from './kinds/again.js';
 import { KINDS } from './kinds/index.js';
 import { partsOf } from './language/parts.js';
 import { parseQuestion } from './language/question.js';
@@ -30,9 +31,13 @@ function readMessage(text, previous, setting) {
 
   const readings = [];
   for (const part of parts) readings.push(readQuestion(part, readings.at(-1) ?? previous, setting));
-  const answered = readings.filter(({ doubt }) => !doubt);
+  const answered = readings.filter(({ doubt, levelStep }) => !doubt && !levelStep);
   const losesRefusal = whole.kind.declines && !answered.some(({ kind }) => kind.declines);
-  return answered.length > 1 && !losesRefusal ? answered : [whole];
+  if (answered.length < 2 || losesRefusal) return [whole];
+  // Past the first part, a bare Yes or No would not show which part it answers.
+  return answered.map((reading, at) =>
+    at === 0 ? reading : { ...reading, question: { ...reading.question, isYesOrNo: false } },
+  );
 }
 
 /**
@@ -41,10 +46,13 @@ function readMessage(text, previous, setting) {
  * are read again each time. `shown` is a reading of the screen that the question came from.
  */
 export function understand(questions, setting, shown) {
-  const previous =
-    shown ??
-    questions
-      .slice(-1 - REMEMBERED_QUESTIONS, -1)
-      .reduce((before, text) => readMessage(text, before, setting).at(-1), undefined);
-  return readMessage(questions.at(-1), previous, setting);
+  const text = questions.at(-1);
+  if (shown) {
+    const itself = again.read(parseQuestion(text, setting), shown);
+    return itself ? [itself] : readMessage(text, { ...shown, titleTerms: undefined }, setting);
+  }
+  const previous = questions
+    .slice(-1 - REMEMBERED_QUESTIONS, -1)
+    .reduce((before, earlier) => readMessage(earlier, before, setting).at(-1), undefined);
+  return readMessage(text, previous, setting);
 }

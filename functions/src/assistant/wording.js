@@ -27,6 +27,14 @@ export const aboveOrBelow = (percent, options) =>
 /** Three significant digits, for a beginner: 516,340 is "516,000". */
 export const roughly = (value) => format.number(Number(value.toPrecision(3)), { maxDecimals: 2 });
 
+/** A whole amount has no cents, and a tiny one keeps its digits unless `options` say otherwise. */
+export function moneyText(amount, currency, options) {
+  if (options) return format.money(amount, currency, options);
+  return Number.isInteger(amount)
+    ? format.money(amount, currency, { decimals: 0 })
+    : format.price(amount, currency);
+}
+
 const MAGNITUDES = { K: 'thousand', M: 'million', B: 'billion', T: 'trillion' };
 
 /** "$1.42T" as "$1.42 trillion", which also reads well aloud. */
@@ -38,6 +46,6 @@ export const exactly = (value) => format.number(value, { maxDecimals: 8 });
 /** "on 12 March 2020 (the Covid crash)", "in March 2020" or "in 2020". */
 export function periodName({ size, from, to, name }) {
   if (size === 'day') return `on ${dayName(from)}${name ? ` (${name})` : ''}`;
-  if (size === 'span') return `from ${dayName(from)} to ${dayName(to)}`;
+  if (size === 'span' || size === 'range') return `from ${dayName(from)} to ${dayName(to)}`;
   return `in ${size === 'month' ? monthName(from) : from.slice(0, 4)}`;
 }

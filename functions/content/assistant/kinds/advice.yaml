@@ -25,7 +25,7 @@ cues:
   - (is|would) (<number>|one bitcoin) ... (enough|too much|too little|too risky|too aggressive)
 hints:
   - (do|would|can|could|must) i (need to|have to|just|really|still|) <invest> + (now|today|here|before|after|until|yet|more|or|price|dip|everything|all)
-  - (i am|i will|i might|i want to|i think|think (i|ill)|am i|might|maybe|feel like|dying to|ready to|scared to|afraid to) ... <invest> + (now|today|here|before|price|dip|everything|all|for bitcoin|weekend|<savings>|<opinion>)
+  - (i am|i will|i might|i want to|think (i|ill)|am i|might|maybe|feel like|dying to|ready to|scared to|afraid to) ... <invest> + (now|today|here|before|price|dip|everything|all|for bitcoin|weekend|<savings>|<opinion>)
   - <invest> + (or (not|nah|no|what) <end>|yes <end>|yeah <end>|right <end>|agree)
   - <lead> (buy|sell|hold|long|short) (bitcoin|) (now|today|here|more|) <end>
   - (<number>|money|cash) ... (spare|saved|lying around|to invest|to play with|burning a hole|sitting in)
@@ -38,10 +38,12 @@ hints:
   - (undervalued|overvalued|cheap|bargain|overpriced|expensive|fair price) + (bitcoin|it|price) + (now|today|here|these levels|currently)
   - next bitcoin <end>
 whenUnsure:
-  - <invest> + (<me>|you) + (now|today|here|or|<number>|money|price|<savings>|more|everything|yet)
+  - <invest> + (<me>|you) + (now|today|here|or|<number>|my money|price|<savings>|more|everything|yet)
   - <opinion> + (bitcoin|crypto|sats|money|<number>|<savings>|stack|bag)
   - <savings> + (bitcoin|crypto) + <me>
 unless:
+  - <lead> (how|where) (do|can) i (buy|sell) ... <end>
+  - <lead> can i (buy|pay for) (bitcoin|it|some) (with|using|on|at|through|without) (a|an|my|) (paypal|cash|debit|bank|id|venmo|apple|gift|atm|exchange|phone)
   - (etf|funds|whales|miners|institutions|people) (buying|selling) or
   - (fee|cheap|expensive) ... to (send|transact|consolidate)
   - (tax|taxes|taxable|taxed) + (do i (pay|owe|have to|need to)|is ... taxable)

@@ -1,7 +1,7 @@
 # Someone asks for a live figure. Each figure's own names and cues are in ../figures.yaml.
 unless:
   [
-    (why|who|now what|what now|what happens|what will happen|how (do|can) (i|you)|calculated|after the halving),
+    (<lead> why|who|how (do|does) ... work|now what|what now|what happens|what will happen|how (do|can) (i|you)|calculated|after the halving),
   ]
 
 phrases:
@@ -12,6 +12,7 @@ phrases:
     [
       <lead> what (is|are) (the|) (mempool|ta|technical analysis|histogram|signal line|fear and greed index|golden cross|death cross) <end>,
     ]
+  contrast: [(versus|or)]
   bareDefinition: [<lead> what (is|are)]
   particular: [(the|bitcoin|its|our|today)]
   # These ask for the figure of whatever the thread was about.
@@ -24,6 +25,7 @@ phrases:
       (and|about) the next (one|) <end>,
       how (long|many (day|block)) (until|to go|left|away),
       where is it,
+      how far (are we|is it|below|off),
     ]
 
 wording:

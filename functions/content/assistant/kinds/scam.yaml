@@ -43,6 +43,7 @@ whenUnsure:
   - <stranger> + (<urges>|sent|gave|paid) + (bitcoin|crypto|wallet|coin|money|deposit|profit|<secret>|sats) + (<me>|says|said|wants)
   - <suspicion> + (bitcoin|crypto|wallet|coin|money|<stranger>)
 unless:
+  - <lead> (can|could) (my|someone) ... (stolen|hacked|hack|steal) (my <word>|) <end>
   - address + (wrong|bch|ethereum|eth|bitcoin cash) (address|network) + <lead> i sent
   - <lead> (help me|) (write|draft)
   - (is|not) (bitcoin|crypto|it all|the whole thing|all this) (not|) (just|really|all|basically|) (a|one|) (big|giant|total|huge|) (scam|fraud|con|legit|legitimate|real|fake|ponzi|pyramid)

@@ -14,7 +14,7 @@ const SPARKLINE_POINTS = 60;
 
 /**
  * Each live figure resolves to its sentences at the three levels, its `card`, and its `claims`:
- * the yes-or-no questions that it can settle.
+ * the yes-or-no questions that it can settle. With a `measure` it can settle "Is it above 70?" too.
  */
 const FIGURES = {
   price,
@@ -70,7 +70,13 @@ export function figureCard({ series = [], ...card }) {
 }
 
 export async function readFigure(id, { market, level }, options = {}) {
-  const { card, claims = {}, beginnerValue, [level]: text } = await FIGURES[id](market, options);
+  const {
+    card,
+    claims,
+    measure,
+    beginnerValue,
+    [level]: text,
+  } = await FIGURES[id](market, options);
   const value = (level === 'beginner' && beginnerValue) || card.value;
-  return { text, claims, card: figureCard({ ...card, kind: id, value }) };
+  return { text, claims, measure, card: figureCard({ ...card, kind: id, value }) };
 }

@@ -43,7 +43,7 @@ function rsiZone(value) {
     ];
   return [
     'neutral: neither overbought (above 70) nor oversold (below 30)',
-    'That is in the middle. People call it high above 70 and low under 30.',
+    'That is neither high nor low. People call it high above 70 and low under 30.',
   ];
 }
 
@@ -66,6 +66,7 @@ export async function rsi(market, { interval = '1d' }) {
       falling: now < before,
     },
     card: chartCard('RSI 14', interval, value, series),
+    measure: now,
     beginnerValue: format.number(now),
   };
 }

@@ -31,6 +31,7 @@ export async function price(market) {
       `Spot is ${bold(exact)}, ${upOrDown(change24hPct, { decimals: 2 })} over 24 hours, as the median of ${listOf(sources)}.`,
       week,
     ),
+    measure: market.convert(priceUsd),
     claims: { rising: change24hPct > 0, falling: change24hPct < 0 },
     card: { label: 'Bitcoin price', value, series: closes, screen: 'markets' },
   };

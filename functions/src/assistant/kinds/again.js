@@ -13,7 +13,8 @@ export const again = {
     const rest = termsBeyond(question, ...vague.map(content.phrase));
     if (rest.some((term) => !previous.titleTerms?.includes(term))) return undefined;
 
-    if (content.says(question, 'simpler')) return { ...previous, levelStep: -1 };
+    if (content.says(question, 'simpler') && rest.length === 0)
+      return { ...previous, levelStep: -1 };
     if (previous.titleTerms) return previous;
     return content.says(question, 'deeper') && { ...previous, levelStep: 1 };
   },

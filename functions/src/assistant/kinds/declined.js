@@ -1,7 +1,7 @@
 import { readFigure } from '../figures/index.js';
 import { unlessMissing } from '../marketView.js';
 import { directAnswer, withoutVerdict } from '../search/directAnswer.js';
-import { doubtAbout } from '../search/doubt.js';
+import { isATopicsOwn } from '../search/doubt.js';
 import { kindContent } from './content.js';
 import { figuresNamedIn } from './figure.js';
 
@@ -11,7 +11,7 @@ function declinedKind(name) {
 
   function detailsOf(question) {
     const { topic, say, figure } = content.caseFor(question) ?? content.file().cases.at(-1);
-    const answer = !doubtAbout(question) && directAnswer(question.matches[0].topic, question);
+    const answer = isATopicsOwn(question) && directAnswer(question.matches[0].topic, question);
     const figureId = figure && (figuresNamedIn(question).at(-1) ?? figure);
     return { topicId: topic, say, figureId, answer: answer?.isSameQuestion ? answer : undefined };
   }

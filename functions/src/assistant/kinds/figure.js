@@ -1,4 +1,5 @@
 import { FIGURE_IDS, figureContent, readFigure } from '../figures/index.js';
+import { valuesOf } from '../language/amounts.js';
 import { says } from '../language/cues.js';
 import { isAboutHistory, termsBeyond } from '../language/question.js';
 import { sayIfMissing } from '../marketView.js';
@@ -11,6 +12,7 @@ const content = kindContent('figure');
 const MOST_FIGURES = { beginner: 3, intermediate: 4, advanced: 4 };
 const AVERAGE_LENGTH = /(?<= (?:ema|sma)?)(?:[5-9]|[1-9]\d|[12]\d\d)(?= (?!h ))/g;
 
+const STATE_THE_PRICE = ['ema', 'sma', 'allTimeHigh', 'marketCap', 'range'];
 const LIKELY_FROM = 0.5;
 
 const isLikely = (question) => (id) => question.likely[id] >= LIKELY_FROM;
@@ -31,6 +33,7 @@ function wantsAReading(question, figureIds) {
   if (says(question, 'now') || question.periods.length > 0) return rest.length <= 2;
   const isBareName = question.matches[0]?.naming === 1 && !says(question, 'opensAQuestion');
   const wantsATopic =
+    (figureIds.length > 1 && content.says(question, 'contrast')) ||
     says(question, 'explanation') ||
     asksForADefinition(question) ||
     (isATopicsOwn(question) && !isBareName);
@@ -50,7 +53,10 @@ function figuresAskedFor(question, previous) {
   const group = figureContent().groups.find(
     ({ names, cues }) => names.test(line) || cues.test(line),
   );
-  const asked = group && named.every((id) => id === 'price') ? group.figures : named;
+  const particular = named.filter(
+    (id) => id !== 'price' || !named.some((other) => STATE_THE_PRICE.includes(other)),
+  );
+  const asked = group && named.every((id) => id === 'price') ? group.figures : particular;
   if (asked.length > 0) return wantsAReading(question, asked) ? asked : [];
 
   const asksForItsReading =
@@ -62,7 +68,12 @@ function figuresAskedFor(question, previous) {
   return ofThread || (isATopicsOwn(question) ? [] : FIGURE_IDS.filter(isLikely(question)));
 }
 
-function verdictOn(question, claims = {}) {
+function verdictOn(question, { claims: ownClaims, measure }) {
+  const [mark] = valuesOf(question, 'bare', 'money', 'price');
+  const claims = {
+    ...ownClaims,
+    ...(measure && mark && { above: measure > mark, below: measure < mark }),
+  };
   const made = Object.keys(claims).filter((name) =>
     figureContent().claims[name].test(question.line),
   );
@@ -101,7 +112,7 @@ export const figure = {
 
     return {
       lead: sentences(
-        only && verdictOn(question, only.claims),
+        only && verdictOn(question, only),
         paragraphs(...figures.map(({ text }) => text)),
       ),
       body: only ? meaning[level] : content.wording('together', level),

@@ -32,7 +32,7 @@ const suspected = (kind) => ({
  * safety comes first and the particular comes before the general.
  *
  * `draft(reading, { market, level })` gives one draft or several. A draft's `lead` answers the
- * question and is always kept. Its `body`, `detail` and `closing` share the words that are left.
+ * question and is always kept. Its `body`, `detail`, `closing` and `aside` share what words are left.
  */
 export const KINDS = [
   ...[scam, order, advice, forecast],

@@ -2,6 +2,7 @@ import { HISTORY_START } from '@satlight/core/candles';
 import { percentChange } from '@satlight/core/quote';
 import { shiftDate } from '@satlight/core/time';
 
+import { says } from '../language/cues.js';
 import { pastPeriod } from '../language/question.js';
 import { unlessMissing } from '../marketView.js';
 import { candlesIn, extremeIn, extremeOf, priceOf } from '../priceHistory.js';
@@ -12,11 +13,15 @@ import { kindContent } from './content.js';
 
 const content = kindContent('pastPrice');
 
-/** A crash's low, or a rally's high, comes in the weeks after the event that it is named for. */
-const AFTERMATH_DAYS = 60;
+/** A crash's low, or a rally's high, comes some time after the event that it is named for. */
+const AFTERMATH_DAYS = { during: 60, after: 600 };
 
-export const withAftermath = (period, extreme) =>
-  extreme && period.name ? { ...period, to: shiftDate(period.to, AFTERMATH_DAYS) } : period;
+export function withAftermath(question, period, extreme) {
+  if (!extreme || !(period.name || says(question, 'afterwards'))) return period;
+  const days = says(question, 'afterwards') ? AFTERMATH_DAYS.after : AFTERMATH_DAYS.during;
+  const to = [shiftDate(period.to, days), question.today].sort()[0];
+  return { size: 'range', from: period.to, to };
+}
 
 export const beforeHistory = (level) => ({
   lead: `I don't have a price for that date, as Satlight's daily prices begin on ${dayName(HISTORY_START)}.`,
@@ -50,7 +55,7 @@ export const pastPrice = {
     const extreme = extremeIn(question);
     return (
       content.fits(question) && {
-        period: withAftermath(period, extreme),
+        period: withAftermath(question, period, extreme),
         extreme,
         topicId: 'price-milestones',
       }
@@ -66,9 +71,8 @@ export const pastPrice = {
 
     const candle = extreme ? extremeOf(candles, extreme) : candles.at(-1);
     const then = await priceOf(market, candle, extreme);
-    const when = period.name ? `in the two months from ${period.name}` : periodName(period);
     const answer = extreme
-      ? `The ${extreme === 'h' ? 'high' : 'low'} ${when} was ${bold(market.money(then))}, reached during ${dayName(candle.t)}. That day closed at ${market.money(await priceOf(market, candle))}.`
+      ? `The ${extreme === 'h' ? 'high' : 'low'} ${periodName(period)} was ${bold(market.money(then))}, reached during ${dayName(candle.t)}. That day closed at ${market.money(await priceOf(market, candle))}.`
       : await summaryOf(market, candles, period);
 
     return {

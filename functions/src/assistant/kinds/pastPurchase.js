@@ -29,7 +29,12 @@ export const pastPurchase = {
     if (stake.unit === 'btc' && stake.value === 1 && !says(question, 'bought')) return undefined;
 
     const extreme = extremeIn(question);
-    return { stake, extreme, period: withAftermath(period, extreme), topicId: 'profit-and-loss' };
+    return {
+      stake,
+      extreme,
+      period: withAftermath(question, period, extreme),
+      topicId: 'profit-and-loss',
+    };
   },
 
   async draft({ stake, period, extreme }, { market, level }) {

@@ -7,6 +7,7 @@ import { figureCard } from '../figures/index.js';
 import { says } from '../language/cues.js';
 import { pastPeriod } from '../language/question.js';
 import { capitalise, listOf, sentences } from '../prose.js';
+import { isATopicsOwn } from '../search/doubt.js';
 import { bold, dayName, format, upOrDown } from '../wording.js';
 import { kindContent } from './content.js';
 import { beforeHistory } from './pastPrice.js';
@@ -37,7 +38,9 @@ function isAsked(question, period) {
   if (question.assets.length === 0) {
     // A move since yesterday is the live price's own 24-hour change.
     const isOlder = period?.from < shiftDate(question.today, -1);
-    return isOlder && period.to >= HISTORY_START && content.fits(question);
+    return (
+      isOlder && !isATopicsOwn(question) && period.to >= HISTORY_START && content.fits(question)
+    );
   }
   const isTimed = period || says(question, 'now');
   return (

@@ -29,7 +29,7 @@ const shown = {
 
 // Lessons and courses are described from their public outlines, so no premium text can reach an answer.
 const SUBJECTS = {
-  topic: ({ id }) => findTopic(id) && { kind: topic, topicId: id, title: findTopic(id).title },
+  topic: ({ id }) => findTopic(id) && { kind: topic, topicId: id, title: '' },
 
   chart: ({ id, interval }) =>
     CHARTS.includes(id) && {

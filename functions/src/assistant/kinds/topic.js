@@ -3,16 +3,28 @@ import { says } from '../language/cues.js';
 import { unlessMissing } from '../marketView.js';
 import { bullets, paragraphs, sentences } from '../prose.js';
 import { directAnswer, missingDetail, withoutVerdict } from '../search/directAnswer.js';
-import { doubtAbout } from '../search/doubt.js';
+import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
 import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('topic');
 const OFFERED_TOPICS = 3;
+const CLOSE_SECOND = 0.88;
 
 /** A bare Yes or No would mislead unless it answers the very question that was asked. */
 const wordedFor = (question, { say, isSameQuestion }) =>
   question.isYesOrNo && isSameQuestion ? say : withoutVerdict(say);
+
+/** When two topics fit almost equally, the other one gets a line too. */
+function runnerUp(question) {
+  const [best, next] = question.matches;
+  if (!next || isATopicsOwn(question) || next.score < best.score * CLOSE_SECOND || next.topic.scam)
+    return undefined;
+  const { id, title, definition } = next.topic;
+  const answer = directAnswer(next.topic, question);
+  if (!answer && next.coverage < best.coverage) return undefined;
+  return `See also [${title}](topic:${id}). ${answer ? withoutVerdict(answer.say) : definition}`;
+}
 
 function caveatFor(question) {
   if (content.says(question, 'untracked') && content.says(question, 'liveReading'))
@@ -60,7 +72,8 @@ export const topic = {
     return {
       lead: sentences(caveat && content.wording(caveat, level), direct),
       body: found.passages[level],
-      detail: detail && withoutVerdict(detail),
+      detail,
+      aside: runnerUp(question),
       closing: figure?.text,
       cards: [figure?.card],
     };

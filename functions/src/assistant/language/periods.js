@@ -12,6 +12,7 @@ const COUNTED_SPAN =
 const SINGLE_SPAN = /\b(?:this|past|last|on the|for the|over the) (week|month|year|decade)s?\b/;
 const THIS_YEAR = /\b(?:ytd|year to date|this years?|(?:start|beginning) of the year)\b/;
 const LAST_YEAR = /(?<!the |time )\blast years?\b/;
+const YEAR_EDGE = /\b(start|beginning|end) of $/;
 const YEAR = /(?<![$€£¥₹] |[\d.])\b20(?:09|[1-4]\d)\b(?!\.)/g;
 
 const wholeYear = (year) => ({ size: 'year', from: `${year}-01-01`, to: `${year}-12-31` });
@@ -60,7 +61,11 @@ function years(text) {
       const unit = opening(units, after) ?? opening(currencies, after);
       return !unit || /\b(in|since|of) $/.test(text.slice(0, index));
     })
-    .map(([year]) => ({ ...wholeYear(year), text: year }));
+    .map(({ 0: year, index }) => {
+      const edge = text.slice(0, index).match(YEAR_EDGE)?.[1];
+      const whole = wholeYear(year);
+      return { ...(edge ? oneDay(edge === 'end' ? whole.to : whole.from) : whole), text: year };
+    });
 }
 
 function spans(text, today) {

@@ -5,7 +5,8 @@ import { findTopic } from '../topics.js';
 import { entryOf, topicIndex } from './topicIndex.js';
 
 const LEAST_FIT = 0.36;
-const SAME_QUESTION = 0.6;
+const SAME_WORDING = 0.75;
+const SAME_CLAIM = 0.68;
 const TELLING_TERM_WEIGHT = 2.4;
 const LEAST_DETAIL_COVERAGE = 0.45;
 
@@ -22,6 +23,7 @@ export function directAnswer(topic, phrasing) {
   const implied = new Set([...names[0], 'bitcoin']);
   const telling = (terms) => terms.filter((term) => !implied.has(term));
   const terms = telling(phrasing.terms);
+  const claimOf = (all) => telling(all).filter((term) => !names.some((name) => `${name}` === term));
 
   function fitOf({ answer, asks, wordings, terms: known }) {
     const close = byTerm.closeness(terms, asks.map(telling));
@@ -32,7 +34,9 @@ export function directAnswer(topic, phrasing) {
       byTerm.coverage(terms, known),
     ];
     const fit = signs[1] > 0.99 ? 1 : signs.reduce((sum, sign) => sum + sign) / signs.length;
-    return { ...answer, fit, isSameQuestion: Math.max(close, signs[1]) >= SAME_QUESTION };
+    const isSameQuestion =
+      signs[1] >= SAME_WORDING || byTerm.closeness(claimOf(terms), asks.map(claimOf)) >= SAME_CLAIM;
+    return { ...answer, fit, isSameQuestion };
   }
 
   const [best] = specific.map(fitOf).sort((a, b) => b.fit - a.fit);

@@ -2,6 +2,7 @@ import { says } from '../language/cues.js';
 import { subjectOf } from '../language/words.js';
 
 const OWN_WORDING = 0.75;
+const MOSTLY_COVERED = 0.55;
 const SEEMS_ELSEWHERE_FROM = 0.3;
 
 /** The certainty that an answer needs, and a hedged one, by whether Bitcoin is clearly the subject. */
@@ -27,10 +28,12 @@ export function doubtAbout(question) {
 
   const certainty = certaintyOf(best);
   const seemsElsewhere = likely.offTopic >= SEEMS_ELSEWHERE_FROM;
-  const isOurs = best.naming > 0 || (hasJargon && best.coverage > 0.6);
+  const isOurs = best.naming > 0 || (hasJargon && best.coverage > MOSTLY_COVERED);
   if (says(question, 'onSubject') || referent || best.naming === 1 || (isOurs && !seemsElsewhere)) {
-    if (certainty >= ON_SUBJECT.sure) return undefined;
-    return certainty >= ON_SUBJECT.near || best.coverage > 0.6 || referent ? 'nearest' : 'unsure';
+    if (certainty >= ON_SUBJECT.sure && best.coverage > MOSTLY_COVERED) return undefined;
+    return certainty >= ON_SUBJECT.near || best.coverage > MOSTLY_COVERED || referent
+      ? 'nearest'
+      : 'unsure';
   }
   if (certainty >= SUBJECT_UNCLEAR.sure && !seemsElsewhere) return undefined;
   return certainty >= SUBJECT_UNCLEAR.near || (best.coverage === 1 && !seemsElsewhere)

@@ -12,7 +12,6 @@ const WEIGHTS = {
   coverage: 3.3,
   naming: 1,
 };
-const SAME_TOPIC_BONUS = 2;
 
 const holdsRun = (terms, run) => run.length > 0 && `,${terms},`.includes(`,${run},`);
 
@@ -60,8 +59,11 @@ export function rankTopics(phrasing) {
   return bestFirst(shortlist.map(scoreOf));
 }
 
-/** Ranks a follow-up both as it stands and with the name of the thread's topic in place of "it". */
-export function rankInThread({ terms, wording }, topicId) {
+/**
+ * Ranks a follow-up both as it stands and with the name of the thread's topic in place of "it".
+ * `pull` is added to that topic's score.
+ */
+export function rankInThread({ terms, wording }, topicId, pull) {
   const current = entryOf(topicId);
   const alone = scorerFor({ terms, wording });
   const filledIn = scorerFor({ terms: [...new Set([...terms, ...current.names[0]])], wording });
@@ -70,7 +72,7 @@ export function rankInThread({ terms, wording }, topicId) {
   return bestFirst(
     [...shortlist].map((entry) => {
       const [match, filled] = [alone.scoreOf(entry), filledIn.scoreOf(entry)];
-      const score = (match.score + filled.score) / 2 + (entry === current ? SAME_TOPIC_BONUS : 0);
+      const score = (match.score + filled.score) / 2 + (entry === current ? pull : 0);
       return {
         ...match,
         score,
