@@ -5,7 +5,8 @@ export const valueScale = (domain, { log } = {}) =>
 
 /** About `count` round values. A log scale offers far more than it is asked for, so thin them. */
 export function valueTicks(scale, count = 4) {
-  const ticks = scale.ticks(count);
+  // Round steps are far apart, so the nearest one may leave only a line or two.
+  const ticks = scale.ticks(scale.ticks(count).length < 3 ? count + 2 : count);
   if (ticks.length <= count + 2) return ticks;
   const position = scale.copy().range([0, count + 1]);
   const powers = ticks.filter((tick) => Number.isInteger(Math.log10(tick)));

@@ -1,8 +1,9 @@
 import { candleStart } from '@satlight/core/candles';
 import { bisector, least } from 'd3-array';
 
-/** Markers are controls, so they stand at least a thumb apart. */
-export const MARKER_SIZE = 44;
+/** Markers are controls, so they stand at least a thumb apart. A halving's holds a word. */
+export const MARKER_WIDTH = 44;
+export const HALVING_WIDTH = 60;
 
 const byTime = bisector(({ t }) => t);
 
@@ -34,7 +35,10 @@ export function groupMarkers(placed, { first, last, x }) {
 
   const markers = [];
   for (const event of [...shown.filter(isHalving), ...shown]) {
-    if (markers.map(distanceFrom(event)).every((distance) => distance >= MARKER_SIZE)) {
+    const isClearOf = (marker) =>
+      distanceFrom(event)(marker) >=
+      (isHalving(marker.lead) && !isHalving(event) ? HALVING_WIDTH : MARKER_WIDTH);
+    if (markers.every(isClearOf)) {
       markers.push({ x: x(event.index), lead: event, events: [] });
     }
   }

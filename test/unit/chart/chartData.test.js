@@ -5,7 +5,7 @@ import { indicatorsFor, selectRange } from '@satlight/core/candles';
 import { followQuote } from '@satlight/core/liveCandles';
 
 import { candleRates, chartData } from '../../../src/domain/chart/chartData.js';
-import { someCandles } from './someCandles.js';
+import { someCandles } from '../../support/someCandles.js';
 
 const NOON = '2024-04-09T12:00:00.000Z';
 const REPLY = {

@@ -5,7 +5,7 @@ import { max, min } from 'd3-array';
 
 import { barsPath, barWidth, columnsOf } from '../../../src/domain/chart/columns.js';
 import { panned, timeScale, WHOLE_VIEW } from '../../../src/domain/chart/view.js';
-import { someCandles } from './someCandles.js';
+import { someCandles } from '../../support/someCandles.js';
 
 test('candles that share a pixel merge into one with the true high and low', () => {
   const candles = [

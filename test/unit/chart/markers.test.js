@@ -5,7 +5,7 @@ import { isoTime } from '@satlight/core/time';
 
 import { groupMarkers, placeEvents } from '../../../src/domain/chart/markers.js';
 import { timeScale, WHOLE_VIEW } from '../../../src/domain/chart/view.js';
-import { someCandles } from './someCandles.js';
+import { someCandles } from '../../support/someCandles.js';
 
 process.env.TZ = 'America/Los_Angeles';
 

@@ -6,7 +6,7 @@ import { pairs } from 'd3-array';
 
 import { timeTicks } from '../../../src/domain/chart/timeTicks.js';
 import { timeScale, WHOLE_VIEW } from '../../../src/domain/chart/view.js';
-import { someCandles } from './someCandles.js';
+import { someCandles } from '../../support/someCandles.js';
 
 const ticksOf = (count, interval, start, width = 280) =>
   timeTicks(

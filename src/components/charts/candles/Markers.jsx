@@ -1,15 +1,17 @@
+import { clsx } from 'clsx';
 import { memo } from 'react';
+import { View } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { Badge, Touchable } from '@/components/ui';
-import { isHalving, MARKER_SIZE } from '@/domain/chart/markers';
+import { Icon, Text, Touchable } from '@/components/ui';
+import { TINTS } from '@/components/ui/tints';
+import { HALVING_WIDTH, isHalving, MARKER_WIDTH } from '@/domain/chart/markers';
 import { useTheme } from '@/theme/useTheme';
 import { countOf, format } from '@/utils/format';
 
 import { RuleMark } from '../marks';
 import { MARKER_ROW } from './plot';
 
-const HALVING_WIDTH = 64;
 const DOT_LIFT = 7;
 
 /** A dot over each event's candle, a stem up to each marker, and a line through each halving. */
@@ -42,29 +44,44 @@ export function EventMarks({ plot: { markers, columns, time, y, panels } }) {
   );
 }
 
-function badgeOf({ lead, events: { length } }) {
-  if (!isHalving(lead)) return { icon: 'flag', title: format.number(length) };
-  return { tone: 'gold', title: length > 1 ? `½ +${length - 1}` : 'Halving' };
+function lookOf(marker, markers) {
+  const count = { width: MARKER_WIDTH, icon: 'flag', title: format.number(marker.events.length) };
+  if (!isHalving(marker.lead)) return count;
+  const crowded = markers.some(({ x }) => x !== marker.x && Math.abs(x - marker.x) < HALVING_WIDTH);
+  return { ...(crowded ? count : { width: HALVING_WIDTH, title: 'Halving' }), tone: 'gold' };
 }
 
-function labelOf({ lead, events: { length } }) {
+function labelOf(lead, others) {
   const named = `${lead.label}, ${format.date(lead.date)}`;
-  return length > 1 ? `${named}, and ${countOf(length - 1, 'more event')}` : named;
+  return others.length > 0 ? `${named}, and ${countOf(others.length, 'more event')}` : named;
 }
+
+// Unlike a badge it never wraps or grows with the text size, as its neighbours leave no room.
+const Pill = memo(function Pill({ icon, title, tone = 'brand' }) {
+  return (
+    <View className={clsx('h-5 flex-row items-center gap-0.5 rounded-full px-1.5', TINTS[tone])}>
+      {icon && <Icon name={icon} size={10} tone={tone} filled />}
+      <Text variant="caption" weight="bold" tone={tone} maxFontSizeMultiplier={1}>
+        {title}
+      </Text>
+    </View>
+  );
+});
 
 export const MarkerButtons = memo(function MarkerButtons({ markers, onOpen }) {
   return markers.map((marker, place) => {
-    const badge = badgeOf(marker);
-    const width = badge.title === 'Halving' ? HALVING_WIDTH : MARKER_SIZE;
+    const { x, lead, events } = marker;
+    const others = events.filter((event) => event !== lead);
+    const { width, ...pill } = lookOf(marker, markers);
     return (
       <Touchable
         key={place}
-        label={labelOf(marker)}
-        className="absolute h-11 items-center pt-0.5"
-        style={{ width, left: Math.max(marker.x - width / 2, -12) }}
-        onPress={() => onOpen(marker.events)}
+        label={labelOf(lead, others)}
+        className="absolute h-11 items-center pt-1"
+        style={{ width, left: Math.max(x - width / 2, -10) }}
+        onPress={() => onOpen([lead, ...others])}
       >
-        <Badge {...badge} />
+        <Pill {...pill} />
       </Touchable>
     );
   });

@@ -43,10 +43,10 @@ export function PricePanel({ plot }) {
         ticks={valueTicks(y, Math.max(2, Math.floor(panels.price.bottom / TICK_SPACING)))}
         formatValue={tickText}
       />
-      <Candles plot={plot} />
       {averages.map((average) => (
         <LineMark key={average.tone} {...average} x={x} y={y} width={1.5} />
       ))}
+      <Candles plot={plot} />
       {latestShows && (
         <>
           <RuleMark from={[0, latestY]} to={[plotWidth, latestY]} tone="brand" dashed />

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { format } from '@/utils/format';
 
-import { priceText } from './figures';
+import { priceText, shortNumber } from './figures';
 import { AVERAGES } from './plot';
 
 const toneOf = (change) => (change < 0 ? 'down' : 'up');
@@ -38,7 +38,7 @@ export const CandleReadout = memo(function CandleReadout({ chart, overlays, inde
           {format.percent(percentChange(o, c), { signed: true })}
         </Reading>
       </View>
-      <Reading title="V">{v < 10_000 ? format.number(v) : format.compact(v)}</Reading>
+      <Reading title="V">{shortNumber(v)}</Reading>
       {AVERAGES.filter(({ name }) => overlays[name]).map(({ name, title, textTone }) => (
         <Reading key={name} title={title} tone={textTone}>
           {priceText(chart.indicators[name][index])}

@@ -16,6 +16,9 @@ export function priceText(value, { round, signed } = {}) {
   return `${format.number(value / MILLION, places(Math.max(0, 10 - Math.floor(Math.log10(size)))))}M`;
 }
 
+export const shortNumber = (value) =>
+  value < 10_000 ? format.number(value) : format.compact(value);
+
 export const candleTime = (time, interval) =>
   INTERVAL_MS[interval] < DAY_MS
     ? `${format.date(time, 'dayAndTime', { utc: true })} UTC`

@@ -14,7 +14,7 @@ const KINDS = {
   failure: { title: 'Failure', tone: 'down' },
 };
 
-/** The stories behind a marker, oldest first. */
+/** The stories behind a marker. */
 export function EventSheet({ events, onClose }) {
   return (
     <Sheet

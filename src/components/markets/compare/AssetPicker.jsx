@@ -25,11 +25,14 @@ export function AssetPicker({ assets, chosen, onToggle }) {
           />
         ))}
       </ChipRow>
-      <Text variant="caption">
-        {atFreeLimit
-          ? `Remove this one to pick another. Premium compares ${TIERS.premium.comparisonAssets} at once.`
-          : 'Pick an asset to draw it beside Bitcoin.'}
-      </Text>
+      {chosen.length === 0 && (
+        <Text variant="caption">Pick an asset to draw it beside Bitcoin.</Text>
+      )}
+      {atFreeLimit && (
+        <Text variant="caption">
+          Remove it to pick another. Premium compares {TIERS.premium.comparisonAssets} at once.
+        </Text>
+      )}
     </View>
   );
 }

@@ -2,9 +2,11 @@ import { RANGE_DAYS } from '@satlight/core/candles';
 import { percentChange } from '@satlight/core/quote';
 import { lastDateOf } from '@satlight/core/series';
 import { shiftDate } from '@satlight/core/time';
+import { mean } from 'd3-array';
 import { useMemo, useState } from 'react';
 
-import { Sparkline } from '@/components/charts';
+import { Legend, LineChart } from '@/components/charts';
+import { shortNumber } from '@/components/charts/candles/figures';
 import { ChangeBadge } from '@/components/ui';
 import { format } from '@/utils/format';
 
@@ -15,15 +17,30 @@ import { MetricCard } from './MetricCard';
 
 const RANGES = ['1W', '1M', '1Y'];
 
+const LEGEND = [
+  { title: 'Daily', tone: 'brandLine' },
+  { title: '7-day average', tone: 'brand' },
+];
+
+// Daily figures swing by a tenth on chance alone, so the trend and the change use a week's average.
+const weekAverages = (values) =>
+  values.map((_, day) => mean(values.slice(Math.max(0, day - 6), day + 1)));
+
 function recentPart(history, range) {
-  const values = history.values.slice(-RANGE_DAYS[range] - 1);
+  const [daily, averages] = [history.values, weekAverages(history.values)].map((values) =>
+    values.slice(-RANGE_DAYS[range] - 1),
+  );
   const end = lastDateOf(history);
-  const start = shiftDate(end, 1 - values.length);
+  const start = shiftDate(end, 1 - daily.length);
   return {
     start,
-    values,
+    daily,
+    series: [
+      { values: daily, tone: 'brandLine', width: 1 },
+      { values: averages, endDot: true },
+    ],
     xLabels: dateLabels(start, end),
-    change: percentChange(values[0], values.at(-1)),
+    change: percentChange(averages[0], averages.at(-1)),
   };
 }
 
@@ -34,26 +51,27 @@ export function HistoryCard({ latest, history, write, ...card }) {
   const shown = useMemo(() => history && recentPart(history, range), [history, range]);
   if (!shown) return <MetricCard {...card} figure={latest && write(latest)} />;
 
-  const { start, values, xLabels, change } = shown;
+  const { start, daily, series, xLabels, change } = shown;
   const reading =
     index === null
       ? {
           figure: write(latest),
           badge: <ChangeBadge change={change} title={`${returnText(change)} ${range}`} />,
         }
-      : { figure: write(values[index]), note: format.date(shiftDate(start, index)) };
+      : { figure: write(daily[index]), note: format.date(shiftDate(start, index)) };
 
   return (
     <MetricCard {...card} {...reading}>
-      <Sparkline
+      <LineChart
         label={`${card.title}, ${returnText(change)} since ${format.date(start)}`}
         height={140}
-        values={values}
+        series={series}
         xLabels={xLabels}
-        formatValue={format.compact}
+        formatValue={shortNumber}
         activeIndex={index}
         onScrub={setIndex}
       />
+      <Legend items={LEGEND} />
       <RangePicker
         label={`${card.title} range`}
         ranges={RANGES}

@@ -22,7 +22,7 @@ function FeeCard({ rate, ...card }) {
     <MetricCard
       {...card}
       title="Median fee"
-      figure={rate === null ? null : `${format.number(rate, { maxDecimals: 1 })} sat/vB`}
+      figure={rate === null ? null : `${format.number(rate, { maxDecimals: 2 })} sat/vB`}
       meaning={`The going price of room in a block. A typical payment takes ${TYPICAL_PAYMENT_VBYTES} vB, whatever amount it sends.`}
     >
       <StatRow>
