@@ -74,7 +74,6 @@ test('a free user’s day with the assistant', async (t) => {
     await page.getByRole('button', { name: 'Scam help' }).click();
     await page.getByRole('button', { name: 'I’ve been scammed' }).click();
     await page.getByRole('dialog', { name: 'After a scam' }).getByLabel('Close').click();
-    await page.getByRole('dialog', { name: 'Scam help' }).getByLabel('Close').click();
 
     await chat.ask('Wallet support messaged me and wants my recovery phrase');
     await chat.answers.first().getByText(/scam/i).first().waitFor();

@@ -1,3 +1,5 @@
+import { sliceKey } from './savedState.js';
+
 /** The Assistant screen's parts, and the ways a user works it. */
 export function assistantOn(page) {
   const field = page.getByRole('textbox', { name: 'Ask about Bitcoin' });
@@ -10,6 +12,11 @@ export function assistantOn(page) {
     retry: page.getByRole('button', { name: 'failed – retry' }),
     seesLeft: (count) =>
       page.getByText(new RegExp(`^${count} of 10 messages left today`)).waitFor(),
+    hasSaved: (status) =>
+      page.waitForFunction(
+        ([key, wanted]) => JSON.parse(localStorage.getItem(key)).messages.at(-1).status === wanted,
+        [sliceKey('chat'), status],
+      ),
     async ask(question) {
       await field.fill(question);
       await button('Send').click();

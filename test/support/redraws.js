@@ -52,6 +52,7 @@ export async function workPerChunk(page, server, chunkCount) {
   const reply = await server.next();
   await reply.start();
   await show(reply, 'First');
+  await chat.hasSaved('streaming');
 
   const chunks = [];
   for (let n = 1; n < chunkCount; n++) {
@@ -61,9 +62,6 @@ export async function workPerChunk(page, server, chunkCount) {
   }
 
   reply.done();
-  await page.waitForFunction(
-    (key) => !localStorage.getItem(key).includes('"streaming"'),
-    sliceKey('chat'),
-  );
+  await chat.hasSaved('done');
   return { chunks, whole: await since(atStart) };
 }

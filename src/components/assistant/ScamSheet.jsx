@@ -1,7 +1,5 @@
-import { useState } from 'react';
-
 import { DefinitionSheet } from '@/components/reading/DefinitionSheet';
-import { Resource, Row, RowGroup, SectionTitle, Sheet } from '@/components/ui';
+import { Resource, Row, RowGroup, SectionTitle } from '@/components/ui';
 import { useGlossary } from '@/hooks/useGlossary';
 
 const FIRST_STEPS = [
@@ -24,15 +22,14 @@ const FIRST_STEPS = [
 
 const isListedScam = ({ id, scam }) => scam && !FIRST_STEPS.some((step) => step.id === id);
 
-export function ScamSheet({ onClose }) {
+function ScamList({ onOpen }) {
   const glossary = useGlossary();
-  const [topicId, setTopicId] = useState(null);
 
   return (
-    <Sheet tall title="Scam help" onClose={onClose}>
+    <>
       <RowGroup>
         {FIRST_STEPS.map(({ id, ...row }) => (
-          <Row key={id} {...row} onPress={() => setTopicId(id)} />
+          <Row key={id} {...row} onPress={() => onOpen(id)} />
         ))}
       </RowGroup>
       <SectionTitle title="Common scams" />
@@ -40,14 +37,19 @@ export function ScamSheet({ onClose }) {
         {({ items }) => (
           <RowGroup>
             {items.filter(isListedScam).map(({ id, title, definition }) => (
-              <Row key={id} title={title} detail={definition} onPress={() => setTopicId(id)} />
+              <Row key={id} title={title} detail={definition} onPress={() => onOpen(id)} />
             ))}
           </RowGroup>
         )}
       </Resource>
-      {topicId && (
-        <DefinitionSheet topicId={topicId} onClose={() => setTopicId(null)} onLeave={onClose} />
-      )}
-    </Sheet>
+    </>
+  );
+}
+
+export function ScamSheet({ onClose }) {
+  return (
+    <DefinitionSheet title="Scam help" onClose={onClose}>
+      {(openTopic) => <ScamList onOpen={openTopic} />}
+    </DefinitionSheet>
   );
 }

@@ -66,27 +66,27 @@ function Definition({ topic, related, onOpen }) {
 }
 
 /**
- * A topic at the user's level. Its own terms open in the same sheet, with a way back. `onLeave`
- * runs in place of `onClose` when it leads to another screen.
+ * A topic at the user's level. Its own terms open in the same sheet, with a way back. Without a
+ * `topicId` it starts on a list: `children(openTopic)`, under `title`.
  */
-export function DefinitionSheet({ topicId, onClose, onLeave = onClose }) {
+export function DefinitionSheet({ topicId, title = 'Definition', onClose, children }) {
   const glossary = useGlossary();
   const [trail, setTrail] = useState([topicId]);
   const find = (id) => glossary.data?.items.find((item) => item.id === id);
-  const [topic, previous] = [find(trail.at(-1)), find(trail.at(-2))];
+  const topic = find(trail.at(-1));
+  const openTopic = (id) => setTrail([...trail, id]);
 
   function open(target) {
-    if (target.topicId) return setTrail([...trail, target.topicId]);
-    onLeave();
+    if (target.topicId) return openTopic(target.topicId);
+    onClose();
     return openRoute(target.route);
   }
 
-  const footer = (
+  const footer = trail.at(-1) && (
     <View className="flex-row gap-2 pt-2">
-      {previous && (
+      {trail.length > 1 && (
         <Button
           title="Back"
-          label={`Back to ${previous.title}`}
           icon="chevron-back"
           variant="quiet"
           onPress={() => setTrail(trail.slice(0, -1))}
@@ -98,32 +98,31 @@ export function DefinitionSheet({ topicId, onClose, onLeave = onClose }) {
           about={{ kind: 'topic', id: topic.id }}
           question={topic.question}
           className="flex-1"
-          onAsk={onLeave}
+          onAsk={onClose}
         />
       )}
     </View>
   );
 
   return (
-    <Sheet
-      title={topic?.title ?? 'Definition'}
-      scrollKey={trail.length}
-      footer={footer}
-      onClose={onClose}
-    >
-      <Resource bare ownAsOf of={glossary} what="the definition" skeleton={SKELETON}>
-        {() =>
-          topic ? (
-            <Definition
-              topic={topic}
-              related={topic.related.map(find).filter(Boolean)}
-              onOpen={open}
-            />
-          ) : (
-            <Text tone="soft">Satlight has no definition of this term yet.</Text>
-          )
-        }
-      </Resource>
+    <Sheet title={topic?.title ?? title} scrollKey={trail.length} footer={footer} onClose={onClose}>
+      {trail.at(-1) ? (
+        <Resource bare ownAsOf of={glossary} what="the definition" skeleton={SKELETON}>
+          {() =>
+            topic ? (
+              <Definition
+                topic={topic}
+                related={topic.related.map(find).filter(Boolean)}
+                onOpen={open}
+              />
+            ) : (
+              <Text tone="soft">Satlight has no definition of this term yet.</Text>
+            )
+          }
+        </Resource>
+      ) : (
+        children(openTopic)
+      )}
     </Sheet>
   );
 }

@@ -46,7 +46,8 @@ function Source({ source, onOpenStory }) {
 }
 
 export const Answer = memo(function Answer({ answer }) {
-  const { status, figures = [], sources = [], portfolioCard } = answer;
+  const { status, text, figures = [], sources = [], portfolioCard } = answer;
+  const unlinked = sources.filter(({ id }) => !text.includes(`(story:${id})`));
   const Ending = isDelivered(answer) ? AnswerFooter : RetryRow;
 
   return (
@@ -63,9 +64,9 @@ export const Answer = memo(function Answer({ answer }) {
         <FigureCard key={index} {...figure} />
       ))}
       {portfolioCard && <PortfolioCard />}
-      {sources.length > 0 && (
+      {unlinked.length > 0 && (
         <View className="-mb-3 -mt-2">
-          {sources.map((source, index) => (
+          {unlinked.map((source, index) => (
             <Source key={index} source={source} onOpenStory={openStory} />
           ))}
         </View>

@@ -62,8 +62,8 @@ export function AnswerFooter({ answer }) {
   const origin = [status === 'stopped' && 'Stopped', LEVEL_DETAILS[level].title, ENGINES[engine]];
 
   return (
-    <View className="-mb-2 -mr-2.5 flex-row items-center">
-      <View className="flex-1">
+    <View className="-mb-2 -mr-2.5 flex-row flex-wrap items-center justify-end">
+      <View className="max-w-full grow">
         <Text variant="caption" weight="bold">
           {origin.filter(Boolean).join(' · ')}
         </Text>
@@ -73,9 +73,11 @@ export function AnswerFooter({ answer }) {
             : 'No live price was available'}
         </Text>
       </View>
-      <ReadAloudButton text={text} />
-      <CopyButton text={text} />
-      <ReportButton answer={answer} />
+      <View className="flex-row">
+        <ReadAloudButton text={text} />
+        <CopyButton text={text} />
+        <ReportButton answer={answer} />
+      </View>
     </View>
   );
 }

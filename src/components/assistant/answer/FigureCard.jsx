@@ -24,7 +24,7 @@ export function FigureCard({ label, value, series, screen }) {
           {value}
         </Text>
       </View>
-      <View className="min-w-10 flex-1">
+      <View className="ml-auto min-w-10 max-w-72 flex-1">
         {series.length > 1 && (
           <Sparkline values={series} height={46} label={`${trend} over the period shown`} />
         )}

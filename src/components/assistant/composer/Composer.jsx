@@ -14,16 +14,16 @@ import { SecretSheet } from './SecretSheet';
 const FEW_LEFT = 10;
 
 function SmallPrint() {
-  const { left, limit } = useAllowance();
+  const { left, limit, isFree } = useAllowance();
   return (
-    <Text variant="caption" className="text-center">
-      {left <= FEW_LEFT && (
+    <View className="flex-row flex-wrap justify-center gap-x-2">
+      {(isFree || left <= FEW_LEFT) && (
         <Text variant="caption" weight="heavy">
-          {left} of {limit} messages left today ·{' '}
+          {left} of {limit} messages left today
         </Text>
       )}
-      Education, not financial advice
-    </Text>
+      <Text variant="caption">Education, not financial advice</Text>
+    </View>
   );
 }
 

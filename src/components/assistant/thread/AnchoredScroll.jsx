@@ -1,18 +1,40 @@
-import { createContext, useContext, useImperativeHandle, useRef } from 'react';
+import { createContext, useContext, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
+
+import { Appear, IconButton } from '@/components/ui';
+import { useTheme } from '@/theme/useTheme';
+
+const NEAR_END = 24;
+const FLOATING = { position: 'absolute', bottom: 8, alignSelf: 'center' };
 
 /** `{ id, ref }` of the message whose top should stay on the screen. */
 export const AnchorContext = createContext(null);
+
+function ToEndButton({ onPress }) {
+  const { shadows } = useTheme();
+  return (
+    <Appear style={FLOATING}>
+      <IconButton
+        icon="arrow-down"
+        label="Go to the end"
+        tone="brand"
+        style={{ boxShadow: shadows.floating }}
+        onPress={onPress}
+      />
+    </Appear>
+  );
+}
 
 /**
  * The thread's scroll view. A chat list sticks to its end, which would push the first sentence of
  * a long answer out of sight. This holds the anchor in view until the user takes over.
  */
-export function AnchoredScroll({ ref, onLayout, onContentSizeChange, ...props }) {
+export function AnchoredScroll({ ref, onLayout, onContentSizeChange, onScroll, ...props }) {
   const { id: anchorId, ref: anchor } = useContext(AnchorContext);
   const scroll = useRef(null);
   const height = useRef(0);
   const releasedId = useRef(null);
+  const [atEnd, setAtEnd] = useState(true);
   useImperativeHandle(ref, () => scroll.current);
 
   function holdAnchor() {
@@ -25,22 +47,34 @@ export function AnchoredScroll({ ref, onLayout, onContentSizeChange, ...props })
 
   const release = () => (releasedId.current = anchorId);
 
+  function goToEnd() {
+    release();
+    scroll.current.scrollTo({ y: 0 });
+  }
+
   return (
-    <ScrollView
-      {...props}
-      ref={scroll}
-      onTouchMove={release}
-      onScrollEndDrag={release}
-      onWheel={release}
-      onLayout={(event) => {
-        onLayout(event);
-        height.current = event.nativeEvent.layout.height;
-        holdAnchor();
-      }}
-      onContentSizeChange={(...size) => {
-        onContentSizeChange(...size);
-        holdAnchor();
-      }}
-    />
+    <>
+      <ScrollView
+        {...props}
+        ref={scroll}
+        onTouchMove={release}
+        onScrollEndDrag={release}
+        onWheel={release}
+        onScroll={(event) => {
+          onScroll(event);
+          setAtEnd(event.nativeEvent.contentOffset.y < NEAR_END);
+        }}
+        onLayout={(event) => {
+          onLayout(event);
+          height.current = event.nativeEvent.layout.height;
+          holdAnchor();
+        }}
+        onContentSizeChange={(...size) => {
+          onContentSizeChange(...size);
+          holdAnchor();
+        }}
+      />
+      {!atEnd && <ToEndButton onPress={goToEnd} />}
+    </>
   );
 }
