@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '@satlight/core/time';
+
 export const readPicked = ({ file }) => file.text();
 
 export const releasePicked = ({ uri }) => URL.revokeObjectURL(uri);
@@ -5,5 +7,6 @@ export const releasePicked = ({ uri }) => URL.revokeObjectURL(uri);
 export async function offerFile({ name, text, mimeType }) {
   const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
-  URL.revokeObjectURL(href);
+  // Safari reads the file only after it has asked the user.
+  setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
 }

@@ -83,7 +83,7 @@ test('10,000 transactions fit one Android row and come back after a restart', as
   const trades = manyTrades(10_000);
   await store.dispatch(changeLedger({ put: trades }));
   const row = await AsyncStorage.getItem('satlight:live:state:ledger');
-  expect(Buffer.byteLength(row)).toBeLessThan(2_000_000);
+  expect(new TextEncoder().encode(row).length).toBeLessThan(2_000_000);
 
   ({ store } = await openStore());
   expect(store.getState().ledger.transactions).toEqual(trades);

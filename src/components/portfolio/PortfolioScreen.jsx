@@ -7,6 +7,7 @@ import { Appear, Button, Divider, EmptyState, IconButton, SectionTitle } from '@
 import { exportCsv } from '@/domain/csv/layouts/satlight';
 import { inLedgerOrder } from '@/domain/ledger/holdings';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
+import { useCramped } from '@/hooks/portfolio/useCramped';
 import { useFileOffer } from '@/hooks/portfolio/useFileOffer';
 import { useTransactions } from '@/hooks/portfolio/useLedger';
 import { usePortfolio } from '@/hooks/portfolio/usePortfolio';
@@ -78,6 +79,7 @@ function NothingYet() {
 
 function Actions() {
   const { hidden, toggle } = useAmounts();
+  const cramped = useCramped();
   return (
     <>
       <IconButton
@@ -85,9 +87,13 @@ function Actions() {
         label={hidden ? 'Show amounts' : 'Hide amounts'}
         onPress={toggle}
       />
-      <View className="overflow-hidden rounded-full">
-        <Button title="Add" icon="add" size="small" onPress={addTransaction} />
-      </View>
+      {cramped ? (
+        <IconButton icon="add" label="Add" variant="primary" onPress={addTransaction} />
+      ) : (
+        <View className="overflow-hidden rounded-full">
+          <Button title="Add" icon="add" size="small" onPress={addTransaction} />
+        </View>
+      )}
     </>
   );
 }

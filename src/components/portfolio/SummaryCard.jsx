@@ -22,11 +22,12 @@ import { ProfitBadge } from './ProfitBadge';
 import { ValueChart, ValueLegend } from './ValueChart';
 
 const CHART_HEIGHT = 120;
+const LONG_FIGURE = 12;
 const PERIODS = { '1W': 'past week', '1M': 'past month', '1Y': 'past year', ALL: 'all time' };
 const RANGES = Object.keys(PERIODS).map((value) => ({ value, title: value }));
 
 /** The holdings and their value: now, or on the day under the crosshair. */
-function Headline({ figures, date, quote }) {
+function Headline({ figures, date, quote, long }) {
   const { btc, money } = useAmounts();
 
   return (
@@ -46,7 +47,7 @@ function Headline({ figures, date, quote }) {
       {quote.status === 'loading' ? (
         <Skeleton className="h-11 w-44" />
       ) : (
-        <Text variant={figures.value < 1e8 ? 'display' : 'title'} figure>
+        <Text variant={long ? 'title' : 'display'} figure>
           {money(figures.value, figures.currency)}
         </Text>
       )}
@@ -86,7 +87,12 @@ export function SummaryCard({ portfolio }) {
 
   return (
     <Card className="gap-3">
-      <Headline figures={{ ...figures, ...point }} date={point?.date} quote={quote} />
+      <Headline
+        figures={{ ...figures, ...point }}
+        date={point?.date}
+        quote={quote}
+        long={text.value.length > LONG_FIGURE}
+      />
       <Resource
         bare
         ownAsOf

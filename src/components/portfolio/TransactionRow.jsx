@@ -1,6 +1,7 @@
 import { Row, Text } from '@/components/ui';
 import { totalOf } from '@/domain/ledger/exact';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
+import { useCramped } from '@/hooks/portfolio/useCramped';
 import { format } from '@/utils/format';
 
 const TYPES = {
@@ -13,13 +14,14 @@ const TYPES = {
 export function TransactionRow({ transaction, ...row }) {
   const { type, date, sats, price, currency, note } = transaction;
   const amounts = useAmounts();
+  const cramped = useCramped();
   const isGift = type === 'buy' && price === 0;
   const { verb, ...mark } = TYPES[isGift ? 'gift' : type];
   const facts = `${format.date(date)} · ${isGift ? 'a gift' : `at\u00a0${format.money(price, currency)}`}`;
 
   return (
     <Row
-      {...mark}
+      {...(!cramped && mark)}
       title={`${verb} ${amounts.btc(sats)}`}
       detail={note && !amounts.hidden ? `${facts}\n${note}` : facts}
       trailing={

@@ -3,13 +3,17 @@ import Papa from 'papaparse';
 import { columnName, fieldsOf } from './columns.js';
 import { problemAt } from './ImportProblem.js';
 
+const LARGE_FIGURES = ['btc', 'price', 'total', 'value'];
+
 /** A spare separator at a row's end is harmless, unless an unquoted `60,000` pushed it there. */
-function overflows(cells, width) {
-  if (cells.length <= width) return false;
-  const splitNumber = cells.some(
-    (cell, at) => /^\D?\d{1,3}$/.test(cell) && /^\d{3}(\.\d+)?$/.test(cells[at + 1]),
+function overflows(cells, { names, columns }) {
+  if (cells.length <= names.length) return false;
+  const isSplit = ({ index }) =>
+    /^\D*\d{1,3},\d{3}(\.\d+)?$/.test(cells.slice(index, index + 2).join());
+  return (
+    cells.slice(names.length).some(Boolean) ||
+    LARGE_FIGURES.some((field) => columns.get(field)?.some(isSplit))
   );
-  return splitNumber || cells.slice(width).some(Boolean);
 }
 
 const isHeading = (cells, names) =>
@@ -20,7 +24,7 @@ const rowOf = (cells, line, { names, columns }) =>
   Object.assign(fieldsOf(cells, columns), {
     line,
     isHeading: isHeading(cells, names),
-    overflows: overflows(cells, names.length),
+    overflows: overflows(cells, { names, columns }),
     cell: (name) => cells[names.indexOf(columnName(name))],
   });
 

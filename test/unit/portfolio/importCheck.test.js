@@ -44,3 +44,9 @@ test('every reference sample gives its expected result', needsReference, async (
     key === 'price' || key === 'fee' ? Number(value.toFixed(2)) : value;
   assert.deepEqual(JSON.parse(JSON.stringify(results, toCents)), expected);
 });
+
+test('a sample reads the same as Windows saves it', needsReference, async () => {
+  const text = readReference('imports', 'kraken-trades.csv').replace(/\r?\n/g, '\r\n');
+  const { transactions, skipped } = await check(fileOf(`\uFEFF${text}`));
+  assert.deepEqual([transactions.length, skipped], [3, 2]);
+});

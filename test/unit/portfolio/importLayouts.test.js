@@ -59,7 +59,7 @@ const FILES = {
       'Time (UTC),Status,Transaction Type,Amount EUR,Fee EUR,Amount BTC,Exchange Rate',
       'Jan 07 2025 08:00:00,Completed,Purchase,-91,1,0.001,',
       'Jan 08 2025 08:00:00,Completed,Purchase,-85,,,',
-      'Jan 09 2025 08:00:00,Completed,Purchase,,,0.001,85000',
+      'Jan 09 2025 08:00:00,Completed,Purchase,0.00,,0.001,85000',
       'Jan 10 2025 08:00:00,Completed,Sale,94,1,-0.001,',
     ],
     [

@@ -142,7 +142,7 @@ test('a stray quote or comma is refused, since it would shift or swallow cells',
   assert.equal(outcome([`${HEADER},Note`, '2024-03-05,1,1,"open', '2024-03-06,1,1,']), 'line 2');
   assert.equal(outcome([HEADER, '2024-03-05,0.01,60,000']), 'line 2');
   assert.equal(outcome([`${HEADER},Note`, '2024-03-05,0.01,60,000,']), 'line 2');
-  assert.deepEqual(outcome([HEADER, '2024-03-05,0.01,60000,']), ONE_BUY);
+  assert.deepEqual(outcome([`${HEADER},Fee,Total`, '2024-03-05,0.01,60000,0,600,']), ONE_BUY);
 });
 
 test('a file of something else names the columns that it lacks', () => {

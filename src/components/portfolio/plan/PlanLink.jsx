@@ -2,6 +2,7 @@ import { Button, Card, Row } from '@/components/ui';
 import { markOf } from '@/domain/plan/adherence';
 import { statusOf } from '@/domain/plan/plan';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
+import { useCramped } from '@/hooks/portfolio/useCramped';
 import { usePlanProgress, usePlans } from '@/hooks/portfolio/usePlans';
 import { useToday } from '@/hooks/useClock';
 import { format } from '@/utils/format';
@@ -19,6 +20,7 @@ function standing(plan, { adherencePct }, today) {
 function CurrentPlan({ plan }) {
   const progress = usePlanProgress(plan);
   const { dollars } = useAmounts();
+  const cramped = useCramped();
   const today = useToday();
   const due = markOf(plan, progress.loggedDays, today, today) === 'due';
 
@@ -26,6 +28,7 @@ function CurrentPlan({ plan }) {
     <>
       <Row
         {...ROW}
+        icon={cramped && due ? undefined : ROW.icon}
         title={`Daily plan · ${dollars(plan.dailyUsd)}`}
         detail={standing(plan, progress, today)}
         trailing={due ? false : undefined}

@@ -20,13 +20,14 @@ export const strike = {
     const type = tradeType(kind);
     if (!isFinished(status)) return skip('unfinished');
     if (!type) return skipKind(kind, isNonZero(btc));
-    // A target order has one row when it is placed, with no BTC, and another when it fills.
+    // A target order has one row when it is placed, with no BTC, and one when it fills, with no money.
     if (isBlank(btc)) return skip('unfinished');
 
     const fees = [
       { amount: fee, asset: units.fee },
       { amount: btcFee, asset: 'BTC' },
     ];
-    return { type, currency: units.value, btc, value, price, fees, feeInValue: true };
+    const paid = /^[-0.,]+$/.test(value) ? '' : value;
+    return { type, currency: units.value, btc, value: paid, price, fees, feeInValue: true };
   },
 };
