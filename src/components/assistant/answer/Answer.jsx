@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { Linking, View } from 'react-native';
+import { View } from 'react-native';
 
 import { PortfolioCard } from '@/components/portfolio/PortfolioCard';
 import { Markdown } from '@/components/reading/Markdown';
@@ -10,6 +10,7 @@ import { isDelivered } from '@/domain/assistant/thread';
 import { lessonRoute } from '@/domain/reading/links';
 import { closeUnfinished } from '@/domain/reading/unfinished';
 import { useLiveText } from '@/hooks/assistant/useLiveText';
+import { useOpenStory } from '@/hooks/news/useOpenStory';
 
 import { AnswerFooter } from './AnswerFooter';
 import { FigureCard } from './FigureCard';
@@ -17,8 +18,6 @@ import { RetryRow } from './RetryRow';
 import { TypingDots } from './TypingDots';
 
 const TAIL = { borderBottomLeftRadius: 6 };
-
-const openStory = ({ url }) => /^https?:/.test(url) && Linking.openURL(url);
 
 function AnswerText({ answer: { id, status, text, sources = [] }, onOpenStory }) {
   const arriving = useLiveText(id);
@@ -47,6 +46,7 @@ function Source({ source, onOpenStory }) {
 
 export const Answer = memo(function Answer({ answer }) {
   const { status, text, figures = [], sources = [], portfolioCard } = answer;
+  const openStory = useOpenStory();
   const unlinked = sources.filter(({ id }) => !text.includes(`(story:${id})`));
   const Ending = isDelivered(answer) ? AnswerFooter : RetryRow;
 

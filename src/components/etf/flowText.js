@@ -1,0 +1,6 @@
+import { format } from '@/utils/format';
+import { toneOf } from '@/utils/portfolioText';
+
+export const flowText = (btc) => `${format.number(btc, { signed: true })} BTC`;
+
+export const flowTone = (btc) => toneOf(Math.round(btc));
