@@ -11,11 +11,12 @@ export const BACKEND_PORT_NAMES = [...EMULATORS, 'simulator'];
  * simulator; with 'live' it serves only the fakes. The settings in `env` win over the fakes' own.
  */
 export async function startBackend({ dataSpace, webOrigins, dataDir, env, ...options }) {
-  const { ports, log, host = LOOPBACK, publicHost = LOOPBACK } = options;
+  const { ports, savedDataDir, log, host = LOOPBACK, publicHost = LOOPBACK } = options;
   const simulator = await startSimulator({
     host,
     port: ports.simulator,
     feeds: dataSpace === 'demo' && { feedCache: createFeedCache(options), dataDir, publicHost },
+    savedFile: savedDataDir && `${savedDataDir}-fakes.json`,
     webOrigins,
     log,
   });

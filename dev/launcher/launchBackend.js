@@ -56,5 +56,5 @@ export function launchDemoBackend(options) {
   const { FEEDS_URL, ...env } = process.env;
   // The last run's controls or data files may have left another history behind.
   const beforeWarmUp = ({ simulatorUrl }) => runControl(simulatorUrl, 'forgetFeeds', []);
-  return launch({ ...options, dataSpace: 'demo', env, beforeWarmUp });
+  return launch({ ...options, dataSpace: 'demo', memorySeconds: 1, env, beforeWarmUp });
 }

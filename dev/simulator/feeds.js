@@ -22,8 +22,7 @@ export function createSimulatedFeeds({ clock, feedCache, dataDir, publicHost }) 
 
   return {
     routes,
-    // With nothing kept in a worker's memory, a control only has to change Firestore.
-    env: { ...clock.env, FEED_MEMORY_SECONDS: '0' },
+    env: { ...clock.env, ...feedCache.env },
     controls: {
       ...feedControls({ market, newsroom, gates, feedCache }),
       ...serverControls({ clock, feedCache }),
