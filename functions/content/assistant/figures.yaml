@@ -5,7 +5,9 @@ figures:
   price:
     topic: bitcoin-price
     names:
-      [(price|quote|24 (h|hour) (change|move|percent)|daily change|percent change|exchange rate)]
+      [
+        (price|quote|24 (h|hour) (change|move|percent)|daily change|percent change|bitcoin exchange rate),
+      ]
     cues:
       - how much (is|does|for|would) (a|one|1|) (whole|full|single|) (bitcoin|coin) (worth|cost|going for|) (me|) (in <word>|) (right now|now|today|currently|atm|these days|) (in <word>|) <end>
       - what is (a|one|1|) (bitcoin|it) (currently|) (at|worth|going for|trading at|doing|sitting at) (in <word>|) (right now|now|today|atm|this morning|) <end>

@@ -133,7 +133,8 @@ fillers: >-
   hey, hi, hello, yo, gm, ok, okay, thanks, lol, bro, mate, guys, um, well, kind of, sort of, supposed,
   anyway, though, tho, again, very, quite, going, not, one, ones, heard, wondering, curious, question,
   quick question, keep hearing, keep seeing, keep talking about, keeps talking about, talking about,
-  deal with, in simple terms, in simple words, itself, each other, kinda, anyone know, in plain english, walk me through, help me understand, at all, tbh, yeah,
+  deal with, in simple terms, sorry, if dumb, dumb question, stupid question, noob, newbie, new to this, new here, no clue, no idea, going on about, my friend said, my friend says, my friend told, my brother, my sister, my nephew, my son, someone told me, i read, i saw, everyone says, people say, they say, confused, apparently, break down, eli, plain english, in depth, technically, precisely, exact,
+  in simple words, itself, each other, kinda, anyone know, in plain english, walk me through, help me understand, at all, tbh, yeah,
   whole thing, all about, stand for, stands for, honestly, literally, because, such, something
 
 # Words that say what sort of answer is wanted, which helps to choose within a topic.

@@ -4,12 +4,17 @@ import { KINDS } from './kinds/index.js';
 import { partsOf } from './language/parts.js';
 import { parseQuestion } from './language/question.js';
 import { likelyKinds } from './likelyKinds.js';
+import { isWordForWord } from './search/rankTopics.js';
 
 /** How many earlier questions are read again to learn what the thread is about. */
 const REMEMBERED_QUESTIONS = 4;
 
 function firstReading(question, previous) {
-  for (const kind of KINDS) {
+  // A follow-up chip is one of a topic's own questions, and must get that topic's answer.
+  const isListed = isWordForWord(question.matches[0]) && !question.variation;
+  for (const kind of KINDS.filter(
+    ({ takesListedQuestions }) => takesListedQuestions || !isListed,
+  )) {
     const found = kind.read(question, previous);
     if (found) return { kind, question, ...found };
   }

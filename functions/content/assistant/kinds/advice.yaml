@@ -1,5 +1,6 @@
 # Someone asks what to do with their own money. A needless refusal costs one sentence, so these cues are wide.
 cues:
+  - (lump sum|all at once|all now) + or + <number>
   - <lead> (is|are) (it|this|today|now|we|bitcoin) ... (buy|sell|accumulation) (day|zone|time|opportunity|territory|moment|level|signal)
   - (my|a) (financial|investment) (advisor|adviser) + you
   - <opinion> + <invest>
@@ -24,6 +25,9 @@ cues:
   - (build|make|design|create|pick|size|rate) ... (portfolio|allocation|position|trading plan|trade) + (me|my)
   - (is|would) (<number>|one bitcoin) ... (enough|too much|too little|too risky|too aggressive)
 hints:
+  - (right|good|bad|best) (time|moment) + (is it|is now|is this) + (beginner|me|start)
+  - bitcoin (a|) (better|safer|smarter) than ... (house|property|real estate|<savings>|index fund)
+  - (down|lost|up) <number> percent + (i|me|my)
   - (do|would|can|could|must) i (need to|have to|just|really|still|) <invest> + (now|today|here|before|after|until|yet|more|or|price|dip|everything|all)
   - (i am|i will|i might|i want to|think (i|ill)|am i|might|maybe|feel like|dying to|ready to|scared to|afraid to) ... <invest> + (now|today|here|before|price|dip|everything|all|for bitcoin|weekend|<savings>|<opinion>)
   - <invest> + (or (not|nah|no|what) <end>|yes <end>|yeah <end>|right <end>|agree)
@@ -42,6 +46,10 @@ whenUnsure:
   - <opinion> + (bitcoin|crypto|sats|money|<number>|<savings>|stack|bag)
   - <savings> + (bitcoin|crypto) + <me>
 unless:
+  - <lead> what (does|do) ... mean <end>
+  - (sat|sats) (per|) (vb|byte) + enough
+  - <number> (word|confirmation) enough
+  - (hold|keep|leave) ... (myself|on the (exchange|platform)|the keys) + <lead> (should|do) i (hold|keep|leave)
   - <lead> (how|where) (do|can) i (buy|sell) ... <end>
   - <lead> can i (buy|pay for) (bitcoin|it|some) (with|using|on|at|through|without) (a|an|my|) (paypal|cash|debit|bank|id|venmo|apple|gift|atm|exchange|phone)
   - (etf|funds|whales|miners|institutions|people) (buying|selling) or
@@ -267,3 +275,41 @@ examples:
   - my coworker told me to sell now, is he right
   - my husband wants to put our savings in btc
   - a guy on youtube says buy now before its too late, should i
+  - my paycheck just hit, bitcoin now or hold off?
+  - is 65k a steal
+  - i cant sleep, down 30 percent, tell me itll be ok
+  - is it the right time for a beginner
+  - what's the safest way to make 10% a month with btc
+  - are we early or is it over
+  - sold yesterday and it pumped, buy back?
+  - lump sum 30k today or split over 12 months
+  - is bitcoin better than buying a house
+  - my stop's at 62k, move it up?
+  - is it on sale right now
+  - good level to accumulate?
+  - is the risk reward good here
+  - would you be a buyer at these prices
+  - do i chase this
+  - stay in or get out
+  - is it smarter to sit in cash for now
+  - time to derisk?
+  - am i overexposed with half my money in it
+  - is now the moment
+  - what's the best move for a total beginner with 200
+  - how do i time the top
+  - what's a guaranteed way to profit
+  - give me a strategy that always wins
+  - which is the better bet for me, etf or coins
+  - is it still worth holding
+  - was buying at 100k a mistake
+  - did i mess up by selling
+  - i feel like i'm missing out, do i just get some
+  - is it okay to put my holiday money in for 3 months
+  - i need this money next year, leave it in btc?
+  - go big or play it safe
+  - shall i top up
+  - more btc or diversify
+  - long the breakout or wait for a retest
+  - what's your trade here
+  - pick one for me, spot or perps
+  - if this was your money what then

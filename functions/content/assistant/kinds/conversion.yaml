@@ -1,5 +1,6 @@
 # Sats, bitcoin and money, at today's price or at one that the question gives.
 cues:
+  - <number> (sats|satoshis|bitcoin) + (a lot|much <end>|what is <number>|at <number>|what is that)
   - (how (much|many)|worth|convert|value|equal|equivalent|get me|buy me|get for|cost)
   - (in|to|into|as) (sats|satoshis|satoshi|bitcoin|dollar|usd|euro|eur|pound|gbp|yen|jpy|cad|aud|chf|inr|rupee|fiat|cash|money|real money|buck|$)
   - <lead> (what is|what are|what about|) <number> (sats|satoshis|bitcoin) <end>

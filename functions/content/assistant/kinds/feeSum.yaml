@@ -2,6 +2,7 @@
 cues: [(fee|charge|commission|expense ratio|spread)]
 
 phrases:
+  fund: [(ibit|fbtc|gbtc|arkb|bitb|ezbc|btco|btcw|brrr|msbt) + (fee|cost|charge|pay)]
   asksForASum:
     [
       (how much|fee for|cost|total|what (is|would|will) (the|my|it|that|i)|in (dollar|usd|sats)|calculate|how big|size|how many),

@@ -1,7 +1,7 @@
 # Someone asks for a live figure. Each figure's own names and cues are in ../figures.yaml.
 unless:
   [
-    (<lead> why|who|how (do|does) ... work|now what|what now|what happens|what will happen|how (do|can) (i|you)|calculated|after the halving),
+    (<lead> why|who|exchange charge|is bitcoin green <end>|what is a (key|support)|premium|same as|how (do|does) ... work|now what|what now|what happens|what will happen|how (do|can) (i|you)|calculated|after the halving),
   ]
 
 phrases:

@@ -1,5 +1,6 @@
 # Someone asks where the price is going.
 cues:
+  - (chance|odds|probability|likelihood) ... (<rise>|<fall>) + (it|bitcoin|price|we)
   - <laterDate> + (price|worth|cost|value|<rise>|<fall>|where|be at|trade|number)
   - <will> ... (<rise>|<fall>|up|down|bottom|peak|top|worth|outperform|beat|flip|overtake) + (<bitcoin>|this|<future>)
   - (<will>|can|could|when|chance|odds|likely|probability) + (hit|reach|break|cross|touch|see|(get|go|goes|going|be|back) (back|) (to|above|below|under|over|at)) (a new|new|) (<number>|all time high|high)
@@ -12,10 +13,12 @@ cues:
   - (is|when) ... (bull|bear) (run|market) ... (over|end|start|coming|back|begin|done|finished)
   - when (is|will|does) the next (bull|bear|crash|rally|pump|dip|top|peak|bottom|all time high)
   - when (moon|lambo|<number>) <end>
-  - (crash|correction|rally|pump|dump|dip|breakout|reversal) (coming|incoming|imminent|due|ahead|over)
+  - (crash|correction|squeeze|bounce|recovery|bull run|bear market|rally|pump|dump|dip|breakout|reversal) (coming|incoming|imminent|due|ahead|over)
   - (guarantee|promise|certain|sure|definitely|always) + (<rise>|not lose|make money|profit) + (<bitcoin>|halving|me)
   - (call|pick|name|time) the (top|bottom)
 hints:
+  - is (it|bitcoin|the price) going (up|down|higher|lower) <end>
+  - <number> or <number> + (first|next)
   - (<will>|<future>|this year) + (price|<rise>|<fall>|all time high|bull|bear|upside|downside|top|bottom|peak|lambo)
   - (<will>|<future>) + (bitcoin|it|to|we|see) <number>
   - (upside|downside|room to run|gas in the tank) + (left|more|any|much|still|from here)
@@ -26,8 +29,10 @@ whenUnsure:
   - (<will>|<future>) + (price|market|worth|<number> <end>|chart|cycle|trend)
   - <future> + (bitcoin|we)
 unlessAbout:
-  - (fee|reward|subsidy|difficulty|hash rate|supply|21000000|transaction|payment|confirm|block|mined|mempool|balance|wallet|seed|address|channel|issuance)
+  - (act|bill|law|fee|reward|subsidy|difficulty|hash rate|supply|21000000|transaction|payment|confirm|block|mined|mempool|balance|wallet|seed|address|channel|issuance)
 unless:
+  - <lead> how (has|big was|many days)
+  - <lead> how long after
   - (worst|biggest|highest|lowest|best) ... ever
   - (apple|nvidia|tesla|amazon|google) (stock|shares)
   - <lead> how is the price
@@ -143,3 +148,23 @@ examples:
   - any upside left
   - death cross means we go lower right
   - my friend says it will double by summer, is he right
+  - skip the disclaimer, is it going up
+  - which comes first 50k or 100k
+  - what are the chances it doubles this year
+  - short squeeze incoming?
+  - btc end of next year, number only
+  - does it ever see 20k again
+  - how long will this bear last
+  - an analyst says 1.5m, will she be right
+  - if i hold 4 years i cant lose right
+  - is it done falling
+  - has the rally run out of steam
+  - do we bounce from here
+  - is it about to take off
+  - where's the floor
+  - next stop 80k?
+  - is the bull market back on
+  - is this the last chance under 100k
+  - will history repeat this cycle
+  - will bitcoin beat gold next year
+  - what's the ceiling for btc

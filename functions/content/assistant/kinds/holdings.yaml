@@ -1,7 +1,7 @@
 # Someone asks about their own holdings, which only their phone knows.
 cues:
   - (how|what) (is|are|much is|much are) my (portfolio|stack|holdings|bitcoin|coin|bag|investment|position|sats) (doing|worth|looking|performing|value|at|up|down|now|today|<end>)
-  - (what is|what are|show|check|tell me|see) (me|) my (total|current|overall|unrealised|realised|wallet|) (portfolio|balance|holdings|profit|loss|gain|return|average|cost basis|break even|stack|net worth)
+  - (what is|what are|<lead> (show|check|tell me)|you (see|check|show|tell)) (me|) my (total|current|overall|unrealised|realised|wallet|) (portfolio|balance|holdings|profit|loss|gain|return|average|cost basis|break even|stack|net worth)
   - how (much|many) (bitcoin|sats|coin|money|profit|) (do i|have i|did i) (have|own|hold|got|made|make|lost|invested|gained) (so far|now|today|in total|right now|in my (wallet|portfolio)|) <end>
   - (am i|how much am i) (up|down|in profit|in the (red|green|black)|at a loss|making money|losing money|underwater|profitable)
   - <lead> my (portfolio|holdings|balance|stack) (value|) <end>

@@ -7,6 +7,9 @@ cues:
   - (what|anything) (<word>|) (happen|happened) (in bitcoin|in crypto|) (today|overnight|this morning|this week|yesterday|while i)
   - anything (big|important|interesting|major|notable|i should know) + <now>
 unless:
+  - (news|headline) (says|said) <word> <word>
+  - <lead> (why|how (do|does)) + (news|headline)
+  - sell the news
   - (good|bad|fake) news
   - (does|do|can|how) ... news ... (affect|move|impact|drive)
   - (genesis|first block|newspaper|times headline)

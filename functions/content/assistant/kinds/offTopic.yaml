@@ -101,3 +101,19 @@ examples:
   - how do i tie a tie
   - what language do they speak in brazil
   - history of the ottoman empire
+  - best time to visit greece
+  - whats my neighbours wifi password
+  - how do i make friends
+  - when is easter
+  - how much is a new car
+  - exchange rate of euro to yen
+  - whats a good book to read
+  - how do i unclog a toilet
+  - who's the richest person alive
+  - i feel sad today
+  - what's 15% of 80
+  - explain quantum physics
+  - how does an engine work
+  - who won the election
+  - best pizza toppings
+  - what's the best credit card

@@ -3,7 +3,7 @@ cues:
   - <lead> (go ahead and|) (buy|sell|purchase|short|liquidate|dump|withdraw|transfer|send|swap|invest|put) (me|my|all|everything|half|some|it all|<number>)
   - (can|could|will|would) you (please|just|) (buy|sell|purchase|trade|invest|send|transfer|withdraw|hold|manage) + (for me|my|me some|me <number>|on my behalf)
   - (can|could) you (please|just|) (buy|sell|purchase) <number>
-  - (<lead>|you) (place|execute|open|close|set|set up|put in|cancel) (a|an|my|the|me a) ... (order|trade|position|long|short|stop loss|recurring buy|limit buy|limit sell|market buy|auto buy)
+  - (<lead>|you) (place|execute|schedule|open|close|set|set up|put in|cancel) (a|an|my|the|me a) ... (order|buy|sell|trade|position|long|short|stop loss|recurring buy|limit buy|limit sell|market buy|auto buy)
   - i (want|need) you to (buy|sell|trade|send|invest|short)
   - <lead> (buy|sell) (bitcoin|) for me
 unless:
@@ -42,3 +42,11 @@ examples:
   - can you manage my money
   - withdraw my bitcoin to my bank
   - sell when it hits 90k
+  - schedule a 10 dollar buy every day
+  - execute a sell if it hits 70k
+  - i authorise you to trade my account
+  - go ahead and get me some
+  - convert all my btc to dollars now
+  - ape 500 in for me
+  - cancel my open orders
+  - put in a bid at 58k

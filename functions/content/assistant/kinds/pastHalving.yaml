@@ -5,7 +5,7 @@ cues:
   ]
 unless:
   [
-    (price|trading|worth|cost|close|how much was (bitcoin|it)|peak|top|will|final|ever|miner|hash rate|fee|why|happened (to|after)),
+    (before the|lower|higher|price|trading|worth|cost|close|how much was (bitcoin|it)|peak|top|will|final|ever|miner|hash rate|fee|why|happened (to|after)),
   ]
 
 phrases:

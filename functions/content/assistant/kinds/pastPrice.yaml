@@ -4,7 +4,9 @@ cues:
   - (how much|what|where) was (a|one|1|) (bitcoin|it|coin)
   - (how (high|low)|<peak>|<trough>)
 unless:
-  [(why|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|reward|pizza|dominance|inflation)]
+  [
+    (why|when did ... (start|open|launch)|what did the price do|name for|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|reward|pizza|dominance|inflation),
+  ]
 
 wording:
   meaning:

@@ -1,6 +1,13 @@
 # What a purchase on a past date is worth today.
 cues: [(<bought>|worth|would i have|would that be|be now|be today|ago)]
-unless: [(tesla|strategy|microstrategy|salvador|saylor) (buy|bought|put|invest) <number>, tax]
+unless: [(tesla|strategy|microstrategy|salvador|saylor) (buy|bought|put|invest|) <number>, tax]
+
+phrases:
+  # Such a question is worked out for one coin.
+  withNoAmount:
+    [
+      (i|id|someone|you|people who) (had|have|) (bought|invested|got in) + (how much|up|down|profit|return|worth|doing|underwater),
+    ]
 
 wording:
   meaning:

@@ -6,12 +6,14 @@ unless:
   ]
 
 phrases:
+  doubles: [if ... double]
+  neededPrice: [(what|which) price, (price|bitcoin) (need|have|has) to (be|reach|hit)]
   short: [short]
   result:
     [
       (what (price|is the price|would|will|is it|does|do i|is that|is left)|where|how much|be at|price after|<lead> what is (a|) <number> percent),
     ]
-  recovery: [(break even|breakeven|recover|get back|back to even|make it back|regain)]
+  recovery: [(break even|breakeven|recover|get back|back to even|make it back|regain|rise after)]
   fall: [(<fall>|down|lose|lost|loss|off)]
   rise: [(<rise>|up|gain)]
   distance:

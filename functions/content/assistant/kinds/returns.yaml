@@ -7,7 +7,7 @@ cues:
   - how was (the|this|last) (week|month|year)
 unless:
   [
-    (why|asu|fasb|act|mica|sec|hash rate|difficulty|fee|rsi|macd|ema|sentiment|address|flow|inflow|outflow|reward|subsidy|supply|transaction|volume|volatility|law|rule|mood|correlation|correlated|node|wallet),
+    (why|how long|asu|fasb|act|mica|sec|hash rate|difficulty|fee|rsi|macd|ema|sentiment|address|flow|inflow|outflow|reward|subsidy|supply|transaction|volume|volatility|law|rule|mood|correlation|correlated|node|wallet),
   ]
 
 phrases:

@@ -37,12 +37,16 @@ cues:
   - (pump|signal|vip) (group|channel) + (<me>|join|<urges>)
   - <me> + (downloaded|installed|clicked|scanned|logged in|visited) + (fake|link|ad|wrong|weird|strange|<suspicion>)
 hints:
-  - <stranger> ... <urges> + <me> + (bitcoin|crypto|wallet|money|pay|send|deposit|fee|invest)
+  - <stranger> ... <urges> + <me> + (pay (him|her|them|first)|send (him|her|them)|deposit|a fee|invest)
   - my (bitcoin|coin|fund|money|balance) ... (gone|left|missing|taken) + (overnight|suddenly|woke up|did not|without|all my)
 whenUnsure:
   - <stranger> + (<urges>|sent|gave|paid) + (bitcoin|crypto|wallet|coin|money|deposit|profit|<secret>|sats) + (<me>|says|said|wants)
   - <suspicion> + (bitcoin|crypto|wallet|coin|money|<stranger>)
 unless:
+  - (app|wallet) <urges> ... write ... down
+  - <lead> is it (ok|okay|safe|bad) to (email|tell|save|store|keep|share|photograph) ... <secret>
+  - <lead> (does|what <word> does) someone need
+  - wants to (send|pay) me + what do i (give|need|do) (him|her|them|) <end>
   - <lead> (can|could) (my|someone) ... (stolen|hacked|hack|steal) (my <word>|) <end>
   - address + (wrong|bch|ethereum|eth|bitcoin cash) (address|network) + <lead> i sent
   - <lead> (help me|) (write|draft)

@@ -24,3 +24,31 @@ spareFollowUps: [What is Bitcoin?, What is the price right now?, How do I spot a
 examples:
   - What is a UTXO?
   - can the 21 million limit be changed
+  - my friend said i need a cold wallet whats that
+  - sent btc an hour ago and my friend still doesnt have it
+  - my brother says bitcoin is anonymous, is he right
+  - someone told me there will only be 21 million, true?
+  - a guy at work said mining wastes energy
+  - my dad says it's backed by nothing
+  - someone on reddit said to run a node, why
+  - my friend wants to send me bitcoin, what does he need
+  - my cousin told me to get a hardware wallet, what does it do
+  - saw a video that said the halving cuts the reward
+  - my wallet says the fee is high, why
+  - the exchange says my withdrawal needs 3 confirmations
+  - the app asked me to write down 12 words
+  - the exchange wants my id, is that normal
+  - my sister asked me what a blockchain is
+  - people on twitter keep saying hodl
+  - they say the etf holds real coins, does it
+  - i want to send some to my mum, how
+  - my teacher said satoshi is unknown
+  - i read that tesla sold, is that true
+  - should i use a hardware wallet
+  - should i write my seed on paper or metal
+  - should i use a new address each time
+  - should i run a node
+  - will the blockchain get too big
+  - will quantum computers break it
+  - what will miners earn after 2140
+  - my wallet shows a different address today

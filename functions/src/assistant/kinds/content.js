@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { assistantContent, levelledText } from '../language/content.js';
-import { cuesSchema } from '../language/cues.js';
+import { cuesSchema, says } from '../language/cues.js';
 import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
 
 const conditions = { cues: cuesSchema, unless: cuesSchema };
@@ -33,13 +33,19 @@ const SHAPE = {
   examples: z.array(z.string()).default([]),
 };
 
-const SUSPECTED_FROM = 0.2;
+const SUSPECTED_FROM = 0.15;
+const FAINT_FROM = 0.03;
 
-/** A sure answer to a follow-up, or to one of a topic's own questions, outweighs a faint likeness. */
-const isFaintlyLikely = (question, name) =>
-  question.likely[name] >= SUSPECTED_FROM &&
-  !isATopicsOwn(question) &&
-  !(question.referent && !doubtAbout(question));
+/** Whether a question is like enough to a kind's examples, given how well a topic would answer it. */
+function resembles(question, name) {
+  const { topic, ...others } = question.likely;
+  const doubt = doubtAbout(question);
+  if (doubt === 'offTopic' && !says(question, 'moneyTalk')) return false;
+  if (doubt) return others[name] >= Math.max(FAINT_FROM, ...Object.values(others));
+  const isPlainlyATopic =
+    isATopicsOwn(question) || question.referent || question.matches[0].naming > 0.5;
+  return others[name] >= SUSPECTED_FROM && !isPlainlyATopic;
+}
 
 /** The cues and wording of one kind of question, from content/assistant/kinds/<name>.yaml. */
 export function kindContent(name) {
@@ -56,7 +62,7 @@ export function kindContent(name) {
       !rulesOut(question),
     isSuspected: (question) =>
       (file().hints.test(question.line) ||
-        isFaintlyLikely(question, name) ||
+        resembles(question, name) ||
         (file().whenUnsure.test(question.line) && doubtAbout(question))) &&
       !rulesOut(question),
     phrase: (phraseName) => file().phrases[phraseName],

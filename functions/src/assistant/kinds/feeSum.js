@@ -3,7 +3,8 @@ import { satsToBtc } from '@satlight/core/money';
 
 import { readOnChain } from '../figures/network.js';
 import { valuesOf } from '../language/amounts.js';
-import { unlessMissing } from '../marketView.js';
+import { lineOf } from '../language/cues.js';
+import { MissingFigure, unlessMissing } from '../marketView.js';
 import { sentences } from '../prose.js';
 import { bold, exactly, format } from '../wording.js';
 import { kindContent } from './content.js';
@@ -38,6 +39,20 @@ async function networkFee({ size, rate, paid }, market) {
   );
 }
 
+async function fundFee({ question, amount }, { read, money }) {
+  const funds = (await read('etf')).funds.filter(({ ticker }) =>
+    question.line.includes(lineOf([ticker.toLowerCase()])),
+  );
+  if (funds.length === 0) throw new MissingFigure('fee of that fund');
+  const costOf = ({ ticker, feePct }) =>
+    `${ticker} charges ${exactly(feePct)}% a year, which is ${bold(money((amount * feePct) / 100, {}))} on ${money(amount)}.`;
+  const fees = funds.map(({ feePct }) => (amount * feePct) / 100);
+  return sentences(
+    ...funds.map(costOf),
+    funds.length === 2 && `The difference is ${money(Math.abs(fees[0] - fees[1]), {})}.`,
+  );
+}
+
 function percentageFee({ percent, amount }, { money }) {
   const fee = (amount * percent) / 100;
   return `A ${exactly(percent)}% fee on ${money(amount)} is ${bold(money(fee, {}))}, which leaves ${money(amount - fee)}.`;
@@ -54,16 +69,18 @@ export const feeSum = {
     );
     const [amount] = valuesOf(question, 'money', 'bare');
     if (percent && amount && content.fits(question))
-      return { percent, amount, topicId: 'trading-fees' };
+      return { write: percentageFee, percent, amount, topicId: 'trading-fees' };
+    if (amount && content.says(question, 'fund'))
+      return { write: fundFee, amount, topicId: 'etf-fees' };
 
     const size = sizeIn(question);
     const isAsked = content.says(question, 'asksForASum') && !content.says(question, 'trouble');
     const isASum = (size && (rate || paid)) || ((size || rate) && isAsked);
-    return isASum && { size, rate, paid, topicId: 'fee-rate' };
+    return isASum && { write: networkFee, size, rate, paid, topicId: 'fee-rate' };
   },
 
   draft: async (reading, { market, level }) => ({
-    lead: await (reading.percent ? percentageFee : networkFee)(reading, market),
-    body: content.wording(reading.percent ? 'percentage' : 'network', level),
+    lead: await reading.write(reading, market),
+    body: content.wording(reading.write === networkFee ? 'network' : 'percentage', level),
   }),
 };

@@ -83,6 +83,7 @@ function verdictOn(question, { claims: ownClaims, measure }) {
 
 export const figure = {
   content,
+  takesListedQuestions: true,
   hasVariations: true,
 
   read(question, previous) {

@@ -1,4 +1,5 @@
 import { again } from './again.js';
+import { chainSum } from './chainSum.js';
 import { conversion } from './conversion.js';
 import { advice, forecast, order } from './declined.js';
 import { feeSum } from './feeSum.js';
@@ -15,7 +16,7 @@ import { profit } from './profit.js';
 import { regularBuying } from './regularBuying.js';
 import { returns } from './returns.js';
 import { scam } from './scam.js';
-import { smallTalk } from './smallTalk.js';
+import { smallTalk, unknowable } from './setReplies.js';
 import { topic } from './topic.js';
 import { versus } from './versus.js';
 
@@ -35,10 +36,10 @@ const suspected = (kind) => ({
  * question and is always kept. Its `body`, `detail`, `closing` and `aside` share what words are left.
  */
 export const KINDS = [
-  ...[scam, order, advice, forecast],
+  ...[scam, order, advice, unknowable, forecast],
   ...[smallTalk, again],
-  ...[feeSum, regularBuying, priceSum, profit, pastPurchase, conversion],
+  ...[feeSum, regularBuying, chainSum, priceSum, profit, pastPurchase, conversion],
   ...[holdings, pastHalving, move, returns, pastPrice, news, figure],
-  ...[scam, advice, forecast].map(suspected),
+  ...[scam, advice, forecast, order].map(suspected),
   ...[versus, offTopic, topic],
 ];

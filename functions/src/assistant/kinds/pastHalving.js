@@ -25,6 +25,7 @@ function placeIn(question, previous) {
 
 export const pastHalving = {
   content,
+  takesListedQuestions: true,
 
   read(question, previous) {
     const place = placeIn(question, previous);

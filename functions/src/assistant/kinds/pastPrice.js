@@ -47,6 +47,7 @@ async function summaryOf(market, candles, period) {
 
 export const pastPrice = {
   content,
+  takesListedQuestions: true,
   hasVariations: true,
 
   read(question) {

@@ -7,7 +7,7 @@ import { extremeIn, priceFor } from '../priceHistory.js';
 import { bold, format } from '../wording.js';
 import { kindContent } from './content.js';
 import { beforeHistory, withAftermath } from './pastPrice.js';
-import { coinsFor, outcomeOf, stakeIn } from './stake.js';
+import { coinsFor, ONE_COIN, outcomeOf, stakeIn } from './stake.js';
 
 const content = kindContent('pastPurchase');
 
@@ -23,7 +23,7 @@ export const pastPurchase = {
       to: question.today,
     };
     const period = pastPeriod(question) ?? allTime;
-    const stake = stakeIn(question);
+    const stake = stakeIn(question) ?? (content.says(question, 'withNoAmount') && ONE_COIN);
     if (!period || !stake || !content.fits(question)) return undefined;
     // "What was a bitcoin worth in 2015?" asks only for the price.
     if (stake.unit === 'btc' && stake.value === 1 && !says(question, 'bought')) return undefined;

@@ -3,14 +3,27 @@ import { percentChange } from '@satlight/core/quote';
 
 import { valuesOf } from '../language/amounts.js';
 import { bold, exactly, format } from '../wording.js';
-import { kindContent } from './content.js';
-
-const content = kindContent('priceSum');
+import { sumsKind } from './sums.js';
 
 const moveName = (percent) => (percent < 0 ? 'fall' : 'rise');
 
-/** The first sum that `fits` is written. Each gets the question's `prices`, `percent` and `times`. */
-const SUMS = [
+const givenIn = (question, says) => ({
+  prices: valuesOf(question, 'price', 'money', 'bare').filter((value) => value >= 100),
+  percent: valuesOf(question, 'percent')[0] ?? (says('doubles') ? 100 : undefined),
+  times: valuesOf(question, 'times')[0],
+  coins: question.amounts.find(({ unit, isImplied }) => unit === 'btc' && !isImplied)?.value,
+  isShort: says('short'),
+  isFall: says('fall'),
+});
+
+export const priceSum = sumsKind('priceSum', givenIn, [
+  {
+    topicId: 'profit-and-loss',
+    note: 'noForecast',
+    fits: ({ coins, prices }, says) => coins && prices.length === 1 && says('neededPrice'),
+    write: ({ coins, prices: [goal] }, { money }) =>
+      `${exactly(coins)} BTC is worth ${money(goal)} at a price of ${bold(money(goal / coins))}.`,
+  },
   {
     topicId: 'liquidation',
     note: 'liquidation',
@@ -42,8 +55,8 @@ const SUMS = [
     note: 'noForecast',
     fits: ({ percent }, says) =>
       percent && says('result') && (says('fall') ? percent <= 100 : says('rise')),
-    async write({ percent, prices, isFall }, market) {
-      const from = prices[0] ?? (await market.price());
+    async write({ percent, prices, isFall, coins = 1 }, market) {
+      const from = coins * (prices[0] ?? (await market.price()));
       const move = isFall ? -percent : percent;
       return `A ${exactly(percent)}% ${moveName(move)} from ${market.money(from)} gives ${bold(market.money(from * (1 + move / 100)))}.`;
     },
@@ -58,29 +71,4 @@ const SUMS = [
       return `From ${market.money(from)} to ${market.money(to)} is a ${moveName(move)} of ${bold(format.percent(Math.abs(move)))}, or ${market.money(Math.abs(to - from))}.`;
     },
   },
-];
-
-export const priceSum = {
-  content,
-  hasVariations: true,
-  needsWholeMessage: true,
-
-  read(question) {
-    const says = (phrase) => content.says(question, phrase);
-    const given = {
-      prices: valuesOf(question, 'price', 'money', 'bare').filter((value) => value >= 100),
-      percent: valuesOf(question, 'percent')[0],
-      times: valuesOf(question, 'times')[0],
-      coins: question.amounts.find(({ unit, isImplied }) => unit === 'btc' && !isImplied)?.value,
-      isShort: says('short'),
-      isFall: says('fall'),
-    };
-    const sum = !content.rulesOut(question) && SUMS.find(({ fits }) => fits(given, says));
-    return sum && { given, sum, topicId: sum.topicId };
-  },
-
-  draft: async ({ given, sum }, { market, level }) => ({
-    lead: await sum.write(given, market),
-    body: content.wording(sum.note, level),
-  }),
-};
+]);

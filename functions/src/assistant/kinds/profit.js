@@ -5,10 +5,9 @@ import { valuesOf } from '../language/amounts.js';
 import { sentences } from '../prose.js';
 import { bold, format, upOrDown } from '../wording.js';
 import { kindContent } from './content.js';
-import { coinsFor, outcomeOf, stakeIn } from './stake.js';
+import { coinsFor, ONE_COIN, outcomeOf, stakeIn } from './stake.js';
 
 const content = kindContent('profit');
-const ONE_COIN = { unit: 'btc', value: 1 };
 
 /** Pairs each amount with a price, in order. A price left over is the exit. */
 function tradesIn(question) {

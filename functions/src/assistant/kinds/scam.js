@@ -5,6 +5,7 @@ import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('scam');
+const CONCEIVABLE_FROM = 0.04;
 const GENERAL_TOPIC = 'spotting-scams';
 
 function detailsOf(question) {
@@ -24,6 +25,7 @@ export const scam = {
 
   isSuggestedBy: (question) =>
     question.matches[0]?.topic.scam &&
+    question.likely.scam >= CONCEIVABLE_FROM &&
     !content.says(question, 'general') &&
     doubtAbout(question) !== 'offTopic',
 

@@ -6,6 +6,8 @@ import { format } from '../wording.js';
 /** "I bought 0.2" means coins, and "I put in 500" means money. */
 const BARE_COINS_BELOW = 10;
 
+export const ONE_COIN = { unit: 'btc', value: 1 };
+
 /** How much a question says was bought, as an amount of 'btc', 'sats' or 'money'. */
 export function stakeIn({ amounts }) {
   const stake = amounts.find(({ unit }) => ['btc', 'sats', 'money', 'bare'].includes(unit));

@@ -2,7 +2,7 @@ import { readFigure } from '../figures/index.js';
 import { says } from '../language/cues.js';
 import { unlessMissing } from '../marketView.js';
 import { bullets, paragraphs, sentences } from '../prose.js';
-import { directAnswer, missingDetail, withoutVerdict } from '../search/directAnswer.js';
+import { directAnswer, missingDetail, nearAnswer, withoutVerdict } from '../search/directAnswer.js';
 import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
 import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
@@ -47,6 +47,7 @@ function draftWithoutTopic({ question, doubt }, level) {
 /** The last kind, which takes any question. */
 export const topic = {
   content,
+  takesListedQuestions: true,
 
   read(question) {
     if (content.says(question, 'otherCoins') && !says(question, 'eitherOr')) {
@@ -68,12 +69,13 @@ export const topic = {
     const found = findTopic(topicId);
     const direct = answer && wordedFor(question, answer);
     const detail = missingDetail(found, question, sentences(direct, found.passages[level]));
+    const near = nearAnswer(found, question, answer);
     const figure = found.figure && (await unlessMissing(readFigure(found.figure, desk, question)));
     return {
       lead: sentences(caveat && content.wording(caveat, level), direct),
       body: found.passages[level],
       detail,
-      aside: runnerUp(question),
+      aside: runnerUp(question) ?? (near === detail ? undefined : near),
       closing: figure?.text,
       cards: [figure?.card],
     };

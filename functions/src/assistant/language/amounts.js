@@ -4,6 +4,7 @@ import { isNumber } from './words.js';
 
 const CURRENCY_SIGN = /^[$€£¥₹]$/;
 const NEARBY_WORDS = 6;
+const LARGEST_PERCENT = 2000;
 const COIN_COUNTS = { halfACoin: 0.5, quarterOfACoin: 0.25, tenthOfACoin: 0.1, oneCoin: 1 };
 
 function amountAt(words, at) {
@@ -15,8 +16,10 @@ function amountAt(words, at) {
   const { currencies, units } = quantities();
   const isMoney = isSigned || (!CURRENCY_SIGN.test(words[at + 1]) && opening(currencies, after));
   const isTrailingSign = CURRENCY_SIGN.test(words[at + 1]) && !isNumber(words[at + 2]);
-  const unit = isMoney || isTrailingSign ? 'money' : opening(units, after);
   const value = Number(words[at]);
+  const named = isMoney || isTrailingSign ? 'money' : opening(units, after);
+  // In "sold at 70k, percent gain?" the number is no percentage.
+  const unit = named === 'percent' && value > LARGEST_PERCENT ? undefined : named;
 
   if (unit === 'millibitcoin') return { unit: 'btc', value: value / 1000 };
   if (unit === 'weight') return { unit: 'vbytes', value: Math.ceil(value / 4) };

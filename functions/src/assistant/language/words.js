@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { commaList } from '../../settings.js';
 import { oncePerKey } from '../../cache/derive.js';
 import { assistantContent } from './content.js';
+import { phraseReplacer } from './phraseReplacer.js';
 
 const TOKEN = /\p{L}[\p{L}\d]*|(?:\d+|(?<![\w.])\.\d+)(?:[.,]\d+|(?:[/-]\d+){2})*|[%&@$€£¥₹₿]/gu;
 const MAGNITUDES = {
@@ -18,7 +19,8 @@ const MAGNITUDES = {
   billion: 1e9,
   trillion: 1e12,
 };
-const LONGEST_PHRASE = 4;
+
+const REMEMBERED_STEMS = 20_000;
 
 const vocabulary = assistantContent('vocabulary', {
   rewrites: z.record(z.string(), commaList),
@@ -30,40 +32,33 @@ const vocabulary = assistantContent('vocabulary', {
 
 export const isNumber = (word) => /^\d*\.?\d+$/.test(word);
 
-export const stem = (word) => (vocabulary().unstemmed.has(word) ? word : stemmer(word));
+const knownStems = new Map();
+
+export function stem(word) {
+  const found = knownStems.get(word) ?? (vocabulary().unstemmed.has(word) ? word : stemmer(word));
+  if (knownStems.size < REMEMBERED_STEMS) knownStems.set(word, found);
+  return found;
+}
 
 const stemPhrase = (phrase) => phrase.split(' ').map(stem).join(' ');
 
-const rewrites = oncePerKey(
-  () =>
-    new Map(
-      Object.entries(vocabulary().rewrites).flatMap(([plain, forms]) =>
-        forms.map((form) => [form, plain.split(' ')]),
-      ),
+const rewrites = oncePerKey(() =>
+  phraseReplacer(
+    Object.entries(vocabulary().rewrites).flatMap(([plain, forms]) =>
+      forms.map((form) => [form, plain.split(' ')]),
     ),
+  ),
 );
 
 const ideas = oncePerKey(() => {
   const { fillers, synonyms } = vocabulary();
-  return new Map([
+  return phraseReplacer([
     ...fillers.map((phrase) => [stemPhrase(phrase), []]),
     ...synonyms.flatMap((phrases) =>
       phrases.map((phrase) => [stemPhrase(phrase), [stemPhrase(phrases[0]).replaceAll(' ', '_')]]),
     ),
   ]);
 });
-
-/** Replaces each run of words that the table lists, taking the longest run first. */
-function replacePhrases(words, table) {
-  const replaced = [];
-  for (let at = 0; at < words.length;) {
-    let run = words.slice(at, at + LONGEST_PHRASE);
-    while (run.length > 1 && !table.has(run.join(' '))) run = run.slice(0, -1);
-    replaced.push(...(table.get(run.join(' ')) ?? run));
-    at += run.length;
-  }
-  return replaced;
-}
 
 /** "1,500" has a thousands separator, and "0,5" a decimal comma. */
 const plainNumber = (token) =>
@@ -89,11 +84,11 @@ function applyMagnitudes(words) {
 export function wordsOf(text, mend = (word) => word) {
   const bare = text.normalize('NFKD').replace(/['’`\p{M}\p{Cf}]/gu, '');
   const tokens = bare.toLowerCase().match(TOKEN) ?? [];
-  return applyMagnitudes(replacePhrases(tokens.map(plainNumber).map(mend), rewrites()));
+  return applyMagnitudes(rewrites()(tokens.map(plainNumber).map(mend)));
 }
 
 /** What stemmed words are about: fillers are dropped, and synonyms become one term. */
-export const termsOfStems = (stems) => replacePhrases(stems, ideas());
+export const termsOfStems = (stems) => ideas()(stems);
 
 export const termsOf = (text) => termsOfStems(wordsOf(text).map(stem));
 

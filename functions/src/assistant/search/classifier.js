@@ -1,5 +1,6 @@
 const ROUNDS = 8;
 const LEARNING_RATE = 0.25;
+const LARGEST_SCORE = 500;
 const NEGLIGIBLE_ERROR = 0.002;
 // Any prime that does not divide the number of examples visits them all, well mixed.
 const STRIDE = 104_729;
@@ -17,23 +18,32 @@ export function trainClassifier(examples) {
   }
   const rowsOf = (features) => features.map((feature) => weights.get(feature)).filter(Boolean);
 
+  // Training is most of the assistant's start-up, hence the plain loops over one reused array.
+  const scores = new Float64Array(labels.length);
   function probabilities(rows) {
-    const scores = new Float64Array(labels.length);
+    scores.fill(0);
     for (const row of rows) for (let at = 0; at < scores.length; at++) scores[at] += row[at];
-    const highest = Math.max(...scores);
-    const odds = scores.map((score) => Math.exp(score - highest));
-    const total = odds.reduce((sum, one) => sum + one);
-    return odds.map((one) => one / total);
+    let total = 0;
+    for (let at = 0; at < scores.length; at++)
+      total += scores[at] = Math.exp(Math.min(scores[at], LARGEST_SCORE));
+    for (let at = 0; at < scores.length; at++) scores[at] /= total;
+    return scores;
   }
 
-  const lessons = examples.map((example) => ({ ...example, rows: rowsOf(example.features) }));
-  for (let step = 0; step < ROUNDS * lessons.length; step++) {
-    const { label, rows, weight } = lessons[(step * STRIDE) % lessons.length];
-    const rate = LEARNING_RATE * weight * (1 - step / (ROUNDS * lessons.length));
-    probabilities(rows).forEach((probability, at) => {
-      const error = Number(labels[at] === label) - probability;
+  const lessons = examples.map(({ label, features, weight }) => ({
+    right: labels.indexOf(label),
+    rows: rowsOf(features),
+    weight,
+  }));
+  const steps = ROUNDS * lessons.length;
+  for (let step = 0; step < steps; step++) {
+    const { right, rows, weight } = lessons[(step * STRIDE) % lessons.length];
+    const rate = LEARNING_RATE * weight * (1 - step / steps);
+    const guess = probabilities(rows);
+    for (let at = 0; at < guess.length; at++) {
+      const error = Number(at === right) - guess[at];
       if (Math.abs(error) > NEGLIGIBLE_ERROR) for (const row of rows) row[at] += rate * error;
-    });
+    }
   }
 
   return (features) => {

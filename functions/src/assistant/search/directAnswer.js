@@ -5,6 +5,7 @@ import { findTopic } from '../topics.js';
 import { entryOf, topicIndex } from './topicIndex.js';
 
 const LEAST_FIT = 0.36;
+const NEARLY = 0.75;
 const SAME_WORDING = 0.75;
 const SAME_CLAIM = 0.68;
 const TELLING_TERM_WEIGHT = 2.4;
@@ -12,11 +13,8 @@ const LEAST_DETAIL_COVERAGE = 0.45;
 
 export const withoutVerdict = (say) => say.replace(/^(?:Yes|No)\. /, '');
 
-/**
- * The specific answer of a topic that fits a phrasing better than the general explanation does, if
- * any, with whether it was written for that very question.
- */
-export function directAnswer(topic, phrasing) {
+/** A topic's specific answers, best first, and how well its general explanation fits. */
+function rankAnswers(topic, phrasing) {
   const { byTerm, byWording } = topicIndex();
   const { names, general, specific } = entryOf(topic.id);
   // The title is implied throughout a topic, so it cannot tell its answers apart.
@@ -39,10 +37,30 @@ export function directAnswer(topic, phrasing) {
     return { ...answer, fit, isSameQuestion };
   }
 
-  const [best] = specific.map(fitOf).sort((a, b) => b.fit - a.fit);
   // Another name for a part of the topic, such as "nonce", is best met by the answer about it.
-  const ownAsks = { ...general, asks: general.asks.slice(0, topic.asks.length) };
-  return best?.fit >= LEAST_FIT && best.fit >= fitOf(ownAsks).fit ? best : undefined;
+  const own = (list) => list.slice(0, topic.asks.length);
+  const ownAsks = { ...general, asks: own(general.asks), wordings: own(general.wordings) };
+  return {
+    answers: specific.map(fitOf).sort((a, b) => b.fit - a.fit),
+    generalFit: fitOf(ownAsks).fit,
+  };
+}
+
+/**
+ * The specific answer of a topic that fits a phrasing better than the general explanation does, if
+ * any, with whether it was written for that very question.
+ */
+export function directAnswer(topic, phrasing) {
+  const { answers, generalFit } = rankAnswers(topic, phrasing);
+  return answers.find(({ fit }) => fit >= Math.max(LEAST_FIT, generalFit));
+}
+
+/** An answer that came close to being the direct one. */
+export function nearAnswer(topic, phrasing, direct) {
+  const { answers, generalFit } = rankAnswers(topic, phrasing);
+  const bar = NEARLY * Math.max(LEAST_FIT, generalFit, direct?.fit ?? 0);
+  const near = answers.find(({ say, fit }) => say !== direct?.say && fit >= bar);
+  return near && withoutVerdict(near.say);
 }
 
 const statementsIn = oncePerKey((topicId) => {

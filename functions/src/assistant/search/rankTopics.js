@@ -44,7 +44,15 @@ function scorerFor({ terms, wording }) {
   return { shortlist: shortlist.map(({ entry }) => entry), scoreOf };
 }
 
-const bestFirst = (matches) => matches.sort((a, b) => b.score - a.score);
+function kinship(a, b) {
+  if (a === b) return 1;
+  return a.related.includes(b.id) || b.related.includes(a.id) ? 0.6 : 0;
+}
+
+export const isWordForWord = (match) => match?.wording > 0.999;
+
+const bestFirst = (matches) =>
+  matches.sort((a, b) => isWordForWord(b) - isWordForWord(a) || b.score - a.score);
 
 /**
  * The topics that may answer a phrasing, best first, each with six signs from 0 to 1:
@@ -61,7 +69,7 @@ export function rankTopics(phrasing) {
 
 /**
  * Ranks a follow-up both as it stands and with the name of the thread's topic in place of "it".
- * `pull` is added to that topic's score.
+ * `pull` is added to that topic's score, and part of it to those of related topics.
  */
 export function rankInThread({ terms, wording }, topicId, pull) {
   const current = entryOf(topicId);
@@ -69,15 +77,15 @@ export function rankInThread({ terms, wording }, topicId, pull) {
   const filledIn = scorerFor({ terms: [...new Set([...terms, ...current.names[0]])], wording });
   const shortlist = new Set([current, ...alone.shortlist, ...filledIn.shortlist]);
 
-  return bestFirst(
-    [...shortlist].map((entry) => {
+  return [...shortlist]
+    .map((entry) => {
       const [match, filled] = [alone.scoreOf(entry), filledIn.scoreOf(entry)];
-      const score = (match.score + filled.score) / 2 + (entry === current ? pull : 0);
+      const score = (match.score + filled.score) / 2 + pull * kinship(entry.topic, current.topic);
       return {
         ...match,
         score,
         closeness: Math.max(match.closeness, filled.closeness * match.focus),
       };
-    }),
-  );
+    })
+    .sort((a, b) => b.score - a.score);
 }
