@@ -1,6 +1,7 @@
 import MiniSearch from 'minisearch';
 
 const MOST_RESULTS = 40;
+const EXACT_TITLE_BOOST = 10;
 
 const OPTIONS = {
   fields: ['title', 'names', 'text'],
@@ -13,7 +14,7 @@ const OPTIONS = {
 
 const tokenize = MiniSearch.getDefault('tokenize');
 
-/** Keeps each word only in its best field, or a term with many aliases would beat an exact title. */
+/** Keeps each word only in its best field, or a term with many aliases would beat a closer title. */
 function withoutRepeats(entry) {
   const seen = new Set();
   const unseen = (text) =>
@@ -42,7 +43,9 @@ export function createSearch(lessons, terms) {
   index.addAll(entries.map((entry, id) => ({ ...withoutRepeats(entry), id })));
 
   return (query) => {
-    const withEveryWord = index.search(query, { combineWith: 'AND' });
+    const boostDocument = (id) =>
+      entries[id].title.toLowerCase() === query.toLowerCase() ? EXACT_TITLE_BOOST : 1;
+    const withEveryWord = index.search(query, { combineWith: 'AND', boostDocument });
     const hits = withEveryWord.length > 0 ? withEveryWord : index.search(query);
     return hits.slice(0, MOST_RESULTS).map(({ id }) => entries[id].result);
   };

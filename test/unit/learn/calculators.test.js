@@ -18,8 +18,8 @@ test('a fund’s fee compounds', () => {
   assert.equal(Math.round(keptAfterFees(10_000, 1.5, 10)), 8597);
 });
 
-test('a network fee is whole sats', () => {
-  assert.equal(networkFeeSats(140, 1.1), 154);
+test('a network fee rounds up to whole sats', () => {
+  assert.deepEqual([networkFeeSats(100, 1.1), networkFeeSats(141, 1.1)], [110, 156]);
 });
 
 test('a miner’s day matches the lesson’s worked example', () => {

@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { test } from 'node:test';
 
 import { checkCourses } from '../../../dev/content/courseChecks.js';
+import { folderWith } from '../../support/folderWith.js';
 
 const fence = (kind, text) => `\`\`\`${kind}\n${text}\n\`\`\``;
 const question = (id) =>
@@ -22,30 +20,24 @@ const LESSON = [
 ].join('\n\n');
 
 /** The faults of a one-lesson course once `files` are written over it. */
-function faultsWith(t, files) {
-  const dir = mkdtempSync(path.join(tmpdir(), 'satlight-content-'));
-  t.after(() => rmSync(dir, { recursive: true }));
-  const all = {
-    '../../topics/wallet.md': '',
+function faultsWith(files) {
+  const inFolder = Object.entries({
     'course.md': COURSE,
     'keys.md': LESSON,
     'card.png': 'x',
     ...files,
-  };
-  for (const [name, text] of Object.entries(all)) {
-    const file = path.join(dir, 'courses', 'wallets', name);
-    mkdirSync(path.dirname(file), { recursive: true });
-    writeFileSync(file, text);
-  }
-  return checkCourses(dir).join('\n');
+  }).map(([name, text]) => [`courses/wallets/${name}`, text]);
+  return checkCourses(folderWith({ 'topics/wallet.md': '', ...Object.fromEntries(inFolder) })).join(
+    '; ',
+  );
 }
 
 const inLesson = (from, to) => ({ 'keys.md': LESSON.replaceAll(from, to) });
 const inCourse = (from, to) => ({ 'course.md': COURSE.replace(from, to) });
 
-test('a sound course has no faults, also as Windows saves it or with blank lines at its end', (t) => {
-  assert.equal(faultsWith(t, {}), '');
-  assert.equal(faultsWith(t, { 'keys.md': `\ufeff${LESSON}\n\n\n`.replaceAll('\n', '\r\n') }), '');
+test('a sound course has no faults, also as Windows saves it or with blank lines at its end', () => {
+  assert.equal(faultsWith({}), '');
+  assert.equal(faultsWith({ 'keys.md': `\ufeff${LESSON}\n\n\n`.replaceAll('\n', '\r\n') }), '');
 });
 
 const FAULTS = {
@@ -85,8 +77,8 @@ const FAULTS = {
 };
 
 for (const [fault, files] of Object.entries(FAULTS)) {
-  test(`the check reports “${fault}”`, (t) => {
-    const faults = faultsWith(t, files);
+  test(`the check reports “${fault}”`, () => {
+    const faults = faultsWith(files);
     assert.ok(faults.includes(fault), faults);
   });
 }

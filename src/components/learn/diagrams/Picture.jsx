@@ -16,6 +16,7 @@ export function Picture({ uri, caption }) {
       <Image
         source={uri}
         cachePolicy="none"
+        loading="eager"
         accessibilityLabel={caption}
         contentFit="contain"
         style={{ ...FRAME, aspectRatio }}

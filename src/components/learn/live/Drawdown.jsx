@@ -2,12 +2,13 @@ import { lastDateOf } from '@satlight/core/series';
 import { shiftDate } from '@satlight/core/time';
 import { maxIndex, min, range } from 'd3-array';
 
+import { dateLabels } from '@/components/markets/dateLabels';
 import { drawdowns } from '@/domain/learn/calculators';
 import { useAsset } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 
 import { LineDiagram } from '../diagrams/LineDiagram';
-import { dateLabels, LiveData, Reading } from './parts';
+import { LiveData, Reading } from './parts';
 
 const DAYS_PER_POINT = 45;
 
@@ -28,7 +29,7 @@ function Falls({ closes }) {
       <LineDiagram
         suffix="%"
         series={[{ name: 'Below the highest close so far', values: [...deepest, falls.at(-1)] }]}
-        labels={dateLabels(Date.parse(start), Date.parse(lastDateOf(closes)), 'year')}
+        labels={dateLabels(start, lastDateOf(closes))}
       />
     </>
   );

@@ -1,5 +1,7 @@
 import { indicatorsFor } from '@satlight/core/candles';
+import { utcDate } from '@satlight/core/time';
 
+import { dateLabels } from '@/components/markets/dateLabels';
 import { Stat, StatRow } from '@/components/ui';
 import { useCandles } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
@@ -8,7 +10,7 @@ import { format } from '@/utils/format';
 import { CandlesDiagram } from '../diagrams/CandlesDiagram';
 import { Column } from '../diagrams/Column';
 import { LineDiagram } from '../diagrams/LineDiagram';
-import { dateLabels, LiveData, Reading } from './parts';
+import { LiveData, Reading } from './parts';
 
 const RSI_GUIDES = [
   { value: 70, label: 'Overbought' },
@@ -30,7 +32,7 @@ function Daily({ days = 90, children }) {
       rsi: Array.from(rsi.slice(-days)),
       closes: convert(recent.map(({ c }) => c)),
       candles: recent.map(({ o, h, l, c }) => convert([o, h, l, c])),
-      labels: dateLabels(recent[0].t, recent.at(-1).t, 'day'),
+      labels: dateLabels(utcDate(recent[0].t), utcDate(recent.at(-1).t)),
       latest: (series) => format.money(series.at(-1), currency, { decimals: 0 }),
     });
   }

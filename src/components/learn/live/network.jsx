@@ -1,13 +1,14 @@
 import { lastDateOf } from '@satlight/core/series';
-import { DAY_MS } from '@satlight/core/time';
+import { shiftDate } from '@satlight/core/time';
 
+import { dateLabels } from '@/components/markets/dateLabels';
 import { HalvingCountdown } from '@/components/markets/HalvingCountdown';
 import { Text } from '@/components/ui';
 import { useHalving, useOnChain } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 
 import { LineDiagram } from '../diagrams/LineDiagram';
-import { dateLabels, LiveData, Reading } from './parts';
+import { LiveData, Reading } from './parts';
 
 const HISTORY_DAYS = 90;
 
@@ -20,13 +21,13 @@ export function ChainData({ needs, ...props }) {
   return <LiveData of={useOnChain()} what="the network’s figures" empty={lacking} {...props} />;
 }
 
-function History({ name, series }) {
+function History({ series }) {
   const values = series.values.slice(-HISTORY_DAYS);
-  const end = Date.parse(lastDateOf(series));
+  const end = lastDateOf(series);
   return (
     <LineDiagram
-      series={[{ name, values }]}
-      labels={dateLabels(end - (values.length - 1) * DAY_MS, end, 'day')}
+      series={[{ name: 'Daily', values }]}
+      labels={dateLabels(shiftDate(end, 1 - values.length), end)}
     />
   );
 }
@@ -38,10 +39,10 @@ const chainFigure = (field, unit, historyField) =>
         {(chain) => (
           <>
             <Reading
-              value={`${format.number(chain[field], { maxDecimals: chain[field] < 100 ? 1 : 0 })} ${unit}`.trim()}
+              value={`${format.number(chain[field], { maxDecimals: chain[field] < 100 ? 2 : 0 })} ${unit}`.trim()}
               note={`As of ${format.moment(chain.times[field])}`}
             />
-            {chain[historyField] && <History name="Recent days" series={chain[historyField]} />}
+            {chain[historyField] && <History series={chain[historyField]} />}
           </>
         )}
       </ChainData>

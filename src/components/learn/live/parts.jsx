@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 
 import { Resource, Skeleton, Text } from '@/components/ui';
-import { format } from '@/utils/format';
 
 const SKELETON = <Skeleton className="h-28" />;
 
@@ -21,7 +20,3 @@ export function Reading({ value, note, tone, children }) {
     </View>
   );
 }
-
-/** The first, middle and last dates of a span, for a chart's axis. */
-export const dateLabels = (fromMs, toMs, style) =>
-  [fromMs, (fromMs + toMs) / 2, toMs].map((time) => format.date(time, style, { utc: true }));

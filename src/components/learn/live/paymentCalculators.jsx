@@ -1,3 +1,4 @@
+import { TYPICAL_PAYMENT_VBYTES } from '@satlight/core/fees';
 import { satsToBtc } from '@satlight/core/money';
 import { useState } from 'react';
 
@@ -13,7 +14,13 @@ import { LiveData, Reading } from './parts';
 
 const SATS = { label: 'Amount in sats', initial: 10_000, min: 0, max: 1e10, step: 1000 };
 const MONEY = { initial: 10, min: 0, max: 1e8, step: 5 };
-const SIZE = { label: 'Size in vB', initial: 140, min: 60, max: 100_000, step: 20 };
+const SIZE = {
+  label: 'Size in vB',
+  initial: TYPICAL_PAYMENT_VBYTES,
+  min: 60,
+  max: 100_000,
+  step: 20,
+};
 const RATE = { label: 'Fee rate in sat/vB', min: 0, max: 5000, step: 1 };
 const EXAMPLE_RATE = 5;
 
@@ -60,14 +67,14 @@ export function FeeCalculator() {
   const quote = useQuote();
   const { fromUsd } = useMoney();
   const median = chain.data?.medianFeeSatVb ?? null;
-  const initial = Number((median ?? EXAMPLE_RATE).toFixed(1));
+  const initial = Number((median ?? EXAMPLE_RATE).toFixed(2));
 
   const noteFor = (sats) =>
     [
       quote.data && `About ${fromUsd(satsToBtc(sats) * quote.data.priceUsd)}.`,
       median === null
         ? 'Today’s rate isn’t available.'
-        : `The median rate is ${format.number(initial, { maxDecimals: 1 })} sat/vB.`,
+        : `The median rate is ${format.number(initial, { maxDecimals: 2 })} sat/vB.`,
     ]
       .join(' ')
       .trim();

@@ -1,0 +1,34 @@
+import { NO_PROGRESS } from '../../src/domain/learn/progress.js';
+import { takeQuiz } from './learner.js';
+import { wholeLessons } from './lessons.js';
+
+export const lessonsIn = (id) => wholeLessons.filter(({ courseId }) => courseId === id);
+
+/** The saved state of a device on which these lessons' quizzes were taken. */
+export const havingTaken = (lessons, options) => ({
+  progress: lessons.reduce((state, lesson) => takeQuiz(state, lesson, options), NO_PROGRESS),
+});
+
+export const button = (page, name) => page.getByRole('button', { name });
+export const press = (page, name) => button(page, name).click();
+export const goBack = (page) => press(page, /^Back$/);
+
+// The screens under the top one stay in the page, hidden.
+export const see = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+
+export const seePercent = (page, name, percent) =>
+  page
+    .getByRole('progressbar', { name })
+    .and(page.locator(`[aria-valuenow="${percent}"]`))
+    .waitFor();
+
+export const choose = (page, { options, answer }, right) =>
+  page.getByRole('radio', { name: options.at(right ? answer : answer - 1), exact: true }).click();
+
+/** Answers the first `right` questions rightly and the rest wrongly. */
+export async function answerAll(page, questions, right = questions.length) {
+  for (const [index, question] of questions.entries()) {
+    await choose(page, question, index < right);
+    await press(page, /Next question|See result/);
+  }
+}
