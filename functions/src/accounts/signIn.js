@@ -4,6 +4,7 @@ import { adapters } from '../adapters.js';
 import { auth } from '../firebase.js';
 import { callAdapter } from './callAdapter.js';
 import { issueCode, redeemCode } from './codes.js';
+import { deleteAccount } from './deleteAccount.js';
 import { takeSend } from './sendLimits.js';
 
 const CHANNELS = {
@@ -30,18 +31,15 @@ export async function sendCode({ channel, to }, address) {
 
 async function accountWith(profile) {
   const [user] = (await auth().getUsers([profile])).users;
-  if (!user) return auth().createUser(profile);
-  if (profile.emailVerified && !user.emailVerified) {
-    // Firebase can let an account claim an address without proof. Whoever did is signed out.
-    await auth().revokeRefreshTokens(user.uid);
-    await auth().updateUser(user.uid, profile);
-  }
-  return user;
+  if (user && (user.emailVerified || !profile.email)) return user;
+  // Firebase can let an account claim an address without proof, and its owner must not share that.
+  if (user) await deleteAccount({ uid: user.uid });
+  return auth().createUser(profile);
 }
 
 /** Trades a right code for a custom token, making the account on its first sign-in. */
 export async function signInToken({ channel, to }, code) {
   await redeemCode(to, code);
   const { uid } = await accountWith(CHANNELS[channel].profileOf(to));
-  return { uid, token: await auth().createCustomToken(uid) };
+  return auth().createCustomToken(uid);
 }

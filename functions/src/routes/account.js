@@ -44,9 +44,9 @@ accountRoutes.post('/auth/verify', async (req, res) => {
   const recipient = checked(recipientSchema, req.body);
   const { code } = checked(codeSchema, req.body);
   const previous = await claimsOf(req);
-  const { uid, token } = await signInToken(recipient, code);
+  const token = await signInToken(recipient, code);
   // Nobody could reach the anonymous account again, not even to delete it.
-  if (previous?.firebase.sign_in_provider === 'anonymous' && previous.uid !== uid) {
+  if (previous?.firebase.sign_in_provider === 'anonymous') {
     await deleteAccount({ uid: previous.uid });
   }
   reply(res, { token });

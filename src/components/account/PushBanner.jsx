@@ -1,14 +1,12 @@
-import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { openRoute } from '@/components/reading/openRoute';
+import { TABS } from '@/components/shell/tabs';
 import { Appear, IconButton, Row } from '@/components/ui';
 import { usePushMessage } from '@/hooks/account/usePush';
 import { useTheme } from '@/theme/useTheme';
-import { openTab } from '@/utils/navigation';
-
-import { TABS } from '../shell/tabs';
 
 const isTab = (path) => TABS.some(({ name }) => name === (path.slice(1) || 'index'));
 
@@ -26,8 +24,7 @@ export function PushBanner() {
 
   function open() {
     dismiss();
-    if (isTab(screen)) openTab(screen);
-    else router.navigate(screen);
+    openRoute({ href: screen, isTab: isTab(screen) });
   }
 
   return (

@@ -3,22 +3,22 @@ import { endSession } from '@/services/session';
 
 import { syncEntitlement } from './syncEntitlement';
 import { syncPush, withdrawPushToken } from './syncPush';
-import { accountTask } from './tasks';
+import { queuedTask } from './tasks';
 
 /** Never rejects: what fails is tried again later, and until then the saved entitlement stands. */
 export const syncAccount = () => (dispatch) =>
   Promise.allSettled([dispatch(syncEntitlement()), dispatch(syncPush())]);
 
-export const signIn = (recipient, code) =>
-  accountTask(async ({ dispatch }) => {
-    await signInWithCode(recipient, code);
-    await dispatch(syncAccount());
-  });
+const changeSession = (change) => async (dispatch) => {
+  await dispatch(queuedTask(change));
+  await dispatch(syncAccount());
+};
+
+export const signIn = (recipient, code) => changeSession(() => signInWithCode(recipient, code));
 
 export const signOut = () =>
-  accountTask(async (store) => {
+  changeSession(async (store) => {
     // Being offline is no reason to stay signed in.
     await Promise.allSettled([withdrawPushToken(store)]);
     await endSession();
-    await store.dispatch(syncAccount());
   });

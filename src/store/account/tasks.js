@@ -21,17 +21,28 @@ export const accountTask = (task) => (dispatch, getState) => {
   return task({ dispatch: guarded(dispatch), getState: guarded(getState) });
 };
 
-/**
- * A task that brings the device and the server into line, and is safe to repeat. Syncs take turns,
- * so that one account's reply never lands on top of the next one's.
- */
-export const syncTask = (sync) =>
+/** A task that waits its turn, so that one account's reply never lands on top of the next one's. */
+export const queuedTask = (task) =>
   accountTask((store) => {
-    const turn = lastTurn.then(() => sync(store));
-    failedSyncs.delete(sync);
-    lastTurn = turn.catch(() => failedSyncs.add(sync));
+    const turn = lastTurn.then(() => task(store));
+    lastTurn = Promise.allSettled([turn]);
     return turn;
   });
 
-export const retryFailedSyncs = () => (dispatch) =>
-  Promise.allSettled([...failedSyncs].map((sync) => dispatch(syncTask(sync))));
+/** A queued task that is safe to repeat, and is remembered until it succeeds. */
+export const syncTask = (sync) =>
+  queuedTask(async (store) => {
+    try {
+      failedSyncs.delete(sync);
+      await sync(store);
+    } catch (error) {
+      failedSyncs.add(sync);
+      throw error;
+    }
+  });
+
+export const retryFailedSyncs = () => (dispatch) => {
+  const syncs = [...failedSyncs];
+  failedSyncs.clear();
+  return Promise.allSettled(syncs.map((sync) => dispatch(syncTask(sync))));
+};

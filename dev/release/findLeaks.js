@@ -1,0 +1,40 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { ROOT_DIR } from '../setup/paths.js';
+import { readJson } from '../setup/readJson.js';
+
+const { emulators } = readJson(ROOT_DIR, 'firebase.json');
+const EMULATOR_PORTS = Object.values(emulators).flatMap(({ port }) => port ?? []);
+
+// Firebase and React Native mention emulators and localhost themselves, so bare words prove nothing.
+const LEAKS = {
+  'a fake': /fake-(store|receipt|push|outbox)|Test billing/,
+  'an import of development code': /\.\.\/(dev|test)\//,
+  'a test login': /Bearer owner|emulator-(\$|demo|live)|["']emulator-["']/,
+  'the local backend': /_LOCAL_BACKEND|demo-satlight/,
+  'an emulator address': new RegExp(
+    `(localhost|127\\.0\\.0\\.1|10\\.0\\.2\\.2):(${EMULATOR_PORTS.join('|')})\\b`,
+  ),
+};
+
+const namePattern = (glob) => new RegExp(`^${glob.replaceAll('.', '\\.').replaceAll('*', '.*')}$`);
+
+const filesIn = (dir, ignored) =>
+  readdirSync(dir, { withFileTypes: true })
+    .filter(({ name }) => !ignored.some((pattern) => pattern.test(name)))
+    .flatMap((entry) => {
+      const file = path.join(dir, entry.name);
+      return entry.isDirectory() ? filesIn(file, ignored) : file;
+    });
+
+/** A line for each trace of development in a folder. `ignore` holds file names, with `*`. */
+export const findLeaks = (dir, ignore = []) =>
+  filesIn(dir, ignore.map(namePattern)).flatMap((file) => {
+    const text = readFileSync(file, 'latin1');
+    return Object.entries(LEAKS)
+      .filter(([, pattern]) => pattern.test(text))
+      .map(
+        ([what, pattern]) => `${path.relative(dir, file)} holds ${what}: ${text.match(pattern)[0]}`,
+      );
+  });

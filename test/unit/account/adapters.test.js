@@ -1,0 +1,17 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { handInReceipt } from '../../../functions/src/accounts/receipts.js';
+import { signInChannels } from '../../../functions/src/accounts/signIn.js';
+import { adapters } from '../../../functions/src/adapters.js';
+
+test('a server with no adapters offers no sign-in and takes no receipt', async () => {
+  assert.deepEqual(signInChannels(), []);
+  await assert.rejects(handInReceipt('ada', 'receipt'), { status: 503, code: 'unavailable' });
+});
+
+test('a verifier that leaves out the expiry grants nothing', async (t) => {
+  adapters.receipts = { verifyReceipt: async () => ({ purchaseId: 'one' }) };
+  t.after(() => delete adapters.receipts);
+  await assert.rejects(handInReceipt('ada', 'receipt'), { status: 503, code: 'adapter_failed' });
+});

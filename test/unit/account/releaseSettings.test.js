@@ -1,0 +1,56 @@
+import assert from 'node:assert/strict';
+import path from 'node:path';
+import { test } from 'node:test';
+
+import { buildSettings } from '../../../config/buildSettings.cjs';
+import { ROOT_DIR } from '../../../dev/setup/paths.js';
+import { guardDeployment } from '../../../functions/src/localSettings.js';
+
+const inRoot = (file) => path.join(ROOT_DIR, file);
+const BILLING = inRoot('src/services/billingAdapter.js');
+
+const DEPLOYED = { K_SERVICE: 'api', MAIL_ADAPTER: 'adapters/mail.js' };
+
+test('a build is a release unless it says otherwise, and has no fake', () => {
+  const settings = buildSettings({ EXPO_PUBLIC_API_URL: 'https://api.example.com' });
+  assert.deepEqual(settings.replacements, {});
+  assert.deepEqual(settings.blockedFolders, ['dev', 'test']);
+});
+
+test('a development build has the fakes, and a named module wins in any build', () => {
+  const billingIn = (env) => buildSettings(env).replacements[BILLING];
+  const named = { SATLIGHT_BILLING_ADAPTER: 'src/services/billing.js' };
+
+  assert.equal(billingIn({ SATLIGHT_BUILD: 'dev' }), inRoot('dev/app/billingAdapter.js'));
+  assert.equal(billingIn({ SATLIGHT_BUILD: 'dev', ...named }), inRoot('src/services/billing.js'));
+  assert.equal(billingIn(named), inRoot('src/services/billing.js'));
+});
+
+for (const [name, value] of [
+  ['SATLIGHT_BILLING_ADAPTER', 'dev/app/billingAdapter.js'],
+  ['SATLIGHT_BILLING_ADAPTER', 'adapters/missing.js'],
+  ['SATLIGHT_PUSH_ADAPTER', 'src/../dev/app/pushAdapter.js'],
+  ['EXPO_PUBLIC_API_URL', 'https://localhost:5001/api'],
+  ['EXPO_PUBLIC_API_URL', 'http://api.example.com'],
+  ['EXPO_PUBLIC_FIREBASE_PROJECT_ID', 'demo-satlight'],
+  ['EXPO_PUBLIC_LOCAL_BACKEND', '{}'],
+  ['EXPO_PUBLIC_TEST_LOGIN', 'ada@example.com'],
+]) {
+  test(`a release build refuses ${name}=${value}`, () => {
+    assert.throws(() => buildSettings({ [name]: value }), new RegExp(name));
+  });
+}
+
+for (const [name, value] of [
+  ['RECEIPT_ADAPTER', '../dev/receipts.js'],
+  ['SMS_ADAPTER', 'adapters/fakeSms.js'],
+  ['CLOCK_ADAPTER', 'adapters/clock.js'],
+  ['FIREBASE_AUTH_EMULATOR_HOST', 'example.com:9099'],
+  ['FEEDS_URL', 'https://example.com'],
+]) {
+  test(`a deployed server refuses ${name}=${value}, which the emulator takes`, () => {
+    const env = { ...DEPLOYED, [name]: value };
+    assert.throws(() => guardDeployment(env), new RegExp(`Change ${name}\\.`));
+    assert.doesNotThrow(() => guardDeployment({ ...env, FUNCTIONS_EMULATOR: 'true' }));
+  });
+}

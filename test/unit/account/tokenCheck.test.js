@@ -1,0 +1,27 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { requireClaims } from '../../../functions/src/accounts/identity.js';
+import { auth } from '../../../functions/src/firebase.js';
+
+const REQUEST = { get: () => 'Bearer the-token' };
+
+const refuseWith = (t, code) =>
+  t.mock.method(auth(), 'verifyIdToken', () => Promise.reject({ code }));
+
+// The emulator checks for revocation even when it is not asked to, so no route test can show this.
+test('a token is checked for revocation', async (t) => {
+  const { mock } = t.mock.method(auth(), 'verifyIdToken', async () => ({ uid: 'ada' }));
+  assert.deepEqual(await requireClaims(REQUEST), { uid: 'ada' });
+  assert.deepEqual(mock.calls[0].arguments, ['the-token', true]);
+});
+
+test('a revoked token is a 401', async (t) => {
+  refuseWith(t, 'auth/id-token-revoked');
+  await assert.rejects(requireClaims(REQUEST), { status: 401 });
+});
+
+test('an outage is not mistaken for an ended session', async (t) => {
+  refuseWith(t, 'auth/internal-error');
+  await assert.rejects(requireClaims(REQUEST), { code: 'auth/internal-error' });
+});
