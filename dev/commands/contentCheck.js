@@ -1,10 +1,11 @@
 import { CONTENT_DIR } from '../../functions/src/content/files.js';
+import { readHolders } from '../../functions/src/holders/readHolders.js';
 import { readEtfFile, readEventsFile, readNewsFile } from '../../functions/src/market/content.js';
 import { checkCourses } from '../content/courseChecks.js';
 import { readEach } from '../content/readEach.js';
 import { checkTopics } from '../content/topicChecks.js';
 
-const FILE_READERS = [readEventsFile, readNewsFile, readEtfFile];
+const FILE_READERS = [readEventsFile, readNewsFile, readEtfFile, readHolders];
 
 /** Prints every fault in the files that editors change, each as "file: fault". */
 export function run() {

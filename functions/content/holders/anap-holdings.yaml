@@ -1,0 +1,7 @@
+kind: company
+name: Anap Holdings
+ticker: 3189.T
+region: Asia
+sector: Consumer
+balances:
+  - { date: 2026-10-01, btc: 1431.9716, basis: observed, source: CoinGecko }

@@ -1,0 +1,123 @@
+kind: company
+name: Strategy
+aliases: [MicroStrategy]
+ticker: MSTR
+region: North America
+sector: Bitcoin treasury
+logo: microstrategy
+note: A few of its purchases are missing from the record, so the trades add up to less than the balance.
+balances:
+  - { date: 2020-08-11, btc: 21454, traded: 21454, basis: reported, source: Bitbo }
+  - { date: 2020-09-14, btc: 38250, traded: 16796, basis: reported, source: Bitbo }
+  - { date: 2020-12-04, btc: 40824, traded: 2574, basis: reported, source: Bitbo }
+  - { date: 2020-12-21, btc: 70470, traded: 29646, basis: reported, source: Bitbo }
+  - { date: 2021-01-22, btc: 70784, traded: 314, basis: reported, source: Bitbo }
+  - { date: 2021-02-02, btc: 71079, traded: 295, basis: reported, source: Bitbo }
+  - { date: 2021-02-24, btc: 90531, traded: 19452, basis: reported, source: Bitbo }
+  - { date: 2021-03-01, btc: 90859, traded: 328, basis: reported, source: Bitbo }
+  - { date: 2021-03-05, btc: 91064, traded: 205, basis: reported, source: Bitbo }
+  - { date: 2021-03-12, btc: 91326, traded: 262, basis: reported, source: Bitbo }
+  - { date: 2021-04-05, btc: 91579, traded: 253, basis: reported, source: Bitbo }
+  - { date: 2021-05-13, btc: 91850, traded: 271, basis: reported, source: Bitbo }
+  - { date: 2021-05-18, btc: 92079, traded: 229, basis: reported, source: Bitbo }
+  - { date: 2021-06-21, btc: 105085, traded: 13005, basis: reported, source: Bitbo }
+  - { date: 2021-11-28, btc: 121044, traded: 7002, basis: reported, source: Bitbo }
+  - { date: 2021-12-08, btc: 122478, traded: 1434, basis: reported, source: Bitbo }
+  - { date: 2021-12-30, btc: 124391, traded: 1914, basis: reported, source: Bitbo }
+  - { date: 2022-01-31, btc: 125051, traded: 660, basis: reported, source: Bitbo }
+  - { date: 2022-04-05, btc: 129218, traded: 4167, basis: reported, source: Bitbo }
+  - { date: 2022-06-28, btc: 129699, traded: 480, basis: reported, source: Bitbo }
+  - { date: 2022-09-20, btc: 130000, traded: 301, basis: reported, source: Bitbo }
+  - { date: 2022-12-21, btc: 132395, traded: 2395, basis: reported, source: Bitbo }
+  - { date: 2022-12-22, btc: 131690, traded: -704, basis: reported, source: Bitbo }
+  - { date: 2022-12-24, btc: 132500, traded: 810, basis: reported, source: Bitbo }
+  - { date: 2023-04-05, btc: 140000, traded: 1045, basis: reported, source: Bitbo }
+  - { date: 2023-06-27, btc: 152333, traded: 12333, basis: reported, source: Bitbo }
+  - { date: 2023-07-31, btc: 152800, traded: 467, basis: reported, source: Bitbo }
+  - { date: 2023-09-24, btc: 158245, traded: 5445, basis: reported, source: Bitbo }
+  - { date: 2023-11-01, btc: 158400, traded: 155, basis: reported, source: Bitbo }
+  - { date: 2023-11-30, btc: 174530, traded: 16130, basis: reported, source: Bitbo }
+  - { date: 2023-12-27, btc: 189150, traded: 14620, basis: reported, source: Bitbo }
+  - { date: 2024-02-06, btc: 190000, traded: 850, basis: reported, source: Bitbo }
+  - { date: 2024-02-26, btc: 193000, traded: 3000, basis: reported, source: Bitbo }
+  - { date: 2024-03-11, btc: 205000, traded: 12000, basis: reported, source: Bitbo }
+  - { date: 2024-03-19, btc: 214246, traded: 9245, basis: reported, source: Bitbo }
+  - { date: 2024-05-01, btc: 214400, traded: 164, basis: reported, source: Bitbo }
+  - { date: 2024-06-20, btc: 226331, traded: 11931, basis: reported, source: Bitbo }
+  - { date: 2024-08-01, btc: 226500, traded: 169, basis: reported, source: Bitbo }
+  - { date: 2024-09-13, btc: 244800, traded: 18300, basis: reported, source: Bitbo }
+  - { date: 2024-09-20, btc: 252220, traded: 7420, basis: reported, source: Bitbo }
+  - { date: 2024-11-11, btc: 279420, traded: 27200, basis: reported, source: Bitbo }
+  - { date: 2024-11-18, btc: 331200, traded: 51780, basis: reported, source: Bitbo }
+  - { date: 2024-11-25, btc: 386700, traded: 55500, basis: reported, source: Bitbo }
+  - { date: 2024-12-02, btc: 402100, traded: 15400, basis: reported, source: Bitbo }
+  - { date: 2024-12-09, btc: 423650, traded: 21550, basis: reported, source: Bitbo }
+  - { date: 2024-12-16, btc: 439000, traded: 15350, basis: reported, source: Bitbo }
+  - { date: 2024-12-23, btc: 444262, traded: 5262, basis: reported, source: Bitbo }
+  - { date: 2024-12-30, btc: 446400, traded: 2138, basis: reported, source: Bitbo }
+  - { date: 2025-01-06, btc: 447470, traded: 1070, basis: reported, source: Bitbo }
+  - { date: 2025-01-13, btc: 450000, traded: 2530, basis: reported, source: Bitbo }
+  - { date: 2025-01-21, btc: 461000, traded: 11000, basis: reported, source: Bitbo }
+  - { date: 2025-01-27, btc: 471107, traded: 10107, basis: reported, source: Bitbo }
+  - { date: 2025-02-10, btc: 478740, traded: 7633, basis: reported, source: Bitbo }
+  - { date: 2025-02-24, btc: 499096, traded: 20356, basis: reported, source: Bitbo }
+  - { date: 2025-03-17, btc: 499226, traded: 130, basis: reported, source: Bitbo }
+  - { date: 2025-03-24, btc: 506137, traded: 6911, basis: reported, source: Bitbo }
+  - { date: 2025-03-31, btc: 528185, traded: 22048, basis: reported, source: Bitbo }
+  - { date: 2025-04-14, btc: 531644, traded: 3459, basis: reported, source: Bitbo }
+  - { date: 2025-04-21, btc: 538200, traded: 6556, basis: reported, source: Bitbo }
+  - { date: 2025-04-28, btc: 553555, traded: 15355, basis: reported, source: Bitbo }
+  - { date: 2025-05-05, btc: 555450, traded: 1895, basis: reported, source: Bitbo }
+  - { date: 2025-05-12, btc: 568840, traded: 13390, basis: reported, source: Bitbo }
+  - { date: 2025-05-19, btc: 576230, traded: 7390, basis: reported, source: Bitbo }
+  - { date: 2025-05-26, btc: 580250, traded: 4020, basis: reported, source: Bitbo }
+  - { date: 2025-06-02, btc: 580955, traded: 705, basis: reported, source: Bitbo }
+  - { date: 2025-06-16, btc: 592100, traded: 10100, basis: reported, source: Bitbo }
+  - { date: 2025-06-23, btc: 592345, traded: 245, basis: reported, source: Bitbo }
+  - { date: 2025-06-30, btc: 597325, traded: 4980, basis: reported, source: Bitbo }
+  - { date: 2025-07-14, btc: 601550, traded: 4225, basis: reported, source: Bitbo }
+  - { date: 2025-07-21, btc: 607770, traded: 6220, basis: reported, source: Bitbo }
+  - { date: 2025-07-29, btc: 628791, traded: 21021, basis: reported, source: Bitbo }
+  - { date: 2025-08-11, btc: 628946, traded: 155, basis: reported, source: Bitbo }
+  - { date: 2025-08-18, btc: 629376, traded: 430, basis: reported, source: Bitbo }
+  - { date: 2025-08-25, btc: 632457, traded: 3081, basis: reported, source: Bitbo }
+  - { date: 2025-09-02, btc: 636505, traded: 4048, basis: reported, source: Bitbo }
+  - { date: 2025-09-08, btc: 638460, traded: 1955, basis: reported, source: Bitbo }
+  - { date: 2025-09-15, btc: 638985, traded: 525, basis: reported, source: Bitbo }
+  - { date: 2025-09-22, btc: 639835, traded: 850, basis: reported, source: Bitbo }
+  - { date: 2025-09-29, btc: 640031, traded: 196, basis: reported, source: Bitbo }
+  - { date: 2025-10-13, btc: 640250, traded: 220, basis: reported, source: Bitbo }
+  - { date: 2025-10-20, btc: 640418, traded: 168, basis: reported, source: Bitbo }
+  - { date: 2025-10-27, btc: 640808, traded: 390, basis: reported, source: Bitbo }
+  - { date: 2025-11-03, btc: 641205, traded: 397, basis: reported, source: Bitbo }
+  - { date: 2025-11-10, btc: 641692, traded: 487, basis: reported, source: Bitbo }
+  - { date: 2025-11-17, btc: 649870, traded: 8178, basis: reported, source: Bitbo }
+  - { date: 2025-12-01, btc: 650000, traded: 130, basis: reported, source: Bitbo }
+  - { date: 2025-12-08, btc: 660624, traded: 10624, basis: reported, source: Bitbo }
+  - { date: 2025-12-15, btc: 671268, traded: 10645, basis: reported, source: Bitbo }
+  - { date: 2025-12-29, btc: 672497, traded: 1229, basis: reported, source: Bitbo }
+  - { date: 2025-12-31, btc: 672500, traded: 3, basis: reported, source: Bitbo }
+  - { date: 2026-01-05, btc: 673783, traded: 1283, basis: reported, source: Bitbo }
+  - { date: 2026-01-12, btc: 687410, traded: 13627, basis: reported, source: Bitbo }
+  - { date: 2026-01-20, btc: 709715, traded: 22305, basis: reported, source: Bitbo }
+  - { date: 2026-01-26, btc: 712647, traded: 2932, basis: reported, source: Bitbo }
+  - { date: 2026-02-02, btc: 713502, traded: 855, basis: reported, source: Bitbo }
+  - { date: 2026-02-09, btc: 714644, traded: 1142, basis: reported, source: Bitbo }
+  - { date: 2026-02-17, btc: 717131, traded: 2486, basis: reported, source: Bitbo }
+  - { date: 2026-02-23, btc: 717722, traded: 592, basis: reported, source: Bitbo }
+  - { date: 2026-03-02, btc: 720737, traded: 3015, basis: reported, source: Bitbo }
+  - { date: 2026-03-09, btc: 738731, traded: 17994, basis: reported, source: Bitbo }
+  - { date: 2026-03-16, btc: 761068, traded: 22337, basis: reported, source: Bitbo }
+  - { date: 2026-03-23, btc: 762099, traded: 1031, basis: reported, source: Bitbo }
+  - { date: 2026-04-06, btc: 766970, traded: 4871, basis: reported, source: Bitbo }
+  - { date: 2026-04-13, btc: 780897, traded: 13927, basis: reported, source: Bitbo }
+  - { date: 2026-04-20, btc: 815061, traded: 34164, basis: reported, source: Bitbo }
+  - { date: 2026-04-27, btc: 818334, traded: 3273, basis: reported, source: Bitbo }
+  - { date: 2026-05-11, btc: 818869, traded: 535, basis: reported, source: Bitbo }
+  - { date: 2026-05-18, btc: 843738, traded: 24869, basis: reported, source: Bitbo }
+  - { date: 2026-06-03, btc: 843706, basis: observed, source: Bitbo }
+  - { date: 2026-06-08, btc: 845256, traded: 1550, basis: reported, source: Bitbo }
+  - { date: 2026-06-15, btc: 846842, traded: 1587, basis: reported, source: Bitbo }
+  - { date: 2026-06-23, btc: 847363, basis: observed, source: Bitbo }
+  - { date: 2026-07-07, btc: 843775, basis: observed, source: Bitbo }
+  - { date: 2026-10-01, btc: 847665, basis: observed, source: CoinGecko }
