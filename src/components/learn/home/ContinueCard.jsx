@@ -24,8 +24,8 @@ const allDone = ({ finished, passed, percent }) => ({
   title: finished ? 'You’ve finished every course' : 'You’ve finished every free course',
   detail: `${countOf(passed, 'lesson')} passed`,
   ring: { label: 'All courses', percent },
-  action: { title: 'Keep it fresh with a review', icon: 'refresh' },
-  path: '/review',
+  action: { title: 'See your progress', icon: 'ribbon' },
+  path: '/progress',
 });
 
 export function ContinueCard({ standing }) {

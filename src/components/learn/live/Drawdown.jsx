@@ -28,7 +28,10 @@ function Falls({ closes }) {
       />
       <LineDiagram
         suffix="%"
-        series={[{ name: 'Below the highest close so far', values: [...deepest, falls.at(-1)] }]}
+        guides={[{ value: 0, label: 'Highest close so far' }]}
+        series={[
+          { name: `Lowest in each ${DAYS_PER_POINT} days`, values: [...deepest, falls.at(-1)] },
+        ]}
         labels={dateLabels(start, lastDateOf(closes))}
       />
     </>

@@ -1,10 +1,10 @@
-import { BarChart } from '@/components/charts';
+import { FlowBars } from '@/components/etf/FlowBars';
+import { flowText, flowTone } from '@/components/etf/flowText';
 import { QuoteChange, QuoteStatus } from '@/components/markets/QuoteParts';
 import { SentimentGauge } from '@/components/markets/SentimentGauge';
 import { useEtf, useQuote, useSentiment } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
 import { format } from '@/utils/format';
-import { toneOf } from '@/utils/portfolioText';
 
 import { LiveData, Reading } from './parts';
 
@@ -41,18 +41,14 @@ export function Sentiment() {
 export function EtfFlows() {
   return (
     <LiveData of={useEtf()} what="the ETF flows">
-      {({ date, netFlowBtc, flows }) => (
+      {({ date, netFlowBtc, flows, estimated }) => (
         <>
           <Reading
-            value={`${format.number(netFlowBtc, { signed: true })} BTC`}
-            tone={toneOf(netFlowBtc)}
-            note={`Net flow on ${format.date(date)}`}
+            value={flowText(netFlowBtc)}
+            tone={flowTone(netFlowBtc)}
+            note={`${estimated ? 'Estimated net' : 'Net'} flow on ${format.date(date)}`}
           />
-          <BarChart
-            label="Daily net flows"
-            height={110}
-            values={flows.slice(-20).map((day) => day.netFlowBtc)}
-          />
+          <FlowBars flows={flows} days={20} height={110} />
         </>
       )}
     </LiveData>
