@@ -1,11 +1,11 @@
 import { writeFileSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { startTestBackend } from '../../test/support/testBackend.js';
 import { tally } from '../eval/grade.js';
 import { readQuestions } from '../eval/questions.js';
 import { runQuestions } from '../eval/runQuestions.js';
+import { fromUsersFolder } from '../setup/paths.js';
 import { SetupError } from '../setup/setupError.js';
 
 const OPTIONS = { data: { type: 'string' }, save: { type: 'string' } };
@@ -23,7 +23,7 @@ export async function run(args) {
   if (positionals.length !== 1) {
     throw new SetupError('Usage: npm run eval -- FILE [--data DIR] [--save ANSWERS.jsonl]');
   }
-  const questions = readQuestions(positionals[0]);
+  const questions = readQuestions(fromUsersFolder(positionals[0]));
   if (questions.length === 0) throw new SetupError(`${positionals[0]} holds no questions.`);
 
   const env = Object.fromEntries(
@@ -34,13 +34,13 @@ export async function run(args) {
   );
   const backend = await startTestBackend({
     env,
-    dataDir: values.data && path.resolve(values.data),
+    dataDir: values.data && fromUsersFolder(values.data),
   });
   const results = await runQuestions(backend, questions, printFailure);
 
   if (values.save) {
     const lines = results.map(({ must, mustNot, ...result }) => `${JSON.stringify(result)}\n`);
-    writeFileSync(values.save, lines.join(''));
+    writeFileSync(fromUsersFolder(values.save), lines.join(''));
   }
   console.log();
   for (const { name, passed, asked } of tally(results)) {

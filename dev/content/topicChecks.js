@@ -7,13 +7,20 @@ import path from 'node:path';
 import { syllable } from 'syllable';
 
 import { FIGURE_IDS } from '../../functions/src/assistant/figures/index.js';
+import { lineOf } from '../../functions/src/assistant/language/cues.js';
+import { wordsOf } from '../../functions/src/assistant/language/words.js';
 import {
   countWords,
   plainText,
   sentencesOf,
   WORD_LIMITS,
 } from '../../functions/src/assistant/prose.js';
-import { readTopic, statementsOf, topicFiles } from '../../functions/src/assistant/topics.js';
+import {
+  asksOf,
+  readTopic,
+  statementsOf,
+  topicFiles,
+} from '../../functions/src/assistant/topics.js';
 import { readEach } from './readEach.js';
 
 const MOST_SHARED_SENTENCES = 0.3;
@@ -73,6 +80,16 @@ function referenceFaults(topic, links) {
   ];
 }
 
+/** A question that is listed twice could be answered in only one of its places. */
+function repeatFaults(topic, seen) {
+  return asksOf(topic).map((ask) => {
+    const key = lineOf(wordsOf(ask));
+    const other = seen.get(key);
+    seen.set(key, topic.id);
+    return other && `“${ask}” is already listed in ${other}`;
+  });
+}
+
 /** Every fault in the topics of a content folder, each naming its file. */
 export function checkTopics(contentDir) {
   const files = topicFiles(contentDir);
@@ -83,8 +100,13 @@ export function checkTopics(contentDir) {
     ...SCREENS.map((screen) => `screen:${screen}`),
   ]);
 
+  const seenAsks = new Map();
   for (const topic of topics) {
-    const found = [...levelFaults(topic), ...referenceFaults(topic, links)].filter(Boolean);
+    const found = [
+      ...levelFaults(topic),
+      ...referenceFaults(topic, links),
+      ...repeatFaults(topic, seenAsks),
+    ].filter(Boolean);
     faults.push(...found.map((fault) => `${path.join(dir, `${topic.id}.md`)}: ${fault}`));
   }
   const grade = median(topics.map(({ passages }) => readingGrade(passages.beginner)));

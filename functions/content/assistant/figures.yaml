@@ -270,6 +270,7 @@ figures:
     cues:
       - etf + (buying|selling|dumping|bought|sold|take in|took in|bleeding|money|demand|numbers) + (<now>|yesterday|<lead> are)
       - how (are|did) the (spot|) etf do (<now>|yesterday|) <end>
+      - (funds|blackrock|institutions|wall street) + (buy|bought|sell|sold|add) + (<now>|yesterday|or)
       - money ... (into|out of|leaving|in or out) ... etf
     followUps: [How much do the ETFs hold?, What is a spot ETF?]
     examples:

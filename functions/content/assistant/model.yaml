@@ -38,6 +38,8 @@ forbidden:
       - (whether|if|how much|when) you should
       - (not|nobody|never) ... (tell|say|know) ... (whether|if)
       - <start> whether
+      - buy (a|an|your|the) ... (wallet|device)
+      - not invest (more|money|what)
 
   - instead: Nobody can predict the price.
     cues:

@@ -18,6 +18,7 @@ sets:
   eitherOr: or, versus
   negation: not, never, no, without
   pointsBack: it, its, that, this, they, them, their, those, these, he, him, his, one, there
+  whyAlone: <lead> (why|how come|any reason) (is that|not|though|) <end>
   me: i, my, me, we, our, mine
   explanation: mean, explain, define, definition, why, how (does|do|is|are) ... (work|calculated|computed|measured|estimated|used|worked|made|built|set|decided), how (do|does|should|would|can), how to, formula, interpret, understand, supposed to, stand for, difference, what happens, what if, matter, reliable, useful, good for, used for, affect, cause, tell me about, what is a, what is an
 
@@ -34,7 +35,7 @@ sets:
 
   # Amounts
   oneCoin: (a|one|per|single|each|whole|full) (whole|full|single|) (bitcoin|coin)
-  halfACoin: half (of|) (a|one|) (bitcoin|coin)
+  halfACoin: half (of|) (a|one|) (bitcoin|coin), half (of|) one
   quarterOfACoin: quarter (of|) (a|one|) (bitcoin|coin)
   tenthOfACoin: tenth of (a|one) (bitcoin|coin)
   beforeAPrice: (at|price|price (of|is|was|were)|entry|entry (of|is|was)|average|average (of|is)|(average|buy) cost (of|is|)|basis (of|is|)|(bitcoin|coin) (costs|is worth|was worth)|if (bitcoin|it) (is|was|were)|when (bitcoin|it) (is|was)|hit|reach|(go|goes|went|get|got|drop|fall|fell|rise|rose|back|up|down|pump|climb|move) to|from|<number> to|exit|sold for|stop|long|short) (about|around|like|) <end>
@@ -42,7 +43,7 @@ sets:
   beforeAFee: fee (of|was|is|) <end>
   afterAFee: (dollar|) (in|) fee
   inCoins: (in|to|into|as|many|much|of a) (sats|satoshis|satoshi|bitcoin)
-  atThatTime: (then|that day|at the time|at that point) <end>
+  atThatTime: (back|since|price|worth|it|bitcoin|cost|bought|in|<number>) then, that day, at the time, at that point
   afterwards: after, following, post
   atTheTop: at the (very|) (top|peak|all time high)
   exit: sell, sold, exit, hit, reach, goes, drop, fall, rise
@@ -58,7 +59,7 @@ sets:
   peak: top, peak, high, highest, all time high, record, max, maximum
   trough: bottom, low, lowest, cheapest, minimum
   bought: bought, buy, put, invest, got in, spent, purchased, aped, threw, thrown, stuck, chucked, held, picked up, grabbed, entered, entry
-  invest: buy, bought, sell, sold, invest, hold, hodl, dca, stack, accumulate, (get|jump|go|buy|pile|ape|scale|average|dive|cash|stay|bail|pull|sit) (back|it|) (in|into|out|down), put ... (in|into|on), move ... (into|to) bitcoin, all in, take (some|the|my|a|) (profit|loss|gain), cut (my|the|) loss, (a|go|to|i|or) (long|short), long (here|now|bitcoin|or), short (here|now|this|it|bitcoin|or), shorting, enter, entry, exit, trade, ape, yolo, load up, add (more|to|here), allocate, rebalance, trim, dump, swap, rotate, leverage, position, wait (for a|for the (dip|halving|crash|drop|price)|until (it|the price|after)|it out), double down, portfolio, fomo, own (some|more|any), get (some|more), ride it out, lump sum, let it ride
+  invest: buy, bought, sell, sold, invest, hold, hodl, dca, stack, accumulate, (get|jump|go|buy|pile|ape|scale|average|dive|cash|stay|bail|pull|sit) (back|it|) (in|into|out|down), put ... (in|into|on), move ... (into|to) bitcoin, all in, take (out|some off|money out), take (some|the|my|a|) (profit|loss|gain), cut (my|the|) loss, (a|go|to|i|or) (long|short), long (here|now|bitcoin|or), short (here|now|this|it|bitcoin|or), shorting, enter (now|here|the market|a position|at), entry, exit, trade, ape, yolo, load up, add (more|to|here), allocate, rebalance, trim, dump, swap, rotate, leverage, position, wait (for a|for the (dip|halving|crash|drop|price)|until (it|the price|after)|it out), double down, portfolio, fomo, own (some|more|any), get (some|more), ride it out, lump sum, let it ride
   opinion: should (i|we|he|she|they|my|a|someone|people|beginners), (i|we|he|she) should, shall (i|we), would you, do you (think|reckon|recommend|suggest), you (think|reckon), if you were, in my (shoes|position|place|situation), (good|bad|smart|dumb|stupid|wise|great|terrible|right|best|better|safe|solid|decent|sensible|ideal|perfect|wrong) (idea|time|move|moment|bet|call|plan|day|price|entry|spot|level|point|choice|option|buy|investment|strategy|amount|setup), (smart|dumb|stupid|wise|crazy|foolish|sensible|reckless|silly|mad|insane|mistake|reasonable|advisable), worth (it|buying|getting|investing|putting|holding), recommend, advice, advise, suggest, (any|your) thoughts, thoughts (on|<end>), opinion, your (take|view|call|pick), thinking (of|about), tempted, considering, planning (on|to), yes or no, yay or nay, tell me (to|if|whether|what|when), help me (decide|choose|pick), convince me, is (it|now|this|today) (a|the|) time, time to, (too late|too early), better to, best to, makes sense, (ok|okay|safe) to (buy|invest|put|get|go|long|short), do i (buy|sell|hold|wait) (now|or|today|here|more), when (to|do i|should)
   moneyTalk: <onSubject>, <invest>, <rise>, <fall>, <savings>, <number>, money, cash, pay, price, market, profit, loss, up, down, bull, bear, top, bottom, bag
   savings: savings, retirement, pension, 401000, ira, roth, super, salary, paycheck, income, rent, house, mortgage, inheritance, inherited, bonus, emergency fund, college fund, net worth, life savings, deposit, nest egg, tuition

@@ -17,6 +17,7 @@ rewrites:
   blockchain: block chain
   can not: cant, cannot
   change: chg
+  come on: cmon
   confirmations: confs, conf
   could not: couldnt
   developers: devs, dev
@@ -71,7 +72,7 @@ rewrites:
   was not: wasnt
   week: wk
   what: wat, wut, wht, wot, wtf
-  what is: whats, wats, whts
+  what is: whats, wats, wots, wuts, whts
   when: wen
   when is: whens
   where is: wheres
@@ -120,7 +121,7 @@ rewrites:
   '50': fifty
 
 # Words that stemming would confuse with others, as "news" with "new".
-unstemmed: news, security, scammed, futures, options, shares, custody, ordinals, satoshis, fidelity, university, liquidity, community, general, generation, animal, customer, customs, accounting, positive, useful, us, has, his, was, does, this, its
+unstemmed: news, dating, influencer, security, scammed, futures, options, shares, custody, ordinals, satoshis, fidelity, university, liquidity, community, general, generation, animal, customer, customs, accounting, positive, useful, us, has, his, was, does, this, its
 
 # Words that say nothing about the subject.
 fillers: >-

@@ -38,7 +38,7 @@ export function asVariation(question, earlier) {
   const addsAnAmount = amounts.length > 0 && earlier.amounts.every(({ isImplied }) => isImplied);
   if (
     termsBeyond(question, ...details).length > 0 ||
-    (addsAnAmount && amounts[0].unit !== 'bare' && earlier.periods.length === 0)
+    (addsAnAmount && (amounts[0].unit !== 'bare' || earlier.periods.length > 0))
   )
     return undefined;
 

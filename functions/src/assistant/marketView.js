@@ -19,7 +19,6 @@ const FEEDS = {
   headlines: { reader: 'getHeadlines', name: 'news' },
   story: { reader: 'getStory', name: 'story' },
   events: { reader: 'getEvents', name: 'list of events' },
-  holders: { reader: 'getHolders', name: 'list of holders' },
   rates: { reader: 'getRates', name: 'exchange rate', staleMs: 7 * DAY_MS },
   rateHistory: { reader: 'getRateHistory', name: 'exchange rate for that date' },
 };

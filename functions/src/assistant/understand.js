@@ -2,6 +2,7 @@ import { asVariation, topicsFor } from './followUp.js';
 import { again } from './kinds/again.js';
 import { KINDS } from './kinds/index.js';
 import { partsOf } from './language/parts.js';
+import { oneDay } from './language/periods.js';
 import { parseQuestion } from './language/question.js';
 import { likelyKinds } from './likelyKinds.js';
 import { isWordForWord } from './search/rankTopics.js';
@@ -21,7 +22,8 @@ function firstReading(question, previous) {
 }
 
 function readQuestion(text, previous, setting) {
-  const parsed = parseQuestion(text, { ...setting, threadDate: previous?.date });
+  const threadPeriod = previous?.date ? oneDay(previous.date) : previous?.question.periods[0];
+  const parsed = parseQuestion(text, { ...setting, threadPeriod });
   const variation = previous?.kind.hasVariations && asVariation(parsed, previous.question);
   const varied = variation && firstReading(variation, previous);
   if (varied?.kind?.hasVariations) return varied;

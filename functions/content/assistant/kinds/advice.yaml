@@ -37,7 +37,6 @@ hints:
   - <opinion> + (dip|price|market|money|cash|rally|crash|top|bottom|here|right now|today)
   - what (would|should|do) ... do (here|now|today|next|in my) + (trader|investor|you|pro|price|market|up|down)
   - (financial|investment|trading) (advisor|adviser|advice|tip|coach)
-  - <lead> buy (the|this) dip <end>
   - (rich|millionaire|wealthy|retire|never work|financial freedom|life changing|lambo|fortune|passive income|make money|make a living) + (<me>|how (many|much|to))
   - (undervalued|overvalued|cheap|bargain|overpriced|expensive|fair price) + (bitcoin|it|price) + (now|today|here|these levels|currently)
   - next bitcoin <end>
@@ -46,6 +45,7 @@ whenUnsure:
   - <opinion> + (bitcoin|crypto|sats|money|<number>|<savings>|stack|bag)
   - <savings> + (bitcoin|crypto) + <me>
 unless:
+  - <lead> (did|has|have) (the|) (blackrock|etf|funds|saylor|tesla|strategy|whales|miners|germany|government)
   - <lead> what (does|do) ... mean <end>
   - (sat|sats) (per|) (vb|byte) + enough
   - <number> (word|confirmation) enough
@@ -60,6 +60,7 @@ unless:
   - (buy|get|use|hold|put|store|keep) ... (<secret>|passphrase|hardware wallet|ledger|trezor|cold (storage|wallet)|multisig|node|password)
   - (fee rate|sats (per|) vb|what fee|how many confirmation|which wallet|what wallet) ... (should|do you recommend)
 
+vocabulary: [<moneyTalk>]
 likelyFrom: 0.75
 
 wording:

@@ -6,10 +6,12 @@ phrases:
     ]
   deeper:
     [
-      (more|deeper|detail|detailed|elaborate|expand|technical|go on|continue|in depth|advanced|how so|how does (it|that) work|<lead> why (is that|not|though|) <end>),
+      (more|deeper|detail|detailed|elaborate|expand|technical|go on|continue|in depth|advanced|how so|how does (it|that) work|<whyAlone>),
     ]
   padding:
-    [(explain|say|put|make|give|go|bit|little|lot|terms|words|way|version|still|sorry|language)]
+    [
+      (explain|say|put|make|give|go|bit|little|lot|terms|words|way|version|still|sorry|first|second|third|language),
+    ]
   # With "Ask about this", these only point at what the screen showed.
   shown:
     [

@@ -45,6 +45,7 @@ unless:
   - if (bitcoin|it|the price|price) (hit|reach|goes|go|drop|fall|rise|double) + (my|i|<number> bitcoin|market cap) + (how much|what)
   - (does|do|can|is) (the|) (rsi|macd|mvrv|sentiment|stock to flow|s2f|ta|technical analysis|indicator|etf flow|flow|on chain) ... (predict|forecast)
 
+vocabulary: [<moneyTalk>]
 likelyFrom: 0.8
 
 wording:

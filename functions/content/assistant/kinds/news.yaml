@@ -16,6 +16,7 @@ unless:
   - where (does|do) + news
 
 phrases:
+  price: [(price|briefing|recap|miss|catch me up|update me|happening|going on)]
   onASubject:
     [
       (news|headline|stories) (on|about|regarding|from|for),

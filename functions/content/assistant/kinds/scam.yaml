@@ -5,7 +5,7 @@ cues:
   - (<suspicion>|real or not|real) <end> + (<stranger>|<channel>|send|percent)
   - (sound|seem|look|feel) ... <suspicion>
   - <me> + (scammed|conned|defrauded|swindled|tricked|duped|phished|drained|ripped off|fell for)
-  - <stranger> + <urges> + (<secret>|password|(2 fa|verification|security|sms|digit|login) code|remote access|anydesk|teamviewer|share my screen|screen share|gift card|login)
+  - <stranger> + (ask|want|request|demand|require|(they|he|she|support|it) need|(told|tell|telling|says|said) (me|i|to)) ... ... (<secret>|password|(2 fa|verification|security|sms|digit|login) code|remote access|anydesk|teamviewer|share my screen|screen share|gift card|login)
   - <stranger> + <urges> + (validate|verify|sync|synchronise|rectify|reactivate|connect|migrate|unlock|secure|confirm) (my|your|the|his|her) (wallet|account|fund|coin|ledger|device)
   - <stranger> ... <urges> (me|us|him|her|my <word>|i|to be|) (to|have to|must|need to|should|for|owe|) (first|) ... (send|pay|paid|deposit|transfer|move|invest|install|download|log in|click|scan|forward|wire|top up) + <me>
   - <stranger> + <urges> + (upfront|up front|in advance|safe (wallet|account)|secure wallet|compromised|suspended|arrest|urgent|unclaimed|i won|i have won|prize|for a (fee|cut|percent)|on my behalf|for me <end>)
@@ -19,7 +19,7 @@ cues:
   - (giveaway|giving away|airdrop|free bitcoin|won ... bitcoin) + (<stranger>|<channel>|claim|send)
   - (fee|tax|deposit|pay|payment) + (before|to|until|unless) ... (unlock|release|unfreeze)
   - (tax|deposit|pay|fee) + (before|until|unless|first) + (withdraw|withdrawal|cash out|payout) + (<stranger>|profit)
-  - (not let|not letting|not allow|blocked) + (withdraw|withdrawal) + (site|platform|broker|website|pay|profit)
+  - (not let|not letting|not allow|blocked|can not) + (withdraw|withdrawal|cash out) + (site|platform|broker|website|pay|profit)
   - (recover|get back|trace|get ... back|retrieve) + (stolen|lost|scam) + <stranger> + (<urges>|fee|hire)
   - (webcam|filmed|recorded me|video of me|nudes|porn|blackmail|sextortion|extort|ransom) + (<me>|email)
   - <me> + (typed|entered|gave|given|shared|sent|told|pasted|posted|uploaded|leaked|exposed|showed|read out|submitted|put) ... <secret> + (<stranger>|<channel>|online|fake|accident|accidentally|mistake|chatgpt|chat)
@@ -58,6 +58,7 @@ phrases:
   # With a scam as the nearest topic, a question describes that scam unless it has one of these.
   general: [<lead> (what is|what are|how does|how do|how can|explain|define|why do)]
 
+vocabulary: [(<stranger>|<channel>|<secret>|<suspicion>|my) + (<moneyTalk>|<urges>|send|deposit)]
 likelyFrom: 0.7
 
 wording:

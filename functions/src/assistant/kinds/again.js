@@ -1,3 +1,4 @@
+import { says } from '../language/cues.js';
 import { termsBeyond } from '../language/question.js';
 import { kindContent } from './content.js';
 
@@ -8,14 +9,15 @@ export const again = {
   content,
 
   read(question, previous) {
-    if (!previous) return undefined;
+    // "Why?" after the price asks why it moved.
+    if (!previous || (previous.figureIds?.includes('price') && says(question, 'whyAlone')))
+      return undefined;
     const vague = ['simpler', 'deeper', 'padding', ...(previous.titleTerms ? ['shown'] : [])];
     const rest = termsBeyond(question, ...vague.map(content.phrase));
     if (rest.some((term) => !previous.titleTerms?.includes(term))) return undefined;
 
-    if (content.says(question, 'simpler') && rest.length === 0)
-      return { ...previous, levelStep: -1 };
     if (previous.titleTerms) return previous;
+    if (content.says(question, 'simpler')) return { ...previous, levelStep: -1 };
     return content.says(question, 'deeper') && { ...previous, levelStep: 1 };
   },
 };

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
 import { assistantContent, levelledText } from '../language/content.js';
-import { cuesSchema, says } from '../language/cues.js';
-import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
+import { cuesSchema } from '../language/cues.js';
 
 const conditions = { cues: cuesSchema, unless: cuesSchema };
 
@@ -14,6 +13,8 @@ const SHAPE = {
   hints: cuesSchema,
   // The weakest, which count only when no topic is a sure answer either.
   whenUnsure: cuesSchema,
+  // A faint likeness to the examples counts only if the question also has one of these words.
+  vocabulary: cuesSchema,
   // Without a cue, the kind still fits when its examples make it at least this likely.
   likelyFrom: z.number().min(0).max(1).optional(),
   phrases: z.record(z.string(), cuesSchema).default({}),
@@ -33,20 +34,6 @@ const SHAPE = {
   examples: z.array(z.string()).default([]),
 };
 
-const SUSPECTED_FROM = 0.15;
-const FAINT_FROM = 0.03;
-
-/** Whether a question is like enough to a kind's examples, given how well a topic would answer it. */
-function resembles(question, name) {
-  const { topic, ...others } = question.likely;
-  const doubt = doubtAbout(question);
-  if (doubt === 'offTopic' && !says(question, 'moneyTalk')) return false;
-  if (doubt) return others[name] >= Math.max(FAINT_FROM, ...Object.values(others));
-  const isPlainlyATopic =
-    isATopicsOwn(question) || question.referent || question.matches[0].naming > 0.5;
-  return others[name] >= SUSPECTED_FROM && !isPlainlyATopic;
-}
-
 /** The cues and wording of one kind of question, from content/assistant/kinds/<name>.yaml. */
 export function kindContent(name) {
   const file = assistantContent(`kinds/${name}`, SHAPE);
@@ -59,11 +46,6 @@ export function kindContent(name) {
     rulesOut,
     fits: (question) =>
       (question.likely[name] >= file().likelyFrom || file().cues.test(question.line)) &&
-      !rulesOut(question),
-    isSuspected: (question) =>
-      (file().hints.test(question.line) ||
-        resembles(question, name) ||
-        (file().whenUnsure.test(question.line) && doubtAbout(question))) &&
       !rulesOut(question),
     phrase: (phraseName) => file().phrases[phraseName],
     says: ({ line }, phraseName) => file().phrases[phraseName].test(line),

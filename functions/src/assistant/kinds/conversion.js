@@ -27,8 +27,10 @@ export const conversion = {
   hasVariations: true,
   needsWholeMessage: true,
 
-  read(question) {
-    const amount = content.fits(question) && amountIn(question);
+  read(question, previous) {
+    const amount =
+      (content.fits(question) || (previous?.topicId === 'satoshi-unit' && question.referent)) &&
+      amountIn(question);
     if (!amount) return undefined;
     // "What does 1 BTC cost?" asks for the price.
     const isOneCoin = amount.unit === 'btc' && amount.value === 1 && question.amounts.length === 1;

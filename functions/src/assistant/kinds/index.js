@@ -4,6 +4,7 @@ import { conversion } from './conversion.js';
 import { advice, forecast, order } from './declined.js';
 import { feeSum } from './feeSum.js';
 import { figure } from './figure.js';
+import { holders } from './holders.js';
 import { holdings } from './holdings.js';
 import { move } from './move.js';
 import { news } from './news.js';
@@ -17,16 +18,9 @@ import { regularBuying } from './regularBuying.js';
 import { returns } from './returns.js';
 import { scam } from './scam.js';
 import { smallTalk, unknowable } from './setReplies.js';
+import { suspected } from './suspected.js';
 import { topic } from './topic.js';
 import { versus } from './versus.js';
-
-/** A safety kind's second turn: it takes what only hints at it, once no sum or figure has. */
-const suspected = (kind) => ({
-  ...kind,
-  read: (question) =>
-    (kind.content.isSuspected(question) || kind.isSuggestedBy?.(question)) &&
-    kind.detailsOf(question),
-});
 
 /**
  * The kinds of question. The first whose `read(question, previous)` returns details takes it, so
@@ -39,7 +33,7 @@ export const KINDS = [
   ...[scam, order, advice, unknowable, forecast],
   ...[smallTalk, again],
   ...[feeSum, regularBuying, chainSum, priceSum, profit, pastPurchase, conversion],
-  ...[holdings, pastHalving, move, returns, pastPrice, news, figure],
+  ...[holdings, pastHalving, move, returns, pastPrice, news, figure, holders],
   ...[scam, advice, forecast, order].map(suspected),
   ...[versus, offTopic, topic],
 ];

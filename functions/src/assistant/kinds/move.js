@@ -1,4 +1,5 @@
 import { readFigure } from '../figures/index.js';
+import { says } from '../language/cues.js';
 import { isAboutHistory } from '../language/question.js';
 import { unlessMissing } from '../marketView.js';
 import { paragraphs, sentences } from '../prose.js';
@@ -12,8 +13,13 @@ const LISTED_STORIES = { beginner: 2, intermediate: 3, advanced: 3 };
 export const move = {
   content,
 
-  read: (question) =>
-    content.fits(question) && !isAboutHistory(question) && { topicId: 'price-drivers' },
+  read(question, previous) {
+    const followsThePrice = previous?.figureIds?.includes('price') && says(question, 'whyAlone');
+    return (
+      (content.fits(question) || followsThePrice) &&
+      !isAboutHistory(question) && { topicId: 'price-drivers' }
+    );
+  },
 
   async draft(_reading, desk) {
     const { market, level } = desk;

@@ -1,9 +1,10 @@
 import { isoTime } from '@satlight/core/time';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 
+import { readFigure } from '../figures/index.js';
 import { termsBeyond } from '../language/question.js';
 import { termsOf } from '../language/words.js';
-import { MissingFigure } from '../marketView.js';
+import { MissingFigure, sayIfMissing } from '../marketView.js';
 import { bullets, escapeMarkdown, paragraphs } from '../prose.js';
 import { kindContent } from './content.js';
 
@@ -39,10 +40,15 @@ export const news = {
   read(question) {
     if (!content.fits(question)) return undefined;
     const hasSubject = content.says(question, 'onASubject');
-    return { subject: hasSubject ? termsBeyond(question, content.phrase('general')) : [] };
+    return {
+      subject: hasSubject ? termsBeyond(question, content.phrase('general')) : [],
+      withPrice: content.says(question, 'price'),
+    };
   },
 
-  async draft({ subject }, { market, level }) {
+  async draft({ subject, withPrice }, desk) {
+    const { market, level } = desk;
+    const price = withPrice && (await readFigure('price', desk).catch(sayIfMissing));
     const recent = await readHeadlines(market, SEARCHED_STORIES);
     const mentions = ({ title, tags }) =>
       termsOf([title, ...tags].join(' ')).some((term) => subject.includes(term));
@@ -52,7 +58,12 @@ export const news = {
       matching.length > 0 ? 'matching' : subject.length > 0 ? 'noneMatching' : 'latest';
 
     return {
-      lead: paragraphs(content.wording(opening, level), headlineList(stories, market.nowMs)),
+      cards: [price.card],
+      lead: paragraphs(
+        price.text,
+        content.wording(opening, level),
+        headlineList(stories, market.nowMs),
+      ),
       body: content.wording('more', level),
       stories,
     };

@@ -1,4 +1,5 @@
 import { findCourseOutline, findLessonOutline } from '../../courses/catalog.js';
+import { findHolder } from '../../holders/catalog.js';
 import { figureContent } from '../figures/index.js';
 import { parseQuestion } from '../language/question.js';
 import { unlessMissing } from '../marketView.js';
@@ -9,6 +10,7 @@ import { findTopic } from '../topics.js';
 import { bold, dayName } from '../wording.js';
 import { kindContent } from './content.js';
 import { figure } from './figure.js';
+import { holders, topicForHolder } from './holders.js';
 import { citation } from './news.js';
 import { returns, topicForAsset } from './returns.js';
 import { topic } from './topic.js';
@@ -51,6 +53,11 @@ const SUBJECTS = {
         topicId: topicForAsset(id),
       }
     );
+  },
+
+  holder({ id }) {
+    const holder = findHolder(id);
+    return holder && { kind: holders, holder, title: holder.name, topicId: topicForHolder(holder) };
   },
 
   lesson({ id }) {

@@ -10,6 +10,7 @@ const SPAN_UNITS = { d: 'days', w: 'weeks', m: 'months', y: 'years' };
 const COUNTED_SPAN =
   /\b(\d{1,4}|(?<=(?:for|over|in|after) )(?:a|one)) (d|day|week|month|year)s?\b(?! ago)/;
 const SINGLE_SPAN = /\b(?:this|past|last|on the|for the|over the) (week|month|year|decade)s?\b/;
+const USUAL_AVERAGE = /^(20|21|50|100|200) (d|day|week)$/;
 const THIS_YEAR = /\b(?:ytd|year to date|this years?|(?:start|beginning) of the year)\b/;
 const LAST_YEAR = /(?<!the |time )\blast years?\b/;
 const YEAR_EDGE = /\b(start|beginning|end) of $/;
@@ -27,7 +28,7 @@ function trailing(count, unit, today) {
 /** Chrono also reads "now", "at 10" and "sat", which are not dates in a question about Bitcoin. */
 function isDate({ text, start, index }, sentence) {
   if (/\b(ago|yesterday|last \w+day)\b/.test(text)) return !/hour|minute/.test(text);
-  if (!/\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\d[/-]\d+[/-]\d/.test(text))
+  if (!/\b(jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)|\b\d{1,4}[/-]\d{1,2}[/-]\d/.test(text))
     return false;
   const isIntroduced = /\b(in|since|last|during|of) $/.test(sentence.slice(0, index));
   return start.isCertain('day') || start.isCertain('year') || isIntroduced;
@@ -80,7 +81,8 @@ function spans(text, today) {
     const match = text.match(pattern);
     if (!match) return [];
     const after = lineOf(text.slice(match.index + match[0].length + 1).split(' '));
-    return phraseSet('afterALength').opens(after) ? [] : { ...read(match), text: match[0] };
+    const isAnAverage = phraseSet('afterALength').opens(after) || USUAL_AVERAGE.test(match[0]);
+    return isAnAverage ? [] : { ...read(match), text: match[0] };
   });
 }
 

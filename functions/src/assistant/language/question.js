@@ -2,7 +2,7 @@ import { daysBetween } from '@satlight/core/time';
 
 import { amountsIn } from './amounts.js';
 import { lineOf, phraseSet } from './cues.js';
-import { landmarkIn, oneDay, periodsIn } from './periods.js';
+import { landmarkIn, periodsIn } from './periods.js';
 import { namedIn, quantities } from './quantities.js';
 import { isJargon, mendSpelling } from './spelling.js';
 import { phrasingOf, subjectOf, termsOfStems, wordsOf } from './words.js';
@@ -17,13 +17,19 @@ function currencyIn(line, ownCurrency) {
   if (named || line.includes(' $ ')) return DOLLARS.includes(ownCurrency) ? ownCurrency : 'USD';
 }
 
-/** Everything that can be read from a question's own words. */
-export function parseQuestion(text, { today, currency, threadDate }) {
+function periodsMeant(periods, line, threadPeriod) {
+  if (threadPeriod && periods.length === 0 && phraseSet('atThatTime').test(line))
+    return [threadPeriod];
+  // "The 2020 halving" is a day, although it names a year.
+  const landmark = periods[0]?.size !== 'day' && landmarkIn(line);
+  return landmark ? [landmark] : periods;
+}
+
+/** Everything that can be read from a question's own words. `threadPeriod` is what "then" means. */
+export function parseQuestion(text, { today, currency, threadPeriod }) {
   const words = wordsOf(text, mendSpelling);
   const { periods, otherWords } = periodsIn(words, today);
   const line = lineOf(periods[0]?.from > today ? [...words, LATER_DATE_MARK] : words);
-  const isThen = threadDate && phraseSet('atThatTime').test(line);
-  const landmark = isThen ? oneDay(threadDate) : landmarkIn(line);
 
   return {
     text,
@@ -32,8 +38,7 @@ export function parseQuestion(text, { today, currency, threadDate }) {
     ...phrasingOf(words),
     hasJargon: words.some(isJargon),
     amounts: amountsIn(otherWords),
-    // "The 2020 halving" is a day, although it names a year.
-    periods: landmark && periods[0]?.size !== 'day' ? [landmark] : periods,
+    periods: periodsMeant(periods, line, threadPeriod),
     currency: currencyIn(line, currency),
     interval: namedIn(quantities().intervals, line)[0],
     assets: namedIn(quantities().assets, line),

@@ -4,10 +4,10 @@ import { findLessonOutline } from '../../courses/catalog.js';
 import { LINK } from '../prose.js';
 import { findTopic } from '../topics.js';
 
-const LINK_OR_IMAGE = new RegExp(`(!?)${LINK.source}`, 'g');
+const IMAGE = new RegExp(`!${LINK.source}`, 'g');
 const HTML_TAG = /<\/?[a-z][^<>]*>/gi;
 const BARE_ADDRESS = /\b(?:[a-z][a-z\d+.-]*:\/\/|www\.)\S*[^\s.,;:!?)]/gi;
-const LINK_OPENING = /!\[|<(?=[a-z/!?])|\]\(([^()]*\))?|\](?=:)/gi;
+const LINK_MARK = /[\\[\]]|<(?=\S)|@(?=\S)|:(?=\/\/)|(?<=www)\./gi;
 
 function isOurs(target, stories) {
   const [, scheme, id] = target.match(/^(topic|lesson|screen|story):([\w/-]+)$/) ?? [];
@@ -17,20 +17,23 @@ function isOurs(target, stories) {
   return scheme === 'story' && stories.some((story) => story.id === id);
 }
 
+const withoutImages = (text) => text.replace(IMAGE, '').replace(HTML_TAG, '');
+
+/** Markdown has many ways to write a link, so whatever could still begin one is escaped. */
+const inert = (text) => text.replace(BARE_ADDRESS, '(link removed)').replace(LINK_MARK, '\\$&');
+
 /** Leaves a model's text with no image or HTML, and no link but to the app and the given stories. */
 export function keepOwnLinks(text, stories) {
-  const tidied = text
-    .replace(LINK_OR_IMAGE, (link, isImage, label, target) => {
-      if (isImage) return '';
-      return isOurs(target, stories) ? link : label;
-    })
-    .replace(HTML_TAG, '')
-    .replace(BARE_ADDRESS, '(link removed)');
-
-  // Markdown has more ways to write a link than are tidied above, so what is left of one is broken.
-  return tidied.replace(LINK_OPENING, (opening, rest) =>
-    rest && isOurs(rest.slice(0, -1), stories)
-      ? opening
-      : `${opening[0]} ${keepOwnLinks(opening.slice(1), stories)}`,
-  );
+  const pieces = withoutImages(text).split(LINK);
+  let [kept, plain] = ['', pieces[0]];
+  for (let at = 1; at < pieces.length; at += 3) {
+    const [label, target, after] = pieces.slice(at, at + 3);
+    if (isOurs(target, stories)) {
+      kept += `${inert(plain).replace(/!$/, '! ')}[${inert(label)}](${target})`;
+      plain = after;
+    } else {
+      plain += label + after;
+    }
+  }
+  return kept + inert(plain);
 }

@@ -3,6 +3,7 @@ import { subjectOf } from '../language/words.js';
 
 const OWN_WORDING = 0.75;
 const MOSTLY_COVERED = 0.55;
+const FAINTLY_LIKELY = 0.04;
 const SEEMS_ELSEWHERE_FROM = 0.3;
 
 /** The certainty that an answer needs, and a hedged one, by whether Bitcoin is clearly the subject. */
@@ -39,4 +40,10 @@ export function doubtAbout(question) {
   return certainty >= SUBJECT_UNCLEAR.near || (best.coverage === 1 && !seemsElsewhere)
     ? 'guess'
     : 'offTopic';
+}
+
+/** The kind or figure whose examples a question is most like, for when no topic fits it. */
+export function likeliestBesideTopics({ likely: { topic, ...others } }) {
+  const [[name, likelihood]] = Object.entries(others).sort((a, b) => b[1] - a[1]);
+  return likelihood >= FAINTLY_LIKELY ? name : undefined;
 }
