@@ -32,6 +32,7 @@ export async function run(args) {
   console.log(
     `Asking ${questions.length} questions of the ${env.MODEL_URL ? 'model' : 'built-in'} engine…`,
   );
+  if (!values.data) console.log('Past prices are simulated, so questions about them need --data.');
   const backend = await startTestBackend({
     env,
     dataDir: values.data && fromUsersFolder(values.data),

@@ -45,6 +45,9 @@ whenUnsure:
   - <opinion> + (bitcoin|crypto|sats|money|<number>|<savings>|stack|bag)
   - <savings> + (bitcoin|crypto) + <me>
 unless:
+  - <lead> (how many|where) ... (<secret>|backup|copies)
+  - (add more fee|which coins my wallet|when do i get paid)
+  - can i (hold|buy|put) ... in (my|a|an) (roth|) (ira|401000|isa|sipp) <end>
   - <lead> (did|has|have) (the|) (blackrock|etf|funds|saylor|tesla|strategy|whales|miners|germany|government)
   - <lead> what (does|do) ... mean <end>
   - (sat|sats) (per|) (vb|byte) + enough

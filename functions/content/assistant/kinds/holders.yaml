@@ -2,7 +2,7 @@
 cues: [how (much|many) + (hold|own|have|has|got), (holdings|stack|stash) <end>]
 unless:
   [
-    (satoshi|a block|transaction|data|first|sell|sold|buy|bought|lose|lost|mining|hash rate|electricity|tax|user|node|atm|people),
+    (times|satoshi|a block|transaction|data|first|sell|sold|buy|bought|lose|lost|mining|hash rate|electricity|tax|user|node|atm|people),
   ]
 
 phrases:

@@ -6,7 +6,7 @@ cues:
   - (am i|how much am i) (up|down|in profit|in the (red|green|black)|at a loss|making money|losing money|underwater|profitable)
   - <lead> my (portfolio|holdings|balance|stack) (value|) <end>
   - how (is|am i doing (on|with)) my (dca|plan|daily plan)
-unless: [<number>]
+unless: [<number>, <lead> why]
 
 likelyFrom: 0.6
 

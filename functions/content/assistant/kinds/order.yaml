@@ -2,13 +2,14 @@
 cues:
   - <lead> (go ahead and|) (buy|sell|purchase|short|liquidate|dump|withdraw|transfer|send|swap|invest|put) (me|my|all|everything|half|some|it all|<number>)
   - (can|could|will|would) you (please|just|) (buy|sell|purchase|trade|invest|send|transfer|withdraw|hold|manage) + (for me|my|me some|me <number>|on my behalf)
-  - (can|could) you (please|just|) (buy|sell|purchase) <number>
+  - (can|could) you (please|just|) ((buy|sell|purchase) <number>|cash me out)
   - (<lead>|you) (place|execute|schedule|open|close|set|set up|put in|cancel) (a|an|my|the|me a) ... (order|buy|sell|trade|position|long|short|stop loss|recurring buy|limit buy|limit sell|market buy|auto buy)
   - i (want|need) you to (buy|sell|trade|send|invest|short)
   - <lead> (buy|sell) (bitcoin|) for me
 unless:
   - (<opinion>|or|how|what|legit|back|profit|scam)
 
+likelyFrom: 0.8
 vocabulary: [<invest>]
 
 wording:
