@@ -1,8 +1,12 @@
 import { finishDeletion } from './pendingDeletion';
+import { RequestError } from './requestError';
 import { asUser, SESSION_ENDED, sessionUser, startAnonymousSession } from './session';
 
 /** The current account, or null. One that is waiting to be deleted is never used again. */
-export const currentUser = () => finishDeletion().then(sessionUser);
+export const currentUser = () =>
+  finishDeletion()
+    .then(sessionUser)
+    .catch(() => Promise.reject(new RequestError()));
 
 /** The first call that needs an account makes an anonymous one. */
 export const requireUser = async () => (await currentUser()) ?? startAnonymousSession();

@@ -27,9 +27,13 @@ async function deadline() {
   throw new Error(`No answer in ${DEADLINE_MS} ms`);
 }
 
+export function requireAdapter(role) {
+  if (!adapters[role]) throw new ApiError(503, 'unavailable', WORDING[role].absent);
+}
+
 /** Runs `call(adapter)`. An adapter that is absent, fails or hangs becomes a 503. */
 export async function callAdapter(role, call) {
-  if (!adapters[role]) throw new ApiError(503, 'unavailable', WORDING[role].absent);
+  requireAdapter(role);
   try {
     return await Promise.race([call(adapters[role]), deadline()]);
   } catch (error) {

@@ -2,7 +2,7 @@ import { CODE_MINUTES } from '@satlight/core/schemas/account';
 
 import { adapters } from '../adapters.js';
 import { auth } from '../firebase.js';
-import { callAdapter } from './callAdapter.js';
+import { callAdapter, requireAdapter } from './callAdapter.js';
 import { issueCode, redeemCode } from './codes.js';
 import { deleteAccount } from './deleteAccount.js';
 import { takeSend } from './sendLimits.js';
@@ -22,6 +22,7 @@ export const signInChannels = () => Object.keys(CHANNELS).filter((channel) => ad
 
 /** No account is looked up here, so neither the reply nor its timing can tell if one exists. */
 export async function sendCode({ channel, to }, address) {
+  requireAdapter(channel);
   await takeSend(to, address);
   const text =
     `${await issueCode(to)} is your Satlight sign-in code. It works for ${CODE_MINUTES} minutes. ` +

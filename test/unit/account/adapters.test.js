@@ -2,12 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { handInReceipt } from '../../../functions/src/accounts/receipts.js';
-import { signInChannels } from '../../../functions/src/accounts/signIn.js';
+import { sendCode, signInChannels } from '../../../functions/src/accounts/signIn.js';
 import { adapters } from '../../../functions/src/adapters.js';
 
 test('a server with no adapters offers no sign-in and takes no receipt', async () => {
   assert.deepEqual(signInChannels(), []);
-  await assert.rejects(handInReceipt('ada', 'receipt'), { status: 503, code: 'unavailable' });
+  const unavailable = { status: 503, code: 'unavailable' };
+  await assert.rejects(sendCode({ channel: 'mail', to: 'ada@example.com' }), unavailable);
+  await assert.rejects(handInReceipt('ada', 'receipt'), unavailable);
 });
 
 test('a verifier that leaves out the expiry grants nothing', async (t) => {

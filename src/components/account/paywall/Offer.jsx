@@ -14,10 +14,11 @@ import { LIMITS, OUTCOMES } from './wording';
 
 const PITCH = 'More answers, more dashboards and every course.';
 
-function Checkout({ plan, purchase: { outcome, running, buy } }) {
+function Checkout({ plan, purchase: { notice, outcome, running, buy } }) {
   return (
     <>
       {OUTCOMES[outcome] && <Banner {...OUTCOMES[outcome]} />}
+      {notice && <Badge tone="gold" icon="flask" title={notice} className="self-center" />}
       <View className="-mb-3">
         {plan && (
           <Button
@@ -61,9 +62,6 @@ export function Offer({ reason, purchase }) {
       <PremiumCard message={LIMITS.find(({ key }) => key === reason)?.met ?? PITCH} />
       <TierTable reason={reason} />
       <PlanChoices plans={plans} chosen={chosen} onChoose={setChosenId} />
-      {purchase.notice && (
-        <Badge tone="gold" icon="flask" title={purchase.notice} className="self-center" />
-      )}
     </Screen>
   );
 }

@@ -3,9 +3,11 @@ import { View } from 'react-native';
 import { Badge, Card, Choice, RadioMark, Resource, Row, Skeleton, Text } from '@/components/ui';
 import { format } from '@/utils/format';
 
-/** A price is shown to its last cent, however large. */
+/** From 1,000 up `format.money` drops the cents, which a price must keep. */
 export const priceText = (amount, currency) =>
-  format.money(amount, currency, { decimals: Number.isInteger(amount) ? undefined : 2 });
+  format.money(amount, currency, {
+    decimals: amount >= 1000 && !Number.isInteger(amount) ? 2 : undefined,
+  });
 
 function PlanChoice({ plan, ...choice }) {
   const { title, price, currency, months, perMonth, savingPct } = plan;

@@ -1,0 +1,93 @@
+import assert from 'node:assert/strict';
+import { beforeEach, test } from 'node:test';
+
+import { accountOn } from '../support/accountPage.js';
+import { accountsOn } from '../support/accounts.js';
+import { assistantOn } from '../support/assistantPage.js';
+import { useBackend } from '../support/backend.js';
+import { FAILED_REQUESTS, openApp } from '../support/browser.js';
+import { uidOf } from '../support/savedState.js';
+import { scriptAssistant } from '../support/scriptedAssistant.js';
+
+const backend = await useBackend();
+const { exists, documentsNaming, signIn } = accountsOn(backend);
+
+beforeEach(() => backend.controls.reset());
+
+test('deleting in mid-answer leaves nothing on the device or the server', async (t) => {
+  const page = await openApp(t, { path: '/assistant' });
+  const app = accountOn(page);
+  const assistant = await scriptAssistant(page);
+  await assistantOn(page).ask('What is a block?');
+  const reply = await assistant.next();
+  await reply.start();
+  await reply.text('A block is');
+  const pings = setInterval(() => reply.send({ type: 'ping' }), 1000);
+  t.after(() => clearInterval(pings));
+
+  await app.openSettings();
+  await app.subscribe();
+  await app.seesTier('Premium');
+  const uid = await uidOf(page);
+  await app.deleteData();
+  await app.sees('Your data has been deleted.');
+  await reply.closed;
+
+  assert.deepEqual(await page.evaluate(() => Object.keys(localStorage)), []);
+  assert.deepEqual([await exists(uid), await documentsNaming(uid)], [false, []]);
+
+  await app.press('Get started');
+  await app.returnToApp();
+  await page.getByRole('tab', { name: 'Assistant', includeHidden: true }).click();
+  await assistantOn(page).seesLeft(10);
+  assert.equal(await assistantOn(page).answers.count(), 0);
+
+  await page.goto('/settings');
+  await app.press('Manage subscription Free');
+  await app.button(/^Subscribe for/).waitFor();
+  assert.equal(await uidOf(page), undefined);
+  await app.press('Restore purchases');
+  await app.seesTier('Premium');
+});
+
+test('an account that could not be deleted is not used again, and goes at the next start', async (t) => {
+  const page = await openApp(t, {
+    path: '/settings',
+    premium: true,
+    allowErrors: [FAILED_REQUESTS],
+  });
+  const app = accountOn(page);
+  const uid = await uidOf(page);
+  await page.route('**/api/account', (route) => route.abort());
+  await app.deleteData();
+  await app.sees(/^This device is wiped/);
+
+  await app.press('Get started');
+  await Promise.all([page.waitForRequest('**/api/account'), app.returnToApp()]);
+  await app.openSettings();
+  await app.seesTier('Free');
+  assert.equal(await exists(uid), true);
+
+  await page.unrouteAll();
+  await page.reload();
+  await page.waitForFunction(() => !localStorage.getItem('satlight:demo:deletion'));
+  assert.deepEqual([await exists(uid), await uidOf(page)], [false, undefined]);
+  await app.seesTier('Free');
+});
+
+test('a device whose account is deleted elsewhere is signed out, and keeps its own data', async (t) => {
+  const elsewhere = await signIn('ada@example.com');
+  await backend.grantPremium(elsewhere.uid);
+  const state = { settings: { level: 'advanced' } };
+  const page = await openApp(t, { path: '/settings', state, allowErrors: [FAILED_REQUESTS] });
+  const app = accountOn(page, backend);
+  await app.signIn('ada@example.com');
+  await app.seesTier('Premium');
+
+  await backend.request('DELETE', 'account', elsewhere);
+  await app.returnToApp();
+  await app.seesTier('Free');
+  await app.button(/^Sign in/).waitFor();
+  await app.button('Level Advanced').waitFor();
+  assert.equal(await uidOf(page), undefined);
+});
