@@ -30,7 +30,7 @@ export function LineMark({ values, x, y, tone = 'brand', dashed, step, width = d
       stroke={colors[tone]}
       strokeWidth={width}
       strokeDasharray={dashed ? '4 4' : undefined}
-      strokeLinejoin="round"
+      strokeLinejoin="bevel"
       strokeLinecap="round"
     />
   );
@@ -65,7 +65,13 @@ export function DotMark({ x, y, tone = 'brand' }) {
 export function RuleMark({ from, to, tone = 'line', dashed }) {
   const { colors } = useTheme();
   return (
-    <Path d={`M${from}L${to}`} stroke={colors[tone]} strokeDasharray={dashed ? '3 3' : undefined} />
+    <Path
+      d={`M${from}L${to}`}
+      fill="none"
+      shapeRendering="crispEdges"
+      stroke={colors[tone]}
+      strokeDasharray={dashed ? '3 3' : undefined}
+    />
   );
 }
 

@@ -14,6 +14,7 @@ const LOG_FROM_PCT = 900;
 // Lines are drawn as growth, 1 at the start, because a log axis cannot hold 0% or less.
 const START_LINE = [{ value: 1 }];
 const growthText = (growth) => returnText((growth - 1) * 100, { short: true });
+const multipleText = (growth) => `${format.compact(growth)}×`;
 
 function chartOf({ start, end, lines }) {
   return {
@@ -48,7 +49,7 @@ export function ComparisonChart({ comparison, height, interactive, bare }) {
       )}
       <LineChart
         {...chart}
-        {...(!bare && { xLabels, formatValue: growthText })}
+        {...(!bare && { xLabels, formatValue: chart.log ? multipleText : growthText })}
         height={height}
         guides={START_LINE}
         activeIndex={scrubbed === null ? null : day}

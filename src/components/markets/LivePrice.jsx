@@ -8,6 +8,8 @@ import { countOf } from '@/utils/format';
 
 import { QuoteChange, QuoteStatus } from './QuoteParts';
 
+const LONG_PRICE = 11;
+
 const SKELETON = (
   <>
     <Skeleton className="h-9 w-56" />
@@ -28,7 +30,7 @@ function HalvingBadge({ estDate }) {
 export function LivePrice() {
   const quote = useQuote();
   const halving = useHalving().data;
-  const money = useMoney();
+  const price = useMoney().fromUsd(quote.data?.priceUsd);
 
   return (
     <Resource ownAsOf of={quote} what="the price" skeleton={SKELETON}>
@@ -36,12 +38,12 @@ export function LivePrice() {
         <View>
           <View className="flex-row flex-wrap items-center gap-x-3">
             <Text
-              variant="display"
+              variant={price.length > LONG_PRICE ? 'heading' : 'display'}
               figure
               tone={quote.old ? 'soft' : 'ink'}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.1}
             >
-              {money.fromUsd(data.priceUsd)}
+              {price}
             </Text>
             <QuoteChange quote={data} />
           </View>

@@ -1,3 +1,5 @@
+const WIDEST_BAR = 25;
+
 /**
  * The candles on screen, at most one to a pixel. Those that share a pixel become one, with the true
  * high and low. `index` is the last candle in a column, whose close and indicators it shows.
@@ -23,9 +25,12 @@ export function columnsOf(candles, { first, last, x: pixelOf }) {
   return columns;
 }
 
-/** An odd number of pixels, so that a one-pixel wick stands in the middle. */
-export const barWidth = (pitch) =>
-  Math.min(2 * Math.floor(pitch * 0.36) + 1, 25, Math.max(1, 2 * Math.floor(pitch / 2) - 1));
+/** Where there is room it is an odd number of pixels, so that the wick stands in the middle. */
+export function barWidth(pitch) {
+  if (pitch < 4) return pitch < 2.5 ? 1 : 2;
+  const widest = Math.min(pitch - 1, pitch * 0.85, WIDEST_BAR);
+  return 2 * Math.floor((widest - 1) / 2) + 1;
+}
 
 /** One path with an upright stroke for each column, between two heights and never invisible. */
 export function barsPath(columns, fromOf, toOf) {

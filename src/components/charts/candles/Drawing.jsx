@@ -19,8 +19,8 @@ function TimeAxis({ plot: { chart, time, width, plotWidth, bottom } }) {
           {format.date(tick.time, tick.style, { utc: true })}
         </LabelMark>
       ))}
-      <LabelMark x={width} y={y} anchor="end" weight="bold">
-        {chart.currency}
+      <LabelMark x={width} y={y} anchor="end">
+        UTC
       </LabelMark>
     </>
   );

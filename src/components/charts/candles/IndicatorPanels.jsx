@@ -25,7 +25,7 @@ export function RsiPanel({ plot }) {
     <>
       <Rect y={high} width={plot.plotWidth} height={low - high} fill={colors.tint} />
       <ValueAxis {...plot} y={y} ticks={RSI_BAND} formatValue={format.number} />
-      <LineMark values={values} x={plot.x} y={y} width={1.5} />
+      <LineMark values={values} x={plot.x} y={y} width={plot.lineWidth} />
     </>
   );
 }
@@ -46,8 +46,8 @@ export function MacdPanel({ plot }) {
       <ValueAxis {...plot} y={y} ticks={[0]} formatValue={format.number} />
       <BarsMark {...bars} tone="up" columns={columns.filter((_, at) => histogram[at] >= 0)} />
       <BarsMark {...bars} tone="down" columns={columns.filter((_, at) => histogram[at] < 0)} />
-      <LineMark values={signal} x={x} y={y} tone="rose" width={1.5} />
-      <LineMark values={line} x={x} y={y} tone="sky" width={1.5} />
+      <LineMark values={signal} x={x} y={y} tone="rose" width={plot.lineWidth} />
+      <LineMark values={line} x={x} y={y} tone="sky" width={plot.lineWidth} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { Icon, Text, Touchable } from '@/components/ui';
 import { TINTS } from '@/components/ui/tints';
 import { HALVING_WIDTH, isHalving, MARKER_WIDTH } from '@/domain/chart/markers';
 import { useTheme } from '@/theme/useTheme';
-import { countOf, format } from '@/utils/format';
+import { format } from '@/utils/format';
 
 import { RuleMark } from '../marks';
 import { MARKER_ROW } from './plot';
@@ -45,7 +45,8 @@ export function EventMarks({ plot: { markers, columns, time, y, panels } }) {
 }
 
 function lookOf(marker, markers) {
-  const count = { width: MARKER_WIDTH, icon: 'flag', title: format.number(marker.events.length) };
+  const { length } = marker.events;
+  const count = { width: MARKER_WIDTH, icon: 'flag', title: length > 1 ? String(length) : null };
   if (!isHalving(marker.lead)) return count;
   const crowded = markers.some(({ x }) => x !== marker.x && Math.abs(x - marker.x) < HALVING_WIDTH);
   return { ...(crowded ? count : { width: HALVING_WIDTH, title: 'Halving' }), tone: 'gold' };
@@ -53,7 +54,7 @@ function lookOf(marker, markers) {
 
 function labelOf(lead, others) {
   const named = `${lead.label}, ${format.date(lead.date)}`;
-  return others.length > 0 ? `${named}, and ${countOf(others.length, 'more event')}` : named;
+  return others.length > 0 ? `${named}, one of ${others.length + 1} events` : named;
 }
 
 // Unlike a badge it never wraps or grows with the text size, as its neighbours leave no room.
@@ -61,9 +62,11 @@ const Pill = memo(function Pill({ icon, title, tone = 'brand' }) {
   return (
     <View className={clsx('h-5 flex-row items-center gap-0.5 rounded-full px-1.5', TINTS[tone])}>
       {icon && <Icon name={icon} size={10} tone={tone} filled />}
-      <Text variant="caption" weight="bold" tone={tone} maxFontSizeMultiplier={1}>
-        {title}
-      </Text>
+      {title && (
+        <Text variant="caption" weight="bold" tone={tone} maxFontSizeMultiplier={1}>
+          {title}
+        </Text>
+      )}
     </View>
   );
 });

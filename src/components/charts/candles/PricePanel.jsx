@@ -1,10 +1,11 @@
 import { Fragment } from 'react';
 
 import { ValueAxis } from '../axes';
-import { LineMark, RuleMark } from '../marks';
+import { LabelMark, LineMark, RuleMark } from '../marks';
 import { valueTicks } from '../scales';
 import { priceText } from './figures';
 import { AxisTag, BarsMark, TAG_HEIGHT } from './parts';
+import { MARKER_ROW } from './plot';
 
 const TICK_SPACING = 52;
 
@@ -38,13 +39,16 @@ export function PricePanel({ plot }) {
 
   return (
     <>
+      <LabelMark x={plot.width} y={MARKER_ROW / 2} anchor="end" weight="bold">
+        {chart.currency}
+      </LabelMark>
       <ValueAxis
         {...plot}
         ticks={valueTicks(y, Math.max(2, Math.floor(panels.price.bottom / TICK_SPACING)))}
         formatValue={tickText}
       />
       {averages.map((average) => (
-        <LineMark key={average.tone} {...average} x={x} y={y} width={1.5} />
+        <LineMark key={average.tone} {...average} x={x} y={y} width={plot.lineWidth} />
       ))}
       <Candles plot={plot} />
       {latestShows && (

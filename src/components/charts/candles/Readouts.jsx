@@ -28,15 +28,15 @@ export const CandleReadout = memo(function CandleReadout({ chart, overlays, inde
 
   return (
     <View accessible testID="readout" className="flex-row flex-wrap gap-x-2">
-      <View className="max-w-full flex-row flex-wrap gap-x-2 max-sm:w-full">
+      <View className="w-full flex-row flex-wrap gap-x-1.5 sm:w-auto">
         {Object.entries({ O: o, H: h, L: l, C: c }).map(([title, price]) => (
           <Reading key={title} title={title} tone={tone}>
             {priceText(price)}
           </Reading>
         ))}
-        <Reading tone={tone} className="max-[359px]:hidden">
-          {format.percent(percentChange(o, c), { signed: true })}
-        </Reading>
+        <View className="hidden min-[360px]:flex">
+          <Reading tone={tone}>{format.percent(percentChange(o, c), { signed: true })}</Reading>
+        </View>
       </View>
       <Reading title="V">{shortNumber(v)}</Reading>
       {AVERAGES.filter(({ name }) => overlays[name]).map(({ name, title, textTone }) => (
@@ -55,7 +55,7 @@ const PANEL_READINGS = {
     { title: 'RSI 14', tone: 'brand', children: format.number(rsi[index], { decimals: 1 }) },
   ],
   macd: ({ macd, signal, histogram }, index) => [
-    { title: 'MACD 12 26 9', tone: 'sky', children: signed(macd[index]) },
+    { title: 'MACD', tone: 'sky', children: signed(macd[index]) },
     { title: 'Signal', tone: 'rose', children: signed(signal[index]) },
     { tone: toneOf(histogram[index]), children: signed(histogram[index]) },
   ],

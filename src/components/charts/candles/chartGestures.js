@@ -8,29 +8,23 @@ const isMouse = ({ pointerType }) => pointerType === PointerType.MOUSE;
 
 /**
  * One finger moves the crosshair, after a sideways drag or a hold, so that a drag up or down still
- * scrolls the page. Two fingers zoom and pan. A mouse points by hovering and pans by dragging.
+ * scrolls the page. Two fingers zoom and pan. A mouse pans by dragging.
  */
 export function chartGestures({ point, pan, zoom, reset }) {
-  const follow = (event) => point({ x: event.x, y: isMouse(event) ? event.y : undefined });
-  const release = () => point(null);
-
   const oneFinger = (gesture) =>
     gesture
       .maxPointers(1)
       .runOnJS(true)
-      .onStart(follow)
-      .onChange((event) => {
-        if (isMouse(event)) pan(-event.changeX);
-        follow(event);
-      })
-      .onEnd(release);
+      .onStart((event) => point(isMouse(event) ? null : { x: event.x }))
+      .onChange((event) => (isMouse(event) ? pan(-event.changeX) : point({ x: event.x })))
+      .onEnd(() => point(null));
 
   // A pinch reports its centre from the page's edge in a browser, and from the chart's on a phone.
   // Its touches are measured from the chart's edge in both.
-  let centre = 0;
+  const centre = { x: 0 };
   const pinch = Gesture.Pinch()
-    .onTouchesMove(({ allTouches }) => (centre = (allTouches[0].x + allTouches.at(-1).x) / 2))
-    .onChange(({ scaleChange }) => zoom(scaleChange, centre));
+    .onTouchesMove(({ allTouches }) => (centre.x = (allTouches[0].x + allTouches.at(-1).x) / 2))
+    .onChange(({ scaleChange }) => zoom(scaleChange, centre.x));
 
   const others = [
     pinch,
@@ -39,7 +33,6 @@ export function chartGestures({ point, pan, zoom, reset }) {
       .averageTouches(true)
       .onChange(({ changeX }) => pan(-changeX)),
     Gesture.Tap().numberOfTaps(2).maxDistance(16).onStart(reset),
-    Gesture.Hover().onStart(follow).onUpdate(follow).onEnd(release),
   ];
 
   return Gesture.Simultaneous(

@@ -2,6 +2,7 @@ import { INTERVAL_MS } from '@satlight/core/candles';
 import { percentChange } from '@satlight/core/quote';
 import { DAY_MS } from '@satlight/core/time';
 
+import { clamp } from '@/domain/chart/view';
 import { countOf, format } from '@/utils/format';
 
 const MILLION = 1e6;
@@ -13,7 +14,8 @@ export function priceText(value, { round, signed } = {}) {
   const size = Math.abs(value);
   const places = (count) => ({ [round ? 'maxDecimals' : 'decimals']: count, signed });
   if (!(size >= MILLION)) return format.number(value, places(size < 1000 ? 2 : 0));
-  return `${format.number(value / MILLION, places(Math.max(0, 10 - Math.floor(Math.log10(size)))))}M`;
+  const wholeDigits = String(Math.floor(size / MILLION)).length;
+  return `${format.number(value / MILLION, places(clamp(5 - wholeDigits, 0, 3)))}M`;
 }
 
 export const shortNumber = (value) =>

@@ -27,6 +27,7 @@ export function BarsMark({ columns, from, to, width, tone, opacity }) {
     <Path
       d={barsPath(columns, from, to)}
       fill="none"
+      shapeRendering="crispEdges"
       stroke={colors[tone]}
       strokeWidth={width}
       strokeOpacity={opacity}

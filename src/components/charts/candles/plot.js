@@ -1,4 +1,5 @@
 import { extent, max, min } from 'd3-array';
+import { PixelRatio } from 'react-native';
 
 import { barWidth, columnsOf } from '@/domain/chart/columns';
 import { groupMarkers } from '@/domain/chart/markers';
@@ -54,6 +55,8 @@ export function plotOf({ chart, overlays, log, events }, view, { width, height }
     averages,
     valuesOf,
     barWidth: barWidth(time.pitch),
+    // Lines this dense blot when thick, and one device pixel is also three times cheaper to paint.
+    lineWidth: time.pitch < 0.25 ? 1 / PixelRatio.get() : 1.5,
     markers: groupMarkers(events, time),
     x: (place) => columns[place].x + 0.5,
     y: valueScale(extent(prices), { log }).range([volumeTop - 4, MARKER_ROW + 10]),

@@ -6,19 +6,27 @@ const WHEEL_PIXELS_TO_DOUBLE = 300;
 // A trackpad's pinch arrives as a wheel with Ctrl held, in much smaller steps.
 const PINCH_PIXELS_TO_DOUBLE = 70;
 
-/** The props that let a view take the wheel and the keys. `index` is the candle being read. */
+const isHovering = ({ pointerType, buttons }) => pointerType !== 'touch' && buttons === 0;
+
+/** The props that let a view take hovering, the wheel and the keys. `index` is the candle being read. */
 export function useDesktopInput({ controls: { point, pan, zoom, reset }, plot, index, isZoomed }) {
   const ref = useRef(null);
+  const release = () => point(null);
+
+  function placeOf({ clientX, clientY }) {
+    const { left, top } = ref.current.getBoundingClientRect();
+    return { x: clientX - left, y: clientY - top };
+  }
 
   const onWheel = useEffectEvent((event) => {
-    const { deltaX, deltaY, ctrlKey, clientX } = event;
+    const { deltaX, deltaY, ctrlKey } = event;
     const sideways = Math.abs(deltaX) > Math.abs(deltaY);
     // With nothing left to zoom out of, the wheel goes back to scrolling the page.
     if (!sideways && deltaY > 0 && !isZoomed && !ctrlKey) return;
     event.preventDefault();
     const doublings = -deltaY / (ctrlKey ? PINCH_PIXELS_TO_DOUBLE : WHEEL_PIXELS_TO_DOUBLE);
     if (sideways) pan(deltaX);
-    else zoom(2 ** doublings, clientX - ref.current.getBoundingClientRect().left);
+    else zoom(2 ** doublings, placeOf(event).x);
   });
 
   // React's own wheel listener is passive, so it could not stop the page from scrolling.
@@ -54,5 +62,11 @@ export function useDesktopInput({ controls: { point, pan, zoom, reset }, plot, i
     action();
   }
 
-  return { ref, onKeyDown, onBlur: () => point(null) };
+  return {
+    ref,
+    onKeyDown,
+    onBlur: release,
+    onPointerMove: (event) => isHovering(event) && point(placeOf(event)),
+    onPointerLeave: (event) => isHovering(event) && release(),
+  };
 }

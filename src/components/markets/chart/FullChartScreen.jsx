@@ -1,10 +1,11 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { FixedScreen, Header, MarketNotices } from '@/components/shell';
-import { AsOf, ChipRow } from '@/components/ui';
+import { ChipRow } from '@/components/ui';
 import { usePriceChart } from '@/hooks/markets/usePriceChart';
 import { useQuote } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
+import { format } from '@/utils/format';
 
 import { QuoteChange } from '../QuoteParts';
 import {
@@ -32,11 +33,9 @@ export function FullChartScreen() {
       leading="close"
       backTo="/markets"
       title={quote.data ? money.fromUsd(quote.data.priceUsd) : 'Bitcoin'}
+      subtitle={quote.status === 'saved' ? `as of ${format.moment(quote.asOf)}` : undefined}
     >
-      <View>
-        {quote.status === 'fresh' && <QuoteChange quote={quote.data} short={!wide} />}
-        <AsOf resource={quote} prefix="Stale" />
-      </View>
+      {wide && quote.data && <QuoteChange quote={quote.data} />}
       {wide && <IntervalPicker choices={choices} className="w-52" />}
       <LogToggle choices={choices} />
     </Header>

@@ -12,10 +12,15 @@ import { returnText } from '../returnText';
 const NAME = 'flex-[3]';
 const FIGURE = 'flex-[2] text-right';
 
+function lastCloseText({ unit, values }, { currency, rate, fromUsd }) {
+  const close = values.at(-1);
+  if (!unit.startsWith('USD')) return `${format.number(close)} points`;
+  return close * rate < 1e7 ? fromUsd(close) : format.compact(close * rate, { currency });
+}
+
 function AssetRow({ line: { name, slot, asset, returnPct, worstFallPct }, end }) {
   const { colors } = useTheme();
   const money = useMoney();
-  const close = asset.values.at(-1);
   const closedOn = lastDateOf(asset);
 
   return (
@@ -31,7 +36,7 @@ function AssetRow({ line: { name, slot, asset, returnPct, worstFallPct }, end })
           </Text>
         </View>
         <Text variant="caption" figure className="pl-4">
-          {asset.unit.startsWith('USD') ? money.fromUsd(close) : `${format.number(close)} points`}
+          {lastCloseText(asset, money)}
           {closedOn !== end && ` · ${format.date(closedOn, 'day')}`}
         </Text>
       </View>
