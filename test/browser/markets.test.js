@@ -1,0 +1,121 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { rateOn } from '@satlight/core/money';
+import { utcDate } from '@satlight/core/time';
+
+import { useBackend } from '../support/backend.js';
+import { FAILED_REQUESTS, openApp } from '../support/browser.js';
+import { chartOn } from '../support/chartPage.js';
+import { sliceKey } from '../support/savedState.js';
+
+const backend = await useBackend();
+await backend.controls.setPrice(70_000, -2.5);
+
+const whole = (value) => Math.round(value).toLocaleString('en-US');
+
+test('the Markets tab in Los Angeles', async (t) => {
+  const page = await openApp(t, {
+    path: '/markets',
+    timezoneId: 'America/Los_Angeles',
+    state: { settings: { level: 'intermediate' } },
+    allowErrors: [FAILED_REQUESTS],
+    beforeLoad: (page) => page.clock.install(),
+  });
+  const chart = chartOn(page);
+  const button = (name) => page.getByRole('button', { name });
+  const rsi = async () => (await page.getByText(/^RSI 14 \d/).textContent()).split(' ').at(-1);
+
+  await t.test('opens on a year of days, whose last candle follows the price', async () => {
+    await chart.shows('365 daily');
+    for (const text of ['$70,000', '-2.5% 24h', 'Median of 5 exchanges'])
+      await page.getByText(text).waitFor();
+    await backend.controls.setPrice(71_234);
+    await page.clock.fastForward(15_000);
+    await chart.readout.getByText('C 71,234').waitFor();
+  });
+
+  await t.test(
+    'keeps the old chart until the new range is in, where RSI reads the same',
+    async () => {
+      await chart.toggle('RSI').click();
+      const overAYear = await rsi();
+      assert.ok(overAYear > 0 && overAYear < 100);
+
+      const held = new Promise((resolve) => page.route(/range=1M/, resolve, { times: 1 }));
+      await chart.radio('1M').click();
+      const request = await held;
+      assert.equal((await chart.view()).count, 365);
+      await request.continue();
+      await chart.shows('30 daily');
+      assert.equal(await rsi(), overAYear);
+    },
+  );
+
+  await t.test('the assistant quotes the RSI on the chart', async () => {
+    const onChart = await rsi();
+    await button('Explain RSI').click();
+    await page.getByRole('link', { name: new RegExp(`^RSI 14.*${onChart}`) }).click();
+  });
+
+  await t.test('hides RSI on too few candles, and offers finer ones', async () => {
+    await chart.radio('1D').click();
+    await chart.shows('1 daily');
+    assert.equal(await chart.toggle('RSI').count(), 0);
+    await button('Show hourly candles').click();
+    await chart.shows('2[45] hourly');
+    assert.ok(await chart.toggle('RSI').isChecked());
+  });
+
+  await t.test('the whole history has no hourly candles, and tells of four halvings', async () => {
+    await chart.radio('ALL').click();
+    await button('Fourth halving, Apr 20, 2024').click();
+    await page.getByText('At block 840,000').waitFor();
+    await button('Close').click();
+    assert.equal(await button(/^\w+ halving,/).count(), 4);
+    assert.ok(await chart.radio('1h').isDisabled());
+    await chart.toggle('Events').click();
+    assert.equal(await button(/^\w+ halving,/).count(), 0);
+  });
+
+  await t.test('choices made full screen outlast a restart with no server', async () => {
+    await button('Full screen').click();
+    await chart.radio('1w').click();
+    await chart.shows('\\d+ weekly');
+    await chart.toggle('Log scale').click();
+    await page.waitForFunction(
+      (key) => JSON.parse(localStorage.getItem(key)).log,
+      sliceKey('chart'),
+    );
+
+    await page.route('**/api/**', (route) => route.abort());
+    await page.goto('/markets');
+    await chart.shows('\\d+ weekly');
+    await page.getByTestId('candles').getByText('100', { exact: true }).waitFor();
+    await page.clock.fastForward('02:01');
+    await page.getByText('Stale · as of').waitFor();
+  });
+
+  await t.test('a range that was never saved offers a retry', async () => {
+    await chart.radio('1Y').click();
+    await page.getByText('Couldn’t load the chart').waitFor();
+    await page.unroute('**/api/**');
+    await button('Retry').click();
+    await chart.shows('53 weekly');
+  });
+});
+
+test('in euros, an old candle has its own day’s rate and the last has today’s', async (t) => {
+  const page = await openApp(t, { path: '/markets', state: { settings: { currency: 'EUR' } } });
+  const chart = chartOn(page);
+  const paths = ['candles?interval=1d&range=1Y', 'rates/EUR', 'rates', 'quote'];
+  const [{ items }, history, { rates }, quote] = await Promise.all(
+    paths.map(async (path) => (await backend.get(path)).body),
+  );
+
+  await chart
+    .plot(new RegExp(`to €${whole(quote.priceUsd * rates.EUR)}$`))
+    .hover({ position: { x: 0, y: 120 } });
+  const [{ t: time, c }] = items;
+  await chart.readout.getByText(`C ${whole(c * rateOn(history, 'EUR', utcDate(time)))}`).waitFor();
+});

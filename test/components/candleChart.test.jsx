@@ -1,0 +1,50 @@
+import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Path } from 'react-native-svg';
+
+import { CandleChart } from '@/components/charts/candles/CandleChart';
+import { priceText } from '@/components/charts/candles/figures';
+import { chartData } from '@/domain/chart/chartData';
+
+import { someCandles } from '../support/someCandles';
+
+const OVERLAYS = { ema20: true, ema50: true, rsi: true, macd: true };
+const HALVING = { id: 'fourth', kind: 'halving', label: 'Fourth halving', date: '2024-04-20' };
+
+test('a phone draws 5,500 candles in a few paths, and a marker opens its event', () => {
+  const items = someCandles(5500, '1d', '2011-08-18');
+  const chart = chartData({ interval: '1d', range: 'ALL', items, warmUp: [] }, undefined, {});
+  const onOpenEvents = jest.fn();
+  render(
+    <CandleChart
+      chart={chart}
+      overlays={OVERLAYS}
+      events={[HALVING]}
+      onOpenEvents={onOpenEvents}
+    />,
+  );
+  fireEvent(
+    screen.root.find(({ props }) => props.onLayout),
+    'layout',
+    { nativeEvent: { layout: { width: 332, height: 400 } } },
+  );
+
+  expect(screen.getByLabelText(/^Bitcoin, 5,500 daily candles from Aug 18, 2011/)).toBeTruthy();
+  const paths = screen.UNSAFE_getAllByType(Path).map(({ props }) => props.d);
+  expect(paths.length).toBeLessThan(30);
+  // A phone's SVG parser throws on what a browser only logs.
+  expect(paths.join()).not.toMatch(/NaN|Infinity|undefined/);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Fourth halving, Apr 20, 2024' }));
+  expect(onOpenEvents).toHaveBeenCalledWith([expect.objectContaining(HALVING)]);
+});
+
+test('prices fit the axis in any currency', () => {
+  const prices = [4.25, 71_119.4, 9_392_140, 1_151_230_000, NaN];
+  expect(prices.map((price) => priceText(price))).toEqual([
+    '4.25',
+    '71,119',
+    '9.392M',
+    '1,151.2M',
+    '–',
+  ]);
+});
