@@ -1,0 +1,1 @@
+export { EtfScreen as default } from '@/components/etf/EtfScreen';

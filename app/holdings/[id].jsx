@@ -1,0 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
+
+import { HolderScreen } from '@/components/holdings/detail/HolderScreen';
+
+export default function HolderRoute() {
+  return <HolderScreen id={useLocalSearchParams().id} />;
+}

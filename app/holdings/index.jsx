@@ -1,0 +1,1 @@
+export { HoldingsScreen as default } from '@/components/holdings/list/HoldingsScreen';

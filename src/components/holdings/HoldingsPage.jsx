@@ -1,0 +1,25 @@
+import { MarketNotices, Screen } from '@/components/shell';
+import { AsOf, Resource, RowsSkeleton, Skeleton } from '@/components/ui';
+import { useHolders } from '@/hooks/holdings/useHolders';
+import { useRefreshShown } from '@/hooks/markets/useRefreshShown';
+import { useQuote } from '@/hooks/useMarket';
+
+const SKELETON = (
+  <>
+    <Skeleton className="h-36" />
+    <RowsSkeleton count={6} />
+  </>
+);
+
+/** A page that draws `children(holders)`. Each balance has its own date, so "as of" is the price's. */
+export function HoldingsPage({ header, controls, children }) {
+  return (
+    <Screen header={header} notices={<MarketNotices />} onRefresh={useRefreshShown()}>
+      {controls}
+      <AsOf resource={useQuote()} prefix="Saved price" />
+      <Resource ownAsOf of={useHolders()} what="the holdings" skeleton={SKELETON}>
+        {({ items }) => children(items)}
+      </Resource>
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { AskAbout } from '@/components/assistant/AskAbout';
+import { TitledCard } from '@/components/markets/TitledCard';
+import { Header, NotFound } from '@/components/shell';
+import { Text } from '@/components/ui';
+import { rankOf } from '@/domain/holdings/lists';
+import { useHolders } from '@/hooks/holdings/useHolders';
+import { format } from '@/utils/format';
+
+import { HoldingsPage } from '../HoldingsPage';
+import { BASES } from './balanceText';
+import { HolderHistory } from './HolderHistory';
+import { HolderSummary } from './HolderSummary';
+
+const CAUTIONS = {
+  country: 'Few governments publish what they hold, so trackers estimate it.',
+  company: 'A tracker can be weeks behind the company’s own filings.',
+};
+
+function Provenance({ holder: { kind, basis, source, asOf, note } }) {
+  const remarks = [note, basis === 'observed' && CAUTIONS[kind]].filter(Boolean).join(' ');
+  return (
+    <TitledCard order={3} title="Where the figure comes from">
+      <Text variant="detail" weight="bold" tone="ink">
+        {BASES[basis]}: {source}, {format.date(asOf)}
+      </Text>
+      {remarks ? (
+        <Text variant="detail" className="-mt-2">
+          {remarks}
+        </Text>
+      ) : null}
+    </TitledCard>
+  );
+}
+
+export function HolderScreen({ id }) {
+  const { data } = useHolders();
+  const holder = data?.items.find((candidate) => candidate.id === id);
+  if (data && !holder) return <NotFound />;
+
+  const header = (
+    <Header market title={holder?.name ?? 'Holdings'} backTo="/holdings">
+      {holder && (
+        <AskAbout
+          variant="icon"
+          about={{ kind: 'holder', id }}
+          question={`Tell me about the bitcoin held by ${holder.name}`}
+        />
+      )}
+    </Header>
+  );
+
+  return (
+    <HoldingsPage header={header}>
+      {(holders) =>
+        holder && (
+          <>
+            <HolderSummary holder={holder} rank={rankOf(holder, holders)} />
+            <HolderHistory holder={holder} />
+            <Provenance holder={holder} />
+          </>
+        )
+      }
+    </HoldingsPage>
+  );
+}

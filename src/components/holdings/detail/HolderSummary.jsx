@@ -1,0 +1,41 @@
+import { View } from 'react-native';
+
+import { Appear, Card, Divider, Stat, StatRow, Text } from '@/components/ui';
+import { useWorth } from '@/hooks/holdings/useWorth';
+import { format } from '@/utils/format';
+
+import { HolderLogo } from '../HolderLogo';
+import { shareText } from '../wording';
+import { exactBtc } from './balanceText';
+
+export function HolderSummary({ holder, rank }) {
+  const { kind, ticker, region, sector, btc, asOf, lastChangeDate } = holder;
+  const worthOf = useWorth();
+
+  return (
+    <Appear>
+      <Card className="gap-3">
+        <View className="flex-row items-center gap-3">
+          <HolderLogo holder={holder} size={52} />
+          <View className="flex-1">
+            <Text weight="bold">{sector}</Text>
+            <Text variant="detail">{ticker ? `${ticker} · ${region}` : region}</Text>
+          </View>
+        </View>
+        <View>
+          <Text variant="display">{exactBtc(btc)}</Text>
+          <Text variant="detail">
+            {kind === 'country' ? 'Estimate as of' : 'As of'} {format.date(asOf)}
+            {lastChangeDate && ` · Changed ${format.date(lastChangeDate)}`}
+          </Text>
+        </View>
+        <Divider />
+        <StatRow>
+          <Stat label="Value" value={worthOf(btc)} />
+          <Stat label="Of the 21 million" value={shareText(btc)} />
+          <Stat label="Rank" value={`${rank.place} of ${rank.of}`} />
+        </StatRow>
+      </Card>
+    </Appear>
+  );
+}

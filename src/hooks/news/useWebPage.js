@@ -1,0 +1,50 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { BackHandler } from 'react-native';
+
+import { isWebLink } from '@/domain/news/webLinks';
+
+// The web view hands any link outside this list to another app, so the list takes them all and
+// `mayLoad` does the refusing.
+const EVERY_ORIGIN = ['*'];
+
+const mayLoad = ({ url, isTopFrame }) =>
+  isWebLink(url) || (isTopFrame === false && url.startsWith('about:'));
+
+/** Follows a web view that stays on http(s) pages. Spread `webView` on it. */
+export function useWebPage(firstUrl) {
+  const ref = useRef(null);
+  const [{ url, canGoBack }, setPage] = useState({ url: firstUrl, canGoBack: false });
+  const [progress, setProgress] = useState(0);
+
+  useFocusEffect(
+    useCallback(() => {
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        if (canGoBack) ref.current.goBack();
+        return canGoBack;
+      });
+      return () => subscription.remove();
+    }, [canGoBack]),
+  );
+
+  return {
+    url,
+    progress,
+    canGoBack,
+    goBack: () => ref.current.goBack(),
+    reload: () => ref.current.reload(),
+    webView: {
+      ref,
+      source: { uri: firstUrl },
+      originWhitelist: EVERY_ORIGIN,
+      onShouldStartLoadWithRequest: mayLoad,
+      onNavigationStateChange: (page) => isWebLink(page.url) && setPage(page),
+      onLoadProgress: ({ nativeEvent }) => setProgress(nativeEvent.progress),
+      // Android would pass a link that asks for a new window to another app, unchecked.
+      onOpenWindow({ nativeEvent: { targetUrl } }) {
+        if (isWebLink(targetUrl))
+          ref.current.injectJavaScript(`location.assign(${JSON.stringify(targetUrl)});`);
+      },
+    },
+  };
+}
