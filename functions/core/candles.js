@@ -62,8 +62,8 @@ export function selectRange(candles, interval, range) {
 
 /** Every indicator for a range, each with one value for each of its `items`. */
 export function indicatorsFor({ items, warmUp }) {
-  const closes = new Float64Array(warmUp.concat(items.map(({ c }) => c)));
-  const inRange = (series) => series.subarray(warmUp.length);
+  const closes = warmUp.concat(items.map(({ c }) => c));
+  const inRange = (series) => series.slice(warmUp.length);
   const { macd: line, signal, histogram } = macd(closes);
   return {
     ema20: inRange(ema(closes, 20)),

@@ -1,8 +1,11 @@
-// Each series is a Float64Array as long as its input, with NaN before its first value.
+// Each series is as long as its input, with NaN before its first value.
 
 const MACD_FAST = 12;
 const MACD_SLOW = 26;
 const MACD_SIGNAL = 9;
+
+/** Copying the closes is the quickest way to an array of floats: a typed one costs fresh memory. */
+const blankSeries = (closes) => closes.slice();
 
 /** An EMA after its `count`th value. For the first `period` values, it is their plain average. */
 function nextEma(average, value, count, period) {
@@ -12,7 +15,7 @@ function nextEma(average, value, count, period) {
 
 export function ema(closes, period) {
   const { length } = closes;
-  const series = new Float64Array(length);
+  const series = blankSeries(closes);
   let average = 0;
   for (let i = 0; i < length; i++) {
     average = nextEma(average, closes[i], i + 1, period);
@@ -24,7 +27,7 @@ export function ema(closes, period) {
 /** Relative strength index with Wilder's smoothing. A price that has not moved reads 50. */
 export function rsi(closes, period) {
   const { length } = closes;
-  const series = new Float64Array(length);
+  const series = blankSeries(closes);
   const keep = (period - 1) / period;
   // 100 × gains ÷ (gains + losses) is the usual 100 − 100 ÷ (1 + RS). Sums stand in for the two
   // averages, since the period cancels out.
@@ -44,9 +47,9 @@ export function rsi(closes, period) {
 /** The three averages move in one pass, which takes half the time of three calls to `ema`. */
 export function macd(closes) {
   const { length } = closes;
-  const line = new Float64Array(length);
-  const signals = new Float64Array(length);
-  const histogram = new Float64Array(length);
+  const line = blankSeries(closes);
+  const signals = blankSeries(closes);
+  const histogram = blankSeries(closes);
   const lineStart = MACD_SLOW - 1;
   const signalStart = lineStart + MACD_SIGNAL - 1;
 

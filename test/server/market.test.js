@@ -139,9 +139,7 @@ test('a large reply is compressed, and an unchanged one is not sent again', asyn
   const plain = await get('assets/gold', { headers: { 'Accept-Encoding': 'identity' } });
   assert.deepEqual([plain.headers.get('Content-Encoding'), plain.body], [null, body]);
 
-  // Left to itself, fetch adds "no-cache" to a conditional request, which asks for the whole reply.
-  const conditional = { 'If-None-Match': headers.get('ETag'), 'Cache-Control': 'max-age=0' };
-  const again = await get('assets/gold', { headers: conditional });
+  const again = await get('assets/gold', { headers: { 'If-None-Match': headers.get('ETag') } });
   assert.deepEqual([again.status, again.text], [304, '']);
 });
 

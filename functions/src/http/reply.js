@@ -23,14 +23,13 @@ function encode(value) {
  */
 export function sendJson(req, res, value, { personal = false } = {}) {
   const { plain, gzipped, etag } = encode(value);
-  res.setHeader('Cache-Control', personal ? 'no-store' : 'no-cache');
-  res.setHeader('ETag', etag);
-  if (gzipped) res.vary('Accept-Encoding');
-  if (req.fresh) return res.status(304).end();
+  const headers = { 'Cache-Control': personal ? 'no-store' : 'no-cache', ETag: etag };
+  if (gzipped) res.appendHeader('Vary', 'Accept-Encoding');
+  if (req.headers['if-none-match']?.includes(etag)) return res.writeHead(304, headers).end();
 
   const body = gzipped && req.acceptsEncodings('gzip') ? gzipped : plain;
-  if (body === gzipped) res.setHeader('Content-Encoding', 'gzip');
-  res.setHeader('Content-Type', 'application/json; charset=utf-8');
-  res.setHeader('Content-Length', body.length);
-  res.end(body);
+  if (body === gzipped) headers['Content-Encoding'] = 'gzip';
+  headers['Content-Type'] = 'application/json; charset=utf-8';
+  headers['Content-Length'] = body.length;
+  return res.writeHead(200, headers).end(body);
 }

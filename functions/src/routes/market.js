@@ -4,7 +4,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 
 import { checked } from '../http/input.js';
-import { sendJson } from '../http/reply.js';
+import { sendPublicReply } from '../http/recentReplies.js';
 import * as market from '../market/index.js';
 import { commaList } from '../settings.js';
 
@@ -47,5 +47,5 @@ const READS = {
 export const marketRoutes = Router();
 
 for (const [path, read] of Object.entries(READS)) {
-  marketRoutes.get(path, async (req, res) => sendJson(req, res, await read(req)));
+  marketRoutes.get(path, async (req, res) => sendPublicReply(req, res, await read(req)));
 }
