@@ -23,7 +23,7 @@ function deviationOfLast(values, count) {
 }
 
 /** A part scores 0 when its measure is at `cold` and 100 when it is at `hot`. */
-export const SENTIMENT_PARTS = [
+const SENTIMENT_PARTS = [
   {
     id: 'trend',
     label: 'Trend',

@@ -32,6 +32,14 @@ async function days(get, file) {
   return body['gesmes:Envelope'].Cube.Cube.map(perDollar);
 }
 
+async function history(get, file, { currency, from }) {
+  const listed = (await days(get, file)).filter(
+    ({ date, rates }) => date >= from && rates[currency],
+  );
+  if (listed.length === 0) throw new Error(`No rates for ${currency}`);
+  return listed.map(({ date, rates }) => ({ date, value: rates[currency] }));
+}
+
 export const ecb = {
   id: 'ecb',
   name: 'European Central Bank',
@@ -39,13 +47,9 @@ export const ecb = {
   origin: 'https://www.ecb.europa.eu',
   rates: async (get) => (await days(get, 'daily'))[0],
 
-  async rateHistory(get, { currency, from, to }) {
-    // The whole history is several megabytes.
-    const file = daysBetween(from, to) < RECENT_DAYS ? 'hist-90d' : 'hist';
-    const listed = (await days(get, file)).filter(
-      ({ date, rates }) => date >= from && rates[currency],
-    );
-    if (listed.length === 0) throw new Error(`No rates for ${currency}`);
-    return listed.map(({ date, rates }) => ({ date, value: rates[currency] }));
+  async rateHistory(get, span) {
+    // The whole history is several megabytes, so the short file first shows that it is worth getting.
+    const recent = await history(get, 'hist-90d', span);
+    return daysBetween(span.from, span.to) < RECENT_DAYS ? recent : history(get, 'hist', span);
   },
 };
