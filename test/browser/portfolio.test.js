@@ -26,7 +26,7 @@ test('keeping a portfolio', async (t) => {
       await app.seesValue(PRICE, '70000');
       await app.fill({ Amount: '0.01', [PRICE]: '60,000', Fee: '5' });
       await app.seesStat('You pay', '$605.00');
-      await app.button('Save').evaluate((save) => [save.click(), save.click()]);
+      await app.button('Save').dblclick();
       await app.seesStat('Cost basis', '$605.00');
       await app.sees('+$95.00 (+15.70%)');
       assert.equal((await savedTrades(page)).length, 1);

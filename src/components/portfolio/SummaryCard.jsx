@@ -41,7 +41,7 @@ function Headline({ figures, date, quote, long }) {
             {format.date(date)}
           </Text>
         ) : (
-          <ValueLegend />
+          quote.data && <ValueLegend />
         )}
       </View>
       {quote.status === 'loading' ? (

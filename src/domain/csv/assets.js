@@ -28,7 +28,7 @@ const CODE_BY_NAME = new Map(
 
 /** The one code for an asset, however a file spells it: `xbt` is BTC; `ZUSD` and `$` are USD. */
 export function assetCode(name = '') {
-  const upper = name.toUpperCase().replace(/\.$/, '');
+  const upper = name.toUpperCase();
   if (upper.startsWith('Z') && CURRENCIES.has(upper.slice(1))) return upper.slice(1);
   return CODE_BY_NAME.get(upper) ?? upper;
 }

@@ -1,3 +1,5 @@
+const FULL_STOP = /([a-z])\.$/i;
+
 /** East Asian keyboards type digits, letters and brackets in full-width forms. */
 const narrow = (text) => text.replace(/[！-～]+/g, (wide) => wide.normalize('NFKC'));
 
@@ -44,7 +46,7 @@ export function fieldsOf(cells, columns) {
   for (const [field, candidates] of columns) {
     const { index, unit } = candidates.find((column) => cells[column.index]) ?? candidates[0];
     const text = cells[index] ?? '';
-    row[field] = field === 'note' ? text : narrow(text);
+    row[field] = field === 'note' ? text : narrow(text).replace(FULL_STOP, '$1');
     row.units[field] = unit;
   }
   return row;

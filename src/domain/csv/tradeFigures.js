@@ -35,15 +35,17 @@ function feesOf({ fees, currency }, read) {
 export function tradeFigures(draft, decimalMark) {
   function read(field, text) {
     const number = readNumber(text, decimalMark);
-    const wrongUnit = field === 'amount' && !isBitcoinUnit(unitOf(text) || 'BTC');
-    if (!number || wrongUnit) throw unreadableCell(draft.line, field, text);
+    if (!number) throw unreadableCell(draft.line, field, text);
     return number;
   }
   const readAll = (field, texts) => sum([texts].flat().map((text) => read(field, text)));
 
+  const { amountUnit = 'BTC' } = draft;
+  if (!isBitcoinUnit(amountUnit)) throw problemAt(draft.line, 'the amount is not in BTC or sats');
+
   const signedAmount = readAll('amount', draft.btc);
   const type = draft.type ?? (signedAmount.lt(0) ? 'sell' : 'buy');
-  const traded = signedAmount.abs().times(draft.inSats ? BTC_PER_SAT : 1);
+  const traded = signedAmount.abs().times(amountUnit === 'SATS' ? BTC_PER_SAT : 1);
   const toSats = (btc) => btc.times(SATS_PER_BTC).round(0, Big.roundHalfUp).toNumber();
   if (toSats(traded) === 0) return undefined;
 

@@ -1,4 +1,4 @@
-import { findShortfall } from './holdings.js';
+import { findShortfall, inLedgerOrder } from './holdings.js';
 import { MAX_TRANSACTIONS, packTransaction } from './transaction.js';
 
 export const MAX_STORED_BYTES = 1_900_000;
@@ -21,7 +21,8 @@ export function refusalOf(transactions) {
 export function applyChange(current, { put = [], remove = [] }) {
   const byId = new Map([...current, ...put].map((transaction) => [transaction.id, transaction]));
   for (const id of remove) byId.delete(id);
-  const transactions = [...byId.values()];
+  // Kept in order, the ledger sorts in one pass at every later replay.
+  const transactions = inLedgerOrder(byId.values());
   const refusal = refusalOf(transactions);
   return refusal ? { refusal } : { transactions };
 }

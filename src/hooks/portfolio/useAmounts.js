@@ -5,11 +5,12 @@ import { exactMoney, wholeDollars } from '@/utils/portfolioText';
 const mask = () => '••••';
 
 /** Formats for what the user owns, which show dots while amounts are hidden. */
-export function useAmounts() {
-  const { amountsHidden: hidden, change } = useSettings();
+export function useAmounts({ alwaysShown } = {}) {
+  const { amountsHidden, change } = useSettings();
+  const hidden = amountsHidden && !alwaysShown;
   return {
     hidden,
-    toggle: () => change({ amountsHidden: !hidden }),
+    toggle: () => change({ amountsHidden: !amountsHidden }),
     btc: hidden ? () => `${mask()} BTC` : format.btc,
     money: hidden ? mask : exactMoney,
     dollars: hidden ? mask : wholeDollars,

@@ -48,6 +48,7 @@ export function useTransactionForm({ original, plan, date }) {
   return {
     form,
     guard,
+    finished,
     latestDay,
     ...prefill,
     save: form.handleSubmit((trade) =>

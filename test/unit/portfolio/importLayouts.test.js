@@ -124,7 +124,7 @@ const FILES = {
   'a spreadsheet row can name its own units': [
     [
       'Date,Action,Coin,Amount,Rate,Fee',
-      '2024-05-01,Bought,Bitcoin,2500 sats,£50000,100 sats',
+      '2024-05-01,Bought.,Bitcoin,2500 sats,£50000,100 sats',
       '2024-05-01,Bought,ETH,1,£2000,',
       '2024-05-01,Bought,,2 LTC,£60,',
     ],

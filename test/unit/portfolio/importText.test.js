@@ -47,7 +47,7 @@ test('what is not a plain number stops the import at its line', () => {
   ]) {
     assert.equal(outcome(withPrice(price)), 'line 2', price);
   }
-  assert.equal(outcome([HEADER, '2024-03-05,$600,60000']), 'line 2');
+  assert.equal(outcome(['Date,Amount,Price', '2024-03-05,$600,60000']), 'line 2');
 });
 
 test('the other numbers of a file decide what 61.500 means', () => {

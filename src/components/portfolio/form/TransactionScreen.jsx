@@ -42,10 +42,11 @@ function Total({ control }) {
 }
 
 function TransactionForm({ original, ...draft }) {
-  const { form, guard, latestDay, priceSource, typedIn, save, remove } = useTransactionForm({
-    original,
-    ...draft,
-  });
+  const { form, guard, finished, latestDay, priceSource, typedIn, save, remove } =
+    useTransactionForm({
+      original,
+      ...draft,
+    });
   const { control, formState } = form;
   const refusal = formState.errors.root?.message;
 
@@ -62,7 +63,7 @@ function TransactionForm({ original, ...draft }) {
         </Header>
       }
       notices={refusal && <Banner icon="alert-circle" tone="down" message={refusal} />}
-      footer={<Button title="Save" onPress={save} />}
+      footer={<Button title="Save" loading={finished} onPress={save} />}
     >
       <Controller
         control={control}

@@ -57,9 +57,9 @@ export function Projection({ dailyUsd }) {
   );
 }
 
-function PastResult({ dailyUsd, years, closes }) {
+function PastResult({ dailyUsd, years, closes, alwaysShown }) {
   const today = useToday();
-  const { dollars, btc } = useAmounts();
+  const { dollars, btc } = useAmounts({ alwaysShown });
   const price = useQuote().data?.priceUsd ?? closes.values.at(-1);
   const past = useMemo(
     () => lookBack(dailyUsd, years, closes, today),
@@ -91,7 +91,7 @@ function PastResult({ dailyUsd, years, closes }) {
   );
 }
 
-/** `bare` leaves out the card and its title, for use inside another. */
+/** `bare` is for a lesson's example: no card, no title, and no amount to hide. */
 export function LookBack({ dailyUsd, bare }) {
   const [years, setYears] = useState(3);
   const closes = useAsset('bitcoin');
@@ -102,7 +102,9 @@ export function LookBack({ dailyUsd, bare }) {
       {!bare && <SectionTitle title="If you had started earlier" note="A look back" />}
       <Segmented label="Years back" options={SPANS} value={years} onChange={setYears} />
       <Resource bare of={closes} what="past prices" skeleton={<Skeleton className="h-36" />}>
-        {(data) => <PastResult dailyUsd={dailyUsd} years={years} closes={data} />}
+        {(data) => (
+          <PastResult dailyUsd={dailyUsd} years={years} closes={data} alwaysShown={bare} />
+        )}
       </Resource>
     </Box>
   );

@@ -64,7 +64,7 @@ export const spreadsheet = {
       type,
       currency: named || inHeader || inCells || 'USD',
       btc,
-      inSats: assetCode(unitOf(btc) || units.btc) === 'SATS',
+      amountUnit: assetCode([unitOf(btc), units.btc].find(isBitcoinUnit) ?? (unitOf(btc) || 'BTC')),
       value: total,
       price,
       fees: [{ amount: fee, asset: feeAsset || units.fee }],

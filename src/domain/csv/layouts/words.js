@@ -1,7 +1,7 @@
 /** 'buy' or 'sell' for the words that files use for them, else undefined. */
 export function tradeType(word) {
-  if (/^(buy|bought|purchase)\.?$/i.test(word)) return 'buy';
-  return /^(sell|sold|sale)\.?$/i.test(word) ? 'sell' : undefined;
+  if (/^(buy|bought|purchase)$/i.test(word)) return 'buy';
+  return /^(sell|sold|sale)$/i.test(word) ? 'sell' : undefined;
 }
 
 /** A file with no status column lists only finished orders. */
