@@ -62,8 +62,8 @@ export function FlowsCard({ etf: { flows, estimated } }) {
           value={flowText(net)}
           tone={flowTone(net)}
         />
-        <Stat label="Inflow days" value={daysOf(1)} />
-        <Stat label="Outflow days" value={daysOf(-1)} />
+        <Stat label="Days in" value={daysOf(1)} />
+        <Stat label="Days out" value={daysOf(-1)} />
       </StatRow>
     </TitledCard>
   );
