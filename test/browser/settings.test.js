@@ -95,3 +95,17 @@ test('a slow or refused sign-in shows its error, and the next try works', async 
   await app.fill({ Code: await sentCode() });
   await app.button('Sign out +447700900123').waitFor();
 });
+
+test('a server with no adapters is said to offer neither sign-in nor purchases', async (t) => {
+  const page = await openApp(t, { path: '/settings' });
+  const app = accountOn(page);
+  const json = { signInChannels: [], verifiesReceipts: false };
+  await page.route('**/account/options', (route) => route.fulfill({ json }));
+
+  await app.press(/^Sign in/);
+  await app.sees('Sign-in is unavailable');
+  await app.press('Go back');
+  await app.press('Manage subscription Free');
+  await app.sees('Purchases are unavailable');
+  assert.equal(await app.button(/^Subscribe/).count(), 0);
+});

@@ -18,7 +18,7 @@ export const PRIVACY = {
       heading: 'When you read prices, news and lessons',
       paragraphs: [
         'Satlight’s server runs on Google’s Firebase. Like any server, it sees and logs your network address and what you ask for, such as a course or a currency’s rates. With Premium, a request for a course or a holder also carries your account’s id.',
-        'A story opens its publisher’s own website, which sees your visit.',
+        'A story opens its publisher’s own website, which sees your visit. In the phone app, each story starts with no cookies.',
       ],
     },
     {

@@ -9,7 +9,7 @@ const WHAT_GOES = [
   { icon: 'wallet', text: 'Your portfolio and daily plans' },
   { icon: 'school', text: 'Your course progress and chats' },
   { icon: 'grid', text: 'Your dashboards and settings' },
-  { icon: 'person', text: 'Your account, and what the server holds for it' },
+  { icon: 'person', text: 'Your account on the server' },
 ];
 
 export function DeleteRow() {
