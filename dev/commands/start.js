@@ -1,6 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { renderUnicodeCompact } from 'uqr';
 
 import { requireJava } from '../emulators/programs.js';
 import { startMetro } from '../expo/startMetro.js';
@@ -17,6 +18,12 @@ const OPTIONS = {
 };
 
 const LOCAL_SETTINGS = path.join(ROOT_DIR, '.env.local');
+
+// Expo draws no QR code of its own when it runs headless.
+function invitePhone(address) {
+  console.log(renderUnicodeCompact(`exp://${address}`, { border: 2 }));
+  console.log(`Scan this for Expo Go, or open http://${address} in the phone's browser.`);
+}
 
 export async function run(args) {
   const { values } = parseArgs({ args, options: OPTIONS });
@@ -51,7 +58,7 @@ export async function run(args) {
 
   backend.showLog();
   console.log(`API: ${backend.apiUrl}\nSimulator: ${backend.simulatorUrl}`);
-  if (forPhone) console.log(`In the phone's browser: http://${network.publicHost}:${appPort}`);
+  if (forPhone) invitePhone(`${network.publicHost}:${appPort}`);
   console.log(`Satlight is ready at http://localhost:${appPort}`);
 
   await Promise.race([backend.waitForEnd(), metro.waitForEnd()]);

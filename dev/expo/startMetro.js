@@ -22,8 +22,6 @@ export async function startMetro({ port, localBackend, forPhone }) {
     command: expoCommand('start', '--port', `${port}`, forPhone ? '--lan' : '--localhost'),
     cwd: ROOT_DIR,
     env: { ...expoEnvironment('dev'), EXPO_PUBLIC_LOCAL_BACKEND: JSON.stringify(localBackend) },
-    // Expo draws its QR code only when it has the terminal.
-    ...(forPhone && { stdio: 'inherit', detached: false }),
     onLine: (line) => bundled && console.log(line),
   });
 

@@ -14,13 +14,18 @@ export const USUAL_PORTS = {
   simulator: 5002,
 };
 
+const isHomeNetwork = (address) => address.startsWith('192.168.');
+
+/** This machine's addresses. A VPN or Docker adds some, so the likeliest for a phone comes first. */
 function lanAddresses() {
+  const chosen = process.env.REACT_NATIVE_PACKAGER_HOSTNAME;
+  if (chosen) return [chosen];
   const addresses = Object.values(networkInterfaces())
     .flat()
     .filter(({ family, internal }) => family === 'IPv4' && !internal)
     .map(({ address }) => address);
   if (addresses.length === 0) throw new SetupError('Join the network that the phone is on first.');
-  return addresses;
+  return addresses.sort((a, b) => isHomeNetwork(b) - isHomeNetwork(a));
 }
 
 /** Where this run listens, and which web origins may call it. Only a phone run leaves loopback. */

@@ -20,7 +20,7 @@ function endGroup({ pid }) {
   try {
     process.kill(-pid, 'SIGKILL');
   } catch {
-    // It left nothing behind, or had no group of its own.
+    // It left nothing behind.
   }
 }
 
@@ -39,12 +39,10 @@ export function startService({ name, command, onLine, isNoise, beforeStop, ...op
   child.once('exit', () => endGroup(child));
 
   const lastLines = [];
-  if (child.all) {
-    createInterface(child.all).on('line', (line) => {
-      if (!isNoise?.(line) && lastLines.push(line) > KEPT_LINES) lastLines.shift();
-      onLine?.(line);
-    });
-  }
+  createInterface(child.all).on('line', (line) => {
+    if (!isNoise?.(line) && lastLines.push(line) > KEPT_LINES) lastLines.shift();
+    onLine?.(line);
+  });
   const failure = (what) => new SetupError([...lastLines, `${name} ${what}.`].join('\n'));
 
   let running = true;
