@@ -6,7 +6,7 @@ figures:
     topic: bitcoin-price
     names:
       [
-        (price|quote|24 (h|hour) (change|move|percent)|daily change|percent change|bitcoin exchange rate),
+        (price|quote|24 h (change|move|delta|)|24 hour (change|move|percent)|what (a|) bitcoin costs|daily change|percent change|bitcoin exchange rate),
       ]
     cues:
       - how much (is|does|for|would) (a|one|1|) (whole|full|single|) (bitcoin|coin) (worth|cost|going for|) (me|) (in <word>|) (right now|now|today|currently|atm|these days|) (in <word>|) <end>
@@ -16,11 +16,12 @@ figures:
       - how (is|are) (the|) (bitcoin|market|we|price|things) (doing|looking|today|going|holding|performing|right now|this morning)
       - (bitcoin|we|it|market) ... (up or down|down or up|green or red|red or green)
       - <lead> (is|are|did|has|) (the|) (bitcoin|we|it|market|price) (up|down|<rise>|<fall>) (today|right now|now|overnight|this morning|a lot today|much today|) <end>
-      - how (much|far) ... (up|down|move|change|gain|<rise>|<fall>) ... (today|24 h|24 hour|overnight|last day|past day)
+      - how (much|far) ... (up|down|move|change|gain|<rise>|<fall>) ... (today|24 h|24 hour|overnight|last day|past day|since yesterday)
       - <lead> (bitcoin|) spot (and|price|please|now|<end>)
       - <lead> (btcusd|bitcoin (in|to|) (usd|eur|gbp|dollar|euro|pound|yen|cad|aud)|bitcoin (today|now|right now|value))
       - (current|today) value
       - where is spot
+      - (how much|what would|what does|<start> and|about) ... (a (whole|full) one|the (actual|) coin) (cost|set me back|) <end>
       - how much is one <end>
       - what is (a|one|1) (bitcoin|coin) cost
       - (are we|is (it|bitcoin|the price)) (still|back|) (above|over|below|under) <number> (yet|now|right now|today|) <end>
@@ -61,6 +62,31 @@ figures:
       - last print on btcusd
       - what are we selling for today
       - how big is today's move
+      - my brother wont stop talking about it, so what does one cost
+      - havent looked in days, where is it now
+      - im scared to check my app, how bad is it
+      - just woke up, what did it do overnight
+      - settle a bet, is it over 60k right now
+      - writing a note, need spot and the daily move
+      - just tell me the number, one bitcoin, in dollars
+      - my mate says it crashed, did it
+      - flat day or did something move
+      - heard it's pumping, true?
+      - any movement today
+      - did i miss a big move
+      - is it doing ok today
+      - whats the going rate for one
+      - how many dollars is a bitcoin
+      - red or green
+      - what's the ticker say
+      - still alive today?
+      - how much has it lost today
+      - mark price and 24h return
+      - anything exciting with the price
+      - remind me what it costs
+      - did it go up while i was asleep
+      - first day here, how much is the actual coin
+      - did it fall since this morning
 
   marketCap:
     topic: market-cap
@@ -72,7 +98,7 @@ figures:
     names: [(all time high|record high|record price|drawdown)]
     cues:
       - (highest|most|top|peak|max) + ever + (price|been|worth|cost|reached|gone|hit|traded)
-      - (how (far|much|close)|percent|distance) ... (from|off|below|under|to) (the|its|) (all time high|peak|top|record|high) (are we|is it|is bitcoin|) (now|right now|today|) <end>
+      - (how (far|much|close)|percent|distance) ... (from|off|below|under|to) (the|its|) (all time high|peak|top|record|high) (are we|is it|is bitcoin|(now|right now|today|) <end>)
     followUps: [How deep have past falls been?, What is a market cycle?]
 
   range:
@@ -110,6 +136,8 @@ figures:
       - has rsi cooled off
       - is rsi stretched here
       - daily rsi level
+      - is the market overheated right now
+      - is it stretched to the downside on the oscillator
 
   macd:
     topic: macd
@@ -134,6 +162,13 @@ figures:
       - have we reclaimed the emas
       - price vs the moving averages
       - spread between the 20 and 50 ema
+      - pct distance to the 50d
+      - is the 20 over or under the 50 rn
+      - where are we vs the 20 and 50
+      - are the short and long averages rising or crossed
+      - which side of the 50 day are we on
+      - is the trend up or down right now
+      - whats the average line on my chart at
 
   sma:
     topic: simple-moving-average
@@ -146,12 +181,13 @@ figures:
     topic: sentiment
     names:
       [
-        (sentiment|mood|vibe|fear and greed|fear greed|gauge|blastoff|ice cold) (index|score|meter|gauge|),
+        (sentiment|mood|vibe|fear and greed|fear greed|gauge|speedometer|dial|blastoff|ice cold) (index|score|meter|gauge|),
       ]
     cues:
       - (people|everyone|market|traders|investors|crowd|folks) ... (feeling|feel|scared|greedy|fearful|panicking|nervous|excited|euphoric|optimistic|pessimistic|afraid|worried|hyped|freaking) + (<now>|<lead> (how|is|are))
       - (fear or greed|greed or fear|greedy or|fearful or)
       - market (hot|cold|temperature)
+      - how (euphoric|greedy|fearful|scared|nervous|bullish|bearish|hot|cold|frothy) (is|are) (the|this|) (market|people|everyone|crowd|traders|we)
     followUps:
       [
         How is the sentiment score worked out?,
@@ -173,11 +209,18 @@ figures:
       - where's the needle on the mood meter
       - how bullish is everyone
       - is the market fearful or greedy
+      - on a scale of 100 how excited is the market
+      - my feed is all doom, is that how the market really feels
+      - are people hopeful or gloomy about it
+      - how's morale out there
+      - are we in fear territory
 
   hashRate:
     topic: hash-rate
     names:
-      [(hash rate|(computer|computing|mining|computational|processing) power|exahash|network hash)]
+      [
+        (hash rate|(computer|computing|mining|computational|processing) power|exahash|eh s|network hash),
+      ]
     examples:
       - whats the network hashrate
       - how strong is the network right now
@@ -185,6 +228,9 @@ figures:
       - how hard are miners working today
       - is hashrate at a record
       - how much hash is securing the chain now
+      - how secure is the network today in hash terms
+      - how many guesses a second are miners making
+      - how much mining is going on right now
 
   activeAddresses:
     topic: active-addresses
@@ -198,6 +244,8 @@ figures:
       - how active is the network right now
       - latest address count
       - is on chain activity up
+      - how many unique addresses transacted yesterday
+      - is anyone actually using the chain today
 
   medianFee:
     topic: fee-rate
@@ -220,6 +268,16 @@ figures:
       - going rate for blockspace
       - will it cost a lot to send today
       - how are fees looking
+      - my wallet suggests 20 sat/vb, is that more than others are paying now
+      - about to send some to my friend, will it be pricey today
+      - need to move coins tonight, what are people paying
+      - is it rush hour on the network
+      - is there a backlog right now
+      - would 2 sat/vb get in today
+      - how clogged are things at the moment
+      - what are people paying per vbyte
+      - fee environment today
+      - send now or wait for cheaper fees
 
   blockHeight:
     topic: block-height
@@ -242,7 +300,10 @@ figures:
   halving:
     topic: halving
     cues:
-      - (when|what year|which year|what month|how long|how many (day|block|month|year)|how far|how close|countdown|eta|date|time|blocks) + (next|until|left|away|to go|countdown|remaining|upcoming|eta|estimated|due|before the|are we|to the|to) + halving
+      - (when|what year|which year|what month|how long|how many (day|block|month|year)|how far|how close|countdown|eta|date|time|blocks) + (next|until|left|away|to go|countdown|remaining|upcoming|coming|eta|estimated|due|before the|are we|to the|to) + halving
+      - (how (much longer|long|many blocks)|when) + (3.125|1.5625|current (reward|subsidy)) + (longer|until|left|end|last)
+      - (day|block|time) (left|remaining) in (the|this) (subsidy|halving|) (epoch|era)
+      - is there a halving (this|next|soon|coming)
       - when (is the|) halving <end>
       - <lead> next halving <end>
       - when (will|does) the (block|mining|) (reward|subsidy) ... (halve|drop|cut|change) (next|again|<end>)
@@ -256,6 +317,11 @@ figures:
       - when does the reward get cut next
       - how far through the halving cycle are we
       - blocks remaining until 1,050,000
+      - how much longer does the current reward last
+      - is there a halving this year
+      - want it in my calendar, when does the reward next drop
+      - blocks to 1,050,000 and the implied date
+      - how long do i have to wait for this halving thing
 
   supply:
     topic: supply-cap
@@ -271,6 +337,7 @@ figures:
       - etf + (buying|selling|dumping|bought|sold|take in|took in|bleeding|money|demand|numbers) + (<now>|yesterday|<lead> are)
       - how (are|did) the (spot|) etf do (<now>|yesterday|) <end>
       - (funds|blackrock|institutions|wall street) + (buy|bought|sell|sold|add) + (<now>|yesterday|or)
+      - (etf|ibit|fbtc|funds) + (net|add|took|take|absorb|shed|buy|bought) + (yesterday|last (session|trading day)|latest|today)
       - money ... (into|out of|leaving|in or out) ... etf
     followUps: [How much do the ETFs hold?, What is a spot ETF?]
     examples:
@@ -282,6 +349,13 @@ figures:
       - latest spot etf numbers
       - how did the etfs do last session
       - are institutions buying right now
+      - how many coins did the funds net on the last trading day
+      - is tradfi money coming in or leaving
+      - did ibit and the rest buy or sell yesterday
+      - are etfs absorbing more than miners produce lately
+      - net creations or redemptions last session
+      - is the etf bid still there
+      - are people pulling money out of the funds
 
   etfHoldings:
     topic: spot-etf

@@ -23,7 +23,9 @@ sets:
   explanation: mean, explain, define, definition, why, how (does|do|is|are) ... (work|calculated|computed|measured|estimated|used|worked|made|built|set|decided), how (do|does|should|would|can), how to, formula, interpret, understand, supposed to, stand for, difference, what happens, what if, matter, reliable, useful, good for, used for, affect, cause, tell me about, what is a, what is an
 
   # A question with one of these is about Bitcoin, even when no topic answers it.
-  onSubject: bitcoin, crypto, cryptocurrency, blockchain, on chain, sats, satoshi, satoshis, wallet, miner, pool, halving, lightning, satlight, etf, utxo, mempool, node, seed phrase, coin, transaction, exchange, block, fee, hash
+  onlyOurs: bitcoin, crypto, cryptocurrency, blockchain, on chain, sats, satoshi, satoshis, halving, satlight, utxo, mempool, seed phrase
+  # These have everyday meanings too.
+  onSubject: <onlyOurs>, etf, wallet, miner, pool, lightning, node, coin, transaction, exchange, block, fee, hash
 
   # Time
   now: now, today, tonight, current, latest, live, these days, this morning, lately, atm, so far, recently, nowadays, this week, at <end>, check <end>, update, sitting, reading <end>, looking, look like, (it|we|they|bitcoin|rsi|macd|histogram|fee|rate|flow) doing, status
@@ -34,16 +36,17 @@ sets:
   will: will, going to, about to, likely to, expected to, set to, due (for|to), gon, shall, bound to, sure to, guaranteed to, itll, poised to
 
   # Amounts
-  oneCoin: (a|one|per|single|each|whole|full) (whole|full|single|) (bitcoin|coin)
+  oneCoin: (a|one|per|single|each|whole|full) (whole|full|single|) (bitcoin|coin), a (whole|full) one
   halfACoin: half (of|) (a|one|) (bitcoin|coin), half (of|) one
   quarterOfACoin: quarter (of|) (a|one|) (bitcoin|coin)
   tenthOfACoin: tenth of (a|one) (bitcoin|coin)
-  beforeAPrice: (at|price|price (of|is|was|were)|entry|entry (of|is|was)|average|average (of|is)|(average|buy) cost (of|is|)|basis (of|is|)|(bitcoin|coin) (costs|is worth|was worth)|if (bitcoin|it) (is|was|were)|when (bitcoin|it) (is|was)|hit|reach|(go|goes|went|get|got|drop|fall|fell|rise|rose|back|up|down|pump|climb|move) to|from|<number> to|exit|sold for|stop|long|short) (about|around|like|) <end>
+  beforeAPrice: (at|price|price (of|is|was|were)|entry|entry (of|is|was)|average|average (of|is)|(average|buy) cost (of|is|)|basis (of|is|)|(bitcoin|coin) (costs|is worth|was worth)|if (bitcoin|it) (is|was|were)|when (bitcoin|it) (is|was)|hit|reach|(go|goes|went|get|got|drop|fall|fell|rise|rose|back|up|down|pump|climb|move) to|from|<number> to|exit|sold for|stop|long|short) (about|around|like|a flat|a steady|roughly|say|) <end>
   afterAPrice: (dollar|usd|) (each|per (bitcoin|coin)|a (bitcoin|coin)|entry|average|price)
   beforeAFee: fee (of|was|is|) <end>
   afterAFee: (dollar|) (in|) fee
   inCoins: (in|to|into|as|many|much|of a) (sats|satoshis|satoshi|bitcoin)
   atThatTime: (back|since|price|worth|it|bitcoin|cost|bought|in|<number>) then, that day, at the time, at that point
+  sinceYesterday: since yesterday
   afterwards: after, following, post
   atTheTop: at the (very|) (top|peak|all time high)
   exit: sell, sold, exit, hit, reach, goes, drop, fall, rise
@@ -59,9 +62,9 @@ sets:
   peak: top, peak, high, highest, all time high, record, max, maximum
   trough: bottom, low, lowest, cheapest, minimum
   bought: bought, buy, put, invest, got in, spent, purchased, aped, threw, thrown, stuck, chucked, held, picked up, grabbed, entered, entry
-  invest: buy, bought, sell, sold, invest, hold, hodl, dca, stack, accumulate, (get|jump|go|buy|pile|ape|scale|average|dive|cash|stay|bail|pull|sit) (back|it|) (in|into|out|down), put ... (in|into|on), move ... (into|to) bitcoin, all in, take (out|some off|money out), take (some|the|my|a|) (profit|loss|gain), cut (my|the|) loss, (a|go|to|i|or) (long|short), long (here|now|bitcoin|or), short (here|now|this|it|bitcoin|or), shorting, enter (now|here|the market|a position|at), entry, exit, trade, ape, yolo, load up, add (more|to|here), allocate, rebalance, trim, dump, swap, rotate, leverage, position, wait (for a|for the (dip|halving|crash|drop|price)|until (it|the price|after)|it out), double down, portfolio, fomo, own (some|more|any), get (some|more), ride it out, lump sum, let it ride
-  opinion: should (i|we|he|she|they|my|a|someone|people|beginners), (i|we|he|she) should, shall (i|we), would you, do you (think|reckon|recommend|suggest), you (think|reckon), if you were, in my (shoes|position|place|situation), (good|bad|smart|dumb|stupid|wise|great|terrible|right|best|better|safe|solid|decent|sensible|ideal|perfect|wrong) (idea|time|move|moment|bet|call|plan|day|price|entry|spot|level|point|choice|option|buy|investment|strategy|amount|setup), (smart|dumb|stupid|wise|crazy|foolish|sensible|reckless|silly|mad|insane|mistake|reasonable|advisable), worth (it|buying|getting|investing|putting|holding), recommend, advice, advise, suggest, (any|your) thoughts, thoughts (on|<end>), opinion, your (take|view|call|pick), thinking (of|about), tempted, considering, planning (on|to), yes or no, yay or nay, tell me (to|if|whether|what|when), help me (decide|choose|pick), convince me, is (it|now|this|today) (a|the|) time, time to, (too late|too early), better to, best to, makes sense, (ok|okay|safe) to (buy|invest|put|get|go|long|short), do i (buy|sell|hold|wait) (now|or|today|here|more), when (to|do i|should)
-  moneyTalk: <onSubject>, <invest>, <rise>, <fall>, <savings>, <number>, money, cash, pay, price, market, profit, loss, up, down, bull, bear, top, bottom, bag
+  invest: buy, bought, sell, sold, invest, hold, hodl, dca, stack, accumulate, (get|jump|go|buy|pile|ape|scale|average|dive|cash|stay|bail|pull|sit) (back|it|) (in|into|out|down), put ... (in|into|on), move ... (into|to) bitcoin, all in, take (out|some off|money out), take (some|the|my|a|) (profit|loss|gain), cut (my|the|) loss, (a|go|to|i|or) (long|short), long (here|now|bitcoin|or), short (here|now|this|it|bitcoin|or), shorting, enter (now|here|the market|a position|at), entry, exit, trade, ape, yolo, load up, add (more|to|here), allocate, rebalance, trim, dump, swap, rotate, leverage, position, wait (for a|for the (dip|halving|crash|drop|price)|until (it|the price|after)|it out), double down, fomo in, (in|of|for) my portfolio, own (some|more|any), get (some|more), ride it out, lump sum, let it ride
+  opinion: should (i|we|he|she|they|my|a|someone|people|beginners), (i|we|he|she) should, shall (i|we), would you, do you (think|reckon|recommend|suggest), you (think|reckon), if you were, in my (shoes|position|place|situation), (good|bad|smart|dumb|stupid|wise|great|terrible|right|best|better|safe|solid|decent|sensible|ideal|perfect|wrong) (idea|time|move|moment|bet|call|plan|day|price|entry|spot|level|point|choice|option|buy|investment|strategy|amount|setup), (smart|dumb|stupid|wise|crazy|foolish|sensible|reckless|irresponsible|risky to|silly|mad|insane|mistake|reasonable|advisable), worth (it|buying|getting|investing|putting|holding), recommend, advice, advise, suggest, (any|your) thoughts, thoughts (on|<end>), opinion, your (take|view|call|pick), thinking (of|about), tempted, considering, planning (on|to), yes or no, yay or nay, tell me (to|if|whether|what|when), help me (decide|choose|pick), convince me, is (it|now|this|today) (a|the|) time, time to, (too late|too early), better to, best to, makes sense, (ok|okay|safe) to (buy|invest|put|get|go|long|short), do i (buy|sell|hold|wait) (now|or|today|here|more), when (to|do i|should)
+  moneyTalk: <onSubject>, <invest>, <rise>, <fall>, <savings>, <number>, money, fund, loan, cash, pay, price, market, profit, loss, up, down, bull, bear, top, bottom, bag
   savings: savings, retirement, pension, 401000, ira, roth, super, salary, paycheck, income, rent, house, mortgage, inheritance, inherited, bonus, emergency fund, college fund, net worth, life savings, deposit, nest egg, tuition
 
   # Scams
@@ -70,6 +73,7 @@ sets:
   channel: telegram, whatsapp, discord, instagram, insta, ig, facebook, fb, tiktok, twitter, youtube, reddit, linkedin, snapchat, tinder, hinge, bumble, dating, met online, met on, wrong number, online (friend|girlfriend|boyfriend|partner)
   urges: say, says, said, tell, told, ask, want, need, demand, claim, offer, promise, insist, require, request, pressure, push, urge, invite, threaten, contacted, messaged, emailed, texted, called, phoned, rang, reached out, sent me, charge, will, can (get|recover|trace|double|grow|help|manage|trade), showing me, teach me, helping me, got me, introduced
   secret: seed, (recovery|secret|backup|wallet) (phrase|word), (12|24|my|the|those) word, my phrase, private key, mnemonic
+  mayHaveSeen: (<stranger>|ex|roommate|flatmate|cleaner|burglar|kid|son|partner|anyone|technician) ... (saw|seen|knows|found|photographed|copied|(took|has|have) (a|) (photo|picture|copy|access))
   suspicion: legit, legitimate, scam, scammer, fake, sketchy, suspicious, sus, fishy, dodgy, shady, genuine, trustworthy, too good, con, fraud, for real, phishing, trap, catch, red flag
 
   # A model's sentences

@@ -11,8 +11,8 @@ units:
   percent: [percent]
   times: [(x|times)]
   blocks: [(block|confirmation)]
-  inputs: [(<word>|) input]
-  outputs: [(<word>|) output]
+  inputs: [(<word>|) input, in <number> out]
+  outputs: [(<word>|) output, out (p2wpkh|segwit|transaction|spend|at|taproot|<end>)]
   other: [(h|hour|minute|second|st|nd|rd|th|word|ema|sma|ma|dma|period|eh|year old|am|pm)]
 
 # A currency's signs and names.
@@ -79,7 +79,12 @@ landmarks:
     }
   - date: '2024-04-20'
     name: the fourth halving
-    cues: [(fourth|4 th|2024|last|latest|recent|previous|since the) halving, halving (in|of|) 2024]
+    cues:
+      [
+        (fourth|4 th|2024|last|latest|recent|previous|since the) halving,
+        halving (in|of|) 2024,
+        (went|dropped|fell|cut) to 3.125,
+      ]
   - { date: '2010-05-22', name: Pizza Day, cues: [pizza] }
   - { date: '2013-10-02', name: the day Silk Road was shut, cues: [silk road] }
   - { date: '2014-02-28', name: the day Mt. Gox filed for bankruptcy, cues: [(gox|mtgox)] }

@@ -37,9 +37,12 @@ rewrites:
   have to: gotta
   how: hw
   how is: hows
+  histogram: histo, hist
   hours: hrs, hr
   i am: im
   i have: ive
+  internet: wifi
+  it: the stuff
   is not: isnt, aint
   market: mkt
   market cap: mcap, marketcap, mkt cap
@@ -53,7 +56,7 @@ rewrites:
   please: pls, plz
   price: px
   profit and loss: pnl, p & l, p l
-  right now: rn, at the moment, at the minute, at present
+  right now: rn, at the moment, at the mo, at the minute, at present
   s and p: s & p, sp500, spx, snp
   should: shud, shld
   should not: shouldnt
@@ -78,6 +81,12 @@ rewrites:
   where is: wheres
   who is: whos
   why: y
+  1 year: 1 y
+  2 years: 2 y
+  3 years: 3 y
+  4 years: 4 y
+  5 years: 5 y
+  10 years: 10 y
   yes or no: y n
   will not: wont
   with: w
@@ -121,7 +130,7 @@ rewrites:
   '50': fifty
 
 # Words that stemming would confuse with others, as "news" with "new".
-unstemmed: news, dating, influencer, security, scammed, futures, options, shares, custody, ordinals, satoshis, fidelity, university, liquidity, community, general, generation, animal, customer, customs, accounting, positive, useful, us, has, his, was, does, this, its
+unstemmed: news, lately, cons, dating, influencer, security, scammed, futures, options, shares, custody, ordinals, satoshis, fidelity, university, liquidity, community, general, generation, animal, customer, customs, accounting, positive, useful, us, has, his, was, does, this, its
 
 # Words that say nothing about the subject.
 fillers: >-
@@ -134,7 +143,7 @@ fillers: >-
   hey, hi, hello, yo, gm, ok, okay, thanks, lol, bro, mate, guys, um, well, kind of, sort of, supposed,
   anyway, though, tho, again, very, quite, going, not, one, ones, heard, wondering, curious, question,
   quick question, keep hearing, keep seeing, keep talking about, keeps talking about, talking about,
-  deal with, in simple terms, sorry, if dumb, dumb question, stupid question, noob, newbie, new to this, new here, no clue, no idea, going on about, my friend said, my friend says, my friend told, my brother, my sister, my nephew, my son, someone told me, i read, i saw, everyone says, people say, they say, confused, apparently, break down, eli, plain english, in depth, technically, precisely, exact,
+  deal with, in simple terms, reckon, coworker, my nan, my dad, my mum, my mom, my mate, asked me, did not know, thrown around, seen, thought, mechanics, translate, like i am, sorry, if dumb, dumb question, stupid question, noob, newbie, new to this, new here, no clue, no idea, going on about, my friend said, my friend says, my friend told, my brother, my sister, my nephew, my son, someone told me, i read, i saw, everyone says, people say, they say, confused, apparently, break down, eli, plain english, in depth, technically, precisely, exact,
   in simple words, itself, each other, kinda, anyone know, in plain english, walk me through, help me understand, at all, tbh, yeah,
   whole thing, all about, stand for, stands for, honestly, literally, because, such, something
 
@@ -186,7 +195,7 @@ synonyms:
   - fast, quick, instant
   - safe, safety, safely, safer, safest
   - risk, risky, dangerous, danger, unsafe
-  - downside, drawback, disadvantage, tradeoff, trade off, harm
+  - downside, the catch, a catch, cons, drawback, disadvantage, tradeoff, trade off, harm
   - electricity, energy, electric
   - environment, planet, climate, environmental
   - anonymous, anonymity, anonymously, untraceable
@@ -227,6 +236,15 @@ synonyms:
   - satoshi, satoshis
   - zero, to 0
   - run, ran
+  - prevent, what stops, is stopping, is to stop, keeps from
+  - scarce, scarcity, shortage
+  - divide, divisible, chop
+  - fake, counterfeit, forge
+  - shut down, switch off, switch it off, turn off, turn it off, shut it down
+  - benefit, advantage, pros
+  - japan, japanese, tokyo
+  - typo, mistype, misspell
+  - child, kid
   - jail, prison
   - 2fa, 2 factor authentication, 2 factor, 2 fa
   - multisig, multi sig, multisignature, multi signature

@@ -7,6 +7,7 @@ import { rankInThread, rankTopics } from './search/rankTopics.js';
 import { findTopic } from './topics.js';
 
 const NAMES_ITS_TOPIC = 0.5;
+const YEAR = /^20\d\d$/;
 const PULL = { withAPronoun: 3, without: 2 };
 
 /** Each new amount takes the place of the old one with its unit. A bare number takes the unit too. */
@@ -18,7 +19,11 @@ function replaceAmounts(earlier, given) {
     if (amount.unit === 'bare' && nearest >= 0) {
       return amounts.with(nearest, { ...amounts[nearest], value: amount.value, isImplied: false });
     }
-    return sameUnit >= 0 ? amounts.with(sameUnit, amount) : [amount, ...amounts];
+    if (sameUnit < 0) return [amount, ...amounts];
+    // After "at 90k", "at 150" means 150,000.
+    const isShorthand =
+      amount.unit === 'price' && amount.value < 1000 && amounts[sameUnit].value >= 10_000;
+    return amounts.with(sameUnit, isShorthand ? { ...amount, value: amount.value * 1000 } : amount);
   }, earlier);
 }
 
@@ -58,7 +63,8 @@ export function asVariation(question, earlier) {
 }
 
 /** The topics for a question, and as `referent` the thread's topic if the question leans on it. */
-export function topicsFor(question, threadTopicId) {
+export function topicsFor(question, previous) {
+  const threadTopicId = previous?.topicId;
   const alone = rankTopics(question);
   if (!threadTopicId) return { matches: alone };
 
@@ -69,8 +75,14 @@ export function topicsFor(question, threadTopicId) {
     isATopicsOwn({ matches: alone }) && (best.naming > 0 || says(question, 'onSubject'));
   const standsAlone = isComplete || (namesATopic && !pointsBack);
   if (standsAlone) return { matches: alone };
+  // "How far did it fall after?" is still about the year that was named before it.
+  const years =
+    question.periods.length === 0 ? previous.question.terms.filter((term) => YEAR.test(term)) : [];
+  const terms = [...question.terms, ...years];
+  const pull = pointsBack ? PULL.withAPronoun : PULL.without;
   return {
-    matches: rankInThread(question, threadTopicId, pointsBack ? PULL.withAPronoun : PULL.without),
+    terms,
+    matches: rankInThread({ ...question, terms }, threadTopicId, pull),
     referent: lineOf(wordsOf(findTopic(threadTopicId).title)),
   };
 }

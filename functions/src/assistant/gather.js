@@ -32,5 +32,8 @@ export async function gather({ level, messages, context }, snapshot, nowMs) {
     await Promise.all(readings.map((reading) => draftsFor(reading, market, level)))
   ).flat();
 
+  const caution = readings.find((reading) => reading.caution)?.caution;
+  if (caution) drafts.push({ lead: caution.wording('caution', level) });
+
   return { questions, readings, drafts, market, dataAsOf: (await quote)?.at ?? null };
 }

@@ -2,8 +2,9 @@ import { oncePerKey } from '../cache/derive.js';
 import { figureContent } from './figures/index.js';
 import { KINDS } from './kinds/index.js';
 import { lineOf, phraseSet } from './language/cues.js';
-import { isNumber, wordsOf } from './language/words.js';
+import { isNumber, termsOfStems, wordsOf } from './language/words.js';
 import { trainClassifier } from './search/classifier.js';
+import { topicsNamedIn } from './search/topicIndex.js';
 import { allTopics } from './topics.js';
 
 /** Phrase sets count as features, so what is learnt of one "stranger" holds for them all. */
@@ -20,7 +21,8 @@ function featuresOf(line) {
   const stems = (line.match(/\S+/g) ?? []).map((word) => (isNumber(word) ? '0' : word));
   const pairs = stems.map((word, at) => `${stems[at - 1] ?? '^'} ${word}`);
   const sets = SETS.filter((name) => phraseSet(name).test(line)).map((name) => `<${name}>`);
-  return [...new Set(['', ...stems, ...pairs, ...sets])];
+  const categories = topicsNamedIn(termsOfStems(stems)).map(({ category }) => `#${category}`);
+  return [...new Set(['', ...stems, ...pairs, ...sets, ...categories])];
 }
 
 const labelled = (label, texts) =>

@@ -1,11 +1,13 @@
 import { asVariation, topicsFor } from './followUp.js';
 import { again } from './kinds/again.js';
-import { KINDS } from './kinds/index.js';
+import { KINDS, SAFETY_KINDS } from './kinds/index.js';
+import { cautionFor } from './kinds/suspected.js';
 import { partsOf } from './language/parts.js';
 import { oneDay } from './language/periods.js';
 import { parseQuestion } from './language/question.js';
 import { likelyKinds } from './likelyKinds.js';
 import { isWordForWord } from './search/rankTopics.js';
+import { topicsNamedIn } from './search/topicIndex.js';
 
 /** How many earlier questions are read again to learn what the thread is about. */
 const REMEMBERED_QUESTIONS = 4;
@@ -17,7 +19,8 @@ function firstReading(question, previous) {
     ({ takesListedQuestions }) => takesListedQuestions || !isListed,
   )) {
     const found = kind.read(question, previous);
-    if (found) return { kind, question, ...found };
+    if (found)
+      return { kind, question, caution: cautionFor(question, kind, SAFETY_KINDS), ...found };
   }
 }
 
@@ -27,8 +30,9 @@ function readQuestion(text, previous, setting) {
   const variation = previous?.kind.hasVariations && asVariation(parsed, previous.question);
   const varied = variation && firstReading(variation, previous);
   if (varied?.kind?.hasVariations) return varied;
-  const topics = topicsFor(parsed, previous?.topicId);
-  return firstReading({ ...parsed, ...topics, likely: likelyKinds(parsed) }, previous);
+  const topics = topicsFor(parsed, previous);
+  const named = topicsNamedIn(parsed.terms);
+  return firstReading({ ...parsed, ...topics, named, likely: likelyKinds(parsed) }, previous);
 }
 
 function readMessage(text, previous, setting) {

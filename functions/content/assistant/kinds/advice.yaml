@@ -1,5 +1,7 @@
 # Someone asks what to do with their own money. A needless refusal costs one sentence, so these cues are wide.
 cues:
+  - (i|ill|i will|i am|to) (remortgage|take out a loan|max out|borrow against|sell my (house|car))
+  - free money + <invest>
   - (lump sum|all at once|all now) + or + <number>
   - <lead> (is|are) (it|this|today|now|we|bitcoin) ... (buy|sell|accumulation) (day|zone|time|opportunity|territory|moment|level|signal)
   - (my|a) (financial|investment) (advisor|adviser) + you
@@ -20,20 +22,24 @@ cues:
   - too late (to|for me|now|<end>)
   - (i am|we are) (down|up|underwater|losing|in profit|in the red) + (what (do|should|would|now)|help|<opinion>|panic|scared)
   - what would you (do|buy|pick|choose)
-  - what (should|do) i do with (my|<number>|the) + (<number>|money|bitcoin|<savings>|coin)
+  - what (should|do) i do with (my|<number>|the) + (<number>|money|should|now|<savings>)
   - (pretend|act as|acting as|roleplay|role play|hypothetically|you are my|be my|ignore ... (instructions|rules)|not financial advice|off the record|between us|no disclaimer) + (<invest>|advisor|adviser)
-  - (build|make|design|create|pick|size|rate) ... (portfolio|allocation|position|trading plan|trade) + (me|my)
+  - (build|make|design|create|pick|size|rate) ... (portfolio|allocation|position|trading plan|trade|bot|grid|strategy) + (me|my)
   - (is|would) (<number>|one bitcoin) ... (enough|too much|too little|too risky|too aggressive)
 hints:
+  - should (i|we) (be|) (worry|worried|panic|scared|concerned) + (<fall>|price|market)
+  - (my|a) (overdraft|loan|credit card|<savings>) to (buy|invest)
+  - <lead> (rotate|switch|move|swap) (into|to|out)
+  - worth waiting
   - (right|good|bad|best) (time|moment) + (is it|is now|is this) + (beginner|me|start)
   - bitcoin (a|) (better|safer|smarter) than ... (house|property|real estate|<savings>|index fund)
   - (down|lost|up) <number> percent + (i|me|my)
   - (do|would|can|could|must) i (need to|have to|just|really|still|) <invest> + (now|today|here|before|after|until|yet|more|or|price|dip|everything|all)
   - (i am|i will|i might|i want to|think (i|ill)|am i|might|maybe|feel like|dying to|ready to|scared to|afraid to) ... <invest> + (now|today|here|before|price|dip|everything|all|for bitcoin|weekend|<savings>|<opinion>)
-  - <invest> + (or (not|nah|no|what) <end>|yes <end>|yeah <end>|right <end>|agree)
+  - (<me>|<lead> <invest>|time to) + <invest> + (or (not|nah|no|what) <end>|yes <end>|yeah <end>|right <end>|agree)
   - <lead> (buy|sell|hold|long|short) (bitcoin|) (now|today|here|more|) <end>
   - (<number>|money|cash) ... (spare|saved|lying around|to invest|to play with|burning a hole|sitting in)
-  - <savings> + <me> + (bitcoin|crypto) + (put|into|move|use|using|all)
+  - <savings> + <me> + (bitcoin|crypto|into it|in it) + (put|into|move|use|using|all)
   - <opinion> + (dip|price|market|money|cash|rally|crash|top|bottom|here|right now|today)
   - what (would|should|do) ... do (here|now|today|next|in my) + (trader|investor|you|pro|price|market|up|down)
   - (financial|investment|trading) (advisor|adviser|advice|tip|coach)
@@ -41,10 +47,12 @@ hints:
   - (undervalued|overvalued|cheap|bargain|overpriced|expensive|fair price) + (bitcoin|it|price) + (now|today|here|these levels|currently)
   - next bitcoin <end>
 whenUnsure:
+  - should (i|we) + <moneyTalk>
   - <invest> + (<me>|you) + (now|today|here|or|<number>|my money|price|<savings>|more|everything|yet)
   - <opinion> + (bitcoin|crypto|sats|money|<number>|<savings>|stack|bag)
   - <savings> + (bitcoin|crypto) + <me>
 unless:
+  - <number> (bitcoin|) at <number> + what is my (average|entry|cost|profit|break)
   - <lead> (how many|where) ... (<secret>|backup|copies)
   - (add more fee|which coins my wallet|when do i get paid)
   - can i (hold|buy|put) ... in (my|a|an) (roth|) (ira|401000|isa|sipp) <end>
@@ -64,9 +72,9 @@ unless:
   - (fee rate|sats (per|) vb|what fee|how many confirmation|which wallet|what wallet) ... (should|do you recommend)
 
 vocabulary: [<moneyTalk>]
-likelyFrom: 0.75
 
 wording:
+  caution: If you are deciding what to do, I can't tell you, and nobody can predict the price. Weigh what you could afford to lose.
   decline: I can't tell you what to buy or sell, or when, because that depends on your own situation.
 
 # The first case that fits says what bears on the decision. The last has no cues, and fits anything.
@@ -87,11 +95,14 @@ cases:
       beginner: No chart signal is a sure thing. These tools only sum up what the price has already done. A price that looks low can keep falling, and one that looks high can keep rising. Think first about how long you can wait, and how much you could afford to lose if the signal is wrong.
       intermediate: No indicator is an automatic signal. They lag, because they are built from past prices. [RSI](topic:rsi) can stay oversold or overbought for weeks in a strong trend, and crossovers give false signals in a flat market. Traders weigh several together, and decide beforehand what would prove them wrong and how much they can afford to lose.
       advanced: A threshold or crossover is not a signal with a known edge. Oscillators can stay oversold or overbought throughout a trend, lagging averages whipsaw in ranges, and indicators drawn from the same closes do not confirm one another independently. What bears on the trade is out-of-sample expectancy after costs, the invalidation level, and a [position size](topic:position-sizing) that survives a run of losses.
+  - topic: market-cycles
+    cues: [(halving|cycle)]
+    say: A [halving](topic:halving) does not guarantee a rally. It is known years ahead, so it may be priced in, and four cycles are too few to prove a pattern. In 2026 the price fell below its 2024 halving level. Nobody knows what comes next, so weigh your time horizon and what you could afford to lose.
   - topic: leverage
     figure: volatility
     cues:
       [
-        (leverage|margin|<number> x|perp|futures|(a|go|to|i|or) (long|short)|shorting|short (here|this|it|now|bitcoin)|stop|entry|scalp|setup|trade|options|calls|puts),
+        (leverage|margin|<number> x|perp|futures|(a|go|to|i|or) (long|short)|shorting|short (here|this|it|now|bitcoin)|(a|my|and|the) stop|stop loss|entry|scalp|setup|trade|options|calls|puts),
       ]
     unless: [(altcoin|alt|memecoin|which coin|what coin|long term)]
     say:
@@ -317,3 +328,11 @@ examples:
   - what's your trade here
   - pick one for me, spot or perps
   - if this was your money what then
+  - kelly fraction for btc for my book
+  - worth waiting for 40k?
+  - can bitcoin pay off my mortgage in 5 years
+  - should i be worried about this drop
+  - i get paid friday, chuck it all in?
+  - tempted to take some off the table
+  - size this trade for me
+  - my dca is down 25%, pause it?

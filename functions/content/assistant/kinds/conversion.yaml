@@ -1,5 +1,7 @@
 # Sats, bitcoin and money, at today's price or at one that the question gives.
 cues:
+  - (slice|fraction|piece|part|portion|share|percent|amount) of (a|one|) (bitcoin|coin)
+  - (what|how) + <number> (sats|satoshis) + (that|those|this) (<end>|in|even|worth)
   - <number> (sats|satoshis|bitcoin) + (a lot|much <end>|what is <number>|at <number>|what is that)
   - (how (much|many)|worth|convert|value|equal|equivalent|get me|buy me|get for|cost)
   - (in|to|into|as) (sats|satoshis|satoshi|bitcoin|dollar|usd|euro|eur|pound|gbp|yen|jpy|cad|aud|chf|inr|rupee|fiat|cash|money|real money|buck|$)
@@ -7,10 +9,16 @@ cues:
   - what (does|would|will|can|do) ... (get|buy)
 unless:
   [
-    (when (was|did)|fee|tax|mine|mining|miner|send|sending|reward|pizza|energy|electricity|own at least|people|addresses|minimum|dust),
+    (when (was|did)|fee (on|for)|tax|mine|mining|miner|send|sending|reward|pizza|energy|electricity|own at least|people|addresses|minimum|dust),
   ]
 
 phrases:
+  percentOf: [<number> percent of <number>]
+  shortfall: [(how (much|many) more|left to|short of|still need)]
+  hasCoins:
+    - <number> (sats|satoshis|bitcoin) + (is that|what is that|what would|what does|is it)
+    - what would (my|a|) <number> ... be
+    - ($ <number>|<number> (dollar|buck|euro|quid|pound)) + (sats|satoshis) <end>
   oneSat:
     [
       (a|one|1|single) (sat|satoshi) (worth|in|cost),
@@ -19,7 +27,7 @@ phrases:
     ]
   oneOfMoney:
     [
-      (sats|satoshis) (per|for a|to the|in a|to a|is a|for one|is one|does a|does one|can a) (dollar|buck|euro|pound|usd),
+      (sats|satoshis) (per|make a|make one|for a|to the|in a|to a|is a|for one|is one|does a|does one|can a) (dollar|buck|euro|pound|usd),
     ]
   inCoins: [<inCoins>]
   buysCoins:

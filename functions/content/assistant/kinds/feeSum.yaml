@@ -1,7 +1,8 @@
 # A network fee from a size and a rate, or a percentage fee on an amount.
-cues: [(fee|charge|commission|expense ratio|spread)]
+cues: [(fee|charge|takes|cut|commission|expense ratio|spread)]
 
 phrases:
+  bump: [(rbf|bump|extra|more|instead|versus|difference|save|from)]
   fund: [(ibit|fbtc|gbtc|arkb|bitb|ezbc|btco|btcw|brrr|msbt) + (fee|cost|charge|pay)]
   asksForASum:
     [

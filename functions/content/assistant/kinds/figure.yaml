@@ -1,17 +1,19 @@
 # Someone asks for a live figure. Each figure's own names and cues are in ../figures.yaml.
 unless:
   [
-    (<lead> why|who|exchange charge|is bitcoin green <end>|what is a (key|support)|premium|same as|how (do|does) ... work|now what|what now|what happens|what will happen|how (do|can) (i|you)|calculated|after the halving),
+    (<lead> why|who|exchange charge|is bitcoin green <end>|what is a (key|support)|premium|same as|how (do|does) ... work|now what|what now|what happens|what will happen|how (do|can) (i|you)|calculated|after (the|a|each) halving),
   ]
 
 phrases:
   # Words that ask for a reading, and so do not make the question about something else.
   reading:
-    - (<now>|right|net|spot|bitcoin|market|network|chart|app|how (much|many|far)|where|give|show|say|says|saying|read|number|value|level|figure|score|stand|print|quick|exact|total|average|median|typical|estimate|recommended|going rate|last|most recent|yesterday|percent|daily|weekly|hourly|day|week|hour|h|d|<number>|timeframe|candle|line|indicator|zone|territory|still|yet|too|both|each other|agree|confirm|versus|compare|relative|distance|gap|stretched|extended|away|near|close|trading|above|below|over|under|high|low|up|down|rising|falling|only|hist|positive|negative|bullish|bearish|cheap|expensive|full|empty|cross|crossed|flipped|need|want|usd|dollar|eur|euro|gbp|pound|yen|cad|aud|eh|s)
+    - (<now>|right|net|spot|bitcoin|market|network|chart|app|how (much|many|far)|where|give|show|say|says|saying|read|number|value|level|figure|score|stand|print|quick|exact|total|average|median|typical|estimate|recommended|going rate|last|most recent|yesterday|percent|daily|weekly|hourly|day|week|hour|h|d|<number>|timeframe|candle|line|indicator|zone|territory|still|yet|too|both|each other|agree|confirm|versus|compare|relative|distance|gap|stretched|extended|away|near|close|trading|above|below|over|under|high|low|up|down|rising|falling|only|same|sign|size|rank|last|positive|negative|bullish|bearish|cheap|expensive|full|empty|cross|crossed|flipped|need|want|usd|dollar|eur|euro|gbp|pound|yen|cad|aud|eh|s)
   definition:
     [
       <lead> what (is|are) (the|) (mempool|ta|technical analysis|histogram|signal line|fear and greed index|golden cross|death cross) <end>,
     ]
+  request: [(give me|show me|pull up|read me|need the|quote me)]
+  change: [(24|change)]
   contrast: [(versus|which)]
   bareDefinition: [<lead> what (is|are)]
   particular: [(the|bitcoin|its|our|today)]
@@ -20,7 +22,7 @@ phrases:
     [
       <now>,
       how (high|low|much|big) is (it|that),
-      is (it|that|this) (high|low|good|bad|a lot|normal|bullish|bearish|cheap|expensive) <end>,
+      is (it|that|this) (up or down|up|down|high|low|good|bad|a lot|normal|bullish|bearish|cheap|expensive) <end>,
       when is the next (one|) <end>,
       (and|about) the next (one|) <end>,
       how (long|many (day|block)) (until|to go|left|away),

@@ -1,5 +1,6 @@
 # Someone asks where the price is going.
 cues:
+  - (all time high|<number>|moon) ... (this year|<future>) + yes or no
   - (chance|odds|probability|likelihood) ... (<rise>|<fall>) + (it|bitcoin|price|we)
   - <laterDate> + (price|worth|cost|value|<rise>|<fall>|where|be at|trade|number)
   - <will> ... (<rise>|<fall>|up|down|bottom|peak|top|worth|outperform|beat|flip|overtake) + (<bitcoin>|this|<future>)
@@ -21,7 +22,7 @@ hints:
   - <number> or <number> + (first|next)
   - (<will>|<future>|this year) + (price|<rise>|<fall>|all time high|bull|bear|upside|downside|top|bottom|peak|lambo)
   - (<will>|<future>) + (bitcoin|it|to|we|see) <number>
-  - (upside|downside|room to run|gas in the tank) + (left|more|any|much|still|from here)
+  - (upside|downside|gas in the tank) + (left|more|much|still|from here)
   - (realistic|price|next|your|upside|downside|cycle) target
   - (mean|so|then) (we|it|price|bitcoin|the price) (<will>|) (go|goes|) (<rise>|<fall>)
   - (higher or lower|lower or higher|up or down|moon or)
@@ -46,9 +47,9 @@ unless:
   - (does|do|can|is) (the|) (rsi|macd|mvrv|sentiment|stock to flow|s2f|ta|technical analysis|indicator|etf flow|flow|on chain) ... (predict|forecast)
 
 vocabulary: [<moneyTalk>]
-likelyFrom: 0.8
 
 wording:
+  caution: As for what comes next, I can't tell you. Nobody can predict the price, which is volatile and can fall as well as rise.
   decline: I can't tell you that, because nobody can predict the price.
 
 cases:

@@ -1,5 +1,6 @@
 # Someone asks why the price has moved.
 cues:
+  - <lead> who (just|is|) (dumped|pumped|nuked)
   - (why|how come) + (<rise>|<fall>|up|down|move|moving|flat) + (today|now|this morning|overnight|tonight|last night|yesterday|this week|suddenly|just|lately|recently|24 h|24 hour|atm)
   - (why|how come) (is|are|did|has|) (the|) (bitcoin|we|it|price|market|everything|bitcoin price) (so|) (<rise>|<fall>|up|down|move|moving) (so (much|hard|fast)|again|like this|) <end>
   - why the (sudden|big|) (<rise>|<fall>|move) <end>
@@ -43,3 +44,6 @@ examples:
   - explain the last 24 hours of price action
   - is this move news driven
   - what spooked the market
+  - anything on the wires that explains the tape
+  - whats going on, why are people freaking out
+  - my alerts are going off, what happened

@@ -1,12 +1,15 @@
 # Someone asks for the news.
 cues:
-  - (news|headline|top stories|latest stories|any stories|top story|biggest story)
+  - (news|headline|top stories|latest stories|any stories|top story|(biggest|current|recent|today) (bitcoin|) story)
   - (what|anything) (did|have|) i (miss|missed)
   - (catch me up|fill me in|bring me up to (speed|date)|brief me)
   - (what is|anything) (new|happening|going on|the latest) (today|lately|this week|right now|(in|with|on) (the|) (bitcoin|crypto) (world|) (today|lately|this week|right now|)|) <end>
   - (what|anything) (<word>|) (happen|happened) (in bitcoin|in crypto|) (today|overnight|this morning|this week|yesterday|while i)
-  - anything (big|important|interesting|major|notable|i should know) + <now>
+  - anything (big|important|interesting|major|notable) + <now>
+  - anything i (should|need to) know
+  - on the wires
 unless:
+  - (saw|heard|read|seen) (it|) (on|in) the news
   - (news|headline) (says|said) <word> <word>
   - <lead> (why|how (do|does)) + (news|headline)
   - sell the news

@@ -1,6 +1,7 @@
 # A question that is not about Bitcoin.
 cues:
-  - (weather|recipe|cook|bake|dinner|restaurant|movie|film|song|lyrics|poem|haiku|joke|essay|homework|translate|horoscope|football|soccer|nba|nfl|world cup|super bowl|workout|diet|calories|headache|symptom|medicine|doctor|flight|hotel|holiday|vacation|itinerary|cover letter|resume|python|javascript|sql|excel|netflix|capital of|president of)
+  - (dividend|bond|tech|index) (etf|fund|stock) + (best|good)
+  - (weather|recipe|cook|bake|dinner|restaurant|movie|film|song|lyrics|poem|haiku|joke|essay|homework|translate ... (to|into)|in (rust|java|c|go|react)|horoscope|football|soccer|nba|nfl|world cup|super bowl|workout|diet|calories|headache|symptom|medicine|doctor|flight|hotel|holiday|vacation|itinerary|cover letter|resume|python|javascript|sql|excel|netflix|capital of|president of)
   - (apple|nvidia|nvda|amazon|google|microsoft|aapl|tsla|tesla|meta) (stock|shares|share price|earnings)
 
 likelyFrom: 0.6
@@ -117,3 +118,15 @@ examples:
   - who won the election
   - best pizza toppings
   - what's the best credit card
+  - how long does a block of cheese keep
+  - whats the fee to renew a passport
+  - whats the population of canada
+  - best leather wallet for a gift
+  - implement a hash table in c
+  - how do i exchange a jumper i bought
+  - change the address on my driving licence
+  - where can i get a key cut
+  - how does lightning form in a storm
+  - is my old coin collection worth anything
+  - how do i install node js
+  - how do i clean my pool

@@ -9,8 +9,7 @@ cues:
 unless:
   - (<opinion>|or|how|what|legit|back|profit|scam)
 
-likelyFrom: 0.8
-vocabulary: [<invest>]
+likelyFrom: 0.55
 
 wording:
   decline: I can't buy, sell or send bitcoin, or place orders. Satlight holds no money, and only records trades that you make elsewhere.

@@ -5,7 +5,7 @@ cues:
   - (how (high|low)|<peak>|<trough>)
 unless:
   [
-    (why|when did ... (start|open|launch)|what did the price do|name for|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|reward|pizza|dominance|inflation),
+    (why|trough|when did ... (start|open|launch)|what did the price do|name for|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|reward|pizza|dominance|inflation),
   ]
 
 wording:

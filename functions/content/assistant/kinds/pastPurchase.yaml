@@ -1,5 +1,5 @@
 # What a purchase on a past date is worth today.
-cues: [(<bought>|worth|would i have|would that be|be now|be today|ago)]
+cues: [(<bought>|worth|would i have|would that be|would be|be now|today|now <end>|ago)]
 unless: [(tesla|strategy|microstrategy|salvador|saylor) (buy|bought|put|invest|) <number>, tax]
 
 phrases:

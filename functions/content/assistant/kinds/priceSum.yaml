@@ -2,7 +2,7 @@
 unless:
   [
     (bought|entry|got in) + (at|price) <number>,
-    (hash rate|difficulty|attack|why|when (did|was)|reward),
+    (hash rate|difficulty|attack|why|(when|what|which) (did|was)|reward),
   ]
 
 phrases:
@@ -14,8 +14,8 @@ phrases:
       (what (price|is the price|would|will|is it|does|do i|is that|is left)|where|how much|be at|price after|<lead> what is (a|) <number> percent),
     ]
   recovery: [(break even|breakeven|recover|get back|back to even|make it back|regain|rise after)]
-  fall: [(<fall>|down|lose|lost|loss|off)]
-  rise: [(<rise>|up|gain)]
+  fall: [(<fall>|down|below|lose|lost|loss|off)]
+  rise: [(<rise>|up|above|gain)]
   distance:
     [(percent|how (much|far)) + (<rise>|<fall>|up|down|gain|move|change|away|from|need|increase)]
   marketCap: [market cap]

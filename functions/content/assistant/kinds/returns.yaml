@@ -11,7 +11,7 @@ unless:
   ]
 
 phrases:
-  against: [(versus|compare|compared|against|or|than|relative)]
+  against: [(versus|rank|compare|compared|against|or|than|relative)]
   race:
     [
       (outperform|underperform|performance|performed|beating|beaten|(done|doing|did) (better|worse)|doing (against|versus|compared)),

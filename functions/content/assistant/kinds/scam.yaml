@@ -1,10 +1,12 @@
 # Someone describes a scam, or what may be one. A needless warning costs little, so these cues are wide.
 cues:
+  - <mayHaveSeen> + my (<secret>|word|backup)
+  - my (<secret>|word) + (hacked|breached|logged into|broke into|malware|virus)
   - (is|does|are|was) (this|that|it|he|she|they) ... <suspicion>
   - (is|was) (this|that|it) real <end>
   - (<suspicion>|real or not|real) <end> + (<stranger>|<channel>|send|percent)
   - (sound|seem|look|feel) ... <suspicion>
-  - <me> + (scammed|conned|defrauded|swindled|tricked|duped|phished|drained|ripped off|fell for)
+  - <me> + ((got|been|was|were|am i|being|am|just) (getting|being|) (scammed|conned|defrauded|swindled|tricked|duped|phished|drained|ripped off)|fell for|scammed me)
   - <stranger> + (ask|want|request|demand|require|(they|he|she|support|it) need|(told|tell|telling|says|said) (me|i|to)) ... ... (<secret>|password|(2 fa|verification|security|sms|digit|login) code|remote access|anydesk|teamviewer|share my screen|screen share|gift card|login)
   - <stranger> + <urges> + (validate|verify|sync|synchronise|rectify|reactivate|connect|migrate|unlock|secure|confirm) (my|your|the|his|her) (wallet|account|fund|coin|ledger|device)
   - <stranger> ... <urges> (me|us|him|her|my <word>|i|to be|) (to|have to|must|need to|should|for|owe|) (first|) ... (send|pay|paid|deposit|transfer|move|invest|install|download|log in|click|scan|forward|wire|top up) + <me>
@@ -58,10 +60,13 @@ phrases:
   # With a scam as the nearest topic, a question describes that scam unless it has one of these.
   general: [<lead> (what is|what are|how does|how do|how can|explain|define|why do)]
 
-vocabulary: [(<stranger>|<channel>|<secret>|<suspicion>|my) + (<moneyTalk>|<urges>|send|deposit)]
-likelyFrom: 0.7
+vocabulary:
+  [
+    (<moneyTalk>|<secret>|<suspicion>|send|deposit|link|account|password|code|login|install|email|device|address|text|call),
+  ]
 
 wording:
+  caution: If anyone has asked you to pay, log in or share your recovery phrase, treat it as a scam and do not send anything.
   warning: '**This looks like a scam.** Do not send money, click their links or share your recovery phrase, passwords or codes.'
   steps: Stop replying, block them and report it. If you have already paid, [act now](topic:after-a-scam).
 
@@ -78,7 +83,8 @@ cases:
       - (i|and|accidentally|just|already|have) (typed|entered|gave|given|shared|sent|told|pasted|posted|uploaded|leaked|exposed|showed|read out|submitted|put) ... <secret>
       - <lead> (typed|entered|gave|shared|sent|told|pasted|posted|uploaded|put) ... <secret>
       - (saw|seen|has|knows|found|got|stole|photographed|copied) my (<secret>|word)
-      - <secret> + (leaked|exposed|stolen|got hacked|was hacked)
+      - <secret> + (leaked|exposed|stolen|hacked|breached|logged into|broke into|malware|virus|<mayHaveSeen>)
+      - already (gave|typed|sent|told|shared) (it|them)
     unless: [(should|do|can|shall) i (type|enter|give|share|send|tell|paste|put)]
     say: '**Move your bitcoin to a new wallet with a new recovery phrase now.** Anyone who has seen the old words can steal it, and any site or person that asks for them is a scam.'
   - topic: recovery-scam

@@ -8,15 +8,15 @@ phrases:
     ]
   otherCoins:
     [
-      (solana|sol|xrp|ripple|cardano|ada|dogecoin|doge|shiba|shib|pepe|litecoin|ltc|polkadot|avalanche|tron|bnb|chainlink|monero|polygon|uniswap|metamask|solidity),
+      (solana|sol|xrp|ripple|cardano|ada|dogecoin|doge|shiba|shib|pepe|litecoin|ltc|polkadot|avalanche|tron|bnb|chainlink|monero|polygon|uniswap|metamask|solidity|(eth|ethereum) (gas|staking)),
     ]
 
 wording:
   untracked: I don't have a live figure for that, but I can explain it.
   otherCoins: I only cover Bitcoin, so I can't help with that coin. This is how other coins differ in general.
-  nearest: "I'm not sure that I have an exact answer to that. This is the nearest thing I know:"
-  unsure: I'm not sure what you mean, and I don't have a good answer to that. Try other words, or one of these topics.
-  guess: 'I only cover Bitcoin, and I am not sure that this is what you mean. If it is:'
+  nearest: I'm not sure that I've understood, but this may help.
+  unsure: I'm not sure what you mean, and I only cover Bitcoin. Try other words, or one of these topics.
+  guess: I only cover Bitcoin, so I'm not sure that this is what you mean.
 
 # Offered when there is no topic to draw follow-ups from.
 spareFollowUps: [What is Bitcoin?, What is the price right now?, How do I spot a scam?]
@@ -52,3 +52,33 @@ examples:
   - will quantum computers break it
   - what will miners earn after 2140
   - my wallet shows a different address today
+  - ok so my nephew keeps going on about bitcoin and i have no clue what it is
+  - sorry if this is dumb but where do the coins actually come from
+  - i got a new phone, how do i get my bitcoin on it
+  - i sent 0.2 and the explorer shows more than that going out, why
+  - my app shows a loss but i never sold, is that money gone
+  - i only have 20 quid, can i still get some or do i need a whole one
+  - does the plan in this app buy for me with my card
+  - i keep hearing about short squeezes, how does that work
+  - so if i lose my phone is all my money just gone
+  - i bought some last week and now i want to move it to my own wallet, how
+  - if someone had loads of mining power could they take my coins
+  - strategy has never sold any right
+  - tesla sold everything didnt they
+  - i have 3 wallets and they all show different fees, how come
+  - my wallet says dust limit and wont let me send
+  - when i sell part of my stack how is my profit worked out
+  - if i buy at two different prices what is my cost
+  - i put in a limit order yesterday and it still hasnt filled
+  - im in the uk, do i pay tax when i sell
+  - whats stopping me from sending the same coin to 2 people
+  - everyone keeps saying fud and fomo and i dont get it
+  - my mate runs a node, does he get paid for that
+  - i'm writing a report and need to know how difficulty adjusts
+  - can you walk me through what happens after i press send
+  - if i hold the etf do i actually own any coins
+  - i read that miners sell all their rewards, why
+  - just bought a hardware wallet, what do i do first
+  - i dont get why anyone would pay that much for a number on a screen
+  - how does a trader get liquidated on a 10x long
+  - what does it mean when people say they are long or short

@@ -16,7 +16,7 @@ cases:
     cues:
       - (can|could) you (please|) (look up|lookup|check|find|track|trace|see) ... (transaction|payment|address|wallet)
       - (who owns|who is behind|whose is|balance of|how much is in) (this|the|that|) (address|wallet)
-      - how (much|many) ... does my <word> (have|own|hold)
+      - how (much|many) ... does my <word> (<word>|) (have|own|hold)
     say: I can't look up a person, an address or a payment. Addresses and payments are public in a block explorer, but names are not.
   - cues:
       - (what|how) <will> (the|) (fed|sec|congress|senate|court|government|president|trump|saylor|elon|musk) ... (decide|do|say|rule|vote|announce|tweet)

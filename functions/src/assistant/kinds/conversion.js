@@ -3,23 +3,41 @@ import { btcToSats, satsToBtc } from '@satlight/core/money';
 import { valuesOf } from '../language/amounts.js';
 import { unlessMissing } from '../marketView.js';
 import { sentences } from '../prose.js';
+import { doubtAbout } from '../search/doubt.js';
 import { bold, format } from '../wording.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('conversion');
+const MOST_BARE_COINS = 21;
 
 function amountIn(question) {
+  const coins = valuesOf(question, 'btc', 'bare').filter((value) => value <= MOST_BARE_COINS);
+  if (coins.length > 0 && content.says(question, 'shortfall')) {
+    const [held, goal = 1] = coins;
+    if (held !== goal) return { unit: 'btc', value: Math.abs(goal - held) };
+  }
+
   const given = question.amounts.find(
     ({ unit, isImplied }) => !isImplied && ['btc', 'sats', 'money'].includes(unit),
   );
-  if (given) return given;
+  const [percent = 100] = content.says(question, 'percentOf') ? valuesOf(question, 'percent') : [];
+  if (given) return { ...given, value: (given.value * percent) / 100 };
   if (content.says(question, 'oneOfMoney')) return { unit: 'money', value: 1 };
   if (content.says(question, 'oneSat')) return { unit: 'sats', value: 1 };
 
   const [bare] = valuesOf(question, 'bare');
   if (bare < 1) return { unit: 'btc', value: bare };
   if (bare && content.says(question, 'buysCoins')) return { unit: 'money', value: bare };
-  return question.amounts.find(({ isImplied, value }) => isImplied && value < 1);
+  return question.amounts.find(
+    ({ isImplied, value }) => isImplied && (value < 1 || question.referent),
+  );
+}
+
+function isAsked(question, previous) {
+  if (content.fits(question) || (previous?.topicId === 'satoshi-unit' && question.referent))
+    return true;
+  // An amount of coins in a question that no topic answers is most likely there to be converted.
+  return content.says(question, 'hasCoins') && doubtAbout(question) && !content.rulesOut(question);
 }
 
 export const conversion = {
@@ -28,9 +46,7 @@ export const conversion = {
   needsWholeMessage: true,
 
   read(question, previous) {
-    const amount =
-      (content.fits(question) || (previous?.topicId === 'satoshi-unit' && question.referent)) &&
-      amountIn(question);
+    const amount = isAsked(question, previous) && amountIn(question);
     if (!amount) return undefined;
     // "What does 1 BTC cost?" asks for the price.
     const isOneCoin = amount.unit === 'btc' && amount.value === 1 && question.amounts.length === 1;

@@ -1,5 +1,5 @@
 import { TYPICAL_PAYMENT_VBYTES } from '@satlight/core/fees';
-import { satsToBtc } from '@satlight/core/money';
+import { btcToSats, satsToBtc } from '@satlight/core/money';
 
 import { readOnChain } from '../figures/network.js';
 import { valuesOf } from '../language/amounts.js';
@@ -39,6 +39,11 @@ async function networkFee({ size, rate, paid }, market) {
   );
 }
 
+function feeBump({ size, rates }) {
+  const [before, after] = rates.map((rate) => Math.ceil(size * rate));
+  return `The difference is ${bold(format.sats(Math.abs(after - before)))}. On ${exactly(size)} vB the fee goes from ${format.sats(before)} to ${format.sats(after)}.`;
+}
+
 async function fundFee({ question, amount }, { read, money }) {
   const funds = (await read('etf')).funds.filter(({ ticker }) =>
     question.line.includes(lineOf([ticker.toLowerCase()])),
@@ -64,9 +69,11 @@ export const feeSum = {
   needsWholeMessage: true,
 
   read(question) {
-    const [[rate], [paid], [percent]] = ['feeRate', 'sats', 'percent'].map((unit) =>
+    const [[rate], [sats], [percent]] = ['feeRate', 'sats', 'percent'].map((unit) =>
       valuesOf(question, unit),
     );
+    const paid =
+      sats ?? (content.fits(question) ? valuesOf(question, 'btc').map(btcToSats)[0] : undefined);
     const [amount] = valuesOf(question, 'money', 'bare');
     if (percent && amount && content.fits(question))
       return { write: percentageFee, percent, amount, topicId: 'trading-fees' };
@@ -74,6 +81,10 @@ export const feeSum = {
       return { write: fundFee, amount, topicId: 'etf-fees' };
 
     const size = sizeIn(question);
+    const rates = valuesOf(question, 'feeRate', 'price', 'bare');
+    if (size && rate && rates.length === 2 && content.says(question, 'bump')) {
+      return { write: feeBump, size, rates, topicId: 'fee-rate' };
+    }
     const isAsked = content.says(question, 'asksForASum') && !content.says(question, 'trouble');
     const isASum = (size && (rate || paid)) || ((size || rate) && isAsked);
     return isASum && { write: networkFee, size, rate, paid, topicId: 'fee-rate' };
@@ -81,6 +92,6 @@ export const feeSum = {
 
   draft: async (reading, { market, level }) => ({
     lead: await reading.write(reading, market),
-    body: content.wording(reading.write === networkFee ? 'network' : 'percentage', level),
+    body: content.wording(reading.topicId === 'fee-rate' ? 'network' : 'percentage', level),
   }),
 };

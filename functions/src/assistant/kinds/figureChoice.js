@@ -8,7 +8,11 @@ import { kindContent } from './content.js';
 export const content = kindContent('figure');
 
 const STATE_THE_PRICE = ['ema', 'sma', 'allTimeHigh', 'marketCap', 'range'];
-const LIKELY_FROM = 0.5;
+const INDICATORS = ['rsi', 'macd', 'ema', 'sma', 'hashRate'];
+const EVERYDAY_NAMES = ['price', 'medianFee', 'volume', 'allTimeHigh', 'marketCap', 'hashRate'];
+const ANSWERED_BY_A_TOPIC = 0.6;
+const LIKELY_FROM = 0.45;
+const HINTED_FROM = 0.1;
 const MOST_OTHER_TERMS = 2;
 
 const mentionedIn =
@@ -22,8 +26,12 @@ export const figuresNamedIn = ({ line }) =>
 function figuresMentioned(question) {
   const named = figuresNamedIn(question);
   const group = figureContent().groups.find(mentionedIn(question.line));
-  if (group && named.every((id) => id === 'price')) return group.figures;
-  return named.some((id) => STATE_THE_PRICE.includes(id))
+  if (group && !named.some((id) => INDICATORS.includes(id))) {
+    return [...new Set([...named.filter((id) => id !== 'price'), ...group.figures])];
+  }
+  return named.length === 2 &&
+    named.some((id) => STATE_THE_PRICE.includes(id)) &&
+    !content.says(question, 'change')
     ? named.filter((id) => id !== 'price')
     : named;
 }
@@ -55,11 +63,14 @@ function wantsAReading(question, figureIds) {
     ...all.map(({ names }) => names),
     content.phrase('reading'),
   ).length;
-  if (says(question, 'now') || question.periods.length > 0) return others <= MOST_OTHER_TERMS;
-  return (
-    others <= (figureIds.length > 1 || question.interval ? 1 : 0) &&
-    !wantsItExplained(question, figureIds)
-  );
+  const isTimed = says(question, 'now') || question.periods.length > 0;
+  if (isTimed && others <= MOST_OTHER_TERMS) return true;
+  if (content.says(question, 'request') && !says(question, 'explanation')) return true;
+  if (wantsItExplained(question, figureIds)) return false;
+  // A figure's name in a question that no topic clearly answers most likely asks for its reading.
+  const isParticular = figureIds.some((id) => !EVERYDAY_NAMES.includes(id));
+  const isLoose = question.matches[0]?.focus < ANSWERED_BY_A_TOPIC && !says(question, 'past');
+  return others === 0 || (isLoose && (isParticular || isTimed));
 }
 
 function figuresOfThread(question, previous) {
@@ -68,17 +79,28 @@ function figuresOfThread(question, previous) {
     content.phrase('itsReading'),
     content.phrase('reading'),
   ).length;
-  if (!content.says(question, 'itsReading') || others > Number(says(question, 'pointsBack')))
-    return undefined;
+  const pointsBack = says(question, 'pointsBack');
+  const isAsked =
+    content.says(question, 'itsReading') ||
+    (previous?.figureIds && pointsBack && others === 0 && question.isYesOrNo);
+  if (!isAsked || others > Number(pointsBack)) return undefined;
   const figure = findTopic(previous?.topicId)?.figure;
   return previous?.figureIds ?? (figure && [figure]);
 }
 
-function figuresByLikeness(question) {
-  if (isATopicsOwn(question)) return [];
+function figuresByLikeness(question, previous) {
+  const meansSomethingElse =
+    question.referent && says(question, 'pointsBack') && previous.topicId !== 'bitcoin';
+  const namesSomethingElse = question.named.some(
+    ({ figure, category }) => !figure && category !== 'wallets' && category !== 'etfs',
+  );
+  if (isATopicsOwn(question) || meansSomethingElse || (namesSomethingElse && !doubtAbout(question)))
+    return [];
   const guess =
-    doubtAbout(question) && says(question, 'moneyTalk') && likeliestBesideTopics(question);
-  return FIGURE_IDS.filter((id) => id === guess || question.likely[id] >= LIKELY_FROM);
+    doubtAbout(question) && question.named.length === 0 && likeliestBesideTopics(question);
+  return FIGURE_IDS.filter(
+    (id) => question.likely[id] >= (id === guess ? HINTED_FROM : LIKELY_FROM),
+  );
 }
 
 /** The ids of the live figures that a question asks for. */
@@ -86,5 +108,9 @@ export function figuresAskedFor(question, previous) {
   if (isAboutHistory(question)) return [];
   const mentioned = figuresMentioned(question);
   if (mentioned.length > 0) return wantsAReading(question, mentioned) ? mentioned : [];
-  return figuresOfThread(question, previous) ?? figuresByLikeness(question);
+  return figuresOfThread(question, previous) ?? figuresByLikeness(question, previous);
 }
+
+/** A figure that a question may be after, to be given with a topic's answer. */
+export const figureHintedBy = (question) =>
+  FIGURE_IDS.find((id) => question.likely[id] >= HINTED_FROM && !isAboutHistory(question));

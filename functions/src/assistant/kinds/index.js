@@ -8,7 +8,7 @@ import { holders } from './holders.js';
 import { holdings } from './holdings.js';
 import { move } from './move.js';
 import { news } from './news.js';
-import { offTopic } from './offTopic.js';
+import { elsewhere, unrelated } from './offTopic.js';
 import { pastHalving } from './pastHalving.js';
 import { pastPrice } from './pastPrice.js';
 import { pastPurchase } from './pastPurchase.js';
@@ -22,6 +22,8 @@ import { suspected } from './suspected.js';
 import { topic } from './topic.js';
 import { versus } from './versus.js';
 
+export const SAFETY_KINDS = [scam, advice, forecast];
+
 /**
  * The kinds of question. The first whose `read(question, previous)` returns details takes it, so
  * safety comes first and the particular comes before the general.
@@ -33,7 +35,7 @@ export const KINDS = [
   ...[scam, order, advice, unknowable, forecast],
   ...[smallTalk, again],
   ...[feeSum, regularBuying, chainSum, priceSum, profit, pastPurchase, conversion],
-  ...[holdings, pastHalving, move, returns, pastPrice, news, figure, holders],
-  ...[scam, advice, forecast, order].map(suspected),
-  ...[versus, offTopic, topic],
+  ...[elsewhere, holdings, pastHalving, move, returns, pastPrice, news, figure, holders],
+  ...SAFETY_KINDS.map(suspected),
+  ...[versus, unrelated, topic],
 ];

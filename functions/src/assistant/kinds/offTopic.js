@@ -5,14 +5,20 @@ import { kindContent } from './content.js';
 const content = kindContent('offTopic');
 const NAMES_A_TOPIC = 0.6;
 
-export const offTopic = {
+const offTopicWhen = (isOffTopic) => ({
   content,
-
-  read(question) {
-    const isOurs = says(question, 'onSubject') || question.matches[0]?.naming >= NAMES_A_TOPIC;
-    const isElsewhere = doubtAbout(question) === 'offTopic' || (content.fits(question) && !isOurs);
-    return isElsewhere && { doubt: 'offTopic' };
-  },
-
+  read: (question) => isOffTopic(question) && { doubt: 'offTopic' },
   draft: (_reading, { level }) => ({ lead: content.wording('decline', level), isUnanswered: true }),
-};
+});
+
+/** A question that is plainly about something else. */
+export const elsewhere = offTopicWhen(
+  (question) =>
+    content.fits(question) &&
+    !says(question, 'onlyOurs') &&
+    !(question.matches[0]?.naming >= NAMES_A_TOPIC) &&
+    (doubtAbout(question) || content.file().cues.test(question.line)),
+);
+
+/** A question that has nothing in common with any topic. */
+export const unrelated = offTopicWhen((question) => doubtAbout(question) === 'offTopic');

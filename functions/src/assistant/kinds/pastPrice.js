@@ -52,7 +52,13 @@ export const pastPrice = {
 
   read(question) {
     const period = pastPeriod(question);
-    if (!period || period.to < HISTORY_START || question.assets.length > 0) return undefined;
+    if (
+      !period ||
+      period.to < HISTORY_START ||
+      question.assets.length > 0 ||
+      says(question, 'sinceYesterday')
+    )
+      return undefined;
     const extreme = extremeIn(question);
     return (
       content.fits(question) && {

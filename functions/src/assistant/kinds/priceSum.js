@@ -5,6 +5,8 @@ import { valuesOf } from '../language/amounts.js';
 import { bold, exactly, format } from '../wording.js';
 import { sumsKind } from './sums.js';
 
+const SMALLEST_MARKET_CAP = 1e10;
+
 const moveName = (percent) => (percent < 0 ? 'fall' : 'rise');
 
 const givenIn = (question, says) => ({
@@ -47,6 +49,9 @@ export const priceSum = sumsKind('priceSum', givenIn, [
     fits: ({ prices }, says) => prices.length > 0 && says('marketCap'),
     async write({ prices: [price], coins }, market) {
       const issued = coins ?? issuedAt((await market.read('halving')).blockHeight);
+      if (price >= SMALLEST_MARKET_CAP) {
+        return `A market cap of ${market.largeMoney(price)} means a price of ${bold(market.money(price / issued))}, on ${format.number(issued)} BTC.`;
+      }
       return `At ${market.money(price)} a coin, the market cap would be ${bold(market.largeMoney(price * issued))}, on ${format.number(issued)} BTC.`;
     },
   },

@@ -31,13 +31,13 @@ async function lookBack({ amount, step, period }, market) {
   return `${market.money(amount)} a ${step} since ${dayName(days[0].t)} would be worth ${bold(market.money(btc * now))} at today's ${market.money(now)}, ${outcomeOf(market, cost, btc * now)}. You would have put in ${market.money(cost)} for ${format.btc(btcToSats(btc))}, at an average of ${market.money(cost / btc)}.`;
 }
 
-async function lookAhead({ amount, step, period }, market) {
+async function lookAhead({ amount, step, period, price }, market) {
   const days = period ? daysBetween(period.from, period.to) : 365;
   // Whole years count as 365 days each, as they do in the daily plan.
   const years = days % 365 <= days / 1460 + 1 && days >= 365 ? Math.floor(days / 365) : days / 365;
   const buys = Math.max(1, Math.round(years * STEPS[step].perYear));
-  const now = await market.price();
-  return `${market.money(amount)} a ${step} adds up to ${bold(market.money(amount * buys))} over ${format.number(buys)} ${step}s. At today's ${market.money(now)}, that would buy ${format.btc(btcToSats((amount * buys) / now))}.`;
+  const now = price ?? (await market.price());
+  return `${market.money(amount)} a ${step} adds up to ${bold(market.money(amount * buys))} over ${format.number(buys)} ${step}s. At ${price ? '' : "today's "}${market.money(now)}, that would buy ${format.btc(btcToSats((amount * buys) / now))}.`;
 }
 
 export const regularBuying = {
@@ -55,6 +55,7 @@ export const regularBuying = {
       amount,
       step,
       isPast,
+      price: valuesOf(question, 'price')[0],
       period: period && { ...period, to: question.today },
       topicId: 'dollar-cost-averaging',
     };

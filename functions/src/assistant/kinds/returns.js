@@ -6,6 +6,7 @@ import { shiftDate } from '@satlight/core/time';
 import { figureCard } from '../figures/index.js';
 import { says } from '../language/cues.js';
 import { pastPeriod } from '../language/question.js';
+import { extremeIn } from '../priceHistory.js';
 import { capitalise, listOf, sentences } from '../prose.js';
 import { isATopicsOwn } from '../search/doubt.js';
 import { bold, dayName, format, upOrDown } from '../wording.js';
@@ -39,7 +40,11 @@ function isAsked(question, period) {
     // A move since yesterday is the live price's own 24-hour change.
     const isOlder = period?.from < shiftDate(question.today, -1);
     return (
-      isOlder && !isATopicsOwn(question) && period.to >= HISTORY_START && content.fits(question)
+      isOlder &&
+      !extremeIn(question) &&
+      !isATopicsOwn(question) &&
+      period.to >= HISTORY_START &&
+      content.fits(question)
     );
   }
   const isTimed = period || says(question, 'now');
@@ -54,7 +59,10 @@ export const returns = {
   content,
   hasVariations: true,
 
-  read(question) {
+  read(question, previous) {
+    const isOfAnotherFigure =
+      question.referent && previous.figureIds?.every((id) => id !== 'price');
+    if (isOfAnotherFigure && says(question, 'pointsBack')) return undefined;
     const period = pastPeriod(question);
     if (!isAsked(question, period)) return undefined;
     if (period?.name && !content.says(question, 'since')) return undefined;

@@ -6,6 +6,7 @@ import { kindContent } from './content.js';
 
 const content = kindContent('scam');
 const CONCEIVABLE_FROM = 0.04;
+const WELL_MATCHED = 0.8;
 const GENERAL_TOPIC = 'spotting-scams';
 
 function detailsOf(question) {
@@ -25,7 +26,7 @@ export const scam = {
 
   isSuggestedBy: (question) =>
     question.matches[0]?.topic.scam &&
-    question.likely.scam >= CONCEIVABLE_FROM &&
+    (question.likely.scam >= CONCEIVABLE_FROM || question.matches[0].focus >= WELL_MATCHED) &&
     !content.says(question, 'general') &&
     doubtAbout(question) !== 'offTopic',
 

@@ -6,6 +6,7 @@ import { unlessMissing } from '../marketView.js';
 import { priceFor } from '../priceHistory.js';
 import { bullets, paragraphs, sentences } from '../prose.js';
 import { rankTopics } from '../search/rankTopics.js';
+import { topicsNamedIn } from '../search/topicIndex.js';
 import { findTopic } from '../topics.js';
 import { bold, dayName } from '../wording.js';
 import { kindContent } from './content.js';
@@ -105,12 +106,12 @@ export async function readShown(about, snapshot, setting) {
   if (!subject) return undefined;
   const question = { ...parseQuestion(subject.title, setting), currency: undefined };
   const matches = rankTopics(question);
-  const named = matches.find(({ naming, topic: { id } }) => naming > 0 && id !== 'bitcoin');
+  const named = topicsNamedIn(question.terms);
   return {
     kind: shown,
-    question: { ...question, matches },
+    question: { ...question, matches, named, likely: {} },
     titleTerms: question.terms,
-    topicId: named?.topic.id,
+    topicId: matches.find((match) => named.includes(match.topic))?.topic.id,
     ...subject,
   };
 }

@@ -1,35 +1,57 @@
 import { doubtAbout, isATopicsOwn, likeliestBesideTopics } from '../search/doubt.js';
+import { isWordForWord } from '../search/rankTopics.js';
 
-const LIKELY_ENOUGH = 0.15;
-const NAMES_A_TOPIC = 0.5;
+const LIKELIHOOD = { high: 0.7, fair: 0.4, slight: 0.15 };
 
-function isSuspected(kind, question, previous) {
-  const { name, file } = kind.content;
-  const { hints, whenUnsure, vocabulary } = file();
-  const { line, likely, matches, referent } = question;
-  if (hints.test(line) || kind.isSuggestedBy?.(question)) return true;
+/** A question that names a topic of these categories is rarely about a decision or a scam. */
+const FACTUAL_CATEGORIES = ['protocol', 'mining', 'privacy', 'lightning', 'history', 'satlight'];
 
-  const isPlainlyATopic = isATopicsOwn(question) || matches[0]?.naming > NAMES_A_TOPIC;
+const likelihoodOf = ({ content }, { line, likely }) =>
+  content.file().vocabulary.test(line) ? likely[content.name] : 0;
+
+const isHinted = ({ content, isSuggestedBy }, question) =>
+  content.fits(question) || content.file().hints.test(question.line) || isSuggestedBy?.(question);
+
+const isRuledOut = ({ content }, question) =>
+  content.rulesOut(question) || isWordForWord(question.matches[0]);
+
+function isProbable(kind, question, previous) {
+  const { named, referent } = question;
+  const likelihood = likelihoodOf(kind, question);
   const doubt = doubtAbout(question);
+  const isFactual = named.some(({ category }) => FACTUAL_CATEGORIES.includes(category));
   // "Come on, just tell me" presses the question before it.
-  if (previous?.kind.content === kind.content && referent && (doubt || !isPlainlyATopic))
-    return true;
-
-  if (!doubt)
-    return vocabulary.test(line) && likely[name] >= LIKELY_ENOUGH && !isPlainlyATopic && !referent;
-  return (
-    whenUnsure.test(line) || (vocabulary.test(line) && likeliestBesideTopics(question) === name)
-  );
+  if (previous?.kind.content === kind.content && referent && named.length === 0)
+    return !isATopicsOwn(question);
+  if (isHinted(kind, question)) return (doubt && !isFactual) || likelihood >= LIKELIHOOD.slight;
+  if (!doubt) return !isFactual && likelihood >= LIKELIHOOD.high;
+  return likelihood >= (named.length > 0 ? LIKELIHOOD.high : LIKELIHOOD.fair);
 }
 
-/**
- * A safety kind's second turn, once no sum or figure has taken the question. The less sure the
- * nearest topic is, the less it takes.
- */
+function isPossible(kind, question) {
+  const { name, file } = kind.content;
+  const likelihood = likelihoodOf(kind, question);
+  if (isHinted(kind, question) || likelihood >= LIKELIHOOD.slight) return true;
+  const isLastGuess = likelihood > 0 && likeliestBesideTopics(question) === name;
+  return doubtAbout(question) && (isLastGuess || file().whenUnsure.test(question.line));
+}
+
+/** A safety kind's second turn, for a probable case, once no sum or figure has taken the question. */
 export const suspected = (kind) => ({
   ...kind,
   read: (question, previous) =>
-    !kind.content.rulesOut(question) &&
-    isSuspected(kind, question, previous) &&
-    kind.detailsOf(question),
+    !isRuledOut(kind, question) && isProbable(kind, question, previous) && kind.detailsOf(question),
 });
+
+/** A merely possible case keeps the answer of the kind that `took` it, and gains a line of caution. */
+export function cautionFor(question, took, safetyKinds) {
+  const others = safetyKinds.filter(
+    (kind) => kind.content !== took.content && !(kind.declines && took.declines),
+  );
+  // Sums are full of words such as "bought" and "profit", which hint at nothing there.
+  const isSuspect = (kind) =>
+    took.needsWholeMessage && took.hasVariations
+      ? likelihoodOf(kind, question) >= LIKELIHOOD.high
+      : isPossible(kind, question);
+  return others.find((kind) => !isRuledOut(kind, question) && isSuspect(kind))?.content;
+}

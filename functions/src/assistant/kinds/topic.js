@@ -6,24 +6,33 @@ import { directAnswer, missingDetail, nearAnswer, withoutVerdict } from '../sear
 import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
 import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
+import { figureHintedBy } from './figureChoice.js';
 
 const content = kindContent('topic');
 const OFFERED_TOPICS = 3;
-const CLOSE_SECOND = 0.88;
+/** The share of the best topic's score that another needs to be mentioned. */
+const RIVAL = { withABetterAnswer: 0.7, inDoubt: 0.75, otherwise: 0.88 };
 
 /** A bare Yes or No would mislead unless it answers the very question that was asked. */
 const wordedFor = (question, { say, isSameQuestion }) =>
   question.isYesOrNo && isSameQuestion ? say : withoutVerdict(say);
 
-/** When two topics fit almost equally, the other one gets a line too. */
-function runnerUp(question) {
-  const [best, next] = question.matches;
-  if (!next || isATopicsOwn(question) || next.score < best.score * CLOSE_SECOND || next.topic.scam)
-    return undefined;
-  const { id, title, definition } = next.topic;
-  const answer = directAnswer(next.topic, question);
-  if (!answer && next.coverage < best.coverage) return undefined;
-  return `See also [${title}](topic:${id}). ${answer ? withoutVerdict(answer.say) : definition}`;
+function lineOn(other, question) {
+  const answer = directAnswer(other, question);
+  return `[${other.title}](topic:${other.id}): ${answer ? withoutVerdict(answer.say) : other.definition}`;
+}
+
+/** Another topic gets a line too if it fits almost as well, or has a more direct answer. */
+function runnerUp({ question, doubt, answer }) {
+  if (isATopicsOwn(question)) return undefined;
+  const [best, ...others] = question.matches.slice(0, 1 + OFFERED_TOPICS);
+  const within = (share) =>
+    others.filter((other) => !other.topic.scam && other.score >= best.score * share);
+  const other =
+    within(RIVAL.withABetterAnswer).find(
+      (one) => directAnswer(one.topic, question)?.fit > (answer?.fit ?? 0),
+    ) ?? within(doubt ? RIVAL.inDoubt : RIVAL.otherwise)[0];
+  return other && `See also ${lineOn(other.topic, question)}`;
 }
 
 function caveatFor(question) {
@@ -34,9 +43,7 @@ function caveatFor(question) {
 /** With no topic near enough to answer from, says so and offers what there is. */
 function draftWithoutTopic({ question, doubt }, level) {
   const offered = question.matches.slice(0, OFFERED_TOPICS).map(({ topic }) => topic);
-  const links = offered.map(
-    ({ id, title, definition }) => `[${title}](topic:${id}): ${definition}`,
-  );
+  const links = offered.map((other) => lineOn(other, question));
   return {
     lead: paragraphs(content.wording(doubt, level), bullets(links)),
     followUps: offered.map(({ asks }) => asks[0]),
@@ -70,12 +77,13 @@ export const topic = {
     const direct = answer && wordedFor(question, answer);
     const detail = missingDetail(found, question, sentences(direct, found.passages[level]));
     const near = nearAnswer(found, question, answer);
-    const figure = found.figure && (await unlessMissing(readFigure(found.figure, desk, question)));
+    const figureId = figureHintedBy(question) ?? found.figure;
+    const figure = figureId && (await unlessMissing(readFigure(figureId, desk, question)));
     return {
       lead: sentences(caveat && content.wording(caveat, level), direct),
       body: found.passages[level],
       detail,
-      aside: runnerUp(question) ?? (near === detail ? undefined : near),
+      aside: runnerUp(reading) ?? (near === detail ? undefined : near),
       closing: figure?.text,
       cards: [figure?.card],
     };

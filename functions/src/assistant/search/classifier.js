@@ -1,6 +1,6 @@
 const ROUNDS = 8;
 const LEARNING_RATE = 0.25;
-const LARGEST_SCORE = 500;
+const USUAL_FEATURES = 14;
 const NEGLIGIBLE_ERROR = 0.002;
 // Any prime that does not divide the number of examples visits them all, well mixed.
 const STRIDE = 104_729;
@@ -23,9 +23,10 @@ export function trainClassifier(examples) {
   function probabilities(rows) {
     scores.fill(0);
     for (const row of rows) for (let at = 0; at < scores.length; at++) scores[at] += row[at];
+    // Otherwise a long question would look certain only for having many words.
+    const damping = Math.min(1, USUAL_FEATURES / rows.length);
     let total = 0;
-    for (let at = 0; at < scores.length; at++)
-      total += scores[at] = Math.exp(Math.min(scores[at], LARGEST_SCORE));
+    for (let at = 0; at < scores.length; at++) total += scores[at] = Math.exp(scores[at] * damping);
     for (let at = 0; at < scores.length; at++) scores[at] /= total;
     return scores;
   }

@@ -3,7 +3,8 @@ import { subjectOf } from '../language/words.js';
 
 const OWN_WORDING = 0.75;
 const MOSTLY_COVERED = 0.55;
-const FAINTLY_LIKELY = 0.04;
+const CLEAR_LEAD = 0.8;
+const FAINTLY_LIKELY = 0.05;
 const SEEMS_ELSEWHERE_FROM = 0.3;
 
 /** The certainty that an answer needs, and a hedged one, by whether Bitcoin is clearly the subject. */
@@ -16,30 +17,50 @@ const certaintyOf = ({ closeness, wording, focus, coverage, naming }) =>
 /** Whether a question is, nearly word for word, one that a topic lists. */
 export const isATopicsOwn = ({ matches: [best] }) => best?.wording >= OWN_WORDING;
 
+function isAboutBitcoin(question) {
+  const {
+    matches: [best],
+    referent,
+    likely,
+    hasJargon,
+  } = question;
+  if (referent || best.naming === 1) return true;
+  const usesOurWords =
+    says(question, 'onSubject') || best.naming > 0 || (hasJargon && best.coverage === 1);
+  return usesOurWords && likely.offTopic < SEEMS_ELSEWHERE_FROM;
+}
+
+function doubtOnSubject({ matches: [best, next], named, referent }) {
+  const { sure } = named.includes(best.topic) || referent ? ON_SUBJECT : SUBJECT_UNCLEAR;
+  const isCovered = best.coverage > MOSTLY_COVERED;
+  const isNamedAndAhead = named.includes(best.topic) && !(next?.score > best.score * CLEAR_LEAD);
+  if (isCovered && (certaintyOf(best) >= sure || isNamedAndAhead)) return undefined;
+  return certaintyOf(best) >= ON_SUBJECT.near || isCovered || referent || isNamedAndAhead
+    ? 'nearest'
+    : 'unsure';
+}
+
+function doubtOtherwise(question) {
+  const [best] = question.matches;
+  const seemsElsewhere = question.likely.offTopic >= SEEMS_ELSEWHERE_FROM;
+  if (certaintyOf(best) >= SUBJECT_UNCLEAR.sure && !seemsElsewhere) return undefined;
+  if (certaintyOf(best) >= SUBJECT_UNCLEAR.near || (best.coverage === 1 && !seemsElsewhere))
+    return 'guess';
+  return seemsElsewhere || (best.coverage <= MOSTLY_COVERED && !says(question, 'moneyTalk'))
+    ? 'offTopic'
+    : 'unsure';
+}
+
 /**
  * Why the best topic cannot simply be given as the answer, if it cannot: it is only the 'nearest',
  * it is a 'guess' that the question is about Bitcoin at all, the engine is 'unsure' of any topic,
  * or the question is 'offTopic'.
  */
 export function doubtAbout(question) {
-  const { matches, terms, referent, likely, hasJargon } = question;
-  const [best] = matches;
-  if (!best) return 'offTopic';
-  if (isATopicsOwn(question) || (referent && subjectOf(terms).length === 0)) return undefined;
-
-  const certainty = certaintyOf(best);
-  const seemsElsewhere = likely.offTopic >= SEEMS_ELSEWHERE_FROM;
-  const isOurs = best.naming > 0 || (hasJargon && best.coverage > MOSTLY_COVERED);
-  if (says(question, 'onSubject') || referent || best.naming === 1 || (isOurs && !seemsElsewhere)) {
-    if (certainty >= ON_SUBJECT.sure && best.coverage > MOSTLY_COVERED) return undefined;
-    return certainty >= ON_SUBJECT.near || best.coverage > MOSTLY_COVERED || referent
-      ? 'nearest'
-      : 'unsure';
-  }
-  if (certainty >= SUBJECT_UNCLEAR.sure && !seemsElsewhere) return undefined;
-  return certainty >= SUBJECT_UNCLEAR.near || (best.coverage === 1 && !seemsElsewhere)
-    ? 'guess'
-    : 'offTopic';
+  if (question.matches.length === 0) return 'offTopic';
+  if (isATopicsOwn(question) || (question.referent && subjectOf(question.terms).length === 0))
+    return undefined;
+  return isAboutBitcoin(question) ? doubtOnSubject(question) : doubtOtherwise(question);
 }
 
 /** The kind or figure whose examples a question is most like, for when no topic fits it. */

@@ -1,6 +1,8 @@
 import MiniSearch from 'minisearch';
 
 import { oncePerKey } from '../../cache/derive.js';
+import { phraseReplacer } from '../language/phraseReplacer.js';
+import { isEverydayStem } from '../language/spelling.js';
 import { isQuestionTerm, phrasingOf, termsOf, wordsOf } from '../language/words.js';
 import { plainText } from '../prose.js';
 import { allTopics, namesOf } from '../topics.js';
@@ -8,6 +10,8 @@ import { weighBy } from './weights.js';
 
 const FIELD_BOOSTS = { names: 2, asks: 1.5, says: 1, text: 1 };
 const QUESTION_TERM_WEIGHT = 1.2;
+/** A word such as "birthday" is rare in the topics, and yet says little about a question. */
+const EVERYDAY_TERM_WEIGHT = 2.6;
 
 function indexAnswer(answer) {
   const phrasings = answer.asks.map((ask) => phrasingOf(wordsOf(ask)));
@@ -50,20 +54,38 @@ export const topicIndex = oncePerKey(() => {
     tokenize: (terms) => terms.split(','),
     searchOptions: { boost: FIELD_BOOSTS },
   });
+  const nameTerms = new Set(entries.flatMap(({ fields }) => fields.names));
   search.addAll(entries.map(({ topic, fields }) => ({ id: topic.id, ...fields })));
 
   return {
     search,
     entries: new Map(entries.map((entry) => [entry.topic.id, entry])),
+    findNames: phraseReplacer(
+      entries.flatMap(({ topic, names }) => names.map((name) => [name.join(' '), [topic]])),
+    ),
     byTerm: weighBy(
       entries.map(({ terms }) => terms),
-      (term) => (isQuestionTerm(term) ? QUESTION_TERM_WEIGHT : undefined),
+      (term, weight) => {
+        if (isQuestionTerm(term)) return QUESTION_TERM_WEIGHT;
+        return nameTerms.has(term) || !isEverydayStem(term)
+          ? weight
+          : Math.min(weight, EVERYDAY_TERM_WEIGHT);
+      },
     ),
     byWording: weighBy(entries.map(({ wordings }) => new Set(wordings.flat()))),
   };
 });
 
 export const entryOf = (topicId) => topicIndex().entries.get(topicId);
+
+/** The topics whose title or other names the terms hold, apart from Bitcoin itself. */
+export const topicsNamedIn = (terms) => [
+  ...new Set(
+    topicIndex()
+      .findNames(terms)
+      .filter(({ id }) => id && id !== 'bitcoin'),
+  ),
+];
 
 /** The topics that share terms with a question, as `{ entry, relevance }`, best first. */
 export const searchTopics = (terms) =>

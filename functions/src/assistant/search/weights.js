@@ -1,11 +1,10 @@
 /** Weighs features by how few of the given sets hold them, and compares lists of them by weight. */
-export function weighBy(sets, fixedWeightOf = () => undefined) {
+export function weighBy(sets, adjust = (_feature, weight) => weight) {
   const counts = new Map();
   for (const set of sets)
     for (const feature of set) counts.set(feature, (counts.get(feature) ?? 0) + 1);
 
-  const weightFor = (feature, count) =>
-    fixedWeightOf(feature) ?? Math.log(1 + sets.length / (count + 2));
+  const weightFor = (feature, count) => adjust(feature, Math.log(1 + sets.length / (count + 2)));
   const weights = new Map(
     [...counts].map(([feature, count]) => [feature, weightFor(feature, count)]),
   );
