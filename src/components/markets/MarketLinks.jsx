@@ -1,33 +1,23 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { AsOf, Card, Icon, IconBox, Row, RowGroup, Text } from '@/components/ui';
+import { AsOf, Card, Icon, Row, RowGroup, Text } from '@/components/ui';
+import { Tile } from '@/components/ui/Tile';
 import { useHalving, useOnChain, useQuote, useSentiment } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 
 import { HalvingCountdown } from './HalvingCountdown';
 import { hashRateText } from './onchain/hashRateText';
 
-function Tile({ href, icon, tone, title, resource, value }) {
+function FigureTile({ href, title, resource, value, ...icon }) {
   return (
-    <Card
-      flush
-      className="grow basis-36 flex-row items-center gap-3 p-3"
-      onPress={() => router.push(href)}
-    >
-      <IconBox icon={icon} tone={tone} />
-      <View className="flex-1">
-        <Text weight="bold" figure>
-          {value ?? '–'}
+    <Tile {...icon} title={value ?? '–'} detail={title} onPress={() => router.push(href)}>
+      {resource.status === 'saved' && (
+        <Text variant="caption" tone="gold">
+          as of {format.moment(resource.asOf)}
         </Text>
-        <Text variant="detail">{title}</Text>
-        {resource.status === 'saved' && (
-          <Text variant="caption" tone="gold">
-            as of {format.moment(resource.asOf)}
-          </Text>
-        )}
-      </View>
-    </Card>
+      )}
+    </Tile>
   );
 }
 
@@ -39,7 +29,7 @@ export function MarketTiles() {
 
   return (
     <View className="flex-row flex-wrap gap-3">
-      <Tile
+      <FigureTile
         href="/sentiment"
         icon="speedometer"
         tone="gold"
@@ -47,7 +37,7 @@ export function MarketTiles() {
         resource={sentiment}
         value={sentiment.data && `${sentiment.data.score} · ${sentiment.data.band}`}
       />
-      <Tile
+      <FigureTile
         href="/on-chain"
         icon="cube"
         title="On-chain"

@@ -1,10 +1,10 @@
+import { clamp } from '../clamp.js';
+
 // A view is the part of a chart's range that is on screen: `start` and `end` run from 0 to 1.
 
 export const WHOLE_VIEW = { start: 0, end: 1 };
 
 const FEWEST_CANDLES = 10;
-
-export const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
 
 function viewAt(start, span) {
   if (span > 0.9999) return WHOLE_VIEW;

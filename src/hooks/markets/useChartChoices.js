@@ -1,10 +1,8 @@
 import { isAllowedPair } from '@satlight/core/candles';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { toggled } from '@/domain/toggled';
 import { chartChanged, selectChart } from '@/store/slices/chart';
-
-export const toggled = (list, item) =>
-  list.includes(item) ? list.filter((other) => other !== item) : [...list, item];
 
 /** How the user has set up the chart. It is remembered, and shared with the full-screen view. */
 export function useChartChoices() {

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 
+import { toggled } from '@/domain/toggled';
 import { useAssets } from '@/hooks/useMarket';
 import { useTier } from '@/hooks/useTier';
 import { useToast } from '@/hooks/useToast';
 import { openPaywall } from '@/utils/navigation';
 
-import { toggled, useChartChoices } from './useChartChoices';
+import { useChartChoices } from './useChartChoices';
 
 /** Other markets give one close a day, so a single day would be no line. */
 export const COMPARE_RANGES = ['1W', '1M', '1Y', 'ALL'];

@@ -1,4 +1,4 @@
-import { clamp } from '@/domain/chart/view';
+import { clamp } from '@/domain/clamp';
 
 import { labelWidth, RuleMark } from '../marks';
 import { candleTime, priceText } from './figures';

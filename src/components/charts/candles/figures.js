@@ -2,7 +2,7 @@ import { INTERVAL_MS } from '@satlight/core/candles';
 import { percentChange } from '@satlight/core/quote';
 import { DAY_MS } from '@satlight/core/time';
 
-import { clamp } from '@/domain/chart/view';
+import { clamp } from '@/domain/clamp';
 import { countOf, format } from '@/utils/format';
 
 const MILLION = 1e6;

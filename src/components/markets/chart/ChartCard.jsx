@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Card, ChipRow, IconButton } from '@/components/ui';
-import { clamp } from '@/domain/chart/view';
+import { clamp } from '@/domain/clamp';
 
 import {
   ChartRangePicker,

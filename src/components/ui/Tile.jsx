@@ -1,0 +1,21 @@
+import { View } from 'react-native';
+
+import { Card } from './Card';
+import { IconBox } from './IconBox';
+import { Text } from './Text';
+
+/** A link the size of half a row. Children go under its detail. */
+export function Tile({ icon, tone, title, detail, onPress, children }) {
+  return (
+    <Card flush className="grow basis-36 flex-row items-center gap-3 p-3" onPress={onPress}>
+      <IconBox icon={icon} tone={tone} />
+      <View className="flex-1">
+        <Text weight="bold" figure>
+          {title}
+        </Text>
+        <Text variant="detail">{detail}</Text>
+        {children}
+      </View>
+    </Card>
+  );
+}
