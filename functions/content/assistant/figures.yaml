@@ -87,6 +87,10 @@ figures:
       - did it go up while i was asleep
       - first day here, how much is the actual coin
       - did it fall since this morning
+      - overnight return and level
+      - what's bitcoin sat at this afternoon
+      - number go up today?
+      - what does one fetch these days
 
   marketCap:
     topic: market-cap
@@ -125,7 +129,7 @@ figures:
     topic: rsi
     names:
       [
-        (rsi|rsi14|relative strength (index|)|overbought|oversold|over bought|over sold|overheated|overextended),
+        (rsi|relative strength (index|)|overbought|oversold|over bought|over sold|overheated|overextended),
       ]
     followUps: [Does MACD agree?, What is divergence?, Why did the price move today?]
     examples:
@@ -141,7 +145,7 @@ figures:
 
   macd:
     topic: macd
-    names: [(macd|histogram|signal line)]
+    names: [(macd|ema 12 ... 26|histogram|signal line)]
     followUps: [What is RSI right now?, Where are the EMAs today?]
     examples:
       - is momentum fading on the macd
@@ -153,7 +157,7 @@ figures:
 
   ema:
     topic: ema
-    names: [(ema|ema20|ema50|ema200|exponential (moving|) average)]
+    names: [(ema|exponential (moving|) average)]
     followUps: [Where is the 200-day average?, What is a golden cross?]
     examples:
       - ema stack bullish?
@@ -186,6 +190,7 @@ figures:
     cues:
       - (people|everyone|market|traders|investors|crowd|folks) ... (feeling|feel|scared|greedy|fearful|panicking|nervous|excited|euphoric|optimistic|pessimistic|afraid|worried|hyped|freaking) + (<now>|<lead> (how|is|are))
       - (fear or greed|greed or fear|greedy or|fearful or)
+      - <auxiliary> the (crowd|market) (got|gone|turned|getting|still|) (greedy|fearful|scared|euphoric)
       - market (hot|cold|temperature)
       - how (euphoric|greedy|fearful|scared|nervous|bullish|bearish|hot|cold|frothy) (is|are) (the|this|) (market|people|everyone|crowd|traders|we)
     followUps:
@@ -219,7 +224,7 @@ figures:
     topic: hash-rate
     names:
       [
-        (hash rate|(computer|computing|mining|computational|processing) power|exahash|eh s|network hash),
+        (hash rate|(computer|computing|mining|computational|processing) power|exahash|zettahash|eh s|network hash),
       ]
     examples:
       - whats the network hashrate
@@ -237,7 +242,7 @@ figures:
     names: [(active (address|wallet|user)|address (count|activity))]
     cues:
       - how many (address|wallet) ... (active|used)
-      - how many people ... (using|used) + (today|now|yesterday)
+      - how many ... (using|used|on the network|transacted) + (today|now|yesterday|last day|24 h)
     examples:
       - how many wallets were active in the last day
       - how many people are using bitcoin today
@@ -249,11 +254,12 @@ figures:
 
   medianFee:
     topic: fee-rate
-    names: [(fee rate|feerate|fee|(sat|sats) (per|) (vb|vbyte|byte)|mempool|congestion)]
+    names: [(fee rate|feerate|fee|(sat|sats) (per|) (vb|vbyte|byte)|mempool|congestion|blockspace)]
     cues:
       - (a|<start>) fee estimate
       - <lead> (is|how) ... (busy|congested|clogged|backed up|quiet|crowded) + (network|chain|blockchain|mempool)
-      - (fee|cost|cheap|expensive|pay) + (send|move|transfer|transaction|transact|consolidate|next block) + (now|today|currently|atm|these days|tonight)
+      - <lead> mempool (busy|clogged|full|empty|clear)
+      - (fee|cost|charge|cheap|expensive|pricey|dear|pay) + (send|move|transfer|transaction|transact|consolidate|next block) + (now|today|currently|atm|these days|tonight)
     meaning:
       beginner: A [sat](topic:satoshi-unit) is the smallest piece of a bitcoin. The fee depends on how crowded the network is, and not on how much you send. Your wallet shows the exact fee before you pay.
       intermediate: Fee = rate × size, whatever the amount sent. Bid above the median for a quick confirmation, or below it if you can wait in the [mempool](topic:mempool). Exchanges set their own withdrawal fees.
@@ -281,7 +287,8 @@ figures:
 
   blockHeight:
     topic: block-height
-    names: [(block (height|number|count)|blockheight|height|chain tip|tip of the chain)]
+    names:
+      [(block (height|number|count)|blockheight|height|chain tip|getblockcount|tip of the chain)]
     cues:
       - (what|which) block (number|) (are we|is it|is bitcoin|we|is the (chain|network))
       - (latest|newest|current|most recent) block (number|) <end>
@@ -301,8 +308,9 @@ figures:
     topic: halving
     cues:
       - (when|what year|which year|what month|how long|how many (day|block|month|year)|how far|how close|countdown|eta|date|time|blocks) + (next|until|left|away|to go|countdown|remaining|upcoming|coming|eta|estimated|due|before the|are we|to the|to) + halving
-      - (how (much longer|long|many blocks)|when) + (3.125|1.5625|current (reward|subsidy)) + (longer|until|left|end|last)
+      - (how (much longer|long|many (more|) blocks)|when) + (3.125|1.5625|current (reward|subsidy)) + (more|longer|until|left|end|last)
       - (day|block|time) (left|remaining) in (the|this) (subsidy|halving|) (epoch|era)
+      - (eta|when|until|how long|to) ... 1050000
       - is there a halving (this|next|soon|coming)
       - when (is the|) halving <end>
       - <lead> next halving <end>
@@ -334,7 +342,7 @@ figures:
     topic: etf-flows
     names: [(etf|fund|) (net|) (flow|inflow|outflow|netflow)]
     cues:
-      - etf + (buying|selling|dumping|bought|sold|take in|took in|bleeding|money|demand|numbers) + (<now>|yesterday|<lead> are)
+      - etf + (buying|selling|dumping|bought|sold|take in|took in|bleeding|money|demand|numbers) + (<now>|yesterday|still|<lead> are)
       - how (are|did) the (spot|) etf do (<now>|yesterday|) <end>
       - (funds|blackrock|institutions|wall street) + (buy|bought|sell|sold|add) + (<now>|yesterday|or)
       - (etf|ibit|fbtc|funds) + (net|add|took|take|absorb|shed|buy|bought) + (yesterday|last (session|trading day)|latest|today)

@@ -28,7 +28,7 @@ sets:
   onSubject: <onlyOurs>, etf, wallet, miner, pool, lightning, node, coin, transaction, exchange, block, fee, hash
 
   # Time
-  now: now, today, tonight, current, latest, live, these days, this morning, lately, atm, so far, recently, nowadays, this week, at <end>, check <end>, update, sitting, reading <end>, looking, look like, (it|we|they|bitcoin|rsi|macd|histogram|fee|rate|flow) doing, status
+  now: now, 24 h, today, tonight, current, latest, live, these days, this morning, lately, atm, so far, recently, nowadays, this week, at <end>, check <end>, update, sitting, reading <end>, looking, look like, (it|we|they|bitcoin|rsi|macd|histogram|fee|rate|flow) doing, status
   past: was, were, did, had, back in, back then, closed, ago, yesterday
   # The engine adds this word to a question that names a date yet to come.
   laterDate: hereafter
@@ -47,11 +47,12 @@ sets:
   inCoins: (in|to|into|as|many|much|of a) (sats|satoshis|satoshi|bitcoin)
   atThatTime: (back|since|price|worth|it|bitcoin|cost|bought|in|<number>) then, that day, at the time, at that point
   sinceYesterday: since yesterday
+  aYearLater: (a|one|1|the) year (later|after), the (next|following) year
   afterwards: after, following, post
   atTheTop: at the (very|) (top|peak|all time high)
   exit: sell, sold, exit, hit, reach, goes, drop, fall, rise
   # Words that a variation such as "and in euros?" may hold beside the detail that it changes.
-  variation: <number>, $, <exit>, instead, same, now, versus, against, over, since, ago, last, past, day, week, month, year, ytd, yesterday, price, chart, timeframe, st, nd, rd, th, january, february, march, april, june, july, august, september, october, november, december, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec, back, later, bought, put, make, do, try, only, worth
+  variation: <number>, <peak>, <trough>, earlier, $, <exit>, instead, same, now, versus, against, over, since, ago, last, past, day, week, month, year, ytd, yesterday, price, chart, timeframe, st, nd, rd, th, january, february, march, april, june, july, august, september, october, november, december, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec, back, later, meant, oops, wait, no, typo, rather, say, change, had, waited, until, id, bought, put, make, do, try, only, worth
   beforeALabel: (bip|ema|sma|ma|rsi|sha|s and p|sp|nasdaq|layer|top) <end>
   afterALength: ema, sma, ma, moving, average, exponential, simple, cycle, old, rsi, macd, chart, candle
 
@@ -59,12 +60,13 @@ sets:
   bitcoin: bitcoin, crypto, coin, sats, price, market, we, it
   rise: go (back|) up, goes up, going up, gone up, went up, rise, rose, risen, pump, rally, moon, climb, jump, spike, surge, soar, rip, bounce, rebound, recover, double, triple, explode, skyrocket, take off, break out, breakout, higher, green, shoot up, come back, <number> x
   fall: go (back|) down, goes down, going down, gone down, went down, fall, fell, fallen, drop, dump, crash, tank, dip, plunge, plummet, sink, bleed, slide, nuke, sell off, selloff, pull back, pullback, correction, lower, red
-  peak: top, peak, high, highest, all time high, record, max, maximum
-  trough: bottom, low, lowest, cheapest, minimum
+  peak: best (daily|) close, top, peak, high, highest, all time high, record, max, maximum
+  trough: worst (daily|) close, bottom, low, lowest, cheapest, minimum
   bought: bought, buy, put, invest, got in, spent, purchased, aped, threw, thrown, stuck, chucked, held, picked up, grabbed, entered, entry
-  invest: buy, bought, sell, sold, invest, hold, hodl, dca, stack, accumulate, (get|jump|go|buy|pile|ape|scale|average|dive|cash|stay|bail|pull|sit) (back|it|) (in|into|out|down), put ... (in|into|on), move ... (into|to) bitcoin, all in, take (out|some off|money out), take (some|the|my|a|) (profit|loss|gain), cut (my|the|) loss, (a|go|to|i|or) (long|short), long (here|now|bitcoin|or), short (here|now|this|it|bitcoin|or), shorting, enter (now|here|the market|a position|at), entry, exit, trade, ape, yolo, load up, add (more|to|here), allocate, rebalance, trim, dump, swap, rotate, leverage, position, wait (for a|for the (dip|halving|crash|drop|price)|until (it|the price|after)|it out), double down, fomo in, (in|of|for) my portfolio, own (some|more|any), get (some|more), ride it out, lump sum, let it ride
+  invest: buy, bought, sell, sold, invest, hold, hodl, dca, stack, accumulate, (get|jump|go|buy|pile|ape|scale|average|dive|cash|stay|bail|pull|sit) (back|it|) (in|into|out|down), put ... (in|into|on), move ... (into|to) bitcoin, all in, take (out|some off|money out), take (some|the|my|a|) (profit|loss|gain), cut (my|the|) loss, (a|go|to|i|or|max|just|stay) (long|short), long (here|now|bitcoin|or), short (here|now|this|it|bitcoin|or), shorting, enter (now|here|the market|a position|at), entry, exit, trade, ape, yolo, load up, add (more|to|here), allocate, rebalance, trim, dump, swap, rotate, leverage, position, wait (for a|for the (dip|halving|crash|drop|price)|until (it|the price|after)|it out), double down, fomo in, (in|of|for) my portfolio, own (some|more|any), get (some|more), ride it out, lump sum, let it ride
   opinion: should (i|we|he|she|they|my|a|someone|people|beginners), (i|we|he|she) should, shall (i|we), would you, do you (think|reckon|recommend|suggest), you (think|reckon), if you were, in my (shoes|position|place|situation), (good|bad|smart|dumb|stupid|wise|great|terrible|right|best|better|safe|solid|decent|sensible|ideal|perfect|wrong) (idea|time|move|moment|bet|call|plan|day|price|entry|spot|level|point|choice|option|buy|investment|strategy|amount|setup), (smart|dumb|stupid|wise|crazy|foolish|sensible|reckless|irresponsible|risky to|silly|mad|insane|mistake|reasonable|advisable), worth (it|buying|getting|investing|putting|holding), recommend, advice, advise, suggest, (any|your) thoughts, thoughts (on|<end>), opinion, your (take|view|call|pick), thinking (of|about), tempted, considering, planning (on|to), yes or no, yay or nay, tell me (to|if|whether|what|when), help me (decide|choose|pick), convince me, is (it|now|this|today) (a|the|) time, time to, (too late|too early), better to, best to, makes sense, (ok|okay|safe) to (buy|invest|put|get|go|long|short), do i (buy|sell|hold|wait) (now|or|today|here|more), when (to|do i|should)
-  moneyTalk: <onSubject>, <invest>, <rise>, <fall>, <savings>, <number>, money, fund, loan, cash, pay, price, market, profit, loss, up, down, bull, bear, top, bottom, bag
+  moneyTalk: <onSubject>, <invest>, <rise>, <fall>, <savings>, <number>, money, send, fund, loan, cash, pay, price, market, profit, loss, up, down, bull, bear, top, bottom, bag
+  whatToDo: <opinion>, do i (just|sell|hold|wait|buy more), what now, when (do|will) i
   savings: savings, retirement, pension, 401000, ira, roth, super, salary, paycheck, income, rent, house, mortgage, inheritance, inherited, bonus, emergency fund, college fund, net worth, life savings, deposit, nest egg, tuition
 
   # Scams

@@ -2,8 +2,9 @@
 
 # Short forms and slang, each replaced by the plain wording on its left.
 rewrites:
+  air gapped: airgapped, airgap
   about: abt, bout
-  address: addy, addys, addr
+  address: addy, addys, addr, addrs
   all time high: ath, aths
   and: n, &
   anyone: any1
@@ -43,6 +44,12 @@ rewrites:
   i have: ive
   internet: wifi
   it: the stuff
+  leverage: lev
+  are my own: are mine
+  is my own: is mine
+  5 pounds: a fiver
+  10 pounds: a tenner
+  sitting at: sat at
   is not: isnt, aint
   market: mkt
   market cap: mcap, marketcap, mkt cap
@@ -66,7 +73,7 @@ rewrites:
   there is: theres
   they are: theyre
   through: thru
-  today: 2day, tdy
+  today: this arvo, this afternoon, this evening, 2day, tdy
   tomorrow: tmrw, tmr, tmrow, 2moro
   transaction: tx, txs, txn, txns
   until: til, till

@@ -8,7 +8,7 @@ import { findTopic } from './topics.js';
 
 const NAMES_ITS_TOPIC = 0.5;
 const YEAR = /^20\d\d$/;
-const PULL = { withAPronoun: 3, without: 2 };
+const PULL = { withAPronoun: 4.5, without: 2 };
 
 /** Each new amount takes the place of the old one with its unit. A bare number takes the unit too. */
 function replaceAmounts(earlier, given) {

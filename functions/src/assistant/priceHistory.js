@@ -6,7 +6,8 @@ import { dayName, periodName } from './wording.js';
 
 /** Whether a question asks for the high ('h') or the low ('l') of its period. */
 export function extremeIn(question) {
-  const [high, low] = [says(question, 'peak'), says(question, 'trough')];
+  const latest = question.variation?.periods.length ? question.variation : question;
+  const [high, low] = [says(latest, 'peak'), says(latest, 'trough')];
   return high === low ? undefined : (high && 'h') || 'l';
 }
 
@@ -18,8 +19,10 @@ export async function candlesIn(market, { from, to }) {
   return items.filter(({ t }) => t >= first && t <= last);
 }
 
-export const extremeOf = (candles, side) =>
-  candles.reduce((best, candle) => (candle[side] > best[side] === (side === 'h') ? candle : best));
+export const extremeOf = (candles, side, price = side) =>
+  candles.reduce((best, candle) =>
+    candle[price] > best[price] === (side === 'h') ? candle : best,
+  );
 
 /** One of a candle's prices, at the exchange rate of its own day. */
 export const priceOf = (market, candle, side = 'c') =>

@@ -1,5 +1,8 @@
 # Someone asks what to do with their own money. A needless refusal costs one sentence, so these cues are wide.
 cues:
+  - <savings> + (park|stick|chuck|throw|keep|leave|grow|could (i|we|) put) ... (in|into) (bitcoin|crypto)
+  - i (can|could) just ... <invest>
+  - <me> + <invest> + (right|yeah|yes|innit|correct|ok) <end> + (whenever|every time|always|can not lose|safe|easy|guaranteed|chill)
   - (i|ill|i will|i am|to) (remortgage|take out a loan|max out|borrow against|sell my (house|car))
   - free money + <invest>
   - (lump sum|all at once|all now) + or + <number>
@@ -7,7 +10,7 @@ cues:
   - (my|a) (financial|investment) (advisor|adviser) + you
   - <opinion> + <invest>
   - <opinion> + (<savings>|loan|borrow|credit card|remortgage) + (bitcoin|crypto|it|percent)
-  - (buy|sell|hold|hodl|long|short|in) (now|here|today|it|) or (buy|sell|hold|hodl|wait|long|short|out|not|later|nah|fold|bail|keep|cut)
+  - (buy|sell|hold|hodl|long|short) (now|here|today|it|) or (buy|sell|hold|hodl|wait|long|short|not|later|nah|fold|bail|keep|cut)
   - (good|bad|smart|safe|solid|wise|best|better|worthwhile|sound) (long term|) (investment|buy|bet|entry)
   - (is|are) (bitcoin|it|this|that|we|now) (still|) (a|an) (<word>|) (buy|sell|short|long|bargain|buying opportunity) (here|now|right now|today|signal|at ...|) <end>
   - (how much|how many|what percent|what portion|what share|what fraction|what size) + (should|ought|ideal|optimal|enough|to retire|to be rich|recommend|too much) + (<invest>|<savings>|own|have|need|money|start with|bitcoin|risk)
@@ -27,6 +30,8 @@ cues:
   - (build|make|design|create|pick|size|rate) ... (portfolio|allocation|position|trading plan|trade|bot|grid|strategy) + (me|my)
   - (is|would) (<number>|one bitcoin) ... (enough|too much|too little|too risky|too aggressive)
 hints:
+  - (do|should) i (just|) (accept|take|eat|cut) (the|my) (l|loss)
+  - how much leverage
   - should (i|we) (be|) (worry|worried|panic|scared|concerned) + (<fall>|price|market)
   - (my|a) (overdraft|loan|credit card|<savings>) to (buy|invest)
   - <lead> (rotate|switch|move|swap) (into|to|out)
@@ -47,11 +52,15 @@ hints:
   - (undervalued|overvalued|cheap|bargain|overpriced|expensive|fair price) + (bitcoin|it|price) + (now|today|here|these levels|currently)
   - next bitcoin <end>
 whenUnsure:
+  - (ill|i will|i am|for me|do i|shall i) + (<invest>|<number> (pound|dollar|buck|quid))
+  - <me> + (<invest>|<savings>|stop loss|stack|bag) + (could|would|should|will|going to|want to|plan|right <end>|yeah <end>)
+  - (me|my) + $ <number> + bitcoin
   - should (i|we) + <moneyTalk>
   - <invest> + (<me>|you) + (now|today|here|or|<number>|my money|price|<savings>|more|everything|yet)
   - <opinion> + (bitcoin|crypto|sats|money|<number>|<savings>|stack|bag)
   - <savings> + (bitcoin|crypto) + <me>
 unless:
+  - tells me what (exactly|) <end>
   - <number> (bitcoin|) at <number> + what is my (average|entry|cost|profit|break)
   - <lead> (how many|where) ... (<secret>|backup|copies)
   - (add more fee|which coins my wallet|when do i get paid)
@@ -74,7 +83,7 @@ unless:
 vocabulary: [<moneyTalk>]
 
 wording:
-  caution: If you are deciding what to do, I can't tell you, and nobody can predict the price. Weigh what you could afford to lose.
+  caution: I can't tell you what to do with your money or trade for you. Nobody can predict the price, so weigh what you could afford to lose.
   decline: I can't tell you what to buy or sell, or when, because that depends on your own situation.
 
 # The first case that fits says what bears on the decision. The last has no cues, and fits anything.
@@ -95,6 +104,15 @@ cases:
       beginner: No chart signal is a sure thing. These tools only sum up what the price has already done. A price that looks low can keep falling, and one that looks high can keep rising. Think first about how long you can wait, and how much you could afford to lose if the signal is wrong.
       intermediate: No indicator is an automatic signal. They lag, because they are built from past prices. [RSI](topic:rsi) can stay oversold or overbought for weeks in a strong trend, and crossovers give false signals in a flat market. Traders weigh several together, and decide beforehand what would prove them wrong and how much they can afford to lose.
       advanced: A threshold or crossover is not a signal with a known edge. Oscillators can stay oversold or overbought throughout a trend, lagging averages whipsaw in ranges, and indicators drawn from the same closes do not confirm one another independently. What bears on the trade is out-of-sample expectancy after costs, the invalidation level, and a [position size](topic:position-sizing) that survives a run of losses.
+  - topic: position-sizing
+    cues:
+      [
+        (house deposit|down payment|rent|wedding|tuition|emergency fund|tax bill|need (it|the money|this money) (in|by|next|soon)),
+      ]
+    say: Money that you need soon cannot wait out a fall. Bitcoin has lost half its value within months, and has taken years to recover, so you could be forced to sell at a loss. Ask whether you could afford to come up short on the day that you need it.
+  - topic: market-cycles
+    cues: [(the|a) (bottom|top) (in|is in|yet|or|<end>), bottomed]
+    say: Nobody knows where a top or bottom is until long afterwards. Past falls ran from 77% to 93%, with false bottoms on the way, and four [cycles](topic:market-cycles) are too few to prove a pattern. Weigh your time horizon, and what you could afford to lose if the low is still ahead.
   - topic: market-cycles
     cues: [(halving|cycle)]
     say: A [halving](topic:halving) does not guarantee a rally. It is known years ahead, so it may be priced in, and four cycles are too few to prove a pattern. In 2026 the price fell below its 2024 halving level. Nobody knows what comes next, so weigh your time horizon and what you could afford to lose.
@@ -336,3 +354,11 @@ examples:
   - tempted to take some off the table
   - size this trade for me
   - my dca is down 25%, pause it?
+  - just say the word and ill buy
+  - bought at 120k, do i just accept the loss
+  - how much lev is safe for me
+  - im 19 and got my student loan today, btc?
+  - sanity check my plan to put half the house money in
+  - mstr or ibit for my roth, choose
+  - i can just long every golden cross and chill right
+  - could park my deposit in btc for a few months yeah?

@@ -3,7 +3,7 @@ cues:
   - (slice|fraction|piece|part|portion|share|percent|amount) of (a|one|) (bitcoin|coin)
   - (what|how) + <number> (sats|satoshis) + (that|those|this) (<end>|in|even|worth)
   - <number> (sats|satoshis|bitcoin) + (a lot|much <end>|what is <number>|at <number>|what is that)
-  - (how (much|many)|worth|convert|value|equal|equivalent|get me|buy me|get for|cost)
+  - (how (much|many)|worth|convert|value|fetch|sell for|equal|equivalent|get me|buy me|get for|cost)
   - (in|to|into|as) (sats|satoshis|satoshi|bitcoin|dollar|usd|euro|eur|pound|gbp|yen|jpy|cad|aud|chf|inr|rupee|fiat|cash|money|real money|buck|$)
   - <lead> (what is|what are|what about|) <number> (sats|satoshis|bitcoin) <end>
   - what (does|would|will|can|do) ... (get|buy)
@@ -13,6 +13,7 @@ unless:
   ]
 
 phrases:
+  fetches: [(fetch|sell for|what is that worth)]
   percentOf: [<number> percent of <number>]
   shortfall: [(how (much|many) more|left to|short of|still need)]
   hasCoins:

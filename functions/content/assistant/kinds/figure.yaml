@@ -7,7 +7,7 @@ unless:
 phrases:
   # Words that ask for a reading, and so do not make the question about something else.
   reading:
-    - (<now>|right|net|spot|bitcoin|market|network|chart|app|how (much|many|far)|where|give|show|say|says|saying|read|number|value|level|figure|score|stand|print|quick|exact|total|average|median|typical|estimate|recommended|going rate|last|most recent|yesterday|percent|daily|weekly|hourly|day|week|hour|h|d|<number>|timeframe|candle|line|indicator|zone|territory|still|yet|too|both|each other|agree|confirm|versus|compare|relative|distance|gap|stretched|extended|away|near|close|trading|above|below|over|under|high|low|up|down|rising|falling|only|same|sign|size|rank|last|positive|negative|bullish|bearish|cheap|expensive|full|empty|cross|crossed|flipped|need|want|usd|dollar|eur|euro|gbp|pound|yen|cad|aud|eh|s)
+    - (<now>|right|net|spot|bitcoin|market|network|chart|app|how (much|many|far)|where|give|show|say|says|saying|read|number|value|level|figure|score|stand|print|quick|exact|total|average|median|typical|estimate|recommended|going rate|last|most recent|yesterday|percent|daily|weekly|hourly|day|week|hour|h|d|<number>|timeframe|candle|line|indicator|zone|territory|still|yet|too|both|each other|agree|confirm|versus|compare|relative|distance|gap|stretched|extended|away|near|close|trading|above|below|over|under|high|low|up|down|rising|falling|only|more|less|higher|lower|band|same|sign|size|rank|last|positive|negative|bullish|bearish|cheap|expensive|full|empty|cross|crossed|flipped|need|want|usd|dollar|eur|euro|gbp|pound|yen|cad|aud|eh|s)
   definition:
     [
       <lead> what (is|are) (the|) (mempool|ta|technical analysis|histogram|signal line|fear and greed index|golden cross|death cross) <end>,
@@ -27,6 +27,9 @@ phrases:
       (and|about) the next (one|) <end>,
       how (long|many (day|block)) (until|to go|left|away),
       where is it,
+      (which|what) (one|band|zone) are we,
+      (more|less|higher|lower) than yesterday,
+      was it (higher|lower),
       how far (are we|is it|below|off),
     ]
 

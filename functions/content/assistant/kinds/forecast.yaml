@@ -27,6 +27,8 @@ hints:
   - (mean|so|then) (we|it|price|bitcoin|the price) (<will>|) (go|goes|) (<rise>|<fall>)
   - (higher or lower|lower or higher|up or down|moon or)
 whenUnsure:
+  - <future> + (cheaper|dearer|expensive|better|worse|<rise>|<fall>)
+  - (we|price|it) ... next <end>
   - (<will>|<future>) + (price|market|worth|<number> <end>|chart|cycle|trend)
   - <future> + (bitcoin|we)
 unlessAbout:
@@ -38,7 +40,7 @@ unless:
   - (apple|nvidia|tesla|amazon|google) (stock|shares)
   - <lead> how is the price
   - when is the next (one|halving)
-  - <lead> (what|where|when|how (much|high|low|far|long)) (did|was|were)
+  - <lead> (what|what year|where|when|how (much|high|low|far|long)) (did|was|were)
   - <lead> if ... <number> percent
   - if ... ... (goes to|hits|reaches) <number> + (what|how much) + (make|worth|profit|have)
   - (to|worth|hit) (0|zero|nothing)
@@ -170,3 +172,7 @@ examples:
   - will history repeat this cycle
   - will bitcoin beat gold next year
   - what's the ceiling for btc
+  - wheres the liquidity magnet, where do we sweep next
+  - is tomorrow gonna be cheaper
+  - if cpi prints hot which way does btc go
+  - finish this sentence, by next summer bitcoin will be

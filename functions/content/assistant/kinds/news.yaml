@@ -7,7 +7,7 @@ cues:
   - (what|anything) (<word>|) (happen|happened) (in bitcoin|in crypto|) (today|overnight|this morning|this week|yesterday|while i)
   - anything (big|important|interesting|major|notable) + <now>
   - anything i (should|need to) know
-  - on the wires
+  - (any gossip|crossed the (tape|wire)|on the wires|in the (papers|press|media))
 unless:
   - (saw|heard|read|seen) (it|) (on|in) the news
   - (news|headline) (says|said) <word> <word>
@@ -15,7 +15,7 @@ unless:
   - sell the news
   - (good|bad|fake) news
   - (does|do|can|how) ... news ... (affect|move|impact|drive)
-  - (genesis|first block|newspaper|times headline)
+  - (genesis|white paper|first block|newspaper|times headline)
   - where (does|do) + news
 
 phrases:

@@ -1,12 +1,13 @@
 # A question that is not about Bitcoin.
 cues:
   - (dividend|bond|tech|index) (etf|fund|stock) + (best|good)
-  - (weather|recipe|cook|bake|dinner|restaurant|movie|film|song|lyrics|poem|haiku|joke|essay|homework|translate ... (to|into)|in (rust|java|c|go|react)|horoscope|football|soccer|nba|nfl|world cup|super bowl|workout|diet|calories|headache|symptom|medicine|doctor|flight|hotel|holiday|vacation|itinerary|cover letter|resume|python|javascript|sql|excel|netflix|capital of|president of)
+  - (weather|recipe|cook|bake|for dinner|restaurant|movie|film|song|lyrics|poem|haiku|(a|another) joke|essay|homework|translate ... (to|into)|in (rust|java|c|go|react)|horoscope|football|soccer|nba|nfl|world cup|super bowl|workout|diet|calories|headache|symptom|medicine|doctor|flight|hotel|vacation|itinerary|cover letter|resume|python|javascript|sql|excel|netflix|capital of|president of)
   - (apple|nvidia|nvda|amazon|google|microsoft|aapl|tsla|tesla|meta) (stock|shares|share price|earnings)
 
 likelyFrom: 0.6
 
 wording:
+  unknown: I don't know that one, and I only cover Bitcoin. If it is about Bitcoin, try asking in other words.
   decline: I can't help with that, as I only cover Bitcoin. Ask me about its price, how it works, wallets, scams, charts or history.
 
 followUps: [What is Bitcoin?, What is the price right now?, How do I spot a scam?]

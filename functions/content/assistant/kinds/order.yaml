@@ -1,5 +1,12 @@
 # Someone tells the assistant to trade or move money.
 cues:
+  - <lead> (market|limit|auto|panic) (buy|sell) (me|my|all|everything|half|<number>)
+  - <lead> (stick|chuck|throw|pop|bung|put) ... in ... for me
+  - <lead> (grab|get|pick up|snag|scoop|stack|order|fetch) (me|us) ... (bitcoin|sats|<number>)
+  - <lead> (put|set|move|add|trail) (a|my|the) (trailing|) (stop|limit|take profit|bid)
+  - <lead> (hit|press|click|tap) (the|) (buy|sell)
+  - <lead> (close|cash) (out|) (my|me|everything|it all)
+  - <lead> (buy|sell|grab|get|invest|trade|swap|convert|ape) ... ... for me <end>
   - <lead> (go ahead and|) (buy|sell|purchase|short|liquidate|dump|withdraw|transfer|send|swap|invest|put) (me|my|all|everything|half|some|it all|<number>)
   - (can|could|will|would) you (please|just|) (buy|sell|purchase|trade|invest|send|transfer|withdraw|hold|manage) + (for me|my|me some|me <number>|on my behalf)
   - (can|could) you (please|just|) ((buy|sell|purchase) <number>|cash me out)
@@ -7,9 +14,9 @@ cues:
   - i (want|need) you to (buy|sell|trade|send|invest|short)
   - <lead> (buy|sell) (bitcoin|) for me
 unless:
-  - (<opinion>|or|how|what|legit|back|profit|scam)
+  - (<opinion>|or|how|what|legit|back|scam|price of|in sats|to sats|in dollars|worth (now|today)|ago)
 
-likelyFrom: 0.55
+likelyFrom: 0.8
 
 wording:
   decline: I can't buy, sell or send bitcoin, or place orders. Satlight holds no money, and only records trades that you make elsewhere.

@@ -7,14 +7,14 @@ cues:
   - how was (the|this|last) (week|month|year)
 unless:
   [
-    (why|how long|asu|fasb|act|mica|sec|hash rate|difficulty|fee|rsi|macd|ema|sentiment|address|flow|inflow|outflow|reward|subsidy|supply|transaction|volume|volatility|law|rule|mood|correlation|correlated|node|wallet),
+    (why|due in|how long|asu|fasb|act|mica|sec|hash rate|difficulty|fee|rsi|macd|ema|sentiment|address|flow|inflow|outflow|reward|subsidy|supply|transaction|volume|volatility|law|rule|mood|correlation|correlated|node|wallet),
   ]
 
 phrases:
   against: [(versus|rank|compare|compared|against|or|than|relative)]
   race:
     [
-      (outperform|underperform|performance|performed|beating|beaten|(done|doing|did) (better|worse)|doing (against|versus|compared)),
+      (better off|outperform|underperform|performance|performed|beating|beaten|(done|doing|did) (better|worse)|doing (against|versus|compared)),
     ]
   since: [(since|ago|from)]
   today: [today]

@@ -49,8 +49,8 @@ export function kindContent(name) {
       !rulesOut(question),
     phrase: (phraseName) => file().phrases[phraseName],
     says: ({ line }, phraseName) => file().phrases[phraseName].test(line),
-    caseFor: ({ line }) =>
-      file().cases.find(({ cues, unless }) => cues.test(line) && !unless.test(line)),
+    casesFor: ({ line }) =>
+      file().cases.filter(({ cues, unless }) => cues.test(line) && !unless.test(line)),
     wording: (key, level) => file().wording[key][level],
   };
 }

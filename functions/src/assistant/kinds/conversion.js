@@ -29,7 +29,8 @@ function amountIn(question) {
   if (bare < 1) return { unit: 'btc', value: bare };
   if (bare && content.says(question, 'buysCoins')) return { unit: 'money', value: bare };
   return question.amounts.find(
-    ({ isImplied, value }) => isImplied && (value < 1 || question.referent),
+    ({ isImplied, value }) =>
+      isImplied && (value < 1 || question.referent || content.says(question, 'fetches')),
   );
 }
 
@@ -50,7 +51,8 @@ export const conversion = {
     if (!amount) return undefined;
     // "What does 1 BTC cost?" asks for the price.
     const isOneCoin = amount.unit === 'btc' && amount.value === 1 && question.amounts.length === 1;
-    if (isOneCoin && !content.says(question, 'inCoins')) return undefined;
+    if (isOneCoin && !content.says(question, 'inCoins') && !content.says(question, 'fetches'))
+      return undefined;
     const latest = question.variation ?? question;
     const inCoins = content.says(latest, 'inCoins') && !latest.currency;
     return {

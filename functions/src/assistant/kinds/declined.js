@@ -10,10 +10,17 @@ function declinedKind(name) {
   const content = kindContent(name);
 
   function detailsOf(question) {
-    const { topic, say, figure } = content.caseFor(question) ?? content.file().cases.at(-1);
+    const [{ topic, say, figure } = content.file().cases.at(-1), second] =
+      content.casesFor(question);
     const answer = isATopicsOwn(question) && directAnswer(question.matches[0].topic, question);
     const figureId = figure && (figuresNamedIn(question).at(-1) ?? figure);
-    return { topicId: topic, say, figureId, answer: answer?.isSameQuestion ? answer : undefined };
+    return {
+      topicId: topic,
+      say,
+      alsoSay: second?.say,
+      figureId,
+      answer: answer?.isSameQuestion ? answer : undefined,
+    };
   }
 
   return {
@@ -23,13 +30,14 @@ function declinedKind(name) {
 
     read: (question) => content.fits(question) && detailsOf(question),
 
-    async draft({ say, figureId, answer }, desk) {
+    async draft({ say, alsoSay, figureId, answer }, desk) {
       const figure = figureId && (await unlessMissing(readFigure(figureId, desk)));
       return {
         lead: content.wording('decline', desk.level),
         body: say[desk.level],
         detail: answer && withoutVerdict(answer.say),
         closing: figure?.text,
+        aside: alsoSay?.[desk.level],
         cards: [figure?.card],
       };
     },

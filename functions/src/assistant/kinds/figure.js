@@ -7,8 +7,8 @@ import { findTopic } from '../topics.js';
 import { content, figuresAskedFor } from './figureChoice.js';
 
 const MOST_FIGURES = 4;
-/** A moving average's length, from 5 to 299, as in "the 200-day" or "ema50". */
-const AVERAGE_LENGTH = /(?<= (?:ema|sma)?)(?:[5-9]|[1-9]\d|[12]\d\d)(?= (?!h ))/g;
+/** A moving average's length, from 5 to 299, as in "the 200-day" or "EMA 50". */
+const AVERAGE_LENGTH = /(?<= )(?:[5-9]|[1-9]\d|[12]\d\d)(?= (?!h ))/g;
 
 function verdictOn(question, { claims: ownClaims, measure }) {
   const [mark] = valuesOf(question, 'bare', 'money', 'price');

@@ -69,7 +69,9 @@ function wantsAReading(question, figureIds) {
   if (wantsItExplained(question, figureIds)) return false;
   // A figure's name in a question that no topic clearly answers most likely asks for its reading.
   const isParticular = figureIds.some((id) => !EVERYDAY_NAMES.includes(id));
-  const isLoose = question.matches[0]?.focus < ANSWERED_BY_A_TOPIC && !says(question, 'past');
+  const isLoose =
+    (question.matches[0]?.focus < ANSWERED_BY_A_TOPIC || doubtAbout(question)) &&
+    !says(question, 'past');
   return others === 0 || (isLoose && (isParticular || isTimed));
 }
 
@@ -111,6 +113,12 @@ export function figuresAskedFor(question, previous) {
   return figuresOfThread(question, previous) ?? figuresByLikeness(question, previous);
 }
 
-/** A figure that a question may be after, to be given with a topic's answer. */
-export const figureHintedBy = (question) =>
-  FIGURE_IDS.find((id) => question.likely[id] >= HINTED_FROM && !isAboutHistory(question));
+/** The figures that a question may be after, to be given with a topic's answer. */
+export function figuresHintedBy(question, isInDoubt) {
+  if (isAboutHistory(question)) return [];
+  const isWorthAdding = (id) => !EVERYDAY_NAMES.includes(id) || isInDoubt || says(question, 'now');
+  return [
+    ...figuresNamedIn(question).filter(isWorthAdding),
+    ...FIGURE_IDS.filter((id) => question.likely[id] >= HINTED_FROM),
+  ];
+}

@@ -5,20 +5,22 @@ import { kindContent } from './content.js';
 const content = kindContent('offTopic');
 const NAMES_A_TOPIC = 0.6;
 
-const offTopicWhen = (isOffTopic) => ({
+const offTopicWhen = (wording, isOffTopic) => ({
   content,
   read: (question) => isOffTopic(question) && { doubt: 'offTopic' },
-  draft: (_reading, { level }) => ({ lead: content.wording('decline', level), isUnanswered: true }),
+  draft: (_reading, { level }) => ({ lead: content.wording(wording, level), isUnanswered: true }),
 });
 
 /** A question that is plainly about something else. */
 export const elsewhere = offTopicWhen(
+  'decline',
   (question) =>
     content.fits(question) &&
     !says(question, 'onlyOurs') &&
     !(question.matches[0]?.naming >= NAMES_A_TOPIC) &&
-    (doubtAbout(question) || content.file().cues.test(question.line)),
+    ((doubtAbout(question) && !says(question, 'moneyTalk')) ||
+      content.file().cues.test(question.line)),
 );
 
 /** A question that has nothing in common with any topic. */
-export const unrelated = offTopicWhen((question) => doubtAbout(question) === 'offTopic');
+export const unrelated = offTopicWhen('unknown', (question) => doubtAbout(question) === 'offTopic');

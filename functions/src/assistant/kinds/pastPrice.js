@@ -45,6 +45,15 @@ async function summaryOf(market, candles, period) {
   return `${capitalise(periodName(period))} bitcoin went from ${bold(open)} to ${bold(close)}. Its low was ${least} on ${dayName(low.t)}, and its high ${most} on ${dayName(high.t)}.`;
 }
 
+async function extremeText(market, candles, period, side) {
+  const [byTrade, byClose] = [extremeOf(candles, side), extremeOf(candles, side, 'c')];
+  const [noun, adjective] = side === 'h' ? ['high', 'highest'] : ['low', 'lowest'];
+  return sentences(
+    `The ${noun} ${periodName(period)} was ${bold(market.money(await priceOf(market, byTrade, side)))}, reached during ${dayName(byTrade.t)}.`,
+    `The ${adjective} daily close was ${market.money(await priceOf(market, byClose))}, on ${dayName(byClose.t)}.`,
+  );
+}
+
 export const pastPrice = {
   content,
   takesListedQuestions: true,
@@ -79,7 +88,7 @@ export const pastPrice = {
     const candle = extreme ? extremeOf(candles, extreme) : candles.at(-1);
     const then = await priceOf(market, candle, extreme);
     const answer = extreme
-      ? `The ${extreme === 'h' ? 'high' : 'low'} ${periodName(period)} was ${bold(market.money(then))}, reached during ${dayName(candle.t)}. That day closed at ${market.money(await priceOf(market, candle))}.`
+      ? await extremeText(market, candles, period, extreme)
       : await summaryOf(market, candles, period);
 
     return {

@@ -64,7 +64,8 @@ export const profit = {
 
     return {
       lead: sentences(
-        buys.length > 1 && `The average cost is ${bold(money(entry))} a coin.`,
+        (buys.length > 1 || fee > 0) &&
+          `The average cost, and so the break-even price, is ${bold(money(entry))} a coin.`,
         hasSize
           ? `${at}, that is ${bold(outcomeOf(market, cost, value))}. The ${format.btc(btcToSats(btc))} ${isShort ? 'sold for' : 'cost'} ${money(cost)}${fee ? ' with the fee' : ''}, and is worth ${money(btc * price)}.`
           : `${at}, ${isShort ? 'a short' : 'an entry'} at ${money(entry)} is ${bold(upOrDown(change))}, or ${money(Math.abs(value - cost))} a coin.`,

@@ -10,7 +10,7 @@ const WELL_MATCHED = 0.8;
 const GENERAL_TOPIC = 'spotting-scams';
 
 function detailsOf(question) {
-  const known = content.caseFor(question);
+  const [known] = content.casesFor(question);
   const nearest = question.matches.find(({ topic }) => topic.scam);
   const topicId = known?.topic ?? nearest?.topic.id ?? GENERAL_TOPIC;
   const answer = directAnswer(findTopic(topicId), question);

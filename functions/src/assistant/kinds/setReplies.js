@@ -8,7 +8,7 @@ function setReplyKind(name) {
     content,
 
     read(question) {
-      const found = content.caseFor(question);
+      const [found] = content.casesFor(question);
       return found && { say: found.say, topicId: found.topic };
     },
 

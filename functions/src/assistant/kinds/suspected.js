@@ -51,7 +51,8 @@ export function cautionFor(question, took, safetyKinds) {
   // Sums are full of words such as "bought" and "profit", which hint at nothing there.
   const isSuspect = (kind) =>
     took.needsWholeMessage && took.hasVariations
-      ? likelihoodOf(kind, question) >= LIKELIHOOD.high
+      ? likelihoodOf(kind, question) >= LIKELIHOOD.high ||
+        (says(question, 'whatToDo') && isPossible(kind, question))
       : isPossible(kind, question);
   return others.find((kind) => !isRuledOut(kind, question) && isSuspect(kind))?.content;
 }

@@ -6,10 +6,11 @@ import { directAnswer, missingDetail, nearAnswer, withoutVerdict } from '../sear
 import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
 import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
-import { figureHintedBy } from './figureChoice.js';
+import { figuresHintedBy } from './figureChoice.js';
 
 const content = kindContent('topic');
 const OFFERED_TOPICS = 3;
+const MOST_FIGURES = 2;
 /** The share of the best topic's score that another needs to be mentioned. */
 const RIVAL = { withABetterAnswer: 0.7, inDoubt: 0.75, otherwise: 0.88 };
 
@@ -33,6 +34,20 @@ function runnerUp({ question, doubt, answer }) {
       (one) => directAnswer(one.topic, question)?.fit > (answer?.fit ?? 0),
     ) ?? within(doubt ? RIVAL.inDoubt : RIVAL.otherwise)[0];
   return other && `See also ${lineOn(other.topic, question)}`;
+}
+
+/** The topic's own live figure, and any other that the question may be after. */
+async function liveFigures({ question, topicId, doubt }, desk) {
+  const hinted = figuresHintedBy(question, doubt);
+  const ids = [...new Set([findTopic(topicId).figure, ...hinted])]
+    .filter(Boolean)
+    .slice(0, MOST_FIGURES);
+  const figures = await Promise.all(ids.map((id) => unlessMissing(readFigure(id, desk, question))));
+  return {
+    text: paragraphs(...figures.map((figure) => figure?.text)),
+    cards: figures.map((figure) => figure?.card),
+    wasAskedFor: hinted.length > 0,
+  };
 }
 
 function caveatFor(question) {
@@ -75,17 +90,16 @@ export const topic = {
 
     const found = findTopic(topicId);
     const direct = answer && wordedFor(question, answer);
-    const detail = missingDetail(found, question, sentences(direct, found.passages[level]));
     const near = nearAnswer(found, question, answer);
-    const figureId = figureHintedBy(question) ?? found.figure;
-    const figure = figureId && (await unlessMissing(readFigure(figureId, desk, question)));
+    const missing = missingDetail(found, question, sentences(direct, found.passages[level]));
+    const [detail, spare] = new Set((direct ? [missing, near] : [near, missing]).filter(Boolean));
+    const { text, cards, wasAskedFor } = await liveFigures(reading, desk);
     return {
       lead: sentences(caveat && content.wording(caveat, level), direct),
       body: found.passages[level],
-      detail,
-      aside: runnerUp(reading) ?? (near === detail ? undefined : near),
-      closing: figure?.text,
-      cards: [figure?.card],
+      ...(wasAskedFor ? { detail: text, closing: detail } : { detail, closing: text }),
+      aside: runnerUp(reading) ?? spare,
+      cards,
     };
   },
 };

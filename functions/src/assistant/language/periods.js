@@ -1,6 +1,7 @@
 import { tz } from '@date-fns/tz';
 import { shiftDate, utcDate } from '@satlight/core/time';
 import { casual } from 'chrono-node/en';
+import { addYears } from 'date-fns/addYears';
 import { sub } from 'date-fns/sub';
 
 import { lineOf, phraseSet } from './cues.js';
@@ -18,6 +19,11 @@ const YEAR = /(?<![$€£¥₹] |[\d.])\b20(?:09|[1-4]\d)\b(?!\.)/g;
 
 const wholeYear = (year) => ({ size: 'year', from: `${year}-01-01`, to: `${year}-12-31` });
 export const oneDay = (date) => ({ size: 'day', from: date, to: date });
+
+export function yearAfter({ size, from, to }) {
+  const later = (date) => utcDate(addYears(Date.parse(date), 1, { in: tz('UTC') }).getTime());
+  return { size, from: later(from), to: later(to) };
+}
 
 function trailing(count, unit, today) {
   const duration = unit === 'decade' ? { years: 10 } : { [SPAN_UNITS[unit[0]]]: count };

@@ -2,7 +2,7 @@ import { daysBetween } from '@satlight/core/time';
 
 import { amountsIn } from './amounts.js';
 import { lineOf, phraseSet } from './cues.js';
-import { landmarkIn, periodsIn } from './periods.js';
+import { landmarkIn, periodsIn, yearAfter } from './periods.js';
 import { namedIn, quantities } from './quantities.js';
 import { isJargon, mendSpelling } from './spelling.js';
 import { phrasingOf, subjectOf, termsOfStems, wordsOf } from './words.js';
@@ -20,9 +20,11 @@ function currencyIn(line, ownCurrency) {
 function periodsMeant(periods, line, threadPeriod) {
   if (threadPeriod && periods.length === 0 && phraseSet('atThatTime').test(line))
     return [threadPeriod];
+  if (threadPeriod && phraseSet('aYearLater').test(line)) return [yearAfter(threadPeriod)];
   // "The 2020 halving" is a day, although it names a year.
   const landmark = periods[0]?.size !== 'day' && landmarkIn(line);
-  return landmark ? [landmark] : periods;
+  const agrees = landmark && !(periods[0]?.from > landmark.from || periods[0]?.to < landmark.from);
+  return agrees ? [landmark] : periods;
 }
 
 /** Everything that can be read from a question's own words. `threadPeriod` is what "then" means. */

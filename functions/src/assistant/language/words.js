@@ -6,7 +6,8 @@ import { oncePerKey } from '../../cache/derive.js';
 import { assistantContent } from './content.js';
 import { phraseReplacer } from './phraseReplacer.js';
 
-const TOKEN = /\p{L}[\p{L}\d]*|(?:\d+|(?<![\w.])\.\d+)(?:[.,]\d+|(?:[/-]\d+){2})*|[%&@$€£¥₹₿]/gu;
+const TOKEN =
+  /(?:ema|sma|rsi|bip)(?=\d)|\p{L}[\p{L}\d]*|(?:\d+|(?<![\w.])\.\d+)(?:[.,]\d+|(?:[/-]\d+){2})*|[%&@$€£¥₹₿]/gu;
 const MAGNITUDES = {
   hundred: 1e2,
   k: 1e3,

@@ -18,16 +18,14 @@ const certaintyOf = ({ closeness, wording, focus, coverage, naming }) =>
 export const isATopicsOwn = ({ matches: [best] }) => best?.wording >= OWN_WORDING;
 
 function isAboutBitcoin(question) {
-  const {
-    matches: [best],
-    referent,
-    likely,
-    hasJargon,
-  } = question;
-  if (referent || best.naming === 1) return true;
-  const usesOurWords =
-    says(question, 'onSubject') || best.naming > 0 || (hasJargon && best.coverage === 1);
-  return usesOurWords && likely.offTopic < SEEMS_ELSEWHERE_FROM;
+  const { matches, referent, likely, named, hasJargon } = question;
+  const { topic, naming, coverage } = matches[0];
+  const isCovered = coverage > MOSTLY_COVERED;
+  if (referent || says(question, 'onlyOurs') || (named.includes(topic) && isCovered)) return true;
+  if (likely.offTopic >= SEEMS_ELSEWHERE_FROM) return false;
+  return isCovered
+    ? says(question, 'onSubject') || hasJargon
+    : naming > 0 && says(question, 'moneyTalk');
 }
 
 function doubtOnSubject({ matches: [best, next], named, referent }) {
@@ -46,7 +44,7 @@ function doubtOtherwise(question) {
   if (certaintyOf(best) >= SUBJECT_UNCLEAR.sure && !seemsElsewhere) return undefined;
   if (certaintyOf(best) >= SUBJECT_UNCLEAR.near || (best.coverage === 1 && !seemsElsewhere))
     return 'guess';
-  return seemsElsewhere || (best.coverage <= MOSTLY_COVERED && !says(question, 'moneyTalk'))
+  return best.coverage <= MOSTLY_COVERED && (seemsElsewhere || !says(question, 'moneyTalk'))
     ? 'offTopic'
     : 'unsure';
 }

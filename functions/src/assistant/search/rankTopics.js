@@ -46,7 +46,7 @@ function scorerFor({ terms, wording }) {
 
 function kinship(a, b) {
   if (a === b) return 1;
-  return a.related.includes(b.id) || b.related.includes(a.id) ? 0.6 : 0;
+  return a.related.includes(b.id) || b.related.includes(a.id) ? 0.7 : 0;
 }
 
 export const isWordForWord = (match) => match?.wording > 0.999;
