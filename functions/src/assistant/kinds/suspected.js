@@ -1,3 +1,4 @@
+import { says } from '../language/cues.js';
 import { doubtAbout, isATopicsOwn, likeliestBesideTopics } from '../search/doubt.js';
 import { isWordForWord } from '../search/rankTopics.js';
 
