@@ -34,7 +34,7 @@ const project = ({ watchPlugins, ...preset }) => ({
     ...preset.transformIgnorePatterns.slice(1),
   ],
   moduleNameMapper: {
-    '\\.css$': '<rootDir>/test/components/support/noStyles.js',
+    '\\.css$': '<rootDir>/test/components/support/phoneStyles.js',
     ...preset.moduleNameMapper,
     '^@/(.*)$': '<rootDir>/src/$1',
     '^zod$': '<rootDir>/node_modules/zod',
@@ -42,4 +42,8 @@ const project = ({ watchPlugins, ...preset }) => ({
   setupFilesAfterEnv: ['<rootDir>/test/components/support/nativeModules.js'],
 });
 
-export default { projects: [ios, android].map(project), testTimeout: 120_000 };
+export default {
+  projects: [ios, android].map(project),
+  globalSetup: '<rootDir>/test/components/support/compileStyles.cjs',
+  testTimeout: 120_000,
+};

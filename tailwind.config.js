@@ -10,8 +10,9 @@ export default {
   content: ['./app/**/*.jsx', './src/components/**/*.{js,jsx}'],
   presets: [nativewind],
   darkMode: 'class',
-  // Each weight is its own font file, so `font-bold` names a family.
-  corePlugins: { fontWeight: false },
+  // Each weight is its own font file, so `font-bold` names a family. Text's `figure` prop
+  // stands in for `tabular-nums`, which NativeWind drops on a phone.
+  corePlugins: { fontWeight: false, fontVariantNumeric: false },
   theme: {
     colors: {
       transparent: 'transparent',
@@ -22,7 +23,8 @@ export default {
     extend: { borderRadius: mapValues(radii, px), maxWidth: { reading: px(layout.readingWidth) } },
   },
   plugins: [
+    // NativeWind compiles the `scale()` shorthand to a prop that a phone's views cannot read.
     ({ addUtilities }) =>
-      addUtilities({ '.pressed': { opacity: '0.85', transform: 'scale(0.98)' } }),
+      addUtilities({ '.pressed': { opacity: '0.85', transform: 'scaleX(0.98) scaleY(0.98)' } }),
   ],
 };

@@ -19,6 +19,8 @@ async function speak(text, onEnd) {
   lines.forEach((line, index) =>
     Speech.speak(line, {
       language: 'en',
+      // The app's own session is muted by an iPhone's silent switch.
+      useApplicationAudioSession: false,
       onError: finish,
       onDone: index === lines.length - 1 ? finish : undefined,
     }),

@@ -11,6 +11,7 @@ import { CurrencySheet } from '@/components/preferences/CurrencySheet';
 import { LevelChoices } from '@/components/preferences/LevelChoices';
 import { Screen } from '@/components/shell';
 import { Button, Chip, ChipRow, Logo, SectionTitle, Text, Touchable } from '@/components/ui';
+import { usePageTitle } from '@/hooks/usePageTitle';
 import { useSettings } from '@/hooks/useSettings';
 
 function CurrencyChips({ value, onChange }) {
@@ -59,6 +60,7 @@ function SignInLink({ signedIn }) {
 }
 
 export function Onboarding() {
+  usePageTitle('Welcome');
   const settings = useSettings();
   const [level, setLevel] = useState(settings.level);
   const [currency, setCurrency] = useState(deviceCurrency);

@@ -6,7 +6,7 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -29,8 +29,16 @@ function SystemBars() {
 }
 
 function ChosenTheme({ children }) {
+  const { theme } = useSettings();
+
+  // The system draws the calendar, the share sheet and Android's buttons, in the scheme set here.
+  useEffect(() => {
+    if (Platform.OS !== 'web')
+      Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
+  }, [theme]);
+
   return (
-    <ThemeScope scheme={useSettings().theme}>
+    <ThemeScope scheme={theme}>
       <SystemBars />
       {children}
     </ThemeScope>

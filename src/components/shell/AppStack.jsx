@@ -20,7 +20,12 @@ export function AppStack() {
 
   return (
     <Stack
-      screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      screenOptions={{
+        headerShown: false,
+        // From iOS 26 a swipe anywhere goes back, which would take over a drag along a chart.
+        fullScreenGestureEnabled: false,
+        contentStyle: { backgroundColor: colors.background },
+      }}
       screenLayout={({ route, children }) => <RouteGuard name={route.name}>{children}</RouteGuard>}
     />
   );

@@ -17,7 +17,8 @@ import {
 import { useSettings } from '@/hooks/useSettings';
 import { useTier } from '@/hooks/useTier';
 
-const PANEL = { flex: 1, width: '80%', maxWidth: 320 };
+const WIDTH = 320;
+const PANEL = { flex: 1, width: '80%' };
 
 const LINKS = [
   { href: '/news', icon: 'newspaper', title: 'News', detail: 'ETFs, law, institutions' },
@@ -32,6 +33,8 @@ const PLANS = {
 
 export function Drawer({ onClose }) {
   const insets = useSafeAreaInsets();
+  // On its side, a phone has its notch here.
+  const paddingLeft = insets.left + 20;
   const { level } = useSettings();
   const { name: planName, ...plan } = PLANS[useTier().tier];
   const links = [...LINKS, { href: '/paywall', icon: 'diamond', tone: 'gold', ...plan }];
@@ -43,9 +46,12 @@ export function Drawer({ onClose }) {
 
   return (
     <Overlay label="Menu" onClose={onClose}>
-      <Appear fromX={-120} fromY={0} style={PANEL}>
+      <Appear fromX={-120} fromY={0} style={{ ...PANEL, maxWidth: WIDTH + insets.left }}>
         <View className="flex-1 overflow-hidden rounded-r-sheet bg-background">
-          <View className="bg-featureInk pb-6 pl-5 pr-2" style={{ paddingTop: insets.top + 24 }}>
+          <View
+            className="bg-featureInk pb-6 pr-2"
+            style={{ paddingLeft, paddingTop: insets.top + 24 }}
+          >
             <GradientFill name="feature" />
             <View className="mb-3 flex-row justify-between">
               <Logo size={56} />
@@ -64,7 +70,7 @@ export function Drawer({ onClose }) {
               {LEVEL_DETAILS[level].title} · {planName}
             </Text>
           </View>
-          <ScrollView contentContainerClassName="px-5 py-2">
+          <ScrollView contentContainerClassName="py-2 pr-5" contentContainerStyle={{ paddingLeft }}>
             <RowGroup bare>
               {links.map(({ href, ...row }) => (
                 <Row key={href} {...row} onPress={() => open(href)} />
@@ -72,8 +78,8 @@ export function Drawer({ onClose }) {
             </RowGroup>
           </ScrollView>
           <View
-            className="flex-row items-center gap-2 px-5"
-            style={{ paddingBottom: insets.bottom + 24 }}
+            className="flex-row items-center gap-2 pr-5"
+            style={{ paddingLeft, paddingBottom: insets.bottom + 24 }}
           >
             <Icon name="lock-closed" size={14} tone="soft" />
             <Text variant="caption" className="flex-1">

@@ -2,6 +2,8 @@ import { useContext, useState } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { useBackButton } from '@/hooks/useBackButton';
+import { usePageTitle } from '@/hooks/usePageTitle';
 import { IS_DEMO } from '@/hooks/useStatus';
 import { goBack } from '@/utils/navigation';
 
@@ -33,19 +35,23 @@ export function DemoPill() {
 /**
  * A tab's header opens the menu and any other goes back, to `backTo` after a deep link.
  * `market` says that the screen shows market figures, `middle` replaces the title, and the
- * children are at most two actions.
+ * children are at most two actions. `onLeave` replaces going back, for Android's button too.
+ * `pageTitle` names a browser's tab.
  */
 export function Header({
   title,
+  pageTitle = title,
   subtitle,
   onTitlePress,
   middle,
   leading,
   backTo,
-  onLeave = () => goBack(backTo),
+  onLeave,
   market,
   children,
 }) {
+  usePageTitle(pageTitle);
+  useBackButton(onLeave);
   const inTabs = useContext(InTabsContext);
   const Leading = LEADING[leading ?? (inTabs ? 'menu' : 'back')];
   const heading = title && (
@@ -61,7 +67,7 @@ export function Header({
 
   return (
     <View className="min-h-12 flex-row items-center gap-2">
-      <Leading onPress={onLeave} />
+      <Leading onPress={onLeave ?? (() => goBack(backTo))} />
       <View className={leading === 'none' ? 'flex-1' : 'ml-1 flex-1'}>
         {middle}
         {onTitlePress ? (

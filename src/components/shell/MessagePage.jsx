@@ -1,4 +1,5 @@
 import { ScrollView } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmptyState } from '@/components/ui';
 
@@ -6,9 +7,10 @@ import { Backdrop } from './Backdrop';
 
 /** A whole page that says one thing. It needs neither the store nor the router. */
 export function MessagePage(props) {
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Backdrop>
-      <ScrollView contentContainerClassName="grow">
+      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: top, paddingBottom: bottom }}>
         <EmptyState {...props} />
       </ScrollView>
     </Backdrop>

@@ -1,9 +1,11 @@
 import { Button } from '@/components/ui';
+import { usePageTitle } from '@/hooks/usePageTitle';
 import { openTab } from '@/utils/navigation';
 
 import { MessagePage } from './MessagePage';
 
 export function NotFound() {
+  usePageTitle('Not found');
   return (
     <MessagePage
       icon="planet"

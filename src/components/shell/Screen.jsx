@@ -1,9 +1,10 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
-import { FlatList, RefreshControl, ScrollView, View } from 'react-native';
+import { FlatList, RefreshControl, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { ScrollArea } from '@/components/ui';
 import { layout } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -80,7 +81,13 @@ function ScrollingScreen({
         }}
         refreshControl={
           onRefresh && (
-            <RefreshControl refreshing={refreshing} onRefresh={refresh} tintColor={colors.brand} />
+            <RefreshControl
+              refreshing={refreshing}
+              onRefresh={refresh}
+              tintColor={colors.brand}
+              colors={[colors.brand]}
+              progressBackgroundColor={colors.card}
+            />
           )
         }
         {...props}
@@ -90,7 +97,7 @@ function ScrollingScreen({
 }
 
 /** A page of cards that scrolls. Other props go to its ScrollView. */
-export const Screen = (props) => <ScrollingScreen as={ScrollView} gap={layout.gap} {...props} />;
+export const Screen = (props) => <ScrollingScreen as={ScrollArea} gap={layout.gap} {...props} />;
 
 /** A page that is one long list. Other props go to its FlatList. */
 export const ListScreen = (props) => <ScrollingScreen as={FlatList} {...props} />;

@@ -4,11 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { GradientFill, Icon, Text, Touchable, useEased } from '@/components/ui';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { layout, motion } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { haptics } from '@/utils/haptics';
 
-import { TABS, useBottomMargin, useKeyboardOpen } from './tabs';
+import { TABS, useBottomMargin } from './tabs';
 
 const ICON_WIDTH = 40;
 const LABEL_WIDTH = 74;
@@ -58,7 +59,7 @@ function Tab({ title, icon, active, onPress }) {
 export function TabBar({ state, navigation }) {
   const { scheme, shadows } = useTheme();
   const bottom = useBottomMargin();
-  if (useKeyboardOpen()) return null;
+  if (useKeyboardHeight() > 0) return null;
 
   const open = (name) => {
     haptics.tap();

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { Appear, Button, Text } from '@/components/ui';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { ToastContext } from '@/hooks/useToast';
 import { layout } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -33,7 +34,8 @@ function Toast({ message, action, onDone }) {
 
 export function ToastHost({ children }) {
   const [toast, setToast] = useState(null);
-  const bottom = useBottomMargin() + layout.tabBarHeight + layout.gap;
+  const bottom =
+    Math.max(useBottomMargin(), useKeyboardHeight()) + layout.tabBarHeight + layout.gap;
 
   useEffect(() => {
     if (!toast) return undefined;

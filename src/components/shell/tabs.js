@@ -1,7 +1,8 @@
 import { createContext, useContext } from 'react';
-import { useKeyboardState } from 'react-native-keyboard-controller';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { layout } from '@/theme/tokens';
 
 export const TABS = [
@@ -14,15 +15,17 @@ export const TABS = [
 
 export const InTabsContext = createContext(false);
 
-export const useKeyboardOpen = () => useKeyboardState((keyboard) => keyboard.isVisible);
+// An iPhone's inset has room above the home bar. Android's ends at the edge of its buttons.
+const ABOVE_SYSTEM_BAR = Platform.OS === 'android' ? 8 : 0;
 
 /** The distance from the screen's bottom edge to the lowest control. */
-export const useBottomMargin = () => Math.max(useSafeAreaInsets().bottom, layout.margin);
+export const useBottomMargin = () =>
+  Math.max(useSafeAreaInsets().bottom + ABOVE_SYSTEM_BAR, layout.margin);
 
 /** The room to leave under content, so that it clears the tab bar and the home bar. */
 export function useBottomClearance() {
   const inTabs = useContext(InTabsContext);
   const margin = useBottomMargin();
-  if (useKeyboardOpen()) return layout.gap;
+  if (useKeyboardHeight() > 0) return layout.gap;
   return inTabs ? margin + layout.tabBarHeight + layout.gap : margin;
 }

@@ -21,7 +21,7 @@ export function Segmented({ label, options, value, onChange, className }) {
             label={option.label}
             aria-checked={selected}
             disabled={option.disabled}
-            className="min-h-11 shrink grow basis-auto py-1"
+            className="min-h-11 shrink grow py-1"
             onPress={() => onChange(option.value)}
           >
             <View

@@ -1,12 +1,15 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+
 import { Appear } from './Appear';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 90;
@@ -15,6 +18,8 @@ const PANEL = { width: '100%', maxWidth: 560, flexShrink: 1 };
 
 function Panel({ title, tall, top, footer, scrollKey, onClose, children }) {
   const insets = useSafeAreaInsets();
+  // The keyboard covers the home bar, and leaves a small phone no room to spare.
+  const [above, below] = useKeyboardHeight() > 0 ? [8, 0] : [48, insets.bottom];
   const dragged = useSharedValue(0);
   const follow = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));
   const drag = Gesture.Pan()
@@ -27,11 +32,11 @@ function Panel({ title, tall, top, footer, scrollKey, onClose, children }) {
   const size = { ...PANEL, flexGrow: tall ? 1 : 0 };
 
   return (
-    <Appear fromY={80} style={{ ...size, marginTop: insets.top + 48 }}>
+    <Appear fromY={80} style={{ ...size, marginTop: insets.top + above }}>
       <Animated.View style={[size, follow]}>
         <View
           className="shrink grow rounded-t-sheet border border-b-0 border-line bg-background"
-          style={{ paddingBottom: insets.bottom }}
+          style={{ paddingBottom: below }}
         >
           <GestureDetector gesture={drag}>
             <View collapsable={false} className="pl-4 pr-2 pt-2">
@@ -45,14 +50,14 @@ function Panel({ title, tall, top, footer, scrollKey, onClose, children }) {
             </View>
           </GestureDetector>
           {top && <View className="px-4 pb-2">{top}</View>}
-          <ScrollView
+          <ScrollArea
             key={scrollKey}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerClassName="gap-3 px-4 pb-4 pt-1"
           >
             {children}
-          </ScrollView>
+          </ScrollArea>
           {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
         </View>
       </Animated.View>

@@ -17,6 +17,7 @@ export { Overlay } from './Overlay';
 export { ProgressBar, ProgressRing } from './Progress';
 export { AsOf, Resource, RetryCard } from './Resource';
 export { Divider, Row, RowGroup } from './Row';
+export { ScrollArea } from './ScrollArea';
 export { SectionTitle } from './SectionTitle';
 export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';

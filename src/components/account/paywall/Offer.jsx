@@ -43,7 +43,7 @@ export function Offer({ reason, purchase }) {
   return (
     <Screen
       header={
-        <Header leading="close">
+        <Header leading="close" pageTitle="Premium">
           {purchase.restore && (
             <Button
               title="Restore purchases"

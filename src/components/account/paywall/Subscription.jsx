@@ -11,7 +11,7 @@ export function Subscription({ expiresAt, manage, notice }) {
   const paidUntil = expiresAt ? `, and paid up to ${format.date(expiresAt)}` : '';
 
   return (
-    <Screen header={<Header leading="close" />}>
+    <Screen header={<Header leading="close" pageTitle="Premium" />}>
       <PremiumCard message={`Your subscription is active${paidUntil}.`} />
       <TierTable />
       <RowGroup>

@@ -1,0 +1,2 @@
+/** A phone has no tab or window to name. */
+export const usePageTitle = () => {};
