@@ -47,6 +47,15 @@ test('the news from the feeds', async (t) => {
     await page.getByRole('button', { name: 'Retry' }).click();
     await row.waitFor();
   });
+
+  await t.test('asking about a story sends its id, and none of its words', async () => {
+    const asked = page.waitForRequest((request) => request.url().endsWith('/api/assistant'));
+    await row.locator('..').getByRole('button', { name: 'Ask about this story' }).click();
+    const { messages, context } = (await asked).postDataJSON();
+    assert.deepEqual(context.about, { kind: 'story', id: story.id });
+    assert.equal(messages.at(-1).text, 'Explain this headline');
+    await page.getByRole('article').getByRole('link', { name: story.title }).waitFor();
+  });
 });
 
 test('a long list of stories', async (t) => {

@@ -7,13 +7,14 @@ import { StoryRow } from './StoryRow';
 
 const BORDERLESS = { borderWidth: 0 };
 
-export function AskAboutStory({ story: { id, title }, ...control }) {
+/** The headline stays out of the question, where a model would take its words as the user's. */
+export function AskAboutStory({ story: { id }, ...control }) {
   return (
     <AskAbout
       variant="icon"
       title="Ask about this story"
       about={{ kind: 'story', id }}
-      question={`Explain this headline: ${title}`}
+      question="Explain this headline"
       {...control}
     />
   );

@@ -46,9 +46,11 @@ export function HistoryChart({ history }) {
       >
         {({ x, y }) =>
           history.length <= MOST_DOTS &&
-          history.map((balance) => (
-            <DotMark key={balance.date} x={x(dayOf(balance))} y={y(balance.btc)} />
-          ))
+          history
+            .slice(1)
+            .map((balance) => (
+              <DotMark key={balance.date} x={x(dayOf(balance))} y={y(balance.btc)} />
+            ))
         }
       </LineChart>
       <Text variant="caption">

@@ -43,7 +43,7 @@ export function HolderScreen({ id }) {
         <AskAbout
           variant="icon"
           about={{ kind: 'holder', id }}
-          question={`Tell me about the bitcoin held by ${holder.name}`}
+          question={`${holder.name}: how much bitcoin does it hold?`}
         />
       )}
     </Header>
