@@ -32,7 +32,14 @@ export function QuestionScreen({ quiz, eyebrow, backTo }) {
 
   return (
     <FixedScreen
-      header={<Header leading="close" backTo={backTo} middle={<QuizSteps quiz={quiz} />} />}
+      header={
+        <Header
+          pageTitle="Quiz"
+          leading="close"
+          backTo={backTo}
+          middle={<QuizSteps quiz={quiz} />}
+        />
+      }
     >
       <View key={index} className="w-full max-w-reading flex-1 self-center">
         <ScrollView ref={scroller} tabIndex={0} onLayout={showOptions}>

@@ -28,6 +28,7 @@ export function SearchScreen() {
       <ListScreen
         header={
           <Header
+            pageTitle="Search"
             backTo="/learn"
             middle={
               <SearchField
