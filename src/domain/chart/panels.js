@@ -1,4 +1,4 @@
-import { clamp } from './view.js';
+import { clamp } from '../clamp.js';
 
 /** Stacks the price and the named indicator panels in `height`, each as `{ top, bottom }`. */
 export function stackPanels(height, names) {
