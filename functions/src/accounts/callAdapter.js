@@ -1,8 +1,8 @@
 import * as logger from 'firebase-functions/logger';
-import { setTimeout } from 'node:timers/promises';
 
 import { adapters } from '../adapters.js';
 import { ApiError } from '../http/errors.js';
+import { withDeadline } from '../withDeadline.js';
 
 // The app gives up after 10 seconds, and should hear the reason before then.
 const DEADLINE_MS = 7000;
@@ -22,11 +22,6 @@ const WORDING = {
   },
 };
 
-async function deadline() {
-  await setTimeout(DEADLINE_MS, null, { ref: false });
-  throw new Error(`No answer in ${DEADLINE_MS} ms`);
-}
-
 export function requireAdapter(role) {
   if (!adapters[role]) throw new ApiError(503, 'unavailable', WORDING[role].absent);
 }
@@ -35,7 +30,7 @@ export function requireAdapter(role) {
 export async function callAdapter(role, call) {
   requireAdapter(role);
   try {
-    return await Promise.race([call(adapters[role]), deadline()]);
+    return await withDeadline(call(adapters[role]), DEADLINE_MS);
   } catch (error) {
     logger.warn('Adapter failed', { role, stack: error.stack });
     throw new ApiError(503, 'adapter_failed', WORDING[role].failed);

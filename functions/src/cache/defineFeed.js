@@ -4,11 +4,12 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { now } from '../clock.js';
 import { createAsker } from '../feeds/ask.js';
 import { createFeedStore } from './feedStore.js';
-import { isTrusted, memoryEntry, trust } from './memory.js';
+import { currentEntry, limitWait, trust } from './memory.js';
 import { fromPages } from './pages.js';
 import { trackSources } from './sourceHealth.js';
 
 const LEASE_POLL_MS = 200;
+// How long a request waits for a refresh. The app gives up after 10 seconds.
 const LONGEST_WAIT_MS = 8500;
 
 /**
@@ -33,8 +34,7 @@ export function defineFeed({ key, periodMs, pageOf, refresh }) {
   /** Catches up with Firestore, once for all who ask together. True for the one that must refresh. */
   function catchUp(entry) {
     if (entry.opening) return entry.opening.then(() => false);
-    entry.opening = store
-      .open(entry.record?.pages)
+    entry.opening = limitWait(entry, store.open(entry.record?.pages))
       .then(({ won, record }) => {
         remember(entry, record);
         return won;
@@ -59,18 +59,12 @@ export function defineFeed({ key, periodMs, pageOf, refresh }) {
   }
 
   async function update(entry) {
-    try {
-      if (await catchUp(entry)) await renew(entry);
-    } catch (error) {
-      if (!entry.saved) throw error;
-      logger.error('Feed served from memory alone', { feed: key, reason: error.message });
-    }
+    if (await catchUp(entry)) await limitWait(entry, renew(entry), LONGEST_WAIT_MS);
   }
 
   return async function read(waitedMs = 0) {
     const time = now();
-    const entry = memoryEntry(key);
-    if (!isTrusted(entry, time)) await update(entry);
+    const entry = await currentEntry(key, update);
     if (entry.saved) return entry.saved;
     if (!entry.record.leased || waitedMs >= LONGEST_WAIT_MS) return null;
     await delay(LEASE_POLL_MS);

@@ -1,7 +1,14 @@
+import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { now } from '../clock.js';
+import { outage } from '../http/errors.js';
 import { defineSettings } from '../settings.js';
+import { withDeadline } from '../withDeadline.js';
+
+const OUTAGE_RETRY_MS = 10_000;
+const READ_WAIT_MS = 4000;
+const WAIT_WITH_NO_COPY_MS = 20_000;
 
 const settings = defineSettings({ FEED_MEMORY_SECONDS: z.coerce.number().min(0).default(60) });
 
@@ -20,3 +27,21 @@ export function trust(entry, dueAt = Infinity) {
 }
 
 export const isTrusted = (entry, time) => time >= entry.trustedFrom && time < entry.trustedUntil;
+
+/** Firestore's client waits minutes for an answer. With a copy to serve, we give it only `ms`. */
+export const limitWait = (entry, work, ms = READ_WAIT_MS) =>
+  withDeadline(work, entry.saved ? ms : WAIT_WITH_NO_COPY_MS);
+
+/** The entry for a key, after `update(entry)` if it is due. If that fails, the last copy stands. */
+export async function currentEntry(key, update) {
+  const entry = memoryEntry(key);
+  if (isTrusted(entry, now())) return entry;
+  try {
+    await update(entry);
+  } catch (error) {
+    logger.error('Memory not brought up to date', { key, stack: error.stack });
+    if (!entry.saved) throw outage();
+    trust(entry, now() + OUTAGE_RETRY_MS);
+  }
+  return entry;
+}

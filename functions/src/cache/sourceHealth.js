@@ -1,11 +1,13 @@
-import { HOUR_MS, isoTime, MINUTE_MS } from '@satlight/core/time';
+import { DAY_MS, HOUR_MS, isoTime, MINUTE_MS } from '@satlight/core/time';
 
 import { now } from '../clock.js';
 import { db } from '../firebase.js';
-import { isTrusted, memoryEntry, trust } from './memory.js';
+import { currentEntry, limitWait, trust } from './memory.js';
 
 const FIRST_REST_MS = MINUTE_MS;
 const LONGEST_REST_MS = HOUR_MS;
+// One wild Retry-After must not switch a source off for good.
+const LONGEST_ASKED_REST_MS = DAY_MS;
 
 // One document for all feeds, because a source that limits one feed's calls limits them all.
 const healthRef = () => db().doc('feedHealth/sources');
@@ -24,8 +26,10 @@ export async function trackSources() {
     },
     limited(id, retryAfterMs) {
       const doubled = rests[id] ? Math.min(rests[id].ms * 2, LONGEST_REST_MS) : 0;
-      const ms = retryAfterMs > 0 ? retryAfterMs : Math.max(doubled, FIRST_REST_MS);
-      note('rests', id, { until: now() + ms, ms });
+      const asked = Math.min(retryAfterMs, LONGEST_ASKED_REST_MS);
+      const ms = asked > 0 ? asked : Math.max(doubled, FIRST_REST_MS);
+      rests[id] = { until: now() + ms, ms };
+      note('rests', id, rests[id]);
     },
     save(batch) {
       if (Object.keys(changes).length > 0) batch.set(healthRef(), changes, { merge: true });
@@ -33,14 +37,11 @@ export async function trackSources() {
   };
 }
 
-/** `{ lastSuccess, at }`: when each source last gave a good answer, by id, and when that was read. */
-export async function readSourceHealth() {
-  const time = now();
-  const entry = memoryEntry('sourceHealth');
-  if (!isTrusted(entry, time)) {
-    const lastSuccess = (await healthRef().get()).get('lastSuccess') ?? {};
-    entry.saved = { lastSuccess, at: isoTime(time) };
-    trust(entry);
-  }
-  return entry.saved;
+async function loadHealth(entry) {
+  const saved = await limitWait(entry, healthRef().get());
+  entry.saved = { lastSuccess: saved.get('lastSuccess') ?? {}, at: isoTime(now()) };
+  trust(entry);
 }
+
+/** `{ lastSuccess, at }`: when each source last gave a good answer, by id, and when that was read. */
+export const readSourceHealth = async () => (await currentEntry('sourceHealth', loadHealth)).saved;
