@@ -22,11 +22,12 @@ export function createFeedCache({ memorySeconds = 0, ...location }) {
     /** Makes every feed due for a refresh and ends any rest. The last good values stay. */
     async expire() {
       await changeAll('feedHealth', (ref) => ref.update({ rests: {} }));
+      await deleteAll('feedTurns');
       await changeAll('feeds', (ref) => ref.update({ refreshAt: 0 }));
       await outlastMemory();
     },
     async forget() {
-      await Promise.all(['feeds', 'feedHealth'].map(deleteAll));
+      await Promise.all(['feeds', 'feedHealth', 'feedTurns'].map(deleteAll));
       await outlastMemory();
     },
     async refreshQuote() {

@@ -7,6 +7,10 @@ export const BEHAVIOURS = {
   fail: (res) => errorPage(res, 503, 'Service Unavailable'),
   limit: (res) => errorPage(res, 429, 'Too Many Requests'),
   broken: (res) => res.type('json').send('{"data":{"last":"70'),
+  cut(res, next) {
+    res.end = (body) => res.write(body.slice(0, body.length / 2), () => res.destroy());
+    next();
+  },
   hang() {},
 };
 

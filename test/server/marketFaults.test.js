@@ -1,16 +1,29 @@
 import { onChainSchema } from '@satlight/core/schemas/market';
+import { HOUR_MS } from '@satlight/core/time';
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
 import { useBackend } from '../support/backend.js';
 
-const { controls, get } = await useBackend();
+const { controls, db, get } = await useBackend();
 const read = async (path) => (await get(path)).body;
 const callsTo = async (source) => (await controls.requests())[source];
 
 async function leaveOnly(source) {
   await controls.setSource('all', 'fail');
   await controls.setSource(source, 'ok');
+}
+
+const FEED_PATHS = [
+  ...['quote', 'candles', 'sentiment', 'onchain', 'halving', 'news', 'etf', 'rates', 'rates/EUR'],
+  ...['gold', 'sp500', 'oil', 'ether'].map((id) => `assets/${id}`),
+];
+
+// In turn, since a read that finds another one refreshing is given the saved value.
+async function readAll() {
+  const replies = [];
+  for (const path of FEED_PATHS) replies.push(await read(path));
+  return replies;
 }
 
 beforeEach(() => controls.reset());
@@ -33,6 +46,9 @@ test('with Kraken alone, the 24-hour change comes from its candles', async () =>
 test('a broken first source gives way to its fall-back', async () => {
   for (const source of ['mempool', 'frankfurter', 'fred', 'tftc'])
     await controls.setSource(source, 'broken');
+  // Blockchain.com now supplies two of the parts, and wants a pause between them.
+  await read('onchain');
+  await controls.advanceClock('30s');
   assert.ok(
     Object.values(onChainSchema.parse(await read('onchain'))).every((part) => part !== null),
   );
@@ -74,26 +90,29 @@ test("two hanging sources leave the third time to answer within the app's ten se
   assert.equal((await read('assets/bitcoin')).source, 'Kraken');
 });
 
-test('with every source down or broken, saved data is served with its own time', async () => {
-  const paths = [
-    'quote',
-    'candles',
-    'sentiment',
-    'onchain',
-    'halving',
-    'news',
-    'rates',
-    'etf',
-    'assets/oil',
-  ];
-  const readAll = () => Promise.all(paths.map(read));
+test('with every source down, broken or cut off, saved data keeps its time, then recovers', async () => {
   const saved = await readAll();
   assert.ok(saved.every(({ at }) => at));
-  for (const behaviour of ['fail', 'broken']) {
+  for (const behaviour of ['fail', 'broken', 'cut']) {
     await controls.setSource('all', behaviour);
     await controls.advanceClock('2d');
     assert.deepEqual(await readAll(), saved);
   }
+
+  // The control makes every feed due at once. Undoing that leaves the server to its own schedule.
+  const { docs } = await db.collection('feeds').get();
+  await controls.setSource('all', 'ok');
+  await Promise.all(docs.map((feed) => feed.ref.set(feed.data())));
+  await controls.advanceClock('2m');
+  (await readAll()).forEach(({ at }, index) => assert.ok(at > saved[index].at, FEED_PATHS[index]));
+});
+
+test('a fall-back that cannot reach back to the saved candles leaves no gap', async () => {
+  await read('candles?interval=1h');
+  await leaveOnly('kraken');
+  await controls.advanceClock('40d');
+  const { items } = await read('candles?interval=1h');
+  assert.deepEqual([items.length, (items.at(-1).t - items[0].t) / HOUR_MS], [720, 719]);
 });
 
 test('a broken news feed loses no saved story', async () => {

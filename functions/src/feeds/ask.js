@@ -1,11 +1,17 @@
 import * as logger from 'firebase-functions/logger';
 
+import { inTurn } from '../cache/sourceTurns.js';
 import { RateLimitError } from './rateLimitError.js';
 import { createGet } from './request.js';
 import { feedSettings, isEnabled } from './settings.js';
 
 // The app gives up after 10 s, so a source and all its fall-backs must be done before that.
 const FALL_BACKS_MS = 8000;
+
+function countDown(ms) {
+  const deadline = performance.now() + ms;
+  return () => Math.max(0, deadline - performance.now());
+}
 
 /**
  * How a refresh calls sources: by the name of an adapter's method, with that method's arguments
@@ -16,11 +22,13 @@ export function createAsker(health) {
   const usable = (sources) =>
     sources.filter((source) => isEnabled(source) && !health.isResting(source.id));
 
-  async function attempt(source, method, args, shareMs = Infinity) {
-    const limitMs = Math.min(feedSettings().FEED_CALL_SECONDS * 1000, shareMs);
+  async function attempt(source, method, args, shareMs = FALL_BACKS_MS) {
+    const timeLeft = countDown(shareMs);
     try {
-      const get = createGet(source, AbortSignal.timeout(Math.max(0, Math.floor(limitMs))));
-      const value = await source[method](get, ...args);
+      const value = await inTurn(source, timeLeft, () => {
+        const limitMs = Math.min(feedSettings().FEED_CALL_SECONDS * 1000, timeLeft());
+        return source[method](createGet(source, AbortSignal.timeout(Math.floor(limitMs))), ...args);
+      });
       health.succeeded(source.id);
       return { source, value };
     } catch (error) {
@@ -36,10 +44,12 @@ export function createAsker(health) {
 
   /** Tries the sources in turn. Each leaves half of the remaining time to those after it. */
   async function first(sources, method, ...args) {
-    const deadline = performance.now() + FALL_BACKS_MS;
+    const timeLeft = countDown(FALL_BACKS_MS);
     const queue = usable(sources);
     for (const source of queue) {
-      const shareMs = (deadline - performance.now()) / (source === queue.at(-1) ? 1 : 2);
+      // Two versions of an API share an id, and the first may just have been limited.
+      if (health.isResting(source.id)) continue;
+      const shareMs = timeLeft() / (source === queue.at(-1) ? 1 : 2);
       const answer = await attempt(source, method, args, shareMs);
       if (answer) return answer;
     }

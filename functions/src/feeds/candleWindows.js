@@ -11,11 +11,16 @@ export function candleWindows({ interval, from, to }, size) {
   return windows;
 }
 
-/** The candles inside a span, once each and oldest first. Sources send others, and some twice. */
-export function candlesWithin({ from, to }, candles) {
+/**
+ * The candles inside a span, once each and oldest first. Sources send others, and some twice. With
+ * `reach`, a source whose candles stop before that time is turned down.
+ */
+export function candlesWithin({ from, to, reach }, candles) {
   const byTime = new Map(
     candles.filter(({ t }) => t >= from && t <= to).map((one) => [one.t, one]),
   );
-  if (byTime.size === 0) throw new Error('No candles in the span');
-  return [...byTime.values()].sort((a, b) => a.t - b.t);
+  const within = [...byTime.values()].sort((a, b) => a.t - b.t);
+  if (within.length === 0) throw new Error('No candles in the span');
+  if (within.at(-1).t < reach) throw new Error('The candles are stale');
+  return within;
 }

@@ -38,11 +38,21 @@ async function refreshCandles(interval, ask, saved = []) {
   const firstStandIn = kept.findIndex(({ source }) => source !== bitstamp.name);
   const settled = firstStandIn < 0 ? kept : kept.slice(0, firstStandIn);
 
-  // One candle further back, in case the source had not yet counted that one's last trades.
-  const span = { asset: 'bitcoin', interval, from: settled.at(-2)?.t ?? oldest, to: now() };
-  const { source, value } = await ask.first([bitstamp, coinbase, kraken], 'candles', span);
+  const stepMs = INTERVAL_MS[interval];
+  const { source, value } = await ask.first([bitstamp, coinbase, kraken], 'candles', {
+    asset: 'bitcoin',
+    interval,
+    // One candle further back, in case the source had not yet counted that one's last trades.
+    from: settled.at(-2)?.t ?? oldest,
+    to: now(),
+    // The open candle may have no trade yet.
+    reach: candleStart(now(), interval) - stepMs,
+  });
+
+  // A fall-back may not reach back to what is saved, and indicators must not run across a gap.
+  const earlier = kept.filter(({ t }) => t < value[0].t);
   return [
-    ...kept.filter(({ t }) => t < value[0].t),
+    ...(kept.at(-1)?.t + stepMs >= value[0].t ? earlier : []),
     ...value.map((candle) => ({ ...candle, source: source.name })),
     ...kept.filter(({ t }) => t > value.at(-1).t),
   ];

@@ -45,7 +45,7 @@ const toList = derive((archive) => {
   const stories = applyEdits(archive?.value ?? [], readNewsFile());
   const newest = newestFirst(stories);
   const at = archive?.at ?? newest[0]?.publishedAt;
-  const firstPage = oncePerKey((tags, limit) => pageOf({ stories, at }, tags, limit));
+  const firstPage = oncePerKey((tags) => pageOf({ stories, at }, tags, PAGE_STORIES));
   return at && { stories, newest, firstPage, at };
 });
 
@@ -55,7 +55,8 @@ const readList = async () => required(toList(await readArchive()), 'the news');
 export async function getNews({ tags = [], cursor, limit = PAGE_STORIES } = {}) {
   const list = await readList();
   const wanted = NEWS_TAGS.filter((tag) => tags.includes(tag));
-  return cursor ? pageOf(list, wanted, limit, cursor) : list.firstPage(wanted, limit);
+  const isUsual = !cursor && limit === PAGE_STORIES;
+  return isUsual ? list.firstPage(wanted) : pageOf(list, wanted, limit, cursor);
 }
 
 /** The newest stories, whatever is pinned. */

@@ -20,7 +20,7 @@ const readQuote = defineFeed({
   key: 'quote',
   periodMs: 10_000,
   async refresh(ask) {
-    const answers = await ask.all(EXCHANGES, 'ticker');
+    const answers = await ask.all(EXCHANGES, 'ticker', now());
     const tickers = answers.map(({ source, value }) => ({ name: source.name, ...value }));
     if (answers.every(({ source }) => source === kraken))
       tickers[0].dayAgo = await krakenDayAgo(ask);

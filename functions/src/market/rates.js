@@ -1,8 +1,9 @@
 import { HISTORY_START } from '@satlight/core/candles';
-import { HOUR_MS } from '@satlight/core/time';
+import { HOUR_MS, utcDate } from '@satlight/core/time';
 
 import { defineFeed } from '../cache/defineFeed.js';
 import { derive, oncePerKey } from '../cache/derive.js';
+import { now } from '../clock.js';
 import { ecb } from '../feeds/sources/ecb.js';
 import { frankfurter, frankfurterV1 } from '../feeds/sources/frankfurter.js';
 import { notFound } from '../http/errors.js';
@@ -20,7 +21,9 @@ const readRates = defineFeed({
   async refresh(ask) {
     const { date, rates } = (await ask.first(SOURCES, 'rates')).value;
     const listed = Object.entries(rates).filter(([currency]) => CURRENCIES.has(currency));
-    return { date, rates: { ...Object.fromEntries(listed), USD: 1 } };
+    // Some banks publish tomorrow's rate today.
+    const today = utcDate(now());
+    return { date: date < today ? date : today, rates: { ...Object.fromEntries(listed), USD: 1 } };
   },
 });
 

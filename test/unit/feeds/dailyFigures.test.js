@@ -45,6 +45,16 @@ test('rates to another base, or for a currency that is not listed, are refused',
   await assert.rejects(ecb.rateHistory(answering(ECB_FILE), { currency: 'JPY', ...DAYS }), /JPY/);
 });
 
+test("a row for the base itself is never taken as a currency's rate", async () => {
+  const rows = [
+    ['GBP', 0.7],
+    ['USD', 1],
+  ].map(([quote, rate]) => ({ date, base: 'USD', quote, rate }));
+  const historyOf = (currency) => frankfurter.rateHistory(answering(rows), { currency, ...DAYS });
+  assert.deepEqual(await historyOf('GBP'), [{ date, value: 0.7 }]);
+  await assert.rejects(historyOf('JPY'), /JPY/);
+});
+
 test('a metal is asked for as the base', async () => {
   const get = answering([{ date, base: 'XAG', quote: 'USD', rate: 61.25 }]);
   assert.deepEqual(await frankfurter.closes(get, { asset: 'silver', ...DAYS }), [

@@ -13,6 +13,15 @@ const DAY = Date.parse('2026-01-05') / 1000;
 const ONE_DAY = spanOf('1d', '2026-01-05', '2026-01-05T09:00Z');
 const CANDLE = { t: DAY * 1000, o: 20, h: 40, l: 10, c: 30, v: 5 };
 
+const bitstampRow = (time) => ({
+  timestamp: `${time}`,
+  open: '20',
+  high: '40',
+  low: '10',
+  close: '30',
+  volume: '5',
+});
+
 test("each ticker gives its last price and the price 24 hours ago, never the day's open", async () => {
   const bodies = [
     [coinbase, { last: '110', open: '100' }],
@@ -41,14 +50,6 @@ test("Kraken's rate limit is recognised behind its status 200", async () => {
 });
 
 test('three layouts give the same candle, once, and none from outside the span', async () => {
-  const bitstampRow = (time) => ({
-    timestamp: `${time}`,
-    open: '20',
-    high: '40',
-    low: '10',
-    close: '30',
-    volume: '5',
-  });
   const krakenRow = (time) => [time, '20', '40', '10', '30', '25', '5', 9];
   const times = [DAY - 86_400, DAY, DAY];
   const bodies = [
@@ -82,4 +83,32 @@ test("Coinbase's four-hour candles are built from its hours", async () => {
   assert.equal(get.calls[0].granularity, 3600);
   assert.deepEqual(first, { ...CANDLE, h: 43, c: 33, v: 20 });
   assert.equal(open.c, 34);
+});
+
+test('a Bitstamp price over two minutes old is refused', async () => {
+  const get = answering({ last: '110', open_24: '100', timestamp: `${DAY}` });
+  assert.equal((await bitstamp.ticker(get, (DAY + 120) * 1000)).last, 110);
+  await assert.rejects(bitstamp.ticker(get, (DAY + 121) * 1000), /stale/);
+});
+
+test('candles that stop short of the present are refused', async () => {
+  const get = answering({ data: { ohlc: [bitstampRow(DAY)] } });
+  const span = spanOf('1d', '2026-01-05', '2026-01-07T09:00Z');
+  assert.deepEqual(await bitstamp.candles(get, { ...span, reach: span.from }), [CANDLE]);
+  await assert.rejects(
+    bitstamp.candles(get, { ...span, reach: Date.parse('2026-01-06') }),
+    /stale/,
+  );
+});
+
+test('an empty page is a fault, unless it is from before the first trade', async () => {
+  const span = { ...ONE_DAY, from: (DAY - 2000 * 86_400) * 1000 };
+  const withEmptyPage =
+    (page) =>
+    (_path, { end }) =>
+      JSON.stringify({
+        data: { ohlc: end === DAY - page * 1000 * 86_400 ? [] : [bitstampRow(end)] },
+      });
+  assert.equal((await bitstamp.candles(withEmptyPage(2), span)).length, 2);
+  await assert.rejects(bitstamp.candles(withEmptyPage(1), span), /missing/);
 });

@@ -1,4 +1,5 @@
 import { INTERVAL_MS } from '@satlight/core/candles';
+import { isQuoteStale } from '@satlight/core/quote';
 import { z } from 'zod';
 
 import { candlesWithin, candleWindows } from '../candleWindows.js';
@@ -8,9 +9,11 @@ import { nonNegative, positive, readJson, unixTime } from '../parse.js';
 const PAGE_SIZE = 1000;
 const PAIRS = { bitcoin: 'btcusd', ether: 'ethusd' };
 
-const tickerSchema = z
-  .object({ last: positive, open_24: positive })
-  .transform(({ last, open_24 }) => ({ last, dayAgo: open_24 }));
+const tickerSchema = z.object({
+  last: positive,
+  open_24: positive,
+  timestamp: unixTime.optional(),
+});
 
 const candleSchema = z
   .object({
@@ -32,14 +35,26 @@ const candleSchema = z
 
 const pageSchema = z.object({ data: z.object({ ohlc: z.array(candleSchema) }) });
 
+/** Bitstamp is the one exchange that says how old its price is. */
+async function ticker(get, nowMs) {
+  const { last, open_24, timestamp } = readJson(await get('/api/v2/ticker/btcusd/'), tickerSchema);
+  if (isQuoteStale(timestamp, nowMs)) throw new Error('The price is stale');
+  return { last, dayAgo: open_24 };
+}
+
 async function candles(get, span) {
   const step = INTERVAL_MS[span.interval] / 1000;
-  const pages = candleWindows(span, PAGE_SIZE).map(async ({ end, count }) => {
+  const asked = candleWindows(span, PAGE_SIZE).map(async ({ end, count }) => {
     // Bitstamp ignores `start` when it is also given `end`.
     const query = { step, limit: count, end: end / 1000 };
     return readJson(await get(`/api/v2/ohlc/${PAIRS[span.asset]}/`, query), pageSchema).data.ohlc;
   });
-  return candlesWithin(span, (await Promise.all(pages)).flat());
+  const pages = await Promise.all(asked);
+  // Only a page from before the pair was listed can be empty. A hole would never be fetched again.
+  if (pages.some((page, index) => page.length === 0 && pages[index + 1]?.length > 0)) {
+    throw new Error('A page of candles is missing');
+  }
+  return candlesWithin(span, pages.flat());
 }
 
 export const bitstamp = {
@@ -47,7 +62,7 @@ export const bitstamp = {
   name: 'Bitstamp',
   credit: 'Prices and candles from Bitstamp',
   origin: 'https://www.bitstamp.net',
-  ticker: async (get) => readJson(await get('/api/v2/ticker/btcusd/'), tickerSchema),
+  ticker,
   candles,
   closes: closesFromCandles(candles),
 };

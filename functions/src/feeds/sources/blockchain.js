@@ -25,6 +25,7 @@ export const blockchain = {
   name: 'Blockchain.com',
   credit: 'Active addresses and hash rate from Blockchain.com',
   origin: 'https://api.blockchain.info',
+  gapMs: 10_000,
   addresses: (get) => chart(get, 'n-unique-addresses'),
 
   async hashRate(get) {

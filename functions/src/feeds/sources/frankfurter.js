@@ -21,8 +21,12 @@ async function rows(get, query) {
   return readJson(await get('/v2/rates', query), z.array(rowSchema).min(1));
 }
 
-const history = async (get, query) =>
-  (await rows(get, query)).map(({ date, rate }) => ({ date, value: rate }));
+async function history(get, query) {
+  // The base can have rows of its own, at a rate of 1.
+  const quoted = (await rows(get, query)).filter(({ quote }) => quote === query.quotes);
+  if (quoted.length === 0) throw new Error(`No rates for ${query.quotes}`);
+  return quoted.map(({ date, rate }) => ({ date, value: rate }));
+}
 
 export const frankfurter = {
   ...host,

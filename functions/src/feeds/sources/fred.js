@@ -18,6 +18,7 @@ export const fred = {
   origin: 'https://fred.stlouisfed.org',
   // FRED is reported to hang on names that it does not know, so it gets the one that fetch sends.
   userAgent: 'node',
+  gapMs: 0,
 
   async closes(get, { asset, from }) {
     const { id, price } = SERIES[asset];
