@@ -86,6 +86,18 @@ test('a subscription that the store ends early is gone within the hour', async (
   assert.equal(await isPremium(user), false);
 });
 
+test('a refund ends premium within a day for a client that never reads its entitlement', async () => {
+  const user = await subscriber();
+  const { id } = (await request('GET', 'courses')).body.items.find(({ premium }) => premium);
+  const isLocked = async () => (await request('GET', `courses/${id}`, user)).body.locked;
+  await controls.advanceClock('25h');
+  assert.equal(await isLocked(), false);
+
+  await controls.expireSubscription();
+  await controls.advanceClock('25h');
+  assert.equal(await isLocked(), true);
+});
+
 test('an expired receipt ends premium for all its accounts, and takes no other away', async () => {
   const [first, second, granted] = [
     await subscriber(),

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
+import { sendsRef } from '../../functions/src/accounts/documents.js';
 import { auth } from '../../functions/src/firebase.js';
 import { accountsOn, refusalOf } from '../support/accounts.js';
 import { useBackend } from '../support/backend.js';
@@ -100,6 +101,18 @@ test('an address sends twenty codes an hour, whatever else it claims to be', asy
   );
   assert.deepEqual([countOf(replies, '200'), countOf(replies, '429 too_many_codes')], [20, 2]);
   assert.equal((await askForCode(ADA, from('192.0.2.2'))).status, 200);
+});
+
+test('all callers together get 500 text messages a day, and mail goes on', async () => {
+  await controls.setClock('2027-03-03T12:00:00Z');
+  await sendsRef('total sms 2027-03-03').set({ calls: 497 });
+  const text = (n) => askForCode(`+44770090010${n}`, { channel: 'sms', ...from(`192.0.2.${n}`) });
+
+  const replies = await atOnce(5, text);
+  assert.deepEqual([countOf(replies, '200'), countOf(replies, '429 too_many_codes')], [3, 2]);
+  assert.equal((await askForCode(ADA)).status, 200);
+  await controls.advanceClock('12h');
+  assert.equal((await text(9)).status, 200);
 });
 
 test('no reply shows whether an account exists', async () => {

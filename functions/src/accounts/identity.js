@@ -1,5 +1,5 @@
 import { auth } from '../firebase.js';
-import { ApiError } from '../http/errors.js';
+import { ApiError, outage } from '../http/errors.js';
 
 const REFUSED_TOKEN_CODES = [
   'auth/argument-error',
@@ -10,6 +10,9 @@ const REFUSED_TOKEN_CODES = [
   'auth/user-not-found',
 ];
 
+// The SDK gives a failure to fetch Google's signing keys the same code as a forged token.
+const KEYS_UNREACHABLE = /^Error (fetching public keys|while making request)/;
+
 /** The claims of the request's ID token, or null if it has none that holds. */
 export async function claimsOf(req) {
   const token = req.get('Authorization')?.match(/^Bearer (\S+)$/)?.[1];
@@ -18,6 +21,7 @@ export async function claimsOf(req) {
     // Without the revocation check, a deleted user's token would work for another hour.
     return await auth().verifyIdToken(token, true);
   } catch (error) {
+    if (KEYS_UNREACHABLE.test(error.message)) throw outage();
     if (REFUSED_TOKEN_CODES.includes(error.code)) return null;
     throw error;
   }

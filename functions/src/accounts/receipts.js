@@ -6,8 +6,7 @@ import { now } from '../clock.js';
 import { db } from '../firebase.js';
 import { ApiError } from '../http/errors.js';
 import { callAdapter } from './callAdapter.js';
-import { receiptRef, tombstoneRef } from './documents.js';
-import { entitlementRef } from './entitlements.js';
+import { entitlementRef, receiptRef, tombstoneRef } from './documents.js';
 import { sessionEnded } from './identity.js';
 
 const RECHECK_MS = HOUR_MS;
@@ -33,16 +32,17 @@ const record = (ref, { receipt, expiresAt }, newestUid) =>
     const everyUid = [...new Set([newestUid, ...earlierUids])].filter(Boolean);
     if (everyUid.length === 0) return;
 
+    const checkedAt = new Date(now());
     const uids = everyUid.slice(0, ACCOUNTS_PER_RECEIPT);
     for (const held of await transaction.getAll(...everyUid.map(entitlementRef))) {
       const restsOnThis = held.get('receiptId') === ref.id;
       if (!uids.includes(held.id)) {
         if (restsOnThis) transaction.delete(held.ref);
       } else if (restsOnThis || outlasts(expiresAt, held.data())) {
-        transaction.set(held.ref, { premium: true, expiresAt, receiptId: ref.id });
+        transaction.set(held.ref, { premium: true, expiresAt, receiptId: ref.id, checkedAt });
       }
     }
-    transaction.set(ref, { receipt, expiresAt, uids, checkedAt: new Date(now()) });
+    transaction.set(ref, { receipt, expiresAt, uids, checkedAt });
   });
 
 export async function handInReceipt(uid, receipt) {

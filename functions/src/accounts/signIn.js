@@ -23,7 +23,7 @@ export const signInChannels = () => Object.keys(CHANNELS).filter((channel) => ad
 /** No account is looked up here, so neither the reply nor its timing can tell if one exists. */
 export async function sendCode({ channel, to }, address) {
   requireAdapter(channel);
-  await takeSend(to, address);
+  await takeSend({ channel, to }, address);
   const text =
     `${await issueCode(to)} is your Satlight sign-in code. It works for ${CODE_MINUTES} minutes. ` +
     'Never share it. If you did not ask for it, ignore this message.';

@@ -6,8 +6,8 @@ import { auth } from '../../../functions/src/firebase.js';
 
 const REQUEST = { get: () => 'Bearer the-token' };
 
-const refuseWith = (t, code) =>
-  t.mock.method(auth(), 'verifyIdToken', () => Promise.reject({ code }));
+const refuseWith = (t, code, message) =>
+  t.mock.method(auth(), 'verifyIdToken', () => Promise.reject({ code, message }));
 
 // The emulator checks for revocation even when it is not asked to, so no route test can show this.
 test('a token is checked for revocation', async (t) => {
@@ -24,4 +24,14 @@ test('a revoked token is a 401', async (t) => {
 test('an outage is not mistaken for an ended session', async (t) => {
   refuseWith(t, 'auth/internal-error');
   await assert.rejects(requireClaims(REQUEST), { code: 'auth/internal-error' });
+});
+
+test('failing to fetch the signing keys ends nobody’s session', async (t) => {
+  for (const message of [
+    'Error fetching public keys for Google certs: Service Unavailable',
+    'Error while making request: socket hang up. Error code: ECONNRESET',
+  ]) {
+    refuseWith(t, 'auth/argument-error', message);
+    await assert.rejects(requireClaims(REQUEST), { status: 503, code: 'unavailable' });
+  }
 });
