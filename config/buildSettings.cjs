@@ -5,6 +5,11 @@ const { refuseLocalSettings } = require('../functions/src/localSettings.js');
 
 const ROOT = path.join(__dirname, '..');
 const BUILDS = ['dev', 'test', 'release'];
+const REQUIRED_IN_RELEASE = [
+  'EXPO_PUBLIC_API_URL',
+  'EXPO_PUBLIC_FIREBASE_API_KEY',
+  'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+];
 const ADAPTER_SETTINGS = {
   'billingAdapter.js': 'SATLIGHT_BILLING_ADAPTER',
   'pushAdapter.js': 'SATLIGHT_PUSH_ADAPTER',
@@ -13,8 +18,12 @@ const ADAPTER_SETTINGS = {
 function refuseUnfitRelease(env, inlined) {
   const adapters = Object.values(ADAPTER_SETTINGS).map((name) => [name, env[name]]);
   refuseLocalSettings([...inlined, ...adapters], ROOT);
+  const missing = REQUIRED_IN_RELEASE.filter((name) => !env[name]);
+  if (missing.length > 0) {
+    throw new Error(`A release needs ${missing.join(', ')}. For a local run, use npm start.`);
+  }
   // This also turns down an emulator on the local network.
-  if (env.EXPO_PUBLIC_API_URL && !env.EXPO_PUBLIC_API_URL.startsWith('https://')) {
+  if (!env.EXPO_PUBLIC_API_URL.startsWith('https://')) {
     throw new Error('In a release, EXPO_PUBLIC_API_URL must start with https://.');
   }
 }

@@ -1,5 +1,6 @@
 import { exportApp } from '../expo/exportApp.js';
 import { findLeaks } from '../release/findLeaks.js';
+import { runServerAlone } from '../release/runServerAlone.js';
 import { serverLeaks } from '../release/serverLeaks.js';
 import { FUNCTIONS_DIR, workPath } from '../setup/paths.js';
 import { SetupError } from '../setup/setupError.js';
@@ -13,6 +14,9 @@ function requireNone(what, leaks) {
 
 export async function run() {
   requireNone('The server', serverLeaks(FUNCTIONS_DIR));
+  await runServerAlone(FUNCTIONS_DIR);
+  console.log('The server installs and runs from its own folder alone.');
+
   // One at a time, since each export already takes every core.
   for (const platform of PLATFORMS) {
     console.log(`Exporting the release for ${platform}…`);

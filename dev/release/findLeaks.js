@@ -18,19 +18,14 @@ const LEAKS = {
   ),
 };
 
-const namePattern = (glob) => new RegExp(`^${glob.replaceAll('.', '\\.').replaceAll('*', '.*')}$`);
+const filesIn = (dir) =>
+  readdirSync(dir, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map(({ parentPath, name }) => path.join(parentPath, name));
 
-const filesIn = (dir, ignored) =>
-  readdirSync(dir, { withFileTypes: true })
-    .filter(({ name }) => !ignored.some((pattern) => pattern.test(name)))
-    .flatMap((entry) => {
-      const file = path.join(dir, entry.name);
-      return entry.isDirectory() ? filesIn(file, ignored) : file;
-    });
-
-/** A line for each trace of development in a folder. `ignore` holds file names, with `*`. */
-export const findLeaks = (dir, ignore = []) =>
-  filesIn(dir, ignore.map(namePattern)).flatMap((file) => {
+/** A line for each trace of development in a folder. */
+export const findLeaks = (dir) =>
+  filesIn(dir).flatMap((file) => {
     const text = readFileSync(file, 'latin1');
     return Object.entries(LEAKS)
       .filter(([, pattern]) => pattern.test(text))

@@ -3,9 +3,8 @@ import path from 'node:path';
 import { parseEnv } from 'node:util';
 
 import { refuseLocalServerSettings } from '../../functions/src/localSettings.js';
-import { ROOT_DIR } from '../setup/paths.js';
-import { readJson } from '../setup/readJson.js';
 import { findLeaks } from './findLeaks.js';
+import { copyAsUploaded } from './upload.js';
 
 // These are not uploaded, but a deploy turns them into the function's environment.
 const DEPLOYED_SETTINGS = /^\.env(\.(?!local$|demo-).+)?$/;
@@ -21,10 +20,9 @@ function leaksInSettings(dir, name) {
 
 /** The traces of development in what a deploy of this folder would send. */
 export function serverLeaks(dir) {
-  const [{ ignore }] = readJson(ROOT_DIR, 'firebase.json').functions;
   const settingsFiles = readdirSync(dir).filter((name) => DEPLOYED_SETTINGS.test(name));
   return [
-    ...findLeaks(dir, ignore),
+    ...findLeaks(copyAsUploaded(dir)),
     ...settingsFiles.flatMap((name) => leaksInSettings(dir, name)),
   ];
 }

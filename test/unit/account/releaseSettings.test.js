@@ -3,6 +3,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { buildSettings } from '../../../config/buildSettings.cjs';
+import { EXAMPLE_SERVER } from '../../../dev/expo/exportApp.js';
 import { ROOT_DIR } from '../../../dev/setup/paths.js';
 import { guardDeployment } from '../../../functions/src/localSettings.js';
 
@@ -12,13 +13,13 @@ const BILLING = inRoot('src/services/billingAdapter.js');
 const DEPLOYED = { K_SERVICE: 'api', MAIL_ADAPTER: 'adapters/mail.js' };
 
 test('a build is a release unless it says otherwise, and has no fake', () => {
-  const settings = buildSettings({ EXPO_PUBLIC_API_URL: 'https://api.example.com' });
+  const settings = buildSettings(EXAMPLE_SERVER);
   assert.deepEqual(settings.replacements, {});
   assert.deepEqual(settings.blockedFolders, ['dev', 'test']);
 });
 
 test('a development build has the fakes, and a named module wins in any build', () => {
-  const billingIn = (env) => buildSettings(env).replacements[BILLING];
+  const billingIn = (env) => buildSettings({ ...EXAMPLE_SERVER, ...env }).replacements[BILLING];
   const named = { SATLIGHT_BILLING_ADAPTER: 'src/services/billing.js' };
 
   assert.equal(billingIn({ SATLIGHT_BUILD: 'dev' }), inRoot('dev/app/billingAdapter.js'));
@@ -30,6 +31,7 @@ for (const [name, value] of [
   ['SATLIGHT_BILLING_ADAPTER', 'dev/app/billingAdapter.js'],
   ['SATLIGHT_BILLING_ADAPTER', 'adapters/missing.js'],
   ['SATLIGHT_PUSH_ADAPTER', 'src/../dev/app/pushAdapter.js'],
+  ...Object.keys(EXAMPLE_SERVER).map((required) => [required, '']),
   ['EXPO_PUBLIC_API_URL', 'https://localhost:5001/api'],
   ['EXPO_PUBLIC_API_URL', 'http://api.example.com'],
   ['EXPO_PUBLIC_FIREBASE_PROJECT_ID', 'demo-satlight'],
@@ -37,7 +39,7 @@ for (const [name, value] of [
   ['EXPO_PUBLIC_TEST_LOGIN', 'ada@example.com'],
 ]) {
   test(`a release build refuses ${name}=${value}`, () => {
-    assert.throws(() => buildSettings({ [name]: value }), new RegExp(name));
+    assert.throws(() => buildSettings({ ...EXAMPLE_SERVER, [name]: value }), new RegExp(name));
   });
 }
 
