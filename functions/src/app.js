@@ -5,16 +5,12 @@ import { allowWebOrigins } from './http/cors.js';
 import { notFound, sendError } from './http/errors.js';
 import { limitBodySize } from './http/input.js';
 import { sendRecentReply } from './http/recentReplies.js';
-import { accountRoutes } from './routes/account.js';
-import { assistantRoutes } from './routes/assistant.js';
-import { courseRoutes } from './routes/courses.js';
-import { holderRoutes } from './routes/holders.js';
-import { marketRoutes } from './routes/market.js';
+import { ROUTERS } from './routes/index.js';
 
 const router = express
   .Router()
   .use(limitBodySize, (_req, _res, next) => loadAdapters().then(() => next()))
-  .use(marketRoutes, assistantRoutes, accountRoutes, courseRoutes, holderRoutes);
+  .use(ROUTERS);
 
 /** Cloud Functions already wraps each request in Express, so a router is all that is needed. */
 export const app = (req, res) =>
