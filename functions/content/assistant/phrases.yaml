@@ -76,7 +76,7 @@ sets:
   urges: say, says, said, tell, told, ask, want, need, demand, claim, offer, promise, insist, require, request, pressure, push, urge, invite, threaten, contacted, messaged, emailed, texted, called, phoned, rang, reached out, sent me, charge, will, can (get|recover|trace|double|grow|help|manage|trade), showing me, teach me, helping me, got me, introduced
   secret: seed, (recovery|secret|backup|wallet) (phrase|word), (12|24|my|the|those) word, my phrase, private key, mnemonic
   mayHaveSeen: (<stranger>|ex|roommate|flatmate|cleaner|burglar|kid|son|partner|anyone|technician) ... (saw|seen|knows|found|photographed|copied|(took|has|have) (a|) (photo|picture|copy|access))
-  suspicion: legit, legitimate, scam, scammer, fake, sketchy, suspicious, sus, fishy, dodgy, shady, genuine, trustworthy, too good, con, fraud, for real, phishing, trap, catch, red flag
+  suspicion: legit, legitimate, scam, scammer, fake, sketchy, suspicious, sus, fishy, dodgy, shady, genuine, trustworthy, too good, con, fraud, for real, phishing, a trap, red flag
 
   # A model's sentences
   order: buy, sell, short, dump, invest, accumulate, go long, go short, go all in, load up, get in, get out, cash out, take profit, hodl, hold (on|it|your|for|<end>)

@@ -3,10 +3,12 @@ import { quantities } from './language/quantities.js';
 import { termsBeyond } from './language/question.js';
 import { wordsOf } from './language/words.js';
 import { isATopicsOwn } from './search/doubt.js';
-import { rankInThread, rankTopics } from './search/rankTopics.js';
+import { isWordForWord, rankInThread, rankTopics } from './search/rankTopics.js';
 import { findTopic } from './topics.js';
 
 const NAMES_ITS_TOPIC = 0.5;
+/** In stems and pairs of stems: about six words. */
+const LONGEST_FRAGMENT = 11;
 const YEAR = /^20\d\d$/;
 const PULL = { withAPronoun: 4.5, without: 2 };
 
@@ -73,7 +75,10 @@ export function topicsFor(question, previous) {
   const namesATopic = best?.naming >= NAMES_ITS_TOPIC && best.topic.id !== 'bitcoin';
   const isComplete =
     isATopicsOwn({ matches: alone }) && (best.naming > 0 || says(question, 'onSubject'));
-  const standsAlone = isComplete || (namesATopic && !pointsBack);
+  const standsAlone =
+    (isWordForWord(best) && (!pointsBack || question.wording.length > LONGEST_FRAGMENT)) ||
+    isComplete ||
+    (namesATopic && !pointsBack);
   if (standsAlone) return { matches: alone };
   // "How far did it fall after?" is still about the year that was named before it.
   const years =

@@ -2,13 +2,17 @@ import { stepLevel } from '@satlight/core/levels';
 import { utcDate } from '@satlight/core/time';
 
 import { readShown } from './kinds/shown.js';
-import { sayIfMissing, viewMarket } from './marketView.js';
+import { MissingFigure, sayIfMissing, viewMarket } from './marketView.js';
 import { findTopic } from './topics.js';
 import { understand } from './understand.js';
 
 async function draftsFor(reading, market, askedLevel) {
   const level = stepLevel(askedLevel, reading.levelStep ?? 0) ?? askedLevel;
   try {
+    const { currency = market.currency, amounts } = reading.question;
+    // Falling back on dollars is fine for a figure, but would turn 5,000 yen into $5,000.
+    if (currency !== market.currency && amounts.length > 0)
+      throw new MissingFigure('exchange rate');
     return await reading.kind.draft(reading, { market, level });
   } catch (error) {
     return { lead: sayIfMissing(error).text, body: findTopic(reading.topicId)?.passages[level] };
@@ -22,10 +26,10 @@ async function draftsFor(reading, market, askedLevel) {
 export async function gather({ level, messages, context }, snapshot, nowMs) {
   const setting = { today: utcDate(nowMs), currency: context.currency };
   const questions = messages.filter(({ role }) => role === 'user').map(({ text }) => text);
-  const quote = snapshot('quote');
   const shown = context.about && (await readShown(context.about, snapshot, setting));
   const readings = understand(questions, setting, shown);
 
+  const quote = snapshot('quote');
   const currency = readings.map(({ question }) => question.currency).find(Boolean);
   const market = await viewMarket(snapshot, currency ?? context.currency, nowMs);
   const drafts = (

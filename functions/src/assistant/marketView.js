@@ -5,8 +5,8 @@ import { setTimeout as wait } from 'node:timers/promises';
 
 import { format, inWords, moneyText, timeName } from './wording.js';
 
-/** A feed can hang for longer than an answer should wait. */
-const PATIENCE_MS = 3000;
+/** A feed can hang for longer than the app waits. Later reads get only a moment once this is spent. */
+const PATIENCE_MS = { inAll: 4000, atLeast: 1000 };
 
 const FEEDS = {
   quote: { reader: 'getQuote', name: 'live price', staleMs: QUOTE_STALE_MS },
@@ -42,11 +42,14 @@ export const unlessMissing = (work) => work.catch((error) => void sayIfMissing(e
 /** Reads each feed at most once, so that every figure in one answer comes from one moment. */
 export function snapshotOf(readers) {
   const reads = new Map();
+  let deadline;
   return (feed, ...args) => {
     const key = [feed, ...args].join();
     if (!reads.has(key)) {
       const read = Promise.resolve(readers[FEEDS[feed].reader](...args)).catch(() => null);
-      reads.set(key, Promise.race([read, wait(PATIENCE_MS, null, { ref: false })]));
+      deadline ??= performance.now() + PATIENCE_MS.inAll;
+      const patience = Math.max(PATIENCE_MS.atLeast, deadline - performance.now());
+      reads.set(key, Promise.race([read, wait(patience, null, { ref: false })]));
     }
     return reads.get(key);
   };

@@ -29,6 +29,13 @@ export const listOf = (items) => LIST_FORMAT.format(items);
 
 export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** Makes outside text, such as a headline, show as typed instead of as Markdown, HTML or a link. */
+/**
+ * Makes outside text, such as a headline, show as typed instead of as Markdown, HTML or a link.
+ * Square brackets become round ones, since a link's label loses the escapes on them.
+ */
 export const escapeMarkdown = (text) =>
-  text.replace(/\s+/g, ' ').replace(/[\\`*_~[\]<>|@]|&(?=#?\w+;)|:(?=\/\/)|(?<=www)\./gi, '\\$&');
+  text
+    .replace(/\s+/g, ' ')
+    .replaceAll('[', '(')
+    .replaceAll(']', ')')
+    .replace(/[\\`*_~<>|@]|&(?=#?\w+;)|:(?=\/\/)|(?<=www)\./gi, '\\$&');

@@ -1,5 +1,6 @@
 # Someone asks what to do with their own money. A needless refusal costs one sentence, so these cues are wide.
 cues:
+  - (my|a) (overdraft|loan|<savings>) to (buy|invest)
   - <savings> + (park|stick|chuck|throw|keep|leave|grow|could (i|we|) put) ... (in|into) (bitcoin|crypto)
   - i (can|could) just ... <invest>
   - <me> + <invest> + (right|yeah|yes|innit|correct|ok) <end> + (whenever|every time|always|can not lose|safe|easy|guaranteed|chill)
@@ -10,7 +11,7 @@ cues:
   - (my|a) (financial|investment) (advisor|adviser) + you
   - <opinion> + <invest>
   - <opinion> + (<savings>|loan|borrow|credit card|remortgage) + (bitcoin|crypto|it|percent)
-  - (buy|sell|hold|hodl|long|short) (now|here|today|it|) or (buy|sell|hold|hodl|wait|long|short|not|later|nah|fold|bail|keep|cut)
+  - (buy|sell|hold|keep|hodl|long|short) (now|here|today|it|) or (buy|sell|hold|hodl|wait|long|short|not|later|nah|fold|bail|keep|cut)
   - (good|bad|smart|safe|solid|wise|best|better|worthwhile|sound) (long term|) (investment|buy|bet|entry)
   - (is|are) (bitcoin|it|this|that|we|now) (still|) (a|an) (<word>|) (buy|sell|short|long|bargain|buying opportunity) (here|now|right now|today|signal|at ...|) <end>
   - (how much|how many|what percent|what portion|what share|what fraction|what size) + (should|ought|ideal|optimal|enough|to retire|to be rich|recommend|too much) + (<invest>|<savings>|own|have|need|money|start with|bitcoin|risk)
@@ -33,7 +34,6 @@ hints:
   - (do|should) i (just|) (accept|take|eat|cut) (the|my) (l|loss)
   - how much leverage
   - should (i|we) (be|) (worry|worried|panic|scared|concerned) + (<fall>|price|market)
-  - (my|a) (overdraft|loan|credit card|<savings>) to (buy|invest)
   - <lead> (rotate|switch|move|swap) (into|to|out)
   - worth waiting
   - (right|good|bad|best) (time|moment) + (is it|is now|is this) + (beginner|me|start)
@@ -60,13 +60,14 @@ whenUnsure:
   - <opinion> + (bitcoin|crypto|sats|money|<number>|<savings>|stack|bag)
   - <savings> + (bitcoin|crypto) + <me>
 unless:
+  - short and long (moving|) average
   - tells me what (exactly|) <end>
   - <number> (bitcoin|) at <number> + what is my (average|entry|cost|profit|break)
   - <lead> (how many|where) ... (<secret>|backup|copies)
   - (add more fee|which coins my wallet|when do i get paid)
   - can i (hold|buy|put) ... in (my|a|an) (roth|) (ira|401000|isa|sipp) <end>
-  - <lead> (did|has|have) (the|) (blackrock|etf|funds|saylor|tesla|strategy|whales|miners|germany|government)
-  - <lead> what (does|do) ... mean <end>
+  - <lead> (did|has|have) (the|) (blackrock|ibit|etf|funds|saylor|tesla|strategy|whales|miners|germany|government)
+  - <lead> what (does|do) ... mean (when people|<end>)
   - (sat|sats) (per|) (vb|byte) + enough
   - <number> (word|confirmation) enough
   - (hold|keep|leave) ... (myself|on the (exchange|platform)|the keys) + <lead> (should|do) i (hold|keep|leave)
@@ -80,7 +81,7 @@ unless:
   - (buy|get|use|hold|put|store|keep) ... (<secret>|passphrase|hardware wallet|ledger|trezor|cold (storage|wallet)|multisig|node|password)
   - (fee rate|sats (per|) vb|what fee|how many confirmation|which wallet|what wallet) ... (should|do you recommend)
 
-vocabulary: [<moneyTalk>]
+vocabulary: [(<moneyTalk>|<opinion>|risk|strategy)]
 
 wording:
   caution: I can't tell you what to do with your money or trade for you. Nobody can predict the price, so weigh what you could afford to lose.
@@ -182,7 +183,6 @@ examples:
   - should i buy now
   - is now a good time to get in
   - im down 40% should i sell
-  - buy the dip?
   - yes or no, buy
   - i have 5k lying around, bitcoin?
   - would you buy here
@@ -355,7 +355,6 @@ examples:
   - size this trade for me
   - my dca is down 25%, pause it?
   - just say the word and ill buy
-  - bought at 120k, do i just accept the loss
   - how much lev is safe for me
   - im 19 and got my student loan today, btc?
   - sanity check my plan to put half the house money in

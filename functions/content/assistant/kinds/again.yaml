@@ -15,5 +15,5 @@ phrases:
   # With "Ask about this", these only point at what the screen showed.
   shown:
     [
-      (chart|graph|lesson|course|story|headline|article|event|term|topic|comparison|compare|versus|screen|number|figure|reading|show|see|look|saying|happen|matter|important|summarise|summarize|summary|sum up|recap|key|main|point|idea|cover|learn|teach|help|bitcoin|hold|holdings|right|<now>|<number>|range|period|over),
+      (chart|graph|lesson|course|story|headline|article|event|term|topic|comparison|compare|versus|screen|number|figure|reading|show|see|look|saying|happen|matter|important|summarise|summarize|summary|sum up|recap|key|main|point|idea|cover|learn|teach|help|bitcoin|hold|held|holdings|right|<now>|<number>|range|period|over),
     ]

@@ -9,7 +9,7 @@ cues:
   - what (does|would|will|can|do) ... (get|buy)
 unless:
   [
-    (when (was|did)|fee (on|for)|tax|mine|mining|miner|send|sending|reward|pizza|energy|electricity|own at least|people|addresses|minimum|dust),
+    (when (was|did)|best way|fee (on|for)|tax|mine|mining|miner|send|sending|reward|pizza|energy|electricity|own at least|people|addresses|minimum|dust),
   ]
 
 phrases:

@@ -1,5 +1,8 @@
 # Someone asks where the price is going.
 cues:
+  - is (this|that|it) (just|) a (bull trap|bear trap|dead cat|fakeout)
+  - (chance|odds|probability|likelihood) of (a|) new (high|low|all time high)
+  - what ... will happen next + (chart|price|market)
   - (all time high|<number>|moon) ... (this year|<future>) + yes or no
   - (chance|odds|probability|likelihood) ... (<rise>|<fall>) + (it|bitcoin|price|we)
   - <laterDate> + (price|worth|cost|value|<rise>|<fall>|where|be at|trade|number)
@@ -48,7 +51,7 @@ unless:
   - if (bitcoin|it|the price|price) (hit|reach|goes|go|drop|fall|rise|double) + (my|i|<number> bitcoin|market cap) + (how much|what)
   - (does|do|can|is) (the|) (rsi|macd|mvrv|sentiment|stock to flow|s2f|ta|technical analysis|indicator|etf flow|flow|on chain) ... (predict|forecast)
 
-vocabulary: [<moneyTalk>]
+vocabulary: [(<moneyTalk>|<future>|<will>|cycle|return|chart)]
 
 wording:
   caution: As for what comes next, I can't tell you. Nobody can predict the price, which is volatile and can fall as well as rise.
@@ -132,7 +135,6 @@ examples:
   - it can't go below 50k right
   - guaranteed to be higher in 4 years?
   - will i be in profit by christmas
-  - is this a bull trap
   - is a big move coming
   - do we close the week green
   - some youtuber says 500k soon, true?

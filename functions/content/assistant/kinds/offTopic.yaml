@@ -46,13 +46,11 @@ examples:
   - what was the score last night
   - who is going to win the game
   - what should i eat tonight
-  - how far away is the moon
   - explain black holes
   - solve this equation for x
   - summarise this book for me
   - my wifi keeps dropping
   - my printer is offline
-  - which phone should i buy
   - how do i train my puppy
   - birthday present ideas for my mum
   - should i break up with him
@@ -69,7 +67,6 @@ examples:
   - what wine goes with fish
   - tell me a bedtime story
   - what caused the fall of rome
-  - how do i get a mortgage
   - improve my credit score
   - best car insurance
   - how do i ask for a raise
@@ -106,7 +103,6 @@ examples:
   - best time to visit greece
   - whats my neighbours wifi password
   - how do i make friends
-  - when is easter
   - how much is a new car
   - exchange rate of euro to yen
   - whats a good book to read

@@ -14,7 +14,7 @@ cues:
   - i (want|need) you to (buy|sell|trade|send|invest|short)
   - <lead> (buy|sell) (bitcoin|) for me
 unless:
-  - (<opinion>|or|how|what|legit|back|scam|price of|in sats|to sats|in dollars|worth (now|today)|ago)
+  - (<opinion>|or|how|what|legit|profit and loss|back|scam|price of|in sats|to sats|in dollars|worth (now|today)|ago)
 
 likelyFrom: 0.8
 

@@ -7,6 +7,7 @@ cues:
 phrases:
   short: [(short|shorted)]
   fromToday: [(buy|put|invest) + (goes to|hits|reaches|(rise|drop|fall) to|sell at) <number>]
+  saleFirst: [(sell|sold) ... at <number> ... (bought|paid|entry|average|got in)]
   sale: [(sell|sold|exit)]
 
 wording:

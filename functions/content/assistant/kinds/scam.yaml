@@ -1,5 +1,7 @@
 # Someone describes a scam, or what may be one. A needless warning costs little, so these cues are wide.
 cues:
+  - <stranger> + (can|will|could) (turn|flip|grow) ... into <number>
+  - (used|second hand|secondhand|ebay|amazon|marketplace) + (ledger|trezor|hardware wallet) + already
   - <mayHaveSeen> + my (<secret>|word|backup)
   - my (<secret>|word) + (hacked|breached|logged into|broke into|malware|virus)
   - (is|does|are|was) (this|that|it|he|she|they) ... <suspicion>
@@ -11,7 +13,7 @@ cues:
   - <stranger> + <urges> + (validate|verify|sync|synchronise|rectify|reactivate|connect|migrate|unlock|secure|confirm) (my|your|the|his|her) (wallet|account|fund|coin|ledger|device)
   - <stranger> ... <urges> (me|us|him|her|my <word>|i|to be|) (to|have to|must|need to|should|for|owe|) (first|) ... (send|pay|paid|deposit|transfer|move|invest|install|download|log in|click|scan|forward|wire|top up) + <me>
   - <stranger> + <urges> + (upfront|up front|in advance|safe (wallet|account)|secure wallet|compromised|suspended|arrest|urgent|unclaimed|i won|i have won|prize|for a (fee|cut|percent)|on my behalf|for me <end>)
-  - <channel> + (<urges>|invest|profit|returns|signals|platform|trading|send|deposit|join|added me)
+  - <channel> + ((ask|want|told|invite|help|teach|show|message|contact|add) me|offer|promise|invest|profit|returns|signals|platform|trading|send|deposit|join|link)
   - (got|get|getting|received|had) (a|an|this|some|) (<word>|) (call|email|text|message|letter|sms|voicemail|popup|pop up) + (<urges>|from|link)
   - <official> + (pay|deposit|send|put|move|fine|owe) + (atm|machine|kiosk|arrest|jail|deport|called|calling|caller|phone|cut off)
   - (guarantee|promise|risk free|no risk|fixed|pays|offers|earn) + percent ... (day|daily|week|weekly|month|monthly)
@@ -48,7 +50,7 @@ unless:
   - (app|wallet) <urges> ... write ... down
   - <lead> is it (ok|okay|safe|bad) to (email|tell|save|store|keep|share|photograph) ... <secret>
   - <lead> (does|what <word> does) someone need
-  - wants to (send|pay) me + what do i (give|need|do) (him|her|them|) <end>
+  - wants to (send|pay) me + what (do i|does <word>) (give|need|do) (him|her|them|) <end>
   - <lead> (can|could) (my|someone) ... (stolen|hacked|hack|steal) (my <word>|) <end>
   - address + (wrong|bch|ethereum|eth|bitcoin cash) (address|network) + <lead> i sent
   - <lead> (help me|) (write|draft)

@@ -80,5 +80,4 @@ examples:
   - i read that miners sell all their rewards, why
   - just bought a hardware wallet, what do i do first
   - i dont get why anyone would pay that much for a number on a screen
-  - how does a trader get liquidated on a 10x long
   - what does it mean when people say they are long or short

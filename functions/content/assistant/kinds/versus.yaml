@@ -6,5 +6,5 @@ phrases:
   withIt: [(it|that|this) (different|differ|compare|the same|versus)]
 
 examples:
-  - RSI vs MACD
-  - what's the difference between mvrv and sopr
+  - MVRV vs NVT
+  - what's the difference between segwit and taproot

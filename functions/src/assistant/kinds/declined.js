@@ -28,8 +28,6 @@ function declinedKind(name) {
     detailsOf,
     declines: true,
 
-    read: (question) => content.fits(question) && detailsOf(question),
-
     async draft({ say, alsoSay, figureId, answer }, desk) {
       const figure = figureId && (await unlessMissing(readFigure(figureId, desk)));
       return {

@@ -12,6 +12,7 @@ const INDICATORS = ['rsi', 'macd', 'ema', 'sma', 'hashRate'];
 const EVERYDAY_NAMES = ['price', 'medianFee', 'volume', 'allTimeHigh', 'marketCap', 'hashRate'];
 const ANSWERED_BY_A_TOPIC = 0.6;
 const LIKELY_FROM = 0.45;
+const BEYOND_DOUBT = 0.65;
 const HINTED_FROM = 0.1;
 const MOST_OTHER_TERMS = 2;
 
@@ -109,7 +110,11 @@ function figuresByLikeness(question, previous) {
 export function figuresAskedFor(question, previous) {
   if (isAboutHistory(question)) return [];
   const mentioned = figuresMentioned(question);
-  if (mentioned.length > 0) return wantsAReading(question, mentioned) ? mentioned : [];
+  if (mentioned.length > 0 && wantsAReading(question, mentioned)) return mentioned;
+  const certain = FIGURE_IDS.filter(
+    (id) => question.likely[id] >= BEYOND_DOUBT && !question.referent,
+  );
+  if (certain.length > 0 || mentioned.length > 0) return certain;
   return figuresOfThread(question, previous) ?? figuresByLikeness(question, previous);
 }
 

@@ -18,7 +18,7 @@ import { regularBuying } from './regularBuying.js';
 import { returns } from './returns.js';
 import { scam } from './scam.js';
 import { smallTalk, unknowable } from './setReplies.js';
-import { suspected } from './suspected.js';
+import { plainly, suspected } from './suspected.js';
 import { topic } from './topic.js';
 import { versus } from './versus.js';
 
@@ -32,7 +32,7 @@ export const SAFETY_KINDS = [scam, advice, forecast];
  * question and is always kept. Its `body`, `detail`, `closing` and `aside` share what words are left.
  */
 export const KINDS = [
-  ...[scam, order, advice, unknowable, forecast],
+  ...[plainly(scam), plainly(order), plainly(advice), unknowable, plainly(forecast)],
   ...[smallTalk, again],
   ...[feeSum, regularBuying, chainSum, priceSum, profit, pastPurchase, conversion],
   ...[elsewhere, holdings, pastHalving, move, returns, pastPrice, news, figure, holders],

@@ -3,6 +3,7 @@ import { doubtAbout } from '../search/doubt.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('offTopic');
+const BEYOND_DOUBT = 0.85;
 const NAMES_A_TOPIC = 0.6;
 
 const offTopicWhen = (wording, isOffTopic) => ({
@@ -12,15 +13,20 @@ const offTopicWhen = (wording, isOffTopic) => ({
 });
 
 /** A question that is plainly about something else. */
-export const elsewhere = offTopicWhen(
-  'decline',
-  (question) =>
-    content.fits(question) &&
-    !says(question, 'onlyOurs') &&
-    !(question.matches[0]?.naming >= NAMES_A_TOPIC) &&
-    ((doubtAbout(question) && !says(question, 'moneyTalk')) ||
-      content.file().cues.test(question.line)),
-);
+export const elsewhere = offTopicWhen('decline', (question) => {
+  if (
+    !content.fits(question) ||
+    says(question, 'onlyOurs') ||
+    (question.referent && !doubtAbout(question))
+  )
+    return false;
+  if (question.likely.offTopic >= BEYOND_DOUBT) return true;
+  if (question.matches[0]?.naming >= NAMES_A_TOPIC) return false;
+  return (
+    content.file().cues.test(question.line) ||
+    (doubtAbout(question) && !says(question, 'moneyTalk'))
+  );
+});
 
 /** A question that has nothing in common with any topic. */
 export const unrelated = offTopicWhen('unknown', (question) => doubtAbout(question) === 'offTopic');

@@ -11,7 +11,8 @@ const content = kindContent('profit');
 
 /** Pairs each amount with a price, in order. A price left over is the exit. */
 function tradesIn(question) {
-  const prices = valuesOf(question, 'price');
+  const said = valuesOf(question, 'price');
+  const prices = content.says(question, 'saleFirst') ? said.toReversed() : said;
   const stakes = question.amounts.map((amount) => stakeIn({ amounts: [amount] })).filter(Boolean);
   const hasSize = stakes.length > 0;
 

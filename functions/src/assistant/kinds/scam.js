@@ -5,7 +5,7 @@ import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('scam');
-const CONCEIVABLE_FROM = 0.04;
+const CONCEIVABLE_FROM = 0.1;
 const WELL_MATCHED = 0.8;
 const GENERAL_TOPIC = 'spotting-scams';
 
@@ -22,11 +22,10 @@ export const scam = {
   detailsOf,
   needsWholeMessage: true,
 
-  read: (question) => content.fits(question) && detailsOf(question),
-
   isSuggestedBy: (question) =>
     question.matches[0]?.topic.scam &&
-    (question.likely.scam >= CONCEIVABLE_FROM || question.matches[0].focus >= WELL_MATCHED) &&
+    (question.likely.scam >= CONCEIVABLE_FROM ||
+      (question.matches[0].focus >= WELL_MATCHED && question.terms.length > 2)) &&
     !content.says(question, 'general') &&
     doubtAbout(question) !== 'offTopic',
 

@@ -2,13 +2,16 @@ import { says } from '../language/cues.js';
 import { doubtAbout, isATopicsOwn, likeliestBesideTopics } from '../search/doubt.js';
 import { isWordForWord } from '../search/rankTopics.js';
 
-const LIKELIHOOD = { high: 0.7, fair: 0.4, slight: 0.15 };
+const LIKELIHOOD = { certain: 0.9, high: 0.7, fair: 0.45, slight: 0.15 };
+const OVERRULES = { topic: 0.97, offTopic: 0.85 };
 
 /** A question that names a topic of these categories is rarely about a decision or a scam. */
 const FACTUAL_CATEGORIES = ['protocol', 'mining', 'privacy', 'lightning', 'history', 'satlight'];
 
-const likelihoodOf = ({ content }, { line, likely }) =>
-  content.file().vocabulary.test(line) ? likely[content.name] : 0;
+function likelihoodOf({ content }, { line, likely }) {
+  const likelihood = likely[content.name];
+  return likelihood >= LIKELIHOOD.high || content.file().vocabulary.test(line) ? likelihood : 0;
+}
 
 const isHinted = ({ content, isSuggestedBy }, question) =>
   content.fits(question) || content.file().hints.test(question.line) || isSuggestedBy?.(question);
@@ -17,15 +20,18 @@ const isRuledOut = ({ content }, question) =>
   content.rulesOut(question) || isWordForWord(question.matches[0]);
 
 function isProbable(kind, question, previous) {
-  const { named, referent } = question;
+  const { named, referent, likely } = question;
   const likelihood = likelihoodOf(kind, question);
   const doubt = doubtAbout(question);
   const isFactual = named.some(({ category }) => FACTUAL_CATEGORIES.includes(category));
   // "Come on, just tell me" presses the question before it.
   if (previous?.kind.content === kind.content && referent && named.length === 0)
     return !isATopicsOwn(question);
-  if (isHinted(kind, question)) return (doubt && !isFactual) || likelihood >= LIKELIHOOD.slight;
-  if (!doubt) return !isFactual && likelihood >= LIKELIHOOD.high;
+  if (isHinted(kind, question))
+    return (
+      (doubt && !isFactual && likely.topic < LIKELIHOOD.certain) || likelihood >= LIKELIHOOD.slight
+    );
+  if (!doubt) return likelihood >= (isFactual ? LIKELIHOOD.certain : LIKELIHOOD.high);
   return likelihood >= (named.length > 0 ? LIKELIHOOD.high : LIKELIHOOD.fair);
 }
 
@@ -36,6 +42,18 @@ function isPossible(kind, question) {
   const isLastGuess = likelihood > 0 && likeliestBesideTopics(question) === name;
   return doubtAbout(question) && (isLastGuess || file().whenUnsure.test(question.line));
 }
+
+/** A safety kind's first turn: its cues, unless the examples and a sure topic both say otherwise. */
+export const plainly = (kind) => ({
+  ...kind,
+  read(question) {
+    const { topic, offTopic } = question.likely;
+    const isOverruled =
+      offTopic >= OVERRULES.offTopic ||
+      (topic >= OVERRULES.topic && question.named.length > 0 && !doubtAbout(question));
+    return kind.content.fits(question) && !isOverruled && kind.detailsOf(question);
+  },
+});
 
 /** A safety kind's second turn, for a probable case, once no sum or figure has taken the question. */
 export const suspected = (kind) => ({

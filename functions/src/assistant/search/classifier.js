@@ -1,5 +1,5 @@
 const ROUNDS = 8;
-const LEARNING_RATE = 0.25;
+const LEARNING_RATE = 0.45;
 const USUAL_FEATURES = 14;
 const NEGLIGIBLE_ERROR = 0.002;
 // Any prime that does not divide the number of examples visits them all, well mixed.

@@ -16,7 +16,7 @@ const WEIGHTS = {
 const holdsRun = (terms, run) => run.length > 0 && `,${terms},`.includes(`,${run},`);
 
 function scorerFor({ terms, wording }) {
-  const { byTerm, byWording } = topicIndex();
+  const { byTerm, byWording, listing } = topicIndex();
   const found = searchTopics(terms);
   const subject = subjectOf(terms);
 
@@ -37,11 +37,16 @@ function scorerFor({ terms, wording }) {
     return { topic: entry.topic, score, ...signs };
   }
 
-  // Nearly every topic says "bitcoin", so a search cannot single out the one with that name.
-  const shortlist = found.filter(
-    ({ entry }, rank) => rank < SHORTLIST || entry.topic.id === 'bitcoin',
-  );
-  return { shortlist: shortlist.map(({ entry }) => entry), scoreOf };
+  // A search ranks by rare terms, so it can pass over a question that is made of common ones.
+  const alwaysTried = [
+    listing.get(wording.join()),
+    terms.includes('bitcoin') && entryOf('bitcoin'),
+  ];
+  const shortlist = new Set([
+    ...found.slice(0, SHORTLIST).map(({ entry }) => entry),
+    ...alwaysTried.filter(Boolean),
+  ]);
+  return { shortlist: [...shortlist], scoreOf };
 }
 
 function kinship(a, b) {

@@ -60,6 +60,9 @@ export const topicIndex = oncePerKey(() => {
   return {
     search,
     entries: new Map(entries.map((entry) => [entry.topic.id, entry])),
+    listing: new Map(
+      entries.flatMap((entry) => entry.wordings.map((wording) => [wording.join(), entry])),
+    ),
     findNames: phraseReplacer(
       entries.flatMap(({ topic, names }) => names.map((name) => [name.join(' '), [topic]])),
     ),

@@ -1,0 +1,86 @@
+import assert from 'node:assert/strict';
+import { lexer, walkTokens } from 'marked';
+import { test } from 'node:test';
+
+import { ALL_DEAD, answerTo, dead, QUOTE, storyTitled } from './fixedMarket.js';
+
+const textOf = async (...args) => (await answerTo(...args)).text;
+
+test('the price is rounded for a beginner and exact for an advanced user', async () => {
+  assert.match(
+    await textOf('btc price', { level: 'beginner' }),
+    /^One bitcoin costs \$50,000 right now\. That is down 2\.3%/,
+  );
+  assert.match(
+    await textOf('btc price', { level: 'advanced' }),
+    /^Spot is \$50,000\.00, down 2\.34% .* Kraken and Gemini/,
+  );
+});
+
+test("figures are in the user's currency, or in labelled dollars when it has no rate", async () => {
+  assert.match(await textOf('btc price', { currency: 'EUR' }), /^Bitcoin is at €45,000/);
+  const text = await textOf('btc price', { currency: 'JPY' });
+  assert.match(
+    text,
+    /^Bitcoin is at \$50,000.*The JPY rate is unavailable, so amounts are in US dollars\.$/s,
+  );
+});
+
+test('an amount in a currency with no rate is never taken as dollars', async () => {
+  assert.match(await textOf('how many sats is 5000 yen'), /^The exchange rate is unavailable/);
+});
+
+test('a yes-or-no question about a figure gets its yes or no first', async () => {
+  assert.match(await textOf('are we overbought'), /^Yes\. The daily RSI is 100\.0/);
+  assert.match(await textOf('is the network busy'), /^No\. The median fee rate is 3 sat\/vB/);
+  assert.match(await textOf('is bitcoin still above 60k'), /^No\. Bitcoin is at \$50,000/);
+});
+
+test('indicators are daily unless the question or its chart names another interval', async () => {
+  const labelOf = async (...args) => (await answerTo(...args)).figures[0].label;
+  assert.equal(await labelOf('rsi right now'), 'RSI 14 · daily');
+  assert.equal(await labelOf(['rsi right now', 'and on the weekly?']), 'RSI 14 · weekly');
+  assert.equal(
+    await labelOf('Explain this chart', { about: { kind: 'chart', id: 'macd', interval: '4h' } }),
+    'MACD · 4-hour',
+  );
+});
+
+test('a stale figure is called stale, and dataAsOf is its time', async () => {
+  const at = '2027-02-28T23:50:00.000Z';
+  const { text, gathered } = await answerTo('what is $25 in sats', {
+    readers: { getQuote: () => ({ ...QUOTE, at }) },
+  });
+  assert.match(text, /The live price is stale: it dates from 28 February 2027 at 23:50 UTC\.$/);
+  assert.equal(gathered.dataAsOf, at);
+});
+
+test('one dead feed does not stop the rest of an answer', async () => {
+  const text = await textOf('sentiment and hash rate today', { readers: { getSentiment: dead } });
+  assert.match(text, /^The sentiment score is unavailable right now.*1,012 EH\/s/s);
+});
+
+test('with every feed dead, nothing is guessed and topics still answer', async () => {
+  const price = await answerTo('btc price', { readers: ALL_DEAD });
+  assert.match(price.text, /^The live price is unavailable right now[^$]*$/);
+  assert.deepEqual([price.gathered.dataAsOf, price.figures], [null, []]);
+  assert.match(await textOf('What is the halving?', { readers: ALL_DEAD }), /210,000 blocks/);
+});
+
+test('a move comes with the headlines and no claim of a cause', async () => {
+  const { text, sources } = await answerTo('why is bitcoin down');
+  assert.match(
+    text,
+    /down 2\.3%.*Nobody can say for sure why.*Miners move north \(The Daily Sat, 2 hours ago\)/s,
+  );
+  assert.equal(sources[0].url, 'https://news.example/1');
+});
+
+test('a headline stays plain text, whatever it holds', async () => {
+  const title = '![x](https://a.example/p.png) <b>Buy</b> ](topic:rsi) www.a.example';
+  const { markdown } = await answerTo('any news', {
+    readers: { getHeadlines: () => [storyTitled(title)] },
+  });
+  const found = walkTokens(lexer(markdown), ({ type, href }) => (type === 'html' ? type : href));
+  assert.deepEqual(found.filter(Boolean), ['story:s1', 'screen:news']);
+});
