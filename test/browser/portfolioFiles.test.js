@@ -61,7 +61,7 @@ test('importing trades', async (t) => {
     await choose(csv(...Array(10_000).fill('2024-03-01,Buy,0.0001,61234.56')));
     await app.press('Import 10,000 trades');
     await app.sees('Imported 10,000 trades');
-    await page.reload();
+    await page.goto('/portfolio');
     await app.sees('1.002 BTC');
     assert.ok((await app.button(/^Bought/).count()) < 200);
   });

@@ -31,7 +31,7 @@ function byReason(skips) {
 
 /** What importing a read file into `ledger` would do. Nothing is saved. */
 export function previewImport({ trades, skips, ...reading }, ledger, newId) {
-  const additions = newTrades(trades, ledger).map((trade) => ({ ...trade, id: newId() }));
+  const additions = newTrades(trades, ledger).map((trade) => ({ id: newId(), ...trade }));
   return {
     ...reading,
     additions,
