@@ -19,7 +19,7 @@ test('no request carries an amount, a note or the date of a trade', async (t) =>
 
   await app.fill({ Date: '2022-11-17' });
   await app.sees('Close on Nov 17, 2022');
-  await app.save({ Amount: '0.31415926', [PRICE]: '27182.81', Note: 'Grandmother' });
+  await app.save({ Amount: '0.31415926', 'Price per BTC': '27182.81', Note: 'Grandmother' });
   await app.press('Import');
   await app.upload(
     'Choose a CSV file',
