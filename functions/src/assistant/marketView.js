@@ -1,8 +1,8 @@
 import { fromUsd, latestRate, rateOn } from '@satlight/core/money';
 import { QUOTE_STALE_MS } from '@satlight/core/quote';
 import { DAY_MS, HOUR_MS } from '@satlight/core/time';
-import { setTimeout as wait } from 'node:timers/promises';
 
+import { withDeadline } from '../withDeadline.js';
 import { format, inWords, moneyText, timeName } from './wording.js';
 
 /** A feed can hang for longer than the app waits. Later reads get only a moment once this is spent. */
@@ -46,10 +46,13 @@ export function snapshotOf(readers) {
   return (feed, ...args) => {
     const key = [feed, ...args].join();
     if (!reads.has(key)) {
-      const read = Promise.resolve(readers[FEEDS[feed].reader](...args)).catch(() => null);
+      const read = readers[FEEDS[feed].reader](...args);
       deadline ??= performance.now() + PATIENCE_MS.inAll;
       const patience = Math.max(PATIENCE_MS.atLeast, deadline - performance.now());
-      reads.set(key, Promise.race([read, wait(patience, null, { ref: false })]));
+      reads.set(
+        key,
+        withDeadline(read, patience).catch(() => null),
+      );
     }
     return reads.get(key);
   };

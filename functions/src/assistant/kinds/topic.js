@@ -2,7 +2,13 @@ import { readFigure } from '../figures/index.js';
 import { says } from '../language/cues.js';
 import { unlessMissing } from '../marketView.js';
 import { bullets, paragraphs, sentences } from '../prose.js';
-import { directAnswer, missingDetail, nearAnswer, withoutVerdict } from '../search/directAnswer.js';
+import {
+  directAnswer,
+  missingDetail,
+  nearAnswer,
+  withItsQuestion,
+  withoutVerdict,
+} from '../search/directAnswer.js';
 import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
 import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
@@ -15,12 +21,14 @@ const MOST_FIGURES = 2;
 const RIVAL = { withABetterAnswer: 0.7, inDoubt: 0.75, otherwise: 0.88 };
 
 /** A bare Yes or No would mislead unless it answers the very question that was asked. */
-const wordedFor = (question, { say, isSameQuestion }) =>
-  question.isYesOrNo && isSameQuestion ? say : withoutVerdict(say);
+function wordedFor({ question, answer, doubt }) {
+  if (doubt) return withItsQuestion(answer);
+  return question.isYesOrNo && answer.isSameQuestion ? answer.say : withoutVerdict(answer.say);
+}
 
 function lineOn(other, question) {
   const answer = directAnswer(other, question);
-  return `[${other.title}](topic:${other.id}): ${answer ? withoutVerdict(answer.say) : other.definition}`;
+  return `[${other.title}](topic:${other.id}): ${answer ? withItsQuestion(answer) : other.definition}`;
 }
 
 /** Another topic gets a line too if it fits almost as well, or has a more direct answer. */
@@ -89,9 +97,10 @@ export const topic = {
     if (!topicId) return draftWithoutTopic(reading, level);
 
     const found = findTopic(topicId);
-    const direct = answer && wordedFor(question, answer);
+    const direct = answer && wordedFor(reading);
     const near = nearAnswer(found, question, answer);
-    const missing = missingDetail(found, question, sentences(direct, found.passages[level]));
+    const said = sentences(answer && withItsQuestion(answer), found.passages[level]);
+    const missing = missingDetail(found, question, said);
     const [detail, spare] = new Set((direct ? [missing, near] : [near, missing]).filter(Boolean));
     const { text, cards, wasAskedFor } = await liveFigures(reading, desk);
     return {

@@ -1,19 +1,14 @@
-import { DAY_MS, utcDate } from '@satlight/core/time';
+import { utcDate } from '@satlight/core/time';
 import { hash, randomInt } from 'node:crypto';
 
-import { changeDocument } from '../../changeDocument.js';
 import { now } from '../../clock.js';
+import { countUpTo } from '../../dailyCount.js';
 import { db } from '../../firebase.js';
 
 /** One document takes about a write a second, so the day's total is split among several. */
 const SHARDS = 10;
 
-const takeOne = (collection, id, limit) =>
-  changeDocument(db().collection(collection).doc(id), ({ calls = 0 } = {}) =>
-    calls < limit
-      ? { write: { calls: calls + 1, expireAt: new Date(now() + 2 * DAY_MS) }, result: true }
-      : { result: false },
-  );
+const takeOne = (collection, id, limit) => countUpTo(db().collection(collection).doc(id), limit);
 
 /** Each shard has its own share of the limit, so the total is exact without reading them all. */
 async function takeFromTotal(day, limit) {

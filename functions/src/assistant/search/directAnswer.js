@@ -11,6 +11,9 @@ const SAME_CLAIM = 0.68;
 const TELLING_TERM_WEIGHT = 2.4;
 const LEAST_DETAIL_COVERAGE = 0.45;
 
+/** An answer to a question other than the user's shows which one it answers. */
+export const withItsQuestion = ({ asks, say }) => `**${asks[0]}** ${say}`;
+
 export const withoutVerdict = (say) => say.replace(/^(?:Yes|No)\. /, '');
 
 /** A topic's specific answers, best first, and how well its general explanation fits. */
@@ -60,15 +63,14 @@ export function nearAnswer(topic, phrasing, direct) {
   const { answers, generalFit } = rankAnswers(topic, phrasing);
   const bar = NEARLY * Math.max(LEAST_FIT, generalFit, direct?.fit ?? 0);
   const near = answers.find(({ say, fit }) => say !== direct?.say && fit >= bar);
-  return near && withoutVerdict(near.say);
+  return near && withItsQuestion(near);
 }
 
 const statementsIn = oncePerKey((topicId) => {
   const { answers, passages } = findTopic(topicId);
-  return [
-    ...answers.map(({ say }) => withoutVerdict(say)),
-    ...Object.values(passages).flatMap(sentencesOf),
-  ].map((text) => ({ text, held: new Set(termsOf(plainText(text))) }));
+  return [...answers.map(withItsQuestion), ...Object.values(passages).flatMap(sentencesOf)].map(
+    (text) => ({ text, held: new Set(termsOf(plainText(text))) }),
+  );
 });
 
 /** A sentence from elsewhere in the topic that covers a part of the question that `said` misses. */
