@@ -83,7 +83,7 @@ test('the chart under a finger', async (t) => {
     assert.equal(await chart.crosshair.count(), 0);
 
     // Chromium would take a tap this soon after a swipe as the stop of a fling.
-    await page.getByRole('button', { name: 'Reset zoom' }).click();
+    await page.getByRole('button', { name: 'Reset zoom' }).press('Enter');
     await chart.shows('30 daily');
   });
 

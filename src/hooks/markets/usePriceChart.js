@@ -11,7 +11,8 @@ const NO_EVENTS = [];
 
 const isEnough = (count, overlay) => count >= (OVERLAY_MIN_CANDLES[overlay] ?? 0);
 
-function useLiveCandles(interval, range) {
+/** A resource of candles and indicators in the display currency, following the quote. */
+export function useLiveCandles(interval, range) {
   const candles = useCandles(interval, range, { keepPrevious: true });
   const reply = candles.data;
   const quote = useQuote().data;

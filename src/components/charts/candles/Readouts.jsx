@@ -28,7 +28,7 @@ export const CandleReadout = memo(function CandleReadout({ chart, overlays, inde
 
   return (
     <View accessible testID="readout" className="flex-row flex-wrap gap-x-2">
-      <View className="w-full flex-row flex-wrap gap-x-1.5 sm:w-auto">
+      <View className="flex-row flex-wrap gap-x-1.5 max-[639px]:w-full">
         {Object.entries({ O: o, H: h, L: l, C: c }).map(([title, price]) => (
           <Reading key={title} title={title} tone={tone}>
             {priceText(price)}

@@ -56,9 +56,11 @@ function AssetRow({ line: { name, slot, asset, returnPct, worstFallPct }, end })
   );
 }
 
-export function ReturnsTable({ comparison: { lines, end } }) {
+/** `bare` leaves out the card, for use inside another. */
+export function ReturnsTable({ comparison: { lines, end }, bare }) {
+  const Box = bare ? View : Card;
   return (
-    <Card className="gap-1">
+    <Box className="gap-1">
       <View role="table" aria-label="Return and worst fall">
         <View role="row" className="flex-row gap-2 pb-3">
           {Object.entries({ Asset: NAME, Return: FIGURE, 'Worst fall': FIGURE }).map(
@@ -77,6 +79,6 @@ export function ReturnsTable({ comparison: { lines, end } }) {
         Worst fall is the deepest drop from an earlier high in this range. Both figures use daily
         closes in US dollars, without dividends.
       </Text>
-    </Card>
+    </Box>
   );
 }

@@ -7,7 +7,7 @@ import { format } from '@/utils/format';
 import { HalvingCountdown } from '../HalvingCountdown';
 import { TitledCard } from '../TitledCard';
 
-const rewardAt = (height, options) => format.btc(btcToSats(subsidyAt(height)), options);
+export const rewardAt = (height, options) => format.btc(btcToSats(subsidyAt(height)), options);
 
 export function NextHalving({ halving }) {
   const { nextHeight, blockHeight } = halving;
