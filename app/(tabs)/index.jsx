@@ -1,5 +1,1 @@
-import { Header, Screen } from '@/components/shell';
-
-export default function Tab() {
-  return <Screen header={<Header title="index" />} />;
-}
+export { DashboardScreen as default } from '@/components/dashboard/DashboardScreen';

@@ -7,7 +7,7 @@ import { format } from '@/utils/format';
 
 import { flowText, flowTone } from './flowText';
 
-function FundRow({ fund: { ticker, issuer, feePct, btc, netFlowBtc }, flowDate }) {
+export function FundRow({ fund: { ticker, issuer, feePct, btc, netFlowBtc }, flowDate }) {
   return (
     <Row
       accessible

@@ -1,10 +1,20 @@
-import { z } from 'zod';
+import { CHANGES, firstState } from '@/domain/dashboards/changes';
+import { recordsSchema, toRecords } from '@/domain/dashboards/records';
 
 import { createSavedSlice } from '../savedSlice';
 
 export const dashboardsSlice = createSavedSlice({
   name: 'dashboards',
-  schema: z.object({}),
-  initialState: {},
-  reducers: {},
+  schema: recordsSchema,
+  pack: toRecords,
+  initialState: () => firstState(new Date().toISOString()),
+  reducers: Object.fromEntries(
+    Object.entries(CHANGES).map(([name, change]) => [
+      name,
+      (state, { payload }) => change(state, payload),
+    ]),
+  ),
 });
+
+export const dashboardActions = dashboardsSlice.actions;
+export const selectDashboards = (state) => state.dashboards;

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import { Button, EmptyState, Row, RowGroup, Sheet, Text } from '@/components/ui';
+
+import { STARTERS } from './starters';
+
+export function EmptyDashboard({ onAdd, onLayoutChosen }) {
+  const [choosing, setChoosing] = useState(false);
+
+  return (
+    <EmptyState
+      icon="grid"
+      title="Make this screen yours"
+      message="Pin the price, the market’s mood, the halving countdown and more."
+    >
+      <Button title="Add your first widget" icon="add" onPress={onAdd} />
+      <Button title="Start from a layout" variant="quiet" onPress={() => setChoosing(true)} />
+      <Sheet visible={choosing} title="Start from a layout" onClose={() => setChoosing(false)}>
+        <RowGroup>
+          {STARTERS.map(({ widgets, ...row }) => (
+            <Row key={row.title} {...row} onPress={() => onLayoutChosen(widgets)} />
+          ))}
+        </RowGroup>
+        <Text variant="detail">You can move, resize or remove any widget afterwards.</Text>
+      </Sheet>
+    </EmptyState>
+  );
+}

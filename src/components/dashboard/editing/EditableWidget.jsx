@@ -1,0 +1,82 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useItemContext } from 'react-native-sortables';
+
+import { Card, IconButton, Touchable } from '@/components/ui';
+import { radii } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+import { Widget } from '../frame/Widget';
+import { movesFrom } from '../moves';
+import { Cropped } from './Cropped';
+import { SizePicker } from './SizePicker';
+
+export const HOLD_MS = 200;
+// Even heights keep rows steady in a drag, and a whole screen would be too big to carry.
+const PREVIEW_HEIGHTS = { S: 152, M: 152, Full: 320 };
+const TILT_DEGREES = -1.2;
+
+/** Tilts and outlines its card while that is being dragged. */
+function Lifted({ width, children }) {
+  const { colors } = useTheme();
+  const { activationAnimationProgress: lift } = useItemContext();
+  const tilt = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${lift.get() * TILT_DEGREES}deg` }],
+  }));
+  const fade = useAnimatedStyle(() => ({ opacity: lift.get() }));
+  const outline = {
+    borderWidth: 2,
+    borderColor: colors.brand,
+    borderRadius: radii.card,
+    pointerEvents: 'none',
+  };
+
+  return (
+    <Animated.View style={[{ width }, tilt]}>
+      {children}
+      <Animated.View style={[StyleSheet.absoluteFill, outline, fade]} />
+    </Animated.View>
+  );
+}
+
+export function EditableWidget({ cell, count, actions, onOptions }) {
+  const { widget, type, place, width } = cell;
+  const { fontScale } = useWindowDimensions();
+  const moves = movesFrom(place, count, (target) => actions.move(widget.id, target)).filter(
+    ({ disabled }) => !disabled,
+  );
+
+  return (
+    <Lifted width={width}>
+      <Card flush role="group" aria-label={type.title}>
+        <View>
+          <Cropped height={PREVIEW_HEIGHTS[widget.size] * fontScale}>
+            <Widget {...cell} preview mayFeature={false} />
+          </Cropped>
+          <Touchable
+            label={`${type.title} options, place ${place + 1} of ${count}`}
+            accessibilityActions={moves.map(({ title }) => ({ name: title, label: title }))}
+            onAccessibilityAction={({ nativeEvent }) =>
+              moves.find(({ title }) => title === nativeEvent.actionName)?.onPress()
+            }
+            className="absolute inset-0 rounded-card web:cursor-grab"
+            onPress={onOptions}
+            // A hold starts a drag, and must not also count as a tap when it ends.
+            delayLongPress={HOLD_MS}
+            onLongPress={() => {}}
+          />
+        </View>
+        <SizePicker cell={cell} actions={actions} className="m-1 mt-2 min-[360px]:m-2" />
+        <IconButton
+          filled
+          icon="remove-circle"
+          label={`Remove ${type.title}`}
+          variant="plain"
+          tone="down"
+          className="absolute right-0.5 top-0.5"
+          onPress={() => actions.remove(cell)}
+        />
+      </Card>
+    </Lifted>
+  );
+}

@@ -1,0 +1,35 @@
+import { AsOf, Resource, Skeleton, Text } from '@/components/ui';
+import { format } from '@/utils/format';
+
+import { useCell } from './useCell';
+import { WidgetCard } from './WidgetCard';
+
+const skeletonFor = (size) => (
+  <>
+    <Skeleton className="h-8 w-3/5 max-w-56" />
+    <Skeleton className={size === 'Full' ? 'h-80' : 'h-14'} />
+    {size === 'Full' && <Skeleton className="h-24" />}
+  </>
+);
+
+/**
+ * A widget's card around server data, in whichever state that is. `children(data)` draws it. Saved
+ * data shows its time in place of the `note`.
+ */
+export function ResourceCard({ of: resource, what, savedAs = 'Saved', note, children, ...card }) {
+  const { size } = useCell().widget;
+  const saved = resource.status === 'saved';
+
+  return (
+    <WidgetCard {...card} note={saved ? <AsOf resource={resource} prefix={savedAs} /> : note}>
+      <Resource bare ownAsOf of={resource} what={what} skeleton={skeletonFor(size)}>
+        {children}
+      </Resource>
+      {saved && size === 'S' && (
+        <Text variant="caption" weight="bold" tone="gold">
+          {savedAs} · as of {format.moment(resource.asOf)}
+        </Text>
+      )}
+    </WidgetCard>
+  );
+}

@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+
+import { Card, Icon, IconButton, Text, Touchable } from '@/components/ui';
+
+import { useCell } from './useCell';
+
+function Preview({ title, children }) {
+  return (
+    <View className="grow gap-2 px-4 pt-4">
+      <View className="flex-row items-center gap-1.5 pr-6">
+        <Icon name="reorder-three" size={16} />
+        <Text variant="eyebrow" numberOfLines={1} className="shrink">
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/**
+ * A widget's card, with a `title` and across from it a `note`. A tap anywhere opens its screen.
+ * The card may hold controls, so it is the title that keyboards and screen readers press.
+ */
+export function WidgetCard({ title, note, feature, onOpen, children }) {
+  const { widget, type, config, preview, onEdit, onOptions } = useCell();
+  if (preview) return <Preview title={title}>{children}</Preview>;
+
+  const open = onOpen ?? (() => type.open(config));
+  const roomy = widget.size !== 'S';
+
+  return (
+    <Card
+      role="group"
+      label={type.title}
+      accessible={false}
+      tabIndex={-1}
+      variant={feature ? 'feature' : 'plain'}
+      className="grow gap-2"
+      onPress={open}
+      onLongPress={onEdit}
+    >
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+        <Touchable
+          label={`${title}, open`}
+          className="-my-3.5 min-h-11 shrink grow justify-center py-3.5"
+          onPress={open}
+          onLongPress={onEdit}
+        >
+          <Text variant="eyebrow" tone={feature ? 'onFeatureSoft' : 'soft'}>
+            {title}
+          </Text>
+        </Touchable>
+        {roomy && note}
+        {roomy && onOptions && (
+          <IconButton
+            icon="options"
+            label={`${type.title} options`}
+            variant="plain"
+            className="-my-3.5 -ml-2 -mr-3"
+            onPress={onOptions}
+          />
+        )}
+      </View>
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,74 @@
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { IconBox, Text } from '@/components/ui';
+import { typeScale } from '@/theme/tokens';
+
+import { useCell, useTwoPanes } from './useCell';
+
+const FIGURE_VARIANTS = ['display', 'heading', 'title', 'subtitle', 'body', 'detail'];
+// The width of a heavy tabular digit, as a share of its font size.
+const DIGIT_WIDTH = 0.6;
+
+/** The most characters of money that an S widget writes out. Longer sums are made compact. */
+export const LONGEST_SMALL_FIGURE = 10;
+
+/** A widget's main figure, on one line: the largest type up to `upTo` that fits its `share`. */
+export function Figure({ upTo = 'heading', share = 1, tone, children: text }) {
+  const largest = (useCell().innerWidth * share) / (text.length * DIGIT_WIDTH);
+  const variants = FIGURE_VARIANTS.slice(FIGURE_VARIANTS.indexOf(upTo));
+  const variant = variants.find((name) => typeScale[name][0] <= largest) ?? variants.at(-1);
+
+  return (
+    <Text
+      figure
+      variant={variant}
+      weight="heavy"
+      tone={tone ?? 'ink'}
+      maxFontSizeMultiplier={Math.max(1, largest / typeScale[variant][0])}
+    >
+      {text}
+    </Text>
+  );
+}
+
+/** A name and, across from it, its value. */
+export function Reading({ name, value, tone = 'ink' }) {
+  return (
+    <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <Text variant="detail">{name}</Text>
+      <Text variant="detail" weight="bold" tone={tone} figure>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** What a widget says when it has nothing to draw. Children are what to do next. */
+export function Notice({ icon, tone, message, children, ...props }) {
+  return (
+    <View className="grow items-center justify-center gap-2" {...props}>
+      <IconBox icon={icon} tone={tone} />
+      <Text variant="detail" className="text-center">
+        {message}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+/** A Full widget's picture and its `details`: stacked on a phone, side by side on a tablet. */
+export function Panes({ details, children }) {
+  const beside = useTwoPanes();
+  return (
+    <View className={clsx('grow', beside ? 'flex-row gap-8' : 'gap-4')}>
+      <View className={clsx('gap-3', beside ? 'flex-[2]' : 'grow')}>{children}</View>
+      <View className={clsx('gap-3', beside && 'min-w-64 flex-1 justify-center')}>{details}</View>
+    </View>
+  );
+}
+
+/** Readings on a tinted panel. */
+export function Readings({ children }) {
+  return <View className="gap-2.5 rounded-control bg-tint p-4">{children}</View>;
+}

@@ -1,0 +1,38 @@
+import { useState } from 'react';
+
+import { Header } from '@/components/shell';
+import { Button, IconButton } from '@/components/ui';
+import { useTier } from '@/hooks/useTier';
+
+import { Switcher } from './switcher/Switcher';
+
+export function DashboardHeader({ dashboard: { name, widgets }, onEdit }) {
+  const [switching, setSwitching] = useState(false);
+  const hasWidgets = widgets.length > 0;
+
+  return (
+    <>
+      <Header title={name} market={hasWidgets} onTitlePress={() => setSwitching(true)}>
+        {hasWidgets && <IconButton icon="create" label="Edit dashboard" onPress={onEdit} />}
+      </Header>
+      {switching && <Switcher onClose={() => setSwitching(false)} />}
+    </>
+  );
+}
+
+export function EditHeader({ dashboard: { name, widgets }, onAdd, onDone }) {
+  const limit = useTier().limits.widgetsPerDashboard;
+  const room = widgets.length > limit ? `The first ${limit} show` : `${widgets.length} of ${limit}`;
+
+  return (
+    <Header
+      market
+      leading="none"
+      title={`Edit ${name}`}
+      subtitle={`Hold a widget to move it · ${room}`}
+    >
+      <IconButton icon="add" label="Add a widget" onPress={onAdd} />
+      <Button title="Done" size="small" onPress={onDone} />
+    </Header>
+  );
+}

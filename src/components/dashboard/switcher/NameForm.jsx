@@ -1,0 +1,29 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button, Field } from '@/components/ui';
+import { nameSchema } from '@/domain/dashboards/records';
+
+const resolver = zodResolver(z.object({ name: nameSchema }));
+
+export function NameForm({ name = '', submitTitle, onSubmit }) {
+  const { control, handleSubmit } = useForm({ resolver, defaultValues: { name } });
+  const { field, fieldState } = useController({ control, name: 'name' });
+  const submit = handleSubmit((values) => onSubmit(values.name));
+
+  return (
+    <>
+      <Field
+        autoFocus
+        label="Name"
+        returnKeyType="done"
+        value={field.value}
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onSubmitEditing={submit}
+      />
+      <Button title={submitTitle} onPress={submit} />
+    </>
+  );
+}

@@ -1,0 +1,13 @@
+import { comparison } from './comparison';
+import { etf } from './etf';
+import { halving } from './halving';
+import { news } from './news';
+import { portfolio } from './portfolio';
+import { price } from './price';
+import { sentiment } from './sentiment';
+import { unknown } from './unknown';
+
+/** Every type of widget, in the picker's order. docs/dashboards.md says how to add one. */
+export const WIDGET_TYPES = [price, sentiment, halving, etf, news, portfolio, comparison];
+
+export const typeOf = (widget) => WIDGET_TYPES.find(({ id }) => id === widget.type) ?? unknown;

@@ -1,0 +1,148 @@
+import { finerInterval } from '@satlight/core/candles';
+import { SATS_PER_BTC } from '@satlight/core/money';
+import { percentChange } from '@satlight/core/quote';
+import { max, min } from 'd3-array';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import { Sparkline } from '@/components/charts';
+import { QuoteChange, QuoteStatus } from '@/components/markets/QuoteParts';
+import { RangePicker } from '@/components/markets/RangePicker';
+import { returnText } from '@/components/markets/returnText';
+import { Resource, Skeleton } from '@/components/ui';
+import { useLiveCandles } from '@/hooks/markets/usePriceChart';
+import { useQuote } from '@/hooks/useMarket';
+import { useMoney } from '@/hooks/useMoney';
+import { format } from '@/utils/format';
+import { openTab } from '@/utils/navigation';
+import { toneOf } from '@/utils/portfolioText';
+
+import { Figure, LONGEST_SMALL_FIGURE, Panes, Reading, Readings } from '../frame/parts';
+import { ResourceCard } from '../frame/ResourceCard';
+import { useCell } from '../frame/useCell';
+
+const DATE_STYLES = { '1D': 'time', '1W': 'day', '1M': 'day', '1Y': 'shortMonth' };
+
+const useHistory = (range) => useLiveCandles(finerInterval('1d', range) ?? '1d', range);
+const changeOver = (candles) => percentChange(candles[0].o, candles.at(-1).c);
+
+function PriceLine({ history: { candles, range, currency }, axes, tone }) {
+  const dateOf = ({ t }) => format.date(t, DATE_STYLES[range], { utc: range !== '1D' });
+  return (
+    <Sparkline
+      label={`Bitcoin over ${range}, ${returnText(changeOver(candles))}`}
+      values={candles.map(({ c }) => c)}
+      tone={tone}
+      xLabels={axes && [candles[0], candles.at(candles.length / 2), candles.at(-1)].map(dateOf)}
+      guides={
+        axes && [{ value: candles[0].o, label: `From ${format.money(candles[0].o, currency)}` }]
+      }
+    />
+  );
+}
+
+function Headline({ quote, small, feature }) {
+  const { currency, rate, fromUsd } = useMoney();
+  const { priceUsd } = quote.data;
+  const price = fromUsd(priceUsd);
+  const tooLong = small && price.length > LONGEST_SMALL_FIGURE;
+
+  return (
+    <View
+      className={
+        small ? 'items-start gap-1' : 'flex-row flex-wrap items-center justify-between gap-x-2'
+      }
+    >
+      <Figure
+        upTo={small ? 'heading' : 'display'}
+        tone={feature ? 'onFeature' : quote.old ? 'soft' : 'ink'}
+      >
+        {tooLong ? format.compact(priceUsd * rate, { currency }) : price}
+      </Figure>
+      <QuoteChange quote={quote.data} onFeature={feature} size={small ? 'small' : 'regular'} />
+    </View>
+  );
+}
+
+function Brief(props) {
+  const history = useHistory('1D').data;
+  return (
+    <>
+      <Headline {...props} />
+      <View className={props.small ? 'min-h-8 grow' : 'min-h-14 grow'}>
+        {history && <PriceLine history={history} tone={props.feature ? 'featureGold' : 'brand'} />}
+      </View>
+    </>
+  );
+}
+
+function RangeReadings({ history: { candles, range, currency } }) {
+  const change = changeOver(candles);
+  const [low, high] = [min(candles, ({ l }) => l), max(candles, ({ h }) => h)];
+  return (
+    <Readings>
+      <Reading name={`${range} change`} value={returnText(change)} tone={toneOf(change)} />
+      <Reading name={`${range} high`} value={format.money(high, currency)} />
+      <Reading name={`${range} low`} value={format.money(low, currency)} />
+      <Reading name="One sat" value={format.price(candles.at(-1).c / SATS_PER_BTC, currency)} />
+    </Readings>
+  );
+}
+
+function Full({ quote, range, onRange }) {
+  const history = useHistory(range);
+  return (
+    <Panes details={history.data && <RangeReadings history={history.data} />}>
+      <Headline quote={quote} />
+      <View className="min-h-40 grow justify-center">
+        <Resource
+          bare
+          ownAsOf={quote.status === 'saved'}
+          of={history}
+          what="past prices"
+          skeleton={<Skeleton className="h-40" />}
+        >
+          {(data) => <PriceLine axes history={data} />}
+        </Resource>
+      </View>
+      <RangePicker ranges={Object.keys(DATE_STYLES)} value={range} onChange={onRange} />
+    </Panes>
+  );
+}
+
+function PriceWidget({ size, config, onConfigure }) {
+  const quote = useQuote();
+  // A price that is no longer live steps down from the feature card.
+  const feature = useCell().mayFeature && quote.status === 'fresh';
+
+  return (
+    <ResourceCard
+      of={quote}
+      what="the price"
+      title={`Bitcoin · ${useMoney().currency}`}
+      note={quote.data && <QuoteStatus short resource={quote} onFeature={feature} />}
+      savedAs={quote.old ? 'Stale' : undefined}
+      feature={feature}
+    >
+      {() =>
+        size === 'Full' ? (
+          <Full quote={quote} range={config.range} onRange={(range) => onConfigure({ range })} />
+        ) : (
+          <Brief quote={quote} small={size === 'S'} feature={feature} />
+        )
+      }
+    </ResourceCard>
+  );
+}
+
+export const price = {
+  id: 'price',
+  title: 'Price ticker',
+  detail: 'The live price and its last day',
+  icon: 'pulse',
+  firstSize: 'M',
+  featureSizes: ['S', 'M'],
+  configSchema: z.object({ range: z.enum(Object.keys(DATE_STYLES)).catch('1W') }),
+  open: () => openTab('/markets'),
+  Content: PriceWidget,
+};
