@@ -53,6 +53,7 @@ export default defineConfig([
       'import/no-restricted-paths': ['error', { zones: importZones }],
       'no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
       'prefer-const': 'error',
+      'import/named': 'error',
       // These parse every imported package, which takes most of the run and finds nothing.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
