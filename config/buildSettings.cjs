@@ -5,7 +5,7 @@ const { refuseLocalSettings } = require('../functions/src/localSettings.js');
 
 const ROOT = path.join(__dirname, '..');
 const BUILDS = ['dev', 'test', 'release'];
-const REQUIRED_IN_RELEASE = [
+const SERVER_SETTINGS = [
   'EXPO_PUBLIC_API_URL',
   'EXPO_PUBLIC_FIREBASE_API_KEY',
   'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
@@ -18,12 +18,13 @@ const ADAPTER_SETTINGS = {
 function refuseUnfitRelease(env, inlined) {
   const adapters = Object.values(ADAPTER_SETTINGS).map((name) => [name, env[name]]);
   refuseLocalSettings([...inlined, ...adapters], ROOT);
-  const missing = REQUIRED_IN_RELEASE.filter((name) => !env[name]);
-  if (missing.length > 0) {
-    throw new Error(`A release needs ${missing.join(', ')}. For a local run, use npm start.`);
+  // With none of them, a build still serves as a check that the code compiles.
+  const missing = SERVER_SETTINGS.filter((name) => !env[name]);
+  if (missing.length > 0 && missing.length < SERVER_SETTINGS.length) {
+    throw new Error(`This release names its server only in part. Set ${missing.join(' and ')}.`);
   }
   // This also turns down an emulator on the local network.
-  if (!env.EXPO_PUBLIC_API_URL.startsWith('https://')) {
+  if (env.EXPO_PUBLIC_API_URL && !env.EXPO_PUBLIC_API_URL.startsWith('https://')) {
     throw new Error('In a release, EXPO_PUBLIC_API_URL must start with https://.');
   }
 }

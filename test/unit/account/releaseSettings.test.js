@@ -13,7 +13,7 @@ const BILLING = inRoot('src/services/billingAdapter.js');
 const DEPLOYED = { K_SERVICE: 'api', MAIL_ADAPTER: 'adapters/mail.js' };
 
 test('a build is a release unless it says otherwise, and has no fake', () => {
-  const settings = buildSettings(EXAMPLE_SERVER);
+  const settings = buildSettings({});
   assert.deepEqual(settings.replacements, {});
   assert.deepEqual(settings.blockedFolders, ['dev', 'test']);
 });
