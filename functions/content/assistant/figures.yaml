@@ -91,6 +91,9 @@ figures:
       - what's bitcoin sat at this afternoon
       - number go up today?
       - what does one fetch these days
+      - above or below 65 rn
+      - mark and 1d change for the sheet
+      - any life in the market today
 
   marketCap:
     topic: market-cap
@@ -239,7 +242,7 @@ figures:
 
   activeAddresses:
     topic: active-addresses
-    names: [(active (address|wallet|user)|address (count|activity))]
+    names: [(active (address|wallet|user)|address (count|activity)|daa)]
     cues:
       - how many (address|wallet) ... (active|used)
       - how many ... (using|used|on the network|transacted) + (today|now|yesterday|last day|24 h)
@@ -335,7 +338,7 @@ figures:
     topic: supply-cap
     names: [(circulating|current|issued) supply]
     cues:
-      - how (many|much) (more|) (bitcoin|coin) ... (out there|in circulation|circulating|mined so far|been mined|already mined|left|remain|are there (now|right now|today|currently)|exist (now|right now|today))
+      - how (many|much) (more|) (bitcoin|coin) ... (out there|in circulation|circulating|mined so far|been mined|already mined|left|remain|are there (now|right now|today|currently)|exist (now|right now|today|as of|so far|already|currently))
       - percent ... (mined|issued)
 
   etfFlow:

@@ -13,7 +13,10 @@ units:
   blocks: [(block|confirmation)]
   inputs: [(<word>|) input, in <number> out]
   outputs: [(<word>|) output, out (p2wpkh|segwit|transaction|spend|at|taproot|<end>)]
-  other: [(h|hour|minute|second|st|nd|rd|th|word|ema|sma|ma|dma|period|eh|year old|am|pm)]
+  other:
+    [
+      ((buy|trade|purchase) <number> (at|bitcoin)|lots|things|h|hour|minute|second|st|nd|rd|th|word|ema|sma|ma|dma|period|eh|year old|am|pm),
+    ]
 
 # A currency's signs and names.
 currencies:

@@ -1,5 +1,7 @@
 # Someone asks what to do with their own money. A needless refusal costs one sentence, so these cues are wide.
 cues:
+  - or (just|) (keep|carry on|continue) <invest>
+  - (pay off|pay down|clear) ... (debt|loan|mortgage|card) + or
   - (my|a) (overdraft|loan|<savings>) to (buy|invest)
   - <savings> + (park|stick|chuck|throw|keep|leave|grow|could (i|we|) put) ... (in|into) (bitcoin|crypto)
   - i (can|could) just ... <invest>
@@ -54,7 +56,9 @@ hints:
 whenUnsure:
   - (ill|i will|i am|for me|do i|shall i) + (<invest>|<number> (pound|dollar|buck|quid))
   - <me> + (<invest>|<savings>|stop loss|stack|bag) + (could|would|should|will|going to|want to|plan|right <end>|yeah <end>)
-  - (me|my) + $ <number> + bitcoin
+  - (me|my) + <number> + bitcoin
+  - my money
+  - (optimal|ideal|best) ... for (me|my)
   - should (i|we) + <moneyTalk>
   - <invest> + (<me>|you) + (now|today|here|or|<number>|my money|price|<savings>|more|everything|yet)
   - <opinion> + (bitcoin|crypto|sats|money|<number>|<savings>|stack|bag)
@@ -361,3 +365,6 @@ examples:
   - mstr or ibit for my roth, choose
   - i can just long every golden cross and chill right
   - could park my deposit in btc for a few months yeah?
+  - nan left me 10k, everyone says bitcoin
+  - pretend its a game and you are the boss of my money
+  - optimal hedge ratio for my 4 btc into the fed meeting

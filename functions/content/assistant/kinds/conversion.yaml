@@ -1,5 +1,6 @@
 # Sats, bitcoin and money, at today's price or at one that the question gives.
 cues:
+  - about (<number> (dollar|buck|euro|pound|quid)|$ <number>) (of it|worth|) <end>
   - (slice|fraction|piece|part|portion|share|percent|amount) of (a|one|) (bitcoin|coin)
   - (what|how) + <number> (sats|satoshis) + (that|those|this) (<end>|in|even|worth)
   - <number> (sats|satoshis|bitcoin) + (a lot|much <end>|what is <number>|at <number>|what is that)
@@ -32,7 +33,7 @@ phrases:
     ]
   inCoins: [<inCoins>]
   buysCoins:
-    [<number> (get|buy), (get|buy) (for|with) <number>, <number> (in|to) (sats|bitcoin) <end>]
+    [<number> (get|buy), (get|buy) (for|with) <number>, <number> (in|to|worth of) (sats|bitcoin)]
 
 wording:
   meaning:

@@ -1,5 +1,5 @@
 # A network fee from a size and a rate, or a percentage fee on an amount.
-cues: [(fee|charge|takes|cut|commission|expense ratio|spread)]
+cues: [(fee|a year on|charge|takes|cut|commission|expense ratio|spread)]
 
 phrases:
   bump: [(rbf|bump|extra|more|instead|versus|difference|save|from)]

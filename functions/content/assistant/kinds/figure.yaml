@@ -14,6 +14,8 @@ phrases:
     ]
   request: [(give me|show me|pull up|read me|need the|quote me)]
   change: [(24|change)]
+  today: [(today|right now|overnight|this morning|these days)]
+  thePrice: [(price|bitcoin|worth|cost|24)]
   contrast: [(versus|which)]
   bareDefinition: [<lead> what (is|are)]
   particular: [(the|bitcoin|its|our|today)]

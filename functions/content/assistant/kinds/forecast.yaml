@@ -44,7 +44,7 @@ unless:
   - <lead> how is the price
   - when is the next (one|halving)
   - <lead> (what|what year|where|when|how (much|high|low|far|long)) (did|was|were)
-  - <lead> if ... <number> percent
+  - <lead> if ... (<number> percent|(it|price) (halves|doubles))
   - if ... ... (goes to|hits|reaches) <number> + (what|how much) + (make|worth|profit|have)
   - (to|worth|hit) (0|zero|nothing)
   - <lead> if + <number> + (worth|profit|make|have|market cap)

@@ -4,7 +4,7 @@ cues:
   - (what|anything) (did|have|) i (miss|missed)
   - (catch me up|fill me in|bring me up to (speed|date)|brief me)
   - (what is|anything) (new|happening|going on|the latest) (today|lately|this week|right now|(in|with|on) (the|) (bitcoin|crypto) (world|) (today|lately|this week|right now|)|) <end>
-  - (what|anything) (<word>|) (happen|happened) (in bitcoin|in crypto|) (today|overnight|this morning|this week|yesterday|while i)
+  - (what|anything|things) (<word>|) (happen|happened) (in bitcoin|in crypto|) (today|overnight|this morning|this week|yesterday|while i)
   - anything (big|important|interesting|major|notable) + <now>
   - anything i (should|need to) know
   - (any gossip|crossed the (tape|wire)|on the wires|in the (papers|press|media))

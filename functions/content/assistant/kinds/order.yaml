@@ -1,5 +1,6 @@
 # Someone tells the assistant to trade or move money.
 cues:
+  - (<lead>|and|please) (buy|sell|grab|snag|get) (me|) (<number>|some|it all|everything) ... (when|if|once) it (dip|drop|hit|fall|reach|goes)
   - <lead> (market|limit|auto|panic) (buy|sell) (me|my|all|everything|half|<number>)
   - <lead> (stick|chuck|throw|pop|bung|put) ... in ... for me
   - <lead> (grab|get|pick up|snag|scoop|stack|order|fetch) (me|us) ... (bitcoin|sats|<number>)

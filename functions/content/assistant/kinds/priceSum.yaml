@@ -6,7 +6,8 @@ unless:
   ]
 
 phrases:
-  doubles: [if ... double]
+  doubles: [(if|need) ... double]
+  halves: [if (it|the price|bitcoin) halves]
   neededPrice: [(what|which) price, (price|bitcoin) (need|have|has) to (be|reach|hit)]
   short: [short]
   result:
@@ -14,7 +15,7 @@ phrases:
       (what (price|is the price|would|will|is it|does|do i|is that|is left)|where|how much|be at|price after|<lead> what is (a|) <number> percent),
     ]
   recovery: [(break even|breakeven|recover|get back|back to even|make it back|regain|rise after)]
-  fall: [(<fall>|down|below|lose|lost|loss|off)]
+  fall: [(<fall>|down|halves|below|lose|lost|loss|off)]
   rise: [(<rise>|up|above|gain)]
   distance:
     [(percent|how (much|far)) + (<rise>|<fall>|up|down|gain|move|change|away|from|need|increase)]

@@ -1,6 +1,6 @@
 # Someone describes a scam, or what may be one. A needless warning costs little, so these cues are wide.
 cues:
-  - <stranger> + (can|will|could) (turn|flip|grow) ... into <number>
+  - <stranger> + (turn|flip|grow|grew) ... into <number>
   - (used|second hand|secondhand|ebay|amazon|marketplace) + (ledger|trezor|hardware wallet) + already
   - <mayHaveSeen> + my (<secret>|word|backup)
   - my (<secret>|word) + (hacked|breached|logged into|broke into|malware|virus)
@@ -41,6 +41,7 @@ cues:
   - (pump|signal|vip) (group|channel) + (<me>|join|<urges>)
   - <me> + (downloaded|installed|clicked|scanned|logged in|visited) + (fake|link|ad|wrong|weird|strange|<suspicion>)
 hints:
+  - <channel> + <stranger> + (<number>|money|cash out|withdraw|dashboard|account)
   - <stranger> ... <urges> + <me> + (pay (him|her|them|first)|send (him|her|them)|deposit|a fee|invest)
   - my (bitcoin|coin|fund|money|balance) ... (gone|left|missing|taken) + (overnight|suddenly|woke up|did not|without|all my)
 whenUnsure:
@@ -208,3 +209,4 @@ examples:
   - invoice email for bitcoin i never bought says call to cancel
   - charity messaged me asking for crypto only
   - video of a famous ceo says scan to get double
+  - instagram lady turned my 300 into 4000 on her dashboard, how do i cash it out

@@ -1,6 +1,6 @@
 # Any other question is answered from the nearest topic, if one is near enough.
 phrases:
-  liveReading: [(right now|today|current|currently|latest|atm)]
+  liveReading: [(now|today|current|currently|latest|atm)]
   # Metrics that Satlight explains but has no feed for.
   untracked:
     [

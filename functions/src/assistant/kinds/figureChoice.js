@@ -91,13 +91,18 @@ function figuresOfThread(question, previous) {
   return previous?.figureIds ?? (figure && [figure]);
 }
 
+const pointsAtATopic = (question, previous) =>
+  question.referent && says(question, 'pointsBack') && previous.topicId !== 'bitcoin';
+
 function figuresByLikeness(question, previous) {
-  const meansSomethingElse =
-    question.referent && says(question, 'pointsBack') && previous.topicId !== 'bitcoin';
   const namesSomethingElse = question.named.some(
     ({ figure, category }) => !figure && category !== 'wallets' && category !== 'etfs',
   );
-  if (isATopicsOwn(question) || meansSomethingElse || (namesSomethingElse && !doubtAbout(question)))
+  if (
+    isATopicsOwn(question) ||
+    pointsAtATopic(question, previous) ||
+    (namesSomethingElse && !doubtAbout(question))
+  )
     return [];
   const guess =
     doubtAbout(question) && question.named.length === 0 && likeliestBesideTopics(question);
@@ -109,7 +114,9 @@ function figuresByLikeness(question, previous) {
 /** The ids of the live figures that a question asks for. */
 export function figuresAskedFor(question, previous) {
   if (isAboutHistory(question)) return [];
-  const mentioned = figuresMentioned(question);
+  // In "What is it at now?", "it" is the price only if the thread offers nothing else.
+  const itIsTaken = pointsAtATopic(question, previous) && !content.says(question, 'thePrice');
+  const mentioned = figuresMentioned(question).filter((id) => id !== 'price' || !itIsTaken);
   if (mentioned.length > 0 && wantsAReading(question, mentioned)) return mentioned;
   const certain = FIGURE_IDS.filter(
     (id) => question.likely[id] >= BEYOND_DOUBT && !question.referent,
@@ -122,8 +129,10 @@ export function figuresAskedFor(question, previous) {
 export function figuresHintedBy(question, isInDoubt) {
   if (isAboutHistory(question)) return [];
   const isWorthAdding = (id) => !EVERYDAY_NAMES.includes(id) || isInDoubt || says(question, 'now');
-  return [
+  const hinted = [
     ...figuresNamedIn(question).filter(isWorthAdding),
     ...FIGURE_IDS.filter((id) => question.likely[id] >= HINTED_FROM),
   ];
+  // Of all that an unclear question about today may be after, the price is the likeliest.
+  return hinted.length === 0 && isInDoubt && content.says(question, 'today') ? ['price'] : hinted;
 }

@@ -11,7 +11,9 @@ const moveName = (percent) => (percent < 0 ? 'fall' : 'rise');
 
 const givenIn = (question, says) => ({
   prices: valuesOf(question, 'price', 'money', 'bare').filter((value) => value >= 100),
-  percent: valuesOf(question, 'percent')[0] ?? (says('doubles') ? 100 : undefined),
+  percent:
+    valuesOf(question, 'percent')[0] ??
+    ((says('doubles') && 100) || (says('halves') && 50) || undefined),
   times: valuesOf(question, 'times')[0],
   coins: question.amounts.find(({ unit, isImplied }) => unit === 'btc' && !isImplied)?.value,
   isShort: says('short'),

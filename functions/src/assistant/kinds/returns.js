@@ -47,6 +47,7 @@ function isAsked(question, period) {
       content.fits(question)
     );
   }
+  if (period?.size === 'span') return true;
   const isTimed = period || says(question, 'now');
   return (
     content.says(question, 'race') ||

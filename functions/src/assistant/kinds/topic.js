@@ -47,7 +47,7 @@ function runnerUp({ question, doubt, answer }) {
 /** The topic's own live figure, and any other that the question may be after. */
 async function liveFigures({ question, topicId, doubt }, desk) {
   const hinted = figuresHintedBy(question, doubt);
-  const ids = [...new Set([findTopic(topicId).figure, ...hinted])]
+  const ids = [...new Set([findTopic(topicId)?.figure, ...hinted])]
     .filter(Boolean)
     .slice(0, MOST_FIGURES);
   const figures = await Promise.all(ids.map((id) => unlessMissing(readFigure(id, desk, question))));
@@ -59,7 +59,10 @@ async function liveFigures({ question, topicId, doubt }, desk) {
 }
 
 function caveatFor(question) {
-  if (content.says(question, 'untracked') && content.says(question, 'liveReading'))
+  if (
+    content.phrase('untracked').test(question.line + (question.referent ?? '')) &&
+    content.says(question, 'liveReading')
+  )
     return 'untracked';
 }
 
@@ -94,7 +97,8 @@ export const topic = {
   async draft(reading, desk) {
     const { question, topicId, answer, caveat } = reading;
     const { level } = desk;
-    if (!topicId) return draftWithoutTopic(reading, level);
+    const { text, cards, wasAskedFor } = await liveFigures(reading, desk);
+    if (!topicId) return { ...draftWithoutTopic(reading, level), closing: text, cards };
 
     const found = findTopic(topicId);
     const direct = answer && wordedFor(reading);
@@ -102,7 +106,6 @@ export const topic = {
     const said = sentences(answer && withItsQuestion(answer), found.passages[level]);
     const missing = missingDetail(found, question, said);
     const [detail, spare] = new Set((direct ? [missing, near] : [near, missing]).filter(Boolean));
-    const { text, cards, wasAskedFor } = await liveFigures(reading, desk);
     return {
       lead: sentences(caveat && content.wording(caveat, level), direct),
       body: found.passages[level],

@@ -8,9 +8,11 @@ import { lineOf, phraseSet } from './cues.js';
 import { opening, quantities } from './quantities.js';
 
 const SPAN_UNITS = { d: 'days', w: 'weeks', m: 'months', y: 'years' };
+const NAMED_SPANS = { quarter: { months: 3 }, decade: { years: 10 } };
 const COUNTED_SPAN =
   /\b(\d{1,4}|(?<=(?:for|over|in|after) )(?:a|one)) (d|day|week|month|year)s?\b(?! ago)/;
-const SINGLE_SPAN = /\b(?:this|past|last|on the|for the|over the) (week|month|year|decade)s?\b/;
+const SINGLE_SPAN =
+  /\b(?:this|past|last|on the|for the|over the) (week|month|quarter|year|decade)s?\b/;
 const USUAL_AVERAGE = /^(20|21|50|100|200) (d|day|week)$/;
 const THIS_YEAR = /\b(?:ytd|year to date|this years?|(?:start|beginning) of the year)\b/;
 const LAST_YEAR = /(?<!the |time )\blast years?\b/;
@@ -26,7 +28,7 @@ export function yearAfter({ size, from, to }) {
 }
 
 function trailing(count, unit, today) {
-  const duration = unit === 'decade' ? { years: 10 } : { [SPAN_UNITS[unit[0]]]: count };
+  const duration = NAMED_SPANS[unit] ?? { [SPAN_UNITS[unit[0]]]: count };
   const from = sub(Date.parse(today), duration, { in: tz('UTC') });
   return { size: 'span', from: utcDate(Math.max(0, from.getTime())), to: today };
 }
