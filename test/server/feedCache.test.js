@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
-import { createServer } from 'node:http';
 import { test } from 'node:test';
 
+import { serve } from '../../dev/setup/ports.js';
 import { adapters } from '../../functions/src/adapters.js';
 import { defineFeed } from '../../functions/src/cache/defineFeed.js';
 import { memory } from '../../functions/src/cache/memory.js';
-import { getQuote } from '../../functions/src/market/quote.js';
+import { getQuote, getRates } from '../../functions/src/market/index.js';
 import { useBackend } from '../support/backend.js';
 
 // These run the cache in this process, with the memory that a deployed instance has.
@@ -16,6 +16,11 @@ const { db } = await useBackend();
 const PERIOD_MS = 600_000;
 let time = Date.parse('2026-01-05');
 adapters.clock = { now: () => time };
+
+// What each source answers, by its host.
+let bodies;
+const sources = await serve((req, res) => res.end(bodies[req.url.split('/')[1]]));
+process.env.FEEDS_URL = sources.url;
 
 const startAnotherInstance = () => memory.clear();
 
@@ -95,23 +100,25 @@ test('only the pages that changed are written', async () => {
   assert.deepEqual((await read()).value, [11, 12, 21, 22]);
 });
 
-test('one wild price and one error page neither set nor break the quote', async (t) => {
-  const bodies = {
+test('one wild price and one error page neither set nor break the quote', async () => {
+  bodies = {
     'api.exchange.coinbase.com': '{"last":"70000","open":"70000"}',
     'api.kraken.com': '{"error":[],"result":{"XXBTZUSD":{"c":["70100"]}}}',
     'www.bitstamp.net': '{"last":"70300","open_24":"70300"}',
     'api.gemini.com': '{"close":"31000","open":"70000"}',
     'api-pub.bitfinex.com': '<html>Bad gateway</html>',
   };
-  const exchanges = createServer((req, res) => res.end(bodies[req.url.split('/')[1]]));
-  await once(exchanges.listen(0, '127.0.0.1'), 'listening');
-  t.after(() => exchanges.close());
-  process.env.FEEDS_URL = `http://127.0.0.1:${exchanges.address().port}`;
-
   assert.deepEqual(await getQuote(), {
     priceUsd: 70_050,
     change24hPct: 0,
     sources: ['Coinbase', 'Kraken', 'Bitstamp', 'Gemini'],
     at: new Date(time).toISOString(),
   });
+});
+
+test('the latest rates are never dated tomorrow', async () => {
+  const row = { date: '2026-01-06', base: 'USD', quote: 'EUR', rate: 0.8 };
+  bodies = { 'api.frankfurter.dev': JSON.stringify([row]) };
+  const { date, rates } = await getRates();
+  assert.deepEqual([date, rates], ['2026-01-05', { EUR: 0.8, USD: 1 }]);
 });

@@ -66,6 +66,13 @@ test('the gold token is never joined to the metal', async () => {
   assert.deepEqual(await read('assets/gold'), metal);
 });
 
+test('the older years of the S&P 500 are filled in once Cboe is back', async () => {
+  await controls.setSource('cboe', 'fail');
+  assert.ok((await read('assets/sp500')).start > '2015');
+  await controls.setSource('cboe', 'ok');
+  assert.equal((await read('assets/sp500')).start, '2011-08-18');
+});
+
 test('Bitstamp fills the history once it is back, and then fetches only the newest candles', async () => {
   await controls.setSource('bitstamp', 'fail');
   assert.equal((await read('assets/bitcoin')).source, 'Coinbase');

@@ -1,3 +1,4 @@
+import { HISTORY_START } from '@satlight/core/candles';
 import { toDailySeries } from '@satlight/core/series';
 import { HOUR_MS, isoTime } from '@satlight/core/time';
 
@@ -28,12 +29,12 @@ async function refreshGold(ask, saved) {
   return { ...extendSeries(metal, value), source: name };
 }
 
-/** FRED has only ten years of the index, so the first fetch lays them over Cboe's longer file. */
+/** FRED has only ten years of the index, so Cboe is asked too until the older ones are saved. */
 async function refreshSp500(ask, saved) {
-  if (saved) return refreshFrom('sp500', [fred, cboe])(ask, saved);
+  if (saved?.start === HISTORY_START) return refreshFrom('sp500', [fred, cboe])(ask, saved);
   const answers = await ask.all([cboe, fred], 'closes', { asset: 'sp500', ...datesToFetch() });
   const points = answers.flatMap(({ value }) => value);
-  return { ...extendSeries(undefined, points), source: answers.at(-1).source.name };
+  return { ...extendSeries(saved, points), source: answers.at(-1).source.name };
 }
 
 const refreshFrom = (asset, sources) => async (ask, saved) => {

@@ -10,12 +10,9 @@ const HISTORY_DAYS = 30;
 const toSentiment = derive(({ value, at }) => {
   // A candle is complete only if its day had ended when it was fetched.
   const days = value.filter(({ t }) => t + DAY_MS <= Date.parse(at));
+  const firstEnd = Math.max(SENTIMENT_DAYS, days.length - HISTORY_DAYS + 1);
   const readings = [];
-  for (
-    let end = Math.max(SENTIMENT_DAYS, days.length - HISTORY_DAYS + 1);
-    end <= days.length;
-    end++
-  ) {
+  for (let end = firstEnd; end <= days.length; end++) {
     const { score, components } = sentimentOf(days.slice(end - SENTIMENT_DAYS, end));
     readings.push({ date: utcDate(days[end - 1].t), score: Math.round(score), components });
   }
