@@ -1,8 +1,7 @@
-import { DAY_MS, MINUTE_MS } from '@satlight/core/time';
+import { BLOCK_MS } from '@satlight/core/halving';
+import { DAY_MS } from '@satlight/core/time';
 
 import { seededNormal } from './random.js';
-
-export const BLOCK_MS = 10 * MINUTE_MS;
 
 const KNOWN_BLOCK = { time: Date.parse('2026-11-26T12:00Z'), height: 977_695 };
 

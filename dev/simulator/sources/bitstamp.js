@@ -23,19 +23,8 @@ export function bitstamp({ bitcoin, ether }) {
       if (!STEPS.includes(query.step) || !(count >= 1 && count <= MAX_ROWS)) {
         return res.status(400).json({ status: 'error', reason: 'Invalid step or limit.' });
       }
-      const stepMs = query.step * 1000;
-      // As on the real exchange, `start` counts only when there is no `end`.
-      const fromStart = query.start ? query.start * 1000 + count * stepMs - 1 : undefined;
-      const candles = coin.candles({
-        stepMs,
-        count,
-        end: query.end ? query.end * 1000 : fromStart,
-      });
-      const [open] =
-        query.exclude_current_candle === 'true' ? coin.candles({ stepMs, count: 1 }) : [];
-
-      const ohlc = candles
-        .filter(({ t }) => t !== open?.t)
+      const ohlc = coin
+        .candles({ stepMs: query.step * 1000, count, end: query.end && query.end * 1000 })
         .map(({ t, o, h, l, c, v }) =>
           asStrings({ timestamp: toSeconds(t), open: o, high: h, low: l, close: c, volume: v }),
         );

@@ -14,7 +14,7 @@ function faultIn({ granularity }, spanMs) {
   }
 }
 
-export function coinbase({ bitcoin, ether, goldToken }) {
+export function coinbase({ bitcoin, goldToken }) {
   const routes = Router();
 
   routes.get('/products/BTC-USD/stats', (_req, res) => {
@@ -22,7 +22,7 @@ export function coinbase({ bitcoin, ether, goldToken }) {
     res.json(asStrings({ open: o, high: h, low: l, last: c, volume: v }));
   });
 
-  for (const [symbol, coin] of Object.entries({ BTC: bitcoin, ETH: ether, PAXG: goldToken })) {
+  for (const [symbol, coin] of Object.entries({ BTC: bitcoin, PAXG: goldToken })) {
     routes.get(`/products/${symbol}-USD/candles`, ({ query }, res) => {
       const [start, end] = query.start && query.end ? [query.start, query.end].map(Date.parse) : [];
       const message = faultIn(query, end - start);

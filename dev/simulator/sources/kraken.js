@@ -13,10 +13,9 @@ function toRow({ t, o, h, l, c, v }) {
   return [toSeconds(t), ...figures.map(String), Math.ceil(v * 12)];
 }
 
-export function kraken({ bitcoin, ether, goldToken }) {
+export function kraken({ bitcoin, goldToken }) {
   const pairs = new Map([
     ['XBTUSD', { key: 'XXBTZUSD', coin: bitcoin }],
-    ['ETHUSD', { key: 'XETHZUSD', coin: ether }],
     ['PAXGUSD', { key: 'PAXGUSD', coin: goldToken }],
   ]);
   // Kraken's errors come with status 200.
@@ -41,7 +40,6 @@ export function kraken({ bitcoin, ether, goldToken }) {
 
       const { key, coin } = pairs.get(query.pair);
       const rows = coin.candles({ stepMs: query.interval * MINUTE_MS, count: MAX_ROWS }).map(toRow);
-      const wanted = rows.filter(([time]) => time >= Number(query.since ?? 0));
-      res.json({ error: [], result: { [key]: wanted, last: rows.at(-2)?.[0] } });
+      res.json({ error: [], result: { [key]: rows, last: rows.at(-2)?.[0] } });
     });
 }
