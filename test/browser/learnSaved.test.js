@@ -20,6 +20,9 @@ const wallet = lessonsIn('first-wallet');
 const backup = wallet.find(({ id }) => id === 'back-up-your-recovery-phrase');
 const PROGRESS_KEY = sliceKey('progress');
 
+const hasSavedReply = (page, path) =>
+  page.waitForFunction((part) => Object.keys(localStorage).some((key) => key.includes(part)), path);
+
 test('after a restart, one tap returns to the same line, and later to the same question', async (t) => {
   const page = await openApp(t, { path: `/courses/first-wallet/${backup.id}` });
   const heading = page.getByRole('heading', { level: 2 }).nth(3);
@@ -55,9 +58,7 @@ test('an opened course works with no server: live figures, pictures, the quiz an
     allowErrors: [FAILED_REQUESTS],
   });
   await see(page, 'The median rate is');
-  await page.waitForFunction(() =>
-    Object.keys(localStorage).some((key) => key.includes('glossary')),
-  );
+  await hasSavedReply(page, 'glossary');
   await page.route(`${backend.apiUrl}/**`, (route) => route.abort());
   await page.reload();
 
@@ -76,6 +77,30 @@ test('an opened course works with no server: live figures, pictures, the quiz an
   await press(page, 'Ask why');
   await press(page.getByRole('dialog', { name: 'Recovery phrase' }), 'Close');
   await see(page, 'Not quite');
+});
+
+test('opening a course saves the figures of live blocks that were never seen', async (t) => {
+  const page = await openApp(t, {
+    path: '/courses/reading-charts',
+    allowErrors: [FAILED_REQUESTS],
+  });
+  await hasSavedReply(page, 'candles');
+  await page.route(`${backend.apiUrl}/**`, (route) => route.abort());
+
+  const { id } = lessonsIn('reading-charts').find(({ figures }) =>
+    figures.some(({ live }) => live?.kind === 'rsi'),
+  );
+  await page.goto(`/courses/reading-charts/${id}`);
+  const block = page.getByRole('figure', { name: 'RSI 14', exact: true });
+  await see(block, 'On daily candles');
+  await see(block, 'Saved · as of');
+});
+
+test('search reads inside lessons that were never opened', async (t) => {
+  const page = await openApp(t, { path: '/search' });
+  await page.getByPlaceholder('Lessons and terms').fill('flood');
+  await press(page, 'stand up better to fire and flood');
+  await page.getByRole('heading', { name: backup.title }).waitFor();
 });
 
 test('a failed storage read shows a retry and loses no passed lesson', async (t) => {

@@ -42,7 +42,6 @@ const LESSON = {
   title: 'Keys',
   summary: 'What keys do.',
   topics: [],
-  keywords: [],
   minutes: 5,
   questionIds: ['spend'],
   figures: [

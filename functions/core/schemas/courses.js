@@ -3,13 +3,12 @@ import { z } from 'zod';
 import { LEVELS } from '../levels.js';
 import { lessonFigureSchema } from './figures.js';
 
-/** What anyone may know of a lesson. A premium one has no `keywords`, which come from its text. */
+/** What anyone may know of a lesson. */
 const lessonOutlineSchema = z.object({
   id: z.string(),
   title: z.string(),
   summary: z.string(),
   topics: z.array(z.string()),
-  keywords: z.array(z.string()),
   minutes: z.int().positive(),
   questionIds: z.array(z.string()).min(1),
 });

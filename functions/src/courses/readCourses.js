@@ -38,7 +38,5 @@ export const readCourses = (contentDir) =>
     .sort((a, b) => LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) || a.order - b.order)
     .map(({ order, lessonFiles, ...course }) => ({
       ...course,
-      lessons: lessonFiles
-        .map(readLesson)
-        .map((lesson) => (course.premium ? { ...lesson, keywords: [] } : lesson)),
+      lessons: lessonFiles.map(readLesson),
     }));

@@ -1,5 +1,5 @@
 import { figureMark } from '@satlight/core/lessons';
-import { lexer, walkTokens } from 'marked';
+import { lexer } from 'marked';
 import path from 'node:path';
 import { z } from 'zod';
 
@@ -17,15 +17,6 @@ const lessonFileSchema = z.strictObject({
   summary: z.string().min(1),
   topics: z.array(idSchema).min(1),
 });
-
-/** The headings and glossary terms, by which a search finds the lesson. */
-function keywordsIn(tokens) {
-  const keywords = new Set();
-  walkTokens(tokens, ({ type, text }) => {
-    if (type === 'link' || (type === 'heading' && text !== 'Recap')) keywords.add(text);
-  });
-  return [...keywords];
-}
 
 export function readLesson(file) {
   const { body: markdown, ...fields } = readMarkdown(file, lessonFileSchema);
@@ -48,7 +39,6 @@ export function readLesson(file) {
   return {
     id: path.basename(file, '.md'),
     ...fields,
-    keywords: keywordsIn(tokens),
     minutes: Math.max(1, Math.round(minutes)),
     questionIds: quiz.map(({ id }) => id),
     body,

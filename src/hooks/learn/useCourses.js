@@ -1,13 +1,14 @@
 import { courseSchema, coursesSchema } from '@satlight/core/schemas/courses';
+import { useQueries } from '@tanstack/react-query';
 
 import { useGlossary } from '../useGlossary';
-import { useResource } from '../useResource';
+import { resourceQuery, useResource } from '../useResource';
 import { useTier } from '../useTier';
 
 export const useCourses = () => useResource('courses', { schema: coursesSchema });
 
 /** A free course is saved under no tier, so it still opens offline after a purchase or a lapse. */
-export const courseRequest = (id, { premium, tier, enabled }) => [
+const courseRequest = (id, { premium, tier, enabled }) => [
   `courses/${id}`,
   { schema: courseSchema, tier: premium ? tier : undefined, enabled },
 ];
@@ -28,4 +29,21 @@ export function useCourse(courseId) {
 
   if (!courses.data) return courses;
   return { ...course, outline: outline && (course.data ?? outline), missing: !outline };
+}
+
+const combineCourses = (queries) => ({
+  courses: queries.flatMap(({ data }) => data ?? []),
+  loading: queries.some(({ isPending }) => isPending),
+  failure: queries.find(({ data, error }) => error && !data),
+});
+
+/** Of the courses with these outlines, those that have loaded. `failure` is a query that did not. */
+export function useWholeCourses(outlines) {
+  const { tier } = useTier();
+  return useQueries({
+    queries: outlines.map(({ id, premium }) =>
+      resourceQuery(...courseRequest(id, { premium, tier })),
+    ),
+    combine: combineCourses,
+  });
 }

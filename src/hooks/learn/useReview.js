@@ -1,13 +1,10 @@
-import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { optionOrders } from '@/domain/learn/quiz';
 import { SITTING_SIZE } from '@/domain/learn/review';
 import { reviewAnswered } from '@/store/slices/progress';
 
-import { resourceQuery } from '../useResource';
-import { useTier } from '../useTier';
-import { courseRequest } from './useCourses';
+import { useWholeCourses } from './useCourses';
 import { useLearningStep } from './useLearningStep';
 import { useStanding } from './useStanding';
 
@@ -17,24 +14,19 @@ import { useStanding } from './useStanding';
  */
 export function useDueQuestions() {
   const standing = useStanding();
-  const { tier } = useTier();
   const { courses = [], due = [] } = standing.data ?? {};
   const first = due.slice(0, SITTING_SIZE);
 
-  const queries = useQueries({
-    queries: courses
-      .filter(({ id }) => first.some(({ lesson }) => lesson.courseId === id))
-      .map(({ id, premium }) => resourceQuery(...courseRequest(id, { premium, tier }))),
-  });
+  const needed = courses.filter(({ id }) => first.some(({ lesson }) => lesson.courseId === id));
+  const { courses: loaded, loading, failure } = useWholeCourses(needed);
   if (!standing.data) return standing;
-  if (queries.some(({ isPending }) => isPending)) return { status: 'loading' };
+  if (loading) return { status: 'loading' };
 
-  const lessons = queries.flatMap(({ data }) => data?.lessons ?? []);
+  const lessons = loaded.flatMap((course) => course.lessons);
   const questions = first.flatMap(({ lesson, questionId }) => {
     const quiz = lessons.find(({ id }) => id === lesson.id)?.quiz ?? [];
     return quiz.filter(({ id }) => id === questionId).map((question) => ({ ...question, lesson }));
   });
-  const failure = queries.find(({ data }) => !data);
   return questions.length === 0 && failure
     ? { status: 'failed', error: failure.error, refresh: () => failure.refetch() }
     : { status: 'fresh', data: questions };

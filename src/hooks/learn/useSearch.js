@@ -1,24 +1,43 @@
-import { lessonsOf } from '@satlight/core/lessons';
+import { isLocked, lessonsOf } from '@satlight/core/lessons';
 import { sort } from 'd3-array';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 
 import { createSearch } from '@/domain/learn/search';
 
 import { useGlossary } from '../useGlossary';
-import { useCourses } from './useCourses';
+import { useTier } from '../useTier';
+import { useCourses, useWholeCourses } from './useCourses';
 
-/** The lessons and terms that match, out of whichever have loaded. With no query, every term. */
+const NONE = [];
+
+/**
+ * The lessons and terms that match, out of whichever have loaded. With no query, every term.
+ * `texts` are the courses that the user may read, which are fetched at the first query.
+ */
 export function useSearch(query) {
   const courses = useCourses();
   const glossary = useGlossary();
-  const [outlines, terms] = [courses.data?.items, glossary.data?.items];
-  const search = useMemo(
-    () => createSearch(lessonsOf(outlines ?? []), terms ?? []),
-    [outlines, terms],
-  );
+  const { limits } = useTier();
+  const [outlines, terms] = [courses.data?.items ?? NONE, glossary.data?.items ?? NONE];
+  const [searched, setSearched] = useState(false);
+  if (query && !searched) setSearched(true);
 
-  const results = query
-    ? search(query)
-    : sort(terms ?? [], ({ title }) => title.toLowerCase()).map((term) => ({ term }));
-  return { courses, glossary, results };
+  const texts = useWholeCourses(outlines.filter((course) => searched && !isLocked(course, limits)));
+  // Indexing is slow, so it waits for the last of them.
+  const wholes = texts.loading ? NONE : texts.courses;
+  const search = useMemo(() => {
+    const fullest = outlines.map(
+      (outline) => wholes.find(({ id }) => id === outline.id) ?? outline,
+    );
+    return createSearch(lessonsOf(fullest), terms);
+  }, [outlines, wholes, terms]);
+
+  const results = useMemo(
+    () =>
+      query
+        ? search(query)
+        : sort(terms, ({ title }) => title.toLowerCase()).map((term) => ({ term })),
+    [search, terms, query],
+  );
+  return { courses, glossary, texts, results };
 }

@@ -1,12 +1,15 @@
 import { lessonsOf } from '@satlight/core/lessons';
+import { TIERS } from '@satlight/core/tiers';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { allTopics } from '../../../functions/src/assistant/topics.js';
-import { listCourses } from '../../../functions/src/courses/catalog.js';
+import { courseFor, listCourses } from '../../../functions/src/courses/catalog.js';
 import { createSearch } from '../../../src/domain/learn/search.js';
 
-const lessons = lessonsOf(listCourses().items);
+const lessonsFor = (limits) =>
+  lessonsOf(listCourses().items.map(({ id }) => courseFor(id, limits)));
+const lessons = lessonsFor(TIERS.free);
 const search = createSearch(lessons, [...allTopics().values()]);
 const best = (query, kind) => search(query).find((result) => result[kind])?.[kind].id;
 
@@ -27,4 +30,20 @@ test('nonsense and bare punctuation find nothing', () => {
     ['zzqqxx', '(*[', '   '].flatMap((query) => search(query)),
     [],
   );
+});
+
+test('a word from inside a lesson finds it, with the sentence that has it', () => {
+  const [{ lesson, excerpt }] = search('flood');
+  assert.equal(lesson.id, 'back-up-your-recovery-phrase');
+  assert.equal(excerpt, 'Words stamped in metal stand up better to fire and flood.');
+});
+
+test('a premium lesson’s text is searched only for a subscriber', () => {
+  const premiumExcerpts = (limits) =>
+    createSearch(
+      lessonsFor(limits),
+      [],
+    )('suppose').filter(({ lesson, excerpt }) => lesson.premium && excerpt);
+  assert.deepEqual(premiumExcerpts(TIERS.free), []);
+  assert.match(premiumExcerpts(TIERS.premium)[0].excerpt, /suppose/i);
 });

@@ -6,6 +6,7 @@ import { Header, Screen } from '@/components/shell';
 import { Appear, AsOf, Button, RetryCard, RowGroup } from '@/components/ui';
 import { useCourseStanding } from '@/hooks/learn/useStanding';
 
+import { SaveLiveFigures } from '../live/SaveLiveFigures';
 import { finishedPath, resumePath } from '../paths';
 import { verbFor } from '../wording';
 import { CourseIntro } from './CourseIntro';
@@ -36,6 +37,7 @@ export function CourseScreen({ courseId }) {
       footer={<MainAction course={course} />}
       onRefresh={resource.refresh}
     >
+      <SaveLiveFigures course={course} />
       <CourseIntro course={course} />
       <AsOf resource={resource} />
       {resource.status === 'failed' && !course.locked && (

@@ -8,6 +8,7 @@ import { useQuiz } from '@/hooks/learn/useQuiz';
 import { useReadingPlace } from '@/hooks/learn/useReadingPlace';
 import { useReadAloud } from '@/hooks/useReadAloud';
 
+import { SaveLiveFigures } from '../live/SaveLiveFigures';
 import { coursePath, quizPath } from '../paths';
 import { LessonBody } from './LessonBody';
 
@@ -51,6 +52,7 @@ export function LessonScreen({ course, lesson }) {
       <Text variant="heading" role="heading" aria-level={2}>
         {lesson.title}
       </Text>
+      <SaveLiveFigures course={course} />
       <LessonBody body={lesson.body} figures={lesson.figures} />
       <AskAbout
         about={{ kind: 'lesson', id: `${course.id}/${lesson.id}` }}

@@ -3,17 +3,38 @@ import { Keyboard, View } from 'react-native';
 
 import { DefinitionSheet } from '@/components/reading/DefinitionSheet';
 import { Header, ListScreen } from '@/components/shell';
-import { Button, Divider, EmptyState, Resource, SearchField, SectionTitle } from '@/components/ui';
+import {
+  Button,
+  Divider,
+  EmptyState,
+  Resource,
+  RowsSkeleton,
+  SearchField,
+  SectionTitle,
+} from '@/components/ui';
 import { useSearch } from '@/hooks/learn/useSearch';
 import { countOf } from '@/utils/format';
 
 import { LessonResult, TermResult } from './results';
 
+function NoResults({ texts: { loading, failure }, onClear }) {
+  if (loading) return <RowsSkeleton />;
+  const message = failure
+    ? 'Some lessons couldn’t be loaded, so their text wasn’t searched. Check your connection.'
+    : 'Try another word, or check the spelling.';
+
+  return (
+    <EmptyState icon="search" title="Nothing found" message={message}>
+      <Button title="Browse the glossary" variant="quiet" onPress={onClear} />
+    </EmptyState>
+  );
+}
+
 export function SearchScreen() {
   const [typed, setTyped] = useState('');
   const [topicId, setTopicId] = useState(null);
   const query = useDeferredValue(typed.trim());
-  const { courses, glossary, results } = useSearch(query);
+  const { courses, glossary, texts, results } = useSearch(query);
 
   const define = (id) => {
     Keyboard.dismiss();
@@ -44,9 +65,9 @@ export function SearchScreen() {
         keyboardDismissMode="on-drag"
         data={results}
         keyExtractor={({ lesson, term }) => (lesson ? `lesson:${lesson.id}` : term.id)}
-        renderItem={({ item: { lesson, term } }) =>
+        renderItem={({ item: { lesson, excerpt, term } }) =>
           lesson ? (
-            <LessonResult lesson={lesson} />
+            <LessonResult lesson={lesson} excerpt={excerpt} />
           ) : (
             <TermResult term={term} onPress={() => define(term.id)} />
           )
@@ -61,16 +82,7 @@ export function SearchScreen() {
           </View>
         }
         ListEmptyComponent={
-          courses.data &&
-          glossary.data && (
-            <EmptyState
-              icon="search"
-              title="Nothing found"
-              message="Try another word, or check the spelling."
-            >
-              <Button title="Browse the glossary" variant="quiet" onPress={() => setTyped('')} />
-            </EmptyState>
-          )
+          courses.data && glossary.data && <NoResults texts={texts} onClear={() => setTyped('')} />
         }
       />
       {topicId && <DefinitionSheet topicId={topicId} onClose={() => setTopicId(null)} />}

@@ -6,13 +6,13 @@ import { useTier } from '@/hooks/useTier';
 
 import { lessonPath } from '../paths';
 
-export function LessonResult({ lesson }) {
+export function LessonResult({ lesson, excerpt }) {
   const { limits } = useTier();
   return (
     <Row
       icon="school"
       title={lesson.title}
-      detail={lesson.summary}
+      detail={excerpt ?? lesson.summary}
       trailing={isLocked(lesson, limits) ? <PremiumBadge /> : <Badge title="Lesson" />}
       onPress={() => router.push(lessonPath(lesson))}
     />

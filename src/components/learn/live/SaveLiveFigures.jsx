@@ -1,0 +1,30 @@
+import { HOUR_MS } from '@satlight/core/time';
+
+import {
+  useAsset,
+  useCandles,
+  useEtf,
+  useHalving,
+  useOnChain,
+  useQuote,
+  useSentiment,
+} from '@/hooks/useMarket';
+
+import { LIVE_KINDS } from './kinds';
+
+/** Fetches what a course's live blocks read, so that they work offline unseen. It draws nothing. */
+export function SaveLiveFigures({ course }) {
+  const feeds = course.lessons
+    .flatMap(({ figures = [] }) => figures)
+    .flatMap(({ live }) => (live ? LIVE_KINDS[live.kind].feeds : []));
+  const once = (feed) => ({ enabled: feeds.includes(feed), pollMs: undefined, freshMs: HOUR_MS });
+
+  useQuote(once('quote'));
+  useOnChain(once('chain'));
+  useHalving(once('halving'));
+  useSentiment(once('sentiment'));
+  useEtf(once('etf'));
+  useCandles('1d', '1Y', once('candles'));
+  useAsset(feeds.includes('closes') ? 'bitcoin' : null);
+  return null;
+}

@@ -1,0 +1,52 @@
+import { Drawdown } from './Drawdown';
+import { DcaLookBack, FundFeeCalculator, LossCalculator } from './investingCalculators';
+import { Candles, Ema, Macd, Rsi } from './indicators';
+import { EtfFlows, Price, Sentiment } from './market';
+import { MiningCalculator } from './MiningCalculator';
+import { ActiveAddresses, BlockHeight, Halving, HashRate, MedianFee } from './network';
+import { FeeCalculator, SatsCalculator } from './paymentCalculators';
+import { SupplyCurve } from './SupplyCurve';
+
+/** `feeds` names the market data that a block reads. A `handsOn` block takes input. */
+export const LIVE_KINDS = {
+  price: { title: 'Bitcoin price', Body: Price, feeds: ['quote'] },
+  sentiment: { title: 'Sentiment', Body: Sentiment, feeds: ['sentiment'] },
+  'etf-flows': { title: 'US ETF flows', Body: EtfFlows, feeds: ['etf'] },
+  candles: { title: 'Daily candles', Body: Candles, feeds: ['candles'] },
+  ema: { title: 'Price and EMA', Body: Ema, feeds: ['candles'] },
+  rsi: { title: 'RSI 14', Body: Rsi, feeds: ['candles'] },
+  macd: { title: 'MACD 12, 26, 9', Body: Macd, feeds: ['candles'] },
+  drawdown: { title: 'Drawdown', Body: Drawdown, feeds: ['closes'] },
+  'median-fee': { title: 'Median fee', Body: MedianFee, feeds: ['chain'] },
+  'block-height': { title: 'Block height', Body: BlockHeight, feeds: ['chain'] },
+  'hash-rate': { title: 'Hash rate', Body: HashRate, feeds: ['chain'] },
+  'active-addresses': { title: 'Active addresses', Body: ActiveAddresses, feeds: ['chain'] },
+  'halving-countdown': { title: 'Next halving', Body: Halving, feeds: ['halving'] },
+  'supply-curve': { title: 'Coins issued', Body: SupplyCurve, feeds: ['halving'] },
+  'sats-calculator': {
+    title: 'Money and sats',
+    Body: SatsCalculator,
+    feeds: ['quote'],
+    handsOn: true,
+  },
+  'fee-calculator': {
+    title: 'Network fee',
+    Body: FeeCalculator,
+    feeds: ['quote', 'chain'],
+    handsOn: true,
+  },
+  'dca-look-back': { title: 'A daily amount', Body: DcaLookBack, feeds: ['closes'], handsOn: true },
+  'mining-calculator': {
+    title: 'A miner’s day',
+    Body: MiningCalculator,
+    feeds: ['quote', 'chain'],
+    handsOn: true,
+  },
+  'fund-fee-calculator': {
+    title: 'A fund’s fee',
+    Body: FundFeeCalculator,
+    feeds: [],
+    handsOn: true,
+  },
+  'loss-calculator': { title: 'The way back', Body: LossCalculator, feeds: [], handsOn: true },
+};
