@@ -3,16 +3,16 @@ import { percentChange } from './quote.js';
 import { lastDateOf, valueOn } from './series.js';
 import { daysBetween, shiftDate } from './time.js';
 
-/** The deepest fall from an earlier high, in percent: 0 or below. */
-export function worstFall(closes) {
+/** How far each close stands below the highest so far, in percent: 0 or below. */
+export function drawdowns(closes) {
   let high = closes[0];
-  let worst = 0;
-  for (const close of closes) {
+  return closes.map((close) => {
     high = Math.max(high, close);
-    worst = Math.min(worst, percentChange(high, close));
-  }
-  return worst;
+    return percentChange(high, close);
+  });
 }
+
+export const worstFall = (closes) => drawdowns(closes).reduce((a, b) => Math.min(a, b), 0);
 
 function closesFrom({ start, values }, from, length) {
   const offset = daysBetween(start, from);

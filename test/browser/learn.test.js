@@ -155,3 +155,24 @@ test('one search finds a term and its lesson, which can be heard and asked about
     id: 'first-wallet/back-up-your-recovery-phrase',
   });
 });
+
+test('on a small phone the feedback leaves the right answer in view', async (t) => {
+  const [{ id, quiz }] = basics;
+  const page = await open(t, `/courses/bitcoin-basics/${id}/quiz`, undefined, {
+    viewport: { width: 320, height: 568 },
+  });
+
+  for (const question of quiz) {
+    await choose(page, question, false);
+    await page.waitForFunction(
+      (option) => {
+        const { x, top, bottom } = option.getBoundingClientRect();
+        return [top + 4, bottom - 4].every((y) =>
+          option.contains(document.elementFromPoint(x + 40, y)),
+        );
+      },
+      await page.getByRole('radio', { name: '(right answer)' }).elementHandle(),
+    );
+    await press(page, /Next question|See result/);
+  }
+});

@@ -5,6 +5,9 @@ import Big from 'big.js';
 const TERAHASHES_PER_EXAHASH = 1e6;
 const YEARS_PER_HALVING = 4;
 
+/** A round sum worth roughly ten dollars, in a currency with `rate` units to the dollar. */
+export const everydayAmount = (rate) => 10 ** Math.round(Math.log10(10 * rate));
+
 export const riseToRecover = (fallPct) => (100 * fallPct) / (100 - fallPct);
 
 /** What is left of an amount after a yearly fee, with the price held still. */
@@ -20,15 +23,6 @@ export function miningDay({ terahashes, joulesPerTerahash, usdPerKwh }, network)
   const kwh = (terahashes * joulesPerTerahash * 24) / 1000;
   const cost = kwh * usdPerKwh;
   return { revenue, cost, margin: revenue - cost, breakEvenUsdPerKwh: revenue / kwh };
-}
-
-/** How far each price stands below the highest so far, in percent. */
-export function drawdowns(prices) {
-  let highest = 0;
-  return prices.map((price) => {
-    highest = Math.max(highest, price);
-    return 100 * (price / highest - 1);
-  });
 }
 
 // The supply schedule in years of ten-minute blocks. Real blocks have come a little faster.

@@ -66,11 +66,9 @@ export function createSearch(lessons, terms) {
       entries[id].title.toLowerCase() === query.toLowerCase() ? EXACT_TITLE_BOOST : 1;
     const withEveryWord = index.search(query, { combineWith: 'AND', boostDocument });
     const hits = withEveryWord.length > 0 ? withEveryWord : index.search(query);
-    return hits
-      .slice(0, MOST_RESULTS)
-      .map(({ id, terms: words }) => ({
-        ...entries[id].result,
-        excerpt: excerptOf(entries[id], words),
-      }));
+    return hits.slice(0, MOST_RESULTS).map(({ id, terms: words }) => ({
+      ...entries[id].result,
+      excerpt: excerptOf(entries[id], words),
+    }));
   };
 }

@@ -1,4 +1,4 @@
-import { compareBetween, compareOver, worstFall } from '@satlight/core/comparison';
+import { compareBetween, compareOver, drawdowns, worstFall } from '@satlight/core/comparison';
 import { toDailySeries } from '@satlight/core/series';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
@@ -43,6 +43,7 @@ test('there is no comparison before the assets have prices', () => {
 });
 
 test('the worst fall is measured from an earlier high, not a later one', () => {
+  assert.deepEqual(drawdowns([100, 50, 400, 300]), [0, -50, 0, -25]);
   assert.equal(worstFall([100, 50, 400, 300]), -50);
   assert.equal(worstFall([1, 2, 3]), 0);
 });

@@ -1,9 +1,9 @@
+import { drawdowns } from '@satlight/core/comparison';
 import { lastDateOf } from '@satlight/core/series';
 import { shiftDate } from '@satlight/core/time';
 import { maxIndex, min, range } from 'd3-array';
 
 import { dateLabels } from '@/components/markets/dateLabels';
-import { drawdowns } from '@/domain/learn/calculators';
 import { useAsset } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 

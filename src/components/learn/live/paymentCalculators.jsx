@@ -3,7 +3,7 @@ import { satsToBtc } from '@satlight/core/money';
 import { useState } from 'react';
 
 import { AsOf, Segmented } from '@/components/ui';
-import { networkFeeSats } from '@/domain/learn/calculators';
+import { everydayAmount, networkFeeSats } from '@/domain/learn/calculators';
 import { satsBought } from '@/domain/plan/outlook';
 import { useOnChain, useQuote } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
@@ -13,7 +13,6 @@ import { Calculator } from './Calculator';
 import { LiveData, Reading } from './parts';
 
 const SATS = { label: 'Amount in sats', initial: 10_000, min: 0, max: 1e10, step: 1000 };
-const MONEY = { initial: 10, min: 0, max: 1e8, step: 5 };
 const SIZE = {
   label: 'Size in vB',
   initial: TYPICAL_PAYMENT_VBYTES,
@@ -27,6 +26,8 @@ const EXAMPLE_RATE = 5;
 export function SatsCalculator() {
   const { currency, rate } = useMoney();
   const [fromSats, setFromSats] = useState(false);
+  const initial = everydayAmount(rate);
+  const money = { label: `Amount in ${currency}`, initial, min: 0, max: 1e8, step: initial / 2 };
   const directions = [
     { value: false, title: `${currency} to sats` },
     { value: true, title: `Sats to ${currency}` },
@@ -52,7 +53,7 @@ export function SatsCalculator() {
             value={fromSats}
             onChange={setFromSats}
           />
-          <Calculator fields={[fromSats ? SATS : { ...MONEY, label: `Amount in ${currency}` }]}>
+          <Calculator fields={[fromSats ? SATS : money]}>
             {(amount) => convert(amount, priceUsd * rate)}
           </Calculator>
         </>

@@ -10,9 +10,10 @@ const BOXES = {
   wrong: 'border-down bg-downTint',
 };
 
-export function Option({ title, verdict, chosen, onPress }) {
+export function Option({ ref, title, verdict, chosen, onPress }) {
   return (
     <Touchable
+      ref={ref}
       role="radio"
       aria-checked={chosen}
       label={verdict === 'open' ? title : `${title} (${verdict} answer)`}

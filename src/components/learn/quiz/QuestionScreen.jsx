@@ -9,6 +9,8 @@ import { Feedback } from './Feedback';
 import { Option } from './Option';
 import { QuizSteps } from './QuizSteps';
 
+const ROOM_ABOVE_ANSWER = 88;
+
 function verdictOn(choice, question, given) {
   if (given && choice === question.answer) return 'right';
   return choice === given?.choice && !given.right ? 'wrong' : 'open';
@@ -17,6 +19,7 @@ function verdictOn(choice, question, given) {
 /** The current question of a quiz or a review, and the feedback once it is answered. */
 export function QuestionScreen({ quiz, eyebrow, backTo }) {
   const scroller = useRef(null);
+  const rightOption = useRef(null);
   const clearance = useBottomClearance();
   const { questions, index, order, answers } = quiz;
   const [question, given] = [questions[index], answers[index]];
@@ -27,8 +30,13 @@ export function QuestionScreen({ quiz, eyebrow, backTo }) {
     quiz.answer({ choice, right });
   }
 
-  // On a small phone the feedback would otherwise cover the marked options.
-  const showOptions = () => given && scroller.current?.scrollToEnd();
+  // On a small phone the feedback would otherwise cover the right answer.
+  function showAnswer() {
+    if (!given) return;
+    rightOption.current?.measureLayout(scroller.current.getInnerViewRef(), (_x, y) =>
+      scroller.current?.scrollTo({ y: y - ROOM_ABOVE_ANSWER }),
+    );
+  }
 
   return (
     <FixedScreen
@@ -42,7 +50,7 @@ export function QuestionScreen({ quiz, eyebrow, backTo }) {
       }
     >
       <View key={index} className="w-full max-w-reading flex-1 self-center">
-        <ScrollView ref={scroller} tabIndex={0} onLayout={showOptions}>
+        <ScrollView ref={scroller} tabIndex={0} onLayout={showAnswer}>
           <View className="gap-3 px-4 pt-3" style={{ paddingBottom: clearance }}>
             {eyebrow && <Text variant="eyebrow">{eyebrow}</Text>}
             <Text variant="title" role="heading" className="mb-1">
@@ -52,6 +60,7 @@ export function QuestionScreen({ quiz, eyebrow, backTo }) {
               {order.map((choice, place) => (
                 <Appear key={choice} order={place}>
                   <Option
+                    ref={choice === question.answer ? rightOption : null}
                     title={question.options[choice]}
                     verdict={verdictOn(choice, question, given)}
                     chosen={choice === given?.choice}

@@ -23,6 +23,7 @@ function Sitting({ questions, moreCount, onMore }) {
     );
   }
 
+  const anyRight = sitting.answers.some(({ right }) => right);
   return (
     <Screen
       header={HEADER}
@@ -36,10 +37,14 @@ function Sitting({ questions, moreCount, onMore }) {
       }
     >
       <Outcome
-        celebrate
+        celebrate={anyRight}
         quiz={sitting}
         title="Review done"
-        message="Each right answer waits longer before it comes back."
+        message={
+          anyRight
+            ? 'Each right answer waits longer before it comes back.'
+            : 'Read the answers below, then try them again.'
+        }
       />
     </Screen>
   );
