@@ -23,6 +23,9 @@ const COMPILED_PACKAGES = [
   'uuid',
 ];
 
+// The app needs a server address to start. This one names no host.
+process.env.EXPO_PUBLIC_API_URL = '/';
+
 const project = ({ watchPlugins, ...preset }) => ({
   ...preset,
   testMatch: ['<rootDir>/test/components/**/*.test.jsx'],

@@ -11,10 +11,12 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useSettings } from '@/hooks/useSettings';
+import { HAS_SERVER } from '@/hooks/useStatus';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { useTheme } from '@/theme/useTheme';
 
 import { CrashBoundary } from './CrashBoundary';
+import { NoServer } from './NoServer';
 import { StoreGate } from './StoreGate';
 import { ToastHost } from './ToastHost';
 
@@ -55,11 +57,15 @@ export function AppProviders({ children }) {
       <KeyboardProvider>
         <ThemeScope scheme={systemScheme}>
           <CrashBoundary>
-            <StoreGate>
-              <ChosenTheme>
-                <ToastHost>{children}</ToastHost>
-              </ChosenTheme>
-            </StoreGate>
+            {HAS_SERVER ? (
+              <StoreGate>
+                <ChosenTheme>
+                  <ToastHost>{children}</ToastHost>
+                </ChosenTheme>
+              </StoreGate>
+            ) : (
+              <NoServer />
+            )}
           </CrashBoundary>
         </ThemeScope>
       </KeyboardProvider>

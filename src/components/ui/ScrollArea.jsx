@@ -19,7 +19,7 @@ function revealFocusedField(scroller) {
 /** A ScrollView that keeps the focused field in view when the keyboard shortens it. */
 export function ScrollArea({ ref, ...props }) {
   const scroller = useRef(null);
-  useImperativeHandle(ref, () => scroller.current);
+  useImperativeHandle(ref, () => scroller.current, []);
 
   useEffect(() => {
     const reveal = () => revealFocusedField(scroller.current);

@@ -4,13 +4,16 @@ import { View } from 'react-native';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** One of a few. `options` are `{ value, title, label?, disabled? }`. */
-export function Segmented({ label, options, value, onChange, className }) {
+/**
+ * One of a few. `options` are `{ value, title, label?, disabled? }`. Beside other content it must be
+ * `snug`: on a phone, options that grow would take the whole row.
+ */
+export function Segmented({ label, options, value, onChange, snug, className }) {
   return (
     <View
       role="radiogroup"
       aria-label={label}
-      className={clsx('flex-row rounded-control bg-tint px-1', className)}
+      className={clsx('flex-row rounded-control border border-line bg-tint px-1', className)}
     >
       {options.map((option) => {
         const selected = option.value === value;
@@ -21,7 +24,7 @@ export function Segmented({ label, options, value, onChange, className }) {
             label={option.label}
             aria-checked={selected}
             disabled={option.disabled}
-            className="min-h-11 shrink grow py-1"
+            className={clsx('min-h-11 shrink py-1', snug ? 'min-w-[49px]' : 'grow')}
             onPress={() => onChange(option.value)}
           >
             <View

@@ -24,5 +24,6 @@ export { Sheet } from './Sheet';
 export { RowsSkeleton, Skeleton } from './Skeleton';
 export { Stat, StatRow } from './Stat';
 export { Text } from './Text';
+export { Tile } from './Tile';
 export { Touchable } from './Touchable';
 export { useEased } from './useEased';

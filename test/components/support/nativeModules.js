@@ -10,3 +10,8 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
+// Expo Router's tests use Reanimated's stand-in, which lacks some of what the sortable grid calls.
+jest.mock('react-native-reanimated/mock', () => {
+  const { makeMutable, ...standIn } = jest.requireActual('react-native-reanimated/mock');
+  return { ...jest.requireActual('react-native-reanimated'), ...standIn };
+});

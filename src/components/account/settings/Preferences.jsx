@@ -24,7 +24,7 @@ function ThemeRow(choice) {
       <Text weight="bold" className="grow">
         Theme
       </Text>
-      <Segmented label="Theme" options={THEMES} className="grow" {...choice} />
+      <Segmented snug label="Theme" options={THEMES} {...choice} />
     </View>
   );
 }

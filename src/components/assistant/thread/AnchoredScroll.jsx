@@ -5,7 +5,7 @@ import { Appear, IconButton } from '@/components/ui';
 import { useTheme } from '@/theme/useTheme';
 
 const NEAR_END = 24;
-const FLOATING = { position: 'absolute', bottom: 8, alignSelf: 'center' };
+const FLOATING = { position: 'absolute', bottom: 8, right: 16 };
 
 /** `{ id, ref }` of the message whose top should stay on the screen. */
 export const AnchorContext = createContext(null);

@@ -1,0 +1,151 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { newsSchema } from '@satlight/core/schemas/market';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { readdirSync } from 'node:fs';
+import { format } from 'node:util';
+import { Appearance, DeviceEventEmitter, Platform } from 'react-native';
+
+import { server } from './support/realServer';
+
+import { request } from '@/services/http';
+import { queryClient } from '@/services/queryClient';
+
+import { livedInRows } from './support/livedIn';
+import { nativeFaults } from './support/nativeFaults';
+import { nativeViews, open, press } from './support/phone';
+import { ROUTES } from './support/routes';
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+const routeFiles = readdirSync('app', { recursive: true })
+  .filter((file) => /(?<!_layout)\.jsx?$/.test(file))
+  .map((file) => file.replaceAll('\\', '/').replace(/\.jsx?$/, ''));
+
+let rows;
+let latestStory;
+let logged;
+
+beforeAll(async () => {
+  rows = await livedInRows();
+  const { items } = await request('news', { schema: newsSchema });
+  latestStory = items.find(({ pinned }) => !pinned);
+});
+
+beforeEach(async () => {
+  server.reachable = true;
+  queryClient.clear();
+  await AsyncStorage.clear();
+  await AsyncStorage.multiSet(rows);
+  logged = [];
+  // NativeWind reports a remount with `log`.
+  for (const level of ['error', 'warn', 'log']) {
+    jest.spyOn(console, level).mockImplementation((...parts) => logged.push(format(...parts)));
+  }
+});
+
+afterEach(() => jest.useRealTimers());
+
+function expectSound(text) {
+  expect(logged).toEqual([]);
+  expect(screen.getAllByText(text)[0]).toBeOnTheScreen();
+  expect(nativeFaults(nativeViews())).toEqual([]);
+}
+
+test('every route is listed', () => {
+  expect(Object.keys(ROUTES).sort()).toEqual(routeFiles.sort());
+});
+
+describe.each(Object.entries(ROUTES))('%s', (file, route) => {
+  const { url = `/${file.replace(/\/index$/, '')}`, shows, chart, failed = shows } = route;
+
+  async function openRoute() {
+    if (route.freshInstall) await AsyncStorage.clear();
+    await open(url.replace('LATEST', latestStory.id));
+  }
+
+  test('loads', async () => {
+    await openRoute();
+    expectSound(shows);
+    expect(screen.queryAllByText(/^Couldn’t load/)).toHaveLength(0);
+    expect(screen.queryAllByLabelText(/^Loading (?!the story)/)).toHaveLength(0);
+    if (!chart) return;
+    const [drawing] = screen.getAllByLabelText(chart);
+    const marks = ['RNSVGPath', 'RNSVGRect'].flatMap((type) => drawing.findAllByType(type));
+    expect(marks.length).toBeGreaterThan(1);
+  });
+
+  test('holds up when the server cannot be reached', async () => {
+    server.reachable = false;
+    await openRoute();
+    expectSound(failed);
+  });
+});
+
+test.each([
+  ['/', 'Edit dashboard', /^Hold a widget to move it/],
+  ['/learn', 'Menu', 'Countries and companies'],
+  ['/assistant', 'New thread', 'What would you like to know?'],
+  ['/assistant', 'Report', 'Report this answer'],
+  ['/plan', 'Change the amount', 'Daily amount'],
+  ['/settings', /Currency/, 'Euro'],
+  ['/settings', /Delete my data/, 'Delete everything'],
+])('on %s, %s opens its view', async (url, button, text) => {
+  await open(url);
+  await press(button);
+  expectSound(text);
+});
+
+test.each(['All S', 'All M'])('the dashboard “%s” draws its widgets', async (name) => {
+  await open('/');
+  await press(/^All Full/);
+  await press(new RegExp(name), 'radio');
+  expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).toBeNull();
+  expectSound(/% 24h$/);
+});
+
+test('a plan’s day reaches the form, though a phone has no address bar', async () => {
+  await open('/plan');
+  await press('Log today’s buy');
+  expect(screen.getByRole('switch', { name: /Count toward my plan/ })).toBeChecked();
+});
+
+test('the system’s own dialogs take the chosen theme', async () => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  await open('/settings');
+  await press('Dark', 'radio');
+  expect(setColorScheme).toHaveBeenLastCalledWith('dark');
+  await press(/^Auto/, 'radio');
+  expect(setColorScheme).toHaveBeenLastCalledWith('unspecified');
+  expectSound('Theme');
+});
+
+if (Platform.OS === 'android') {
+  const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  test('Back returns from the sign-in code to the address', async () => {
+    const address = `${Date.now()}@example.com`;
+    await open('/sign-in');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Email address'), address));
+    await press('Send code');
+    expectSound('Enter your code');
+    await pressBack();
+    expect(screen.getByDisplayValue(address)).toBeOnTheScreen();
+  });
+
+  test('Back ends the editing of a dashboard', async () => {
+    await open('/');
+    await press('Edit dashboard');
+    await pressBack();
+    expect(screen.getByRole('button', { name: 'Edit dashboard' })).toBeOnTheScreen();
+  });
+
+  test('Back asks before it drops a half-typed trade', async () => {
+    await open('/portfolio');
+    await press('Add');
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Amount'), '0.2'));
+    await pressBack();
+    expectSound('Discard your changes?');
+  });
+}

@@ -1,0 +1,17 @@
+// Jest cannot load the backend's modules, so this runs beside it and passes its requests on.
+import { shutDown } from '../../../dev/setup/shutdown.js';
+import { connectBackend } from '../../support/backendClient.js';
+import { startTestBackend } from '../../support/testBackend.js';
+
+// A shared backend is not wiped, since the other platform's tests may be using it.
+const shared = process.env.SATLIGHT_TEST_BACKEND;
+const backend = await (shared ? connectBackend(JSON.parse(shared)) : startTestBackend());
+const subscriber = await backend.newUser({ premium: true });
+
+process.on('message', async ({ id, method = 'GET', path, body, personal }) => {
+  const token = personal && subscriber.token;
+  const { status, text } = await backend.request(method, path, { body, token });
+  process.send({ id, status, text });
+});
+process.on('disconnect', () => shutDown().then(() => process.exit()));
+process.send({ id: 'ready' });
