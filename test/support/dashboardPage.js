@@ -35,13 +35,15 @@ export function savedDashboards(layouts, chosenId = Object.keys(layouts)[0]) {
 export function dashboardOn(page) {
   const app = portfolioOn(page);
   const widget = (type) => page.getByRole('group', { name: WIDGET_TITLES[type], exact: true });
+  const pick = (type) =>
+    page.getByRole('dialog').getByRole('button', { name: WIDGET_TITLES[type] }).click();
 
   return {
     ...app,
     widget,
     shows: (type, words) => widget(type).getByText(words).first().waitFor(),
-    pick: (type) =>
-      page.getByRole('dialog').getByRole('button', { name: WIDGET_TITLES[type] }).click(),
+    pick,
+    add: (type) => app.press('Add a widget').then(() => pick(type)),
 
     /** Waits until the dashboard holds exactly these types, in this order. */
     async holds(types) {

@@ -18,10 +18,11 @@ import { WidgetPicker } from './editing/WidgetPicker';
 import { EmptyDashboard } from './EmptyDashboard';
 import { Grid } from './Grid';
 import { DashboardHeader, EditHeader } from './headers';
+import { Switcher } from './switcher/Switcher';
 import { useGrid } from './useGrid';
 import { typeOf } from './widgets';
 
-function Dashboard({ dashboard }) {
+function Dashboard({ dashboard, onSwitch }) {
   const { limits } = useTier();
   const actions = useWidgetActions(dashboard);
   const { cells, measureGrid, measurePage } = useGrid(cellsOf(dashboard.widgets, typeOf, limits));
@@ -48,7 +49,7 @@ function Dashboard({ dashboard }) {
         editing ? (
           <EditHeader dashboard={dashboard} onAdd={pick} onDone={finish} />
         ) : (
-          <DashboardHeader dashboard={dashboard} onEdit={edit} />
+          <DashboardHeader dashboard={dashboard} onSwitch={onSwitch} onEdit={edit} />
         )
       }
       notices={!isEmpty && <MarketNotices />}
@@ -93,5 +94,12 @@ function Dashboard({ dashboard }) {
 
 export function DashboardScreen() {
   const { shown } = useDashboards();
-  return <Dashboard key={shown.id} dashboard={shown} />;
+  const [switching, setSwitching] = useState(false);
+
+  return (
+    <>
+      <Dashboard key={shown.id} dashboard={shown} onSwitch={() => setSwitching(true)} />
+      {switching && <Switcher onClose={() => setSwitching(false)} />}
+    </>
+  );
 }

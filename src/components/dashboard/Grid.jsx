@@ -9,7 +9,7 @@ export function Grid({ cells, onConfigure, onEdit, onOptions }) {
     <View className="flex-row flex-wrap gap-3">
       {cells.map((cell) => {
         const { widget, type, place, lock, width, fullHeight } = cell;
-        const minHeight = widget.size === 'Full' ? fullHeight : undefined;
+        const minHeight = widget.size === 'Full' && !lock ? fullHeight : undefined;
         return (
           <Appear key={widget.id} order={place} style={{ width, minHeight }}>
             <Widget

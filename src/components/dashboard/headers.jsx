@@ -1,28 +1,19 @@
-import { useState } from 'react';
-
 import { Header } from '@/components/shell';
 import { Button, IconButton } from '@/components/ui';
 import { useTier } from '@/hooks/useTier';
 
-import { Switcher } from './switcher/Switcher';
-
-export function DashboardHeader({ dashboard: { name, widgets }, onEdit }) {
-  const [switching, setSwitching] = useState(false);
+export function DashboardHeader({ dashboard: { name, widgets }, onSwitch, onEdit }) {
   const hasWidgets = widgets.length > 0;
-
   return (
-    <>
-      <Header title={name} market={hasWidgets} onTitlePress={() => setSwitching(true)}>
-        {hasWidgets && <IconButton icon="create" label="Edit dashboard" onPress={onEdit} />}
-      </Header>
-      {switching && <Switcher onClose={() => setSwitching(false)} />}
-    </>
+    <Header title={name} market={hasWidgets} onTitlePress={onSwitch}>
+      {hasWidgets && <IconButton icon="create" label="Edit dashboard" onPress={onEdit} />}
+    </Header>
   );
 }
 
 export function EditHeader({ dashboard: { name, widgets }, onAdd, onDone }) {
   const limit = useTier().limits.widgetsPerDashboard;
-  const room = widgets.length > limit ? `The first ${limit} show` : `${widgets.length} of ${limit}`;
+  const room = widgets.length > limit ? `${limit} open` : `${widgets.length} of ${limit}`;
 
   return (
     <Header

@@ -24,6 +24,7 @@ export function EditGrid({ cells, actions, scroller, onOptions }) {
       activeItemShadowOpacity={0.12}
       inactiveItemOpacity={0.75}
       enableActiveItemSnap={false}
+      overDrag="vertical"
       reorderTriggerOrigin="touch"
       onDragStart={() => haptics.tap()}
       onOrderChange={() => haptics.tap()}

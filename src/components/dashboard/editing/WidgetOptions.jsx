@@ -27,7 +27,7 @@ export function WidgetOptions({ cell, count, actions, onClose }) {
       </SectionTitle>
       <View className="flex-row gap-3">
         {moves.map((move) => (
-          <Button key={move.title} {...move} variant="quiet" className="flex-1" />
+          <Button key={move.title} {...move} variant="quiet" size="small" className="flex-1" />
         ))}
       </View>
     </Sheet>

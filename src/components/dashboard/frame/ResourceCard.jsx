@@ -1,6 +1,7 @@
-import { AsOf, Resource, Skeleton, Text } from '@/components/ui';
+import { AsOf, Button, Resource, Skeleton, Text } from '@/components/ui';
 import { format } from '@/utils/format';
 
+import { Notice } from './parts';
 import { useCell } from './useCell';
 import { WidgetCard } from './WidgetCard';
 
@@ -16,10 +17,19 @@ const skeletonFor = (size) => (
  * A widget's card around server data, in whichever state that is. `children(data)` draws it. Saved
  * data shows its time in place of the `note`.
  */
-export function ResourceCard({ of: resource, what, savedAs = 'Saved', note, children, ...card }) {
+export function ResourceCard({ of: resource, what, savedAs, note, children, ...card }) {
   const { size } = useCell().widget;
   const saved = resource.status === 'saved';
 
+  if (resource.status === 'failed' && size === 'S') {
+    return (
+      <WidgetCard {...card}>
+        <Notice role="alert" icon="cloud-offline" message={`Couldn’t load ${what}`}>
+          <Button title="Retry" variant="quiet" size="small" onPress={resource.refresh} />
+        </Notice>
+      </WidgetCard>
+    );
+  }
   return (
     <WidgetCard {...card} note={saved ? <AsOf resource={resource} prefix={savedAs} /> : note}>
       <Resource bare ownAsOf of={resource} what={what} skeleton={skeletonFor(size)}>
@@ -27,7 +37,7 @@ export function ResourceCard({ of: resource, what, savedAs = 'Saved', note, chil
       </Resource>
       {saved && size === 'S' && (
         <Text variant="caption" weight="bold" tone="gold">
-          {savedAs} · as of {format.moment(resource.asOf)}
+          {savedAs && `${savedAs} · `}as of {format.moment(resource.asOf)}
         </Text>
       )}
     </WidgetCard>

@@ -13,7 +13,7 @@ const CARD_EDGES = 34;
 function Locked({ type, lock }) {
   return (
     <WidgetCard title={type.title} onOpen={() => openPaywall(lock)}>
-      <Notice icon={type.icon} tone="gold" message="Kept for you">
+      <Notice icon={type.icon} tone="gold" message="Unlock with">
         <PremiumBadge />
       </Notice>
     </WidgetCard>

@@ -4,11 +4,11 @@ import { Card, Icon, IconButton, Text, Touchable } from '@/components/ui';
 
 import { useCell } from './useCell';
 
-function Preview({ title, children }) {
+function Preview({ title, grip, children }) {
   return (
     <View className="grow gap-2 px-4 pt-4">
       <View className="flex-row items-center gap-1.5 pr-6">
-        <Icon name="reorder-three" size={16} />
+        {grip && <Icon name="reorder-three" size={16} />}
         <Text variant="eyebrow" numberOfLines={1} className="shrink">
           {title}
         </Text>
@@ -24,10 +24,16 @@ function Preview({ title, children }) {
  */
 export function WidgetCard({ title, note, feature, onOpen, children }) {
   const { widget, type, config, preview, onEdit, onOptions } = useCell();
-  if (preview) return <Preview title={title}>{children}</Preview>;
+  const roomy = widget.size !== 'S';
+  if (preview) {
+    return (
+      <Preview title={title} grip={roomy}>
+        {children}
+      </Preview>
+    );
+  }
 
   const open = onOpen ?? (() => type.open(config));
-  const roomy = widget.size !== 'S';
 
   return (
     <Card

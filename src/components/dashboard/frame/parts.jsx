@@ -9,13 +9,16 @@ import { useCell, useTwoPanes } from './useCell';
 const FIGURE_VARIANTS = ['display', 'heading', 'title', 'subtitle', 'body', 'detail'];
 // The width of a heavy tabular digit, as a share of its font size.
 const DIGIT_WIDTH = 0.6;
+const [SMALLEST_WHOLE_FIGURE] = typeScale.subtitle;
 
-/** The most characters of money that an S widget writes out. Longer sums are made compact. */
-export const LONGEST_SMALL_FIGURE = 10;
-
-/** A widget's main figure, on one line: the largest type up to `upTo` that fits its `share`. */
-export function Figure({ upTo = 'heading', share = 1, tone, children: text }) {
-  const largest = (useCell().innerWidth * share) / (text.length * DIGIT_WIDTH);
+/**
+ * A widget's main figure, on one line, in the largest type up to `upTo` that fits its `share` of
+ * the card. Where that would be tiny, it is written the `short` way.
+ */
+export function Figure({ upTo = 'heading', share = 1, tone, children: whole, short = whole }) {
+  const room = (useCell().innerWidth * share) / DIGIT_WIDTH;
+  const text = room / whole.length >= SMALLEST_WHOLE_FIGURE ? whole : short;
+  const largest = room / text.length;
   const variants = FIGURE_VARIANTS.slice(FIGURE_VARIANTS.indexOf(upTo));
   const variant = variants.find((name) => typeScale[name][0] <= largest) ?? variants.at(-1);
 
@@ -35,8 +38,10 @@ export function Figure({ upTo = 'heading', share = 1, tone, children: text }) {
 /** A name and, across from it, its value. */
 export function Reading({ name, value, tone = 'ink' }) {
   return (
-    <View accessible className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-      <Text variant="detail">{name}</Text>
+    <View accessible className="flex-row items-baseline justify-between gap-1">
+      <Text variant="detail" className="shrink">
+        {name}
+      </Text>
       <Text variant="detail" weight="bold" tone={tone} figure>
         {value}
       </Text>
@@ -61,14 +66,30 @@ export function Notice({ icon, tone, message, children, ...props }) {
 export function Panes({ details, children }) {
   const beside = useTwoPanes();
   return (
-    <View className={clsx('grow', beside ? 'flex-row gap-8' : 'gap-4')}>
+    <View className={clsx('grow', beside ? 'flex-row gap-6 pt-2' : 'gap-4')}>
       <View className={clsx('gap-3', beside ? 'flex-[2]' : 'grow')}>{children}</View>
       <View className={clsx('gap-3', beside && 'min-w-64 flex-1 justify-center')}>{details}</View>
     </View>
   );
 }
 
-/** Readings on a tinted panel. */
-export function Readings({ children }) {
-  return <View className="gap-2.5 rounded-control bg-tint p-4">{children}</View>;
+/** A Full widget's `items`, each a Reading's props: one panel on a phone, a tile each on a tablet. */
+export function Readings({ items }) {
+  if (!useTwoPanes()) {
+    return (
+      <View className="gap-2.5 rounded-control bg-tint p-4">
+        {items.map((item) => (
+          <Reading key={item.name} {...item} />
+        ))}
+      </View>
+    );
+  }
+  return items.map(({ name, value, tone }) => (
+    <View key={name} accessible className="grow justify-center gap-1 rounded-control bg-tint p-5">
+      <Text variant="detail">{name}</Text>
+      <Figure share={0.27} tone={tone}>
+        {value}
+      </Figure>
+    </View>
+  ));
 }

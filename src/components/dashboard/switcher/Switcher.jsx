@@ -91,7 +91,7 @@ const STEPS = {
   choosing: { title: 'Dashboards', Step: Choosing },
   reordering: { title: 'Reorder dashboards', Step: Reordering },
   creating: { title: 'New dashboard', Step: Creating },
-  renaming: { title: 'Rename dashboard', Step: Renaming },
+  renaming: { title: 'Edit dashboard', Step: Renaming },
 };
 
 /** One sheet in which dashboards are chosen, made, renamed, reordered and deleted. */

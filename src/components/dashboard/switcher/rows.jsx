@@ -21,7 +21,7 @@ export function DashboardRow({ dashboard, shown, lock, onChoose, onUnlock, onRen
         onPress={() => (lock ? onUnlock(lock) : onChoose(dashboard.id))}
       />
       <IconButton
-        icon="pencil"
+        icon="create"
         label={`Edit ${dashboard.name}`}
         variant="plain"
         onPress={onRename}

@@ -17,7 +17,7 @@ import { useAssets } from '@/hooks/useMarket';
 import { countOf } from '@/utils/format';
 import { toneOf } from '@/utils/portfolioText';
 
-import { Figure, Panes, Reading } from '../frame/parts';
+import { Figure, Reading } from '../frame/parts';
 import { ResourceCard } from '../frame/ResourceCard';
 
 const MOST_ASSETS = TIERS.premium.comparisonAssets;
@@ -54,12 +54,13 @@ function Medium({ data }) {
 
 function Full({ data, ...setup }) {
   return (
-    <Panes details={<ReturnsTable bare comparison={data} />}>
+    <View className="grow gap-4">
       <View className="min-h-52 grow">
         <ComparisonChart comparison={data} />
       </View>
       <Range {...setup} />
-    </Panes>
+      <ReturnsTable bare comparison={data} />
+    </View>
   );
 }
 
@@ -88,17 +89,19 @@ function ComparisonWidget({ size, ...setup }) {
 
 function ComparisonSettings({ config, onConfigure }) {
   const [refused, setRefused] = useState(false);
+  const catalog = useAssets();
+  const chosen = config.assets.filter((id) => catalog.data?.items.some((asset) => asset.id === id));
 
   function toggle(id) {
-    const assets = toggled(config.assets, id);
+    const assets = toggled(chosen, id);
     setRefused(assets.length > MOST_ASSETS);
     if (assets.length <= MOST_ASSETS) onConfigure({ assets });
   }
 
   return (
     <>
-      <Resource ownAsOf of={useAssets()} what="the assets" skeleton={<Skeleton className="h-28" />}>
-        {({ items }) => <AssetPicker assets={items} chosen={config.assets} onToggle={toggle} />}
+      <Resource ownAsOf of={catalog} what="the assets" skeleton={<Skeleton className="h-28" />}>
+        {({ items }) => <AssetPicker assets={items} chosen={chosen} onToggle={toggle} />}
       </Resource>
       <FieldError
         message={refused && `A widget compares ${MOST_ASSETS} assets. Remove one first.`}

@@ -16,13 +16,19 @@ import { useCell, useTwoPanes } from '../frame/useCell';
 // The room for one day's bar and the gap after it.
 const BAR_STEP = 14;
 
-function NetFlow({ etf: { netFlowBtc, estimated }, suffix = '', ...figure }) {
+function NetFlow({ etf: { netFlowBtc, estimated }, date, ...figure }) {
+  const kind = estimated ? 'Estimate' : 'Net flow';
+  const caption = date
+    ? `${kind} · ${format.date(date, 'day')}`
+    : estimated
+      ? 'Estimated net flow'
+      : kind;
   return (
     <View accessible>
       <Figure tone={flowTone(netFlowBtc)} {...figure}>
         {flowText(netFlowBtc)}
       </Figure>
-      <Text variant="caption">{`${estimated ? 'Estimated flow' : 'Net flow'}${suffix}`}</Text>
+      <Text variant="caption">{caption}</Text>
     </View>
   );
 }
@@ -30,7 +36,7 @@ function NetFlow({ etf: { netFlowBtc, estimated }, suffix = '', ...figure }) {
 function Held({ etf: { totalBtc, estimated } }) {
   return (
     <Text variant="detail" figure>
-      {`${estimated ? 'About ' : ''}${btcText(totalBtc)} held`}
+      {estimated ? `About ${format.compact(totalBtc)} BTC` : btcText(totalBtc)} held
     </Text>
   );
 }
@@ -48,7 +54,7 @@ function Bars({ etf: { flows }, share = 1, dated, className }) {
 function Small({ etf }) {
   return (
     <>
-      <NetFlow etf={etf} upTo="title" suffix={` · ${format.date(etf.date, 'day')}`} />
+      <NetFlow etf={etf} upTo="title" date={etf.date} />
       <Bars etf={etf} className="min-h-10 grow" />
     </>
   );

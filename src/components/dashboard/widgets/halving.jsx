@@ -51,12 +51,14 @@ function Full({ halving }) {
   return (
     <Panes
       details={
-        <Readings>
-          <Reading name="Latest block" value={format.number(blockHeight)} />
-          <Reading name="Reward now" value={rewardAt(blockHeight)} />
-          <Reading name="Reward after" value={rewardAt(nextHeight)} />
-          <Reading name="Mined of the 21 million" value={shareText(issuedAt(blockHeight))} />
-        </Readings>
+        <Readings
+          items={[
+            { name: 'Latest block', value: format.number(blockHeight) },
+            { name: 'Reward now', value: rewardAt(blockHeight) },
+            { name: 'Reward after', value: rewardAt(nextHeight) },
+            { name: 'Mined of the 21 million', value: shareText(issuedAt(blockHeight)) },
+          ]}
+        />
       }
     >
       <View>

@@ -13,7 +13,7 @@ import { format } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
 import { toneOf } from '@/utils/portfolioText';
 
-import { Figure, LONGEST_SMALL_FIGURE, Notice, Panes, Reading, Readings } from '../frame/parts';
+import { Figure, Notice, Panes, Reading, Readings } from '../frame/parts';
 import { ResourceCard } from '../frame/ResourceCard';
 import { WidgetCard } from '../frame/WidgetCard';
 
@@ -23,13 +23,11 @@ const summaryOf = ({ text }, range) =>
   `Value against cost over ${range}. Now worth ${text.value}, at a cost of ${text.cost}.`;
 
 function Small({ portfolio: { figures, text, hidden } }) {
-  const tooLong = !hidden && text.value.length > LONGEST_SMALL_FIGURE;
+  const short = hidden ? undefined : format.compact(figures.value, { currency: figures.currency });
   return (
     <View className="grow justify-between gap-2">
       <View>
-        <Figure>
-          {tooLong ? format.compact(figures.value, { currency: figures.currency }) : text.value}
-        </Figure>
+        <Figure short={short}>{text.value}</Figure>
         <Text variant="detail" figure>
           {text.btc}
         </Text>
@@ -73,12 +71,14 @@ function Full({ portfolio, range, onRange }) {
   return (
     <Panes
       details={
-        <Readings>
-          <Reading name="Cost basis" value={text.cost} />
-          <Reading name="Average cost" value={text.averageCost} />
-          <Reading name="Unrealised P/L" value={text.profit} tone={toneOf(figures.profit)} />
-          <Reading name="Realised" value={text.realised} tone={toneOf(figures.realised)} />
-        </Readings>
+        <Readings
+          items={[
+            { name: 'Cost basis', value: text.cost },
+            { name: 'Average cost', value: text.averageCost },
+            { name: 'Unrealised P/L', value: text.profit, tone: toneOf(figures.profit) },
+            { name: 'Realised', value: text.realised, tone: toneOf(figures.realised) },
+          ]}
+        />
       }
     >
       <Headline portfolio={portfolio} upTo="display" />

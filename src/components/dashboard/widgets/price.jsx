@@ -17,7 +17,7 @@ import { format } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
 import { toneOf } from '@/utils/portfolioText';
 
-import { Figure, LONGEST_SMALL_FIGURE, Panes, Reading, Readings } from '../frame/parts';
+import { Figure, Panes, Reading, Readings } from '../frame/parts';
 import { ResourceCard } from '../frame/ResourceCard';
 import { useCell } from '../frame/useCell';
 
@@ -26,17 +26,20 @@ const DATE_STYLES = { '1D': 'time', '1W': 'day', '1M': 'day', '1Y': 'shortMonth'
 const useHistory = (range) => useLiveCandles(finerInterval('1d', range) ?? '1d', range);
 const changeOver = (candles) => percentChange(candles[0].o, candles.at(-1).c);
 
-function PriceLine({ history: { candles, range, currency }, axes, tone }) {
+function axesFor({ candles, range }) {
   const dateOf = ({ t }) => format.date(t, DATE_STYLES[range], { utc: range !== '1D' });
+  return {
+    xLabels: [0, candles.length / 2, -1].map((place) => dateOf(candles.at(place))),
+    formatValue: format.number,
+  };
+}
+
+function PriceLine({ history: { candles, range }, ...chart }) {
   return (
     <Sparkline
       label={`Bitcoin over ${range}, ${returnText(changeOver(candles))}`}
       values={candles.map(({ c }) => c)}
-      tone={tone}
-      xLabels={axes && [candles[0], candles.at(candles.length / 2), candles.at(-1)].map(dateOf)}
-      guides={
-        axes && [{ value: candles[0].o, label: `From ${format.money(candles[0].o, currency)}` }]
-      }
+      {...chart}
     />
   );
 }
@@ -44,20 +47,19 @@ function PriceLine({ history: { candles, range, currency }, axes, tone }) {
 function Headline({ quote, small, feature }) {
   const { currency, rate, fromUsd } = useMoney();
   const { priceUsd } = quote.data;
-  const price = fromUsd(priceUsd);
-  const tooLong = small && price.length > LONGEST_SMALL_FIGURE;
 
   return (
     <View
       className={
-        small ? 'items-start gap-1' : 'flex-row flex-wrap items-center justify-between gap-x-2'
+        small ? 'items-start gap-1' : 'flex-row flex-wrap items-center justify-between gap-1'
       }
     >
       <Figure
         upTo={small ? 'heading' : 'display'}
+        short={format.compact(priceUsd * rate, { currency })}
         tone={feature ? 'onFeature' : quote.old ? 'soft' : 'ink'}
       >
-        {tooLong ? format.compact(priceUsd * rate, { currency }) : price}
+        {fromUsd(priceUsd)}
       </Figure>
       <QuoteChange quote={quote.data} onFeature={feature} size={small ? 'small' : 'regular'} />
     </View>
@@ -80,12 +82,14 @@ function RangeReadings({ history: { candles, range, currency } }) {
   const change = changeOver(candles);
   const [low, high] = [min(candles, ({ l }) => l), max(candles, ({ h }) => h)];
   return (
-    <Readings>
-      <Reading name={`${range} change`} value={returnText(change)} tone={toneOf(change)} />
-      <Reading name={`${range} high`} value={format.money(high, currency)} />
-      <Reading name={`${range} low`} value={format.money(low, currency)} />
-      <Reading name="One sat" value={format.price(candles.at(-1).c / SATS_PER_BTC, currency)} />
-    </Readings>
+    <Readings
+      items={[
+        { name: `${range} change`, value: returnText(change), tone: toneOf(change) },
+        { name: `${range} high`, value: format.money(high, currency) },
+        { name: `${range} low`, value: format.money(low, currency) },
+        { name: 'One sat', value: format.price(candles.at(-1).c / SATS_PER_BTC, currency) },
+      ]}
+    />
   );
 }
 
@@ -102,7 +106,7 @@ function Full({ quote, range, onRange }) {
           what="past prices"
           skeleton={<Skeleton className="h-40" />}
         >
-          {(data) => <PriceLine axes history={data} />}
+          {(data) => <PriceLine history={data} {...axesFor(data)} />}
         </Resource>
       </View>
       <RangePicker ranges={Object.keys(DATE_STYLES)} value={range} onChange={onRange} />

@@ -11,8 +11,9 @@ import { format } from '@/utils/format';
 
 import { Panes, Reading } from '../frame/parts';
 import { ResourceCard } from '../frame/ResourceCard';
+import { useTwoPanes } from '../frame/useCell';
 
-const EARLIER = { 'Day before': 1, 'Week before': 7 };
+const EARLIER = { 'Day ago': 1, 'Week ago': 7 };
 
 function Trend({ history, dated }) {
   if (history.length < 2) return null;
@@ -56,6 +57,8 @@ function Medium({ score, history }) {
 }
 
 function Full({ score, history, components }) {
+  const beside = useTwoPanes();
+  const gauge = <SentimentGauge legend score={score} />;
   const parts = components.map((part) => (
     <View key={part.id} className="gap-1">
       <Reading name={part.label} value={format.number(part.score)} />
@@ -63,8 +66,15 @@ function Full({ score, history, components }) {
     </View>
   ));
   return (
-    <Panes details={parts}>
-      <SentimentGauge legend score={score} />
+    <Panes
+      details={
+        <>
+          {beside && <View className="grow justify-center">{gauge}</View>}
+          {parts}
+        </>
+      }
+    >
+      {!beside && gauge}
       <Trend dated history={history} />
     </Panes>
   );
