@@ -8,7 +8,7 @@ import { cellsOf } from '@/domain/dashboards/cells';
 import { useDashboards } from '@/hooks/dashboard/useDashboards';
 import { useEditMode } from '@/hooks/dashboard/useEditMode';
 import { useWidgetActions } from '@/hooks/dashboard/useWidgetActions';
-import { useRefreshShown } from '@/hooks/markets/useRefreshShown';
+import { useRefreshShown } from '@/hooks/useRefreshShown';
 import { useTier } from '@/hooks/useTier';
 import { motion } from '@/theme/tokens';
 

@@ -1,7 +1,15 @@
 import { btcText, shareText } from '@/components/holdings/wording';
 import { DetailScreen } from '@/components/markets/DetailScreen';
-import { TitledCard } from '@/components/markets/TitledCard';
-import { AsOf, Resource, RowsSkeleton, Skeleton, Stat, StatRow, Text } from '@/components/ui';
+import {
+  AsOf,
+  Resource,
+  RowsSkeleton,
+  Skeleton,
+  Stat,
+  StatRow,
+  Text,
+  TitledCard,
+} from '@/components/ui';
 import { useWorth } from '@/hooks/holdings/useWorth';
 import { useEtf, useQuote } from '@/hooks/useMarket';
 import { format } from '@/utils/format';

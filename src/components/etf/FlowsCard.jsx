@@ -3,9 +3,8 @@ import { scaleQuantize } from 'd3-scale';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Scrubber } from '@/components/charts/Scrubber';
-import { TitledCard } from '@/components/markets/TitledCard';
-import { Segmented, Stat, StatRow, Text } from '@/components/ui';
+import { Scrubber } from '@/components/charts';
+import { Segmented, Stat, StatRow, Text, TitledCard } from '@/components/ui';
 import { countOf, format } from '@/utils/format';
 
 import { FlowBars } from './FlowBars';

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 
 import { btcText } from '@/components/holdings/wording';
-import { TitledCard } from '@/components/markets/TitledCard';
-import { Row, RowGroup, Text } from '@/components/ui';
+import { Row, RowGroup, Text, TitledCard } from '@/components/ui';
 import { format } from '@/utils/format';
 
 import { flowText, flowTone } from './flowText';

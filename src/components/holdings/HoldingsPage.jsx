@@ -1,8 +1,8 @@
 import { MarketNotices, Screen } from '@/components/shell';
 import { AsOf, Resource, RowsSkeleton, Skeleton } from '@/components/ui';
 import { useHolders } from '@/hooks/holdings/useHolders';
-import { useRefreshShown } from '@/hooks/markets/useRefreshShown';
 import { useQuote } from '@/hooks/useMarket';
+import { useRefreshShown } from '@/hooks/useRefreshShown';
 
 const SKELETON = (
   <>

@@ -2,11 +2,10 @@ import { daysBetween, shiftDate } from '@satlight/core/time';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { Legend, LineChart, SERIES_TONES } from '@/components/charts';
+import { dateLabels, Legend, LineChart, SERIES_TONES } from '@/components/charts';
 import { Text } from '@/components/ui';
 import { format } from '@/utils/format';
 
-import { dateLabels } from './dateLabels';
 import { returnText } from './returnText';
 
 // Past a tenfold rise, a plain axis would flatten every other line.

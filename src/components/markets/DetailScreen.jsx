@@ -1,6 +1,6 @@
 import { AskAbout } from '@/components/assistant/AskAbout';
 import { Header, MarketNotices, Screen } from '@/components/shell';
-import { useRefreshShown } from '@/hooks/markets/useRefreshShown';
+import { useRefreshShown } from '@/hooks/useRefreshShown';
 
 import { LearnMore } from './LearnMore';
 

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Header, MarketNotices, Screen } from '@/components/shell';
 import { Chip } from '@/components/ui';
 import { usePriceChart } from '@/hooks/markets/usePriceChart';
-import { useRefreshShown } from '@/hooks/markets/useRefreshShown';
+import { useRefreshShown } from '@/hooks/useRefreshShown';
 
 import { ChartCard } from './chart/ChartCard';
 import { LearnMore } from './LearnMore';

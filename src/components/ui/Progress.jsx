@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, Svg } from 'react-native-svg';
 
+import { clamp } from '@/domain/clamp';
 import { useTheme } from '@/theme/useTheme';
 
 import { GradientFill } from './GradientFill';
@@ -12,7 +13,7 @@ import { useEased } from './useEased';
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const BAR_FILL = { height: '100%', borderRadius: 3, overflow: 'hidden' };
 
-const useShare = (percent) => useEased(Math.min(Math.max(percent / 100, 0), 1));
+const useShare = (percent) => useEased(clamp(percent / 100, 0, 1));
 
 const spoken = (label, percent) => ({
   accessible: true,

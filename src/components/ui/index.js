@@ -25,5 +25,6 @@ export { RowsSkeleton, Skeleton } from './Skeleton';
 export { Stat, StatRow } from './Stat';
 export { Text } from './Text';
 export { Tile } from './Tile';
+export { TitledCard } from './TitledCard';
 export { Touchable } from './Touchable';
 export { useEased } from './useEased';

@@ -4,10 +4,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 
+import { RangePicker } from '@/components/charts';
 import { AssetPicker } from '@/components/markets/compare/AssetPicker';
 import { ReturnsTable } from '@/components/markets/compare/ReturnsTable';
 import { ComparisonChart } from '@/components/markets/ComparisonChart';
-import { RangePicker } from '@/components/markets/RangePicker';
 import { returnText } from '@/components/markets/returnText';
 import { Button, FieldError, Resource, Skeleton, Text } from '@/components/ui';
 import { toggled } from '@/hooks/markets/useChartChoices';

@@ -1,8 +1,7 @@
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { dateLabels } from '@/components/markets/dateLabels';
-import { RangePicker } from '@/components/markets/RangePicker';
+import { dateLabels, RangePicker } from '@/components/charts';
 import { ProfitBadge } from '@/components/portfolio/ProfitBadge';
 import { RateNotice } from '@/components/portfolio/RateNotice';
 import { ValueChart, ValueLegend } from '@/components/portfolio/ValueChart';

@@ -5,9 +5,8 @@ import { max, min } from 'd3-array';
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { Sparkline } from '@/components/charts';
+import { RangePicker, Sparkline } from '@/components/charts';
 import { QuoteChange, QuoteStatus } from '@/components/markets/QuoteParts';
-import { RangePicker } from '@/components/markets/RangePicker';
 import { returnText } from '@/components/markets/returnText';
 import { Resource, Skeleton } from '@/components/ui';
 import { useLiveCandles } from '@/hooks/markets/usePriceChart';

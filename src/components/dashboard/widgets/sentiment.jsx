@@ -2,8 +2,7 @@ import { bandOf } from '@satlight/core/sentiment';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Sparkline } from '@/components/charts';
-import { dateLabels } from '@/components/markets/dateLabels';
+import { dateLabels, Sparkline } from '@/components/charts';
 import { SentimentGauge } from '@/components/markets/SentimentGauge';
 import { ProgressBar, Text } from '@/components/ui';
 import { useSentiment } from '@/hooks/useMarket';

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { TitledCard } from '@/components/markets/TitledCard';
-import { Button, RowGroup, Text } from '@/components/ui';
+import { Button, RowGroup, Text, TitledCard } from '@/components/ui';
 import { stepsOf } from '@/domain/holdings/steps';
 import { format } from '@/utils/format';
 

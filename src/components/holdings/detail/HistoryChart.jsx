@@ -3,10 +3,8 @@ import { daysBetween } from '@satlight/core/time';
 import { least, max } from 'd3-array';
 import { useMemo, useState } from 'react';
 
-import { DotMark, LineChart } from '@/components/charts';
-import { dateLabels } from '@/components/markets/dateLabels';
-import { TitledCard } from '@/components/markets/TitledCard';
-import { Text } from '@/components/ui';
+import { dateLabels, DotMark, LineChart } from '@/components/charts';
+import { Text, TitledCard } from '@/components/ui';
 import { countOf, format } from '@/utils/format';
 
 import { exactBtc } from './balanceText';

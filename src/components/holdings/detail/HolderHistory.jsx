@@ -1,5 +1,13 @@
-import { TitledCard } from '@/components/markets/TitledCard';
-import { Button, Card, PremiumBadge, Resource, Row, SectionTitle, Skeleton } from '@/components/ui';
+import {
+  Button,
+  Card,
+  PremiumBadge,
+  Resource,
+  Row,
+  SectionTitle,
+  Skeleton,
+  TitledCard,
+} from '@/components/ui';
 import { useHolderHistory } from '@/hooks/holdings/useHolders';
 import { format } from '@/utils/format';
 import { openPaywall } from '@/utils/navigation';

@@ -1,7 +1,6 @@
 import { AskAbout } from '@/components/assistant/AskAbout';
-import { TitledCard } from '@/components/markets/TitledCard';
 import { Header, NotFound } from '@/components/shell';
-import { Text } from '@/components/ui';
+import { Text, TitledCard } from '@/components/ui';
 import { rankOf } from '@/domain/holdings/lists';
 import { useHolders } from '@/hooks/holdings/useHolders';
 import { format } from '@/utils/format';

@@ -3,7 +3,7 @@ import { lastDateOf } from '@satlight/core/series';
 import { shiftDate } from '@satlight/core/time';
 import { maxIndex, min, range } from 'd3-array';
 
-import { dateLabels } from '@/components/markets/dateLabels';
+import { dateLabels } from '@/components/charts';
 import { useAsset } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 

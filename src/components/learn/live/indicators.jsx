@@ -1,7 +1,7 @@
 import { indicatorsFor } from '@satlight/core/candles';
 import { utcDate } from '@satlight/core/time';
 
-import { dateLabels } from '@/components/markets/dateLabels';
+import { dateLabels } from '@/components/charts';
 import { Stat, StatRow } from '@/components/ui';
 import { useCandles } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';

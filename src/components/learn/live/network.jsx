@@ -1,7 +1,7 @@
 import { lastDateOf } from '@satlight/core/series';
 import { shiftDate } from '@satlight/core/time';
 
-import { dateLabels } from '@/components/markets/dateLabels';
+import { dateLabels } from '@/components/charts';
 import { HalvingCountdown } from '@/components/markets/HalvingCountdown';
 import { Text } from '@/components/ui';
 import { useHalving, useOnChain } from '@/hooks/useMarket';

@@ -2,10 +2,9 @@ import { finerInterval, INTERVALS, isAllowedPair } from '@satlight/core/candles'
 import { clsx } from 'clsx';
 import { View } from 'react-native';
 
+import { RangePicker } from '@/components/charts';
 import { INTERVAL_NAMES } from '@/components/charts/candles/figures';
 import { Button, Chip, Segmented, Text, Touchable } from '@/components/ui';
-
-import { RangePicker } from '../RangePicker';
 
 const OVERLAY_TITLES = {
   ema20: 'EMA 20',

@@ -1,10 +1,10 @@
+import { RangePicker } from '@/components/charts';
 import { Appear, Banner, Button, Card, Resource, Skeleton } from '@/components/ui';
 import { COMPARE_RANGES, useCompareChoices } from '@/hooks/markets/useCompareChoices';
 import { useComparison } from '@/hooks/markets/useComparison';
 
 import { ComparisonChart } from '../ComparisonChart';
 import { DetailScreen } from '../DetailScreen';
-import { RangePicker } from '../RangePicker';
 import { AssetPicker } from './AssetPicker';
 import { ReturnsTable } from './ReturnsTable';
 

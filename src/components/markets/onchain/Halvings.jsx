@@ -1,11 +1,10 @@
 import { PAST_HALVINGS, subsidyAt } from '@satlight/core/halving';
 import { btcToSats } from '@satlight/core/money';
 
-import { IconBox, Row, RowGroup, Text } from '@/components/ui';
+import { IconBox, Row, RowGroup, Text, TitledCard } from '@/components/ui';
 import { format } from '@/utils/format';
 
 import { HalvingCountdown } from '../HalvingCountdown';
-import { TitledCard } from '../TitledCard';
 
 export const rewardAt = (height, options) => format.btc(btcToSats(subsidyAt(height)), options);
 

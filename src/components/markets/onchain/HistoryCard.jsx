@@ -5,13 +5,11 @@ import { shiftDate } from '@satlight/core/time';
 import { mean } from 'd3-array';
 import { useMemo, useState } from 'react';
 
-import { Legend, LineChart } from '@/components/charts';
+import { dateLabels, Legend, LineChart, RangePicker } from '@/components/charts';
 import { shortNumber } from '@/components/charts/candles/figures';
 import { ChangeBadge } from '@/components/ui';
 import { format } from '@/utils/format';
 
-import { dateLabels } from '../dateLabels';
-import { RangePicker } from '../RangePicker';
 import { returnText } from '../returnText';
 import { MetricCard } from './MetricCard';
 

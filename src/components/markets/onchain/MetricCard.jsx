@@ -1,8 +1,6 @@
 import { View } from 'react-native';
 
-import { AsOf, Text } from '@/components/ui';
-
-import { TitledCard } from '../TitledCard';
+import { AsOf, Text, TitledCard } from '@/components/ui';
 
 /**
  * One on-chain figure and what it means. Each has its own source, so it may be missing (a null

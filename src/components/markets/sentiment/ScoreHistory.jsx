@@ -2,11 +2,9 @@ import { bandOf } from '@satlight/core/sentiment';
 import { extent } from 'd3-array';
 import { useMemo, useState } from 'react';
 
-import { Sparkline } from '@/components/charts';
+import { dateLabels, Sparkline } from '@/components/charts';
+import { TitledCard } from '@/components/ui';
 import { format } from '@/utils/format';
-
-import { dateLabels } from '../dateLabels';
-import { TitledCard } from '../TitledCard';
 
 export function ScoreHistory({ history }) {
   const [index, setIndex] = useState(null);

@@ -1,9 +1,7 @@
 import { View } from 'react-native';
 
-import { ProgressBar, Text } from '@/components/ui';
+import { ProgressBar, Text, TitledCard } from '@/components/ui';
 import { format } from '@/utils/format';
-
-import { TitledCard } from '../TitledCard';
 
 const ABOUT_LEVEL = 0.005;
 

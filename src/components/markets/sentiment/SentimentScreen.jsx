@@ -1,10 +1,9 @@
-import { Appear, Card, Resource, Skeleton, Text } from '@/components/ui';
+import { Appear, Card, Resource, Skeleton, Text, TitledCard } from '@/components/ui';
 import { useSentiment } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 
 import { DetailScreen } from '../DetailScreen';
 import { SentimentGauge } from '../SentimentGauge';
-import { TitledCard } from '../TitledCard';
 import { ScoreHistory } from './ScoreHistory';
 import { ScoreParts } from './ScoreParts';
 

@@ -1,4 +1,6 @@
-import { Appear, Card, SectionTitle } from '@/components/ui';
+import { Appear } from './Appear';
+import { Card } from './Card';
+import { SectionTitle } from './SectionTitle';
 
 /** One of a page's cards, which fade in by `order`. */
 export function TitledCard({ title, note, order, children }) {
