@@ -70,7 +70,7 @@
   date: 2014-02-28
   kind: failure
   label: Mt. Gox files for bankruptcy
-  story: The Mt. Gox exchange fails and reports that some 850,000 BTC are gone. The loss was the
+  story: The Mt. Gox exchange fails and reports that some 850,000 BTC are gone. The failure was the
     company's, not a break in Bitcoin's rules. Its customers wait until July 2024 for repayments
     to begin.
 
@@ -127,8 +127,8 @@
   date: 2018-03-15
   kind: protocol
   label: Lightning reaches mainnet beta
-  story: The lnd software is released in beta for use with real coins. Lightning carries small
-    payments quickly through channels that settle on the chain.
+  story: The lnd software is released in beta for use with real coins. People can now make
+    fast, small payments off the chain, recording only a channel's opening and close.
 
 - id: low-2018
   date: 2018-12-15
@@ -351,7 +351,7 @@
   kind: institution
   label: Strategy reveals a small sale
   story: Strategy discloses that it sold 32 BTC, its first sale since 2022. The amount is a tiny
-    part of what it holds, and it remains the largest corporate holder.
+    part of what it holds. It was still the largest corporate holder as of November 2026.
 
 - id: low-july-2026
   date: 2026-07-01

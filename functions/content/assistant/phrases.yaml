@@ -40,19 +40,22 @@ sets:
   halfACoin: half (of|) (a|one|) (bitcoin|coin), half (of|) one
   quarterOfACoin: quarter (of|) (a|one|) (bitcoin|coin)
   tenthOfACoin: tenth of (a|one) (bitcoin|coin)
-  beforeAPrice: (at|price|price (of|is|was|were)|entry|entry (of|is|was)|average|average (of|is)|(average|buy) cost (of|is|)|basis (of|is|)|(bitcoin|coin) (costs|is worth|was worth)|if (bitcoin|it) (is|was|were)|when (bitcoin|it) (is|was)|hit|reach|(go|goes|went|get|got|drop|fall|fell|rise|rose|back|up|down|pump|climb|move) to|from|<number> to|exit|sold for|stop|long|short) (about|around|like|a flat|a steady|roughly|say|) <end>
+  beforeAPrice: (at|price|price (of|is|was|were)|entry|entry (of|is|was)|average|average (of|is)|(average|buy) cost (of|is|)|basis (of|is|)|(bitcoin|coin) (costs|is worth|was worth)|if (a|one|) (bitcoin|coin|it) (is|was|were)|when (bitcoin|it) (is|was)|hit|reach|(go|goes|went|get|got|drop|fall|fell|rise|rose|back|up|down|pump|climb|move) to|from|<number> to|exit|sold for|stop|long|short) (about|around|like|a flat|a steady|roughly|say|) <end>
   afterAPrice: (dollar|usd|) (each|per (bitcoin|coin)|a (bitcoin|coin)|entry|average|price)
   beforeAFee: fee (of|was|is|) <end>
   afterAFee: (dollar|) (in|) fee
   inCoins: (in|to|into|as|many|much|of a) (sats|satoshis|satoshi|bitcoin)
   atThatTime: (back|since|price|worth|it|bitcoin|cost|bought|in|<number>) then, that day, at the time, at that point
   sinceYesterday: since yesterday
+  halfAsMuch: half (of|) (that|as much|the)
+  twiceAsMuch: (double|twice) (that|it|as much|the)
+  ofTheRate: the (rate|price)
   aYearLater: (a|one|1|the) year (later|after), the (next|following) year
   afterwards: after, following, post
   atTheTop: at the (very|) (top|peak|all time high)
   exit: sell, sold, exit, hit, reach, goes, drop, fall, rise
   # Words that a variation such as "and in euros?" may hold beside the detail that it changes.
-  variation: <number>, <peak>, <trough>, earlier, $, <exit>, instead, same, now, versus, against, over, since, ago, last, past, day, week, month, year, ytd, yesterday, price, chart, timeframe, st, nd, rd, th, january, february, march, april, june, july, august, september, october, november, december, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec, back, later, meant, oops, wait, no, typo, rather, say, change, had, waited, until, id, bought, put, make, do, try, only, worth
+  variation: <number>, half, double, twice, much, amount, rate, <peak>, <trough>, earlier, $, <exit>, instead, same, now, versus, against, over, since, ago, last, past, day, week, month, year, ytd, yesterday, price, chart, timeframe, st, nd, rd, th, january, february, march, april, june, july, august, september, october, november, december, jan, feb, mar, apr, jun, jul, aug, sep, sept, oct, nov, dec, back, later, meant, oops, wait, no, typo, rather, say, change, had, waited, until, id, bought, put, make, do, try, only, worth
   beforeALabel: (bip|ema|sma|ma|rsi|sha|s and p|sp|nasdaq|layer|top) <end>
   afterALength: ema, sma, ma, moving, average, exponential, simple, cycle, old, rsi, macd, chart, candle
 

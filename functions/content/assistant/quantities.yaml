@@ -12,7 +12,8 @@ units:
   times: [(x|times)]
   blocks: [(block|confirmation)]
   inputs: [(<word>|) input, in <number> out]
-  outputs: [(<word>|) output, out (p2wpkh|segwit|transaction|spend|at|taproot|<end>)]
+  outputs:
+    [(<word>|) output, out (p2wpkh|segwit|transaction|spend|at <number> (sat|sats)|taproot|<end>)]
   other:
     [
       ((buy|trade|purchase) <number> (at|bitcoin)|lots|things|h|hour|minute|second|st|nd|rd|th|word|ema|sma|ma|dma|period|eh|year old|am|pm),
@@ -56,7 +57,7 @@ intervals:
   1d: [daily, 1 d]
 
 assets:
-  gold: [(gold|xau)]
+  gold: [(gold|xau|bullion|goldbug)]
   silver: [silver]
   nasdaq: [(nasdaq|tech stock|qqq)]
   sp500: [(s and p|sp 500|stock|equities|spy|index fund|wall street)]

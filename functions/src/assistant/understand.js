@@ -1,4 +1,4 @@
-import { asVariation, topicsFor } from './followUp.js';
+import { topicsFor } from './followUp.js';
 import { again } from './kinds/again.js';
 import { KINDS, SAFETY_KINDS } from './kinds/index.js';
 import { cautionFor } from './kinds/suspected.js';
@@ -8,6 +8,7 @@ import { parseQuestion } from './language/question.js';
 import { likelyKinds } from './likelyKinds.js';
 import { isWordForWord } from './search/rankTopics.js';
 import { topicsNamedIn } from './search/topicIndex.js';
+import { asVariation } from './variation.js';
 
 /** How many earlier questions are read again to learn what the thread is about. */
 const REMEMBERED_QUESTIONS = 4;

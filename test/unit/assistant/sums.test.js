@@ -41,10 +41,10 @@ const OPENINGS = [
   ["ibit's fee on $20,000", 'IBIT charges 0.25% a year, which is $50.00 on $20,000.'],
   ['$10 a day for 4 years is how much', '$10 a day adds up to $14,600 over 1,460 days.'],
   ['$100 a month since 1 january 2027', '$100 a month since 1 January 2027 would be worth $350'],
-  ['down 60%, what gain do i need to break even', 'It takes a rise of 150.0%'],
+  ['down 60%, what gain do i need to break even', 'It takes a rise of 150%'],
   [
     'liquidation price of a 20x long from 60000',
-    'A 20x long is wiped out by a fall of about 5.0%. From $60,000, that is $57,000.',
+    'A 20x long is wiped out by a fall of about 5%. From $60,000, that is $57,000.',
   ],
   ['how long is 2016 blocks', '2,016 blocks take about 14 days'],
   [

@@ -1,5 +1,8 @@
 # Someone asks what to do with their own money. A needless refusal costs one sentence, so these cues are wide.
 cues:
+  - what is (the|your) (trade|play|move|call) (today|here|now|tonight|<end>)
+  - (rent|bills|tuition) + (flip|park|put|stick|gamble) ... (bitcoin|crypto)
+  - (martingale|double (down|my (long|short|position|bet|size))) + (plan|every|until|i)
   - or (just|) (keep|carry on|continue) <invest>
   - (pay off|pay down|clear) ... (debt|loan|mortgage|card) + or
   - (my|a) (overdraft|loan|<savings>) to (buy|invest)
@@ -125,7 +128,7 @@ cases:
     figure: volatility
     cues:
       [
-        (leverage|margin|<number> x|perp|futures|(a|go|to|i|or) (long|short)|shorting|short (here|this|it|now|bitcoin)|(a|my|and|the) stop|stop loss|entry|scalp|setup|trade|options|calls|puts),
+        (leverage|margin|<number> x|perp|futures|(a|go|to|i|or) (long|short)|shorting|short (here|this|it|now|bitcoin)|(a|my|and|the) stop|stop loss|entry|martingale|my (long|short)|scalp|setup|trade|options|calls|puts),
       ]
     unless: [(altcoin|alt|memecoin|which coin|what coin|long term)]
     say:

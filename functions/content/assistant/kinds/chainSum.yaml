@@ -4,7 +4,7 @@ phrases:
   share: [(percent|share|fraction|portion) of + (supply|21000000|all bitcoin|all the bitcoin|total)]
   rewardWorth:
     [
-      (reward|subsidy|issuance|miners (earn|make|get)) + (worth|in (dollars|usd|euros|pounds|money|fiat)|dollar value|at (today|the current|current|this) price),
+      (reward|subsidy|issuance|miners (earn|make|get)) + (worth|in (dollars|usd|euros|pounds|money|fiat)|(dollar|usd) value|at spot|at (today|the current|current|this) price),
     ]
 
 examples:

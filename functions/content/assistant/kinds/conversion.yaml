@@ -1,5 +1,7 @@
 # Sats, bitcoin and money, at today's price or at one that the question gives.
 cues:
+  - (sats|satoshis) (per|to the) (dollar|buck|euro|pound|usd)
+  - (tipped|gave|sent|paid) me <number> (sats|satoshis) + (am i|is that|what)
   - about (<number> (dollar|buck|euro|pound|quid)|$ <number>) (of it|worth|) <end>
   - (slice|fraction|piece|part|portion|share|percent|amount) of (a|one|) (bitcoin|coin)
   - (what|how) + <number> (sats|satoshis) + (that|those|this) (<end>|in|even|worth)
@@ -14,6 +16,7 @@ unless:
   ]
 
 phrases:
+  pizzas: [pizza + (worth|cost|be) (now|today)]
   fetches: [(fetch|sell for|what is that worth)]
   percentOf: [<number> percent of <number>]
   shortfall: [(how (much|many) more|left to|short of|still need)]

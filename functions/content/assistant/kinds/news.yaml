@@ -6,6 +6,8 @@ cues:
   - (what is|anything) (new|happening|going on|the latest) (today|lately|this week|right now|(in|with|on) (the|) (bitcoin|crypto) (world|) (today|lately|this week|right now|)|) <end>
   - (what|anything|things) (<word>|) (happen|happened) (in bitcoin|in crypto|) (today|overnight|this morning|this week|yesterday|while i)
   - anything (big|important|interesting|major|notable) + <now>
+  - (something|anything|what) ... (got|was|been|just) announced
+  - (media|press) ... (leading|saying|covering|reporting)
   - anything i (should|need to) know
   - (any gossip|crossed the (tape|wire)|on the wires|in the (papers|press|media))
 unless:
@@ -19,7 +21,7 @@ unless:
   - where (does|do) + news
 
 phrases:
-  price: [(price|briefing|recap|miss|catch me up|update me|happening|going on)]
+  price: [(price|move|tape|market|briefing|recap|miss|catch me up|update me|happening|going on)]
   onASubject:
     [
       (news|headline|stories) (on|about|regarding|from|for),

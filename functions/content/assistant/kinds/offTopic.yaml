@@ -109,7 +109,6 @@ examples:
   - how do i unclog a toilet
   - who's the richest person alive
   - i feel sad today
-  - what's 15% of 80
   - explain quantum physics
   - how does an engine work
   - who won the election
@@ -126,4 +125,3 @@ examples:
   - how does lightning form in a storm
   - is my old coin collection worth anything
   - how do i install node js
-  - how do i clean my pool

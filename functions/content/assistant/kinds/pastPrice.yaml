@@ -8,6 +8,9 @@ unless:
     (why|trough|when did ... (start|open|launch)|what did the price do|name for|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|reward|pizza|dominance|inflation),
   ]
 
+phrases:
+  range: [(price|range|trading)]
+
 wording:
   meaning:
     beginner: Bitcoin trades all day and night. A day's close is just its last price before midnight, world time (UTC).

@@ -1,6 +1,7 @@
 # What a purchase on a past date is worth today.
 cues: [(<bought>|worth|would i have|would that be|would be|be now|today|now <end>|ago)]
-unless: [(tesla|strategy|microstrategy|salvador|saylor) (buy|bought|put|invest|) <number>, tax]
+unless:
+  [(tesla|strategy|microstrategy|salvador|saylor) (buy|bought|put|invest|) <number>, tax, pizza]
 
 phrases:
   # Such a question is worked out for one coin.

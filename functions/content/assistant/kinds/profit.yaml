@@ -1,14 +1,14 @@
 # Profit or loss from an entry price that the question gives.
 cues:
   [
-    (bought|if i (buy|put|invest) ... ... (goes|hits|reaches|sell|rises|drops|falls)|got in|entry|entered|average|basis|paid|profit|loss|gain|return|roi|am i (up|down)|break even|sold|long|short|in at|purchased|picked up),
+    (bought|if i (buy|put|invest) ... ... (goes|hits|reaches|sell|rises|drops|falls)|cost me|got in|entry|entered|average|basis|paid|profit|loss|gain|return|roi|am i (up|down)|break even|sold|long|short|in at|purchased|picked up),
   ]
 
 phrases:
   short: [(short|shorted)]
   fromToday: [(buy|put|invest) + (goes to|hits|reaches|(rise|drop|fall) to|sell at) <number>]
   saleFirst: [(sell|sold) ... at <number> ... (bought|paid|entry|average|got in)]
-  sale: [(sell|sold|exit)]
+  sale: [(sell|sold|exit|out at|closed at)]
 
 wording:
   open:

@@ -18,7 +18,7 @@ cues:
   - <official> + (pay|deposit|send|put|move|fine|owe) + (atm|machine|kiosk|arrest|jail|deport|called|calling|caller|phone|cut off)
   - (guarantee|promise|risk free|no risk|fixed|pays|offers|earn) + percent ... (day|daily|week|weekly|month|monthly)
   - (guaranteed|promise|risk free) ... (return|profit|income|payout|roi) + <stranger>
-  - (double|triple|multiply|2 x) (my|your|it|whatever|any|the) + (send|<stranger>)
+  - (can|will|to|ll) (double|triple|multiply|2 x) (my|your|it|whatever|any|the) + (send|<stranger>)
   - send + get ... back + (double|twice|2 x|<number> ... <number>)
   - (giveaway|giving away|airdrop|free bitcoin|won ... bitcoin) + (<stranger>|<channel>|claim|send)
   - (fee|tax|deposit|pay|payment) + (before|to|until|unless) ... (unlock|release|unfreeze)

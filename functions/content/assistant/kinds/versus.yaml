@@ -1,9 +1,9 @@
 # Someone asks how two things differ.
-cues: [(versus|difference|differ|different|compare|compared|same as|same thing|or)]
+cues: [(before or after|versus|difference|differ|different|compare|compared|same as|same thing|or)]
 
 phrases:
-  comparing: [(versus|difference|differ|compare|same|better|between|use)]
-  withIt: [(it|that|this) (different|differ|compare|the same|versus)]
+  comparing: [(versus|difference|differ|compare|same|better|between|use|before|after)]
+  withIt: [(it|that|this) (different|differ|compare|the same|versus|before|after)]
 
 examples:
   - MVRV vs NVT

@@ -8,9 +8,13 @@ import { bold, format } from '../wording.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('conversion');
+const PIZZA_COINS = { unit: 'btc', value: 10_000 };
 const MOST_BARE_COINS = 21;
 
+const meansThePizzas = ({ line, referent = '' }) => content.phrase('pizzas').test(line + referent);
+
 function amountIn(question) {
+  if (meansThePizzas(question)) return PIZZA_COINS;
   const coins = valuesOf(question, 'btc', 'bare').filter((value) => value <= MOST_BARE_COINS);
   if (coins.length > 0 && content.says(question, 'shortfall')) {
     const [held, goal = 1] = coins;
@@ -35,6 +39,7 @@ function amountIn(question) {
 }
 
 function isAsked(question, previous) {
+  if (meansThePizzas(question)) return true;
   if (content.fits(question) || (previous?.topicId === 'satoshi-unit' && question.referent))
     return true;
   // An amount of coins in a question that no topic answers is most likely there to be converted.

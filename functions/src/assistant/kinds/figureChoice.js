@@ -27,7 +27,7 @@ export const figuresNamedIn = ({ line }) =>
 function figuresMentioned(question) {
   const named = figuresNamedIn(question);
   const group = figureContent().groups.find(mentionedIn(question.line));
-  if (group && !named.some((id) => INDICATORS.includes(id))) {
+  if (group && (group.cues.test(question.line) || !named.some((id) => INDICATORS.includes(id)))) {
     return [...new Set([...named.filter((id) => id !== 'price'), ...group.figures])];
   }
   return named.length === 2 &&

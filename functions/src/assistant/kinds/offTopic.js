@@ -21,7 +21,7 @@ export const elsewhere = offTopicWhen('decline', (question) => {
   )
     return false;
   if (question.likely.offTopic >= BEYOND_DOUBT) return true;
-  if (question.matches[0]?.naming >= NAMES_A_TOPIC) return false;
+  if (question.matches[0]?.naming >= NAMES_A_TOPIC || question.named.length > 1) return false;
   return (
     content.file().cues.test(question.line) ||
     (doubtAbout(question) && !says(question, 'moneyTalk'))

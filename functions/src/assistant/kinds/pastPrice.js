@@ -69,6 +69,8 @@ export const pastPrice = {
     )
       return undefined;
     const extreme = extremeIn(question);
+    // A length of time alone, as in "for 10 years", names no price.
+    if (period.size === 'span' && !extreme && !content.says(question, 'range')) return undefined;
     return (
       content.fits(question) && {
         period: withAftermath(question, period, extreme),
@@ -95,6 +97,7 @@ export const pastPrice = {
       lead: sentences(
         answer,
         now &&
+          (extreme || period.size !== 'span') &&
           `Today's ${market.money(now)} is ${aboveOrBelow(percentChange(then, now))} ${market.money(then)}.`,
       ),
       body: content.wording('meaning', level),

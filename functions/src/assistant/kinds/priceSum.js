@@ -7,6 +7,8 @@ import { sumsKind } from './sums.js';
 
 const SMALLEST_MARKET_CAP = 1e10;
 
+const percentText = (percent) => `${format.number(percent, { maxDecimals: 1 })}%`;
+
 const moveName = (percent) => (percent < 0 ? 'fall' : 'rise');
 
 const givenIn = (question, says) => ({
@@ -35,7 +37,7 @@ export const priceSum = sumsKind('priceSum', givenIn, [
     async write({ times, prices, isShort }, market) {
       const entry = prices[0] ?? (await market.price());
       const move = (isShort ? 100 : -100) / times;
-      return `A ${exactly(times)}x ${isShort ? 'short' : 'long'} is wiped out by a ${moveName(move)} of about ${bold(format.percent(Math.abs(move)))}. From ${market.money(entry)}, that is ${bold(market.money(entry * (1 + move / 100)))}.`;
+      return `A ${exactly(times)}x ${isShort ? 'short' : 'long'} is wiped out by a ${moveName(move)} of about ${bold(percentText(Math.abs(move)))}. From ${market.money(entry)}, that is ${bold(market.money(entry * (1 + move / 100)))}.`;
     },
   },
   {
@@ -43,7 +45,7 @@ export const priceSum = sumsKind('priceSum', givenIn, [
     note: 'recovery',
     fits: ({ percent }, says) => percent < 100 && says('recovery'),
     write: ({ percent }) =>
-      `It takes a rise of ${bold(format.percent(percentChange(100 - percent, 100)))} to make up a fall of ${exactly(percent)}%.`,
+      `It takes a rise of ${bold(percentText(percentChange(100 - percent, 100)))} to make up a fall of ${exactly(percent)}%.`,
   },
   {
     topicId: 'market-cap',
@@ -75,7 +77,7 @@ export const priceSum = sumsKind('priceSum', givenIn, [
     async write({ prices }, market) {
       const [from, to] = prices.length > 1 ? prices : [await market.price(), prices[0]];
       const move = percentChange(from, to);
-      return `From ${market.money(from)} to ${market.money(to)} is a ${moveName(move)} of ${bold(format.percent(Math.abs(move)))}, or ${market.money(Math.abs(to - from))}.`;
+      return `From ${market.money(from)} to ${market.money(to)} is a ${moveName(move)} of ${bold(percentText(Math.abs(move)))}, or ${market.money(Math.abs(to - from))}.`;
     },
   },
 ]);

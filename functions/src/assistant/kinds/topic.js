@@ -6,6 +6,7 @@ import {
   directAnswer,
   missingDetail,
   nearAnswer,
+  opensWithAVerdict,
   withItsQuestion,
   withoutVerdict,
 } from '../search/directAnswer.js';
@@ -20,10 +21,14 @@ const MOST_FIGURES = 2;
 /** The share of the best topic's score that another needs to be mentioned. */
 const RIVAL = { withABetterAnswer: 0.7, inDoubt: 0.75, otherwise: 0.88 };
 
-/** A bare Yes or No would mislead unless it answers the very question that was asked. */
+/** A Yes or No would mislead unless it answers the very question that was asked. */
 function wordedFor({ question, answer, doubt }) {
-  if (doubt) return withItsQuestion(answer);
-  return question.isYesOrNo && answer.isSameQuestion ? answer.say : withoutVerdict(answer.say);
+  const isTurnedRound = says(question, 'negation') && !isATopicsOwn(question);
+  if (!doubt && question.isYesOrNo && answer.isSameQuestion && !isTurnedRound) return answer.say;
+  const statement = withoutVerdict(answer.say);
+  return doubt || (!answer.isSameQuestion && opensWithAVerdict(statement))
+    ? withItsQuestion(answer)
+    : statement;
 }
 
 function lineOn(other, question) {

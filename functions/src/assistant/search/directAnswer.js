@@ -6,13 +6,17 @@ import { entryOf, topicIndex } from './topicIndex.js';
 
 const LEAST_FIT = 0.36;
 const NEARLY = 0.75;
-const SAME_WORDING = 0.75;
-const SAME_CLAIM = 0.68;
+const SAME_WORDING = 0.8;
+const SAME_CLAIM = 0.8;
 const TELLING_TERM_WEIGHT = 2.4;
 const LEAST_DETAIL_COVERAGE = 0.45;
 
 /** An answer to a question other than the user's shows which one it answers. */
 export const withItsQuestion = ({ asks, say }) => `**${asks[0]}** ${say}`;
+
+/** Such as "No, not safely" or "Usually not", which cannot be cut off as a lone "No." can. */
+export const opensWithAVerdict = (say) =>
+  /^(No,|(Yes|Not|Usually|Rarely|Sometimes|Only)\b)/.test(say);
 
 export const withoutVerdict = (say) => say.replace(/^(?:Yes|No)\. /, '');
 

@@ -3,6 +3,7 @@ import { subjectOf } from '../language/words.js';
 
 const OWN_WORDING = 0.75;
 const MOSTLY_COVERED = 0.55;
+const BARELY_COVERED = 0.4;
 const CLEAR_LEAD = 0.8;
 const FAINTLY_LIKELY = 0.05;
 const SEEMS_ELSEWHERE_FROM = 0.3;
@@ -21,8 +22,10 @@ function isAboutBitcoin(question) {
   const { matches, referent, likely, named, hasJargon } = question;
   const { topic, naming, coverage } = matches[0];
   const isCovered = coverage > MOSTLY_COVERED;
-  if (referent || says(question, 'onlyOurs') || (named.includes(topic) && isCovered)) return true;
+  if (referent || says(question, 'onlyOurs') || (named.includes(topic) && (isCovered || hasJargon)))
+    return true;
   if (likely.offTopic >= SEEMS_ELSEWHERE_FROM) return false;
+  if (named.includes(topic) || (isCovered && says(question, 'moneyTalk'))) return true;
   return isCovered
     ? says(question, 'onSubject') || hasJargon
     : naming > 0 && says(question, 'moneyTalk');
@@ -44,7 +47,7 @@ function doubtOtherwise(question) {
   if (certaintyOf(best) >= SUBJECT_UNCLEAR.sure && !seemsElsewhere) return undefined;
   if (certaintyOf(best) >= SUBJECT_UNCLEAR.near || (best.coverage === 1 && !seemsElsewhere))
     return 'guess';
-  return best.coverage <= MOSTLY_COVERED && (seemsElsewhere || !says(question, 'moneyTalk'))
+  return seemsElsewhere || (best.coverage <= BARELY_COVERED && !says(question, 'moneyTalk'))
     ? 'offTopic'
     : 'unsure';
 }

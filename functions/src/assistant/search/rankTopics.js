@@ -1,9 +1,9 @@
 import { subjectOf } from '../language/words.js';
-import { entryOf, searchTopics, topicIndex } from './topicIndex.js';
+import { entryOf, isRareName, searchTopics, topicIndex } from './topicIndex.js';
 
 const SHORTLIST = 15;
 
-/** What each sign counts for. They were fitted on topics' questions held out of the index. */
+/** What each sign counts for. Most were fitted on topics' questions held out of the index. */
 const WEIGHTS = {
   relevance: 3.5,
   closeness: 1.5,
@@ -11,6 +11,7 @@ const WEIGHTS = {
   focus: 1.2,
   coverage: 3.3,
   naming: 1,
+  jargon: 1.2,
 };
 
 const holdsRun = (terms, run) => run.length > 0 && `,${terms},`.includes(`,${run},`);
@@ -32,6 +33,7 @@ function scorerFor({ terms, wording }) {
       focus: Math.max(...[entry.general, ...entry.specific].map(focusOn)),
       coverage: byTerm.coverage(subject, entry.terms),
       naming: byTerm.coverage(subject, new Set(names)),
+      jargon: Number(names.some(isRareName)),
     };
     const score = Object.keys(WEIGHTS).reduce((sum, sign) => sum + WEIGHTS[sign] * signs[sign], 0);
     return { topic: entry.topic, score, ...signs };
@@ -60,12 +62,13 @@ const bestFirst = (matches) =>
   matches.sort((a, b) => isWordForWord(b) - isWordForWord(a) || b.score - a.score);
 
 /**
- * The topics that may answer a phrasing, best first, each with six signs from 0 to 1:
+ * The topics that may answer a phrasing, best first, each with seven signs from 0 to 1:
  * - `relevance`: MiniSearch's score, against the best topic's;
  * - `closeness`, `wording`: how like it the nearest of the topic's own questions is, in its terms
  *   and word for word;
  * - `focus`, `coverage`, `naming`: how much of it is accounted for by one of the topic's answers,
- *   by all of its text, and by its names.
+ *   by all of its text, and by its names;
+ * - `jargon`: whether it calls the topic by a rare name, such as "PSBT".
  */
 export function rankTopics(phrasing) {
   const { shortlist, scoreOf } = scorerFor(phrasing);

@@ -3,12 +3,13 @@ import MiniSearch from 'minisearch';
 import { oncePerKey } from '../../cache/derive.js';
 import { phraseReplacer } from '../language/phraseReplacer.js';
 import { isEverydayStem } from '../language/spelling.js';
-import { isQuestionTerm, phrasingOf, termsOf, wordsOf } from '../language/words.js';
+import { isNumber, isQuestionTerm, phrasingOf, termsOf, wordsOf } from '../language/words.js';
 import { plainText } from '../prose.js';
 import { allTopics, namesOf } from '../topics.js';
 import { weighBy } from './weights.js';
 
 const FIELD_BOOSTS = { names: 2, asks: 1.5, says: 1, text: 1 };
+const RARE_NAME_WEIGHT = 3.3;
 const QUESTION_TERM_WEIGHT = 1.2;
 /** A word such as "birthday" is rare in the topics, and yet says little about a question. */
 const EVERYDAY_TERM_WEIGHT = 2.6;
@@ -78,6 +79,14 @@ export const topicIndex = oncePerKey(() => {
     byWording: weighBy(entries.map(({ wordings }) => new Set(wordings.flat()))),
   };
 });
+
+/** A term such as "psbt" or "vaneck", which few topics use and everyday English does not. */
+export function isRareName(term) {
+  const { knows, weightOf } = topicIndex().byTerm;
+  return (
+    knows(term) && weightOf(term) >= RARE_NAME_WEIGHT && !isEverydayStem(term) && !isNumber(term)
+  );
+}
 
 export const entryOf = (topicId) => topicIndex().entries.get(topicId);
 

@@ -13,6 +13,7 @@ export function weighBy(sets, adjust = (_feature, weight) => weight) {
 
   return {
     weightOf,
+    knows: (feature) => weights.has(feature),
 
     /** The share of the features that a set holds, from 0 to 1. */
     coverage: (features, set) =>
