@@ -20,7 +20,7 @@ const STAGES = {
   format: asOneTest(() => runTool('prettier', '--check', '.')),
   content: asOneTest(() => runCommand('contentCheck')),
   unit: () => runNodeTests('unit', { concurrency: availableParallelism() }),
-  components: runJestTests,
+  components: () => shareBackend().then(runJestTests),
   async server() {
     await shareBackend();
     return runNodeTests('server');
