@@ -15,6 +15,7 @@ export async function newDevice({ onProblem = console.error, ...contextOptions }
   browser ??= launchChromium();
   const context = await (await browser).newContext({ ...PHONE, ...contextOptions });
   context.setDefaultTimeout(WAIT_LIMIT_MS);
+  context.setDefaultNavigationTimeout(BUNDLING_LIMIT_MS);
 
   context.on('weberror', (event) => onProblem(event.error().stack || event.error().message));
   context.on('console', (message) => {
@@ -54,6 +55,6 @@ export async function openPage(backend, options = {}) {
 
   const page = await context.newPage();
   await beforeLoad?.(page);
-  await page.goto(path, { timeout: BUNDLING_LIMIT_MS });
+  await page.goto(path);
   return page;
 }

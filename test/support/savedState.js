@@ -39,3 +39,14 @@ export const savedSlice = (page, name) => readRow(page, sliceKey(name));
 
 /** The uid of the page's account, if it has made one. */
 export const uidOf = async (page) => (await readRow(page, SESSION_KEY))?.uid;
+
+// redux-persist takes one timer turn for each changed key of a slice before it writes the row.
+const TURNS_TO_SAVE = 16;
+
+/** Starts the app again, on `path` or where it is, once the changes made so far are written. */
+export async function restart(page, path) {
+  await page.evaluate(async (turns) => {
+    for (let turn = 0; turn < turns; turn++) await new Promise((resolve) => setTimeout(resolve, 1));
+  }, TURNS_TO_SAVE);
+  await (path ? page.goto(path) : page.reload());
+}
