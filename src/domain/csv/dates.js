@@ -1,3 +1,5 @@
+import { DAY_MS, shiftDate } from '@satlight/core/time';
+
 import { ASK_DATE_ORDER, ImportProblem } from './ImportProblem.js';
 
 const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
@@ -17,6 +19,16 @@ const PLAIN_FORMS = [
 ];
 const OPEN_FORM = /^(\d{1,2})[/-](\d{1,2})[/-](\d{4}|\d{2})(?![\d:])/;
 const TIME = /(\d{1,2}):(\d{2})(?::(\d{2}(?:\.\d+)?))?\s*([ap]\.?m)?/i;
+
+// A spreadsheet cell that has lost its date format shows the days since this one, and a fraction.
+const SERIAL_DAY_ZERO = '1899-12-30';
+const SERIAL = /^(?<days>\d{5})(?:[.,](?<fraction>\d+))?$/;
+
+/**
+ * Only a file of nothing but serials is clear. One among written dates may be a price in the wrong
+ * column, or a date whose day and month the spreadsheet swapped.
+ */
+export const areSerials = (texts) => texts.length > 0 && texts.every((text) => SERIAL.test(text));
 
 const openParts = (text) => OPEN_FORM.exec(text.replace(WEEKDAY, ''))?.slice(1);
 
@@ -46,8 +58,12 @@ function dateParts(text, order) {
   return PLAIN_FORMS.find((form) => form.test(bare))?.exec(bare).groups;
 }
 
-/** The calendar day as written, in the form `2024-03-05`, or undefined if there is no such day. */
+/**
+ * The calendar day as written, in the form `2024-03-05`, or undefined if there is no such day.
+ * `order` is the file's: 'dayFirst', 'monthFirst' or 'serial'.
+ */
 export function readDay(text, order) {
+  if (order === 'serial') return shiftDate(SERIAL_DAY_ZERO, Number(SERIAL.exec(text).groups.days));
   const parts = dateParts(text, order);
   if (!parts) return undefined;
   const year = Number(parts.year.padStart(4, '20'));
@@ -58,6 +74,9 @@ export function readDay(text, order) {
 
 /** Seconds since midnight, used only to order one day's trades. */
 export function readSeconds(text) {
+  const fraction = SERIAL.exec(text)?.groups.fraction;
+  if (fraction) return (Number(`0.${fraction}`) * DAY_MS) / 1000;
+
   const [, hours = 0, minutes = 0, seconds = 0, half] = TIME.exec(text) ?? [];
   const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
   return hour * 3600 + Number(minutes) * 60 + Number(seconds);

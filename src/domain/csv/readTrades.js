@@ -2,7 +2,7 @@ import { HOUR_MS, utcDate } from '@satlight/core/time';
 
 import { FIRST_DAY, MAX_NOTE_LENGTH, tradeSchema } from '../ledger/transaction.js';
 import { isMoney } from './assets.js';
-import { readDay, readSeconds, settleDateOrder } from './dates.js';
+import { areSerials, readDay, readSeconds, settleDateOrder } from './dates.js';
 import { readDrafts } from './drafts.js';
 import { problemAt, unreadableCell } from './ImportProblem.js';
 import { provenMark } from './numbers.js';
@@ -30,6 +30,8 @@ function dayOf({ date, line }, dateOrder, latestDay) {
   return day;
 }
 
+const datesOf = (rows) => rows.map(({ date }) => date);
+
 const compareMoments = (a, b) => a.moment - b.moment;
 
 function oldestFirst(found) {
@@ -43,8 +45,10 @@ function oldestFirst(found) {
  */
 export function readTrades(text, { nowMs, dateOrder }) {
   const { layout, separator, drafts, skips } = readDrafts(text);
-  const order =
-    layout.dateOrder ?? dateOrder ?? settleDateOrder([...drafts, ...skips].map(({ date }) => date));
+  const serialDates = areSerials(datesOf(drafts));
+  const order = serialDates
+    ? 'serial'
+    : (layout.dateOrder ?? dateOrder ?? settleDateOrder(datesOf([...drafts, ...skips])));
   const decimalMark = settleDecimalMark(drafts, separator);
   const latestDay = utcDate(nowMs + FURTHEST_ZONE_MS);
   const found = [];
@@ -77,6 +81,7 @@ export function readTrades(text, { nowMs, dateOrder }) {
     source: layout.name,
     trades: oldestFirst(found).map(({ trade }) => trade),
     skips,
+    serialDates,
     feesLeftOut: found.filter(({ feeLeftOut }) => feeLeftOut).length,
     notesCut: found.filter(({ noteCut }) => noteCut).length,
   };

@@ -86,6 +86,26 @@ for (const zone of ['America/Los_Angeles', 'Australia/Sydney']) {
   });
 }
 
+test('a spreadsheet’s day numbers are dates when every trade has one', () => {
+  assert.deepEqual(outcome(withDates('45356')), ONE_BUY);
+  const { trades, serialDates } = read([
+    'Date;BTC;Price',
+    '45351;1;1',
+    '45356,99999;3;1',
+    '45356,25;2;1',
+    '45657;4;1',
+  ]);
+  assert.deepEqual(
+    trades.map(({ date, sats }) => `${date} ${sats / 1e8}`),
+    ['2024-02-29 1', '2024-03-05 2', '2024-03-05 3', '2024-12-31 4'],
+  );
+  assert.equal(serialDates, true);
+
+  assert.equal(outcome(withDates('45415', '13/03/2024')), 'line 2');
+  for (const outOfRange of ['39815', '61500', '1709596800'])
+    assert.equal(outcome(withDates(outOfRange)), 'line 2', outOfRange);
+});
+
 test('a date that cannot be stops the import at its line', () => {
   for (const date of [
     '2024-02-30',

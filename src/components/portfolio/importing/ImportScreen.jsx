@@ -87,8 +87,13 @@ function Preview({ file, preview, busy, confirm, chooseFile }) {
       header={HEADER}
       footer={
         <>
+          <Button
+            title="Choose another file"
+            variant="quiet"
+            disabled={busy}
+            onPress={chooseFile}
+          />
           {additions.length > 0 && <Button {...action} loading={busy} />}
-          <Button title="Choose another file" variant="quiet" onPress={chooseFile} />
         </>
       }
     >

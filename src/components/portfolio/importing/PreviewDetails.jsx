@@ -30,7 +30,7 @@ export function PreviewSummary({
 }
 
 export function PreviewWarnings({
-  preview: { additions, alreadyThere, skippedBtcMoves, feesLeftOut, notesCut },
+  preview: { additions, alreadyThere, serialDates, skippedBtcMoves, feesLeftOut, notesCut },
 }) {
   const nothingToAdd =
     alreadyThere > 0
@@ -39,6 +39,9 @@ export function PreviewWarnings({
 
   return [
     additions.length === 0 && nothingToAdd,
+    serialDates &&
+      additions.length > 0 &&
+      'The dates are a spreadsheet’s day numbers, such as 45356. Check that they read right below.',
     skippedBtcMoves > 0 &&
       `${countOf(skippedBtcMoves, 'skipped row')} moved BTC, so your total here may differ from that account’s balance.`,
     feesLeftOut > 0 &&
