@@ -6,7 +6,7 @@ import { openStore } from '@/store/openStore';
 import { dataErased, dataRestored } from '@/store/savedSlice';
 import { saveNow } from '@/store/saving';
 import { changeLedger } from '@/store/slices/ledger';
-import { plansChanged } from '@/store/slices/plans';
+import { changePlans } from '@/store/slices/plans';
 import { settingsChanged } from '@/store/slices/settings';
 
 import { buy, manyTrades, sell } from '../support/trades';
@@ -21,7 +21,7 @@ let backup;
 beforeEach(async () => {
   await AsyncStorage.clear();
   ({ store } = await openStore());
-  store.dispatch(plansChanged([PLAN]));
+  await store.dispatch(changePlans(() => [PLAN]));
   store.dispatch(settingsChanged({ currency: 'EUR', userId: 'first-account' }));
   await store.dispatch(changeLedger({ put: TRADES }));
   backup = JSON.parse(writeBackup(store.getState(), CREATED_AT));

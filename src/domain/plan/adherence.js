@@ -20,8 +20,11 @@ export function progressOf(plan, transactions, rateOf, today) {
     loggedUsd,
     buyCount: buys.length,
     loggedDays,
-    // A pause or a new amount begins here, so that it never takes away a day already bought.
+    // Neither a pause nor a new amount may take away a day already bought.
     nextOpenDay: loggedDays.has(today) ? shiftDate(today, 1) : today,
+    earliestChange: [plan.startDate, ...[...loggedDays].map((day) => shiftDate(day, 1))]
+      .sort()
+      .at(-1),
     adherencePct: comparable ? (100 * loggedUsd) / planned.plannedUsd : null,
   };
 }

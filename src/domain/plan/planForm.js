@@ -4,7 +4,8 @@ import { dayField } from '../ledger/tradeForm.js';
 import { parseTyped } from '../ledger/typedNumbers.js';
 import { MAX_DAILY_USD, MIN_DAILY_USD, planSchema } from './plan.js';
 
-export const planFormSchema = ({ mark }) =>
+/** `earliestStart` keeps a plan from taking over days that belong to the one that it replaces. */
+export const planFormSchema = ({ mark, earliestStart = '' }) =>
   z.object({
     dailyUsd: z
       .string()
@@ -13,5 +14,8 @@ export const planFormSchema = ({ mark }) =>
         (amount) => planSchema.shape.dailyUsd.safeParse(amount).success,
         `Enter a whole amount from $${MIN_DAILY_USD} to $${MAX_DAILY_USD}.`,
       ),
-    startDate: dayField,
+    startDate: dayField.refine(
+      (date) => date >= earliestStart,
+      'Choose a later day. This would cut off the plan’s start or its buys.',
+    ),
   });

@@ -7,10 +7,9 @@ import { DECIMAL_MARK } from '@/utils/portfolioText';
 
 import { usePlanActions } from './usePlans';
 
-const schema = planFormSchema({ mark: DECIMAL_MARK });
-
 /** The form that starts a plan. `dailyUsd` is the amount typed so far, once it is a valid one. */
-export function usePlanForm(startDate) {
+export function usePlanForm(startDate, earliestStart) {
+  const schema = planFormSchema({ mark: DECIMAL_MARK, earliestStart });
   const { start } = usePlanActions();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
@@ -21,9 +20,8 @@ export function usePlanForm(startDate) {
   return {
     control,
     dailyUsd: schema.shape.dailyUsd.safeParse(useWatch({ control, name: 'dailyUsd' })).data,
-    save: handleSubmit((fields) => {
-      haptics.success();
-      start(fields);
+    save: handleSubmit(async (fields) => {
+      if (await start(fields)) haptics.success();
     }),
   };
 }

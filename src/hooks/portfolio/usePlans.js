@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
-import { useSelector, useStore } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { progressOf } from '@/domain/plan/adherence';
 import { endRunningPlan, pausePlan, resumePlan, startPlan, statusOf } from '@/domain/plan/plan';
 import { useToday } from '@/hooks/useClock';
 import { useToast } from '@/hooks/useToast';
-import { plansChanged, selectPlans } from '@/store/slices/plans';
+import { changePlans, selectPlans } from '@/store/slices/plans';
 import { newId } from '@/utils/newId';
 
 import { useTransactions } from './useLedger';
@@ -23,11 +23,11 @@ export function usePlans() {
 }
 
 export function usePlanActions() {
-  const { dispatch, getState } = useStore();
+  const dispatch = useDispatch();
   const today = useToday();
   const showToast = useToast();
 
-  const change = (update) => dispatch(plansChanged(update(selectPlans(getState()))));
+  const change = (update) => dispatch(changePlans(update));
   const changeCurrent = (rule, date) =>
     change((plans) => plans.map((plan) => (hasEnded(plan) ? plan : rule(plan, date))));
 
@@ -36,12 +36,10 @@ export function usePlanActions() {
     pause: (from) => changeCurrent(pausePlan, from),
     resume: () => changeCurrent(resumePlan, today),
     end: () => change((plans) => endRunningPlan(plans, today)),
-    remove(plan) {
-      change((plans) => plans.filter(({ id }) => id !== plan.id));
-      showToast({
-        message: 'Plan deleted',
-        action: { title: 'Undo', onPress: () => change((plans) => [plan, ...plans]) },
-      });
+    async remove(plan) {
+      const undo = { title: 'Undo', onPress: () => change((plans) => [plan, ...plans]) };
+      const saved = await change((plans) => plans.filter(({ id }) => id !== plan.id));
+      if (saved) showToast({ message: 'Plan deleted. Its buys are kept.', action: undo });
     },
   };
 }

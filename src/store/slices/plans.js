@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { planSchema } from '@/domain/plan/plan';
 
 import { createSavedSlice } from '../savedSlice';
+import { saveNow } from '../saving';
 
 export const plansSlice = createSavedSlice({
   name: 'plans',
@@ -15,3 +16,9 @@ export const plansSlice = createSavedSlice({
 
 export const { plansChanged } = plansSlice.actions;
 export const selectPlans = (state) => state.plans.items;
+
+/** Applies `update(plans)`, and resolves with whether the change is saved. */
+export const changePlans = (update) => (dispatch, getState) => {
+  dispatch(plansChanged(update(selectPlans(getState()))));
+  return dispatch(saveNow());
+};

@@ -110,6 +110,23 @@ test('adherence is the dollars of its own buys with their fees, and may pass 100
   );
 });
 
+test('a new amount cannot start before the plan, or on a day that it has a buy for', () => {
+  const earliestWith = (...days) =>
+    progressOf(
+      plan,
+      days.map((day) => buy(0.0001, 100_000, { date: june(day), dcaPlanId: 'june' })),
+      () => 1,
+      june(9),
+    ).earliestChange;
+  assert.deepEqual([earliestWith(), earliestWith(5, 2)], [june(1), june(6)]);
+
+  const schema = planFormSchema({ mark: '.', earliestStart: june(6) });
+  assert.deepEqual(
+    [5, 6].map((day) => schema.safeParse({ dailyUsd: '40', startDate: june(day) }).success),
+    [false, true],
+  );
+});
+
 test('the calendar marks each kind of day', () => {
   const resumed = resumePlan(pausePlan(plan, june(3)), june(4));
   assert.deepEqual(

@@ -9,7 +9,7 @@ import { usePlanActions } from '@/hooks/portfolio/usePlans';
 import { PlanFields } from './PlanFields';
 
 function NewAmountSheet({ startDate, earliestStart, onClose }) {
-  const { control, save } = usePlanForm(startDate);
+  const { control, save } = usePlanForm(startDate, earliestStart);
   return (
     <Sheet
       title="Change the amount"
@@ -24,7 +24,7 @@ function NewAmountSheet({ startDate, earliestStart, onClose }) {
   );
 }
 
-export function PlanControls({ plan, nextOpenDay }) {
+export function PlanControls({ plan, progress: { nextOpenDay, earliestChange } }) {
   const { pause, resume, end } = usePlanActions();
   const [sheet, setSheet] = useState(null);
   const close = () => setSheet(null);
@@ -53,8 +53,8 @@ export function PlanControls({ plan, nextOpenDay }) {
       <Button title="Change the amount" variant="link" onPress={() => setSheet('amount')} />
       {sheet === 'amount' && (
         <NewAmountSheet
-          startDate={[nextOpenDay, plan.startDate].sort()[1]}
-          earliestStart={plan.startDate}
+          startDate={[nextOpenDay, earliestChange].sort().at(-1)}
+          earliestStart={earliestChange}
           onClose={close}
         />
       )}

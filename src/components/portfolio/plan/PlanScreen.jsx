@@ -64,7 +64,7 @@ function RunningPlan({ plan }) {
         <Projection dailyUsd={plan.dailyUsd} />
       </Appear>
       <LookBack dailyUsd={plan.dailyUsd} />
-      <PlanControls plan={plan} nextOpenDay={progress.nextOpenDay} />
+      <PlanControls plan={plan} progress={progress} />
       <PastPlans />
     </Screen>
   );
