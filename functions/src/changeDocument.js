@@ -10,6 +10,9 @@ const LOST_RACE = [
   GrpcStatus.ABORTED,
 ];
 
+/** Whether a write was refused because its document changed after it was read. */
+export const isLostRace = (error) => LOST_RACE.includes(error.code);
+
 /**
  * Reads a document and writes it back only if nobody else did in between. It is as exact as a
  * transaction, but takes no lock, so requests that arrive together do not wait seconds for one.
@@ -28,7 +31,7 @@ export async function changeDocument(ref, decide) {
         : ref.create(write));
       return result;
     } catch (error) {
-      if (!LOST_RACE.includes(error.code)) throw error;
+      if (!isLostRace(error)) throw error;
     }
   }
   throw new ApiError(429, 'busy', 'Satlight is busy. Try again in a moment.');

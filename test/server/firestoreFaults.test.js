@@ -55,6 +55,19 @@ for (const [calls, breakCalls] of Object.entries(BREAKERS)) {
   }
 }
 
+test('a first fetch whose lease is taken as it saves is made again, not refused', async (t) => {
+  const batches = Object.getPrototypeOf(db().batch());
+  const { commit } = batches;
+  // The first commit takes the lease, and the second saves.
+  t.mock.method(batches, 'commit').mock.mockImplementationOnce(async function () {
+    await controls.expireFeeds();
+    return commit.call(this);
+  }, 1);
+
+  assert.equal((await get('rates')).status, 200);
+  assert.equal((await controls.requests()).frankfurter.length, 2);
+});
+
 test('what cannot be answered without Firestore is a 503, and the rest still works', async (t) => {
   const headers = { Authorization: `Bearer ${(await newUser({ premium: true })).token}` };
   const [holder] = (await get('holders')).body.items;

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { readCsv } from '../../dev/setup/readCsv.js';
 
 /** A folder of reference data kept outside the repository. */
-export const referenceDir = process.env.SATLIGHT_REFERENCE_DIR;
+const referenceDir = process.env.SATLIGHT_REFERENCE_DIR;
 
 /** Test options that skip a test when there is no reference folder. */
 export const needsReference = { skip: referenceDir ? false : 'SATLIGHT_REFERENCE_DIR is not set' };

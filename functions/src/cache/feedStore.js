@@ -1,6 +1,6 @@
 import { isoTime, MINUTE_MS } from '@satlight/core/time';
 
-import { changeDocument } from '../changeDocument.js';
+import { changeDocument, isLostRace } from '../changeDocument.js';
 import { now } from '../clock.js';
 import { db } from '../firebase.js';
 import { readPages, toPages, writePages } from './pages.js';
@@ -36,8 +36,14 @@ export function createFeedStore({ key, periodMs, pageOf }) {
     const batch = db().batch();
     const next = { ...record, ...write(batch), leased: false };
     const pages = next.pages.map(({ id, hash }) => ({ id, hash }));
-    await batch.update(ref(), { ...next, pages }, { lastUpdateTime: current.updateTime }).commit();
-    return next;
+    batch.update(ref(), { ...next, pages }, { lastUpdateTime: current.updateTime });
+    try {
+      await batch.commit();
+      return next;
+    } catch (error) {
+      if (isLostRace(error)) return null;
+      throw error;
+    }
   }
 
   const saveValue = (record, value, sources) =>
