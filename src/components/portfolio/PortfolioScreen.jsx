@@ -8,9 +8,9 @@ import { exportCsv } from '@/domain/csv/layouts/satlight';
 import { inLedgerOrder } from '@/domain/ledger/holdings';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { useCramped } from '@/hooks/portfolio/useCramped';
-import { useFileOffer } from '@/hooks/portfolio/useFileOffer';
 import { useTransactions } from '@/hooks/portfolio/useLedger';
 import { usePortfolio } from '@/hooks/portfolio/usePortfolio';
+import { useFileOffer } from '@/hooks/useFileOffer';
 
 import { PlanLink } from './plan/PlanLink';
 import { RateNotice } from './RateNotice';

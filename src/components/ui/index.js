@@ -23,6 +23,7 @@ export { Segmented } from './Segmented';
 export { Sheet } from './Sheet';
 export { RowsSkeleton, Skeleton } from './Skeleton';
 export { Stat, StatRow } from './Stat';
+export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { Tile } from './Tile';
 export { TitledCard } from './TitledCard';

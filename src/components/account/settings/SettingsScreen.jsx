@@ -1,6 +1,5 @@
 import Constants from 'expo-constants';
 
-import { BackUpRow, RestoreRow } from '@/components/portfolio/BackupRows';
 import { Header, Screen } from '@/components/shell';
 import { Row, RowGroup, SectionTitle } from '@/components/ui';
 import { useTier } from '@/hooks/useTier';
@@ -8,6 +7,7 @@ import { openPaywall } from '@/utils/navigation';
 
 import { SmallPrint } from '../SmallPrint';
 import { AccountRow } from './AccountRow';
+import { BackUpRow, RestoreRow } from './BackupRows';
 import { DeleteRow } from './DeleteRow';
 import { Preferences } from './Preferences';
 

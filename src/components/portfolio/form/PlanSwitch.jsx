@@ -1,8 +1,6 @@
-import { clsx } from 'clsx';
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { Card, Row } from '@/components/ui';
+import { RowGroup, SwitchRow } from '@/components/ui';
 import { coversDay } from '@/domain/plan/plan';
 import { usePlans } from '@/hooks/portfolio/usePlans';
 import { format } from '@/utils/format';
@@ -20,26 +18,14 @@ export function PlanSwitch({ control }) {
     plans.findLast((candidate) => coversDay(candidate, date));
   if (type !== 'buy' || !plan) return null;
 
-  const on = value === plan.id;
   return (
-    <Card
-      flush
-      role="switch"
-      aria-checked={on}
-      className="px-4"
-      onPress={() => onChange(on ? null : plan.id)}
-    >
-      <Row
+    <RowGroup>
+      <SwitchRow
         title="Count toward my plan"
         detail={`${wholeDollars(plan.dailyUsd)} a day from ${format.date(plan.startDate)}`}
-        trailing={
-          <View
-            className={clsx('w-12 rounded-full p-1', on ? 'items-end bg-brand' : 'bg-brandLine')}
-          >
-            <View className="h-5 w-5 rounded-full bg-card" />
-          </View>
-        }
+        on={value === plan.id}
+        onChange={(on) => onChange(on ? plan.id : null)}
       />
-    </Card>
+    </RowGroup>
   );
 }

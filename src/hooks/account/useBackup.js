@@ -1,14 +1,13 @@
 import { useState } from 'react';
-import { useStore } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 
+import { useFileOffer } from '@/hooks/useFileOffer';
 import { useSettings } from '@/hooks/useSettings';
 import { useToast } from '@/hooks/useToast';
 import { pickTextFile } from '@/services/pickTextFile';
 import { readBackup, selectBackedUp, writeBackup } from '@/store/backup';
 import { dataRestored } from '@/store/savedSlice';
 import { saveNow } from '@/store/saving';
-
-import { useFileOffer } from './useFileOffer';
 
 export function useBackup() {
   const store = useStore();
@@ -23,10 +22,11 @@ export function useBackup() {
   return { lastBackupAt, backUp };
 }
 
-/** `chosen` is the checked file that waits for the user's go-ahead, or its `{ problem }`. */
+/** `chosen` is the checked file that waits to replace the `current` states, or its `{ problem }`. */
 export function useRestore() {
   const { dispatch, getState } = useStore();
   const showToast = useToast();
+  const current = useSelector(selectBackedUp, shallowEqual);
   const [chosen, setChosen] = useState(null);
 
   async function choose() {
@@ -35,11 +35,10 @@ export function useRestore() {
   }
 
   async function restore() {
-    const before = selectBackedUp(getState());
-    const undo = { title: 'Undo', onPress: () => dispatch(dataRestored(before)) };
+    const undo = { title: 'Undo', onPress: () => dispatch(dataRestored(current)) };
     setChosen(null);
     dispatch(dataRestored(chosen.states));
     if (await dispatch(saveNow())) showToast({ message: 'Backup restored', action: undo });
   }
-  return { chosen, choose, restore, cancel: () => setChosen(null) };
+  return { chosen, current, choose, restore, cancel: () => setChosen(null) };
 }

@@ -1,5 +1,5 @@
-import { Button, ConfirmSheet, Row, Sheet, Text } from '@/components/ui';
-import { useBackup, useRestore } from '@/hooks/portfolio/useBackup';
+import { Button, ConfirmSheet, Row, RowGroup, Sheet, Text } from '@/components/ui';
+import { useBackup, useRestore } from '@/hooks/account/useBackup';
 import { countOf, format } from '@/utils/format';
 
 export function BackUpRow() {
@@ -18,12 +18,15 @@ export function BackUpRow() {
   );
 }
 
-const describe = ({ createdAt, states: { ledger, plans } }) =>
-  `It was made on ${format.date(createdAt)} and holds ${countOf(ledger.transactions.length, 'transaction')} and ${countOf(plans.items.length, 'plan')}. ` +
-  'It replaces the portfolio, plans, dashboards, progress and settings on this device.';
+const contentsOf = ({ ledger, plans, dashboards }) =>
+  [
+    countOf(ledger.transactions.length, 'transaction'),
+    countOf(plans.items.length, 'plan'),
+    countOf(dashboards.items.length, 'dashboard'),
+  ].join(', ');
 
 export function RestoreRow() {
-  const { chosen, choose, restore, cancel } = useRestore();
+  const { chosen, current, choose, restore, cancel } = useRestore();
   return (
     <>
       <Row icon="folder-open" title="Restore from a file" onPress={choose} />
@@ -39,11 +42,25 @@ export function RestoreRow() {
       {chosen?.states && (
         <ConfirmSheet
           title="Restore this backup?"
-          message={describe(chosen)}
+          message="It replaces this device’s portfolio, plans, dashboards, course progress and settings. Nothing is merged."
           confirmTitle="Restore"
           onConfirm={restore}
           onClose={cancel}
-        />
+        >
+          <RowGroup>
+            <Row
+              icon="document-text"
+              title={`Backup of ${format.date(chosen.createdAt)}`}
+              detail={contentsOf(chosen.states)}
+            />
+            <Row
+              icon="phone-portrait"
+              tone="gold"
+              title="On this device now"
+              detail={contentsOf(current)}
+            />
+          </RowGroup>
+        </ConfirmSheet>
       )}
     </>
   );
