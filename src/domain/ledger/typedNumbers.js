@@ -2,9 +2,12 @@ import Big from 'big.js';
 
 import { provenMark, readNumber } from '../csv/numbers.js';
 
-/** Arabic and Persian keypads have their own digits and decimal mark. */
+/** East Asian keyboards type full-width forms; Arabic and Persian ones have their own digits. */
 const toLatin = (text) =>
-  text.replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16).replace('٫', '.');
+  text
+    .normalize('NFKC')
+    .replace(/[٠-٩۰-۹]/g, (digit) => digit.charCodeAt(0) % 16)
+    .replace('٫', '.');
 
 /**
  * The exact number typed, or undefined. Either decimal mark is taken, since some keypads offer

@@ -72,7 +72,7 @@ export function useCodeForm(recipient) {
   const submit = handleSubmit(({ code }) => signingIn.mutate(code, { onSuccess }));
 
   function setCode(text) {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const code = text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
     if (signingIn.isPending || code === field.value) return;
     clearErrors();
     field.onChange(code);

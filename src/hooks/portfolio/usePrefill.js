@@ -22,7 +22,7 @@ export function usePrefill({ control, setValue }, { isNew, dailyUsd }) {
   const market = useMarketPrice(date, currency);
   const { rateOf } = useRateLookup(currency);
 
-  const marketText = market ? toTyped(market.price, DECIMAL_MARK) : '';
+  const marketText = market.price ? toTyped(market.price, DECIMAL_MARK) : '';
   useEffect(() => {
     if (follows.price) setValue('price', marketText, { shouldValidate: marketText !== '' });
   }, [follows.price, marketText, setValue]);
@@ -38,7 +38,7 @@ export function usePrefill({ control, setValue }, { isNew, dailyUsd }) {
   }, [follows.amount, plannedText, unit, setValue]);
 
   return {
-    priceSource: follows.price ? market?.source : undefined,
+    priceSource: follows.price ? market.source : undefined,
     typedIn: (field) => setFollows((current) => ({ ...current, [field]: false })),
   };
 }

@@ -32,6 +32,7 @@ test('the locale decides only what could be read two ways', () => {
     ['$71,119.25', '.', 71_119.25],
     ['61 250,4', ',', 61_250.4],
     ['٦١٢٥٠٫٤', '.', 61_250.4],
+    ['￥９，１２５，０００．５', '.', 9_125_000.5],
     ['0', '.', 0],
   ]) {
     assert.equal(submit({ price: text }, mark).data.price, price, text);

@@ -28,10 +28,10 @@ export function AmountField({ control, onType }) {
       error={fieldState.error?.message}
       trailing={
         <Segmented
+          snug
           label="Unit"
           options={UNITS}
           value={value.unit}
-          className="min-w-[108px]"
           onChange={(unit) => onChange(switchUnit(value, unit, DECIMAL_MARK))}
         />
       }

@@ -9,7 +9,7 @@ import { TextField } from './fields';
 
 const LABEL = 'Price per BTC';
 
-/** The price and its currency. `source` says where a pre-filled price came from. */
+/** The price and its currency. `source` says where the price comes from until it is typed in. */
 export function PriceField({ control, source, onType }) {
   const {
     field: { value: currency, onChange },
