@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import {
   AsOf,
@@ -12,7 +12,6 @@ import {
   StatRow,
   Text,
 } from '@/components/ui';
-import { gainBetween } from '@/domain/ledger/history';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { usePortfolioHistory } from '@/hooks/portfolio/usePortfolioHistory';
 import { format } from '@/utils/format';
@@ -22,7 +21,8 @@ import { ProfitBadge } from './ProfitBadge';
 import { ValueChart, ValueLegend } from './ValueChart';
 
 const CHART_HEIGHT = 120;
-const LONG_FIGURE = 12;
+// The points of screen width that each character of the large figure needs, margins included.
+const CHARACTER_WIDTH = 28;
 const PERIODS = { '1W': 'past week', '1M': 'past month', '1Y': 'past year', ALL: 'all time' };
 const RANGES = Object.keys(PERIODS).map((value) => ({ value, title: value }));
 
@@ -80,10 +80,9 @@ export function SummaryCard({ portfolio }) {
   const { figures, text, quote } = portfolio;
   const [range, setRange] = useState('ALL');
   const [scrubbed, setScrubbed] = useState(null);
-  const { closes, points } = usePortfolioHistory(portfolio, range);
+  const { closes, points, gain } = usePortfolioHistory(portfolio, range);
   const point = points[scrubbed];
-  const gain =
-    points.length > 1 && figures.profit !== null && gainBetween(points[0], points.at(-1));
+  const { width, fontScale } = useWindowDimensions();
 
   return (
     <Card className="gap-3">
@@ -91,7 +90,7 @@ export function SummaryCard({ portfolio }) {
         figures={{ ...figures, ...point }}
         date={point?.date}
         quote={quote}
-        long={text.value.length > LONG_FIGURE}
+        long={text.value.length * CHARACTER_WIDTH * fontScale > width}
       />
       <Resource
         bare

@@ -30,6 +30,10 @@ export function pastPoints(position, { closes, rateOf, today, dayCount }) {
   return points;
 }
 
+/** Drops an empty first day, such as the eve of the first trade, whose zero would squash a chart. */
+export const fromFirstHolding = (points) =>
+  points.length > 2 && points[0].sats === 0 ? points.slice(1) : points;
+
 export const pointNow = (position, today, price) => ({
   date: today,
   ...figuresAt(position, price),

@@ -1,11 +1,11 @@
 import { RANGE_DAYS } from '@satlight/core/candles';
 import { useMemo } from 'react';
 
-import { pastPoints, pointNow } from '@/domain/ledger/history';
+import { fromFirstHolding, gainBetween, pastPoints, pointNow } from '@/domain/ledger/history';
 import { useToday } from '@/hooks/useClock';
 import { useAsset } from '@/hooks/useMarket';
 
-/** Daily `points` of value and cost over a range, up to now, and the `closes` resource behind them. */
+/** A range's daily `points` of value and cost, its `gain` if known, and the `closes` behind them. */
 export function usePortfolioHistory({ position, rateOf, price }, range) {
   const closes = useAsset('bitcoin');
   const today = useToday();
@@ -17,9 +17,12 @@ export function usePortfolioHistory({ position, rateOf, price }, range) {
         : [],
     [position, closes.data, rateOf, today, range],
   );
-  const points = useMemo(
-    () => (price === null ? past : [...past, pointNow(position, today, price)]),
-    [past, position, today, price],
-  );
-  return { closes, points };
+  const history = useMemo(() => {
+    const now = pointNow(position, today, price);
+    return {
+      points: fromFirstHolding(price === null ? past : [...past, now]),
+      gain: past.length > 0 && now.profit !== null ? gainBetween(past[0], now) : null,
+    };
+  }, [past, position, today, price]);
+  return { closes, ...history };
 }

@@ -1,7 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { gainBetween, pastPoints, pointNow } from '../../../src/domain/ledger/history.js';
+import {
+  fromFirstHolding,
+  gainBetween,
+  pastPoints,
+  pointNow,
+} from '../../../src/domain/ledger/history.js';
 import { replay } from '../../../src/domain/ledger/replay.js';
 import { buy, sell } from '../../support/trades.js';
 
@@ -22,7 +27,7 @@ function chart(
 }
 const gainOf = (points) => gainBetween(points[0], points.at(-1));
 
-test('the chart runs from the eve of the first trade to the live price', () => {
+test('the history runs from the eve of the first trade to the live price', () => {
   const points = chart([buy(1, 100), buy(1, 120, { date: '2025-03-03' })], [100, 110, 120], 130);
   assert.deepEqual(
     points.map(({ date, value, cost }) => [date, value, cost]),
@@ -35,6 +40,13 @@ test('the chart runs from the eve of the first trade to the live price', () => {
       ['2025-03-05', 260, 220],
     ],
   );
+});
+
+test('a chart leaves out the empty eve, unless the first trade was today', () => {
+  const drawn = (date) =>
+    fromFirstHolding(chart([buy(1, 100, { date })], [100], 130)).map(({ value }) => value);
+  assert.deepEqual(drawn('2025-03-04'), [100, 130]);
+  assert.deepEqual(drawn(today), [0, 130]);
 });
 
 test('money put in is not gain, and money taken out is not loss', () => {

@@ -1,12 +1,13 @@
 import { TIERS } from '@satlight/core/tiers';
 import { clsx } from 'clsx';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card, Icon, Text } from '@/components/ui';
 import { format } from '@/utils/format';
 
 import { LIMITS } from './wording';
 
+const COLUMN_WIDTHS = { free: 38, premium: 70 };
 const WORDS = { true: 'Included', false: 'Not included', Infinity: 'Unlimited' };
 
 const inWords = (allowance) => WORDS[allowance] ?? format.number(allowance);
@@ -21,13 +22,21 @@ function Allowance({ value, ...text }) {
 }
 
 function Line({ title, free, premium, className, ...props }) {
+  const { fontScale } = useWindowDimensions();
   return (
     <View className={clsx('flex-row items-center rounded-lg py-[5px] pl-2', className)} {...props}>
       <Text variant="detail" weight="bold" tone="ink" className="flex-1">
         {title}
       </Text>
-      <View className="min-w-[17%] items-center">{free}</View>
-      <View className="min-w-[26%] items-center">{premium}</View>
+      <View className="min-w-[17%] items-center" style={{ width: COLUMN_WIDTHS.free * fontScale }}>
+        {free}
+      </View>
+      <View
+        className="min-w-[26%] items-center"
+        style={{ width: COLUMN_WIDTHS.premium * fontScale }}
+      >
+        {premium}
+      </View>
     </View>
   );
 }

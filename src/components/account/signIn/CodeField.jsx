@@ -39,7 +39,7 @@ export function CodeField({ value, error, onChange }) {
           inputMode="numeric"
           autoComplete="one-time-code"
           // iOS sends no touches to a view that is fully transparent.
-          className="absolute h-full w-full text-[17px] text-card opacity-[0.02]"
+          className="absolute h-full w-full text-[17px] text-card opacity-[0.02] web:outline-none"
           value={value}
           onChangeText={onChange}
           onFocus={() => setFocused(true)}
