@@ -45,8 +45,8 @@ export const useCandles = (interval, range, options) =>
   });
 
 /** All the daily closes of a comparison asset, or of 'bitcoin'. With no id, nothing is fetched. */
-export const useAsset = (id) =>
-  useResource(`assets/${id}`, { schema: assetSchema, ...HOURLY, enabled: Boolean(id) });
+export const useAsset = (id, options) =>
+  useResource(`assets/${id}`, { schema: assetSchema, ...HOURLY, enabled: Boolean(id), ...options });
 
 const rateHistory = (currency) => [
   `rates/${currency}`,

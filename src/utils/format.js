@@ -19,6 +19,7 @@ const DATE_STYLES = {
   year: { year: 'numeric' },
   time: TIME,
   dayAndTime: { ...DAY, ...TIME },
+  fullAndTime: { ...DAY, year: 'numeric', ...TIME },
 };
 
 const CALENDAR_DAY = /^\d{4}-\d{2}-\d{2}$/;

@@ -13,6 +13,8 @@ const amend = (page, path, changes) =>
     route.fulfill({ json: { ...(await backend.get(path)).body, ...changes } }),
   );
 
+const sees = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+
 test('Compare for a free user', async (t) => {
   // The 7th is a Friday, and gold is closed over the weekend.
   const beforeLoad = async (page) => {
@@ -66,40 +68,62 @@ test('a subscriber compares three assets, and one that fails leaves the others',
   assert.equal(await page.getByRole('rowheader').count(), 4);
 });
 
-test('sentiment and on-chain figures', async (t) => {
-  await backend.controls.setPrice(70_000);
+test('Compare keeps up with Bitcoin’s close, and says that returns are in dollars', async (t) => {
+  const bitcoin = { start: '2025-03-08', values: [80_000, 84_000] };
+  const page = await openApp(t, {
+    path: '/compare?range=ALL',
+    state: { settings: { currency: 'EUR' } },
+    beforeLoad: (page) =>
+      Promise.all([page.clock.install(), amend(page, 'assets/bitcoin', bitcoin)]),
+  });
+  await sees(page, 'Bitcoin +5.0%');
+  await sees(page, '· in US dollars');
+
+  bitcoin.values = [80_000, 88_000];
+  await page.clock.fastForward('05:00');
+  await sees(page, 'Bitcoin +10.0%');
+});
+
+test('two quick taps open Compare once, so Back returns to Markets', async (t) => {
+  const page = await openApp(t, { path: '/markets' });
+  await page.getByRole('button', { name: 'Compare' }).evaluate((chip) => {
+    chip.click();
+    chip.click();
+  });
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.waitForURL('**/markets');
+});
+
+test('a sentiment score of 85 reads Blastoff', async (t) => {
   await backend.controls.setSentiment(85);
+  const page = await openApp(t, { path: '/markets' });
+
+  await page.getByRole('button', { name: '85 · Blastoff' }).click();
+  await page.getByRole('img', { name: 'Sentiment 85 of 100, Blastoff' }).waitFor();
+  await sees(page, 'Trend · 40%');
+  await sees(page, /^The price is \d+% above its 90-day average/);
+  await page.getByRole('img', { name: 'Sentiment over 30 days' }).waitFor();
+});
+
+test('the fee is priced and the halving counted, though one source is down', async (t) => {
+  await backend.controls.setPrice(70_000);
   await backend.controls.setBlockHeight(930_000);
-  const beforeLoad = (page) =>
-    amend(page, 'onchain', {
-      medianFeeSatVb: 10,
-      activeAddresses: null,
-      activeAddressHistory: null,
-    });
-  const page = await openApp(t, { path: '/markets', beforeLoad });
-  const sees = (text) => page.getByText(text).filter({ visible: true }).first().waitFor();
-
-  await t.test('a score of 85 reads Blastoff, with its parts and history', async () => {
-    await page.getByRole('button', { name: '85 · Blastoff' }).click();
-    await page.getByRole('img', { name: 'Sentiment 85 of 100, Blastoff' }).waitFor();
-    await sees('Trend · 40%');
-    await sees(/^The price is \d+% above its 90-day average/);
-    await page.getByRole('img', { name: 'Sentiment over 30 days' }).waitFor();
-    await page.getByRole('button', { name: 'Back' }).click();
+  const figures = { medianFeeSatVb: 10, activeAddresses: null, activeAddressHistory: null };
+  const page = await openApp(t, {
+    path: '/markets',
+    beforeLoad: (page) => amend(page, 'onchain', figures),
   });
 
-  await t.test('the fee is priced and the halving counted, though one source is down', async () => {
-    await page.getByRole('button', { name: 'On-chain' }).click();
-    for (const text of [
-      '120,000 blocks left',
-      '833',
-      '1,400 sats',
-      '$0.98',
-      '930,000',
-      'Apr 20, 2024',
-      'Its source isn’t answering',
-    ]) {
-      await sees(text);
-    }
-  });
+  await page.getByRole('button', { name: 'On-chain' }).click();
+  for (const text of [
+    '120,000 blocks left',
+    '833',
+    '1,400 sats',
+    '$0.98',
+    '930,000',
+    'Apr 20, 2024',
+    'Its source isn’t answering',
+  ]) {
+    await sees(page, text);
+  }
 });

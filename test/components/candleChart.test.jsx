@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Path } from 'react-native-svg';
 
 import { CandleChart } from '@/components/charts/candles/CandleChart';
-import { priceText } from '@/components/charts/candles/figures';
+import { candleTime, priceText, volumeText } from '@/components/charts/candles/figures';
 import { chartData } from '@/domain/chart/chartData';
 
 import { someCandles } from '../support/someCandles';
@@ -47,4 +47,12 @@ test('prices fit the axis in any currency', () => {
     '1,151.2M',
     '–',
   ]);
+});
+
+test('a quiet hour’s volume is not rounded to nothing', () => {
+  expect([0.4, 2052.4, 91_300].map(volumeText)).toEqual(['0.4 BTC', '2,052 BTC', '91.3K BTC']);
+});
+
+test('an hourly candle names its year, since a year of them spans two', () => {
+  expect(candleTime(Date.parse('2026-01-07T06:00Z'), '1h')).toMatch(/^Jan 7, 2026, 6:00\sAM UTC$/);
 });

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { dateLabels, Legend, LineChart, SERIES_TONES } from '@/components/charts';
 import { Text } from '@/components/ui';
+import { useMoney } from '@/hooks/useMoney';
 import { format } from '@/utils/format';
 
 import { returnText } from './returnText';
@@ -35,6 +36,7 @@ function chartOf({ start, end, lines }) {
 export function ComparisonChart({ comparison, height, interactive, bare }) {
   const [scrubbed, setScrubbed] = useState(null);
   const { xLabels, ...chart } = useMemo(() => chartOf(comparison), [comparison]);
+  const { currency } = useMoney();
   const { start, end, lines } = comparison;
   const day = Math.min(scrubbed ?? Infinity, daysBetween(start, end));
 
@@ -43,6 +45,7 @@ export function ComparisonChart({ comparison, height, interactive, bare }) {
       {interactive && (
         <Text variant="detail" weight="bold" tone="ink" figure>
           {format.date(start)} – {format.date(shiftDate(start, day))}
+          {currency !== 'USD' && <Text variant="caption"> · in US dollars</Text>}
           {chart.log && <Text variant="caption"> · log scale</Text>}
         </Text>
       )}

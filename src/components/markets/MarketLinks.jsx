@@ -11,7 +11,7 @@ import { hashRateText } from './onchain/hashRateText';
 
 function FigureTile({ href, title, resource, value, ...icon }) {
   return (
-    <Tile {...icon} title={value ?? '–'} detail={title} onPress={() => router.push(href)}>
+    <Tile {...icon} title={value ?? '–'} detail={title} onPress={() => router.navigate(href)}>
       {resource.status === 'saved' && (
         <Text variant="caption" tone="gold">
           as of {format.moment(resource.asOf)}
@@ -52,7 +52,7 @@ export function HalvingLink() {
   const halving = useHalving();
   if (!halving.data) return null;
   return (
-    <Card className="gap-3" onPress={() => router.push('/on-chain')}>
+    <Card className="gap-3" onPress={() => router.navigate('/on-chain')}>
       <View className="flex-row items-center justify-between">
         <Text variant="eyebrow">Next halving</Text>
         <Icon name="chevron-forward" size={16} tone="soft" />
@@ -63,17 +63,29 @@ export function HalvingLink() {
   );
 }
 
-export function SourcesLink() {
-  const quote = useQuote().data;
-  if (!quote) return null;
+export function MoreLinks() {
+  const sources = useQuote().data?.sources.join(', ');
+  const links = [
+    {
+      href: '/etf',
+      icon: 'bar-chart',
+      title: 'ETF flows',
+      detail: 'Into and out of US spot funds',
+    },
+    {
+      href: '/holdings',
+      icon: 'business',
+      title: 'Who holds Bitcoin',
+      detail: 'Countries and companies',
+    },
+    { href: '/sources', icon: 'git-network', title: 'Price sources', detail: sources },
+  ];
+
   return (
     <RowGroup>
-      <Row
-        icon="git-network"
-        title="Price sources"
-        detail={quote.sources.join(', ')}
-        onPress={() => router.push('/sources')}
-      />
+      {links.map(({ href, ...row }) => (
+        <Row key={href} {...row} onPress={() => router.navigate(href)} />
+      ))}
     </RowGroup>
   );
 }

@@ -6,9 +6,10 @@ import { usePriceChart } from '@/hooks/markets/usePriceChart';
 import { useRefreshShown } from '@/hooks/useRefreshShown';
 
 import { ChartCard } from './chart/ChartCard';
+import { RangeCard } from './chart/RangeCard';
 import { LearnMore } from './LearnMore';
 import { LivePrice } from './LivePrice';
-import { HalvingLink, MarketTiles, SourcesLink } from './MarketLinks';
+import { HalvingLink, MarketTiles, MoreLinks } from './MarketLinks';
 
 /** A question about the chart, and one for each indicator on it. */
 function asksFor({ choices: { interval, range }, overlays: { ema20, ema50, rsi, macd } }) {
@@ -24,11 +25,12 @@ function asksFor({ choices: { interval, range }, overlays: { ema20, ema50, rsi, 
 
 export function MarketsScreen() {
   const priceChart = usePriceChart();
+  const { resource } = priceChart;
   const refresh = useRefreshShown();
 
   const header = (
     <Header market title="Markets">
-      <Chip accent icon="git-compare" title="Compare" onPress={() => router.push('/compare')} />
+      <Chip accent icon="git-compare" title="Compare" onPress={() => router.navigate('/compare')} />
     </Header>
   );
 
@@ -37,9 +39,10 @@ export function MarketsScreen() {
       <LivePrice />
       <ChartCard priceChart={priceChart} />
       <MarketTiles />
+      {resource.status !== 'loading' && <RangeCard chart={resource.data} />}
       <HalvingLink />
+      <MoreLinks />
       <LearnMore asks={asksFor(priceChart)} topicId="candlesticks" />
-      <SourcesLink />
     </Screen>
   );
 }

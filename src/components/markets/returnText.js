@@ -6,3 +6,9 @@ export function returnText(percent, { short } = {}) {
   const whole = percent >= 1000 || (short && Math.round(percent * 10) % 10 === 0);
   return format.percent(percent, { signed: true, decimals: whole ? 0 : 1 });
 }
+
+/** A return that reads 0.0% has no colour. */
+export function returnTone(percent) {
+  if (Math.abs(percent) < 0.05) return undefined;
+  return percent < 0 ? 'down' : 'up';
+}

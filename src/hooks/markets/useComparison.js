@@ -1,8 +1,12 @@
 import { compareOver } from '@satlight/core/comparison';
+import { MINUTE_MS } from '@satlight/core/time';
 import { min } from 'd3-array';
 import { useMemo } from 'react';
 
 import { useAsset } from '@/hooks/useMarket';
+
+// Bitcoin's last close is today's, which still moves.
+const BITCOIN_PACE = { freshMs: MINUTE_MS, pollMs: 5 * MINUTE_MS };
 
 function compareLoaded(assets, range) {
   const loaded = assets.filter(Boolean);
@@ -23,7 +27,7 @@ function compareLoaded(assets, range) {
  * that cannot be loaded is named in `failedIds`, and the others are still drawn.
  */
 export function useComparison(assetIds, range) {
-  const bitcoin = useAsset('bitcoin');
+  const bitcoin = useAsset('bitcoin', BITCOIN_PACE);
   const first = useAsset(assetIds[0]);
   const second = useAsset(assetIds[1]);
   const third = useAsset(assetIds[2]);

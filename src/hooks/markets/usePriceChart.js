@@ -1,5 +1,6 @@
 import { candleCount, OVERLAY_MIN_CANDLES } from '@satlight/core/candles';
-import { useMemo } from 'react';
+import { followQuote } from '@satlight/core/liveCandles';
+import { useMemo, useState } from 'react';
 
 import { candleRates, chartData } from '@/domain/chart/chartData';
 import { useCandles, useEvents, useQuote, useRateHistory } from '@/hooks/useMarket';
@@ -11,11 +12,21 @@ const NO_EVENTS = [];
 
 const isEnough = (count, overlay) => count >= (OVERLAY_MIN_CANDLES[overlay] ?? 0);
 
+/** A reply with every quote since worked in, so that the open candle keeps its high and low. */
+function useFollowedReply(reply, quote) {
+  const [last, setLast] = useState({});
+  if (last.reply === reply && last.quote === quote) return last.followed;
+  const followed = reply && followQuote(last.reply === reply ? last.followed : reply, quote);
+  setLast({ reply, quote, followed });
+  return followed;
+}
+
 /** A resource of candles and indicators in the display currency, following the quote. */
 export function useLiveCandles(interval, range) {
   const candles = useCandles(interval, range, { keepPrevious: true });
   const reply = candles.data;
   const quote = useQuote().data;
+  const followed = useFollowedReply(reply, quote);
   const { currency, rate } = useMoney();
   const { data: history, status: historyStatus } = useRateHistory(currency);
 
@@ -24,8 +35,8 @@ export function useLiveCandles(interval, range) {
     [reply, history, currency],
   );
   const data = useMemo(
-    () => reply && chartData(reply, quote, { currency, rate, pastRates }),
-    [reply, quote, currency, rate, pastRates],
+    () => followed && chartData(followed, quote, { currency, rate, pastRates }),
+    [followed, quote, currency, rate, pastRates],
   );
 
   const awaitsRates = reply && currency !== 'USD' && historyStatus === 'loading';

@@ -10,12 +10,16 @@ import { Crosshair } from './Crosshair';
 import { Drawing } from './Drawing';
 import { chartSummary } from './figures';
 import { MarkerButtons } from './Markers';
-import { AXIS_WIDTH, PANEL_NAMES, plotOf } from './plot';
+import { AXIS_WIDTH, panelsIn, plotOf } from './plot';
 import { CandleReadout, PanelReadout } from './Readouts';
 import { useChartControls } from './useChartControls';
 import { useDesktopInput } from './useDesktopInput';
 
 const PANEL_HEIGHT = 76;
+
+/** The height of the plot once each indicator panel that is on has added its own. */
+export const heightWithPanels = (height, overlays) =>
+  height + panelsIn(overlays).length * PANEL_HEIGHT;
 
 // It holds nothing that changes, so the gestures are not set up again on every frame.
 const TouchSurface = memo(function TouchSurface({ controls }) {
@@ -56,7 +60,6 @@ export function CandleChart({ chart, overlays, log, events, height, onOpenEvents
 
   const index = pointer && plot ? plot.time.indexAt(pointer.x) : chart.candles.length - 1;
   const desktopInput = useDesktopInput({ controls, plot, index, isZoomed });
-  const panels = PANEL_NAMES.filter((name) => overlays[name]);
   // A hidden screen measures as nothing.
   const measure = ({ nativeEvent: { layout } }) => layout.width > AXIS_WIDTH && setSize(layout);
 
@@ -64,7 +67,7 @@ export function CandleChart({ chart, overlays, log, events, height, onOpenEvents
     <View className={height ? 'gap-1' : 'flex-1 gap-1'}>
       <CandleReadout chart={chart} overlays={overlays} index={index} />
       <View
-        style={height ? { height: height + panels.length * PANEL_HEIGHT } : { flex: 1 }}
+        style={height ? { height: heightWithPanels(height, overlays) } : { flex: 1 }}
         onLayout={measure}
         {...desktopInput}
       >
@@ -80,7 +83,7 @@ export function CandleChart({ chart, overlays, log, events, height, onOpenEvents
               <Drawing plot={plot} />
               <TouchSurface controls={controls} />
             </View>
-            {panels.map((name) => (
+            {panelsIn(overlays).map((name) => (
               <PanelReadout
                 key={name}
                 name={name}

@@ -33,9 +33,7 @@ export function PricePanel({ plot }) {
   const latestY = Math.round(y(latest)) + 0.5;
   const latestShows = latestY > TAG_HEIGHT / 2 && latestY < panels.price.bottom;
   const tickText = (tick) =>
-    latestShows && Math.abs(y(tick) - latestY) < TAG_HEIGHT - 3
-      ? ''
-      : priceText(tick, { round: true });
+    latestShows && Math.abs(y(tick) - latestY) < TAG_HEIGHT ? '' : priceText(tick, { round: true });
 
   return (
     <>

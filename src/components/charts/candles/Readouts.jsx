@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 import { format } from '@/utils/format';
 
-import { priceText, shortNumber } from './figures';
+import { priceText, volumeText } from './figures';
 import { AVERAGES } from './plot';
 
 const toneOf = (change) => (change < 0 ? 'down' : 'up');
@@ -38,7 +38,7 @@ export const CandleReadout = memo(function CandleReadout({ chart, overlays, inde
           <Reading tone={tone}>{format.percent(percentChange(o, c), { signed: true })}</Reading>
         </View>
       </View>
-      <Reading title="V">{shortNumber(v)}</Reading>
+      <Reading title="V">{volumeText(v)}</Reading>
       {AVERAGES.filter(({ name }) => overlays[name]).map(({ name, title, textTone }) => (
         <Reading key={name} title={title} tone={textTone}>
           {priceText(chart.indicators[name][index])}
@@ -57,7 +57,7 @@ const PANEL_READINGS = {
   macd: ({ macd, signal, histogram }, index) => [
     { title: 'MACD', tone: 'sky', children: signed(macd[index]) },
     { title: 'Signal', tone: 'rose', children: signed(signal[index]) },
-    { tone: toneOf(histogram[index]), children: signed(histogram[index]) },
+    { title: 'Hist', tone: toneOf(histogram[index]), children: signed(histogram[index]) },
   ],
 };
 

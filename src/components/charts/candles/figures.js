@@ -1,7 +1,7 @@
 import { INTERVAL_MS } from '@satlight/core/candles';
-import { percentChange } from '@satlight/core/quote';
 import { DAY_MS } from '@satlight/core/time';
 
+import { changeOver } from '@/domain/chart/rangeFigures';
 import { clamp } from '@/domain/clamp';
 import { countOf, format } from '@/utils/format';
 
@@ -21,15 +21,18 @@ export function priceText(value, { round, signed } = {}) {
 export const shortNumber = (value) =>
   value < 10_000 ? format.number(value) : format.compact(value);
 
+export const volumeText = (btc) =>
+  `${btc < 100 ? format.number(btc, { maxDecimals: 2 }) : shortNumber(btc)} BTC`;
+
 export const candleTime = (time, interval) =>
   INTERVAL_MS[interval] < DAY_MS
-    ? `${format.date(time, 'dayAndTime', { utc: true })} UTC`
+    ? `${format.date(time, 'fullAndTime', { utc: true })} UTC`
     : format.date(time, 'full', { utc: true });
 
 /** The candles on screen in one sentence, for screen readers. */
 export function chartSummary({ candles, interval, currency }, { first, last }) {
   const [from, to] = [candles[first], candles[last]];
-  const change = percentChange(from.o, to.c);
+  const change = changeOver([from, to]);
   return [
     `Bitcoin, ${countOf(last - first + 1, `${INTERVAL_NAMES[interval]} candle`)}`,
     `from ${candleTime(from.t, interval)} to ${candleTime(to.t, interval)},`,

@@ -13,12 +13,13 @@ export const AVERAGES = [
   { name: 'ema20', title: 'EMA 20', tone: 'goldFill', textTone: 'gold' },
   { name: 'ema50', title: 'EMA 50', tone: 'sky', textTone: 'sky' },
 ];
-export const PANEL_NAMES = ['rsi', 'macd'];
 export const AXIS_WIDTH = 54;
 export const MARKER_ROW = 24;
 export const TITLE_ROW = 22;
 
 const VOLUME_SHARE = 0.14;
+
+export const panelsIn = (overlays) => ['rsi', 'macd'].filter((name) => overlays[name]);
 
 /** Where everything goes when a view of the chart is drawn at a size. */
 export function plotOf({ chart, overlays, log, events }, view, { width, height }) {
@@ -26,10 +27,7 @@ export function plotOf({ chart, overlays, log, events }, view, { width, height }
   const bottom = Math.floor(height - X_AXIS_HEIGHT);
   const time = timeScale(view, chart.candles.length, plotWidth);
   const columns = columnsOf(chart.candles, time);
-  const panels = stackPanels(
-    bottom,
-    PANEL_NAMES.filter((name) => overlays[name]),
-  );
+  const panels = stackPanels(bottom, panelsIn(overlays));
 
   const valuesOf = (name) => columns.map(({ index }) => chart.indicators[name][index]);
   const averages = AVERAGES.filter(({ name }) => overlays[name]).map(({ name, tone }) => ({

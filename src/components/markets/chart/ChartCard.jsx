@@ -13,16 +13,27 @@ import {
 } from './ChartControls';
 import { PriceChart } from './PriceChart';
 
+// From this width every control fits over the chart, where it shows without scrolling.
+const ONE_TOOLBAR_FROM = 1100;
+
 export function ChartCard({ priceChart }) {
   const { choices } = priceChart;
   const { width, height } = useWindowDimensions();
+  const oneToolbar = width >= ONE_TOOLBAR_FROM;
+  const overlayChips = (
+    <ChipRow className="-my-1 shrink">
+      <OverlayChips priceChart={priceChart} />
+    </ChipRow>
+  );
 
   return (
     <>
       <Card flush className="gap-2 p-3">
         <View className="flex-row items-center">
-          <View className="flex-1 pr-1">
-            <IntervalPicker choices={choices} className="max-w-[210px]" />
+          <View className="flex-1 flex-row items-center gap-3 pr-1">
+            <IntervalPicker choices={choices} className="w-[210px] shrink" />
+            {oneToolbar && <ChartRangePicker choices={choices} className="w-72" />}
+            {oneToolbar && overlayChips}
           </View>
           <LogToggle choices={choices} />
           <IconButton
@@ -30,7 +41,7 @@ export function ChartCard({ priceChart }) {
             label="Full screen"
             variant="plain"
             className="-mr-2"
-            onPress={() => router.push('/chart')}
+            onPress={() => router.navigate('/chart')}
           />
         </View>
         <PriceChart
@@ -38,11 +49,9 @@ export function ChartCard({ priceChart }) {
           height={Math.round(clamp(Math.min(width, height) * 0.45, 250, 460))}
         />
         <FinerOffer choices={choices} />
-        <ChartRangePicker choices={choices} />
+        {!oneToolbar && <ChartRangePicker choices={choices} />}
       </Card>
-      <ChipRow className="-my-1">
-        <OverlayChips priceChart={priceChart} />
-      </ChipRow>
+      {!oneToolbar && overlayChips}
     </>
   );
 }

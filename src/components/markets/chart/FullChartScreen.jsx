@@ -20,6 +20,12 @@ import { PriceChart } from './PriceChart';
 // From this width the controls share two rows, which leaves a turned phone room for the chart.
 const SIDE_BY_SIDE_FROM = 560;
 
+function subtitleFor({ data, status, asOf }, wide) {
+  if (status === 'saved') return `as of ${format.moment(asOf)}`;
+  if (!data || wide) return undefined;
+  return `${format.percent(data.change24hPct, { signed: true })} 24h`;
+}
+
 export function FullChartScreen() {
   const priceChart = usePriceChart();
   const { choices } = priceChart;
@@ -33,7 +39,7 @@ export function FullChartScreen() {
       leading="close"
       backTo="/markets"
       title={quote.data ? money.fromUsd(quote.data.priceUsd) : 'Bitcoin'}
-      subtitle={quote.status === 'saved' ? `as of ${format.moment(quote.asOf)}` : undefined}
+      subtitle={subtitleFor(quote, wide)}
     >
       {wide && quote.data && <QuoteChange quote={quote.data} />}
       {wide && <IntervalPicker choices={choices} className="w-52" />}

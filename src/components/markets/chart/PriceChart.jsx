@@ -1,8 +1,8 @@
 import { clsx } from 'clsx';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { CandleChart } from '@/components/charts/candles/CandleChart';
+import { CandleChart, heightWithPanels } from '@/components/charts/candles/CandleChart';
 import { Banner, Button, EmptyState, Resource, Skeleton } from '@/components/ui';
 
 import { EventSheet } from './EventSheet';
@@ -12,6 +12,10 @@ const READOUT_HEIGHT = 36;
 /** What `usePriceChart` gives, in whichever state it is in. With no `height` it fills its parent. */
 export function PriceChart({ priceChart: { resource, choices, overlays, events }, height }) {
   const [opened, setOpened] = useState(null);
+  const window = useWindowDimensions();
+  const skeletonHeight = height
+    ? heightWithPanels(height, overlays) + READOUT_HEIGHT
+    : window.height / 2;
 
   const empty = ({ candles }) =>
     candles.length === 0 && (
@@ -39,7 +43,7 @@ export function PriceChart({ priceChart: { resource, choices, overlays, events }
         of={resource}
         what="the chart"
         empty={empty}
-        skeleton={<Skeleton style={{ height: (height ?? 160) + READOUT_HEIGHT }} />}
+        skeleton={<Skeleton style={{ height: skeletonHeight }} />}
       >
         {(chart) => (
           <>

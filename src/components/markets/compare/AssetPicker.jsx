@@ -30,7 +30,8 @@ export function AssetPicker({ assets, chosen, onToggle }) {
       )}
       {atFreeLimit && (
         <Text variant="caption">
-          Remove it to pick another. Premium compares {TIERS.premium.comparisonAssets} at once.
+          To switch, remove this one first. Premium compares {TIERS.premium.comparisonAssets} at
+          once.
         </Text>
       )}
     </View>

@@ -7,7 +7,7 @@ import { useMoney } from '@/hooks/useMoney';
 import { useTheme } from '@/theme/useTheme';
 import { format } from '@/utils/format';
 
-import { returnText } from '../returnText';
+import { returnText, returnTone } from '../returnText';
 
 const NAME = 'flex-[3]';
 const FIGURE = 'flex-[2] text-right';
@@ -40,13 +40,7 @@ function AssetRow({ line: { name, slot, asset, returnPct, worstFallPct }, end })
           {closedOn !== end && ` · ${format.date(closedOn, 'day')}`}
         </Text>
       </View>
-      <Text
-        role="cell"
-        weight="bold"
-        figure
-        tone={returnPct < 0 ? 'down' : 'up'}
-        className={FIGURE}
-      >
+      <Text role="cell" weight="bold" figure tone={returnTone(returnPct)} className={FIGURE}>
         {returnText(returnPct)}
       </Text>
       <Text role="cell" figure className={FIGURE}>
