@@ -10,6 +10,7 @@ import { onShutdown, shutDown } from '../../dev/setup/shutdown.js';
 import { makeTempDir } from '../../dev/setup/tempDir.js';
 import { runControl } from '../../dev/simulator/controls/client.js';
 import { newDevice } from '../support/appPage.js';
+import { doMainJob } from '../support/mainJob.js';
 import { storageState } from '../support/savedState.js';
 import { startTestBackend } from '../support/testBackend.js';
 import { descendantsOf, stillRunning } from './processes.js';
@@ -63,6 +64,16 @@ describe('npm start with no feed in reach', { skip }, () => {
     await page.goto(`${printed(READY)}/markets`);
     await page.getByText('$70,123').first().waitFor();
     await page.getByText('Demo data').first().waitFor();
+    await device.close();
+    assert.deepEqual(problems, []);
+  });
+
+  test('takes a new user through a price, two answers and a lesson', async () => {
+    const problems = [];
+    const device = await newDevice({ onProblem: (problem) => problems.push(problem) });
+    const page = await device.newPage();
+    await page.goto(printed(READY));
+    await doMainJob(page, (price) => runControl(printed('Simulator:'), 'setPrice', [price]));
     await device.close();
     assert.deepEqual(problems, []);
   });
