@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { assistantOn, savedThread } from '../support/assistantPage.js';
 import { useBackend } from '../support/backend.js';
 import { FAILED_REQUESTS, openApp } from '../support/browser.js';
-import { countRedraws, workPerChunk } from '../support/redraws.js';
+import { countStreamWork, workPerChunk } from '../support/streamWork.js';
 import { savedSlice } from '../support/savedState.js';
 import { jsonLine, scriptAssistant } from '../support/scriptedAssistant.js';
 
@@ -15,12 +15,11 @@ test('an answer on its way', async (t) => {
     path: '/assistant',
     state: { chat: savedThread(9) },
     allowErrors: [FAILED_REQUESTS],
-    beforeLoad: (page) => Promise.all([page.clock.install(), countRedraws(page)]),
+    beforeLoad: (page) => Promise.all([page.clock.install(), countStreamWork(page)]),
   });
   const chat = assistantOn(page);
   const server = await scriptAssistant(page);
-  // The list is upside down, so the newest comes first.
-  const newest = chat.answers.first();
+  const newest = chat.answers.last();
 
   async function begin(question, text) {
     await chat.ask(question);
@@ -34,9 +33,7 @@ test('an answer on its way', async (t) => {
   await t.test('redraws only its own bubble, and saves nothing until it ends', async () => {
     const { chunks } = await workPerChunk(page, server, 8);
     // Other work, such as a reply from the server, may land during any one chunk.
-    assert.ok(
-      chunks.some((chunk) => chunk.inOwnBubble > 0 && chunk.components === chunk.inOwnBubble),
-    );
+    assert.ok(chunks.some((chunk) => chunk.inRegion > 0 && chunk.components === chunk.inRegion));
     assert.deepEqual(
       chunks.filter(({ writes }) => writes > 0),
       [],

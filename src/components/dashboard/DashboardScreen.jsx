@@ -10,7 +10,6 @@ import { useEditMode } from '@/hooks/dashboard/useEditMode';
 import { useWidgetActions } from '@/hooks/dashboard/useWidgetActions';
 import { useRefreshShown } from '@/hooks/useRefreshShown';
 import { useTier } from '@/hooks/useTier';
-import { motion } from '@/theme/tokens';
 
 import { EditGrid } from './editing/EditGrid';
 import { WidgetOptions } from './editing/WidgetOptions';
@@ -20,6 +19,7 @@ import { Grid } from './Grid';
 import { DashboardHeader, EditHeader } from './headers';
 import { Switcher } from './switcher/Switcher';
 import { useGrid } from './useGrid';
+import { useScrollToAdded } from './useScrollToAdded';
 import { typeOf } from './widgets';
 
 function Dashboard({ dashboard, onSwitch }) {
@@ -32,13 +32,13 @@ function Dashboard({ dashboard, onSwitch }) {
   const [optionsId, setOptionsId] = useState(null);
   const optionsCell = cells.find(({ widget }) => widget.id === optionsId);
   const scroller = useAnimatedRef();
+  const { onAdded, scrollProps } = useScrollToAdded(scroller, dashboard.widgets, editing);
 
   const pick = () => setPicking(true);
 
   function add(type) {
     setPicking(false);
-    // The page has its new height only once the widget has been laid out.
-    if (actions.add(type)) setTimeout(() => scroller.current?.scrollToEnd(), 2 * motion.quick);
+    if (actions.add(type)) onAdded();
   }
 
   return (
@@ -55,6 +55,7 @@ function Dashboard({ dashboard, onSwitch }) {
       notices={!isEmpty && <MarketNotices />}
       onRefresh={useRefreshShown()}
       onLayout={measurePage}
+      {...scrollProps}
     >
       <View className="grow gap-3" onLayout={measureGrid}>
         {isEmpty ? (

@@ -8,14 +8,13 @@ import { RangePicker } from '@/components/charts';
 import { AssetPicker } from '@/components/markets/compare/AssetPicker';
 import { ReturnsTable } from '@/components/markets/compare/ReturnsTable';
 import { ComparisonChart } from '@/components/markets/ComparisonChart';
-import { returnText } from '@/components/markets/returnText';
+import { returnText, returnTone } from '@/components/markets/returnText';
 import { Button, FieldError, Resource, Skeleton, Text } from '@/components/ui';
-import { toggled } from '@/hooks/markets/useChartChoices';
+import { toggled } from '@/domain/toggled';
 import { COMPARE_RANGES } from '@/hooks/markets/useCompareChoices';
 import { useComparison } from '@/hooks/markets/useComparison';
 import { useAssets } from '@/hooks/useMarket';
 import { countOf } from '@/utils/format';
-import { toneOf } from '@/utils/portfolioText';
 
 import { Figure, Reading } from '../frame/parts';
 import { ResourceCard } from '../frame/ResourceCard';
@@ -32,12 +31,17 @@ function Small({ data }) {
   return (
     <View className="grow justify-between gap-2">
       <View accessible>
-        <Figure tone={toneOf(bitcoin.returnPct)}>{returnText(bitcoin.returnPct)}</Figure>
+        <Figure tone={returnTone(bitcoin.returnPct)}>{returnText(bitcoin.returnPct)}</Figure>
         <Text variant="detail">{bitcoin.name}</Text>
       </View>
       <View className="gap-0.5 border-t border-line pt-2">
         {others.map(({ name, returnPct }) => (
-          <Reading key={name} name={name} value={returnText(returnPct)} tone={toneOf(returnPct)} />
+          <Reading
+            key={name}
+            name={name}
+            value={returnText(returnPct)}
+            tone={returnTone(returnPct)}
+          />
         ))}
       </View>
     </View>

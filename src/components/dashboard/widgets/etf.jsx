@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { FlowBars } from '@/components/etf/FlowBars';
-import { flowText, flowTone } from '@/components/etf/flowText';
-import { FundRow } from '@/components/etf/FundsCard';
+import { FlowBars } from '@/components/markets/etf/FlowBars';
+import { flowText, flowTone } from '@/components/markets/etf/flowText';
+import { FundRow } from '@/components/markets/etf/FundsCard';
 import { btcText } from '@/components/holdings/wording';
 import { RowGroup, SectionTitle, Text } from '@/components/ui';
 import { useEtf } from '@/hooks/useMarket';

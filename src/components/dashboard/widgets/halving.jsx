@@ -11,7 +11,7 @@ import { Text } from '@/components/ui';
 import { useHalving } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 
-import { Panes, Reading, Readings } from '../frame/parts';
+import { Panes, Readings } from '../frame/parts';
 import { ResourceCard } from '../frame/ResourceCard';
 
 const ERAS_SHOWN = 5;

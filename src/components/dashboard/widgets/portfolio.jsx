@@ -12,7 +12,7 @@ import { format } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
 import { toneOf } from '@/utils/portfolioText';
 
-import { Figure, Notice, Panes, Reading, Readings } from '../frame/parts';
+import { Figure, Notice, Panes, Readings } from '../frame/parts';
 import { ResourceCard } from '../frame/ResourceCard';
 import { WidgetCard } from '../frame/WidgetCard';
 

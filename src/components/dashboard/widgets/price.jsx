@@ -1,29 +1,26 @@
 import { finerInterval } from '@satlight/core/candles';
 import { SATS_PER_BTC } from '@satlight/core/money';
-import { percentChange } from '@satlight/core/quote';
-import { max, min } from 'd3-array';
 import { View } from 'react-native';
 import { z } from 'zod';
 
 import { RangePicker, Sparkline } from '@/components/charts';
 import { QuoteChange, QuoteStatus } from '@/components/markets/QuoteParts';
-import { returnText } from '@/components/markets/returnText';
+import { returnText, returnTone } from '@/components/markets/returnText';
 import { Resource, Skeleton } from '@/components/ui';
+import { changeOver, rangeFigures } from '@/domain/chart/rangeFigures';
 import { useLiveCandles } from '@/hooks/markets/usePriceChart';
 import { useQuote } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
 import { format } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
-import { toneOf } from '@/utils/portfolioText';
 
-import { Figure, Panes, Reading, Readings } from '../frame/parts';
+import { Figure, Panes, Readings } from '../frame/parts';
 import { ResourceCard } from '../frame/ResourceCard';
 import { useCell } from '../frame/useCell';
 
 const DATE_STYLES = { '1D': 'time', '1W': 'day', '1M': 'day', '1Y': 'shortMonth' };
 
 const useHistory = (range) => useLiveCandles(finerInterval('1d', range) ?? '1d', range);
-const changeOver = (candles) => percentChange(candles[0].o, candles.at(-1).c);
 
 function axesFor({ candles, range }) {
   const dateOf = ({ t }) => format.date(t, DATE_STYLES[range], { utc: range !== '1D' });
@@ -78,12 +75,11 @@ function Brief(props) {
 }
 
 function RangeReadings({ history: { candles, range, currency } }) {
-  const change = changeOver(candles);
-  const [low, high] = [min(candles, ({ l }) => l), max(candles, ({ h }) => h)];
+  const { change, high, low } = rangeFigures(candles);
   return (
     <Readings
       items={[
-        { name: `${range} change`, value: returnText(change), tone: toneOf(change) },
+        { name: `${range} change`, value: returnText(change), tone: returnTone(change) },
         { name: `${range} high`, value: format.money(high, currency) },
         { name: `${range} low`, value: format.money(low, currency) },
         { name: 'One sat', value: format.price(candles.at(-1).c / SATS_PER_BTC, currency) },
