@@ -1,1 +1,1 @@
-export { EtfScreen as default } from '@/components/etf/EtfScreen';
+export { EtfScreen as default } from '@/components/markets/etf/EtfScreen';

@@ -13,6 +13,9 @@ const amend = (page, path, changes) =>
     route.fulfill({ json: { ...(await backend.get(path)).body, ...changes } }),
   );
 
+// Of the page's reads that share a feed only one would refresh it, and the rest get the old value.
+const refreshFeed = (path) => backend.get(path);
+
 const sees = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
 
 test('Compare for a free user', async (t) => {
@@ -96,6 +99,7 @@ test('two quick taps open Compare once, so Back returns to Markets', async (t) =
 
 test('a sentiment score of 85 reads Blastoff', async (t) => {
   await backend.controls.setSentiment(85);
+  await refreshFeed('sentiment');
   const page = await openApp(t, { path: '/markets' });
 
   await page.getByRole('button', { name: '85 · Blastoff' }).click();
@@ -108,6 +112,7 @@ test('a sentiment score of 85 reads Blastoff', async (t) => {
 test('the fee is priced and the halving counted, though one source is down', async (t) => {
   await backend.controls.setPrice(70_000);
   await backend.controls.setBlockHeight(930_000);
+  await refreshFeed('halving');
   const figures = { medianFeeSatVb: 10, activeAddresses: null, activeAddressHistory: null };
   const page = await openApp(t, {
     path: '/markets',
@@ -126,4 +131,36 @@ test('the fee is priced and the halving counted, though one source is down', asy
   ]) {
     await sees(page, text);
   }
+});
+
+test('the ETF detail calls estimates estimates, credits them, and reads out a touched day', async (t) => {
+  const flows = [
+    { date: '2026-03-05', netFlowBtc: -500, netFlowUsd: -35e6 },
+    { date: '2026-03-06', netFlowBtc: 1200, netFlowUsd: 84e6 },
+  ];
+  const page = await openApp(t, {
+    path: '/etf',
+    state: { settings: { currency: 'EUR' } },
+    async beforeLoad(page) {
+      await amend(page, 'etf', { flows, totalBtc: 1_050_000, credit: 'The Flow Ledger' });
+      await amend(page, 'rates/EUR', { start: '2026-03-05', values: [0.8, 0.5] });
+    },
+  });
+
+  for (const text of [
+    'Estimated net flow',
+    '+1,200 BTC',
+    '+€42M',
+    '+700 BTC',
+    'Estimated total held',
+    '5.0%',
+    'IBIT · 0.25% yearly fee',
+  ]) {
+    await page.getByText(text, { exact: true }).waitFor();
+  }
+  await page.getByText('The Flow Ledger').waitFor();
+  await page.getByRole('img', { name: 'Daily net flows' }).hover({ position: { x: 20, y: 50 } });
+  await page.getByText('-500 BTC', { exact: true }).waitFor();
+  await page.getByText('-€28M').waitFor();
+  await page.getByText('Mar 5, 2026').waitFor();
 });

@@ -1,8 +1,7 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useRef, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { useRef, useState } from 'react';
 
 import { isWebLink } from '@/domain/news/webLinks';
+import { useBackButton } from '@/hooks/useBackButton';
 
 // The web view hands any link outside this list to another app, so the list takes them all and
 // `mayLoad` does the refusing.
@@ -17,21 +16,14 @@ export function useWebPage(firstUrl) {
   const [{ url, canGoBack }, setPage] = useState({ url: firstUrl, canGoBack: false });
   const [progress, setProgress] = useState(0);
 
-  useFocusEffect(
-    useCallback(() => {
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        if (canGoBack) ref.current.goBack();
-        return canGoBack;
-      });
-      return () => subscription.remove();
-    }, [canGoBack]),
-  );
+  const goBack = () => ref.current.goBack();
+  useBackButton(canGoBack && goBack);
 
   return {
     url,
     progress,
     canGoBack,
-    goBack: () => ref.current.goBack(),
+    goBack,
     reload: () => ref.current.reload(),
     webView: {
       ref,

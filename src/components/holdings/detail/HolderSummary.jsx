@@ -33,7 +33,10 @@ export function HolderSummary({ holder, rank }) {
         <StatRow>
           <Stat label="Value" value={worthOf(btc)} />
           <Stat label="Of the 21 million" value={shareText(btc)} />
-          <Stat label="Rank" value={`${rank.place} of ${rank.of}`} />
+          <Stat
+            label={kind === 'country' ? 'Among countries' : 'Among companies'}
+            value={`${rank.place} of ${rank.of}`}
+          />
         </StatRow>
       </Card>
     </Appear>

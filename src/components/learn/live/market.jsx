@@ -1,5 +1,5 @@
-import { FlowBars } from '@/components/etf/FlowBars';
-import { flowText, flowTone } from '@/components/etf/flowText';
+import { FlowBars } from '@/components/markets/etf/FlowBars';
+import { flowText, flowTone } from '@/components/markets/etf/flowText';
 import { QuoteChange, QuoteStatus } from '@/components/markets/QuoteParts';
 import { SentimentGauge } from '@/components/markets/SentimentGauge';
 import { useEtf, useQuote, useSentiment } from '@/hooks/useMarket';

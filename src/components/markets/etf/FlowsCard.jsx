@@ -1,3 +1,4 @@
+import { rateOn } from '@satlight/core/money';
 import { sum } from 'd3-array';
 import { scaleQuantize } from 'd3-scale';
 import { useState } from 'react';
@@ -5,6 +6,8 @@ import { View } from 'react-native';
 
 import { Scrubber } from '@/components/charts';
 import { Segmented, Stat, StatRow, Text, TitledCard } from '@/components/ui';
+import { useRateHistory } from '@/hooks/useMarket';
+import { useMoney } from '@/hooks/useMoney';
 import { countOf, format } from '@/utils/format';
 
 import { FlowBars } from './FlowBars';
@@ -13,17 +16,24 @@ import { flowText, flowTone } from './flowText';
 const SPANS = [10, 30, 90].map((days) => ({ value: days, title: `${days} days` }));
 const FADED = 0.3;
 
-function DayReading({ day: { netFlowBtc, netFlowUsd } }) {
+/** A day's dollars at that day's rate, or as they are when there is none. */
+function Worth({ usd, date }) {
+  const { currency } = useMoney();
+  const rate = rateOn(useRateHistory(currency).data, currency, date);
+  return (
+    <Text variant="detail" figure>
+      {format.compact(usd * (rate ?? 1), { currency: rate ? currency : 'USD', signed: true })}
+    </Text>
+  );
+}
+
+function DayReading({ day: { date, netFlowBtc, netFlowUsd } }) {
   return (
     <View accessible className="flex-row flex-wrap items-baseline gap-x-2">
       <Text variant="heading" tone={flowTone(netFlowBtc)} figure>
         {flowText(netFlowBtc)}
       </Text>
-      {netFlowUsd !== null && (
-        <Text variant="detail" figure>
-          {format.compact(netFlowUsd, { currency: 'USD', signed: true })}
-        </Text>
-      )}
+      {netFlowUsd !== null && <Worth usd={netFlowUsd} date={date} />}
     </View>
   );
 }
@@ -61,8 +71,8 @@ export function FlowsCard({ etf: { flows, estimated } }) {
           value={flowText(net)}
           tone={flowTone(net)}
         />
-        <Stat label="Days in" value={daysOf(1)} />
-        <Stat label="Days out" value={daysOf(-1)} />
+        <Stat label="Inflow days" value={daysOf(1)} />
+        <Stat label="Outflow days" value={daysOf(-1)} />
       </StatRow>
     </TitledCard>
   );

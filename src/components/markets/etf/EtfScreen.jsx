@@ -1,5 +1,4 @@
 import { btcText, shareText } from '@/components/holdings/wording';
-import { DetailScreen } from '@/components/markets/DetailScreen';
 import {
   AsOf,
   Resource,
@@ -14,6 +13,7 @@ import { useWorth } from '@/hooks/holdings/useWorth';
 import { useEtf, useQuote } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 
+import { DetailScreen } from '../DetailScreen';
 import { FlowsCard } from './FlowsCard';
 import { FundsCard } from './FundsCard';
 
