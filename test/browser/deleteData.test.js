@@ -8,15 +8,22 @@ import { useBackend } from '../support/backend.js';
 import { FAILED_REQUESTS, openApp } from '../support/browser.js';
 import { uidOf } from '../support/savedState.js';
 import { scriptAssistant } from '../support/scriptedAssistant.js';
+import { buy, ledgerOf } from '../support/trades.js';
 
 const backend = await useBackend();
 const { exists, documentsNaming, signIn } = accountsOn(backend);
 
 beforeEach(() => backend.controls.reset());
 
-test('deleting in mid-answer leaves nothing on the device or the server', async (t) => {
-  const page = await openApp(t, { path: '/assistant' });
+test('Delete my data returns to onboarding with an empty portfolio, and leaves nothing even in mid-answer', async (t) => {
+  const page = await openApp(t, {
+    path: '/portfolio',
+    state: { ledger: ledgerOf(buy(0.01, 60_000)) },
+  });
   const app = accountOn(page);
+  const openTab = (name) => page.getByRole('tab', { name, includeHidden: true }).click();
+  await app.sees('0.01 BTC');
+  await openTab('Assistant');
   const assistant = await scriptAssistant(page);
   await assistantOn(page).ask('What is a block?');
   const reply = await assistant.next();
@@ -38,7 +45,9 @@ test('deleting in mid-answer leaves nothing on the device or the server', async 
 
   await app.press('Get started');
   await app.returnToApp();
-  await page.getByRole('tab', { name: 'Assistant', includeHidden: true }).click();
+  await openTab('Portfolio');
+  await app.button('Add your first buy').waitFor();
+  await openTab('Assistant');
   await assistantOn(page).seesLeft(10);
   assert.equal(await assistantOn(page).answers.count(), 0);
 

@@ -1,9 +1,11 @@
 import { valueOn } from '@satlight/core/series';
+import { utcDate } from '@satlight/core/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { useBackend } from '../support/backend.js';
 import { FAILED_REQUESTS, openApp } from '../support/browser.js';
+import { savedDashboards } from '../support/dashboardPage.js';
 import { portfolioOn } from '../support/portfolioPage.js';
 import { savedSlice } from '../support/savedState.js';
 import { buy, ledgerOf } from '../support/trades.js';
@@ -14,49 +16,46 @@ await backend.controls.setPrice(70_000);
 const PRICE = 'Price per BTC';
 const savedTrades = async (page) => (await savedSlice(page, 'ledger')).transactions;
 
-const dashboards = {
-  chosenId: 'home',
-  items: [{ id: 'home', name: 'Home', order: 0, createdAt: '2025-01-01T00:00:00.000Z' }],
-  widgets: [
-    { id: 'worth', dashboardId: 'home', type: 'portfolio', size: 'M', position: 0, config: {} },
-  ],
-};
+const open = (t, options) =>
+  openApp(t, { path: '/portfolio', reducedMotion: 'reduce', ...options });
+const boughtToday = () => ledgerOf(buy(0.01, 60_000, { fee: 5, date: utcDate(Date.now()) }));
+
+test('a buy of 0.01 BTC at $60,000 with a $5 fee costs $605, and gains $95 at $70,000', async (t) => {
+  const page = await open(t);
+  const app = portfolioOn(page);
+  await app.press('Add your first buy');
+  await app.seesValue(PRICE, '70000');
+  await app.fill({ Amount: '0.01', [PRICE]: '60,000', Fee: '5' });
+  await app.seesStat('You pay', '$605.00');
+  await app.button('Save').dblclick();
+  await app.seesStat('Cost basis', '$605.00');
+  await app.sees('+$95.00 (+15.70%)');
+  assert.equal((await savedTrades(page)).length, 1, 'a double tap saves once');
+});
+
+test('a sell of 0.02 BTC is refused to a holder of 0.01', async (t) => {
+  const app = portfolioOn(await open(t, { state: { ledger: boughtToday() } }));
+  await app.press('Add');
+  await app.choose('Sell');
+  await app.seesValue(PRICE, '70000');
+  await app.fill({ Amount: '0.02' });
+  await app.press('Save');
+  await app.sees(/^You held 0\.01 BTC on .*, so you can’t sell 0\.02\.$/);
+  await app.fill({ Amount: '0.005', Date: '2025-03-09' });
+  await app.sees('Close on Mar 9, 2025');
+  await app.press('Save');
+  await app.sees('You held 0 BTC on Mar 9, 2025, so you can’t sell 0.005.');
+  await app.press('Close');
+  await app.press('Discard');
+  await app.sees('0.01 BTC');
+});
 
 test('keeping a portfolio', async (t) => {
-  const page = await openApp(t, {
-    path: '/portfolio',
-    state: { dashboards },
+  const page = await open(t, {
+    state: { ledger: boughtToday(), dashboards: savedDashboards({ Home: ['portfolio M'] }) },
     allowErrors: [FAILED_REQUESTS],
   });
   const app = portfolioOn(page);
-
-  await t.test(
-    'a first buy shows its cost and profit, and a double tap saves it once',
-    async () => {
-      await app.press('Add your first buy');
-      await app.seesValue(PRICE, '70000');
-      await app.fill({ Amount: '0.01', [PRICE]: '60,000', Fee: '5' });
-      await app.seesStat('You pay', '$605.00');
-      await app.button('Save').dblclick();
-      await app.seesStat('Cost basis', '$605.00');
-      await app.sees('+$95.00 (+15.70%)');
-      assert.equal((await savedTrades(page)).length, 1);
-    },
-  );
-
-  await t.test('selling more than is held is refused, and leaving asks first', async () => {
-    await app.press('Add');
-    await app.choose('Sell');
-    await app.fill({ Amount: '0.02' });
-    await app.press('Save');
-    await app.sees(/^You held 0\.01 BTC on .*, so you can’t sell 0\.02\.$/);
-    await app.fill({ Amount: '0.005', Date: '2025-03-09' });
-    await app.press('Save');
-    await app.sees('You held 0 BTC on Mar 9, 2025, so you can’t sell 0.005.');
-    await app.press('Close');
-    await app.press('Discard');
-    await app.sees('0.01 BTC');
-  });
 
   await t.test('the price follows the date until it is typed', async () => {
     const { body: closes } = await backend.get('assets/bitcoin');
@@ -114,11 +113,7 @@ test('keeping a portfolio', async (t) => {
   });
 
   await t.test('a save that fails says so', async () => {
-    await page.evaluate(() => {
-      Storage.prototype.setItem = () => {
-        throw new DOMException('Full', 'QuotaExceededError');
-      };
-    });
+    await app.fillStorage();
     await app.press('Add');
     await app.save({ Amount: '1' });
     await app.sees(/latest changes aren’t saved/);
@@ -131,7 +126,7 @@ for (const [timezoneId, locale, typed, cost, day] of [
   ['Australia/Sydney', 'en-GB', ['0.025', '61250.40', '1.5'], 'US$1,532.76', '1 Mar 2025'],
 ]) {
   test(`figures and dates stay as entered for ${locale} in ${timezoneId}`, async (t) => {
-    const page = await openApp(t, { path: '/transaction', timezoneId, locale });
+    const page = await open(t, { path: '/transaction', timezoneId, locale });
     const app = portfolioOn(page);
     const rows = app.button(new RegExp(day));
 
@@ -149,7 +144,7 @@ for (const [timezoneId, locale, typed, cost, day] of [
     await page.clock.setSystemTime('2025-03-02T12:00Z');
     await page.reload();
     await rows.nth(1).waitFor();
-    await app.pointAtChart();
+    await app.pointAtChart({ x: 5, y: 50 });
     await app.sees(day);
     await app.sees(/^Cost \D*41.532.76/);
     assert.deepEqual(
@@ -163,8 +158,7 @@ for (const [timezoneId, locale, typed, cost, day] of [
 }
 
 test('with no rate the portfolio is in labelled dollars, and then in yen', async (t) => {
-  const page = await openApp(t, {
-    path: '/portfolio',
+  const page = await open(t, {
     state: { settings: { currency: 'JPY' }, ledger: ledgerOf(buy(0.01, 60_000)) },
     allowErrors: [FAILED_REQUESTS],
     beforeLoad: (opening) => opening.route(/\/api\/rates/, (route) => route.abort()),
@@ -172,13 +166,17 @@ test('with no rate the portfolio is in labelled dollars, and then in yen', async
   const app = portfolioOn(page);
   await app.sees('$700.00');
   await app.sees('No JPY rate yet. Showing US dollars. 1 trade waits for an exchange rate.');
+  await app.press('Add');
+  await app.sees('No market price');
+  await app.seesValue(PRICE, '');
+  await app.press('Close');
 
   const at = new Date().toISOString();
   const serve = (path, json) =>
     page.route(`**/api/${path}`, (route) => route.fulfill({ json: { ...json, at } }));
   await serve('rates', { date: at.slice(0, 10), rates: { JPY: 150 } });
   await serve('rates/JPY', { currency: 'JPY', start: '2025-01-01', values: [160] });
-  await page.reload();
+  await app.returnToApp();
   await app.sees('¥105,000');
   await app.seesStat('Cost basis', '¥96,000');
 });

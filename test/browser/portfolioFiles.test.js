@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
+import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { NO_PROGRESS } from '../../src/domain/learn/progress.js';
+import { accountOn } from '../support/accountPage.js';
 import { useBackend } from '../support/backend.js';
 import { openApp } from '../support/browser.js';
+import { folderWith } from '../support/folderWith.js';
 import { takeQuiz } from '../support/learner.js';
 import { portfolioOn } from '../support/portfolioPage.js';
 import { savedSlice, sliceKey } from '../support/savedState.js';
@@ -14,14 +17,16 @@ await useBackend();
 const csv = (...rows) => ['Date,Type,BTC,Price', ...rows].join('\r\n');
 
 test('importing trades', async (t) => {
-  const page = await openApp(t, { path: '/import' });
+  const page = await openApp(t, { path: '/import', reducedMotion: 'reduce' });
   const app = portfolioOn(page);
   const choose = (content) => app.upload(/^Choose a/, content);
 
   await t.test('a file that cannot be used says why', async () => {
     await choose('Name,Colour');
     await app.sees(/missing date, missing amount, missing price/);
-    await choose(' '.repeat(10_000_001));
+    // Given by its path, a file this large is not copied into the page.
+    const folder = folderWith({ 'large.csv': ' '.repeat(10_000_001) });
+    await app.pickFile(/^Choose a/, join(folder, 'large.csv'));
     await app.sees(/over 10 MB/);
   });
 
@@ -86,20 +91,16 @@ test('looking after 500 buys and three passed lessons', async (t) => {
   const page = await openApp(t, {
     path: '/portfolio',
     state: { ledger, progress },
+    reducedMotion: 'reduce',
     beforeLoad: (opening) => opening.addInitScript(failFirstRead, sliceKey('ledger')),
   });
-  const app = portfolioOn(page);
+  const app = accountOn(page);
   let backup;
 
   async function hasEverything() {
     await app.sees('0.5 BTC');
     assert.deepEqual((await savedSlice(page, 'ledger')).transactions, ledger.transactions);
     assert.deepEqual((await savedSlice(page, 'progress')).lessons, progress.lessons);
-  }
-
-  async function openSettings() {
-    await app.press('Menu');
-    await page.getByRole('dialog').getByText('Settings').click();
   }
 
   await t.test('a failed read offers a retry and loses nothing', async () => {
@@ -111,14 +112,10 @@ test('looking after 500 buys and three passed lessons', async (t) => {
   await t.test(
     'after a backup, Delete my data leads to onboarding and an empty portfolio',
     async () => {
-      await openSettings();
+      await app.openSettings();
       backup = await app.download(/^Back up to a file/);
       await app.sees(/^Last saved/);
-      await app.press(/^Delete my data/);
-      await page
-        .getByRole('dialog')
-        .getByRole('button', { name: /^Delete/ })
-        .click();
+      await app.deleteData();
       await app.press('Get started');
       await page.getByRole('tab', { name: 'Portfolio' }).click();
       await app.button('Add your first buy').waitFor();
@@ -126,12 +123,13 @@ test('looking after 500 buys and three passed lessons', async (t) => {
   );
 
   await t.test('a damaged backup is refused, and a whole one brings it all back', async () => {
-    await openSettings();
+    await app.openSettings();
     await app.upload('Restore from a file', backup.slice(0, -40));
     await app.sees(/damaged\. Nothing has been changed/);
     await app.press('OK');
     await app.upload('Restore from a file', backup);
-    await app.sees(/holds 500 transactions/);
+    await app.seesStat(/^Backup of/, '500 transactions, 0 plans, 1 dashboard');
+    await app.seesStat('On this device now', '0 transactions, 0 plans, 1 dashboard');
     await app.press('Restore');
     await app.sees('Backup restored');
     await app.press('Back');

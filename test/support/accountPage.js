@@ -33,7 +33,5 @@ export function accountOn(page, backend) {
       await press('Delete my data');
       await press('Delete everything');
     },
-
-    returnToApp: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
   };
 }

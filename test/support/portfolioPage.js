@@ -10,6 +10,11 @@ export function portfolioOn(page) {
     for (const [label, value] of Object.entries(fields)) await field(label).fill(value);
   }
 
+  async function pickFile(name, file) {
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(name).click()]);
+    await chooser.setFiles(file);
+  }
+
   return {
     button,
     field,
@@ -23,11 +28,18 @@ export function portfolioOn(page) {
       field(label)
         .and(page.locator(`[value="${value}"]`))
         .waitFor(),
-    pointAtChart: () =>
+    pointAtChart: (position) =>
       page
         .getByRole('img', { name: /^Value against cost/ })
         .locator('svg')
-        .hover(),
+        .hover({ position }),
+    fillStorage: () =>
+      page.evaluate(() => {
+        Storage.prototype.setItem = () => {
+          throw new DOMException('Full', 'QuotaExceededError');
+        };
+      }),
+    returnToApp: () => page.evaluate(() => document.dispatchEvent(new Event('visibilitychange'))),
 
     async save(fields = {}) {
       await fill(fields);
@@ -35,14 +47,9 @@ export function portfolioOn(page) {
       await field('Amount').waitFor({ state: 'detached' });
     },
 
-    async upload(name, content) {
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), button(name).click()]);
-      await chooser.setFiles({
-        name: 'chosen-file',
-        mimeType: 'text/plain',
-        buffer: Buffer.from(content),
-      });
-    },
+    pickFile,
+    upload: (name, content) =>
+      pickFile(name, { name: 'chosen-file', mimeType: 'text/plain', buffer: Buffer.from(content) }),
 
     async download(name) {
       const [file] = await Promise.all([page.waitForEvent('download'), button(name).click()]);
