@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { courseSchema, coursesSchema } from '@satlight/core/schemas/courses';
 import { newsSchema } from '@satlight/core/schemas/market';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
@@ -105,10 +106,38 @@ test.each(['All S', 'All M'])('the dashboard “%s” draws its widgets', async 
   expectSound(/% 24h$/);
 });
 
+test('every kind of live figure is drawn in a lesson', async () => {
+  const examples = new Map();
+  for (const { id } of (await request('courses', { schema: coursesSchema })).items) {
+    const { lessons } = await request(`courses/${id}`, { schema: courseSchema, personal: true });
+    for (const lesson of lessons) {
+      for (const { live } of lesson.figures) {
+        if (live) examples.set(live.kind, { ...live, url: `/courses/${id}/${lesson.id}` });
+      }
+    }
+  }
+
+  expect(examples.size).toBeGreaterThan(15);
+  for (const { url, caption } of examples.values()) {
+    await open(url);
+    expectSound(caption);
+    expect(screen.queryAllByText(/^Couldn’t load/)).toHaveLength(0);
+    screen.unmount();
+  }
+});
+
 test('a plan’s day reaches the form, though a phone has no address bar', async () => {
   await open('/plan');
   await press('Log today’s buy');
   expect(screen.getByRole('switch', { name: /Count toward my plan/ })).toBeChecked();
+});
+
+test('a tap sends a toast away', async () => {
+  await open('/');
+  await press('Add a widget');
+  await press(/Halving countdown/);
+  fireEvent.press(screen.getByText('Halving countdown added'));
+  expect(screen.queryByText('Halving countdown added')).toBeNull();
 });
 
 test('the system’s own dialogs take the chosen theme', async () => {

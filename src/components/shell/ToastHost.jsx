@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 
 import { Appear, Button, Text } from '@/components/ui';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
@@ -19,16 +19,20 @@ function Toast({ message, action, onDone }) {
     action.onPress();
   };
 
+  // It may cover a control, so a tap sends it away.
   return (
-    <View
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
       className="min-h-12 flex-row items-center gap-3 rounded-control border border-brandLine bg-card px-4"
       style={{ boxShadow: shadows.floating }}
+      onPress={onDone}
     >
       <Text variant="detail" weight="bold" tone="ink" className="flex-1 py-2">
         {message}
       </Text>
       {action && <Button title={action.title} variant="link" size="small" onPress={act} />}
-    </View>
+    </Pressable>
   );
 }
 
