@@ -13,7 +13,7 @@ import {
   see,
   seePercent,
 } from '../support/learnPage.js';
-import { savedSlice, sliceKey } from '../support/savedState.js';
+import { restart, savedSlice, sliceKey } from '../support/savedState.js';
 
 const backend = await useBackend();
 const wallet = lessonsIn('first-wallet');
@@ -31,7 +31,7 @@ test('after a restart, one tap returns to the same line, and later to the same q
   const top = await heading.evaluate(topOf);
   await page.waitForFunction((key) => /"position":0\.\d/.test(localStorage[key]), PROGRESS_KEY);
 
-  await page.goto('/learn');
+  await restart(page, '/learn');
   await press(page, 'Resume lesson');
   await see(page, 'Recap');
   await page.waitForFunction(
@@ -44,7 +44,7 @@ test('after a restart, one tap returns to the same line, and later to the same q
   await see(page, '3 of 5');
   const options = await page.getByRole('radio').allInnerTexts();
 
-  await page.goto('/learn');
+  await restart(page, '/learn');
   await press(page, 'Resume quiz');
   await see(page, backup.quiz[2].question);
   assert.deepEqual(await page.getByRole('radio').allInnerTexts(), options);

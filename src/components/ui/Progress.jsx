@@ -5,6 +5,7 @@ import { Circle, Svg } from 'react-native-svg';
 
 import { clamp } from '@/domain/clamp';
 import { useTheme } from '@/theme/useTheme';
+import { format } from '@/utils/format';
 
 import { GradientFill } from './GradientFill';
 import { Text } from './Text';
@@ -79,7 +80,7 @@ export function ProgressRing({ percent, label, size = 76, onFeature }) {
         tone={onFeature ? 'onFeature' : 'ink'}
         maxFontSizeMultiplier={1.2}
       >
-        {Math.round(percent)}%
+        {format.percent(percent, { decimals: 0 })}
       </Text>
     </View>
   );

@@ -1,5 +1,6 @@
 import { isoTime } from '@satlight/core/time';
 
+import { clamp } from '../clamp.js';
 import { NO_ACTIVITY, recordActivity } from './activity.js';
 import { answerTo, newAttempt, PASS_MARK, scoreOf } from './quiz.js';
 import { reschedule } from './review.js';
@@ -50,7 +51,7 @@ const markAttempt = (progress, { lesson, now }) =>
 
 /** `position` is how far down the lesson the learner is, from 0 to 1. */
 export const readTo = (progress, { lesson, position }) => ({
-  ...changeRecord(progress, lesson, () => ({ position: Math.min(Math.max(position || 0, 0), 1) })),
+  ...changeRecord(progress, lesson, () => ({ position: clamp(position || 0, 0, 1) })),
   // Looking something up in a passed lesson does not move the bookmark.
   lastLessonId: progress.lessons[lesson.id]?.completedAt ? progress.lastLessonId : lesson.id,
 });

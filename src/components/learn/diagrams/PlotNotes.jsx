@@ -2,6 +2,7 @@ import { Fragment } from 'react';
 import { Rect } from 'react-native-svg';
 
 import { LabelMark, labelWidth, RuleMark } from '@/components/charts';
+import { clamp } from '@/domain/clamp';
 import { useTheme } from '@/theme/useTheme';
 
 const PILL_HEIGHT = 20;
@@ -13,7 +14,7 @@ export function placeNotes(notes, x, chartWidth) {
   const placed = [];
   for (const note of notes) {
     const width = labelWidth(note.label) + PILL_PADDING;
-    const left = Math.min(Math.max(x(note.at) - width / 2, 0), chartWidth - width);
+    const left = clamp(x(note.at) - width / 2, 0, chartWidth - width);
     const beside = placed.filter(
       (other) => left < other.left + other.width + GAP && other.left < left + width + GAP,
     );

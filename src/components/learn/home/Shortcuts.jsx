@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { Tile } from '@/components/ui/Tile';
+import { Tile } from '@/components/ui';
 import { format } from '@/utils/format';
 
 export function Shortcuts({ standing: { due, passed, lessons } }) {

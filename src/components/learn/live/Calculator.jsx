@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Field, IconButton } from '@/components/ui';
+import { clamp } from '@/domain/clamp';
 import { parseTyped, toTyped } from '@/domain/ledger/typedNumbers';
 import { format } from '@/utils/format';
 import { DECIMAL_MARK } from '@/utils/portfolioText';
@@ -19,7 +20,7 @@ function Stepper({ field: { label, initial, min, max, step }, text, value, onCha
     const moved = Big(value ?? initial)
       .plus(by)
       .toNumber();
-    onChange(toTyped(Math.min(Math.max(moved, min), max), DECIMAL_MARK));
+    onChange(toTyped(clamp(moved, min, max), DECIMAL_MARK));
   };
 
   return (
