@@ -2,17 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Card, Row } from '@/components/ui';
+import { Tile } from '@/components/ui';
 
 import { ScamSheet } from './ScamSheet';
-
-function Tile({ onPress, ...row }) {
-  return (
-    <Card flush className="grow basis-40 px-3" onPress={onPress}>
-      <Row {...row} />
-    </Card>
-  );
-}
 
 /** The help that takes no message. */
 export function AlwaysOpen() {
@@ -30,7 +22,7 @@ export function AlwaysOpen() {
         icon="shield-checkmark"
         tone="gold"
         title="Scam help"
-        detail="What to do now"
+        detail="What to do"
         onPress={() => setShowingScams(true)}
       />
       {showingScams && <ScamSheet onClose={() => setShowingScams(false)} />}

@@ -1,3 +1,5 @@
+import { useOnline } from '@/hooks/useOnline';
+import { useToast } from '@/hooks/useToast';
 import { openTab } from '@/utils/navigation';
 
 import { useAllowance } from './useAllowance';
@@ -7,8 +9,11 @@ import { useAsk } from './useAsk';
 export function useAskAbout() {
   const { left, explainLimit } = useAllowance();
   const { ask } = useAsk();
+  const online = useOnline();
+  const showToast = useToast();
 
   return (about, question) => {
+    if (!online) return showToast({ message: 'You’re offline. Reconnect to ask about this.' });
     if (left === 0) return explainLimit();
     openTab('/assistant');
     return ask(question, about);

@@ -46,7 +46,10 @@ export const chatSlice = createSavedSlice({
       .array(z.discriminatedUnion('role', [questionSchema, answerSchema]))
       .transform(trimThread)
       .default([]),
-    usage: z.object({ date: z.string(), chatCount: z.number() }).nullable().default(null),
+    usage: z
+      .object({ date: z.string(), chatCount: z.number(), remaining: z.number().optional() })
+      .nullable()
+      .default(null),
     reportCount: z.number().default(0),
   }),
   initialState: { messages: [], usage: null, reportCount: 0 },

@@ -67,3 +67,12 @@ test('the server’s count replaces the phone’s, and never goes below zero', (
   assert.equal(withRemaining(7, '2025-03-09', 10).chatCount, 3);
   assert.equal(withRemaining(95, '2025-03-09', 10).chatCount, 0);
 });
+
+test('a lapse that the server knew of first leaves the messages that it said were left', () => {
+  const day = '2026-03-01';
+  const usage = withRemaining(6, day, 100);
+  assert.equal(messagesLeft(usage, day, 10), 6);
+  assert.equal(messagesLeft(withOneMore(usage, day), day, 10), 5);
+  assert.equal(messagesLeft(withRemaining(60, day, 100), day, 10), 0);
+  assert.equal(messagesLeft(withRemaining(0, day, 10), day, 100), 90);
+});

@@ -4,11 +4,18 @@ import { Sparkline } from '@/components/charts';
 import { openRoute } from '@/components/reading/openRoute';
 import { Card, Icon, Text } from '@/components/ui';
 import { screenRoute } from '@/domain/reading/links';
+import { useShowOnChart } from '@/hooks/assistant/useShowOnChart';
 
 const TRENDS = { 1: 'Up', 0: 'Flat', '-1': 'Down' };
 
-export function FigureCard({ label, value, series, screen }) {
+export function FigureCard({ kind, label, value, series, screen, chart }) {
+  const showOnChart = useShowOnChart();
   const trend = TRENDS[Math.sign(series.at(-1) - series[0])];
+
+  function open() {
+    showOnChart({ kind, chart });
+    openRoute(screenRoute(screen));
+  }
 
   return (
     <Card
@@ -16,7 +23,7 @@ export function FigureCard({ label, value, series, screen }) {
       variant="tint"
       role="link"
       className="min-h-[68px] flex-row items-center gap-3 py-2.5 pl-3.5 pr-2.5"
-      onPress={() => openRoute(screenRoute(screen))}
+      onPress={open}
     >
       <View className="min-w-[84px] shrink">
         <Text variant="caption">{label}</Text>

@@ -60,10 +60,19 @@ export function Composer({ thread: { messages, answering, stop, startNew } }) {
           onChangeText={draft.setText}
           onSubmit={submit}
         >
+          {/* The keys make them two controls, so that a double tap on Send does not stop. */}
           {answering ? (
-            <IconButton variant="primary" icon="stop" label="Stop" filled onPress={stop} />
+            <IconButton
+              key="stop"
+              variant="primary"
+              icon="stop"
+              label="Stop"
+              filled
+              onPress={stop}
+            />
           ) : (
             <IconButton
+              key="send"
               variant="primary"
               icon="arrow-up"
               label="Send"

@@ -1,4 +1,4 @@
-import { createContext, useContext, useImperativeHandle, useRef, useState } from 'react';
+import { Children, createContext, useContext, useImperativeHandle, useRef, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { Appear, IconButton } from '@/components/ui';
@@ -6,6 +6,10 @@ import { useTheme } from '@/theme/useTheme';
 
 const NEAR_END = 24;
 const FLOATING = { position: 'absolute', bottom: 8, right: 16 };
+
+// The list puts its newest cell first, which is the order that Tab and screen readers would take.
+// Reversing both the cells and their layout changes that order, and nothing that is seen.
+const REVERSED = { flexGrow: 1, flexDirection: 'column-reverse' };
 
 /** `{ id, ref }` of the message whose top should stay on the screen. */
 export const AnchorContext = createContext(null);
@@ -29,7 +33,14 @@ function ToEndButton({ onPress }) {
  * The thread's scroll view. A chat list sticks to its end, which would push the first sentence of
  * a long answer out of sight. This holds the anchor in view until the user takes over.
  */
-export function AnchoredScroll({ ref, onLayout, onContentSizeChange, onScroll, ...props }) {
+export function AnchoredScroll({
+  ref,
+  onLayout,
+  onContentSizeChange,
+  onScroll,
+  children,
+  ...props
+}) {
   const { id: anchorId, ref: anchor } = useContext(AnchorContext);
   const scroll = useRef(null);
   const height = useRef(0);
@@ -57,6 +68,7 @@ export function AnchoredScroll({ ref, onLayout, onContentSizeChange, onScroll, .
       <ScrollView
         {...props}
         ref={scroll}
+        contentContainerStyle={REVERSED}
         onTouchMove={release}
         onScrollEndDrag={release}
         onWheel={release}
@@ -73,7 +85,9 @@ export function AnchoredScroll({ ref, onLayout, onContentSizeChange, onScroll, .
           onContentSizeChange(...size);
           holdAnchor();
         }}
-      />
+      >
+        {Children.toArray(children).reverse()}
+      </ScrollView>
       {!atEnd && <ToEndButton onPress={goToEnd} />}
     </>
   );

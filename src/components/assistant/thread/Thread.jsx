@@ -37,8 +37,6 @@ function Cell({ item: { metadata: record }, style, onLayout, children }) {
 const LIST = {
   CellRendererComponent: Cell,
   renderScrollComponent: (props) => <AnchoredScroll {...props} />,
-  // Upside down, this starts a short thread at the top.
-  contentContainerStyle: { flexGrow: 1, justifyContent: 'flex-end' },
   ListFooterComponent: <View className="h-1" />,
   keyboardShouldPersistTaps: 'handled',
 };
