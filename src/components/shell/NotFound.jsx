@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
+
 import { Button } from '@/components/ui';
 import { usePageTitle } from '@/hooks/usePageTitle';
-import { openTab } from '@/utils/navigation';
 
 import { MessagePage } from './MessagePage';
 
@@ -12,7 +13,7 @@ export function NotFound() {
       title="Nothing in this orbit"
       message="That link doesn’t lead to a screen in Satlight."
     >
-      <Button title="Go to the dashboard" onPress={() => openTab('/')} />
+      <Button title="Go to the dashboard" onPress={() => router.dismissTo('/')} />
     </MessagePage>
   );
 }
