@@ -38,7 +38,7 @@ export async function keyboardFaults(page) {
       const lookOf = (control) =>
         [control, control.parentElement]
           .map((element) => getComputedStyle(element))
-          .flatMap((style) => [style.outlineStyle, style.borderColor, style.boxShadow])
+          .flatMap((style) => [style.outlineStyle, style.borderColor, style.opacity])
           .join();
 
       const faults = [];
