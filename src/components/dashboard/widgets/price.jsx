@@ -22,11 +22,12 @@ const DATE_STYLES = { '1D': 'time', '1W': 'day', '1M': 'day', '1Y': 'shortMonth'
 
 const useHistory = (range) => useLiveCandles(finerInterval('1d', range) ?? '1d', range);
 
-function axesFor({ candles, range }) {
+function axesFor({ candles, range, currency }) {
   const dateOf = ({ t }) => format.date(t, DATE_STYLES[range], { utc: range !== '1D' });
   return {
     xLabels: [0, candles.length / 2, -1].map((place) => dateOf(candles.at(place))),
-    formatValue: format.number,
+    // Candles stay in dollars when past rates are missing, so dollars always carry their sign.
+    formatValue: currency === 'USD' ? (usd) => format.money(usd, 'USD') : format.number,
   };
 }
 
