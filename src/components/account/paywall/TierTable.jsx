@@ -1,42 +1,38 @@
 import { TIERS } from '@satlight/core/tiers';
 import { clsx } from 'clsx';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Card, Icon, Text } from '@/components/ui';
 import { format } from '@/utils/format';
 
 import { LIMITS } from './wording';
 
-const COLUMN_WIDTHS = { free: 38, premium: 70 };
 const WORDS = { true: 'Included', false: 'Not included', Infinity: 'Unlimited' };
 
 const inWords = (allowance) => WORDS[allowance] ?? format.number(allowance);
 
+/** Its text grows only so far, so that the columns stay in line on a small phone. */
+function Cell(props) {
+  return <Text maxFontSizeMultiplier={1.2} {...props} />;
+}
+
 function Allowance({ value, ...text }) {
   if (value === true) return <Icon name="checkmark" size={18} />;
   return (
-    <Text variant="detail" figure {...text}>
+    <Cell variant="detail" figure {...text}>
       {value ? inWords(value) : '–'}
-    </Text>
+    </Cell>
   );
 }
 
 function Line({ title, free, premium, className, ...props }) {
-  const { fontScale } = useWindowDimensions();
   return (
     <View className={clsx('flex-row items-center rounded-lg py-[5px] pl-2', className)} {...props}>
       <Text variant="detail" weight="bold" tone="ink" className="flex-1">
         {title}
       </Text>
-      <View className="min-w-[17%] items-center" style={{ width: COLUMN_WIDTHS.free * fontScale }}>
-        {free}
-      </View>
-      <View
-        className="min-w-[26%] items-center"
-        style={{ width: COLUMN_WIDTHS.premium * fontScale }}
-      >
-        {premium}
-      </View>
+      <View className="min-w-[15%] items-center">{free}</View>
+      <View className="min-w-[29%] items-center">{premium}</View>
     </View>
   );
 }
@@ -47,11 +43,11 @@ export function TierTable({ reason }) {
     <Card flush className="p-2">
       <Line
         aria-hidden
-        free={<Text variant="eyebrow">Free</Text>}
+        free={<Cell variant="eyebrow">Free</Cell>}
         premium={
-          <Text variant="eyebrow" tone="brand">
+          <Cell variant="eyebrow" tone="brand">
             Premium
-          </Text>
+          </Cell>
         }
       />
       <View role="list">
