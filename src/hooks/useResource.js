@@ -10,7 +10,12 @@ import { useOnline } from './useOnline';
 const RECOVERY_POLL_MS = 20_000;
 const DEFAULT_FRESH_MS = 5 * 60_000;
 
-const mayRecover = (error) => error && !(error.status < 500);
+// Asking again changes nothing only when our own server has said so. A proxy's refusal may pass.
+const FINAL_ERRORS = ['not_found', 'bad_request'];
+
+/** Whether the last try failed, or brought a value that the server had not yet renewed. */
+const mayRecover = ({ error, data, dataUpdatedAt }, oldAfterMs) =>
+  error ? !FINAL_ERRORS.includes(error.code) : dataUpdatedAt - Date.parse(data?.at) > oldAfterMs;
 
 function statusOf({ data, error }, outdated) {
   if (data === undefined) return error ? 'failed' : 'loading';
@@ -21,11 +26,12 @@ function statusOf({ data, error }, outdated) {
  * The query for a server path, backed by its last saved reply.
  *
  * - `freshMs`: how long a reply is used without asking again. `pollMs`: how often to ask.
+ * - `oldAfterMs`: the age of the reply's own `at` past which it counts as saved.
  * - `tier`: for a reply that premium changes. Only a subscriber's request carries an identity.
  */
 export function resourceQuery(
   path,
-  { schema, pollMs, freshMs = pollMs ?? DEFAULT_FRESH_MS, tier, enabled },
+  { schema, pollMs, freshMs = pollMs ?? DEFAULT_FRESH_MS, oldAfterMs, tier, enabled },
 ) {
   const key = tier ? `${path}#${tier}` : path;
   return {
@@ -40,19 +46,17 @@ export function resourceQuery(
     // A reply from an earlier run is shown at once, and always checked.
     staleTime: ({ state }) => (state.dataUpdateCount > 0 ? freshMs : 0),
     refetchInterval: ({ state }) =>
-      mayRecover(state.error) ? Math.min(pollMs ?? Infinity, RECOVERY_POLL_MS) : pollMs,
+      mayRecover(state, oldAfterMs) ? Math.min(pollMs ?? Infinity, RECOVERY_POLL_MS) : pollMs,
     enabled,
   };
 }
 
 /**
  * One server resource, fetched only while its screen shows. `status` is 'loading', 'failed',
- * 'fresh' or 'saved'; a saved one is shown with `asOf`. Beside the query's options:
- *
- * - `oldAfterMs`: the age of the reply's own `at` past which it counts as saved.
- * - `keepPrevious`: show the last path's data, with `isPrevious`, until this one's arrives.
+ * 'fresh' or 'saved'; a saved one is shown with `asOf`. With `keepPrevious` it gives the last
+ * path's data, marked `isPrevious`, until this one's arrives.
  */
-export function useResource(path, { oldAfterMs = Infinity, keepPrevious, ...options }) {
+export function useResource(path, { keepPrevious, ...options }) {
   const query = useQuery({
     ...resourceQuery(path, options),
     placeholderData: keepPrevious ? keepPreviousData : undefined,
@@ -61,7 +65,7 @@ export function useResource(path, { oldAfterMs = Infinity, keepPrevious, ...opti
 
   const { data, error } = query;
   const asOf = data?.at ? Date.parse(data.at) : query.dataUpdatedAt;
-  const old = useClock((now) => data !== undefined && now - asOf > oldAfterMs);
+  const old = useClock((now) => data !== undefined && now - asOf > options.oldAfterMs);
   const online = useOnline();
 
   return {

@@ -5,7 +5,7 @@ const rows = storageArea('state');
 const setAside = storageArea('unreadable');
 
 /** A row that was read but makes no sense. Unlike a failed read, trying again will not mend it. */
-export class UnreadableRow extends Error {
+class UnreadableRow extends Error {
   constructor(sliceName, cause) {
     super(`The saved ${sliceName} row is unreadable`, { cause });
     this.sliceName = sliceName;
