@@ -1,10 +1,21 @@
+import { toUsd } from '@satlight/core/money';
 import { shiftDate } from '@satlight/core/time';
 
+import { totalOf } from '../ledger/exact.js';
 import { figuresAt, replay } from '../ledger/replay.js';
 import { coversDay, isPausedOn, plannedBy } from './plan.js';
 
 const buysOf = (plan, transactions) =>
   transactions.filter(({ type, dcaPlanId }) => type === 'buy' && dcaPlanId === plan.id);
+
+/** Buys in no plan, on days that this one lacks, of half to twice its amount. */
+function uncountedBuys(plan, transactions, rateOf, isOpen) {
+  return transactions.filter((trade) => {
+    if (trade.type !== 'buy' || trade.dcaPlanId !== null || !isOpen(trade.date)) return false;
+    const share = toUsd(totalOf(trade), rateOf(trade.currency, trade.date)) / plan.dailyUsd;
+    return share >= 0.5 && share <= 2;
+  });
+}
 
 /** A plan's logged buys against what was planned. Dollars are null while a buy waits for a rate. */
 export function progressOf(plan, transactions, rateOf, today) {
@@ -13,6 +24,7 @@ export function progressOf(plan, transactions, rateOf, today) {
   const planned = plannedBy(plan, today);
   const loggedDays = new Set(buys.map(({ date }) => date));
   const comparable = loggedUsd !== null && planned.plannedUsd > 0;
+  const isOpen = (date) => ['missed', 'due'].includes(markOf(plan, loggedDays, date, today));
 
   return {
     ...planned,
@@ -20,6 +32,7 @@ export function progressOf(plan, transactions, rateOf, today) {
     loggedUsd,
     buyCount: buys.length,
     loggedDays,
+    uncounted: uncountedBuys(plan, transactions, rateOf, isOpen),
     // Neither a pause nor a new amount may take away a day already bought.
     nextOpenDay: loggedDays.has(today) ? shiftDate(today, 1) : today,
     earliestChange: [plan.startDate, ...[...loggedDays].map((day) => shiftDate(day, 1))]

@@ -5,7 +5,7 @@ import { parseTyped } from '../ledger/typedNumbers.js';
 import { MAX_DAILY_USD, MIN_DAILY_USD, planSchema } from './plan.js';
 
 /** `earliestStart` keeps a plan from taking over days that belong to the one that it replaces. */
-export const planFormSchema = ({ mark, earliestStart = '' }) =>
+export const planFormSchema = ({ mark, earliestStart = '', tooEarly }) =>
   z.object({
     dailyUsd: z
       .string()
@@ -14,8 +14,5 @@ export const planFormSchema = ({ mark, earliestStart = '' }) =>
         (amount) => planSchema.shape.dailyUsd.safeParse(amount).success,
         `Enter a whole amount from $${MIN_DAILY_USD} to $${MAX_DAILY_USD}.`,
       ),
-    startDate: dayField.refine(
-      (date) => date >= earliestStart,
-      'Choose a later day. This would cut off the plan’s start or its buys.',
-    ),
+    startDate: dayField.refine((date) => date >= earliestStart, tooEarly),
   });

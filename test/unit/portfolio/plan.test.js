@@ -127,6 +127,25 @@ test('a new amount cannot start before the plan, or on a day that it has a buy f
   );
 });
 
+test('only free buys of about the daily amount, on days still open, are offered to a plan', () => {
+  const spend = (usd, day, more) => buy(usd / 100_000, 100_000, { date: june(day), ...more });
+  const offered = [spend(5, 2), spend(20, 6)];
+  const others = [
+    spend(10, 1, { dcaPlanId: 'june' }),
+    spend(10, 1),
+    spend(10, 3),
+    spend(500, 4),
+    spend(4, 4),
+    spend(10, 5, { dcaPlanId: 'may' }),
+    spend(10, 5, { type: 'sell' }),
+    spend(10, 5, { currency: 'EUR' }),
+    spend(10, 7),
+  ];
+  const paused = resumePlan(pausePlan(plan, june(3)), june(4));
+  const rateOf = (currency) => (currency === 'USD' ? 1 : null);
+  assert.deepEqual(progressOf(paused, [...others, ...offered], rateOf, june(6)).uncounted, offered);
+});
+
 test('the calendar marks each kind of day', () => {
   const resumed = resumePlan(pausePlan(plan, june(3)), june(4));
   assert.deepEqual(

@@ -2,7 +2,7 @@ import { Button, Card, Row } from '@/components/ui';
 import { markOf } from '@/domain/plan/adherence';
 import { statusOf } from '@/domain/plan/plan';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
-import { useCramped } from '@/hooks/portfolio/useCramped';
+import { useCramped } from '@/hooks/useCramped';
 import { usePlanProgress, usePlans } from '@/hooks/portfolio/usePlans';
 import { useToday } from '@/hooks/useClock';
 import { format } from '@/utils/format';

@@ -11,6 +11,7 @@ import { PlanControls } from './PlanControls';
 import { PlanFields } from './PlanFields';
 import { LookBack, Projection } from './PlanOutlook';
 import { PlanHero, PlanProgress } from './PlanProgress';
+import { UncountedBuys } from './UncountedBuys';
 
 const HEADER = { title: 'Daily plan', backTo: '/portfolio', market: true };
 const STATUS_BADGES = {
@@ -59,6 +60,7 @@ function RunningPlan({ plan }) {
       <Appear order={1}>
         <PlanProgress plan={plan} progress={progress} />
       </Appear>
+      <UncountedBuys plan={plan} buys={progress.uncounted} />
       <RecordOnlyNote />
       <Appear order={2}>
         <Projection dailyUsd={plan.dailyUsd} />
