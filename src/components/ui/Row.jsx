@@ -1,12 +1,20 @@
 import { clsx } from 'clsx';
 import { Children, Fragment } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconBox } from './IconBox';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const CRAMPED_WIDTH = 260;
+
+/** With large text on a small phone, the icon gives its room to the words. */
+function RowIcon(props) {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < CRAMPED_WIDTH ? null : <IconBox {...props} />;
+}
 
 /** `leading` replaces the icon box, and `trailing` the chevron of a row that can be pressed. */
 export function Row({
@@ -25,7 +33,7 @@ export function Row({
 
   return (
     <Box className={clsx('min-h-16 flex-row items-center gap-3 py-3', className)} {...props}>
-      {leading ?? (icon && <IconBox icon={icon} tone={tone} />)}
+      {leading ?? (icon && <RowIcon icon={icon} tone={tone} />)}
       <View className="flex-1">
         <Text weight="bold" tone={titleTone}>
           {title}
