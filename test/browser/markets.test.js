@@ -111,6 +111,15 @@ test('the Markets tab in Los Angeles', async (t) => {
     await page.getByText('Stale · as of').waitFor();
   });
 
+  await t.test('a short window scrolls the full-screen chart rather than crush it', async () => {
+    await page.setViewportSize({ width: 320, height: 400 });
+    await button('Full screen').click();
+    await page.waitForURL('**/chart');
+    assert.equal((await chart.plot().boundingBox()).height, 168);
+    await button('Close').click();
+    await page.waitForURL('**/markets');
+  });
+
   await t.test('a range that was never saved offers a retry', async () => {
     await chart.radio('1Y').click();
     await page.getByText('Couldn’t load the chart').waitFor();

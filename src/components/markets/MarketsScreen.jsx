@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 
 import { Header, MarketNotices, Screen } from '@/components/shell';
-import { Chip } from '@/components/ui';
+import { Chip, IconButton } from '@/components/ui';
 import { usePriceChart } from '@/hooks/markets/usePriceChart';
+import { useCramped } from '@/hooks/useCramped';
 import { useRefreshShown } from '@/hooks/useRefreshShown';
 
 import { ChartCard } from './chart/ChartCard';
@@ -23,6 +24,15 @@ function asksFor({ choices: { interval, range }, overlays: { ema20, ema50, rsi, 
     .map(({ id, ...ask }) => ({ ...ask, about: { kind: 'chart', id, interval, range } }));
 }
 
+function CompareButton() {
+  const control = { icon: 'git-compare', onPress: () => router.navigate('/compare') };
+  return useCramped() ? (
+    <IconButton label="Compare" {...control} />
+  ) : (
+    <Chip accent title="Compare" {...control} />
+  );
+}
+
 export function MarketsScreen() {
   const priceChart = usePriceChart();
   const { resource } = priceChart;
@@ -30,7 +40,7 @@ export function MarketsScreen() {
 
   const header = (
     <Header market title="Markets">
-      <Chip accent icon="git-compare" title="Compare" onPress={() => router.navigate('/compare')} />
+      <CompareButton />
     </Header>
   );
 

@@ -7,7 +7,7 @@ import { Appear, Button, Divider, EmptyState, IconButton, SectionTitle } from '@
 import { exportCsv } from '@/domain/csv/layouts/satlight';
 import { inLedgerOrder } from '@/domain/ledger/holdings';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
-import { useCramped } from '@/hooks/portfolio/useCramped';
+import { useCramped } from '@/hooks/useCramped';
 import { useTransactions } from '@/hooks/portfolio/useLedger';
 import { usePortfolio } from '@/hooks/portfolio/usePortfolio';
 import { useFileOffer } from '@/hooks/useFileOffer';

@@ -1,7 +1,7 @@
 import { Row, Text } from '@/components/ui';
 import { totalOf } from '@/domain/ledger/exact';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
-import { useCramped } from '@/hooks/portfolio/useCramped';
+import { useCramped } from '@/hooks/useCramped';
 import { format } from '@/utils/format';
 
 const TYPES = {

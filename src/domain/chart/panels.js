@@ -1,8 +1,14 @@
 import { clamp } from '../clamp.js';
 
+const SHORTEST_PANEL = 48;
+const SHORTEST_PRICE = 100;
+
+/** The least height in which the price and the named panels can be read. */
+export const leastHeight = (names) => SHORTEST_PRICE + names.length * SHORTEST_PANEL;
+
 /** Stacks the price and the named indicator panels in `height`, each as `{ top, bottom }`. */
 export function stackPanels(height, names) {
-  const each = Math.round(clamp(height * 0.22, 48, 140));
+  const each = Math.round(clamp(height * 0.22, SHORTEST_PANEL, 140));
   const priceHeight = height - each * names.length;
   const below = names.map((name, place) => {
     const top = priceHeight + place * each;

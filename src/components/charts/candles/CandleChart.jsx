@@ -4,7 +4,9 @@ import { GestureDetector } from 'react-native-gesture-handler';
 
 import { Badge, Touchable } from '@/components/ui';
 import { placeEvents } from '@/domain/chart/markers';
+import { leastHeight } from '@/domain/chart/panels';
 
+import { X_AXIS_HEIGHT } from '../axes';
 import { chartGestures } from './chartGestures';
 import { Crosshair } from './Crosshair';
 import { Drawing } from './Drawing';
@@ -20,6 +22,11 @@ const PANEL_HEIGHT = 76;
 /** The height of the plot once each indicator panel that is on has added its own. */
 export const heightWithPanels = (height, overlays) =>
   height + panelsIn(overlays).length * PANEL_HEIGHT;
+
+const plotStyle = (height, overlays) =>
+  height
+    ? { height: heightWithPanels(height, overlays) }
+    : { flex: 1, minHeight: leastHeight(panelsIn(overlays)) + X_AXIS_HEIGHT };
 
 // It holds nothing that changes, so the gestures are not set up again on every frame.
 const TouchSurface = memo(function TouchSurface({ controls }) {
@@ -64,13 +71,9 @@ export function CandleChart({ chart, overlays, log, events, height, onOpenEvents
   const measure = ({ nativeEvent: { layout } }) => layout.width > AXIS_WIDTH && setSize(layout);
 
   return (
-    <View className={height ? 'gap-1' : 'flex-1 gap-1'}>
+    <View className={height ? 'gap-1' : 'grow gap-1'}>
       <CandleReadout chart={chart} overlays={overlays} index={index} />
-      <View
-        style={height ? { height: heightWithPanels(height, overlays) } : { flex: 1 }}
-        onLayout={measure}
-        {...desktopInput}
-      >
+      <View style={plotStyle(height, overlays)} onLayout={measure} {...desktopInput}>
         {plot && (
           <>
             <View

@@ -10,11 +10,13 @@ import { AVERAGES } from './plot';
 
 const toneOf = (change) => (change < 0 ? 'down' : 'up');
 
-function Reading({ title, tone, children, ...text }) {
+// Larger text would wrap as the figures change, and move the chart under the finger.
+function Reading({ title, tone, maxFontSizeMultiplier = 1.2, children }) {
+  const text = { variant: 'caption', maxFontSizeMultiplier };
   return (
-    <Text variant="caption" {...text}>
+    <Text {...text}>
       {title && `${title} `}
-      <Text variant="caption" weight="bold" tone={tone} figure {...text}>
+      <Text weight="bold" tone={tone} figure {...text}>
         {children}
       </Text>
     </Text>

@@ -54,7 +54,7 @@ function Browse({ holders, choice, onChange }) {
   const { kind } = choice;
   const chosen = chooseHolders(holders, choice);
   const by = kind === 'company' && !choice.sector ? 'sector' : 'region';
-  const compare = () => router.push({ pathname: '/holdings/compare', params: { kind, by } });
+  const compare = () => router.navigate({ pathname: '/holdings/compare', params: { kind, by } });
 
   return (
     <>

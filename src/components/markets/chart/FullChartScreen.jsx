@@ -1,7 +1,6 @@
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { FixedScreen, Header, MarketNotices } from '@/components/shell';
-import { ChipRow } from '@/components/ui';
+import { Header, MarketNotices, Screen } from '@/components/shell';
 import { usePriceChart } from '@/hooks/markets/usePriceChart';
 import { useQuote } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
@@ -58,17 +57,20 @@ export function FullChartScreen() {
       <FinerOffer choices={choices} />
       <IntervalPicker choices={choices} />
       <ChartRangePicker choices={choices} />
-      <ChipRow>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4"
+      >
         <OverlayChips priceChart={priceChart} />
-      </ChipRow>
+      </ScrollView>
     </>
   );
 
   return (
-    <FixedScreen wide header={header} notices={<MarketNotices />} footer={footer}>
-      <View className="flex-1 px-4">
-        <PriceChart priceChart={priceChart} />
-      </View>
-    </FixedScreen>
+    <Screen wide header={header} notices={<MarketNotices />} footer={footer}>
+      <PriceChart priceChart={priceChart} />
+    </Screen>
   );
 }

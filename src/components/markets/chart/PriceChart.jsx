@@ -33,7 +33,7 @@ export function PriceChart({ priceChart: { resource, choices, overlays, events }
       aria-busy={resource.isPrevious}
       className={clsx(
         'justify-center gap-2',
-        !height && 'flex-1',
+        !height && 'grow',
         resource.isPrevious && 'opacity-50',
       )}
       style={{ minHeight: height }}

@@ -18,6 +18,14 @@ function lastCloseText({ unit, values }, { currency, rate, fromUsd }) {
   return close * rate < 1e7 ? fromUsd(close) : format.compact(close * rate, { currency });
 }
 
+function PercentCell({ percent, ...text }) {
+  return (
+    <Text role="cell" figure maxFontSizeMultiplier={1.2} className={FIGURE} {...text}>
+      {returnText(percent)}
+    </Text>
+  );
+}
+
 function AssetRow({ line: { name, slot, asset, returnPct, worstFallPct }, end }) {
   const { colors } = useTheme();
   const money = useMoney();
@@ -40,12 +48,8 @@ function AssetRow({ line: { name, slot, asset, returnPct, worstFallPct }, end })
           {closedOn !== end && ` · ${format.date(closedOn, 'day')}`}
         </Text>
       </View>
-      <Text role="cell" weight="bold" figure tone={returnTone(returnPct)} className={FIGURE}>
-        {returnText(returnPct)}
-      </Text>
-      <Text role="cell" figure className={FIGURE}>
-        {returnText(worstFallPct)}
-      </Text>
+      <PercentCell percent={returnPct} weight="bold" tone={returnTone(returnPct)} />
+      <PercentCell percent={worstFallPct} />
     </View>
   );
 }
