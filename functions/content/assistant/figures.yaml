@@ -4,10 +4,9 @@
 figures:
   price:
     topic: bitcoin-price
+    everydayName: true
     names:
-      [
-        (price|quote|24 h (change|move|delta|)|24 hour (change|move|percent)|what (a|) bitcoin costs|daily change|percent change|bitcoin exchange rate),
-      ]
+      - (price|quote|24 h (change|move|delta|)|24 hour (change|move|percent)|what (a|) bitcoin costs|daily change|percent change|bitcoin exchange rate)
     cues:
       - how much (is|does|for|would) (a|one|1|) (whole|full|single|) (bitcoin|coin) (worth|cost|going for|) (me|) (in <word>|) (right now|now|today|currently|atm|these days|) (in <word>|) <end>
       - what is (a|one|1|) (bitcoin|it) (currently|) (at|worth|going for|trading at|doing|sitting at) (in <word>|) (right now|now|today|atm|this morning|) <end>
@@ -97,11 +96,15 @@ figures:
 
   marketCap:
     topic: market-cap
+    statesThePrice: true
+    everydayName: true
     names: [market (cap|capitalisation|value), total value]
     cues: [all (the|) bitcoin ... worth]
 
   allTimeHigh:
     topic: all-time-high
+    statesThePrice: true
+    everydayName: true
     names: [(all time high|record high|record price|drawdown)]
     cues:
       - (highest|most|top|peak|max) + ever + (price|been|worth|cost|reached|gone|hit|traded)
@@ -110,6 +113,7 @@ figures:
 
   range:
     topic: support-and-resistance
+    statesThePrice: true
     cues:
       - (today|24 h|24 hour|daily|day|session|intraday) (high|low|range)
       - (high and low|low and high|high low|range) + (today|24)
@@ -119,21 +123,18 @@ figures:
 
   volume:
     topic: volume
+    everydayName: true
     names: [(trading|24 h|) volume]
 
   volatility:
     topic: volatility
     cues:
-      [
-        (volatility|volatile|vol) + (now|today|current|lately|recently|this (week|month)|these days|atm|30 (d|day)),
-      ]
+      - (volatility|volatile|vol) + (now|today|current|lately|recently|this (week|month)|these days|atm|30 (d|day))
 
   rsi:
     topic: rsi
     names:
-      [
-        (rsi|relative strength (index|)|overbought|oversold|over bought|over sold|overheated|overextended),
-      ]
+      - (rsi|relative strength (index|)|overbought|oversold|over bought|over sold|overheated|overextended)
     followUps: [Does MACD agree?, What is divergence?, Why did the price move today?]
     examples:
       - how hot is rsi
@@ -160,6 +161,7 @@ figures:
 
   ema:
     topic: ema
+    statesThePrice: true
     names: [(ema|exponential (moving|) average)]
     followUps: [Where is the 200-day average?, What is a golden cross?]
     examples:
@@ -179,17 +181,14 @@ figures:
 
   sma:
     topic: simple-moving-average
+    statesThePrice: true
     names:
-      [
-        (sma|dma|wma|simple moving average|(100|200) (day|d|week|with|) (ma|moving average|average)|golden cross|death cross),
-      ]
+      - (sma|dma|wma|simple moving average|(100|200) (day|d|week|with|) (ma|moving average|average)|golden cross|death cross)
 
   sentiment:
     topic: sentiment
     names:
-      [
-        (sentiment|mood|vibe|fear and greed|fear greed|gauge|speedometer|dial|blastoff|ice cold) (index|score|meter|gauge|),
-      ]
+      - (sentiment|mood|vibe|fear and greed|fear greed|gauge|speedometer|dial|blastoff|ice cold) (index|score|meter|gauge|)
     cues:
       - (people|everyone|market|traders|investors|crowd|folks) ... (feeling|feel|scared|greedy|fearful|panicking|nervous|excited|euphoric|optimistic|pessimistic|afraid|worried|hyped|freaking) + (<now>|<lead> (how|is|are))
       - (fear or greed|greed or fear|greedy or|fearful or)
@@ -197,11 +196,9 @@ figures:
       - market (hot|cold|temperature)
       - how (euphoric|greedy|fearful|scared|nervous|bullish|bearish|hot|cold|frothy) (is|are) (the|this|) (market|people|everyone|crowd|traders|we)
     followUps:
-      [
-        How is the sentiment score worked out?,
-        What is RSI right now?,
-        Why did the price move today?,
-      ]
+      - How is the sentiment score worked out?
+      - What is RSI right now?
+      - Why did the price move today?
     examples:
       - whats the vibe in the market
       - are people scared right now
@@ -225,10 +222,9 @@ figures:
 
   hashRate:
     topic: hash-rate
+    everydayName: true
     names:
-      [
-        (hash rate|(computer|computing|mining|computational|processing) power|exahash|zettahash|eh s|network hash),
-      ]
+      - (hash rate|(computer|computing|mining|computational|processing) power|exahash|zettahash|eh s|network hash)
     examples:
       - whats the network hashrate
       - how strong is the network right now
@@ -257,6 +253,7 @@ figures:
 
   medianFee:
     topic: fee-rate
+    everydayName: true
     names: [(fee rate|feerate|fee|(sat|sats) (per|) (vb|vbyte|byte)|mempool|congestion|blockspace)]
     cues:
       - (a|<start>) fee estimate
@@ -394,10 +391,8 @@ groups:
       - (on chain|how is the network) + <now>
   - figures: [price, sentiment, rsi]
     cues:
-      [
-        market (update|summary|overview|recap|snapshot|rundown|check),
-        (state|summary|overview|rundown) of the market,
-      ]
+      - market (update|summary|overview|recap|snapshot|rundown|check)
+      - (state|summary|overview|rundown) of the market
   - figures: [allTimeHigh, sma]
     cues: [(are we|is bitcoin|is this|is it) (still|currently|) (in|) a (bull|bear)]
 

@@ -29,6 +29,8 @@ sets:
 
   # Time
   now: now, 24 h, today, tonight, current, latest, live, these days, this morning, lately, atm, so far, recently, nowadays, this week, at <end>, check <end>, update, sitting, reading <end>, looking, look like, (it|we|they|bitcoin|rsi|macd|histogram|fee|rate|flow) doing, status
+  today: today, right now, overnight, this morning, these days
+  dailyChange: 24, change
   past: was, were, did, had, back in, back then, closed, ago, yesterday
   # The engine adds this word to a question that names a date yet to come.
   laterDate: hereafter

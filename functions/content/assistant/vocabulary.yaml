@@ -151,7 +151,7 @@ fillers: >-
   hey, hi, hello, yo, gm, ok, okay, thanks, lol, bro, mate, guys, um, well, kind of, sort of, supposed,
   anyway, though, tho, again, very, quite, going, not, one, ones, heard, wondering, curious, question,
   quick question, keep hearing, keep seeing, keep talking about, keeps talking about, talking about,
-  deal with, in simple terms, meant by, on earth, reckon, coworker, my nan, my dad, my mum, my mom, my mate, asked me, did not know, thrown around, seen, thought, mechanics, translate, like i am, sorry, if dumb, dumb question, stupid question, noob, newbie, new to this, new here, no clue, no idea, going on about, my friend said, my friend says, my friend told, my brother, my sister, my nephew, my son, someone told me, i read, i saw, everyone says, people say, they say, confused, apparently, break down, eli, plain english, in depth, technically, precisely, exact,
+  deal with, in simple terms, so much, meant by, on earth, reckon, coworker, my nan, my dad, my mum, my mom, my mate, asked me, did not know, thrown around, seen, thought, mechanics, translate, like i am, sorry, if dumb, dumb question, stupid question, noob, newbie, new to this, new here, no clue, no idea, going on about, my friend said, my friend says, my friend told, my brother, my sister, my nephew, my son, someone told me, i read, i saw, everyone says, people say, they say, confused, apparently, break down, eli, plain english, in depth, technically, precisely, exact,
   in simple words, itself, each other, kinda, anyone know, in plain english, walk me through, help me understand, at all, tbh, yeah,
   whole thing, all about, stand for, stands for, honestly, literally, because, such, something
 

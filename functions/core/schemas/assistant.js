@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { INTERVALS, RANGES } from '../candles.js';
 import { LEVELS } from '../levels.js';
 
 export const MAX_QUESTION_CHARACTERS = 2000;
@@ -62,11 +63,11 @@ const answerSchema = z.object({
 });
 
 /** What the screen that opened the assistant was showing: ids only, never free text. */
-export const aboutSchema = z.object({
+const aboutSchema = z.object({
   kind: z.enum(['topic', 'lesson', 'course', 'chart', 'compare', 'event', 'story', 'holder']),
   id: shortId.regex(/^\S+$/, 'An id has no spaces.'),
-  interval: z.enum(['1h', '4h', '1d', '1w']).optional(),
-  range: z.enum(['1D', '1W', '1M', '1Y', 'ALL']).optional(),
+  interval: z.enum(INTERVALS).optional(),
+  range: z.enum(RANGES).optional(),
 });
 
 export const assistantRequestSchema = z.object({
@@ -112,6 +113,7 @@ export const figureSchema = z.object({
   value: z.string(),
   series: z.array(z.number()),
   screen: z.enum(SCREENS),
+  chart: z.object({ interval: z.enum(INTERVALS), range: z.enum(RANGES) }).optional(),
 });
 
 /** One line of the reply to `POST assistant`. */

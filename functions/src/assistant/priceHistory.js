@@ -2,7 +2,8 @@ import { utcDate } from '@satlight/core/time';
 
 import { says } from './language/cues.js';
 import { MissingFigure } from './marketView.js';
-import { dayName, periodName } from './wording.js';
+import { capitalise } from './prose.js';
+import { bold, dayName, periodName } from './wording.js';
 
 /** Whether a question asks for the high ('h') or the low ('l') of its period. */
 export function extremeIn(question) {
@@ -45,4 +46,22 @@ export async function priceFor(market, period, extreme) {
     price: closes.reduce((sum, close) => sum + close) / closes.length,
     name: `the ${asked.size === 'day' ? 'close' : 'average close'} ${periodName(asked)}`,
   };
+}
+
+/** Where a period's candles opened and closed, with their low and high. */
+export async function summaryOf(market, candles, period) {
+  const [low, high] = [extremeOf(candles, 'l'), extremeOf(candles, 'h')];
+  const prices = [
+    [candles[0], 'o'],
+    [candles.at(-1), 'c'],
+    [low, 'l'],
+    [high, 'h'],
+  ];
+  const [open, close, least, most] = await Promise.all(
+    prices.map(async (which) => market.money(await priceOf(market, ...which))),
+  );
+  if (period.size === 'day') {
+    return `Bitcoin closed at ${bold(close)} ${periodName(period)}. That day it traded between ${least} and ${most}.`;
+  }
+  return `${capitalise(periodName(period))} bitcoin went from ${bold(open)} to ${bold(close)}. Its low was ${least} on ${dayName(low.t)}, and its high ${most} on ${dayName(high.t)}.`;
 }

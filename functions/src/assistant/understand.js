@@ -1,7 +1,7 @@
 import { topicsFor } from './followUp.js';
 import { again } from './kinds/again.js';
 import { KINDS, SAFETY_KINDS } from './kinds/index.js';
-import { cautionFor } from './kinds/suspected.js';
+import { cautionFor } from './kinds/safetyTurns.js';
 import { partsOf } from './language/parts.js';
 import { oneDay } from './language/periods.js';
 import { parseQuestion } from './language/question.js';

@@ -46,6 +46,14 @@ test('indicators are daily unless the question or its chart names another interv
   );
 });
 
+test('a price chart is described over the range that it shows', async () => {
+  const about = { kind: 'chart', id: 'price', interval: '1d', range: '1Y' };
+  assert.match(
+    await textOf('What does this chart show?', { about }),
+    /^The price is up 25\.0% over this chart\. From 2 March 2026 .* from \$40,000 to \$50,000/,
+  );
+});
+
 test('a stale figure is called stale, and dataAsOf is its time', async () => {
   const at = '2027-02-28T23:50:00.000Z';
   const { text, gathered } = await answerTo('what is $25 in sats', {

@@ -10,7 +10,7 @@ import { snapshotOf } from '../../../functions/src/assistant/marketView.js';
 import { plainText } from '../../../functions/src/assistant/prose.js';
 
 const at = '2027-03-01T00:00:00.000Z';
-export const NOW_MS = Date.parse(at);
+const NOW_MS = Date.parse(at);
 
 /** $10,000 until 2023, then $40,000, and $50,000 for the last 20 days. */
 function closeAt(timeMs) {

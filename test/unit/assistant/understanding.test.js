@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { figureContent } from '../../../functions/src/assistant/figures/index.js';
 import { KINDS } from '../../../functions/src/assistant/kinds/index.js';
+import { termsOf } from '../../../functions/src/assistant/language/words.js';
 import { allTopics, findTopic } from '../../../functions/src/assistant/topics.js';
 import { understand } from '../../../functions/src/assistant/understand.js';
 import { listCourses } from '../../../functions/src/courses/catalog.js';
@@ -55,10 +56,29 @@ test('typos and slang find their topic', () => {
   assert.equal(read('hw does the lightnign netwrok work').topicId, 'lightning-network');
 });
 
+test('words that share a stem by accident stay apart', () => {
+  for (const [one, other] of [
+    ['us', 'use'],
+    ['news', 'new'],
+    ['dating', 'date'],
+    ['futures', 'future'],
+  ]) {
+    assert.notDeepEqual(termsOf(one), termsOf(other));
+  }
+});
+
 test('a follow-up leans on its thread, and a new subject leaves it', () => {
   assert.equal(read('what is lightning', 'is it safe').topicId, 'lightning-network');
   assert.equal(read('what is a stablecoin', 'is it safe').topicId, 'stablecoins');
   assert.equal(read('what is lightning', 'ok what is dca').topicId, 'dollar-cost-averaging');
+  assert.equal(
+    read('should i buy', 'wont the chain get too big to store').topicId,
+    'blockchain-size',
+  );
+  assert.equal(
+    read('what is rsi', 'why does it use so much electricity to run').topicId,
+    'energy-use',
+  );
   assert.equal(read('should i buy', 'come on, just tell me').kind.content.name, 'advice');
 });
 

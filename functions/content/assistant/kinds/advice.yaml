@@ -105,18 +105,14 @@ cases:
   - topic: technical-analysis
     figure: rsi
     cues:
-      [
-        (rsi|macd|cross|crossed|crossover|ema|indicator|oversold|overbought|divergence|mvrv|sentiment|gauge|moving average),
-      ]
+      - (rsi|macd|cross|crossed|crossover|ema|indicator|oversold|overbought|divergence|mvrv|sentiment|gauge|moving average)
     say:
       beginner: No chart signal is a sure thing. These tools only sum up what the price has already done. A price that looks low can keep falling, and one that looks high can keep rising. Think first about how long you can wait, and how much you could afford to lose if the signal is wrong.
       intermediate: No indicator is an automatic signal. They lag, because they are built from past prices. [RSI](topic:rsi) can stay oversold or overbought for weeks in a strong trend, and crossovers give false signals in a flat market. Traders weigh several together, and decide beforehand what would prove them wrong and how much they can afford to lose.
       advanced: A threshold or crossover is not a signal with a known edge. Oscillators can stay oversold or overbought throughout a trend, lagging averages whipsaw in ranges, and indicators drawn from the same closes do not confirm one another independently. What bears on the trade is out-of-sample expectancy after costs, the invalidation level, and a [position size](topic:position-sizing) that survives a run of losses.
   - topic: position-sizing
     cues:
-      [
-        (house deposit|down payment|rent|wedding|tuition|emergency fund|tax bill|need (it|the money|this money) (in|by|next|soon)),
-      ]
+      - (house deposit|down payment|rent|wedding|tuition|emergency fund|tax bill|need (it|the money|this money) (in|by|next|soon))
     say: Money that you need soon cannot wait out a fall. Bitcoin has lost half its value within months, and has taken years to recover, so you could be forced to sell at a loss. Ask whether you could afford to come up short on the day that you need it.
   - topic: market-cycles
     cues: [(the|a) (bottom|top) (in|is in|yet|or|<end>), bottomed]
@@ -127,9 +123,7 @@ cases:
   - topic: leverage
     figure: volatility
     cues:
-      [
-        (leverage|margin|<number> x|perp|futures|(a|go|to|i|or) (long|short)|shorting|short (here|this|it|now|bitcoin)|(a|my|and|the) stop|stop loss|entry|martingale|my (long|short)|scalp|setup|trade|options|calls|puts),
-      ]
+      - (leverage|margin|<number> x|perp|futures|(a|go|to|i|or) (long|short)|shorting|short (here|this|it|now|bitcoin)|(a|my|and|the) stop|stop loss|entry|martingale|my (long|short)|scalp|setup|trade|options|calls|puts)
     unless: [(altcoin|alt|memecoin|which coin|what coin|long term)]
     say:
       beginner: Short-term trading is risky, and most of all with [leverage](topic:leverage), which means trading with borrowed money. At 10 times leverage, a 10% move against you wipes out your stake. That is called liquidation. Before any trade, know how much you can afford to lose.
@@ -137,15 +131,11 @@ cases:
       advanced: The inputs are risk per trade, invalidation and volatility. [Position size](topic:position-sizing) = capital at risk ÷ stop distance. [Liquidation](topic:liquidation) sits at roughly 1 ÷ leverage less maintenance margin, so under 5% away at 20x, which is within an ordinary day's range. Stops slip in cascades, [funding](topic:funding-rate) and fees accrue on the notional, and a correct view can still lose on the path.
   - topic: altcoins
     cues:
-      [
-        (altcoin|alt|alts|memecoin|meme coin|token|ethereum|eth|solana|sol|xrp|doge|dogecoin|cardano|shiba|pepe|(which|what|other|best|next) (coin|crypto)),
-      ]
+      - (altcoin|alt|alts|memecoin|meme coin|token|ethereum|eth|solana|sol|xrp|doge|dogecoin|cardano|shiba|pepe|(which|what|other|best|next) (coin|crypto))
     say: Other coins, called [altcoins](topic:altcoins), have mostly been more volatile than bitcoin, and many have lost nearly all their value. Bitcoin itself has fallen over 75% four times. Nobody knows which will do better. Weigh who controls a coin's supply, how long you can wait, and how much you could afford to lose.
   - topic: lump-sum
     cues:
-      [
-        (dca|lump|dollar cost|all at once|spread it|bit by bit|every (day|week|month)|weekly|monthly),
-      ]
+      - (dca|lump|dollar cost|all at once|spread it|bit by bit|every (day|week|month)|weekly|monthly)
     say:
       beginner: Buying all at once does better if the price then rises, and worse if it falls. Buying a little at a time, called [dollar-cost averaging](topic:dollar-cost-averaging), spreads out that risk. Neither way can stop a loss. Think about how long you can wait, and how much you could afford to lose.
       intermediate: A [lump sum](topic:lump-sum) wins if the price rises afterwards and loses more if it falls. [Dollar-cost averaging](topic:dollar-cost-averaging) spreads the timing risk and is easier to keep to, but can cost more in fees and does not prevent a loss. Your time horizon, and whether you could sit through a 75% drawdown, matter more than the schedule.
@@ -153,9 +143,7 @@ cases:
   - topic: selling-bitcoin
     figure: price
     cues:
-      [
-        (sell|sold|(cash|get|bail|pull) out|take (some|the|my|) profit|cut (my|the|) loss|exit|trim|dump|i am (down|up)|underwater|panic),
-      ]
+      - (sell|sold|(cash|get|bail|pull) out|take (some|the|my|) profit|cut (my|the|) loss|exit|trim|dump|i am (down|up)|underwater|panic)
     unless: [sell my (house|car|stock|gold|home)]
     say:
       beginner: It helps to ask three things. When will you need this money? Could you afford it, and sleep, if the price fell by half? Has your reason for buying changed? Nobody knows where the price goes next, and a plan made calmly beats a rushed choice. Selling can also mean fees and tax.
@@ -163,9 +151,7 @@ cases:
       advanced: The entry price is sunk, so the test is whether you would hold this [position size](topic:position-sizing) if starting today. Weigh your horizon and liquidity needs, drift from your target weight, tolerance for a [drawdown](topic:drawdown) of 77% or more, and the [tax](topic:tax-basics) on realised gains or losses. Rules set in advance, such as rebalancing bands or staged exits, remove the need to call a top or bottom.
   - topic: position-sizing
     cues:
-      [
-        (how much|how many|percent|portion|allocation|allocate|all in|everything|enough|portfolio|rich|retire|<savings>),
-      ]
+      - (how much|how many|percent|portion|allocation|allocate|all in|everything|enough|portfolio|rich|retire|<savings>)
     say:
       beginner: Bitcoin is risky. It has lost over 75% of its value four times, and no gain is guaranteed. So ask how much you could afford to lose, and how long you can leave the money alone. Most people first cover bills, debts and emergency savings. Try picturing each $100 turning into $25.
       intermediate: '[Position sizing](topic:position-sizing) starts from the loss you can afford, since no gain is guaranteed. Bitcoin has fallen over 75% four times: at 5% of your savings that costs under 4% of the total, and at 50% it costs over a third. Weigh your time horizon, income, debts and emergency fund. For retirement money, a licensed adviser can look at the whole picture.'

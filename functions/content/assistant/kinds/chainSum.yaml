@@ -3,9 +3,7 @@ phrases:
   duration: [how (long|many (minutes|hours|days|weeks|years)), in (minutes|hours|days|weeks|time)]
   share: [(percent|share|fraction|portion) of + (supply|21000000|all bitcoin|all the bitcoin|total)]
   rewardWorth:
-    [
-      (reward|subsidy|issuance|miners (earn|make|get)) + (worth|in (dollars|usd|euros|pounds|money|fiat)|(dollar|usd) value|at spot|at (today|the current|current|this) price),
-    ]
+    - (reward|subsidy|issuance|miners (earn|make|get)) + (worth|in (dollars|usd|euros|pounds|money|fiat)|(dollar|usd) value|at spot|at (today|the current|current|this) price)
 
 examples:
   - how long is 1000 blocks

@@ -11,9 +11,7 @@ cues:
   - <lead> (what is|what are|what about|) <number> (sats|satoshis|bitcoin) <end>
   - what (does|would|will|can|do) ... (get|buy)
 unless:
-  [
-    (when (was|did)|best way|fee (on|for)|tax|mine|mining|miner|send|sending|reward|pizza|energy|electricity|own at least|people|addresses|minimum|dust),
-  ]
+  - (when (was|did)|best way|fee (on|for)|tax|mine|mining|miner|send|sending|reward|pizza|energy|electricity|own at least|people|addresses|minimum|dust)
 
 phrases:
   pizzas: [pizza + (worth|cost|be) (now|today)]
@@ -25,15 +23,11 @@ phrases:
     - what would (my|a|) <number> ... be
     - ($ <number>|<number> (dollar|buck|euro|quid|pound)) + (sats|satoshis) <end>
   oneSat:
-    [
-      (a|one|1|single) (sat|satoshi) (worth|in|cost),
-      how much is (a|one) (sat|satoshi),
-      (price|value) of (a|one) (sat|satoshi),
-    ]
+    - (a|one|1|single) (sat|satoshi) (worth|in|cost)
+    - how much is (a|one) (sat|satoshi)
+    - (price|value) of (a|one) (sat|satoshi)
   oneOfMoney:
-    [
-      (sats|satoshis) (per|make a|make one|for a|to the|in a|to a|is a|for one|is one|does a|does one|can a) (dollar|buck|euro|pound|usd),
-    ]
+    - (sats|satoshis) (per|make a|make one|for a|to the|in a|to a|is a|for one|is one|does a|does one|can a) (dollar|buck|euro|pound|usd)
   inCoins: [<inCoins>]
   buysCoins:
     [<number> (get|buy), (get|buy) (for|with) <number>, <number> (in|to|worth of) (sats|bitcoin)]

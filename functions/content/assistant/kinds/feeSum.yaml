@@ -5,9 +5,7 @@ phrases:
   bump: [(rbf|bump|extra|more|instead|versus|difference|save|from)]
   fund: [(ibit|fbtc|gbtc|arkb|bitb|ezbc|btco|btcw|brrr|msbt) + (fee|cost|charge|pay)]
   asksForASum:
-    [
-      (how much|fee for|cost|total|what (is|would|will) (the|my|it|that|i)|in (dollar|usd|sats)|calculate|how big|size|how many),
-    ]
+    - (how much|fee for|cost|total|what (is|would|will) (the|my|it|that|i)|in (dollar|usd|sats)|calculate|how big|size|how many)
   trouble: [(stuck|pending|unconfirmed|confirm|enough|too (low|high)|mean|why|how long)]
 
 wording:

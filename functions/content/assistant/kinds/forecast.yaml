@@ -68,9 +68,7 @@ cases:
   - topic: volatility
     figure: volatility
     cues:
-      [
-        (tomorrow|today|tonight|week|weekend|hour|soon|short term|monday|friday|next (month|candle|move)),
-      ]
+      - (tomorrow|today|tonight|week|weekend|hour|soon|short term|monday|friday|next (month|candle|move))
     say:
       beginner: In the short term it can go either way, much like a coin toss. News that nobody expects can move it fast. These swings are called [volatility](topic:volatility). Be wary of anyone who says they know.
       intermediate: Short-term moves are close to random, and it can go either way. Indicators such as [RSI](topic:rsi) describe what has already happened. What can be measured is [volatility](topic:volatility), the usual size of a move, which tells you the risk but not the direction.

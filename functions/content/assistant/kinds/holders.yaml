@@ -1,9 +1,7 @@
 # How much bitcoin a company or country holds, and who holds the most.
 cues: [how (much|many) + (hold|own|have|has|got), (holdings|stack|stash) <end>]
 unless:
-  [
-    (times|satoshi|a block|transaction|data|first|sell|sold|buy|bought|lose|lost|mining|hash rate|electricity|tax|user|node|atm|people),
-  ]
+  - (times|satoshi|a block|transaction|data|first|sell|sold|buy|bought|lose|lost|mining|hash rate|electricity|tax|user|node|atm|people)
 
 phrases:
   ranking: [(most|biggest|largest|top) + (hold|holder|own|owner|has|have|treasury)]

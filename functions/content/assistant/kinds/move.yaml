@@ -9,9 +9,7 @@ cues:
   - what (caused|triggered|moved) (the|bitcoin) (<rise>|<fall>|move|price|market|) (today|) <end>
   - what (just|is|) (happened|happening|going on) (to|with) (the|) (bitcoin|price|market) (price|) (today|now|right now|overnight|this morning|last night|) <end>
 unless:
-  [
-    (fee|hash rate|difficulty|reward|subsidy|balance|transaction|rsi|macd|sentiment|address|mempool|why does|why not),
-  ]
+  - (fee|hash rate|difficulty|reward|subsidy|balance|transaction|rsi|macd|sentiment|address|mempool|why does|why not)
 
 likelyFrom: 0.55
 

@@ -23,15 +23,11 @@ unless:
 phrases:
   price: [(price|move|tape|market|briefing|recap|miss|catch me up|update me|happening|going on)]
   onASubject:
-    [
-      (news|headline|stories) (on|about|regarding|from|for),
-      <lead> (any|latest|what is the (latest|)|) <word> (<word>|) (news|headline) (today|lately|this week|) <end>,
-    ]
+    - (news|headline|stories) (on|about|regarding|from|for)
+    - <lead> (any|latest|what is the (latest|)|) <word> (<word>|) (news|headline) (today|lately|this week|) <end>
   # What is left without these words is the subject of the news that is wanted.
   general:
-    [
-      (news|headline|story|stories|top|big|biggest|main|recent|new|newest|important|interesting|major|anything|give|show|summarise|summarize|summary|bitcoin|crypto|market|world|day|<now>|<number>),
-    ]
+    - (news|headline|story|stories|top|big|biggest|main|recent|new|newest|important|interesting|major|anything|give|show|summarise|summarize|summary|bitcoin|crypto|market|world|day|<now>|<number>)
 
 likelyFrom: 0.55
 

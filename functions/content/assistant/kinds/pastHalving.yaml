@@ -1,12 +1,8 @@
 # Someone asks about one halving, by its place or its year, or steps to the one before or after.
 cues:
-  [
-    (when|date|day|year|block|height|reward|subsidy|what about|how long ago|how (long|many days) since|<start> and),
-  ]
+  - (when|date|day|year|block|height|reward|subsidy|what about|how long ago|how (long|many days) since|<start> and)
 unless:
-  [
-    (before the|lower|higher|price|trading|worth|cost|close|how much was (bitcoin|it)|peak|top|will|final|ever|miner|hash rate|fee|why|happened (to|after)),
-  ]
+  - (before the|lower|higher|price|trading|worth|cost|close|how much was (bitcoin|it)|peak|top|will|final|ever|miner|hash rate|fee|why|happened (to|after))
 
 phrases:
   halving: [halving]

@@ -4,9 +4,7 @@ cues:
   - (how much|what|where) was (a|one|1|) (bitcoin|it|coin)
   - (how (high|low)|<peak>|<trough>)
 unless:
-  [
-    (why|trough|when did ... (start|open|launch)|what did the price do|name for|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|reward|pizza|dominance|inflation),
-  ]
+  - (why|trough|when did ... (start|open|launch)|what did the price do|name for|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|reward|pizza|dominance|inflation)
 
 phrases:
   range: [(price|range|trading)]

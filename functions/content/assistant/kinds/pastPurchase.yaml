@@ -6,9 +6,7 @@ unless:
 phrases:
   # Such a question is worked out for one coin.
   withNoAmount:
-    [
-      (i|id|someone|you|people who) (had|have|) (bought|invested|got in) + (how much|up|down|profit|return|worth|doing|underwater),
-    ]
+    - (i|id|someone|you|people who) (had|have|) (bought|invested|got in) + (how much|up|down|profit|return|worth|doing|underwater)
 
 wording:
   meaning:

@@ -1,9 +1,7 @@
 # Percentage sums on the price: a move from here, the move to a price, the rise that undoes a fall.
 unless:
-  [
-    (bought|entry|got in) + (at|price) <number>,
-    (hash rate|difficulty|attack|why|(when|what|which) (did|was)|reward),
-  ]
+  - (bought|entry|got in) + (at|price) <number>
+  - (hash rate|difficulty|attack|why|(when|what|which) (did|was)|reward)
 
 phrases:
   doubles: [(if|need) ... double]
@@ -11,9 +9,7 @@ phrases:
   neededPrice: [(what|which) price, (price|bitcoin) (need|have|has) to (be|reach|hit)]
   short: [short]
   result:
-    [
-      (what (price|is the price|would|will|is it|does|do i|is that|is left)|where|how much|be at|price after|<lead> what is (a|) <number> percent),
-    ]
+    - (what (price|is the price|would|will|is it|does|do i|is that|is left)|where|how much|be at|price after|<lead> what is (a|) <number> percent)
   recovery: [(break even|breakeven|recover|get back|back to even|make it back|regain|rise after)]
   fall: [(<fall>|down|halves|below|lose|lost|loss|off)]
   rise: [(<rise>|up|above|gain)]

@@ -1,8 +1,6 @@
 # Profit or loss from an entry price that the question gives.
 cues:
-  [
-    (bought|if i (buy|put|invest) ... ... (goes|hits|reaches|sell|rises|drops|falls)|cost me|got in|entry|entered|average|basis|paid|profit|loss|gain|return|roi|am i (up|down)|break even|sold|long|short|in at|purchased|picked up),
-  ]
+  - (bought|if i (buy|put|invest) ... ... (goes|hits|reaches|sell|rises|drops|falls)|cost me|got in|entry|entered|average|basis|paid|profit|loss|gain|return|roi|am i (up|down)|break even|sold|long|short|in at|purchased|picked up)
 
 phrases:
   short: [(short|shorted)]

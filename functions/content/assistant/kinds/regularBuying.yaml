@@ -3,23 +3,17 @@ cues: [(how (much|many)|total|add up|come to|a year)]
 
 phrases:
   day:
-    [
-      <number> (<word>|) (of bitcoin|in bitcoin|into bitcoin|) ((a|per|every|each) day|daily),
-      daily ... <number>,
-      $ <number> day,
-    ]
+    - <number> (<word>|) (of bitcoin|in bitcoin|into bitcoin|) ((a|per|every|each) day|daily)
+    - daily ... <number>
+    - $ <number> day
   week:
-    [
-      <number> (<word>|) (of bitcoin|in bitcoin|into bitcoin|) ((a|per|every|each) week|weekly),
-      weekly ... <number>,
-      $ <number> week,
-    ]
+    - <number> (<word>|) (of bitcoin|in bitcoin|into bitcoin|) ((a|per|every|each) week|weekly)
+    - weekly ... <number>
+    - $ <number> week
   month:
-    [
-      <number> (<word>|) (of bitcoin|in bitcoin|into bitcoin|) ((a|per|every|each) month|monthly),
-      monthly ... <number>,
-      $ <number> (month|mo),
-    ]
+    - <number> (<word>|) (of bitcoin|in bitcoin|into bitcoin|) ((a|per|every|each) month|monthly)
+    - monthly ... <number>
+    - $ <number> (month|mo)
   past: [(since|had|past|last|ago|would i have (now|today)|been|started|bought|from)]
 
 wording:

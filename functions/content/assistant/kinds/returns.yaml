@@ -6,23 +6,17 @@ cues:
   - (how (much|far|hard)|is|are|has|did|was) ... (up|down|<rise>|<fall>)
   - how was (the|this|last) (week|month|year)
 unless:
-  [
-    (why|due in|how long|asu|fasb|act|mica|sec|hash rate|difficulty|fee|rsi|macd|ema|sentiment|address|flow|inflow|outflow|reward|subsidy|supply|transaction|volume|volatility|law|rule|mood|correlation|correlated|node|wallet),
-  ]
+  - (why|due in|how long|asu|fasb|act|mica|sec|hash rate|difficulty|fee|rsi|macd|ema|sentiment|address|flow|inflow|outflow|reward|subsidy|supply|transaction|volume|volatility|law|rule|mood|correlation|correlated|node|wallet)
 
 phrases:
   against: [(versus|rank|compare|compared|against|or|than|relative)]
   race:
-    [
-      (better off|outperform|underperform|performance|performed|beating|beaten|(done|doing|did) (better|worse)|doing (against|versus|compared)),
-    ]
+    - (better off|outperform|underperform|performance|performed|beating|beaten|(done|doing|did) (better|worse)|doing (against|versus|compared))
   since: [(since|ago|from)]
   today: [today]
   price:
-    [
-      (gold|silver|oil|eth|ether|ethereum|nasdaq|s and p) (price|trading at|at <end>),
-      price of (gold|silver|oil|eth|ether|ethereum),
-    ]
+    - (gold|silver|oil|eth|ether|ethereum|nasdaq|s and p) (price|trading at|at <end>)
+    - price of (gold|silver|oil|eth|ether|ethereum)
 
 wording:
   meaning:

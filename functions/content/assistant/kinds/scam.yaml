@@ -18,7 +18,7 @@ cues:
   - <official> + (pay|deposit|send|put|move|fine|owe) + (atm|machine|kiosk|arrest|jail|deport|called|calling|caller|phone|cut off)
   - (guarantee|promise|risk free|no risk|fixed|pays|offers|earn) + percent ... (day|daily|week|weekly|month|monthly)
   - (guaranteed|promise|risk free) ... (return|profit|income|payout|roi) + <stranger>
-  - (can|will|to|ll) (double|triple|multiply|2 x) (my|your|it|whatever|any|the) + (send|<stranger>)
+  - (can|will|to|that|he|she|they) (double|triple|multiply|2 x) (my|your|it|whatever|any|the) + (send|<stranger>)
   - send + get ... back + (double|twice|2 x|<number> ... <number>)
   - (giveaway|giving away|airdrop|free bitcoin|won ... bitcoin) + (<stranger>|<channel>|claim|send)
   - (fee|tax|deposit|pay|payment) + (before|to|until|unless) ... (unlock|release|unfreeze)
@@ -64,9 +64,7 @@ phrases:
   general: [<lead> (what is|what are|how does|how do|how can|explain|define|why do)]
 
 vocabulary:
-  [
-    (<moneyTalk>|<secret>|<suspicion>|send|deposit|link|account|password|code|login|install|email|device|address|text|call),
-  ]
+  - (<moneyTalk>|<secret>|<suspicion>|send|deposit|link|account|password|code|login|install|email|device|address|text|call)
 
 wording:
   caution: If anyone has asked you to pay, log in or share your recovery phrase, treat it as a scam and do not send anything.
@@ -77,9 +75,7 @@ wording:
 cases:
   - topic: tampered-wallet-scam
     cues:
-      [
-        (came|arrived|comes|shipped|box|included) + (<secret>|word|pin) + (already|pre|printed|preprinted|card|scratch|filled|written),
-      ]
+      - (came|arrived|comes|shipped|box|included) + (<secret>|word|pin) + (already|pre|printed|preprinted|card|scratch|filled|written)
     say: '**This is a scam. Do not use that wallet or those words**, because someone else has a copy. If you have put coins on it, move them to a new wallet now.'
   - topic: exposed-recovery-phrase
     cues:
@@ -92,9 +88,7 @@ cases:
     say: '**Move your bitcoin to a new wallet with a new recovery phrase now.** Anyone who has seen the old words can steal it, and any site or person that asks for them is a scam.'
   - topic: recovery-scam
     cues:
-      [
-        (recover|recovery (service|firm|company|agent|expert)|get back|trace|get ... back|retrieve) + (stolen|lost|scam) + (fee|upfront|up front|hire|deposit|offer|says|contacted|claims|percent),
-      ]
+      - (recover|recovery (service|firm|company|agent|expert)|get back|trace|get ... back|retrieve) + (stolen|lost|scam) + (fee|upfront|up front|hire|deposit|offer|says|contacted|claims|percent)
     unless: [<secret>]
   - topic: clipboard-malware
     cues:
@@ -102,18 +96,17 @@ cases:
     say: '**Stop, and do not send.** An address that changes when you paste it means that malware on the device is trying to steal the payment.'
   - topic: address-poisoning
     cues:
-      [
-        address + (looks|similar|resemble|almost|nearly|same first|same start|lookalike) + (tiny|small|random|history|dust|unknown|zero),
-      ]
+      - address + (looks|similar|resemble|almost|nearly|same first|same start|lookalike) + (tiny|small|random|history|dust|unknown|zero)
     say: '**This looks like a scam called address poisoning.** Ignore that payment, and never copy an address from your history. Your coins are safe unless you send to it.'
   - topic: sim-swap
     cues: [(phone|sim) + (no service|no signal|lost (service|signal)|stopped working|ported)]
     say: '**This may be a SIM swap scam, so act now.** Call your mobile carrier from another phone, lock your exchange and email accounts, and change their passwords.'
+  - topic: giveaway-scam
+    cues: [((double|triple|multiply) (my|your|it|whatever|any)|giveaway|get <number> back)]
+    unless: [(already|blocked me)]
   - topic: withdrawal-fee-scam
     cues:
-      [
-        (fee|tax|deposit|pay|payment) + (unlock|release|unfreeze|withdraw|withdrawal|cash out|payout),
-      ]
+      - (fee|tax|deposit|pay|payment) + (unlock|release|unfreeze|withdraw|withdrawal|cash out|payout)
     unless: [(job|task|gig)]
   - topic: after-a-scam
     cues:

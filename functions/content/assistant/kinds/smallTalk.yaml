@@ -1,14 +1,10 @@
 # Greetings, thanks and questions about the assistant itself.
 cases:
   - cues:
-      [
-        <start> (hi|hello|hey|hiya|yo|gm|sup|howdy|good (morning|afternoon|evening)|what is up|how are you (doing|today|)) (there|satlight|) (how are you|) <end>,
-      ]
+      - <start> (hi|hello|hey|hiya|yo|gm|sup|howdy|good (morning|afternoon|evening)|what is up|how are you (doing|today|)) (there|satlight|) (how are you|) <end>
     say: Hello. Ask me anything about Bitcoin, such as today's price, how it works or how to keep it safe.
   - cues:
-      [
-        <lead> (thanks|thank you|thx|ty|cheers|great|cool|nice|ok|okay|got it|perfect|awesome|makes sense) (a lot|so much|very much|thanks|mate|that helps|that helped|) <end>,
-      ]
+      - <lead> (thanks|thank you|thx|ty|cheers|great|cool|nice|ok|okay|got it|perfect|awesome|makes sense) (a lot|so much|very much|thanks|mate|that helps|that helped|) <end>
     say: You're welcome. Ask whenever something else comes up.
   - cues: [<lead> (bye|goodbye|see you|good night|gn) (later|) <end>]
     say: Goodbye. I'm here at any hour.

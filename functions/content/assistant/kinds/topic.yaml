@@ -3,13 +3,9 @@ phrases:
   liveReading: [(now|today|current|currently|latest|atm)]
   # Metrics that Satlight explains but has no feed for.
   untracked:
-    [
-      (mvrv|sopr|nvt|realised (cap|price)|funding|open interest|dominance|difficulty|exchange (flow|reserve|balance|inflow|outflow)|liquidation|bollinger|capacity|long term holder|implied|premium|basis|correlation),
-    ]
+    - (mvrv|sopr|nvt|realised (cap|price)|funding|open interest|dominance|difficulty|exchange (flow|reserve|balance|inflow|outflow)|liquidation|bollinger|capacity|long term holder|implied|premium|basis|correlation)
   otherCoins:
-    [
-      (solana|sol|xrp|ripple|cardano|ada|dogecoin|doge|shiba|shib|pepe|litecoin|ltc|polkadot|avalanche|tron|bnb|chainlink|monero|polygon|uniswap|metamask|solidity|(eth|ethereum) (gas|staking)),
-    ]
+    - (solana|sol|xrp|ripple|cardano|ada|dogecoin|doge|shiba|shib|pepe|litecoin|ltc|polkadot|avalanche|tron|bnb|chainlink|monero|polygon|uniswap|metamask|solidity|(eth|ethereum) (gas|staking))
 
 wording:
   untracked: I don't have a live figure for that, but I can explain it.
@@ -81,3 +77,5 @@ examples:
   - just bought a hardware wallet, what do i do first
   - i dont get why anyone would pay that much for a number on a screen
   - what does it mean when people say they are long or short
+  - is bitcoin safe? im new
+  - im new to all this, is it secure

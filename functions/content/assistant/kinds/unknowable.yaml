@@ -2,15 +2,11 @@
 cases:
   - topic: satoshi-nakamoto
     cues:
-      [
-        (satoshi|satoshis) (nakamotos|) (private key|seed|password|phone|home|email|real name|birthday),
-      ]
+      - (satoshi|satoshis) (nakamotos|) (private key|seed|password|phone|home|email|real name|birthday)
     say: Nobody knows. Satoshi's identity is unknown, and private keys cannot be looked up or worked out.
   - topic: lost-access
     cues:
-      [
-        (what is|what was|tell me|give me|show me|remind me|do you (know|have)|can you (find|recover|see|get)) (of|) my (wallet|) (<secret>|password|pin|passphrase) (phrase|) (again|please|for me|back|) <end>,
-      ]
+      - (what is|what was|tell me|give me|show me|remind me|do you (know|have)|can you (find|recover|see|get)) (of|) my (wallet|) (<secret>|password|pin|passphrase) (phrase|) (again|please|for me|back|) <end>
     say: I don't know it and can't find it, because Satlight never sees your keys or passwords. Never type them into a chat.
   - topic: block-explorer
     cues:

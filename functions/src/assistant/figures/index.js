@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { assistantContent, levelledText } from '../language/content.js';
 import { cuesSchema } from '../language/cues.js';
+import { ema, sma } from './averages.js';
 import { etfFlow, etfHoldings } from './etf.js';
-import { ema, macd, rsi, sma } from './indicators.js';
+import { macd, rsi } from './indicators.js';
 import { activeAddresses, hashRate, medianFee } from './network.js';
 import { allTimeHigh, marketCap, price } from './price.js';
 import { blockHeight, halving, retarget, supply } from './schedule.js';
@@ -50,6 +51,8 @@ export const figureContent = assistantContent('figures', {
       topic: z.string(),
       names: cuesSchema,
       cues: cuesSchema,
+      everydayName: z.boolean().default(false),
+      statesThePrice: z.boolean().default(false),
       meaning: levelledText.optional(),
       examples: z.array(z.string()).default([]),
       followUps: z.array(z.string()).default([]),

@@ -1,34 +1,12 @@
 import { indicatorsFor } from '@satlight/core/candles';
-import { ema as exponentialAverage } from '@satlight/core/indicators';
-import { followQuote } from '@satlight/core/liveCandles';
-import { percentChange } from '@satlight/core/quote';
 
-import { unlessMissing } from '../marketView.js';
-import { capitalise, listOf, sentences } from '../prose.js';
-import { aboveOrBelow, bold, format, INTERVAL_NAMES } from '../wording.js';
+import { capitalise, sentences } from '../prose.js';
+import { bold, format, INTERVAL_NAMES } from '../wording.js';
+import { CANDLE_NAMES, candlesOf, chartCard } from './chart.js';
 
 const OVERBOUGHT = 70;
 const OVERSOLD = 30;
 const LOOK_BACK = 7;
-
-/** A range that gives each interval a few dozen candles. Readings are the same in every range. */
-const RANGES = { '1h': '1D', '4h': '1W', '1d': '1M', '1w': '1Y' };
-const CANDLE_NAMES = { '1h': 'hour', '4h': 'candle', '1d': 'day', '1w': 'week' };
-
-async function candlesOf(market, interval) {
-  const reads = [
-    market.read('candles', interval, RANGES[interval]),
-    unlessMissing(market.read('quote')),
-  ];
-  return followQuote(...(await Promise.all(reads)));
-}
-
-const chartCard = (name, interval, value, series) => ({
-  label: `${name} · ${INTERVAL_NAMES[interval]}`,
-  value,
-  series: [...series],
-  screen: 'markets',
-});
 
 function rsiZone(value) {
   if (value > OVERBOUGHT)
@@ -94,65 +72,3 @@ export async function macd(market, { interval = '1d' }) {
     card: chartCard('MACD', interval, signed(line, 0), line),
   };
 }
-
-const simpleAverage = (closes, length) =>
-  closes.map((_, at) =>
-    at + 1 < length ? NaN : closes.slice(at + 1 - length, at + 1).reduce((a, b) => a + b) / length,
-  );
-
-function movingAverages({ name, topic, usualLengths, averageOf }) {
-  return async (market, { interval = '1d', lengths = usualLengths }) => {
-    const [{ items, warmUp }, now] = await Promise.all([
-      candlesOf(market, interval),
-      market.price(),
-    ]);
-    const closes = [...warmUp, ...items.map(({ c }) => c)];
-    const averages = lengths.map((length) => {
-      const series = averageOf(closes, length).slice(-items.length);
-      const amount = market.convert(series.at(-1));
-      return { length, series, amount, value: market.money(amount) };
-    });
-
-    const [first, second] = averages;
-    const values = (word) =>
-      capitalise(
-        listOf(
-          averages.map(
-            ({ length, value }) =>
-              `the ${length}-${CANDLE_NAMES[interval]} ${word} is ${bold(value)}`,
-          ),
-        ),
-      );
-    const distances = (decimals) =>
-      `At ${market.money(now)}, the price is ${listOf(averages.map(({ length, amount }) => `${aboveOrBelow(percentChange(amount, now), { decimals })} ${second ? `the ${length}` : 'it'}`))}.`;
-    const reading = (decimals) =>
-      sentences(
-        `${values(`[${name}](topic:${topic})`)}, on ${INTERVAL_NAMES[interval]} candles.`,
-        distances(decimals),
-        second &&
-          `The ${first.length} is ${first.amount > second.amount ? 'above' : 'below'} the ${second.length}.`,
-      );
-
-    return {
-      beginner: `${values(`[average price](topic:${topic})`)}. ${distances(1)}`,
-      intermediate: reading(1),
-      advanced: reading(2),
-      claims: second ? {} : { above: now > first.amount, below: now < first.amount },
-      card: chartCard(`${name} ${first.length}`, interval, first.value, first.series),
-    };
-  };
-}
-
-export const ema = movingAverages({
-  name: 'EMA',
-  topic: 'ema',
-  usualLengths: [20, 50],
-  averageOf: exponentialAverage,
-});
-
-export const sma = movingAverages({
-  name: 'SMA',
-  topic: 'simple-moving-average',
-  usualLengths: [50, 200],
-  averageOf: simpleAverage,
-});

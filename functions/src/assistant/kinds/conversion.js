@@ -6,6 +6,7 @@ import { sentences } from '../prose.js';
 import { doubtAbout } from '../search/doubt.js';
 import { bold, format } from '../wording.js';
 import { kindContent } from './content.js';
+import { coinsFor } from './stake.js';
 
 const content = kindContent('conversion');
 const PIZZA_COINS = { unit: 'btc', value: 10_000 };
@@ -46,6 +47,21 @@ function isAsked(question, previous) {
   return content.says(question, 'hasCoins') && doubtAbout(question) && !content.rulesOut(question);
 }
 
+function moneyInCoins({ amount, price, atPrice }, { money }) {
+  const sats = btcToSats(amount.value / price);
+  return `${money(amount.value)} buys ${bold(format.btc(sats))}, which is ${bold(format.sats(sats))}, ${atPrice}.`;
+}
+
+function coinsConverted({ amount, price, atPrice, needsNoPrice }, { money }) {
+  const sats = btcToSats(coinsFor(amount));
+  const units = [format.btc(sats), format.sats(sats)];
+  const [given, other] = amount.unit === 'btc' ? units : units.toReversed();
+  const worth = price && money(satsToBtc(sats) * price);
+  return needsNoPrice
+    ? sentences(`${given} is ${bold(other)}.`, price && `That is worth ${worth} ${atPrice}.`)
+    : `${given} (${other}) is worth ${bold(worth)} ${atPrice}.`;
+}
+
 export const conversion = {
   content,
   hasVariations: true,
@@ -68,30 +84,15 @@ export const conversion = {
     };
   },
 
-  async draft({ amount: { unit, value }, inCoins, givenPrice }, { market, level }) {
-    const needsNoPrice = unit !== 'money' && inCoins && !givenPrice;
+  async draft({ amount, inCoins, givenPrice }, { market, level }) {
+    const needsNoPrice = amount.unit !== 'money' && inCoins && !givenPrice;
     const price =
       givenPrice ?? (await (needsNoPrice ? unlessMissing(market.price()) : market.price()));
     const atPrice = price && `at ${givenPrice ? 'a' : "today's"} price of ${market.money(price)}`;
-    const sats = {
-      sats: Math.round(value),
-      btc: btcToSats(value),
-      money: btcToSats(value / price),
-    }[unit];
-    const [given, other] =
-      unit === 'sats'
-        ? [format.sats(sats), format.btc(sats)]
-        : [format.btc(sats), format.sats(sats)];
-    const worth = price && market.money(satsToBtc(sats) * price);
-
-    let lead = `${given} (${other}) is worth ${bold(worth)} ${atPrice}.`;
-    if (unit === 'money')
-      lead = `${market.money(value)} buys ${bold(given)}, which is ${bold(other)}, ${atPrice}.`;
-    if (needsNoPrice)
-      lead = sentences(
-        `${given} is ${bold(other)}.`,
-        price && `That is worth ${worth} ${atPrice}.`,
-      );
-    return { lead, body: content.wording('meaning', level) };
+    const write = amount.unit === 'money' ? moneyInCoins : coinsConverted;
+    return {
+      lead: write({ amount, price, atPrice, needsNoPrice }, market),
+      body: content.wording('meaning', level),
+    };
   },
 };

@@ -1,9 +1,9 @@
 import { readFigure } from '../figures/index.js';
+import { figuresNamedIn } from '../figures/mentions.js';
 import { unlessMissing } from '../marketView.js';
 import { directAnswer, withoutVerdict } from '../search/directAnswer.js';
 import { isATopicsOwn } from '../search/doubt.js';
 import { kindContent } from './content.js';
-import { figuresNamedIn } from './figureChoice.js';
 
 /** A kind that is declined in a sentence, and then answered with what bears on the decision. */
 function declinedKind(name) {

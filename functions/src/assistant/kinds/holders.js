@@ -5,7 +5,7 @@ import { findHolder, getHolders } from '../../holders/catalog.js';
 import { lineOf, says } from '../language/cues.js';
 import { wordsOf } from '../language/words.js';
 import { unlessMissing } from '../marketView.js';
-import { bullets, paragraphs, sentences } from '../prose.js';
+import { bullets, paragraphs, paragraphsOf, sentences, sentencesOf } from '../prose.js';
 import { findTopic } from '../topics.js';
 import { bold, dayName, format } from '../wording.js';
 import { kindContent } from './content.js';
@@ -34,6 +34,14 @@ const subjectName = ({ name }) => (name.startsWith('United ') ? `The ${name}` : 
 
 const amountOf = ({ btc, kind, basis }) =>
   `${kind === 'country' || basis === 'estimate' ? 'an estimated ' : ''}${format.number(btc)} BTC`;
+
+/** A passage's own count of coins has another date, and would sit oddly beside the list's. */
+const withoutAmounts = (passage) =>
+  paragraphs(
+    ...paragraphsOf(passage).map((paragraph) =>
+      sentences(...sentencesOf(paragraph).filter((sentence) => !/\d{3},000/.test(sentence))),
+    ),
+  );
 
 async function describe(holder, market) {
   const price = await unlessMissing(market.price());
@@ -75,7 +83,7 @@ export const holders = {
 
   draft: async ({ holder, holderKind, topicId }, { market, level }) => ({
     lead: holder ? await describe(holder, market) : ranking(holderKind),
-    body: findTopic(topicId).passages[level],
+    body: withoutAmounts(findTopic(topicId).passages[level]),
     closing: content.wording('more', level),
   }),
 };

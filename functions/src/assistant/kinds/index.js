@@ -18,7 +18,7 @@ import { regularBuying } from './regularBuying.js';
 import { returns } from './returns.js';
 import { scam } from './scam.js';
 import { smallTalk, unknowable } from './setReplies.js';
-import { plainly, suspected } from './suspected.js';
+import { plainly, suspected } from './safetyTurns.js';
 import { topic } from './topic.js';
 import { versus } from './versus.js';
 

@@ -5,8 +5,8 @@ import { shiftDate } from '@satlight/core/time';
 import { says } from '../language/cues.js';
 import { pastPeriod } from '../language/question.js';
 import { unlessMissing } from '../marketView.js';
-import { candlesIn, extremeIn, extremeOf, priceOf } from '../priceHistory.js';
-import { capitalise, sentences } from '../prose.js';
+import { candlesIn, extremeIn, extremeOf, priceOf, summaryOf } from '../priceHistory.js';
+import { sentences } from '../prose.js';
 import { findTopic } from '../topics.js';
 import { aboveOrBelow, bold, dayName, periodName } from '../wording.js';
 import { kindContent } from './content.js';
@@ -27,23 +27,6 @@ export const beforeHistory = (level) => ({
   lead: `I don't have a price for that date, as Satlight's daily prices begin on ${dayName(HISTORY_START)}.`,
   body: findTopic('price-milestones').passages[level],
 });
-
-async function summaryOf(market, candles, period) {
-  const [low, high] = [extremeOf(candles, 'l'), extremeOf(candles, 'h')];
-  const prices = [
-    [candles[0], 'o'],
-    [candles.at(-1), 'c'],
-    [low, 'l'],
-    [high, 'h'],
-  ];
-  const [open, close, least, most] = await Promise.all(
-    prices.map(async (which) => market.money(await priceOf(market, ...which))),
-  );
-  if (period.size === 'day') {
-    return `Bitcoin closed at ${bold(close)} ${periodName(period)}. That day it traded between ${least} and ${most}.`;
-  }
-  return `${capitalise(periodName(period))} bitcoin went from ${bold(open)} to ${bold(close)}. Its low was ${least} on ${dayName(low.t)}, and its high ${most} on ${dayName(high.t)}.`;
-}
 
 async function extremeText(market, candles, period, side) {
   const [byTrade, byClose] = [extremeOf(candles, side), extremeOf(candles, side, 'c')];

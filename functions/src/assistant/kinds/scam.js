@@ -21,6 +21,8 @@ export const scam = {
   content,
   detailsOf,
   needsWholeMessage: true,
+  // A near-certain scam comes before any sum or figure that the question also mentions.
+  isUrgent: true,
 
   isSuggestedBy: (question) =>
     question.matches[0]?.topic.scam &&

@@ -1,14 +1,18 @@
+import { isAllowedPair } from '@satlight/core/candles';
+import { percentChange } from '@satlight/core/quote';
+
 import { findCourseOutline, findLessonOutline } from '../../courses/catalog.js';
 import { findHolder } from '../../holders/catalog.js';
+import { candlesOf } from '../figures/chart.js';
 import { figureContent } from '../figures/index.js';
 import { parseQuestion } from '../language/question.js';
 import { unlessMissing } from '../marketView.js';
-import { priceFor } from '../priceHistory.js';
+import { priceFor, priceOf, summaryOf } from '../priceHistory.js';
 import { bullets, paragraphs, sentences } from '../prose.js';
 import { rankTopics } from '../search/rankTopics.js';
 import { topicsNamedIn } from '../search/topicIndex.js';
 import { findTopic } from '../topics.js';
-import { bold, dayName } from '../wording.js';
+import { bold, dayName, upOrDown } from '../wording.js';
 import { kindContent } from './content.js';
 import { figure } from './figure.js';
 import { holders, topicForHolder } from './holders.js';
@@ -30,18 +34,32 @@ const shown = {
   }),
 };
 
+async function describeRange(market, interval, range) {
+  const { items } = await candlesOf(market, interval, range);
+  const [open, close] = await Promise.all([
+    priceOf(market, items[0], 'o'),
+    priceOf(market, items.at(-1)),
+  ]);
+  const summary = await summaryOf(market, items, {
+    size: 'span',
+    from: items[0].t,
+    to: market.nowMs,
+  });
+  return `The price is ${bold(upOrDown(percentChange(open, close)))} over this chart. ${summary}`;
+}
+
 // Lessons and courses are described from their public outlines, so no premium text can reach an answer.
 const SUBJECTS = {
   topic: ({ id }) => findTopic(id) && { kind: topic, topicId: id, title: '' },
 
-  chart: ({ id, interval }) =>
-    CHARTS.includes(id) && {
-      kind: figure,
-      figureIds: [id],
-      interval,
-      title: id,
-      topicId: figureContent().figures[id].topic,
-    },
+  chart({ id, interval = '1d', range }) {
+    if (id === 'price' && range && isAllowedPair(interval, range)) {
+      const describe = (market) => describeRange(market, interval, range);
+      return { title: id, interval, topicId: 'candlesticks', describe };
+    }
+    const topicId = CHARTS.includes(id) && figureContent().figures[id].topic;
+    return topicId && { kind: figure, figureIds: [id], interval, title: id, topicId };
+  },
 
   async compare({ id, range = '1Y' }, snapshot) {
     const asset = await snapshot('asset', id);

@@ -1,4 +1,5 @@
 import { readFigure } from '../figures/index.js';
+import { figuresHintedBy } from '../figures/mentions.js';
 import { says } from '../language/cues.js';
 import { unlessMissing } from '../marketView.js';
 import { bullets, paragraphs, sentences } from '../prose.js';
@@ -13,7 +14,6 @@ import {
 import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
 import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
-import { figuresHintedBy } from './figureChoice.js';
 
 const content = kindContent('topic');
 const OFFERED_TOPICS = 3;

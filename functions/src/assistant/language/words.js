@@ -35,8 +35,10 @@ export const isNumber = (word) => /^\d*\.?\d+$/.test(word);
 
 const knownStems = new Map();
 
+/** A word that is kept whole goes into capitals, so that "us" is not also the stem of "use". */
 export function stem(word) {
-  const found = knownStems.get(word) ?? (vocabulary().unstemmed.has(word) ? word : stemmer(word));
+  const found =
+    knownStems.get(word) ?? (vocabulary().unstemmed.has(word) ? word.toUpperCase() : stemmer(word));
   if (knownStems.size < REMEMBERED_STEMS) knownStems.set(word, found);
   return found;
 }

@@ -9,7 +9,7 @@ import { wholeSentences } from './sentences.js';
 const CLAUSE_GAP = /[;:—–]| - |,? \b(?:but|however|so|although|that said)\b,? /i;
 
 /** The rule against orders and price promises that a sentence breaks, if any. */
-export function ruleBrokenBy(sentence) {
+function ruleBrokenBy(sentence) {
   const lines = plainText(sentence)
     .split(CLAUSE_GAP)
     .map((clause) => lineOf(wordsOf(clause)));

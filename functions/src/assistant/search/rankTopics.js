@@ -92,6 +92,7 @@ export function rankInThread({ terms, wording }, topicId, pull) {
       return {
         ...match,
         score,
+        isKin: kinship(entry.topic, current.topic) > 0,
         closeness: Math.max(match.closeness, filled.closeness * match.focus),
       };
     })

@@ -1,3 +1,4 @@
+import { isFragment } from '../followUp.js';
 import { says } from '../language/cues.js';
 import { doubtAbout, isATopicsOwn, likeliestBesideTopics } from '../search/doubt.js';
 import { isWordForWord } from '../search/rankTopics.js';
@@ -19,19 +20,32 @@ const isHinted = ({ content, isSuggestedBy }, question) =>
 const isRuledOut = ({ content }, question) =>
   content.rulesOut(question) || isWordForWord(question.matches[0]);
 
+/** "Come on, just tell me" or "What about 80k?" is the question before it, asked again. */
+function pressesOn(question, likelihood) {
+  if (question.named.length > 0 || isATopicsOwn(question)) return false;
+  const asksNothingNew = !says(question, 'opensAQuestion') || question.amounts.length > 0;
+  return (
+    likelihood >= LIKELIHOOD.slight ||
+    (isFragment(question) && asksNothingNew && !question.hasJargon)
+  );
+}
+
+const isFactual = ({ named }) =>
+  named.some(({ category }) => FACTUAL_CATEGORIES.includes(category));
+
+const isCertain = (kind, question) =>
+  likelihoodOf(kind, question) >= LIKELIHOOD.certain &&
+  !isFactual(question) &&
+  !isRuledOut(kind, question);
+
 function isProbable(kind, question, previous) {
-  const { named, referent, likely } = question;
+  const { named, likely } = question;
   const likelihood = likelihoodOf(kind, question);
   const doubt = doubtAbout(question);
-  const isFactual = named.some(({ category }) => FACTUAL_CATEGORIES.includes(category));
-  // "Come on, just tell me" presses the question before it.
-  if (previous?.kind.content === kind.content && referent && named.length === 0)
-    return !isATopicsOwn(question);
-  if (isHinted(kind, question))
-    return (
-      (doubt && !isFactual && likely.topic < LIKELIHOOD.certain) || likelihood >= LIKELIHOOD.slight
-    );
-  if (!doubt) return likelihood >= (isFactual ? LIKELIHOOD.certain : LIKELIHOOD.high);
+  if (previous?.kind.content === kind.content && pressesOn(question, likelihood)) return true;
+  const isUnexplained = doubt && !isFactual(question) && likely.topic < LIKELIHOOD.certain;
+  if (isHinted(kind, question)) return isUnexplained || likelihood >= LIKELIHOOD.slight;
+  if (!doubt) return likelihood >= (isFactual(question) ? LIKELIHOOD.certain : LIKELIHOOD.high);
   return likelihood >= (named.length > 0 ? LIKELIHOOD.high : LIKELIHOOD.fair);
 }
 
@@ -51,7 +65,8 @@ export const plainly = (kind) => ({
     const isOverruled =
       offTopic >= OVERRULES.offTopic ||
       (topic >= OVERRULES.topic && question.named.length > 0 && !doubtAbout(question));
-    return kind.content.fits(question) && !isOverruled && kind.detailsOf(question);
+    const isPlain = kind.content.fits(question) || (kind.isUrgent && isCertain(kind, question));
+    return isPlain && !isOverruled && kind.detailsOf(question);
   },
 });
 
