@@ -19,11 +19,6 @@ export const wholeDollars = (usd) => format.money(usd, 'USD', { decimals: 0 });
 
 export const gainPercent = (percent) => format.percent(percent, { decimals: 2, signed: true });
 
-/** 1, -1, or 0 for an amount that shows as nothing. */
-export const directionOf = (amount) => Math.sign(Math.round(amount * 100));
-
-export const toneOf = (amount) => ({ 1: 'up', '-1': 'down' })[directionOf(amount)];
-
 /** Why the ledger refused a change. `editedId` is the transaction that the user has open. */
 export function refusalText({ kind, id, date, held, sold }, editedId) {
   if (kind === 'tooMany')

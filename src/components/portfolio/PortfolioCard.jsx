@@ -4,7 +4,7 @@ import { DemoPill } from '@/components/shell';
 import { AsOf, Card, Icon, Row, Stat, StatRow, Text } from '@/components/ui';
 import { usePortfolio } from '@/hooks/portfolio/usePortfolio';
 import { openTab } from '@/utils/navigation';
-import { toneOf } from '@/utils/portfolioText';
+import { toneOf } from '@/utils/tone';
 
 import { ProfitBadge } from './ProfitBadge';
 import { RateNotice } from './RateNotice';

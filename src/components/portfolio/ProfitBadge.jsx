@@ -1,6 +1,7 @@
 import { ChangeBadge } from '@/components/ui';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
-import { directionOf, gainPercent } from '@/utils/portfolioText';
+import { gainPercent } from '@/utils/portfolioText';
+import { directionOf } from '@/utils/tone';
 
 /** Unrealised profit or loss, in percent and, unless `short` or hidden, in money. */
 export function ProfitBadge({ figures: { profit, profitPct, currency }, short, ...badge }) {

@@ -15,7 +15,8 @@ import {
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { usePortfolioHistory } from '@/hooks/portfolio/usePortfolioHistory';
 import { format } from '@/utils/format';
-import { gainPercent, toneOf } from '@/utils/portfolioText';
+import { gainPercent } from '@/utils/portfolioText';
+import { toneOf } from '@/utils/tone';
 
 import { ProfitBadge } from './ProfitBadge';
 import { ValueChart, ValueLegend } from './ValueChart';

@@ -10,7 +10,7 @@ import { usePortfolio } from '@/hooks/portfolio/usePortfolio';
 import { usePortfolioHistory } from '@/hooks/portfolio/usePortfolioHistory';
 import { format } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
-import { toneOf } from '@/utils/portfolioText';
+import { toneOf } from '@/utils/tone';
 
 import { Figure, Notice, Panes, Readings } from '../frame/parts';
 import { ResourceCard } from '../frame/ResourceCard';

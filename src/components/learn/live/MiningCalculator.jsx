@@ -2,7 +2,7 @@ import { Stat, StatRow } from '@/components/ui';
 import { miningDay } from '@/domain/learn/calculators';
 import { useQuote } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
-import { toneOf } from '@/utils/portfolioText';
+import { toneOf } from '@/utils/tone';
 
 import { Calculator } from './Calculator';
 import { ChainData } from './network';

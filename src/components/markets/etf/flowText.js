@@ -1,5 +1,5 @@
 import { format } from '@/utils/format';
-import { toneOf } from '@/utils/portfolioText';
+import { toneOf } from '@/utils/tone';
 
 export const flowText = (btc) => `${format.number(btc, { signed: true })} BTC`;
 
