@@ -1,10 +1,13 @@
 import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { CrashBoundary } from './CrashBoundary';
 import { TabBar } from './TabBar';
 import { InTabsContext, TABS } from './tabs';
+
+// A browser's Back retraces every step. Android's passes each tab once.
+const BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'history';
 
 function TabPage({ children }) {
   // A browser only stacks the other tabs behind this one, where the Tab key would reach them.
@@ -19,7 +22,7 @@ export function AppTabs() {
   return (
     <InTabsContext value>
       <Tabs
-        backBehavior="history"
+        backBehavior={BACK_BEHAVIOR}
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <TabPage>{children}</TabPage>}
         tabBar={(props) => <TabBar {...props} />}
