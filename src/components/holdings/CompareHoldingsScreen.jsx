@@ -23,8 +23,8 @@ function GroupRow({ group: { name, btc, members }, total, worth }) {
   const [largest, ...others] = members;
   return (
     <View className="gap-2 py-3.5">
-      <View className="flex-row justify-between gap-3">
-        <Text weight="bold" className="flex-1">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text weight="bold" className="shrink">
           {name}
         </Text>
         <Text weight="bold" figure>
@@ -32,8 +32,8 @@ function GroupRow({ group: { name, btc, members }, total, worth }) {
         </Text>
       </View>
       <ProgressBar label={`${name}, share of the total`} percent={btc && (btc / total) * 100} />
-      <View className="flex-row justify-between gap-3">
-        <Text variant="detail" className="flex-1">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        <Text variant="detail" className="shrink">
           {others.length > 0 ? `${largest.name} and ${others.length} more` : largest.name}
         </Text>
         <Text variant="detail" figure>

@@ -34,7 +34,7 @@ export const HolderRow = memo(function HolderRow({ holder, worth }) {
           <Text variant="detail" tone="ink" figure className={alignment}>
             {worth}
           </Text>
-          <Text variant="caption" className={clsx('w-full', alignment)}>
+          <Text variant="caption" className={stacked ? 'w-full' : alignment}>
             {lastChangeDate
               ? `Changed ${format.date(lastChangeDate)}`
               : `As of ${format.date(asOf)}`}
