@@ -59,3 +59,11 @@ test('the glossary needs no token, and has every topic at the level asked for', 
   assert.equal(rsiIn(plain).lesson.courseId, 'reading-charts');
   assert.equal((await backend.get('glossary?level=expert')).status, 400);
 });
+
+test('with no feed to be had, an answer has no data time and guesses nothing', async () => {
+  await backend.controls.setSource('all', 'fail');
+  await backend.controls.forgetFeeds();
+  const { lines, text } = await ask(backend, await backend.newUser(), 'btc price');
+  assert.equal(lines[0].dataAsOf, null);
+  assert.match(text, /^The live price is unavailable/);
+});

@@ -19,69 +19,60 @@ const FAILED = {
   message: 'The answer could not be finished. It has not been counted, so try again.',
 };
 
-const isAboutAScam = ({ readings }) =>
-  readings.some(({ topicId, doubt }) => !doubt && findTopic(topicId)?.category === 'scams');
-
-/** Past a limit, help with a scam is still given, by the engine that costs nothing. */
-async function chooseEngine({ caller, address }, usage, gathered) {
-  const refusal = (code, message) => {
-    if (isAboutAScam(gathered)) return 'builtin';
-    throw new ApiError(429, code, message);
-  };
-  if (!usage.granted) {
-    return refusal(
-      'daily_limit',
-      `You've used today's ${caller.limits.messagesPerDay} messages. They come back at midnight.`,
-    );
-  }
-  const isCapped = engineName() === 'model' && caller.tier === 'free';
-  if (isCapped && !(await takeModelCall(modelSettings(), address))) {
-    return refusal('busy', 'The assistant is very busy today. Try again later.');
-  }
-  return engineName();
-}
-
+/** Each engine sends its text, and resolves to any further stories that it cited. */
 const WRITERS = {
   model: (...args) => writeWithModel(modelSettings(), ...args),
   builtin({ level }, { drafts, market }, send) {
-    for (const paragraph of compose(drafts, [...market.caveats], level).split(/(?<=\n\n)/))
-      send(paragraph);
+    const text = compose(drafts, [...market.caveats], level);
+    for (const paragraph of text.split(/(?<=\n\n)/)) send(paragraph);
     return [];
   },
 };
+
+const isAboutAScam = ({ readings }) =>
+  readings.some(({ topicId, doubt }) => !doubt && findTopic(topicId)?.category === 'scams');
+
+async function limitReached({ caller, address }, usage) {
+  if (!usage.granted) {
+    const message = `You've used today's ${caller.limits.messagesPerDay} messages. They come back at midnight.`;
+    return new ApiError(429, 'daily_limit', message);
+  }
+  const isCapped = engineName() === 'model' && caller.tier === 'free';
+  if (isCapped && !(await takeModelCall(modelSettings(), address))) {
+    return new ApiError(429, 'busy', 'The assistant is very busy today. Try again later.');
+  }
+}
 
 /**
  * Answers a request through `send`, one line of the reply at a time. A refusal is thrown before
  * the first line. Whatever fails, the message is given back before the caller hears of it.
  */
 export async function answer(request, from, send) {
-  const [charge, gathering] = await Promise.allSettled([
+  const snapshot = snapshotOf(marketReaders);
+  const [usage, quote] = await Promise.all([
     takeMessage(from.caller, request.messages.at(-1), request.context.timeZone),
-    gather(request, snapshotOf(marketReaders), now()),
+    snapshot('quote'),
   ]);
-  if (charge.status === 'rejected') throw charge.reason;
-  const [usage, gathered] = [charge.value, gathering.value];
 
   let engine;
   try {
-    if (gathering.status === 'rejected') throw gathering.reason;
-    engine = await chooseEngine(from, usage, gathered);
-    send({ type: 'start', dataAsOf: gathered.dataAsOf, engine });
+    // Past a limit, help with a scam is still given, by the engine that costs nothing.
+    const refusal = await limitReached(from, usage);
+    let gathered = refusal && (await gather(request, snapshot, now()));
+    if (refusal && !isAboutAScam(gathered)) throw refusal;
+
+    engine = refusal ? 'builtin' : engineName();
+    send({ type: 'start', dataAsOf: quote?.at ?? null, engine });
+    gathered ??= await gather(request, snapshot, now());
     const cited = await WRITERS[engine](request, gathered, (text) => send({ type: 'text', text }));
-    send({
-      type: 'done',
-      remaining: usage.remaining,
-      resetAt: usage.resetAt,
-      ...extrasFor(gathered, cited),
-    });
+    const { remaining, resetAt } = usage;
+    send({ type: 'done', remaining, resetAt, ...extrasFor(gathered, cited) });
   } catch (error) {
     await usage.refund();
     if (!engine) throw error;
     // A parser's message would quote the model's text, which can repeat the question.
-    logger.warn('An answer failed', {
-      engine,
-      reason: error instanceof SyntaxError ? 'unreadable frame' : error.message,
-    });
+    const reason = error instanceof SyntaxError ? 'unreadable frame' : error.stack;
+    logger.warn('An answer failed', { engine, reason });
     send(FAILED);
   }
 }

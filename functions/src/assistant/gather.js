@@ -2,6 +2,7 @@ import { stepLevel } from '@satlight/core/levels';
 import { utcDate } from '@satlight/core/time';
 
 import { readShown } from './kinds/shown.js';
+import { loadMaterial } from './loadMaterial.js';
 import { MissingFigure, sayIfMissing, viewMarket } from './marketView.js';
 import { findTopic } from './topics.js';
 import { understand } from './understand.js';
@@ -24,12 +25,12 @@ async function draftsFor(reading, market, askedLevel) {
  * figures, sums and passages that answer it.
  */
 export async function gather({ level, messages, context }, snapshot, nowMs) {
+  await loadMaterial();
   const setting = { today: utcDate(nowMs), currency: context.currency };
   const questions = messages.filter(({ role }) => role === 'user').map(({ text }) => text);
   const shown = context.about && (await readShown(context.about, snapshot, setting));
   const readings = understand(questions, setting, shown);
 
-  const quote = snapshot('quote');
   const currency = readings.map(({ question }) => question.currency).find(Boolean);
   const market = await viewMarket(snapshot, currency ?? context.currency, nowMs);
   const drafts = (
@@ -39,5 +40,5 @@ export async function gather({ level, messages, context }, snapshot, nowMs) {
   const caution = readings.find((reading) => reading.caution)?.caution;
   if (caution) drafts.push({ lead: caution.wording('caution', level) });
 
-  return { questions, readings, drafts, market, dataAsOf: (await quote)?.at ?? null };
+  return { questions, readings, drafts, market };
 }

@@ -38,7 +38,7 @@ const examplesOfTopic = ({ scam, asks: [first, ...others], answers }) =>
     ? [...labelled('topic', [first]), ...labelled('scam', others)]
     : labelled('topic', [first, ...others, ...answers.flatMap(({ asks }) => asks)]);
 
-const classifier = oncePerKey(() =>
+export const kindClassifier = oncePerKey(() =>
   trainClassifier([
     ...[...new Set(KINDS.map(({ content }) => content))].flatMap((content) =>
       labelled(content.name, content.file().examples),
@@ -54,4 +54,4 @@ const classifier = oncePerKey(() =>
  * How likely a question is to be of each kind, or to ask for each figure, judging by the examples
  * in the content. This catches the wordings that no cue foresaw.
  */
-export const likelyKinds = ({ line }) => classifier()(featuresOf(line));
+export const likelyKinds = ({ line }) => kindClassifier()(featuresOf(line));

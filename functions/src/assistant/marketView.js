@@ -2,11 +2,12 @@ import { fromUsd, latestRate, rateOn } from '@satlight/core/money';
 import { QUOTE_STALE_MS } from '@satlight/core/quote';
 import { DAY_MS, HOUR_MS } from '@satlight/core/time';
 
+import { oncePerKey } from '../cache/derive.js';
 import { withDeadline } from '../withDeadline.js';
 import { format, inWords, moneyText, timeName } from './wording.js';
 
-/** A feed can hang for longer than the app waits. Later reads get only a moment once this is spent. */
-const PATIENCE_MS = { inAll: 4000, atLeast: 1000 };
+/** A feed can hang for longer than the app waits. Once one fails, the next reads get less time. */
+const PATIENCE_MS = { atFirst: 4000, afterAFailure: 1000 };
 
 const FEEDS = {
   quote: { reader: 'getQuote', name: 'live price', staleMs: QUOTE_STALE_MS },
@@ -41,21 +42,13 @@ export const unlessMissing = (work) => work.catch((error) => void sayIfMissing(e
 
 /** Reads each feed at most once, so that every figure in one answer comes from one moment. */
 export function snapshotOf(readers) {
-  const reads = new Map();
-  let deadline;
-  return (feed, ...args) => {
-    const key = [feed, ...args].join();
-    if (!reads.has(key)) {
-      const read = readers[FEEDS[feed].reader](...args);
-      deadline ??= performance.now() + PATIENCE_MS.inAll;
-      const patience = Math.max(PATIENCE_MS.atLeast, deadline - performance.now());
-      reads.set(
-        key,
-        withDeadline(read, patience).catch(() => null),
-      );
-    }
-    return reads.get(key);
-  };
+  let patience = PATIENCE_MS.atFirst;
+  return oncePerKey((feed, ...args) =>
+    withDeadline(readers[FEEDS[feed].reader](...args), patience).catch(() => {
+      patience = PATIENCE_MS.afterAFailure;
+      return null;
+    }),
+  );
 }
 
 /**

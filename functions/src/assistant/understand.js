@@ -10,8 +10,9 @@ import { isWordForWord } from './search/rankTopics.js';
 import { topicsNamedIn } from './search/topicIndex.js';
 import { asVariation } from './variation.js';
 
-/** How many earlier questions are read again to learn what the thread is about. */
+/** How much of the earlier questions is read again to learn what the thread is about. */
 const REMEMBERED_QUESTIONS = 4;
+const REMEMBERED_CHARACTERS = 300;
 
 function firstReading(question, previous) {
   // A follow-up chip is one of a topic's own questions, and must get that topic's answer.
@@ -65,6 +66,10 @@ export function understand(questions, setting, shown) {
   }
   const previous = questions
     .slice(-1 - REMEMBERED_QUESTIONS, -1)
-    .reduce((before, earlier) => readMessage(earlier, before, setting).at(-1), undefined);
+    .reduce(
+      (before, earlier) =>
+        readMessage(earlier.slice(-REMEMBERED_CHARACTERS), before, setting).at(-1),
+      undefined,
+    );
   return readMessage(text, previous, setting);
 }
