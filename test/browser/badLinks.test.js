@@ -7,10 +7,11 @@ import { leaveToTabs, LIVED_IN, screenLoaded } from '../support/screens.js';
 const JUNK = encodeURIComponent('<b>../?&%💥');
 const NOT_FOUND = 'Nothing in this orbit';
 
+// Each has a path, what it shows, and any button of its own to try.
 // "constructor" is a key of every object, so a careless look-up finds it.
 const LINKS = {
   'a course that does not exist': ['/courses/constructor', 'No such course'],
-  'a lesson of a garbled course': [`/courses/${JUNK}/nothing`, 'No such lesson'],
+  'a lesson of a garbled course': [`/courses/${JUNK}/nothing`, 'No such lesson', 'See all courses'],
   'a quiz that does not exist': ['/courses/bitcoin-basics/constructor/quiz', 'No such lesson'],
   'the summary of an unfinished course': ['/finished/first-wallet', 'Start lesson 1'],
   'garbled holdings': [`/holdings/${JUNK}`, NOT_FOUND],
@@ -23,11 +24,12 @@ const LINKS = {
   'an impossible day of a plan': ['/transaction#2025-13-45', 'Current price'],
 };
 
-for (const [target, [path, shows]] of Object.entries(LINKS)) {
+for (const [target, [path, shows, offer]] of Object.entries(LINKS)) {
   test(`a link to ${target} opens a sound screen, with a way back`, async (t) => {
     const page = await openApp(t, { path, state: LIVED_IN, allowErrors: [FAILED_REQUESTS] });
     await screenLoaded(page, { shows });
     assert.doesNotMatch(await page.locator('body').innerText(), /went wrong|undefined|NaN/);
+    if (offer) await page.getByRole('button', { name: offer }).click();
     await leaveToTabs(page);
   });
 }

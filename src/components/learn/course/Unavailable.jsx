@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
+
 import { Header, Screen } from '@/components/shell';
 import { Button, EmptyState, Resource, RowsSkeleton, Skeleton } from '@/components/ui';
-import { openPaywall, openTab } from '@/utils/navigation';
+import { openPaywall } from '@/utils/navigation';
 
 const SKELETONS = {
   course: <RowsSkeleton count={6} />,
@@ -33,7 +35,7 @@ function Reason({ resource, what }) {
       title={`No such ${what}`}
       message="It may have been moved or retired. Your progress is safe."
     >
-      <Button title="See all courses" onPress={() => openTab('/learn')} />
+      <Button title="See all courses" onPress={() => router.dismissTo('/learn')} />
     </EmptyState>
   );
   if (resource.missing) return gone;
