@@ -64,7 +64,15 @@ export default defineConfig([
     files: ['{app,src,functions/core}/**/*.{js,jsx}'],
     rules: {
       'no-console': 'error',
-      'no-restricted-properties': ['error', ...missingOnPhones],
+      'no-restricted-properties': [
+        'error',
+        ...missingOnPhones,
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use navigate: a double tap would push twice.',
+        },
+      ],
       'no-restricted-globals': [
         'error',
         { name: 'crypto', message },

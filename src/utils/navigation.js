@@ -13,4 +13,5 @@ export function openTab(href) {
 }
 
 /** `reason` is the name of the limit that was met, a key of the tiers table. */
-export const openPaywall = (reason) => router.push({ pathname: '/paywall', params: { reason } });
+export const openPaywall = (reason) =>
+  router.navigate({ pathname: '/paywall', params: { reason } });

@@ -155,6 +155,10 @@ test('one search finds a term and its lesson, which can be heard and asked about
     kind: 'lesson',
     id: 'first-wallet/back-up-your-recovery-phrase',
   });
+
+  await page.getByText('Beginner · built-in engine').waitFor();
+  await press(page, 'Back');
+  await page.getByRole('heading', { name: 'Back up your recovery phrase' }).waitFor();
 });
 
 test('on a small phone the feedback leaves the right answer in view', async (t) => {

@@ -20,7 +20,7 @@ export function SmallPrint({ lead, pages }) {
           <Touchable
             role="link"
             className="min-h-11 min-w-11 items-center justify-center px-1.5"
-            onPress={() => router.push(`/${page}`)}
+            onPress={() => router.navigate(`/${page}`)}
           >
             <Text variant="caption" weight="bold" tone="brand">
               {TITLES[page]}

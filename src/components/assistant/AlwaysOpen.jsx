@@ -16,7 +16,7 @@ export function AlwaysOpen() {
         icon="book"
         title="Definitions"
         detail="Look up a term"
-        onPress={() => router.push('/search')}
+        onPress={() => router.navigate('/search')}
       />
       <Tile
         icon="shield-checkmark"

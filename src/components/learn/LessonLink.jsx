@@ -14,7 +14,7 @@ export function LessonLink({ topicId, onOpen }) {
 
   const open = () => {
     onOpen?.();
-    router.push(lessonPath(lesson));
+    router.navigate(lessonPath(lesson));
   };
   return <SourceLink icon="book" title={`Lesson: ${lesson.title}`} onPress={open} />;
 }

@@ -48,7 +48,7 @@ function SignInLink({ signedIn }) {
       </Text>
     );
   return (
-    <Touchable className="min-h-11 justify-center" onPress={() => router.push('/sign-in')}>
+    <Touchable className="min-h-11 justify-center" onPress={() => router.navigate('/sign-in')}>
       <Text variant="detail" className="text-center">
         No account needed.{' '}
         <Text variant="detail" weight="bold" tone="brand">

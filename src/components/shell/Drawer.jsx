@@ -41,7 +41,7 @@ export function Drawer({ onClose }) {
 
   const open = (href) => {
     onClose();
-    router.push(href);
+    router.navigate(href);
   };
 
   return (

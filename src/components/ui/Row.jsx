@@ -1,6 +1,8 @@
 import { clsx } from 'clsx';
 import { Children, Fragment } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+
+import { useCramped } from '@/hooks/useCramped';
 
 import { Card } from './Card';
 import { Icon } from './Icon';
@@ -8,12 +10,11 @@ import { IconBox } from './IconBox';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const CRAMPED_WIDTH = 260;
+const NEEDED_WIDTH = 260;
 
 /** With large text on a small phone, the icon gives its room to the words. */
 function RowIcon(props) {
-  const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < CRAMPED_WIDTH ? null : <IconBox {...props} />;
+  return useCramped(NEEDED_WIDTH) ? null : <IconBox {...props} />;
 }
 
 /** `leading` replaces the icon box, and `trailing` the chevron of a row that can be pressed. */

@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
+
 import { useOnline } from '@/hooks/useOnline';
 import { useToast } from '@/hooks/useToast';
-import { openTab } from '@/utils/navigation';
 
 import { useAllowance } from './useAllowance';
 import { useAsk } from './useAsk';
@@ -15,7 +16,7 @@ export function useAskAbout() {
   return (about, question) => {
     if (!online) return showToast({ message: 'You’re offline. Reconnect to ask about this.' });
     if (left === 0) return explainLimit();
-    openTab('/assistant');
+    router.navigate(router.canDismiss() ? '/ask' : '/assistant');
     return ask(question, about);
   };
 }

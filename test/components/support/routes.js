@@ -21,6 +21,7 @@ export const ROUTES = {
     failed: failing('the chart'),
   },
   '(tabs)/assistant': { shows: 'Beginner · built-in engine' },
+  ask: { shows: 'Beginner · built-in engine' },
   '(tabs)/learn': { shows: /^\d+ due today$/, failed: failing('the courses') },
   '(tabs)/portfolio': { shows: '0.401 BTC', chart: /Now worth \$\d/, failed: failing('the price') },
   '+not-found': { url: '/nowhere', shows: 'Nothing in this orbit' },

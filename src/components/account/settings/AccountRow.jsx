@@ -35,7 +35,7 @@ export function AccountRow() {
       icon="person"
       title="Sign in"
       detail="Take Premium to another device"
-      onPress={() => router.push('/sign-in')}
+      onPress={() => router.navigate('/sign-in')}
     />
   );
 }

@@ -19,10 +19,14 @@ function MainAction({ course: { id, locked, next } }) {
   return next ? (
     <Button
       title={`${verbFor(next)} lesson ${next.number}`}
-      onPress={() => router.push(resumePath(next))}
+      onPress={() => router.navigate(resumePath(next))}
     />
   ) : (
-    <Button title="See your summary" icon="ribbon" onPress={() => router.push(finishedPath(id))} />
+    <Button
+      title="See your summary"
+      icon="ribbon"
+      onPress={() => router.navigate(finishedPath(id))}
+    />
   );
 }
 

@@ -37,7 +37,7 @@ export function LessonRow({ lesson, locked }) {
       title={title}
       detail={locked && status === 'new' ? summary : statusLine(lesson, today)}
       trailing={locked ? <Icon name="lock-closed" size={16} tone="gold" /> : score}
-      onPress={locked ? unlockCourses : () => router.push(lessonPath(lesson))}
+      onPress={locked ? unlockCourses : () => router.navigate(lessonPath(lesson))}
     />
   );
 }

@@ -49,7 +49,7 @@ export function ContinueCard({ standing }) {
         </View>
         <ProgressRing onFeature size={72} {...ring} />
       </View>
-      <Button variant="onFeature" {...action} onPress={() => router.push(path)} />
+      <Button variant="onFeature" {...action} onPress={() => router.navigate(path)} />
     </Card>
   );
 }

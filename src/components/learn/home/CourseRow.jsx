@@ -29,7 +29,7 @@ export function CourseRow({ course, first, last }) {
         detail={`${countOf(lessons.length, 'lesson')} · ${extent}`}
         value={locked ? undefined : wholePercent(percent)}
         trailing={locked && <PremiumBadge />}
-        onPress={() => router.push(coursePath(id))}
+        onPress={() => router.navigate(coursePath(id))}
       />
       <ProgressBar label={title} percent={percent} />
     </View>

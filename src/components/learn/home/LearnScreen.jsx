@@ -55,7 +55,7 @@ export function LearnScreen() {
           <IconButton
             icon="search"
             label="Search lessons and terms"
-            onPress={() => router.push('/search')}
+            onPress={() => router.navigate('/search')}
           />
         </Header>
       }

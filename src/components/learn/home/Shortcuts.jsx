@@ -12,13 +12,13 @@ export function Shortcuts({ standing: { due, passed, lessons } }) {
         tone="gold"
         title="Review"
         detail={due.length > 0 ? `${format.number(due.length)} due today` : 'None due'}
-        onPress={() => router.push('/review')}
+        onPress={() => router.navigate('/review')}
       />
       <Tile
         icon="ribbon"
         title="Progress"
         detail={`${passed} of ${lessons.length}`}
-        onPress={() => router.push('/progress')}
+        onPress={() => router.navigate('/progress')}
       />
     </View>
   );

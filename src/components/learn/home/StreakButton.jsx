@@ -13,7 +13,7 @@ export function StreakButton() {
     <Touchable
       label={`Streak: ${countOf(streak, 'day')}`}
       className="min-h-11 flex-row items-center gap-1.5 rounded-full border border-line bg-card px-3"
-      onPress={() => router.push('/progress')}
+      onPress={() => router.navigate('/progress')}
     >
       <Icon name="flame" size={16} tone="gold" filled={today in days} />
       <Text variant="detail" weight="bold" tone="gold">

@@ -16,7 +16,7 @@ export function AnotherLook({ standing: { due } }) {
   return (
     <RowsCard
       title="Worth another look"
-      action={<Button title={`Review ${sitting}`} onPress={() => router.push('/review')} />}
+      action={<Button title={`Review ${sitting}`} onPress={() => router.navigate('/review')} />}
     >
       {lessonsToRevisit(due)
         .slice(0, MOST_LESSONS)
@@ -27,7 +27,7 @@ export function AnotherLook({ standing: { due } }) {
             tone="gold"
             title={lesson.title}
             detail={`Missed ${missed} of ${countOf(lesson.questionIds.length, 'question')}`}
-            onPress={() => router.push(lessonPath(lesson))}
+            onPress={() => router.navigate(lessonPath(lesson))}
           />
         ))}
     </RowsCard>

@@ -19,7 +19,7 @@ function ScoredCourse({ course, tone, path = coursePath, ...row }) {
       tone={tone}
       title={course.title}
       trailing={<Badge title={wholePercent(course.average)} tone={tone} />}
-      onPress={() => router.push(path(course.id))}
+      onPress={() => router.navigate(path(course.id))}
     />
   );
 }

@@ -46,7 +46,7 @@ function Overview({ standing }) {
         <Button
           title={`${verbFor(next.lesson)} your first lesson`}
           variant="quiet"
-          onPress={() => router.push(resumePath(next.lesson))}
+          onPress={() => router.navigate(resumePath(next.lesson))}
         />
       )}
     </>

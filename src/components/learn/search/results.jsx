@@ -14,7 +14,7 @@ export function LessonResult({ lesson, excerpt }) {
       title={lesson.title}
       detail={excerpt ?? lesson.summary}
       trailing={isLocked(lesson, limits) ? <PremiumBadge /> : <Badge title="Lesson" />}
-      onPress={() => router.push(lessonPath(lesson))}
+      onPress={() => router.navigate(lessonPath(lesson))}
     />
   );
 }
