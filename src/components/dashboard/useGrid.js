@@ -23,7 +23,7 @@ export function useGrid(cells) {
   const [height, measurePage] = useMeasured('height', screen.height);
   const fullHeight = height - useBottomClearance() - PAGE_TOP_PADDING;
   const sizes = cells.map(({ widget }) => widget.size);
-  const widths = widgetWidths(sizes, { width, gap: layout.gap });
+  const widths = widgetWidths(sizes, { width, gap: layout.gap, fontScale: screen.fontScale });
 
   return {
     cells: cells.map((cell) => ({ ...cell, width: widths[cell.place], fullHeight })),

@@ -3,6 +3,8 @@ import { sum } from 'd3-array';
 // The grid has one pair of columns for each phone's worth of width.
 const PAIR_WIDTH = 340;
 const MOST_PAIRS = 3;
+// Large text makes a row act narrower. Below this, half of it holds only a word a line.
+const NARROWEST_PAIR = 220;
 
 const columnsIn = (width) => 2 * Math.min(MOST_PAIRS, Math.max(1, Math.floor(width / PAIR_WIDTH)));
 
@@ -23,7 +25,9 @@ function filled(row, columns) {
 }
 
 /** How wide each widget is, for `sizes` that wrap in order into rows of `width`. */
-export function widgetWidths(sizes, { width, gap }) {
+export function widgetWidths(sizes, { width, gap, fontScale }) {
+  if (width / fontScale < NARROWEST_PAIR) return sizes.map(() => Math.floor(width));
+
   const columns = columnsIn(width);
   const spans = sizes.map((size) => ({ S: 1, M: 2, Full: columns })[size]);
   return rowsOf(spans, columns)

@@ -13,11 +13,18 @@ const TYPES = { price: { featureSizes: ['S', 'M'] }, comparison: { needs: 'compa
 const typeOf = ({ type }) => TYPES[type] ?? {};
 const widget = (type, size = 'M') => ({ type, size });
 const locksOf = (widgets, limits) => cellsOf(widgets, typeOf, limits).map(({ lock }) => lock);
-const widthsAt = (width, sizes) => widgetWidths(sizes.split(' '), { width, gap: 12 });
+const widthsAt = (width, sizes, fontScale = 1) =>
+  widgetWidths(sizes.split(' '), { width, gap: 12, fontScale });
 
 test('on a phone, S is half a row and the others a whole one', () => {
   assert.deepEqual(widthsAt(358, 'S S M S Full'), [173, 173, 358, 173, 358]);
   assert.deepEqual(widthsAt(288, 'S M'), [138, 288]);
+});
+
+test('S takes a whole row only when large text leaves half of one no room', () => {
+  assert.deepEqual(widthsAt(358, 'S S', 1.5), [173, 173]);
+  assert.deepEqual(widthsAt(358, 'S S', 2), [358, 358]);
+  assert.deepEqual(widthsAt(288, 'S M', 1.5), [288, 288]);
 });
 
 test('a tablet has more columns, and an M widget takes up what its row leaves', () => {

@@ -15,6 +15,9 @@ export const HOLD_MS = 200;
 // Even heights keep rows steady in a drag, and a whole screen would be too big to carry.
 const PREVIEW_HEIGHTS = { S: 152, M: 152, Full: 320 };
 const TILT_DEGREES = -1.2;
+// On a narrower phone, three thumb-sized choices need the whole width of an S card.
+const INSET_SIZES_FROM = 364;
+const FLUSH_SIZES = 'mt-2 rounded-b-[17px] rounded-t-none border-x-0 border-b-0 pl-[2px] pr-[2px]';
 
 /** Tilts and outlines its card while that is being dragged. */
 function Lifted({ width, children }) {
@@ -41,7 +44,7 @@ function Lifted({ width, children }) {
 
 export function EditableWidget({ cell, count, actions, onOptions }) {
   const { widget, type, place, width } = cell;
-  const { fontScale } = useWindowDimensions();
+  const screen = useWindowDimensions();
   const moves = movesFrom(place, count, (target) => actions.move(widget.id, target)).filter(
     ({ disabled }) => !disabled,
   );
@@ -50,7 +53,7 @@ export function EditableWidget({ cell, count, actions, onOptions }) {
     <Lifted width={width}>
       <Card flush role="group" aria-label={type.title}>
         <View>
-          <Cropped height={PREVIEW_HEIGHTS[widget.size] * fontScale}>
+          <Cropped height={PREVIEW_HEIGHTS[widget.size] * screen.fontScale}>
             <Widget {...cell} preview mayFeature={false} />
           </Cropped>
           <Touchable
@@ -66,7 +69,11 @@ export function EditableWidget({ cell, count, actions, onOptions }) {
             onLongPress={() => {}}
           />
         </View>
-        <SizePicker cell={cell} actions={actions} className="m-1 mt-2 min-[360px]:m-2" />
+        <SizePicker
+          cell={cell}
+          actions={actions}
+          className={screen.width < INSET_SIZES_FROM ? FLUSH_SIZES : 'm-2'}
+        />
         <IconButton
           filled
           icon="remove-circle"

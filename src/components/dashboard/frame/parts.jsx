@@ -2,13 +2,12 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { IconBox, Text } from '@/components/ui';
+import { figureWidth } from '@/domain/dashboards/figureWidth';
 import { typeScale } from '@/theme/tokens';
 
 import { useCell, useTwoPanes } from './useCell';
 
 const FIGURE_VARIANTS = ['display', 'heading', 'title', 'subtitle', 'body', 'detail'];
-// The width of a heavy tabular digit, as a share of its font size.
-const DIGIT_WIDTH = 0.6;
 const [SMALLEST_WHOLE_FIGURE] = typeScale.subtitle;
 
 /**
@@ -16,9 +15,9 @@ const [SMALLEST_WHOLE_FIGURE] = typeScale.subtitle;
  * the card. Where that would be tiny, it is written the `short` way.
  */
 export function Figure({ upTo = 'heading', share = 1, tone, children: whole, short = whole }) {
-  const room = (useCell().innerWidth * share) / DIGIT_WIDTH;
-  const text = room / whole.length >= SMALLEST_WHOLE_FIGURE ? whole : short;
-  const largest = room / text.length;
+  const room = useCell().innerWidth * share;
+  const text = room / figureWidth(whole) >= SMALLEST_WHOLE_FIGURE ? whole : short;
+  const largest = room / figureWidth(text);
   const variants = FIGURE_VARIANTS.slice(FIGURE_VARIANTS.indexOf(upTo));
   const variant = variants.find((name) => typeScale[name][0] <= largest) ?? variants.at(-1);
 
@@ -35,14 +34,14 @@ export function Figure({ upTo = 'heading', share = 1, tone, children: whole, sho
   );
 }
 
-/** A name and, across from it, its value. */
+/** A name and, across from it, its value, which moves down whole when the two don’t fit. */
 export function Reading({ name, value, tone = 'ink' }) {
   return (
-    <View accessible className="flex-row items-baseline justify-between gap-1">
+    <View accessible className="flex-row flex-wrap items-baseline gap-x-1">
       <Text variant="detail" className="shrink">
         {name}
       </Text>
-      <Text variant="detail" weight="bold" tone={tone} figure>
+      <Text variant="detail" weight="bold" tone={tone} figure className="shrink grow text-right">
         {value}
       </Text>
     </View>

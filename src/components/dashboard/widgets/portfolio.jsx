@@ -31,7 +31,7 @@ function Small({ portfolio: { figures, text, hidden } }) {
           {text.btc}
         </Text>
       </View>
-      <ProfitBadge short figures={figures} />
+      <ProfitBadge short size="small" figures={figures} />
     </View>
   );
 }
