@@ -20,8 +20,7 @@ export const STARTERS = [
     detail: 'Price, sentiment, ETF flows and market news',
     icon: 'trending-up',
     widgets: [
-      small('price'),
-      small('portfolio'),
+      medium('price'),
       medium('sentiment'),
       medium('etf'),
       { ...medium('news'), config: { tags: ['Markets'] } },
