@@ -19,7 +19,7 @@ function CurrencyChips({ value, onChange }) {
   const codes = [...new Set([deviceCurrency(), ...COMMON_CURRENCIES, value])];
 
   return (
-    <ChipRow>
+    <ChipRow role="radiogroup" aria-label="Your currency">
       {codes.map((code) => (
         <Chip
           key={code}
