@@ -62,12 +62,36 @@ test('a free dashboard', async (t) => {
 
   await t.test('is reordered by a drag, which scrolls at the screen’s edge', async () => {
     await pickUp('price');
-    await finger.moveTo([200, 790]);
-    await until('portfolio', ([card]) => card.getBoundingClientRect().bottom < 540);
+    const edge = 790;
+    await finger.moveTo([200, edge]);
+    const leavesRoomAt = ([card, y]) =>
+      card.getBoundingClientRect().bottom < y - card.offsetHeight / 2;
+    await until('portfolio', leavesRoomAt, edge);
     await finger.lift();
     await app.holds(['sentiment', 'halving', 'news', 'etf', 'portfolio', 'price']);
     assert.equal(await page.getByRole('dialog').count(), 0);
   });
+
+  await t.test('keeps its order and sizes after a restart', async () => {
+    for (const [type, name] of Object.entries({ price: 'S', halving: 'M', sentiment: 'Full' })) {
+      await app.widget(type).getByRole('radio', { name, exact: true }).click();
+    }
+    await app.press('Done');
+    await restart(page);
+    await app.holds(['sentiment', 'halving', 'news', 'etf', 'portfolio', 'price']);
+
+    const [small, medium, full] = await Promise.all(['price', 'halving', 'sentiment'].map(boxOf));
+    const tabs = await page.getByRole('tablist').boundingBox();
+    assert.deepEqual([small.width, medium.width, full.width], [173, 358, 358]);
+    assert.ok(Math.abs(tabs.y - (full.y + full.height)) < 24, 'Full ends at the tab bar');
+  });
+});
+
+test('a dashboard in edit mode', async (t) => {
+  const Overview = ['sentiment S', 'halving S', 'news M', 'etf M', 'portfolio M', 'price M'];
+  const page = await openApp(t, { state: { dashboards: savedDashboards({ Overview }) } });
+  const app = dashboardOn(page);
+  await app.press('Edit dashboard');
 
   await t.test('is reordered and set up without dragging', async () => {
     await app.button('News feed options, place 3 of 6').press('Enter');
@@ -85,19 +109,10 @@ test('a free dashboard', async (t) => {
     await app.holds(['sentiment', 'halving', 'etf', 'news', 'price']);
   });
 
-  await t.test('keeps its order, sizes and settings after a restart', async () => {
-    for (const [type, name] of Object.entries({ price: 'S', halving: 'M', sentiment: 'Full' })) {
-      await app.widget(type).getByRole('radio', { name, exact: true }).click();
-    }
-    await app.press('Done');
+  await t.test('keeps those changes after a restart', async () => {
     await restart(page);
     await app.holds(['sentiment', 'halving', 'etf', 'news', 'price']);
     await app.shows('news', 'News · Mining');
-
-    const [small, medium, full] = await Promise.all(['price', 'halving', 'sentiment'].map(boxOf));
-    const tabs = await page.getByRole('tablist').boundingBox();
-    assert.deepEqual([small.width, medium.width, full.width], [173, 358, 358]);
-    assert.ok(Math.abs(tabs.y - (full.y + full.height)) < 24, 'Full ends at the tab bar');
   });
 });
 

@@ -45,6 +45,15 @@ export function dashboardOn(page) {
     pick,
     add: (type) => app.press('Add a widget').then(() => pick(type)),
 
+    /** Waits until there are widgets, and none is still loading. */
+    async loaded() {
+      await page.getByRole('group').first().waitFor();
+      await page
+        .getByLabel(/^Loading/)
+        .first()
+        .waitFor({ state: 'detached' });
+    },
+
     /** Waits until the dashboard holds exactly these types, in this order. */
     async holds(types) {
       const all = page.getByRole('group');

@@ -30,10 +30,7 @@ export async function openTwentyWidgets(open) {
   });
   const app = dashboardOn(page);
   await app.shows('comparison', /^S&P 500/);
-  await page
-    .getByLabel(/^Loading/)
-    .first()
-    .waitFor({ state: 'detached' });
+  await app.loaded();
   const whileLoading = [...requests];
 
   // With the date held still, no countdown or story's age moves on beside the price.
