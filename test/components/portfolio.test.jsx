@@ -65,6 +65,16 @@ test('a new price revalues the portfolio and replays nothing', async () => {
   expect(replay).not.toHaveBeenCalled();
 });
 
+test('a late price stays out of a field that the user is about to type in', async () => {
+  act(() => queryClient.removeQueries({ queryKey: ['quote'] }));
+  await press('Add');
+  await screen.findByText('Getting the price…');
+  fireEvent(screen.getByLabelText('Price per BTC'), 'focus');
+  tick(70_000);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(screen.getByLabelText('Price per BTC')).toHaveDisplayValue('');
+});
+
 test('the system’s calendar opens on the day of the trade and gives back a local day', async () => {
   await press(/Bought 0.01 BTC/);
   await press('Date, Mar 1, 2025');

@@ -20,7 +20,17 @@ export function FieldError({ message }) {
 }
 
 /** A labelled text input with its error. With `hideLabel` the label is only spoken. */
-export function Field({ label, hideLabel, icon, trailing, error, className, onBlur, ...input }) {
+export function Field({
+  label,
+  hideLabel,
+  icon,
+  trailing,
+  error,
+  className,
+  onFocus,
+  onBlur,
+  ...input
+}) {
   const { colors, scheme } = useTheme();
   const [focused, setFocused] = useState(false);
   const border = error ? 'border-down' : focused ? 'border-brand' : 'border-line';
@@ -46,7 +56,10 @@ export function Field({ label, hideLabel, icon, trailing, error, className, onBl
           keyboardAppearance={scheme}
           placeholderTextColor={colors.soft}
           className="min-h-[50px] min-w-0 flex-1 py-3 font-medium text-[17px] text-ink web:outline-none"
-          onFocus={() => setFocused(true)}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);

@@ -11,7 +11,8 @@ import { useRateLookup } from './useRateLookup';
 
 /**
  * Keeps a new transaction's price at the market's for the chosen day and, given `dailyUsd`, its
- * amount at what that buys. A field stops following for good once it is `typedIn`.
+ * amount at what that buys. A field stops following for good once it is `typedIn`. Entering an
+ * empty one counts, or a late price would land in front of the first key.
  */
 export function usePrefill({ control, setValue }, { isNew, dailyUsd }) {
   const [follows, setFollows] = useState({ price: isNew, amount: isNew && Boolean(dailyUsd) });

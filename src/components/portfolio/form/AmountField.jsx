@@ -36,6 +36,7 @@ export function AmountField({ control, onType }) {
         />
       }
       onChangeText={type}
+      onFocus={() => value.text === '' && onType('amount')}
       onBlur={onBlur}
     />
   );

@@ -8,7 +8,7 @@ import { format } from '@/utils/format';
 
 import { DatePicker } from './DatePicker';
 
-/** A text field of a react-hook-form form. `onType` hears that the user, not the app, changed it. */
+/** A text field of a react-hook-form form. `onType` hears that the user has taken it over. */
 export function TextField({ control, name, onType, ...props }) {
   const {
     field: { ref, value, onChange, onBlur },
@@ -25,6 +25,7 @@ export function TextField({ control, name, onType, ...props }) {
       error={fieldState.error?.message}
       autoComplete="off"
       onChangeText={type}
+      onFocus={() => value === '' && onType?.(name)}
       onBlur={onBlur}
       {...props}
     />
