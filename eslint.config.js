@@ -1,6 +1,11 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig } from 'eslint/config';
 import globals from 'globals';
+import { createRequire } from 'node:module';
+
+const benchPackages = Object.keys(
+  createRequire(import.meta.url)('./bench/package.json').dependencies,
+);
 
 // Imports run one way: each layer may use only those after it.
 const LAYERS = [
@@ -97,6 +102,11 @@ export default defineConfig([
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',
     },
+  },
+  // The peers are installed only when a benchmark runs.
+  {
+    files: ['bench/**/*.{js,jsx}'],
+    rules: { 'import/no-unresolved': ['error', { ignore: benchPackages }] },
   },
   { files: ['test/components/**/*.{js,jsx}'], languageOptions: { globals: globals.jest } },
 ]);
