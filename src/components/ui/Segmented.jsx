@@ -6,9 +6,10 @@ import { Touchable } from './Touchable';
 
 /**
  * One of a few. `options` are `{ value, title, label?, disabled? }`. Beside other content it must be
- * `snug`: on a phone, options that grow would take the whole row.
+ * `snug`: on a phone, options that grow would take the whole row. `even` gives a short title as much
+ * room as a long one.
  */
-export function Segmented({ label, options, value, onChange, snug, className }) {
+export function Segmented({ label, options, value, onChange, snug, even, className }) {
   return (
     <View
       role="radiogroup"
@@ -24,12 +25,17 @@ export function Segmented({ label, options, value, onChange, snug, className }) 
             label={option.label}
             aria-checked={selected}
             disabled={option.disabled}
-            className={clsx('min-h-11 shrink py-1', snug ? 'min-w-[49px]' : 'grow')}
+            className={clsx(
+              'min-h-11 shrink py-1',
+              snug ? 'min-w-[49px]' : 'grow',
+              even && 'basis-0',
+            )}
             onPress={() => onChange(option.value)}
           >
             <View
               className={clsx(
-                'grow items-center justify-center rounded-[11px] px-2',
+                'grow items-center justify-center rounded-[11px]',
+                snug ? 'px-2' : 'px-0.5',
                 selected && 'bg-raised',
               )}
             >

@@ -12,6 +12,7 @@ export function SizePicker({ cell: { widget, type }, actions, className }) {
 
   return (
     <Segmented
+      even
       label={`${type.title} size`}
       options={OPTIONS}
       value={widget.size}

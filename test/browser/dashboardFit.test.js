@@ -1,0 +1,62 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { useBackend } from '../support/backend.js';
+import { openApp } from '../support/browser.js';
+import { dashboardOn, everyType, savedDashboards } from '../support/dashboardPage.js';
+import { enlargeText, overflows } from '../support/pageChecks.js';
+import { buy, ledgerOf } from '../support/trades.js';
+
+const { controls } = await useBackend();
+
+const lineCount = (text) =>
+  Math.round(text.offsetHeight / parseFloat(getComputedStyle(text).lineHeight));
+
+test('on a small Japanese phone', async (t) => {
+  await controls.setPrice(70_000);
+  const page = await openApp(t, {
+    premium: true,
+    locale: 'ja-JP',
+    viewport: { width: 320, height: 640 },
+    reducedMotion: 'reduce',
+    state: {
+      settings: { currency: 'JPY' },
+      ledger: ledgerOf(buy(1.234, 40_000)),
+      dashboards: savedDashboards({
+        Small: everyType('S'),
+        Large: ['M', 'Full'].flatMap(everyType),
+      }),
+    },
+  });
+  const app = dashboardOn(page);
+  // Large text is applied only once, so the amounts must already be in yen.
+  await app.shows('portfolio', /^￥/);
+
+  async function overflowsWithLargeText(name) {
+    await page.getByRole('heading', { level: 1 }).click();
+    await app.choose(new RegExp(`^${name}`));
+    await app.button(name).waitFor();
+    await app.loaded();
+    await enlargeText(page, 1.5);
+    return overflows(page);
+  }
+
+  await t.test('M and Full widgets hold 150% text', async () => {
+    assert.deepEqual(await overflowsWithLargeText('Large'), []);
+  });
+
+  await t.test('S widgets hold 150% text, with each amount on one line', async () => {
+    assert.deepEqual(await overflowsWithLargeText('Small'), []);
+    for (const type of ['price', 'portfolio']) {
+      assert.equal(await app.widget(type).getByText(/^￥/).evaluate(lineCount), 1);
+    }
+  });
+
+  await t.test('the sizes of an S widget are each wide enough for a thumb', async () => {
+    await app.press('Edit dashboard');
+    for (const name of ['S', 'M', 'Full']) {
+      const size = app.widget('price').getByRole('radio', { name, exact: true });
+      assert.ok((await size.evaluate(({ offsetWidth }) => offsetWidth)) >= 44, name);
+    }
+  });
+});
