@@ -50,7 +50,7 @@ function Small({ data }) {
 
 function Medium({ data }) {
   return (
-    <View className="min-h-32 grow">
+    <View className="min-h-28 grow">
       <ComparisonChart bare comparison={data} />
     </View>
   );
