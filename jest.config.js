@@ -49,4 +49,6 @@ export default {
   projects: [ios, android].map(project),
   globalSetup: '<rootDir>/test/components/support/compileStyles.cjs',
   testTimeout: 120_000,
+  // One for each preset's walk through every route. On two cores Jest would use only one.
+  maxWorkers: 2,
 };

@@ -157,7 +157,7 @@ test('one search finds a term and its lesson, which can be heard and asked about
   });
 
   await page.getByText('Beginner · built-in engine').waitFor();
-  await press(page, 'Back');
+  await press(page, /^Back$/);
   await page.getByRole('heading', { name: 'Back up your recovery phrase' }).waitFor();
 });
 
