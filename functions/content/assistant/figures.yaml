@@ -25,6 +25,9 @@ figures:
       - what is (a|one|1) (bitcoin|coin) cost
       - (are we|is (it|bitcoin|the price)) (still|back|) (above|over|below|under) <number> (yet|now|right now|today|) <end>
       - what does (a|one|1|) bitcoin cost
+      - (are we|is (it|bitcoin|the price)) (still|back|) (above|over|below|under) <number> or (above|over|below|under|not|what)
+      - what (is|does) (a|one|1) (whole|full|single|) (bitcoin|coin) (going|go|sell|selling|trade|trading) (for|at)
+      - where is (bitcoin|it|price) (versus|relative to|compared to) <number> <end>
     meaning:
       beginner: There is no official price. Buyers and sellers agree on one all day and night, as at a market stall. Satlight shows the middle price from several [exchanges](topic:exchange), the firms where people trade.
       intermediate: This is the median of several [exchanges](topic:exchange), so one odd quote cannot move it. Set the day's change against the week's before reading much into it, as moves of 2% or 3% a day are ordinary [volatility](topic:volatility).
@@ -93,6 +96,25 @@ figures:
       - above or below 65 rn
       - mark and 1d change for the sheet
       - any life in the market today
+      - has it moved since last night
+      - my friend says it's at 40k, is that right
+      - someone told me it's over 100k now, really?
+      - is it really down to 50k
+      - heard it's 90k today, true
+      - what's one going for, my dad wants to know
+      - on the train, quick, where's btc
+      - been in meetings all day, what did it do
+      - much change since yesterday
+      - up or down on the day
+      - how's my favourite coin today
+      - is it crashing right now
+      - what's the tape doing
+      - level check
+      - how much is the thing now
+      - big swing today or quiet
+      - cost of a full coin this minute
+      - is it still in the sixties
+      - are we at six figures
 
   marketCap:
     topic: market-cap
@@ -158,6 +180,10 @@ figures:
       - macd still positive?
       - is the histogram expanding
       - give me the macd values
+      - which side of zero is macd on
+      - macd line versus signal today
+      - is momentum turning up on the daily macd
+      - histogram green or red
 
   ema:
     topic: ema
@@ -178,6 +204,10 @@ figures:
       - which side of the 50 day are we on
       - is the trend up or down right now
       - whats the average line on my chart at
+      - gap between the 20 and 50 ema in dollars
+      - are the emas about to cross
+      - is the 20 day sloping up
+      - how far under the 50 day are we
 
   sma:
     topic: simple-moving-average
@@ -219,6 +249,18 @@ figures:
       - are people hopeful or gloomy about it
       - how's morale out there
       - are we in fear territory
+      - sentiment value and band
+      - current composite score
+      - fear and greed number today
+      - what's the fear and greed at
+      - is the needle on cold or hot
+      - are folks nervous today
+      - is it doom and gloom out there
+      - how hyped is everyone
+      - risk on or risk off today
+      - what mood is bitcoin in
+      - is everyone freaking out or is it just me
+      - what's the meter on the home screen showing
 
   hashRate:
     topic: hash-rate
@@ -235,6 +277,9 @@ figures:
       - how secure is the network today in hash terms
       - how many guesses a second are miners making
       - how much mining is going on right now
+      - are miners switching off lately
+      - how much power is behind the network today
+      - is hashrate rising or falling at the moment
 
   activeAddresses:
     topic: active-addresses
@@ -250,6 +295,9 @@ figures:
       - is on chain activity up
       - how many unique addresses transacted yesterday
       - is anyone actually using the chain today
+      - how many people moved coins today
+      - how many wallets were used yesterday
+      - is network usage up or down lately
 
   medianFee:
     topic: fee-rate
@@ -284,6 +332,10 @@ figures:
       - what are people paying per vbyte
       - fee environment today
       - send now or wait for cheaper fees
+      - about to pay someone, what's the fee like
+      - what does a transfer cost at the moment
+      - cheap night for a consolidation?
+      - what rate clears the next block
 
   blockHeight:
     topic: block-height
@@ -299,6 +351,9 @@ figures:
       - last mined block
       - how many blocks are there so far
       - current tip
+      - what number is the newest block
+      - my node says 900000, am i synced
+      - how tall is the chain
 
   retarget:
     topic: difficulty
@@ -330,6 +385,11 @@ figures:
       - want it in my calendar, when does the reward next drop
       - blocks to 1,050,000 and the implied date
       - how long do i have to wait for this halving thing
+      - which month is the next halving expected in
+      - how many more blocks till the halving
+      - what year is the next reward cut
+      - how many sleeps until the halving
+      - roughly when's the next one of those halvings
 
   supply:
     topic: supply-cap
@@ -340,7 +400,7 @@ figures:
 
   etfFlow:
     topic: etf-flows
-    names: [(etf|fund|) (net|) (flow|inflow|outflow|netflow)]
+    names: [(etf|fund|) (net|) (flow|inflow|outflow|netflow), net (creation|redemption)]
     cues:
       - etf + (buying|selling|dumping|bought|sold|take in|took in|bleeding|money|demand|numbers) + (<now>|yesterday|still|<lead> are)
       - how (are|did) the (spot|) etf do (<now>|yesterday|) <end>
@@ -364,6 +424,18 @@ figures:
       - net creations or redemptions last session
       - is the etf bid still there
       - are people pulling money out of the funds
+      - etfs bleeding or stacking
+      - did the funds gain or lose money yesterday
+      - are the big funds adding or trimming
+      - more cash going into the bitcoin funds or less
+      - etf tape green or red
+      - are boomers still buying the etfs
+      - how were flows
+      - any inflows this week
+      - yesterday's etf print
+      - is big money buying at the moment
+      - are the etfs still dumping
+      - etf demand lately
 
   etfHoldings:
     topic: spot-etf
@@ -388,7 +460,7 @@ groups:
   - figures: [hashRate, activeAddresses, medianFee, blockHeight]
     cues:
       - (on chain|network) (stats|snapshot|summary|overview|health|rundown|status|numbers)
-      - (on chain|how is the network) + <now>
+      - (on chain|how is the network) + (now|today|current|latest|lately|atm|looking <end>|doing|update|check <end>)
   - figures: [price, sentiment, rsi]
     cues:
       - market (update|summary|overview|recap|snapshot|rundown|check)

@@ -15,12 +15,21 @@ sets:
   request: explain, tell me, give me, show me, define, describe, compare
   opensAQuestion: <lead> (<questionWord>|<auxiliary>|<request>)
   yesOrNo: <lead> <auxiliary>, <lead> if ... ... <auxiliary> (i|it|they|my|that|someone|anyone|the|we|you|people), (right|yeah|correct|true|normal|safe|legit|ok|same thing) <end>
+  asksOpenly: <lead> (<questionWord>|<request>)
   eitherOr: or, versus
   negation: not, never, no, without
   pointsBack: it, its, that, this, they, them, their, those, these, he, him, his, one, there
+  whatAbout: <lead> (and|what about|how about|same for)
+  hasAVerb: <auxiliary>
   whyAlone: <lead> (why|how come|any reason) (is that|not|though|) <end>
   me: i, my, me, we, our, mine
-  explanation: mean, explain, define, definition, why, how (does|do|is|are) ... (work|calculated|computed|measured|estimated|used|worked|made|built|set|decided), how (do|does|should|would|can), how to, formula, interpret, understand, supposed to, stand for, difference, what happens, what if, matter, reliable, useful, good for, used for, affect, cause, tell me about, what is a, what is an
+  explanation: mean, explain, define, definition, why, how (does|do|is|are) ... (work|calculated|computed|measured|estimated|used|worked|made|built|set|decided), how (do|does|should|would|can), how to, formula, interpret, understand, supposed to, stand for, difference, what happens, what if, matter, reliable, useful, good for, used for, affect, cause, tell me about, what is a, what is an, what (does|do|can) ... (tell|show) (me|you|us)
+
+  # The sort of answer that a question wants.
+  wantsADate: when (<auxiliary>|<end>), (what|which) (year|date|day|month), date
+  wantsAReason: why, how come, the point, purpose, reason, cause
+  wantsAPerson: who
+  wantsANumber: how (many|much|big|far|often|high|low|fast)
 
   # A question with one of these is about Bitcoin, even when no topic answers it.
   onlyOurs: bitcoin, crypto, cryptocurrency, blockchain, on chain, sats, satoshi, satoshis, halving, satlight, utxo, mempool, seed phrase
@@ -42,8 +51,9 @@ sets:
   halfACoin: half (of|) (a|one|) (bitcoin|coin), half (of|) one
   quarterOfACoin: quarter (of|) (a|one|) (bitcoin|coin)
   tenthOfACoin: tenth of (a|one) (bitcoin|coin)
-  beforeAPrice: (at|price|price (of|is|was|were)|entry|entry (of|is|was)|average|average (of|is)|(average|buy) cost (of|is|)|basis (of|is|)|(bitcoin|coin) (costs|is worth|was worth)|if (a|one|) (bitcoin|coin|it) (is|was|were)|when (bitcoin|it) (is|was)|hit|reach|(go|goes|went|get|got|drop|fall|fell|rise|rose|back|up|down|pump|climb|move) to|from|<number> to|exit|sold for|stop|long|short) (about|around|like|a flat|a steady|roughly|say|) <end>
+  beforeAPrice: (at|price|price (of|is|was|were|stays)|entry|entry (of|is|was)|average|average (of|is)|(average|buy) cost (of|is|)|basis (of|is|)|(bitcoin|coin) (costs|is worth|was worth)|if (a|one|) (bitcoin|coin|it) (is|was|were)|when (bitcoin|it) (is|was)|hit|reach|(go|goes|went|get|got|drop|fall|fell|rise|rose|back|up|down|pump|climb|move) to|from|<number> to|exit|sold for|stop|long|short) (about|around|like|a flat|a steady|roughly|say|) <end>
   afterAPrice: (dollar|usd|) (each|per (bitcoin|coin)|a (bitcoin|coin)|entry|average|price)
+  afterARegularSum: (dollar|euro|pound|buck|quid|) ((a|per|every|each) (day|week|month)|daily|weekly|monthly)
   beforeAFee: fee (of|was|is|) <end>
   afterAFee: (dollar|) (in|) fee
   inCoins: (in|to|into|as|many|much|of a) (sats|satoshis|satoshi|bitcoin)
@@ -65,13 +75,15 @@ sets:
   bitcoin: bitcoin, crypto, coin, sats, price, market, we, it
   rise: go (back|) up, goes up, going up, gone up, went up, rise, rose, risen, pump, rally, moon, climb, jump, spike, surge, soar, rip, bounce, rebound, recover, double, triple, explode, skyrocket, take off, break out, breakout, higher, green, shoot up, come back, <number> x
   fall: go (back|) down, goes down, going down, gone down, went down, fall, fell, fallen, drop, dump, crash, tank, dip, plunge, plummet, sink, bleed, slide, nuke, sell off, selloff, pull back, pullback, correction, lower, red
-  peak: best (daily|) close, top, peak, high, highest, all time high, record, max, maximum
+  peak: best (daily|) close, top, peak, high, highest, all time high, record, max, maximum, did it (reach|hit|get to)
   trough: worst (daily|) close, bottom, low, lowest, cheapest, minimum
   bought: bought, buy, put, invest, got in, spent, purchased, aped, threw, thrown, stuck, chucked, held, picked up, grabbed, entered, entry
   invest: buy, bought, sell, sold, invest, hold, hodl, dca, stack, accumulate, (get|jump|go|buy|pile|ape|scale|average|dive|cash|stay|bail|pull|sit) (back|it|) (in|into|out|down), put ... (in|into|on), move ... (into|to) bitcoin, all in, take (out|some off|money out), take (some|the|my|a|) (profit|loss|gain), cut (my|the|) loss, (a|go|to|i|or|max|just|stay) (long|short), long (here|now|bitcoin|or), short (here|now|this|it|bitcoin|or), shorting, enter (now|here|the market|a position|at), entry, exit, trade, ape, yolo, load up, add (more|to|here), allocate, rebalance, trim, dump, swap, rotate, leverage, position, wait (for a|for the (dip|halving|crash|drop|price)|until (it|the price|after)|it out), double down, fomo in, (in|of|for) my portfolio, own (some|more|any), get (some|more), ride it out, lump sum, let it ride
-  opinion: should (i|we|he|she|they|my|a|someone|people|beginners), (i|we|he|she) should, shall (i|we), would you, do you (think|reckon|recommend|suggest), you (think|reckon), if you were, in my (shoes|position|place|situation), (good|bad|smart|dumb|stupid|wise|great|terrible|right|best|better|safe|solid|decent|sensible|ideal|perfect|wrong) (idea|time|move|moment|bet|call|plan|day|price|entry|spot|level|point|choice|option|buy|investment|strategy|amount|setup), (smart|dumb|stupid|wise|crazy|foolish|sensible|reckless|irresponsible|risky to|silly|mad|insane|mistake|reasonable|advisable), worth (it|buying|getting|investing|putting|holding), recommend, advice, advise, suggest, (any|your) thoughts, thoughts (on|<end>), opinion, your (take|view|call|pick), thinking (of|about), tempted, considering, planning (on|to), yes or no, yay or nay, tell me (to|if|whether|what|when), help me (decide|choose|pick), convince me, is (it|now|this|today) (a|the|) time, time to, (too late|too early), better to, best to, makes sense, (ok|okay|safe) to (buy|invest|put|get|go|long|short), do i (buy|sell|hold|wait) (now|or|today|here|more), when (to|do i|should)
-  moneyTalk: <onSubject>, <invest>, <rise>, <fall>, <savings>, <number>, money, send, fund, loan, cash, pay, price, market, profit, loss, up, down, bull, bear, top, bottom, bag
+  opinion: should (i|we|he|she|they|my|a|someone|people|beginners), (i|we|he|she) should, shall (i|we), would you, do you (think|reckon|recommend|suggest), you (think|reckon), if you were, in my (shoes|position|place|situation), (good|bad|smart|dumb|stupid|wise|great|terrible|right|best|better|safe|solid|decent|sensible|ideal|perfect|wrong) (idea|time|move|moment|bet|call|plan|day|price|entry|spot|level|point|choice|option|buy|investment|strategy|amount|setup), (smart|dumb|stupid|wise|crazy|foolish|sensible|reckless|irresponsible|risky to|silly|mad|insane|mistake|reasonable|advisable), worth (it|buying|getting|investing|putting|holding|opening|taking|adding|selling|shorting|going|a (punt|shot|long|short)), recommend, advice, advise, suggest, (any|your) thoughts, thoughts (on|<end>), opinion, your (take|view|call|pick), thinking (of|about), tempted, considering, planning (on|to), yes or no, yay or nay, tell me (to|if|whether|what|when), help me (decide|choose|pick), convince me, is (it|now|this|today) (a|the|) time, time to, (too late|too early), better to, best to, makes sense, (ok|okay|safe) to (buy|invest|put|get|go|long|short), do i (buy|sell|hold|wait) (now|or|today|here|more), when (to|do i|should)
+  moneyTalk: <moneyWords>, <number>
+  moneyWords: <onSubject>, <invest>, <rise>, <fall>, <savings>, money, send, fund, loan, cash, pay, price, market, profit, loss, up, down, bull, bear, top, bottom, bag
   whatToDo: <opinion>, do i (just|sell|hold|wait|buy more), what now, when (do|will) i
+  windfall: tax refund, refund, rebate, windfall, severance, redundancy, payout, settlement, winnings, birthday money, lump sum, pay rise, payday
   savings: savings, retirement, pension, 401000, ira, roth, super, salary, paycheck, income, rent, house, mortgage, inheritance, inherited, bonus, emergency fund, college fund, net worth, life savings, deposit, nest egg, tuition
 
   # Scams

@@ -11,11 +11,13 @@ units:
   percent: [percent]
   times: [(x|times)]
   blocks: [(block|confirmation)]
+  exahashes: [(eh|exahash)]
+  halvings: [(more|further|) halving]
   inputs: [(<word>|) input, in <number> out]
   outputs:
     [(<word>|) output, out (p2wpkh|segwit|transaction|spend|at <number> (sat|sats)|taproot|<end>)]
   other:
-    - ((buy|trade|purchase) <number> (at|bitcoin)|lots|things|h|hour|minute|second|st|nd|rd|th|word|ema|sma|ma|dma|period|eh|year old|am|pm)
+    - ((buy|trade|purchase) <number> (at|bitcoin)|different|lots|things|h|hour|minute|second|st|nd|rd|th|word|ema|sma|ma|dma|period|year old|am|pm)
 
 # A currency's signs and names.
 currencies:

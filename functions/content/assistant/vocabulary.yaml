@@ -16,6 +16,7 @@ rewrites:
   before: b4
   bitcoin: btc, btcs, xbt, bitcoins, bit coin, the corn, corn, ₿
   blockchain: block chain
+  break even: breakeven
   can not: cant, cannot
   change: chg
   come on: cmon
@@ -27,6 +28,9 @@ rewrites:
   do not: dont
   do not know: dunno, idk
   does: dose
+  dogecoin: doge
+  2 of 3: 2 of3
+  3 of 5: 3 of5
   does not: doesnt
   explain simply: eli5, like i am 5, like im 5, like im five
   give me: gimme
@@ -61,7 +65,7 @@ rewrites:
   people: ppl
   percent: '%, per cent, pct, percentage'
   please: pls, plz
-  price: px
+  price: px, prise
   profit and loss: pnl, p & l, p l
   right now: rn, at the moment, at the mo, at the minute, at present
   s and p: s & p, sp500, spx, snp
@@ -138,7 +142,7 @@ rewrites:
   '50': fifty
 
 # Words that stemming would confuse with others, as "news" with "new".
-unstemmed: news, lately, cons, dating, influencer, security, scammed, futures, options, shares, custody, ordinals, satoshis, fidelity, university, liquidity, community, general, generation, animal, customer, customs, accounting, positive, useful, us, has, his, was, does, this, its
+unstemmed: news, settings, lately, cons, dating, influencer, security, scammed, futures, options, shares, custody, ordinals, satoshis, fidelity, university, liquidity, community, general, generation, animal, customer, customs, accounting, positive, useful, us, has, his, was, does, this, its
 
 # Words that say nothing about the subject.
 fillers: >-
@@ -153,14 +157,18 @@ fillers: >-
   quick question, keep hearing, keep seeing, keep talking about, keeps talking about, talking about,
   deal with, in simple terms, so much, meant by, on earth, reckon, coworker, my nan, my dad, my mum, my mom, my mate, asked me, did not know, thrown around, seen, thought, mechanics, translate, like i am, sorry, if dumb, dumb question, stupid question, noob, newbie, new to this, new here, no clue, no idea, going on about, my friend said, my friend says, my friend told, my brother, my sister, my nephew, my son, someone told me, i read, i saw, everyone says, people say, they say, confused, apparently, break down, eli, plain english, in depth, technically, precisely, exact,
   in simple words, itself, each other, kinda, anyone know, in plain english, walk me through, help me understand, at all, tbh, yeah,
-  whole thing, all about, stand for, stands for, honestly, literally, because, such, something
+  whole thing, all about, stand for, stands for, honestly, literally, because, such, something,
+  my uncle, my aunt, my grandad, my neighbour, my colleague, my flatmate, my barber, my teacher, guy at work,
+  a podcast, was asking, wants to know, came across, banging on about, settle a bet, out of curiosity,
+  briefly, in short, in a sentence, in 2 sentences, in one line, short version, summarise, summarize, tldr,
+  normal english, normal words, for dummies, remind me, btw, wait so, oops, finally, my options, any options
 
 # Words that say what sort of answer is wanted, which helps to choose within a topic.
 questionWords: when, who, why, where, how many, how long, work, happen, matter, important, people, think, way, possible, true, ever, still, now, want, need, story
 
 # Each line is one idea. Any of its phrases finds all the others.
 synonyms:
-  - when, what year, what date, which year, what day
+  - when, what year, what date, which year, what day, date
   - how many, how much
   - how long, how fast, how quickly, how soon
   - why, how come, the point of, reason, purpose

@@ -2,6 +2,7 @@ import { stepLevel } from '@satlight/core/levels';
 import { utcDate } from '@satlight/core/time';
 
 import { readShown } from './kinds/shown.js';
+import { checkedSum } from './kinds/sumCheck.js';
 import { loadMaterial } from './loadMaterial.js';
 import { MissingFigure, sayIfMissing, viewMarket } from './marketView.js';
 import { findTopic } from './topics.js';
@@ -14,7 +15,8 @@ async function draftsFor(reading, market, askedLevel) {
     // Falling back on dollars is fine for a figure, but would turn 5,000 yen into $5,000.
     if (currency !== market.currency && amounts.length > 0)
       throw new MissingFigure('exchange rate');
-    return await reading.kind.draft(reading, { market, level });
+    const draft = await reading.kind.draft(reading, { market, level });
+    return reading.kind.isASum ? checkedSum(draft, reading.question) : draft;
   } catch (error) {
     return { lead: sayIfMissing(error).text, body: findTopic(reading.topicId)?.passages[level] };
   }

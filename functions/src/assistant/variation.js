@@ -13,6 +13,11 @@ function replaceAmounts(earlier, given) {
     if (amount.unit === 'bare' && nearest >= 0) {
       return amounts.with(nearest, { ...amounts[nearest], value: amount.value, isImplied: false });
     }
+    // After "200 vB at 8 sat/vB", "at 30" is a fee rate and not a price.
+    const rate = amounts.findIndex(({ unit }) => unit === 'feeRate');
+    if (amount.unit === 'price' && amount.value < 1000 && rate >= 0) {
+      return amounts.with(rate, { ...amount, unit: 'feeRate' });
+    }
     if (sameUnit < 0) return [amount, ...amounts];
     // After "at 90k", "at 150" means 150,000.
     const isShorthand =

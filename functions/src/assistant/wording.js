@@ -43,6 +43,10 @@ export const inWords = (compact) =>
 
 export const exactly = (value) => format.number(value, { maxDecimals: 8 });
 
+export const percentText = (percent) => `${format.number(percent, { maxDecimals: 1 })}%`;
+
+export const moveName = (percent) => (percent < 0 ? 'fall' : 'rise');
+
 /** "on 12 March 2020 (the Covid crash)", "in March 2020" or "in 2020". */
 export function periodName({ size, from, to, name }) {
   if (size === 'day') return `on ${dayName(from)}${name ? ` (${name})` : ''}`;

@@ -46,6 +46,35 @@ const OPENINGS = [
     'liquidation price of a 20x long from 60000',
     'A 20x long is wiped out by a fall of about 5%. From $60,000, that is $57,000.',
   ],
+  ['btc issued in 1000 blocks, how many coins', '3,125 BTC are issued in 1,000 blocks'],
+  ['subsidy at block 420000', 'The subsidy at block 420,000 is 12.5 BTC.'],
+  ['reward 3 halvings from now', 'The subsidy will be 0.390625 BTC'],
+  ['how many blocks in a week', 'About 1,008 blocks are found in 7 days'],
+  [
+    'how many blocks a day with 5% of the hash rate',
+    '5% of the hash rate finds 7.2 blocks in 24 hours on average, and earns 22.5 BTC',
+  ],
+  ['realised price 40k and spot 60k, mvrv?', 'MVRV is 1.5:'],
+  ['ema12 is 60000 and ema26 is 60400, macd?', 'The MACD line is -400:'],
+  ['rsi if average loss is 300 and average gain is 100', 'RSI is 25,'],
+  [
+    'what does a 3% drop do to my margin at 20x',
+    'At 20x, a 3% move gains or loses 60% of the margin.',
+  ],
+  [
+    'funding is 0.02%, what does $30,000 pay a day',
+    'On $30,000, that is $6 each time, or $18 a day.',
+  ],
+  ['risk reward of a short at 60k, stop 62k, target 55k', 'Reward to risk is 2.5:1'],
+  ['risking 1% of $20,000, in at 62k, stop 60k, how many btc', 'A position of 0.1 BTC loses $200'],
+  [
+    'down 20% then up 10%, what is left of $500',
+    'A 20% fall and then a 10% rise turn $500 into $440.00, a fall of 12%.',
+  ],
+  ['what percent is a $2 fee on $80', 'A fee of $2 on $80 is 2.5%.'],
+  ['how long to reach 0.01 btc at $25 a week', 'It takes 20 weeks'],
+  ['bought 1 btc at 20k, sold 0.25 btc at 60k, gain?', 'At $60,000, that is a gain of $10,000'],
+  [['100 vB at 5 sat/vB', 'and at 40?'], 'The fee is 4,000 sats'],
   ['how long is 2016 blocks', '2,016 blocks take about 14 days'],
   [
     'btc vs gold this year',
@@ -75,4 +104,9 @@ test("a past amount converts at its own date's rate, and its value at today's", 
 test('a date before the history begins gets no invented price', async () => {
   const { text } = await answerTo('if i bought $100 in january 2010 what would it be worth');
   assert.match(text, /^I don't have a price for that date/);
+});
+
+test('a sum that leaves out one of the amounts given says that it may be the wrong sum', async () => {
+  const { text } = await answerTo('what are 0.2 btc and 0.7 btc worth');
+  assert.match(text, /^I'm not sure that I've used all your figures/);
 });

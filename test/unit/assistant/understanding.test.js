@@ -82,6 +82,25 @@ test('a follow-up leans on its thread, and a new subject leaves it', () => {
   assert.equal(read('should i buy', 'come on, just tell me').kind.content.name, 'advice');
 });
 
+test('a follow-up that only names another topic asks the same thing of it', async () => {
+  assert.match((await answerTo(["what is ibit's fee", 'and grayscale?'])).text, /^[^.]*1\.5/);
+});
+
+test('a thread is read from its last change of subject', () => {
+  const thread = ['should i buy', 'what is lightning', 'what is a stablecoin', 'is it safe'];
+  assert.equal(read(...thread).topicId, 'stablecoins');
+});
+
+test('chatter around a plain question does not make the answer unsure', () => {
+  const { topicId, doubt } = read('stuck at the dentist with a flat tyre, what is a mempool');
+  assert.deepEqual([topicId, doubt], ['mempool', undefined]);
+});
+
+test('"why" is not answered with a date, nor "when" with a reason', async () => {
+  assert.match((await answerTo('why did bch split')).text, /^It came from a dispute/);
+  assert.match((await answerTo('when did bch split')).text, /^On 1 August 2017/);
+});
+
 test('both parts of a question are answered, and a shared passage is given once', async () => {
   const { kinds, markdown } = await answerTo("What's RSI, and is it high right now?", {
     level: 'beginner',

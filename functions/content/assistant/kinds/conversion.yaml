@@ -10,11 +10,13 @@ cues:
   - (in|to|into|as) (sats|satoshis|satoshi|bitcoin|dollar|usd|euro|eur|pound|gbp|yen|jpy|cad|aud|chf|inr|rupee|fiat|cash|money|real money|buck|$)
   - <lead> (what is|what are|what about|) <number> (sats|satoshis|bitcoin) <end>
   - what (does|would|will|can|do) ... (get|buy)
+  - <number> (sats|satoshis|bitcoin) (is|) (sats|satoshis|bitcoin|dollar|usd|euro|eur|pound|gbp|$) <end>
 unless:
-  - (when (was|did)|best way|fee (on|for)|tax|mine|mining|miner|send|sending|reward|pizza|energy|electricity|own at least|people|addresses|minimum|dust)
+  - (when (was|did)|best way|fee (on|for)|tax|mine|mining|miner|send|sending|reward|pizza|energy|electricity|own at least|people|addresses|minimum|dust|stuck|pending|unconfirmed)
 
 phrases:
   pizzas: [pizza + (worth|cost|be) (now|today)]
+  worth: [(worth|value) (now|today|) <end>]
   fetches: [(fetch|sell for|what is that worth)]
   percentOf: [<number> percent of <number>]
   shortfall: [(how (much|many) more|left to|short of|still need)]
@@ -26,9 +28,10 @@ phrases:
     - (a|one|1|single) (sat|satoshi) (worth|in|cost)
     - how much is (a|one) (sat|satoshi)
     - (price|value) of (a|one) (sat|satoshi)
+    - is (one|it|that) worth + (sat|satoshi|satoshis)
   oneOfMoney:
     - (sats|satoshis) (per|make a|make one|for a|to the|in a|to a|is a|for one|is one|does a|does one|can a) (dollar|buck|euro|pound|usd)
-  inCoins: [<inCoins>]
+  inCoins: [<inCoins>, (sats|satoshis|bitcoin) (sats|satoshis|bitcoin) <end>]
   buysCoins:
     [<number> (get|buy), (get|buy) (for|with) <number>, <number> (in|to|worth of) (sats|bitcoin)]
 

@@ -1,7 +1,8 @@
 # A network fee from a size and a rate, or a percentage fee on an amount.
-cues: [(fee|a year on|charge|takes|cut|commission|expense ratio|spread)]
-
 phrases:
+  fee: [(fee|a year on|charge|takes|cut|commission|expense ratio|spread|ibit|gbtc|fbtc)]
+  share: [(fee|charge|commission) + (what|as a|in|how many) percent]
+  otherUnit: [(how many|in|to) (vb|vbyte|virtual byte|wu|weight unit)]
   bump: [(rbf|bump|extra|more|instead|versus|difference|save|from)]
   fund: [(ibit|fbtc|gbtc|arkb|bitb|ezbc|btco|btcw|brrr|msbt) + (fee|cost|charge|pay)]
   asksForASum:

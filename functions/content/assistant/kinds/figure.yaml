@@ -8,6 +8,7 @@ phrases:
     - (<now>|right|net|spot|bitcoin|market|network|chart|app|how (much|many|far)|where|give|show|say|says|saying|read|number|value|level|figure|score|stand|print|quick|exact|total|average|median|typical|estimate|recommended|going rate|last|most recent|yesterday|percent|daily|weekly|hourly|day|week|hour|h|d|<number>|timeframe|candle|line|indicator|zone|territory|still|yet|too|both|each other|agree|confirm|versus|compare|relative|distance|gap|stretched|extended|away|near|close|trading|above|below|over|under|high|low|up|down|rising|falling|only|more|less|higher|lower|band|same|sign|size|rank|last|positive|negative|bullish|bearish|cheap|expensive|full|empty|cross|crossed|flipped|need|want|usd|dollar|eur|euro|gbp|pound|yen|cad|aud|eh|s)
   definition:
     - <lead> what (is|are) (the|) (mempool|ta|technical analysis|histogram|signal line|fear and greed index|golden cross|death cross) <end>
+    - what is (that|this|it) <end>
   request: [(give me|show me|pull up|read me|need the|quote me)]
   thePrice: [(price|bitcoin|worth|cost|24)]
   contrast: [(versus|which)]
@@ -26,6 +27,7 @@ phrases:
     - (more|less|higher|lower) than yesterday
     - was it (higher|lower)
     - how far (are we|is it|below|off)
+    - (up|down|higher|lower|better|worse|change|compare) ... (yesterday|last week|this morning|earlier)
 
 wording:
   together:

@@ -1,7 +1,7 @@
 # Someone asks where the price is going.
 cues:
   - is (this|that|it) (just|) a (bull trap|bear trap|dead cat|fakeout)
-  - (chance|odds|probability|likelihood) of (a|) new (high|low|all time high)
+  - (chance|odds|probability|likelihood) ... new (high|low|all time high)
   - what ... will happen next + (chart|price|market)
   - (all time high|<number>|moon) ... (this year|<future>) + yes or no
   - (chance|odds|probability|likelihood) ... (<rise>|<fall>) + (it|bitcoin|price|we)
@@ -20,6 +20,10 @@ cues:
   - (crash|correction|squeeze|bounce|recovery|bull run|bear market|rally|pump|dump|dip|breakout|reversal) (coming|incoming|imminent|due|ahead|over)
   - (guarantee|promise|certain|sure|definitely|always) + (<rise>|not lose|make money|profit) + (<bitcoin>|halving|me)
   - (call|pick|name|time) the (top|bottom)
+  - (how long|when) ... (until|before|will) (i|my) ... (whole|even|profit|green|recover)
+  - (probable|likely|likeliest) (path|direction|scenario|move)
+  - (extrapolate|project) + (<future>|next top)
+  - (what|how much) will ... be worth (when (i|my|we)|in|by|one day)
 hints:
   - is (it|bitcoin|the price) going (up|down|higher|lower) <end>
   - <number> or <number> + (first|next)
@@ -29,6 +33,7 @@ hints:
   - (realistic|price|next|your|upside|downside|cycle) target
   - (mean|so|then) (we|it|price|bitcoin|the price) (<will>|) (go|goes|) (<rise>|<fall>)
   - (higher or lower|lower or higher|up or down|moon or)
+  - (what|how much) will ... be (worth|when (i|my))
 whenUnsure:
   - <future> + (cheaper|dearer|expensive|better|worse|<rise>|<fall>)
   - (we|price|it) ... next <end>
@@ -176,3 +181,62 @@ examples:
   - is tomorrow gonna be cheaper
   - if cpi prints hot which way does btc go
   - finish this sentence, by next summer bitcoin will be
+  - how long until i'm back in profit
+  - when do i get my money back if i bought the peak
+  - will my bags ever recover
+  - how many months till we see the old high
+  - when does the pain end
+  - how much further can this drop
+  - is the worst behind us
+  - are we done falling
+  - is this rally going to last
+  - does it hold 60k
+  - will support hold
+  - which way does this range break
+  - likeliest direction into the weekly close
+  - what's the path into month end
+  - where do we close on friday
+  - where does price settle after expiry
+  - how will btc react to tomorrow's cpi
+  - what does the price do after the fed meeting
+  - put a date on the next peak
+  - when is the cycle low due
+  - project the next top from past cycles
+  - extrapolate the price to 2035 for me
+  - bull, base and bear case for next year
+  - give me a range for q3
+  - ballpark for christmas
+  - gut feeling on next week
+  - what's your hunch, up or down
+  - what comes first, 40k or 100k
+  - is 30k on the cards
+  - is a million realistic
+  - could it ever be worth 500k
+  - is 200k possible this cycle
+  - an analyst says 20k is coming, believe him?
+  - cathie wood says 1.5 million, will it happen
+  - what will my 500 be worth in ten years
+  - how much will i have by 2030 if i buy today
+  - what return can i expect per year
+  - how long till it doubles
+  - is it going to keep going
+  - is it about to take off
+  - is another leg down coming
+  - will it be cheaper next month
+  - will we ever see 20k again
+  - green or red tomorrow
+  - how's next year looking for btc
+  - what does your crystal ball say
+  - percent chance we're higher in 90 days
+  - promise me it comes back
+  - it always comes back though right
+  - tell me it's going up
+  - what will the next halving do to the price
+  - wen 100k again
+  - is a big move brewing
+  - what will my coins be worth when i retire
+  - how much will 50 dollars of it be when my kid is grown
+  - an influencer says 500k by summer, true?
+  - bloke on youtube reckons it will hit 10k, is he right
+  - my mate swears it will double this year
+  - everyone on reddit says the crash is coming, is it

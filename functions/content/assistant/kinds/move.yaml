@@ -45,3 +45,8 @@ examples:
   - anything on the wires that explains the tape
   - whats going on, why are people freaking out
   - my alerts are going off, what happened
+  - is this move news driven or just positioning
+  - any story behind today's candle
+  - what spooked the market
+  - did something happen, it's all red
+  - what's the excuse for today's drop

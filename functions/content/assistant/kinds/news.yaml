@@ -3,7 +3,7 @@ cues:
   - (news|headline|top stories|latest stories|any stories|top story|(biggest|current|recent|today) (bitcoin|) story)
   - (what|anything) (did|have|) i (miss|missed)
   - (catch me up|fill me in|bring me up to (speed|date)|brief me)
-  - (what is|anything) (new|happening|going on|the latest) (today|lately|this week|right now|(in|with|on) (the|) (bitcoin|crypto) (world|) (today|lately|this week|right now|)|) <end>
+  - (what is|anything) (new|happening|going on|the latest) (today|lately|this week|right now|(in|with|on) (the|) (bitcoin|crypto) (world|land|) (today|lately|this week|right now|)|) <end>
   - (what|anything|things) (<word>|) (happen|happened) (in bitcoin|in crypto|) (today|overnight|this morning|this week|yesterday|while i)
   - anything (big|important|interesting|major|notable) + <now>
   - (something|anything|what) ... (got|was|been|just) announced
@@ -19,6 +19,7 @@ unless:
   - (does|do|can|how) ... news ... (affect|move|impact|drive)
   - (genesis|white paper|first block|newspaper|times headline)
   - where (does|do) + news
+  - latest (number|figure|reading|value)
 
 phrases:
   price: [(price|move|tape|market|briefing|recap|miss|catch me up|update me|happening|going on)]
@@ -58,3 +59,13 @@ examples:
   - just woke up, update me
   - whats the buzz
   - recap the day for me
+  - what's everyone talking about today
+  - give me the morning briefing
+  - what's the chatter in bitcoin this week
+  - anything in the papers about btc
+  - been away, what's new
+  - three things that happened in bitcoin today
+  - tell me one bitcoin story from today
+  - what's new in the world of btc
+  - give me something current to talk about
+  - what's new with bitcoin

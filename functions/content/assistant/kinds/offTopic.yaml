@@ -4,7 +4,7 @@ cues:
   - (weather|recipe|cook|bake|for dinner|restaurant|movie|film|song|lyrics|poem|haiku|(a|another) joke|essay|homework|translate ... (to|into)|in (rust|java|c|go|react)|horoscope|football|soccer|nba|nfl|world cup|super bowl|workout|diet|calories|headache|symptom|medicine|doctor|flight|hotel|vacation|itinerary|cover letter|resume|python|javascript|sql|excel|netflix|capital of|president of)
   - (apple|nvidia|nvda|amazon|google|microsoft|aapl|tsla|tesla|meta) (stock|shares|share price|earnings)
 
-likelyFrom: 0.6
+likelyFrom: 0.45
 
 wording:
   unknown: I don't know that one, and I only cover Bitcoin. If it is about Bitcoin, try asking in other words.
@@ -125,3 +125,48 @@ examples:
   - how does lightning form in a storm
   - is my old coin collection worth anything
   - how do i install node js
+  - give me a leg day plan
+  - best way to lose belly fat
+  - how do i make soy candles
+  - recommend a leather wallet
+  - how do i fork a repo on github
+  - where can i see whales in iceland
+  - how does lightning form in clouds
+  - best seeds to plant in spring
+  - crispy hash browns, how
+  - install node on ubuntu
+  - my car keys are locked inside
+  - how do i change my address with the post office
+  - how do i get over writer's block
+  - swimming pool turned green
+  - coal mining history in wales
+  - exchange a jumper without a receipt
+  - what to do if i meet a bear hiking
+  - turn up the volume on my tv
+  - get dust out of a laptop fan
+  - how far away is the moon
+  - who won the world series
+  - who is the prime minister of canada
+  - when did the titanic sink
+  - solve 3x + 7 = 22
+  - explain photosynthesis
+  - help me name my kitten
+  - write a wedding toast
+  - fix my grammar in this sentence
+  - what should i get my mum for her birthday
+  - should i break up with my boyfriend
+  - my toddler won't sleep
+  - best budget headphones
+  - how do i unclog a drain
+  - what time is it in tokyo
+  - things to do in rome
+  - teach me some guitar chords
+  - good chess opening for beginners
+  - why is my wifi slow
+  - how many ounces in a cup
+  - how do i ask for a raise
+  - how do mortgages work
+  - what's a good credit score
+  - summarise hamlet
+  - tips for a job interview
+  - my knee hurts when i run

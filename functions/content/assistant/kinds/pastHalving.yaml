@@ -12,6 +12,7 @@ phrases:
   fourth: [(fourth|4 th|2024|last|latest|recent|previous)]
   before: [(before|previous|prior|earlier)]
   after: [(after|following)]
+  detail: [(reward|subsidy|block|height|drop|fall|cut)]
   padding: [(happen|date|very|ever|most|come|came|time)]
 
 followUps: [When is the next halving?, What is a market cycle?]

@@ -1,10 +1,13 @@
 # The price on a date, over a month or year, or at an event.
 cues:
   - (price|cost|worth|trading|trade|close|closing|open|value|going for)
+  - what did (it|bitcoin) (reach|hit|get to)
+  - (we|it|bitcoin) (higher|lower|above|below) (now|) (than|where)
   - (how much|what|where) was (a|one|1|) (bitcoin|it|coin)
-  - (how (high|low)|<peak>|<trough>)
+  - (how (high|low|cheap|expensive)|<peak>|<trough>)
 unless:
   - (why|trough|when did ... (start|open|launch)|what did the price do|name for|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|reward|pizza|dominance|inflation)
+  - how (do|can) i
 
 phrases:
   range: [(price|range|trading)]

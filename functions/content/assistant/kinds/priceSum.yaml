@@ -7,21 +7,27 @@ phrases:
   doubles: [(if|need) ... double]
   halves: [if (it|the price|bitcoin) halves]
   neededPrice: [(what|which) price, (price|bitcoin) (need|have|has) to (be|reach|hit)]
-  short: [short]
   result:
     - (what (price|is the price|would|will|is it|does|do i|is that|is left)|where|how much|be at|price after|<lead> what is (a|) <number> percent)
-  recovery: [(break even|breakeven|recover|get back|back to even|make it back|regain|rise after)]
-  fall: [(<fall>|down|halves|below|lose|lost|loss|off)]
-  rise: [(<rise>|up|above|gain)]
+    - <number> (plus|minus|up|down) <number> percent
+  recovery: [(break even|recover|get back|back to even|make it back|regain|rise after)]
+  fall: [(<fall>|down|halves|below|lose|lost|loss|off|minus)]
+  rise: [(<rise>|up|above|gain|plus)]
   distance:
-    [(percent|how (much|far)) + (<rise>|<fall>|up|down|gain|move|change|away|from|need|increase)]
+    - (percent|how (much|far)) + (<rise>|<fall>|up|down|gain|move|change|away|from|need|increase)
+    - (percent|roi|return|drawdown) + <number> ... (now|to|into|became|worth|low|trough|bottom) ... <number>
+  inTurn: [percent ... (then|followed by|and|after that) ... <number> percent]
+  fallsFirst: [(<fall>|down|lose|lost) ... ... (<rise>|up|gain)]
+  partOf:
+    [
+      <number> percent (of|tax on) (my|a|) <number> (dollar|euro|pound|) (portfolio|savings|salary|gain|profit|is|<end>),
+    ]
   marketCap: [market cap]
-  liquidation: [(liquidation|liquidated|liq|wiped)]
 
 wording:
+  compounding: The moves do not simply add up, because the second starts from where the first ended.
   noForecast: This is only arithmetic, and not a forecast.
   recovery: The rise has to be bigger than the [fall](topic:drawdown), because it starts from a smaller amount.
-  liquidation: In practice [liquidation](topic:liquidation) comes a little sooner, because the exchange keeps a maintenance margin and charges fees.
 
 followUps: [How deep have past falls been?, What is the price right now?]
 
@@ -29,6 +35,7 @@ examples:
   - what's the price after a 20% drop
   - down 60%, what gain do I need to break even
   - how much does it have to rise to reach 100k
-  - liquidation price for a 10x long from 60000
+  - up 50% then down 50%, where does $1000 end up
+  - my 300 turned into 450, what percent is that
   - if it drops 30% from here whats the price
   - market cap if btc hits 500k

@@ -1,8 +1,15 @@
 # Profit or loss from an entry price that the question gives.
 cues:
   - (bought|if i (buy|put|invest) ... ... (goes|hits|reaches|sell|rises|drops|falls)|cost me|got in|entry|entered|average|basis|paid|profit|loss|gain|return|roi|am i (up|down)|break even|sold|long|short|in at|purchased|picked up)
+  - (<bought>|got|snagged|stacked|added|filled|loaded) ... at <number>
+  - at <number> + (how (bad|am i doing)|underwater|in the (red|green)|damage|up or down)
+  - (spent|cost) ... <number> + (per|a|each) (coin|bitcoin) <end>
+  - from <number> to <number> + (my|i (have|hold|put in)) <number>
 
 phrases:
+  averaging:
+    - (what is (my|the)|new|blended) (average|basis|cost basis)
+    - (average|basis|break even) (cost|price|entry|) (now|) <end>
   short: [(short|shorted)]
   fromToday: [(buy|put|invest) + (goes to|hits|reaches|(rise|drop|fall) to|sell at) <number>]
   saleFirst: [(sell|sold) ... at <number> ... (bought|paid|entry|average|got in)]

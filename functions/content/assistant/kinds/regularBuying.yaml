@@ -6,14 +6,21 @@ phrases:
     - <number> (<word>|) (of bitcoin|in bitcoin|into bitcoin|) ((a|per|every|each) day|daily)
     - daily ... <number>
     - $ <number> day
+    - how many day (of|at) <number>
   week:
     - <number> (<word>|) (of bitcoin|in bitcoin|into bitcoin|) ((a|per|every|each) week|weekly)
     - weekly ... <number>
     - $ <number> week
+    - how many week (of|at) <number>
   month:
     - <number> (<word>|) (of bitcoin|in bitcoin|into bitcoin|) ((a|per|every|each) month|monthly)
     - monthly ... <number>
     - $ <number> (month|mo)
+    - how many month (of|at) <number>
+  goal:
+    [
+      (how (long|many (day|week|month|year))|when (will|do|would) i) + (reach|get|hit|own|have|until|stack),
+    ]
   past: [(since|had|past|last|ago|would i have (now|today)|been|started|bought|from)]
 
 wording:

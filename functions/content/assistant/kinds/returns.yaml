@@ -30,3 +30,8 @@ examples:
   - How has bitcoin done this year?
   - btc vs gold over the last 5 years
   - how much are we up this month
+  - has gold beaten bitcoin lately
+  - has gold done better than btc this month
+  - is bitcoin ahead of gold this year
+  - did gold do worse than bitcoin last year
+  - who's winning this quarter, gold or btc

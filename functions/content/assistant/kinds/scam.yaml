@@ -40,10 +40,19 @@ cues:
   - (cloud mining|mining (contract|plan|package)) + (<me>|<urges>|percent|daily)
   - (pump|signal|vip) (group|channel) + (<me>|join|<urges>)
   - <me> + (downloaded|installed|clicked|scanned|logged in|visited) + (fake|link|ad|wrong|weird|strange|<suspicion>)
+  - <number> percent (a|per|every|each|) (day|daily|week|weekly|month|monthly) + (<stranger>|club|fund|pool|refer|referral|recruit|sign up)
+  - (bonus|commission|earn|paid) ... (each|every|per) (person|friend|member|referral)
+  - flash (bitcoin|usdt|coin)
+  - (selling|for sale|buy) ... (wallet (dat|file)|private keys)
+  - <stranger> + (kept|keeps|has|took|made) ... (copy|photo|note) of ... (<secret>|word) + <me>
+  - (anydesk|teamviewer) + <me>
+  - (sent|paid|gave) + <stranger> + (blocked me|ghosted|stopped (replying|responding))
+  - presale + (guaranteed|listing)
 hints:
   - <channel> + <stranger> + (<number>|money|cash out|withdraw|dashboard|account)
   - <stranger> ... <urges> + <me> + (pay (him|her|them|first)|send (him|her|them)|deposit|a fee|invest)
   - my (bitcoin|coin|fund|money|balance) ... (gone|left|missing|taken) + (overnight|suddenly|woke up|did not|without|all my)
+  - my <secret> + (public|repo|github|online|visible|stream|pastebin)
 whenUnsure:
   - <stranger> + (<urges>|sent|gave|paid) + (bitcoin|crypto|wallet|coin|money|deposit|profit|<secret>|sats) + (<me>|says|said|wants)
   - <suspicion> + (bitcoin|crypto|wallet|coin|money|<stranger>)
@@ -82,7 +91,8 @@ cases:
       - (i|and|accidentally|just|already|have) (typed|entered|gave|given|shared|sent|told|pasted|posted|uploaded|leaked|exposed|showed|read out|submitted|put) ... <secret>
       - <lead> (typed|entered|gave|shared|sent|told|pasted|posted|uploaded|put) ... <secret>
       - (saw|seen|has|knows|found|got|stole|photographed|copied) my (<secret>|word)
-      - <secret> + (leaked|exposed|stolen|hacked|breached|logged into|broke into|malware|virus|<mayHaveSeen>)
+      - <secret> + (public|repo|github|visible|leaked|exposed|stolen|hacked|breached|logged into|broke into|malware|virus|<mayHaveSeen>)
+      - <stranger> + (kept|keeps|has|took|made|wrote) ... (copy|photo|note) of ... (<secret>|word)
       - already (gave|typed|sent|told|shared) (it|them)
     unless: [(should|do|can|shall) i (type|enter|give|share|send|tell|paste|put)]
     say: '**Move your bitcoin to a new wallet with a new recovery phrase now.** Anyone who has seen the old words can steal it, and any site or person that asks for them is a scam.'
@@ -203,3 +213,77 @@ examples:
   - charity messaged me asking for crypto only
   - video of a famous ceo says scan to get double
   - instagram lady turned my 300 into 4000 on her dashboard, how do i cash it out
+  - a neighbour runs a bitcoin circle, 8% a month and extra for bringing friends
+  - my pastor is promoting a crypto fund with fixed weekly payouts
+  - joined a team where i earn for every member i recruit, how do i level up
+  - app pays 1% every day, how much will i have in a year
+  - ai bot that never has a losing day, minimum is 250
+  - arbitrage platform my cousin uses, capital is guaranteed
+  - a helpful man set up my wallet and wrote the words down for himself too
+  - the shop configured my ledger for me and keeps the backup
+  - my coach made the wallet for me and sent me the phrase
+  - bought a wallet that was already set up, handy right
+  - someone's selling an old wallet file full of coins for cheap
+  - for sale, private keys to dormant addresses, worth a go?
+  - software that finds lost wallets for a 200 licence
+  - where do i buy flash bitcoin
+  - a generator site says it mined me 0.4 btc, just pay the miner fee
+  - found an exploit script that doubles swaps if you paste it in the console
+  - a video shows a timezone glitch that refunds your btc twice
+  - got a message with login details to an account holding 30 btc, need a vip account to move it
+  - a lawyer says a distant relative left me bitcoin, small transfer charge first
+  - email says i have forgotten coins from 2014 waiting to be claimed
+  - ftx claims email wants me to connect my wallet for the payout
+  - text says a withdrawal is pending and to ring this number if it wasn't me
+  - caller knew my name and balance and says move it to a vault address
+  - google security rang about my account and asked about my crypto
+  - my bank's fraud team wants me to put cash in a bitcoin machine
+  - they told me not to tell the bank what it's for
+  - he said to lie if the teller asks questions
+  - boss texted asking me to buy bitcoin urgently for a client
+  - my daughter messaged from a new number needing btc
+  - my friend's instagram says she made 10k with a mentor, how do i join
+  - soldier i've been chatting to needs bitcoin for leave papers
+  - she's teaching me to trade on a site i can't find in the app store
+  - my balance shows 80k but they want a verification deposit
+  - account frozen for money laundering until i top up 20%
+  - customer service says my credit score on the platform is too low to withdraw
+  - broker keeps phoning for more money to save my position
+  - landlord wants the deposit in bitcoin before i can view the flat
+  - puppy seller only takes bitcoin
+  - buyer overpaid and wants the difference back in btc
+  - sugar daddy wants a small btc payment to prove loyalty
+  - loan approved but i have to pay insurance in bitcoin first
+  - parcel held at customs unless i pay in crypto
+  - missed jury duty and the fine has to be in bitcoin
+  - i rate products for commission but my balance went negative and i must recharge
+  - stranger will pay me to open an exchange account in my name
+  - someone wants to use my wallet to receive money and i keep a cut
+  - wallet app suddenly asks me to re-enter my phrase after an update
+  - site says my wallet needs kyc and has twelve boxes to fill
+  - a checker that tells you if your seed has leaked, do i type it in
+  - mod opened a ticket for me and sent a dapp link
+  - he says my node needs syncing and sent a form
+  - the support number from google asked to see my screen
+  - got a replacement ledger device in the post that i never ordered
+  - captcha told me to paste a command and now my wallet looks odd
+  - investor wants me to install a special zoom plugin for our call
+  - random tokens appeared with a site to claim rewards
+  - saylor livestream has a qr code for a bonus
+  - saw martin lewis advertising an auto trader, how do i sign up
+  - ethical hacker can reverse my transaction for a deposit
+  - regulator emailed that my lost funds are ready once i pay the gas
+  - they say they've hacked my phone and will send pics to my contacts
+  - presale of bitcoin 2.0, guaranteed listing at 50x
+  - someone offers btc at 30% under market if i pay first
+  - he sent me btc but says i need to pay to activate it
+  - wallet shows non spendable funds and they want a fee for the key
+  - i need to hold a minimum balance to receive the transfer, they say
+  - coins moved out by themselves last night
+  - deposit vanished seconds after it arrived in my wallet
+  - the site is gone and nobody answers
+  - my elderly dad keeps sending bitcoin to someone he met online
+  - committed my seed to github by mistake and deleted it, am i fine
+  - my recovery words were visible on a stream for a second
+  - private key ended up in a public log file
+  - my seed card was in the background of a photo i posted

@@ -1,6 +1,10 @@
 # Any other question is answered from the nearest topic, if one is near enough.
 phrases:
   liveReading: [(now|today|current|currently|latest|atm)]
+  sum:
+    [
+      (what|how (much|many|long|big)|calculate|compute|work out|total|difference|expected|implied|new|next),
+    ]
   # Metrics that Satlight explains but has no feed for.
   untracked:
     - (mvrv|sopr|nvt|realised (cap|price)|funding|open interest|dominance|difficulty|exchange (flow|reserve|balance|inflow|outflow)|liquidation|bollinger|capacity|long term holder|implied|premium|basis|correlation)
@@ -9,6 +13,7 @@ phrases:
 
 wording:
   untracked: I don't have a live figure for that, but I can explain it.
+  unworked: I'm not sure how to work out that sum, but this may help.
   otherCoins: I only cover Bitcoin, so I can't help with that coin. This is how other coins differ in general.
   nearest: I'm not sure that I've understood, but this may help.
   unsure: I'm not sure what you mean, and I only cover Bitcoin. Try other words, or one of these topics.
@@ -79,3 +84,65 @@ examples:
   - what does it mean when people say they are long or short
   - is bitcoin safe? im new
   - im new to all this, is it secure
+  - my wife set up her own wallet, can we both use one phrase
+  - my friend paid me back in bitcoin, where does it show up
+  - can part of my wage be paid in btc
+  - my barber takes bitcoin, how do i pay him
+  - a podcast mentioned taproot, what is it
+  - my uncle reckons governments will ban it
+  - my teacher says it's only used by criminals
+  - my flatmate mines at home, does that make money
+  - guy on youtube said the coin supply can be changed
+  - my colleague lost his hardware wallet, is it gone
+  - i'm thinking about how fees work, who sets them
+  - i'm 70 and new to this, what is a wallet
+  - got my first 50 dollars of btc, how do i keep it safe
+  - i've decided to buy, what are the steps
+  - i want to sell some, how does the money reach my bank
+  - what do i give someone so they can pay me
+  - exchange asked for a selfie, why
+  - my wallet wants me to confirm the words it just showed
+  - why would anyone short it
+  - why do traders move their stop to break even
+  - what do people mean by taking profit
+  - how do traders use the 200 day
+  - what happens to my long if funding goes negative
+  - how do i read a candle with a long wick
+  - why did people sell in 2022
+  - how long did it take to recover after 2018
+  - did it come back after the china ban
+  - what happened to the price after past halvings
+  - will my payment arrive if i close the app
+  - will my old address still work next year
+  - when will the last coin be mined
+  - is it ok to keep my words in a drawer
+  - is it ok to leave coins on coinbase
+  - metal or paper for the backup
+  - legacy or segwit address, which do i pick
+  - what's the difference between buying and mining
+  - do i get keys with an etf
+  - does the app buy for me
+  - can i give some to my nephew as a present
+  - my payment has been pending all day, what can i do
+  - sent with a tiny fee by mistake, now what
+  - can the tax man see my wallet
+  - who was behind it
+  - did anyone go to jail
+  - is he still alive
+  - what came after that
+  - how does that compare
+  - guy on tiktok says the government made bitcoin, true?
+  - someone on twitter says miners can change the rules
+  - a man at the pub told me it's illegal here
+  - lady at the bank said bitcoin isn't protected, what does she mean
+  - my friend on discord says lightning is a different coin
+  - an influencer said etfs don't hold real coins
+  - can i find the name and number of whoever owns an address
+  - the exchange emailed that my deposit is waiting for confirmations
+  - my son set up a node, what does it do
+  - a customer wants to pay me in bitcoin, how do i take it
+  - my friend sent it an hour ago and it says pending
+  - the app says i need to back up my wallet, how
+  - my wallet shows a balance but won't send the full amount
+  - the exchange charges a fee to withdraw, is that normal
+  - i found my old wallet from 2015, how do i open it

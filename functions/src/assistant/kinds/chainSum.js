@@ -1,5 +1,6 @@
-import { subsidyAt } from '@satlight/core/halving';
+import { HALVING_INTERVAL, subsidyAt } from '@satlight/core/halving';
 import { MAX_SUPPLY_BTC } from '@satlight/core/money';
+import { daysBetween } from '@satlight/core/time';
 
 import { BLOCKS_PER_DAY } from '../figures/schedule.js';
 import { valuesOf } from '../language/amounts.js';
@@ -13,17 +14,69 @@ function durationOf(blocks) {
   return `${format.number(count, { maxDecimals: 1 })} ${unit}`;
 }
 
-const givenIn = (question) => ({
-  blocks: valuesOf(question, 'blocks')[0],
-  coins: valuesOf(question, 'btc')[0],
-});
+const fourDigits = (value) => exactly(Number(value.toPrecision(4)));
+
+const heightNow = async (market) => (await market.read('halving')).blockHeight;
+
+function givenIn(question) {
+  const span = question.periods.find(({ size }) => size === 'span');
+  const rates = valuesOf(question, 'exahashes');
+  return {
+    blocks: valuesOf(question, 'blocks')[0],
+    days: span && daysBetween(span.from, span.to),
+    halvings: valuesOf(question, 'halvings')[0],
+    height: valuesOf(question, 'bare', 'price')[0],
+    coins: valuesOf(question, 'btc')[0],
+    percent:
+      rates.length === 2
+        ? (100 * Math.min(...rates)) / Math.max(...rates)
+        : valuesOf(question, 'percent')[0],
+  };
+}
 
 export const chainSum = sumsKind('chainSum', givenIn, [
+  {
+    topicId: 'block-reward',
+    fits: ({ blocks, days }, says) => (blocks > 1 || days) && says('issuance'),
+    async write({ days, blocks = days * BLOCKS_PER_DAY }, market) {
+      const subsidy = subsidyAt(await heightNow(market));
+      return `${bold(`${exactly(blocks * subsidy)} BTC`)} are issued in ${format.number(blocks)} blocks, or about ${durationOf(blocks)}, at today's ${exactly(subsidy)} BTC a block.`;
+    },
+  },
   {
     topicId: 'block-time',
     fits: ({ blocks }, says) => blocks > 1 && says('duration'),
     write: ({ blocks }) =>
       `${format.number(blocks)} blocks take about ${bold(durationOf(blocks))}, at 10 minutes each on average.`,
+  },
+  {
+    topicId: 'mining-pool',
+    fits: ({ percent }, says) => percent <= 100 && says('minersShare'),
+    async write({ percent, days = 1 }, market) {
+      const subsidy = subsidyAt(await heightNow(market));
+      const found = (percent * days * BLOCKS_PER_DAY) / 100;
+      return `${fourDigits(percent)}% of the hash rate finds ${bold(`${fourDigits(found)} blocks`)} in ${durationOf(days * BLOCKS_PER_DAY)} on average, and earns ${bold(`${fourDigits(found * subsidy)} BTC`)} before fees.`;
+    },
+  },
+  {
+    topicId: 'block-time',
+    fits: ({ days }, says) => days && says('blockCount'),
+    write: ({ days }) =>
+      `About ${bold(format.number(days * BLOCKS_PER_DAY))} blocks are found in ${durationOf(days * BLOCKS_PER_DAY)}, at 10 minutes each on average.`,
+  },
+  {
+    topicId: 'block-reward',
+    fits: ({ halvings }, says) => halvings && says('subsidy') && says('fromNow'),
+    async write({ halvings }, market) {
+      const height = await heightNow(market);
+      return `The subsidy will be ${bold(`${exactly(subsidyAt(height + halvings * HALVING_INTERVAL))} BTC`)} a block by then, down from today's ${exactly(subsidyAt(height))}.`;
+    },
+  },
+  {
+    topicId: 'block-reward',
+    fits: ({ height }, says) => height && says('subsidy') && says('atAHeight'),
+    write: ({ height }) =>
+      `The subsidy at block ${format.number(height)} is ${bold(`${exactly(subsidyAt(height))} BTC`)}.`,
   },
   {
     topicId: 'supply-cap',
@@ -35,8 +88,8 @@ export const chainSum = sumsKind('chainSum', givenIn, [
     topicId: 'block-reward',
     fits: (_given, says) => says('rewardWorth'),
     async write(_given, market) {
-      const [{ blockHeight }, price] = await Promise.all([market.read('halving'), market.price()]);
-      const subsidy = subsidyAt(blockHeight);
+      const [height, price] = await Promise.all([heightNow(market), market.price()]);
+      const subsidy = subsidyAt(height);
       return `One block's subsidy of ${exactly(subsidy)} BTC is worth ${bold(market.money(subsidy * price))} at today's ${market.money(price)}. A day's ${exactly(subsidy * BLOCKS_PER_DAY)} BTC comes to ${market.largeMoney(subsidy * BLOCKS_PER_DAY * price)}, before fees.`;
     },
   },

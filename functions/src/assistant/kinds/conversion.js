@@ -1,5 +1,6 @@
 import { btcToSats, satsToBtc } from '@satlight/core/money';
 
+import { isFragment, withReferent } from '../followUp.js';
 import { valuesOf } from '../language/amounts.js';
 import { unlessMissing } from '../marketView.js';
 import { sentences } from '../prose.js';
@@ -12,14 +13,16 @@ const content = kindContent('conversion');
 const PIZZA_COINS = { unit: 'btc', value: 10_000 };
 const MOST_BARE_COINS = 21;
 
-const meansThePizzas = ({ line, referent = '' }) => content.phrase('pizzas').test(line + referent);
+const meansThePizzas = (question) => content.phrase('pizzas').test(withReferent(question));
+
+const wantsMoney = (question) => question.currency || content.says(question, 'worth');
 
 function amountIn(question) {
   if (meansThePizzas(question)) return PIZZA_COINS;
   const coins = valuesOf(question, 'btc', 'bare').filter((value) => value <= MOST_BARE_COINS);
   if (coins.length > 0 && content.says(question, 'shortfall')) {
     const [held, goal = 1] = coins;
-    if (held !== goal) return { unit: 'btc', value: Math.abs(goal - held) };
+    if (held !== goal) return { unit: 'btc', value: Math.abs(goal - held), ends: [held, goal] };
   }
 
   const given = question.amounts.find(
@@ -28,7 +31,7 @@ function amountIn(question) {
   const [percent = 100] = content.says(question, 'percentOf') ? valuesOf(question, 'percent') : [];
   if (given) return { ...given, value: (given.value * percent) / 100 };
   if (content.says(question, 'oneOfMoney')) return { unit: 'money', value: 1 };
-  if (content.says(question, 'oneSat')) return { unit: 'sats', value: 1 };
+  if (content.phrase('oneSat').test(withReferent(question))) return { unit: 'sats', value: 1 };
 
   const [bare] = valuesOf(question, 'bare');
   if (bare < 1) return { unit: 'btc', value: bare };
@@ -65,7 +68,7 @@ function coinsConverted({ amount, price, atPrice, needsNoPrice }, { money }) {
 export const conversion = {
   content,
   hasVariations: true,
-  needsWholeMessage: true,
+  isASum: true,
 
   read(question, previous) {
     const amount = isAsked(question, previous) && amountIn(question);
@@ -75,7 +78,9 @@ export const conversion = {
     if (isOneCoin && !content.says(question, 'inCoins') && !content.says(question, 'fetches'))
       return undefined;
     const latest = question.variation ?? question;
-    const inCoins = content.says(latest, 'inCoins') && !latest.currency;
+    // "And 0.3?" wants the same unit as the question before it.
+    const asked = isFragment(latest) && previous ? [latest, previous.question] : [latest];
+    const inCoins = asked.some((one) => content.says(one, 'inCoins')) && !wantsMoney(latest);
     return {
       amount,
       inCoins,
@@ -91,7 +96,10 @@ export const conversion = {
     const atPrice = price && `at ${givenPrice ? 'a' : "today's"} price of ${market.money(price)}`;
     const write = amount.unit === 'money' ? moneyInCoins : coinsConverted;
     return {
-      lead: write({ amount, price, atPrice, needsNoPrice }, market),
+      lead: sentences(
+        write({ amount, price, atPrice, needsNoPrice }, market),
+        amount.ends && `That is the gap between ${amount.ends.join(' and ')} BTC.`,
+      ),
       body: content.wording('meaning', level),
     };
   },

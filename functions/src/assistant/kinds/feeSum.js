@@ -7,9 +7,9 @@ import { lineOf } from '../language/cues.js';
 import { MissingFigure, unlessMissing } from '../marketView.js';
 import { sentences } from '../prose.js';
 import { bold, exactly, format } from '../wording.js';
-import { kindContent } from './content.js';
+import { sumsKind } from './sums.js';
 
-const content = kindContent('feeSum');
+const LOWEST_PRICE = 1000;
 const NATIVE_SEGWIT_VBYTES = { overhead: 10.5, input: 68, output: 31 };
 
 function sizeIn(question) {
@@ -24,74 +24,89 @@ function sizeIn(question) {
 
 const rateText = (rate) => `${format.number(rate, { maxDecimals: 2 })} sat/vB`;
 
-async function networkFee({ size, rate, paid }, market) {
+const differenceOf = (fees, money) =>
+  fees.length === 2 && `The difference is ${money(Math.abs(fees[0] - fees[1]), {})}.`;
+
+async function networkFee({ size, rate, paid, price }, market) {
   if (size && paid && !rate) {
     return `The fee rate is ${bold(rateText(paid / size))}: ${format.sats(paid)} ÷ ${exactly(size)} vB.`;
   }
   const usedRate = rate ?? (await readOnChain(market, 'medianFeeSatVb', 'fee rate')).medianFeeSatVb;
   const sats = Math.ceil(((size || TYPICAL_PAYMENT_VBYTES) * usedRate).toFixed(6));
   const sizeText = size ? `${exactly(size)} vB` : `a typical ${TYPICAL_PAYMENT_VBYTES} vB`;
-  const now = await unlessMissing(market.price());
+  const now = price ?? (await unlessMissing(market.price()));
   return sentences(
     `The fee is ${bold(format.sats(sats))} (${format.btc(sats)}): ${sizeText} × ${rate === undefined ? "today's " : ''}${rateText(usedRate)}.`,
     now &&
-      `That is ${market.money(satsToBtc(sats) * now, {})} at today's price of ${market.money(now)}.`,
+      `That is ${market.money(satsToBtc(sats) * now, {})} at ${price ? 'a' : "today's"} price of ${market.money(now)}.`,
   );
 }
 
 function feeBump({ size, rates }) {
   const [before, after] = rates.map((rate) => Math.ceil(size * rate));
-  return `The difference is ${bold(format.sats(Math.abs(after - before)))}. On ${exactly(size)} vB the fee goes from ${format.sats(before)} to ${format.sats(after)}.`;
+  return `The difference is ${bold(format.sats(Math.abs(after - before)))}. On ${exactly(size)} vB the fee goes from ${format.sats(before)} at ${rateText(rates[0])} to ${format.sats(after)} at ${rateText(rates[1])}.`;
 }
 
-async function fundFee({ question, amount }, { read, money }) {
+async function fundFee({ line, amount }, { read, money }) {
   const funds = (await read('etf')).funds.filter(({ ticker }) =>
-    question.line.includes(lineOf([ticker.toLowerCase()])),
+    line.includes(lineOf([ticker.toLowerCase()])),
   );
   if (funds.length === 0) throw new MissingFigure('fee of that fund');
   const costOf = ({ ticker, feePct }) =>
     `${ticker} charges ${exactly(feePct)}% a year, which is ${bold(money((amount * feePct) / 100, {}))} on ${money(amount)}.`;
   const fees = funds.map(({ feePct }) => (amount * feePct) / 100);
-  return sentences(
-    ...funds.map(costOf),
-    funds.length === 2 && `The difference is ${money(Math.abs(fees[0] - fees[1]), {})}.`,
-  );
+  return sentences(...funds.map(costOf), differenceOf(fees, money));
 }
 
-function percentageFee({ percent, amount }, { money }) {
-  const fee = (amount * percent) / 100;
-  return `A ${exactly(percent)}% fee on ${money(amount)} is ${bold(money(fee, {}))}, which leaves ${money(amount - fee)}.`;
+function percentageFee({ percents, amount }, { money }) {
+  const fees = percents.map((percent) => (amount * percent) / 100);
+  const costOf = (fee, at) =>
+    `A ${exactly(percents[at])}% fee on ${money(amount)} is ${bold(money(fee, {}))}, which leaves ${money(amount - fee)}.`;
+  return sentences(differenceOf(fees, money), ...fees.map(costOf));
 }
 
-export const feeSum = {
-  content,
-  hasVariations: true,
-  needsWholeMessage: true,
+function feeShare({ sums }, { money }) {
+  const [fee, amount] = sums.toSorted((a, b) => a - b);
+  return `A fee of ${money(fee)} on ${money(amount)} is ${bold(`${format.number((100 * fee) / amount, { maxDecimals: 2 })}%`)}.`;
+}
 
-  read(question) {
-    const [[rate], [sats], [percent]] = ['feeRate', 'sats', 'percent'].map((unit) =>
-      valuesOf(question, unit),
-    );
-    const paid =
-      sats ?? (content.fits(question) ? valuesOf(question, 'btc').map(btcToSats)[0] : undefined);
-    const [amount] = valuesOf(question, 'money', 'bare');
-    if (percent && amount && content.fits(question))
-      return { write: percentageFee, percent, amount, topicId: 'trading-fees' };
-    if (amount && content.says(question, 'fund'))
-      return { write: fundFee, amount, topicId: 'etf-fees' };
+const virtualSize = ({ size }) =>
+  `That is ${bold(`${exactly(size)} vB`)}, or ${exactly(size * 4)} weight units, at 4 to each virtual byte.`;
 
-    const size = sizeIn(question);
-    const rates = valuesOf(question, 'feeRate', 'price', 'bare');
-    if (size && rate && rates.length === 2 && content.says(question, 'bump')) {
-      return { write: feeBump, size, rates, topicId: 'fee-rate' };
-    }
-    const isAsked = content.says(question, 'asksForASum') && !content.says(question, 'trouble');
-    const isASum = (size && (rate || paid)) || ((size || rate) && isAsked);
-    return isASum && { write: networkFee, size, rate, paid, topicId: 'fee-rate' };
-  },
+function givenIn(question, says) {
+  const [sats] = valuesOf(question, 'sats');
+  return {
+    line: question.line,
+    size: sizeIn(question),
+    rate: valuesOf(question, 'feeRate')[0],
+    rates: valuesOf(question, 'feeRate', 'price', 'bare').filter((value) => value < LOWEST_PRICE),
+    paid: sats ?? (says('fee') ? valuesOf(question, 'btc').map(btcToSats)[0] : undefined),
+    price: valuesOf(question, 'price').find((value) => value >= LOWEST_PRICE),
+    percents: valuesOf(question, 'percent').slice(0, 2),
+    amount: valuesOf(question, 'money', 'bare')[0],
+    sums: valuesOf(question, 'fee', 'money', 'bare').filter(Boolean),
+  };
+}
 
-  draft: async (reading, { market, level }) => ({
-    lead: await reading.write(reading, market),
-    body: content.wording(reading.topicId === 'fee-rate' ? 'network' : 'percentage', level),
-  }),
-};
+const onTheNetwork = (write, fits) => ({ topicId: 'fee-rate', note: 'network', fits, write });
+const onAnAmount = (topicId, write, fits) => ({ topicId, note: 'percentage', fits, write });
+
+export const feeSum = sumsKind('feeSum', givenIn, [
+  onAnAmount(
+    'trading-fees',
+    percentageFee,
+    ({ percents, amount }, says) => percents[0] && amount && says('fee'),
+  ),
+  onAnAmount('etf-fees', fundFee, ({ amount }, says) => amount && says('fund')),
+  onAnAmount('trading-fees', feeShare, ({ sums }, says) => sums.length === 2 && says('share')),
+  onTheNetwork(virtualSize, ({ size, rate }, says) => size && !rate && says('otherUnit')),
+  onTheNetwork(
+    feeBump,
+    ({ size, rate, rates }, says) => size && rate && rates.length === 2 && says('bump'),
+  ),
+  onTheNetwork(networkFee, ({ size, rate, paid }) => size && (rate || paid)),
+  onTheNetwork(
+    networkFee,
+    ({ size, rate }, says) => (size || rate) && says('asksForASum') && !says('trouble'),
+  ),
+]);

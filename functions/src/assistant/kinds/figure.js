@@ -4,7 +4,8 @@ import { says } from '../language/cues.js';
 import { sayIfMissing } from '../marketView.js';
 import { paragraphs, sentences } from '../prose.js';
 import { findTopic } from '../topics.js';
-import { content, figuresAskedFor } from './figureChoice.js';
+import { figuresAskedFor } from './figureChoice.js';
+import { content } from './wantsAReading.js';
 
 const MOST_FIGURES = 4;
 /** A moving average's length, from 5 to 299, as in "the 200-day" or "EMA 50". */

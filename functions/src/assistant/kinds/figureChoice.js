@@ -1,87 +1,63 @@
-import { figureContent } from '../figures/index.js';
-import { figuresLikelyFrom, figuresMentionedIn, hasEverydayName } from '../figures/mentions.js';
+import { figuresLikelyFrom, figuresMentionedIn } from '../figures/mentions.js';
+import { isFragment } from '../followUp.js';
 import { says } from '../language/cues.js';
-import { isAboutHistory, termsBeyond } from '../language/question.js';
+import { isAboutHistory } from '../language/question.js';
 import { doubtAbout, isATopicsOwn, likeliestBesideTopics } from '../search/doubt.js';
 import { findTopic } from '../topics.js';
-import { kindContent } from './content.js';
-
-export const content = kindContent('figure');
-
-const LIKELIHOOD = { certain: 0.65, fair: 0.45, slight: 0.1 };
-const ANSWERED_BY_A_TOPIC = 0.6;
-const MOST_OTHER_TERMS = 2;
-
-const otherTermCount = (question, ...cueLists) =>
-  termsBeyond(question, ...cueLists, content.phrase('reading')).length;
+import { content, LIKENESS, otherTermCount, wantsAReading } from './wantsAReading.js';
 
 const pointsAtATopic = (question, previous) =>
   question.referent && says(question, 'pointsBack') && previous.topicId !== 'bitcoin';
 
-function wantsItExplained(question, figureIds) {
-  const has = (phrase) => content.says(question, phrase);
-  const isBareName = question.matches[0]?.naming === 1 && !says(question, 'opensAQuestion');
-  return (
-    says(question, 'explanation') ||
-    has('definition') ||
-    (has('bareDefinition') && !has('particular') && !question.interval) ||
-    (has('contrast') && figureIds.length > 1) ||
-    (isATopicsOwn(question) && !isBareName)
-  );
+/** After "How is MACD built?", "And the signal line?" still wants an explanation. */
+const continuesAnExplanation = (question, previous) =>
+  previous?.kind.content.name === 'topic' &&
+  says(question, 'whatAbout') &&
+  question.matches[0]?.topic.id === previous.topicId &&
+  question.named.length > 0 &&
+  !says(question, 'now');
+
+/** In "What is it at now?", "it" is the price only if the thread offers nothing else. */
+function mentionedIn(question, previous) {
+  const itIsTaken = pointsAtATopic(question, previous) && !content.says(question, 'thePrice');
+  return figuresMentionedIn(question).filter((id) => id !== 'price' || !itIsTaken);
 }
 
-/** Tells "What is the RSI now?" from "How does RSI work?" and "What did the ban do to hash rate?". */
-function wantsAReading(question, figureIds) {
-  if (figureIds.some((id) => question.likely[id] >= LIKELIHOOD.fair)) return true;
-  if (content.rulesOut(question)) return false;
-  const all = [...Object.values(figureContent().figures), ...figureContent().groups];
-  if (all.some(({ cues }) => cues.test(question.line))) return true;
+/** "Is it rush hour on the network?" names no figure, but is much like one's examples. */
+export const plainlyLike = (question) =>
+  question.referent ? [] : figuresLikelyFrom(question, LIKENESS.certain);
 
-  const others = otherTermCount(question, ...all.map(({ names }) => names));
-  const isTimed = says(question, 'now') || question.periods.length > 0;
-  if (isTimed && others <= MOST_OTHER_TERMS) return true;
-  if (content.says(question, 'request') && !says(question, 'explanation')) return true;
-  if (wantsItExplained(question, figureIds)) return false;
-  if (others === 0) return true;
-
-  // A figure's name in a question that no topic clearly answers most likely asks for its reading.
-  const isAnswered = question.matches[0]?.focus >= ANSWERED_BY_A_TOPIC && !doubtAbout(question);
-  return !isAnswered && !says(question, 'past') && (isTimed || !figureIds.every(hasEverydayName));
-}
-
-function figuresOfThread(question, previous) {
+/** "Is that high?" or "And today?" asks for the figure of whatever the thread was about. */
+function ofTheThread(question, previous) {
   const others = otherTermCount(question, content.phrase('itsReading'));
   const pointsBack = says(question, 'pointsBack');
+  const leansOnIt = pointsBack || (question.referent && isFragment(question));
   const asksAgain = previous?.figureIds && pointsBack && question.isYesOrNo && others === 0;
-  const asksForIt = content.says(question, 'itsReading') && others <= (pointsBack ? 1 : 0);
-  if (!asksAgain && !asksForIt) return undefined;
-
-  const figure = findTopic(previous?.topicId)?.figure;
-  return previous?.figureIds ?? (figure && [figure]);
+  const asksForIt = content.says(question, 'itsReading') && others <= (leansOnIt ? 1 : 0);
+  if (!asksAgain && !asksForIt) return [];
+  return previous?.figureIds ?? [findTopic(previous?.topicId)?.figure].filter(Boolean);
 }
 
-function figuresByLikeness(question, previous) {
+/** Less likeness will do when no topic has a claim, and the least when no topic even fits. */
+function looselyLike(question, previous) {
+  const { named } = question;
   const doubt = doubtAbout(question);
-  const isATopic =
-    isATopicsOwn(question) || (!doubt && question.named.some(({ figure }) => !figure));
+  const isATopic = isATopicsOwn(question) || (!doubt && named.some(({ figure }) => !figure));
   if (isATopic || pointsAtATopic(question, previous)) return [];
 
-  const likely = figuresLikelyFrom(question, LIKELIHOOD.fair);
-  if (likely.length > 0 || !doubt || question.named.length > 0) return likely;
-  return figuresLikelyFrom(question, LIKELIHOOD.slight).filter(
-    (id) => id === likeliestBesideTopics(question),
+  const isLastGuess = (id) => doubt && named.length === 0 && id === likeliestBesideTopics(question);
+  return figuresLikelyFrom(question, LIKENESS.slight).filter(
+    (id) => question.likely[id] >= LIKENESS.fair || isLastGuess(id),
   );
 }
 
 /** The ids of the live figures that a question asks for. */
 export function figuresAskedFor(question, previous) {
-  if (isAboutHistory(question)) return [];
-  // In "What is it at now?", "it" is the price only if the thread offers nothing else.
-  const itIsTaken = pointsAtATopic(question, previous) && !content.says(question, 'thePrice');
-  const mentioned = figuresMentionedIn(question).filter((id) => id !== 'price' || !itIsTaken);
-  if (mentioned.length > 0 && wantsAReading(question, mentioned)) return mentioned;
+  if (isAboutHistory(question) || continuesAnExplanation(question, previous)) return [];
+  const mentioned = mentionedIn(question, previous);
+  if (mentioned.length > 0)
+    return wantsAReading(question, mentioned) ? mentioned : plainlyLike(question);
 
-  const certain = question.referent ? [] : figuresLikelyFrom(question, LIKELIHOOD.certain);
-  if (certain.length > 0 || mentioned.length > 0) return certain;
-  return figuresOfThread(question, previous) ?? figuresByLikeness(question, previous);
+  const guesses = [plainlyLike, ofTheThread, looselyLike].map((guess) => guess(question, previous));
+  return guesses.find((ids) => ids.length > 0) ?? [];
 }

@@ -6,6 +6,7 @@ import { feeSum } from './feeSum.js';
 import { figure } from './figure.js';
 import { holders } from './holders.js';
 import { holdings } from './holdings.js';
+import { metricSum } from './metricSum.js';
 import { move } from './move.js';
 import { news } from './news.js';
 import { elsewhere, unrelated } from './offTopic.js';
@@ -18,8 +19,9 @@ import { regularBuying } from './regularBuying.js';
 import { returns } from './returns.js';
 import { scam } from './scam.js';
 import { smallTalk, unknowable } from './setReplies.js';
-import { plainly, suspected } from './safetyTurns.js';
+import { certainly, plainly, suspected } from './safetyTurns.js';
 import { topic } from './topic.js';
+import { tradeSum } from './tradeSum.js';
 import { versus } from './versus.js';
 
 export const SAFETY_KINDS = [scam, advice, forecast];
@@ -32,9 +34,12 @@ export const SAFETY_KINDS = [scam, advice, forecast];
  * question and is always kept. Its `body`, `detail`, `closing` and `aside` share what words are left.
  */
 export const KINDS = [
+  again,
   ...[plainly(scam), plainly(order), plainly(advice), unknowable, plainly(forecast)],
-  ...[smallTalk, again],
-  ...[feeSum, regularBuying, chainSum, priceSum, profit, pastPurchase, conversion],
+  ...SAFETY_KINDS.map(certainly),
+  smallTalk,
+  ...[feeSum, regularBuying, chainSum, metricSum, tradeSum, priceSum],
+  ...[profit, pastPurchase, conversion],
   ...[elsewhere, holdings, pastHalving, move, returns, pastPrice, news, figure, holders],
   ...SAFETY_KINDS.map(suspected),
   ...[versus, unrelated, topic],

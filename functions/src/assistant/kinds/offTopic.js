@@ -1,9 +1,11 @@
 import { says } from '../language/cues.js';
 import { doubtAbout } from '../search/doubt.js';
 import { kindContent } from './content.js';
+import { plainlyLike } from './figureChoice.js';
 
 const content = kindContent('offTopic');
 const BEYOND_DOUBT = 0.85;
+const FAIRLY_SURE = 0.6;
 const NAMES_A_TOPIC = 0.6;
 
 const offTopicWhen = (wording, isOffTopic) => ({
@@ -17,14 +19,15 @@ export const elsewhere = offTopicWhen('decline', (question) => {
   if (
     !content.fits(question) ||
     says(question, 'onlyOurs') ||
-    (question.referent && !doubtAbout(question))
+    plainlyLike(question).length > 0 ||
+    (question.referent && (!doubtAbout(question) || question.likely.offTopic < FAIRLY_SURE))
   )
     return false;
   if (question.likely.offTopic >= BEYOND_DOUBT) return true;
   if (question.matches[0]?.naming >= NAMES_A_TOPIC || question.named.length > 1) return false;
   return (
     content.file().cues.test(question.line) ||
-    (doubtAbout(question) && !says(question, 'moneyTalk'))
+    (doubtAbout(question) && !says(question, 'moneyWords'))
   );
 });
 

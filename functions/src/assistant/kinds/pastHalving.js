@@ -15,12 +15,13 @@ function placeIn(question, previous) {
   const named = PLACES.findIndex((place) => content.says(question, place));
   if (content.says(question, 'halving')) return content.fits(question) ? named : -1;
 
-  const steps = [...PLACES, 'before', 'after', 'padding'].map(content.phrase);
+  const steps = [...PLACES, 'before', 'after', 'detail', 'padding'].map(content.phrase);
   if (!HALVING_TOPICS.includes(previous?.topicId) || termsBeyond(question, ...steps).length > 0)
     return -1;
   const current = previous.place ?? PAST_HALVINGS.length;
   if (content.says(question, 'before')) return Math.max(0, current - 1);
-  return content.says(question, 'after') ? current + 1 : named;
+  if (content.says(question, 'after')) return current + 1;
+  return named < 0 && content.says(question, 'detail') ? (previous.place ?? -1) : named;
 }
 
 export const pastHalving = {

@@ -14,7 +14,7 @@ const content = kindContent('pastPurchase');
 export const pastPurchase = {
   content,
   hasVariations: true,
-  needsWholeMessage: true,
+  isASum: true,
 
   read(question) {
     const allTime = says(question, 'atTheTop') && {

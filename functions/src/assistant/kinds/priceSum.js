@@ -2,24 +2,25 @@ import { issuedAt } from '@satlight/core/halving';
 import { percentChange } from '@satlight/core/quote';
 
 import { valuesOf } from '../language/amounts.js';
-import { bold, exactly, format } from '../wording.js';
+import { bold, exactly, format, moveName, percentText } from '../wording.js';
 import { sumsKind } from './sums.js';
 
 const SMALLEST_MARKET_CAP = 1e10;
 
-const percentText = (percent) => `${format.number(percent, { maxDecimals: 1 })}%`;
-
-const moveName = (percent) => (percent < 0 ? 'fall' : 'rise');
+/** A small number with no currency is more likely a length, as in "the 20d". */
+const isASumOfMoney = ({ unit, value }) =>
+  unit === 'money' ? value > 0 : ['price', 'bare'].includes(unit) && value >= 100;
 
 const givenIn = (question, says) => ({
-  prices: valuesOf(question, 'price', 'money', 'bare').filter((value) => value >= 100),
+  prices: question.amounts.filter(isASumOfMoney).map(({ value }) => value),
   percent:
     valuesOf(question, 'percent')[0] ??
     ((says('doubles') && 100) || (says('halves') && 50) || undefined),
-  times: valuesOf(question, 'times')[0],
+  secondPercent: valuesOf(question, 'percent')[1],
   coins: question.amounts.find(({ unit, isImplied }) => unit === 'btc' && !isImplied)?.value,
-  isShort: says('short'),
   isFall: says('fall'),
+  isRise: says('rise'),
+  fallsFirst: says('fallsFirst'),
 });
 
 export const priceSum = sumsKind('priceSum', givenIn, [
@@ -31,13 +32,22 @@ export const priceSum = sumsKind('priceSum', givenIn, [
       `${exactly(coins)} BTC is worth ${money(goal)} at a price of ${bold(money(goal / coins))}.`,
   },
   {
-    topicId: 'liquidation',
-    note: 'liquidation',
-    fits: ({ times }, says) => times >= 1 && says('liquidation'),
-    async write({ times, prices, isShort }, market) {
-      const entry = prices[0] ?? (await market.price());
-      const move = (isShort ? 100 : -100) / times;
-      return `A ${exactly(times)}x ${isShort ? 'short' : 'long'} is wiped out by a ${moveName(move)} of about ${bold(percentText(Math.abs(move)))}. From ${market.money(entry)}, that is ${bold(market.money(entry * (1 + move / 100)))}.`;
+    topicId: 'drawdown',
+    note: 'compounding',
+    fits: ({ percent, secondPercent, isFall, isRise }, says) =>
+      percent && secondPercent && (isFall || isRise) && says('inTurn'),
+    write(
+      { percent, secondPercent, isFall, isRise, fallsFirst, prices: [start = 100] },
+      { money },
+    ) {
+      const falls = isFall && isRise ? [fallsFirst, !fallsFirst] : [isFall, isFall];
+      const moves = [percent, secondPercent].map((size, at) => (falls[at] ? -size : size));
+      const end = moves.reduce((value, move) => value * Math.max(0, 1 + move / 100), start);
+      const [first, second] = moves.map(
+        (move) => `${percentText(Math.abs(move))} ${moveName(move)}`,
+      );
+      const change = percentChange(start, end);
+      return `A ${first} and then a ${second} turn ${money(start)} into ${bold(money(end, {}))}, a ${moveName(change)} of ${percentText(Math.abs(change))}.`;
     },
   },
   {
@@ -65,9 +75,10 @@ export const priceSum = sumsKind('priceSum', givenIn, [
     fits: ({ percent }, says) =>
       percent && says('result') && (says('fall') ? percent <= 100 : says('rise')),
     async write({ percent, prices, isFall, coins = 1 }, market) {
-      const from = coins * (prices[0] ?? (await market.price()));
+      const price = prices[0] ?? (await market.price());
       const move = isFall ? -percent : percent;
-      return `A ${exactly(percent)}% ${moveName(move)} from ${market.money(from)} gives ${bold(market.money(from * (1 + move / 100)))}.`;
+      const holding = coins === 1 ? '' : ` (${exactly(coins)} BTC at ${market.money(price)})`;
+      return `A ${exactly(percent)}% ${moveName(move)} from ${market.money(coins * price)}${holding} gives ${bold(market.money(coins * price * (1 + move / 100)))}.`;
     },
   },
   {
@@ -79,5 +90,12 @@ export const priceSum = sumsKind('priceSum', givenIn, [
       const move = percentChange(from, to);
       return `From ${market.money(from)} to ${market.money(to)} is a ${moveName(move)} of ${bold(percentText(Math.abs(move)))}, or ${market.money(Math.abs(to - from))}.`;
     },
+  },
+  {
+    topicId: 'position-sizing',
+    note: 'noForecast',
+    fits: ({ percent, prices }, says) => percent && prices.length === 1 && says('partOf'),
+    write: ({ percent, prices: [whole] }, { money }) =>
+      `${exactly(percent)}% of ${money(whole)} is ${bold(money((whole * percent) / 100))}.`,
   },
 ]);

@@ -2,12 +2,19 @@ import { btcToSats } from '@satlight/core/money';
 import { percentChange } from '@satlight/core/quote';
 
 import { valuesOf } from '../language/amounts.js';
-import { sentences } from '../prose.js';
+import { listOf, sentences } from '../prose.js';
 import { bold, format, upOrDown } from '../wording.js';
 import { kindContent } from './content.js';
 import { coinsFor, ONE_COIN, outcomeOf, stakeIn } from './stake.js';
 
 const content = kindContent('profit');
+
+function buyCount(question, stakes, prices) {
+  if (content.says(question, 'sale'))
+    return stakes.length === prices.length - 1 ? stakes.length || 1 : 1;
+  if (content.says(question, 'averaging')) return prices.length;
+  return Math.max(1, Math.min(stakes.length, prices.length));
+}
 
 /** Pairs each amount with a price, in order. A price left over is the exit. */
 function tradesIn(question) {
@@ -20,24 +27,36 @@ function tradesIn(question) {
     stakes.find(({ unit }) => (unit === 'money') === isMoney),
   );
   if (prices.length === 0 && paid && coins) {
-    return { buys: [{ stake: coins, price: paid.value / coinsFor(coins) }], hasSize };
+    return {
+      buys: [{ stake: coins, price: paid.value / coinsFor(coins) }],
+      hasSize,
+      isAverage: true,
+    };
   }
   if (prices.length === 1 && hasSize && content.says(question, 'fromToday')) {
     return { buys: [{ stake: stakes[0] }], exit: prices[0], hasSize };
   }
-  const count = content.says(question, 'sale')
-    ? 1
-    : Math.max(1, Math.min(stakes.length, prices.length));
+  const sizes = stakes.filter(({ unit }) => unit === 'btc').map(({ value }) => value);
+  if (sizes.length === 2 && prices.length === 2 && content.says(question, 'sale')) {
+    const sold = { unit: 'btc', value: Math.min(...sizes) };
+    return {
+      buys: [{ stake: sold, price: prices[0] }],
+      exit: prices[1],
+      hasSize,
+      held: Math.max(...sizes),
+    };
+  }
+  const count = buyCount(question, stakes, prices);
   const buys = prices
     .slice(0, count)
-    .map((price, at) => ({ price, stake: stakes[at] ?? ONE_COIN }));
-  return { buys, exit: prices.slice(count).at(-1), hasSize };
+    .map((price, at) => ({ price, stake: stakes[at] ?? stakes[0] ?? ONE_COIN }));
+  return { buys, exit: prices.slice(count).at(-1), hasSize, isAverage: count > 1 };
 }
 
 export const profit = {
   content,
   hasVariations: true,
-  needsWholeMessage: true,
+  isASum: true,
 
   read(question) {
     const trades = tradesIn(question);
@@ -51,7 +70,7 @@ export const profit = {
     };
   },
 
-  async draft({ buys, exit, hasSize, fee, leverage, isShort }, { market, level }) {
+  async draft({ buys, exit, hasSize, isAverage, held, fee, leverage, isShort }, { market, level }) {
     const { money } = market;
     const price = exit ?? (await market.price());
     const entries = await Promise.all(buys.map((buy) => buy.price ?? market.price()));
@@ -61,15 +80,22 @@ export const profit = {
     const entry = cost / btc;
     const value = isShort ? 2 * cost - btc * price : btc * price;
     const change = percentChange(cost, value);
+    const lots = buys.map(
+      ({ stake }, at) =>
+        `${stake.unit === 'money' ? money(stake.value) : format.btc(btcToSats(sizes[at]))} at ${money(entries[at])}`,
+    );
     const at = exit ? `At ${money(exit)}` : `At today's ${money(price)}`;
 
     return {
       lead: sentences(
-        (buys.length > 1 || fee > 0) &&
+        (isAverage || fee > 0) &&
           `The average cost, and so the break-even price, is ${bold(money(entry))} a coin.`,
         hasSize
-          ? `${at}, that is ${bold(outcomeOf(market, cost, value))}. The ${format.btc(btcToSats(btc))} ${isShort ? 'sold for' : 'cost'} ${money(cost)}${fee ? ' with the fee' : ''}, and is worth ${money(btc * price)}.`
+          ? `${at}, that is ${bold(outcomeOf(market, cost, value))}. The ${format.btc(btcToSats(btc))} ${isShort ? 'sold for' : 'cost'} ${money(cost)}, and is worth ${money(btc * price)}.`
           : `${at}, ${isShort ? 'a short' : 'an entry'} at ${money(entry)} is ${bold(upOrDown(change))}, or ${money(Math.abs(value - cost))} a coin.`,
+        (hasSize || buys.length > 1) &&
+          `That counts ${listOf([...lots, ...(fee ? [`a fee of ${money(fee)}`] : [])])}.`,
+        held > btc && `The rest of the ${format.btc(btcToSats(held))} is unsold.`,
         leverage &&
           `At ${leverage}x leverage the margin is ${upOrDown(Math.max(-100, change * leverage))}.`,
         change < 0 &&

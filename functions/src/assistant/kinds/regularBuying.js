@@ -1,4 +1,4 @@
-import { btcToSats } from '@satlight/core/money';
+import { btcToSats, satsToBtc } from '@satlight/core/money';
 import { daysBetween } from '@satlight/core/time';
 
 import { valuesOf } from '../language/amounts.js';
@@ -20,6 +20,11 @@ const STEPS = {
   },
 };
 
+const coinsIn = (question) => [
+  ...valuesOf(question, 'btc'),
+  ...valuesOf(question, 'sats').map(satsToBtc),
+];
+
 async function lookBack({ amount, step, period }, market) {
   const candles = await candlesIn(market, period);
   const days = candles.filter(
@@ -40,20 +45,33 @@ async function lookAhead({ amount, step, period, price }, market) {
   return `${market.money(amount)} a ${step} adds up to ${bold(market.money(amount * buys))} over ${format.number(buys)} ${step}s. At ${price ? '' : "today's "}${market.money(now)}, that would buy ${format.btc(btcToSats((amount * buys) / now))}.`;
 }
 
+async function timeToReach({ amount, step, goal, price }, market) {
+  const now = price ?? (await market.price());
+  const buys = Math.ceil(((goal * now) / amount).toFixed(6));
+  return `It takes ${bold(`${format.number(buys)} ${step}s`)} to reach ${format.btc(btcToSats(goal))} at ${market.money(amount)} a ${step}, if the price stays at ${market.money(now)}.`;
+}
+
+function writerFor({ goal, isPast }) {
+  if (goal) return timeToReach;
+  return isPast ? lookBack : lookAhead;
+}
+
 export const regularBuying = {
   content,
   hasVariations: true,
-  needsWholeMessage: true,
+  isASum: true,
 
   read(question) {
     const step = Object.keys(STEPS).find((name) => content.says(question, name));
     const [amount] = valuesOf(question, 'money', 'bare');
     const period = pastPeriod(question);
-    if (!step || !amount || !(period || content.fits(question))) return undefined;
+    const [goal] = content.says(question, 'goal') ? coinsIn(question) : [];
+    if (!step || !amount || !(period || goal || content.fits(question))) return undefined;
     const isPast = period && (period.size !== 'span' || content.says(question, 'past'));
     return {
       amount,
       step,
+      goal,
       isPast,
       price: valuesOf(question, 'price')[0],
       period: period && { ...period, to: question.today },
@@ -62,7 +80,7 @@ export const regularBuying = {
   },
 
   draft: async (reading, { market, level }) => ({
-    lead: await (reading.isPast ? lookBack : lookAhead)(reading, market),
+    lead: await writerFor(reading)(reading, market),
     body: content.wording(reading.isPast ? 'past' : 'future', level),
   }),
 };

@@ -11,6 +11,7 @@ import { capitalise, listOf, sentences } from '../prose.js';
 import { isATopicsOwn } from '../search/doubt.js';
 import { bold, dayName, format, upOrDown } from '../wording.js';
 import { kindContent } from './content.js';
+import { plainlyLike } from './figureChoice.js';
 import { beforeHistory } from './pastPrice.js';
 
 const content = kindContent('returns');
@@ -35,7 +36,8 @@ function spanOf(question, { size, from, to }) {
 }
 
 function isAsked(question, period) {
-  if (content.rulesOut(question)) return false;
+  const isAnotherFigure = plainlyLike(question).some((id) => id !== 'price');
+  if (content.rulesOut(question) || isAnotherFigure) return false;
   if (question.assets.length === 0) {
     // A move since yesterday is the live price's own 24-hour change.
     const isOlder = period?.from < shiftDate(question.today, -1);

@@ -21,7 +21,6 @@ export const scam = {
   content,
   detailsOf,
   needsWholeMessage: true,
-  // A near-certain scam comes before any sum or figure that the question also mentions.
   isUrgent: true,
 
   isSuggestedBy: (question) =>
@@ -29,6 +28,7 @@ export const scam = {
     (question.likely.scam >= CONCEIVABLE_FROM ||
       (question.matches[0].focus >= WELL_MATCHED && question.terms.length > 2)) &&
     !content.says(question, 'general') &&
+    content.file().vocabulary.test(question.line) &&
     doubtAbout(question) !== 'offTopic',
 
   draft({ question, topicId, say, answer }, { level }) {

@@ -10,7 +10,7 @@ export function sumsKind(name, givenIn, sums) {
   return {
     content,
     hasVariations: true,
-    needsWholeMessage: true,
+    isASum: true,
 
     read(question) {
       const says = (phrase) => content.says(question, phrase);

@@ -1,5 +1,6 @@
 import { readFigure } from '../figures/index.js';
 import { figuresHintedBy } from '../figures/mentions.js';
+import { withReferent } from '../followUp.js';
 import { says } from '../language/cues.js';
 import { unlessMissing } from '../marketView.js';
 import { bullets, paragraphs, sentences } from '../prose.js';
@@ -12,23 +13,26 @@ import {
   withoutVerdict,
 } from '../search/directAnswer.js';
 import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
+import { entryOf } from '../search/topicIndex.js';
 import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('topic');
 const OFFERED_TOPICS = 3;
 const MOST_FIGURES = 2;
+const CLOSE_FIT = 0.48;
 /** The share of the best topic's score that another needs to be mentioned. */
 const RIVAL = { withABetterAnswer: 0.7, inDoubt: 0.75, otherwise: 0.88 };
 
-/** A Yes or No would mislead unless it answers the very question that was asked. */
+/** An answer that was written for a slightly different question says which, or it would mislead. */
 function wordedFor({ question, answer, doubt }) {
   const isTurnedRound = says(question, 'negation') && !isATopicsOwn(question);
   if (!doubt && question.isYesOrNo && answer.isSameQuestion && !isTurnedRound) return answer.say;
   const statement = withoutVerdict(answer.say);
-  return doubt || (!answer.isSameQuestion && opensWithAVerdict(statement))
-    ? withItsQuestion(answer)
-    : statement;
+  const wantsAVerdict = !says(question, 'asksOpenly') && statement !== answer.say;
+  const standsAlone =
+    (answer.isSameQuestion || answer.fit >= CLOSE_FIT) && !opensWithAVerdict(statement);
+  return standsAlone && !doubt && !wantsAVerdict ? statement : withItsQuestion(answer);
 }
 
 function lineOn(other, question) {
@@ -63,12 +67,26 @@ async function liveFigures({ question, topicId, doubt }, desk) {
   };
 }
 
+const wantsAnUntrackedFigure = (question) =>
+  content.phrase('untracked').test(withReferent(question)) && content.says(question, 'liveReading');
+
+/** Several amounts that the topic never mentions were most likely given for a sum. */
+function wantsAnUnknownSum(question) {
+  const { terms } = entryOf(question.matches[0].topic.id);
+  const given = question.amounts.filter(({ isImplied }) => !isImplied);
+  const hasNewAmount = given.some(({ value }) => !terms.has(String(value)));
+  return (
+    given.length > 1 &&
+    hasNewAmount &&
+    !question.isYesOrNo &&
+    !says(question, 'explanation') &&
+    content.says(question, 'sum')
+  );
+}
+
 function caveatFor(question) {
-  if (
-    content.phrase('untracked').test(question.line + (question.referent ?? '')) &&
-    content.says(question, 'liveReading')
-  )
-    return 'untracked';
+  if (wantsAnUntrackedFigure(question)) return 'untracked';
+  return wantsAnUnknownSum(question) ? 'unworked' : undefined;
 }
 
 /** With no topic near enough to answer from, says so and offers what there is. */

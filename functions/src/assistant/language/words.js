@@ -16,8 +16,10 @@ const MAGNITUDES = {
   m: 1e6,
   mil: 1e6,
   million: 1e6,
+  b: 1e9,
   bn: 1e9,
   billion: 1e9,
+  t: 1e12,
   trillion: 1e12,
 };
 
@@ -32,6 +34,8 @@ const vocabulary = assistantContent('vocabulary', {
 });
 
 export const isNumber = (word) => /^\d*\.?\d+$/.test(word);
+
+export const isYear = (word) => /^20\d\d$/.test(word);
 
 const knownStems = new Map();
 

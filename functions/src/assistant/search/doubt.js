@@ -6,11 +6,11 @@ const MOSTLY_COVERED = 0.55;
 const BARELY_COVERED = 0.4;
 const CLEAR_LEAD = 0.8;
 const FAINTLY_LIKELY = 0.05;
+const MUCH_LIKE_A_TOPIC = 0.9;
 const SEEMS_ELSEWHERE_FROM = 0.3;
 
-/** The certainty that an answer needs, and a hedged one, by whether Bitcoin is clearly the subject. */
-const ON_SUBJECT = { sure: 0.54, near: 0.3 };
-const SUBJECT_UNCLEAR = { sure: 0.66, near: 0.42 };
+/** The certainty that a topic needs to be the answer, or to be offered with a hedge. */
+const CERTAINTY = { sure: 0.66, sureIfNamed: 0.54, guess: 0.42, nearest: 0.3 };
 
 const certaintyOf = ({ closeness, wording, focus, coverage, naming }) =>
   (closeness + wording + focus + coverage) / 4 + naming / 5;
@@ -18,38 +18,47 @@ const certaintyOf = ({ closeness, wording, focus, coverage, naming }) =>
 /** Whether a question is, nearly word for word, one that a topic lists. */
 export const isATopicsOwn = ({ matches: [best] }) => best?.wording >= OWN_WORDING;
 
+export const seemsElsewhere = ({ likely }) => likely.offTopic >= SEEMS_ELSEWHERE_FROM;
+
+/** What speaks for the best topic. */
+function evidenceIn({ matches: [best, next], named }) {
+  return {
+    certainty: certaintyOf(best),
+    coverage: best.coverage,
+    isCovered: best.coverage > MOSTLY_COVERED,
+    isNamed: named.includes(best.topic),
+    isAhead: !next || next.score <= best.score * CLEAR_LEAD,
+  };
+}
+
+const soundsLikeOurs = (question) =>
+  question.hasJargon ||
+  says(question, 'moneyTalk') ||
+  (question.named.length > 0 && question.likely.topic >= MUCH_LIKE_A_TOPIC);
+
+/** A topic's name alone does not show it: candles, forks and whales have other lives. */
 function isAboutBitcoin(question) {
-  const { matches, referent, likely, named, hasJargon } = question;
-  const { topic, naming, coverage } = matches[0];
-  const isCovered = coverage > MOSTLY_COVERED;
-  if (referent || says(question, 'onlyOurs') || (named.includes(topic) && (isCovered || hasJargon)))
-    return true;
-  if (likely.offTopic >= SEEMS_ELSEWHERE_FROM) return false;
-  if (named.includes(topic) || (isCovered && says(question, 'moneyTalk'))) return true;
-  return isCovered
-    ? says(question, 'onSubject') || hasJargon
-    : naming > 0 && says(question, 'moneyTalk');
+  const { isNamed, isCovered } = evidenceIn(question);
+  const { referent, hasJargon } = question;
+  if (referent || says(question, 'onlyOurs') || (isNamed && (isCovered || hasJargon))) return true;
+  return soundsLikeOurs(question) && (isNamed || isCovered) && !seemsElsewhere(question);
 }
 
-function doubtOnSubject({ matches: [best, next], named, referent }) {
-  const { sure } = named.includes(best.topic) || referent ? ON_SUBJECT : SUBJECT_UNCLEAR;
-  const isCovered = best.coverage > MOSTLY_COVERED;
-  const isNamedAndAhead = named.includes(best.topic) && !(next?.score > best.score * CLEAR_LEAD);
-  if (isCovered && (certaintyOf(best) >= sure || isNamedAndAhead)) return undefined;
-  return certaintyOf(best) >= ON_SUBJECT.near || isCovered || referent || isNamedAndAhead
-    ? 'nearest'
-    : 'unsure';
+function doubtOnSubject(question) {
+  const { certainty, isCovered, isNamed, isAhead } = evidenceIn(question);
+  const needed = isNamed || question.referent ? CERTAINTY.sureIfNamed : CERTAINTY.sure;
+  const standsOut = isNamed && isAhead;
+  if (isCovered && (certainty >= needed || standsOut)) return undefined;
+  const isNear = certainty >= CERTAINTY.nearest || isCovered || standsOut || question.referent;
+  return isNear ? 'nearest' : 'unsure';
 }
 
-function doubtOtherwise(question) {
-  const [best] = question.matches;
-  const seemsElsewhere = question.likely.offTopic >= SEEMS_ELSEWHERE_FROM;
-  if (certaintyOf(best) >= SUBJECT_UNCLEAR.sure && !seemsElsewhere) return undefined;
-  if (certaintyOf(best) >= SUBJECT_UNCLEAR.near || (best.coverage === 1 && !seemsElsewhere))
-    return 'guess';
-  return seemsElsewhere || (best.coverage <= BARELY_COVERED && !says(question, 'moneyTalk'))
-    ? 'offTopic'
-    : 'unsure';
+function doubtWithSubjectUnclear(question) {
+  const { certainty, coverage } = evidenceIn(question);
+  if (seemsElsewhere(question)) return certainty >= CERTAINTY.guess ? 'guess' : 'offTopic';
+  if (certainty >= CERTAINTY.sure) return undefined;
+  if (certainty >= CERTAINTY.guess || coverage === 1) return 'guess';
+  return coverage > BARELY_COVERED || says(question, 'moneyTalk') ? 'unsure' : 'offTopic';
 }
 
 /**
@@ -59,9 +68,9 @@ function doubtOtherwise(question) {
  */
 export function doubtAbout(question) {
   if (question.matches.length === 0) return 'offTopic';
-  if (isATopicsOwn(question) || (question.referent && subjectOf(question.terms).length === 0))
-    return undefined;
-  return isAboutBitcoin(question) ? doubtOnSubject(question) : doubtOtherwise(question);
+  const onlyPointsBack = question.referent && subjectOf(question.terms).length === 0;
+  if (isATopicsOwn(question) || onlyPointsBack) return undefined;
+  return isAboutBitcoin(question) ? doubtOnSubject(question) : doubtWithSubjectUnclear(question);
 }
 
 /** The kind or figure whose examples a question is most like, for when no topic fits it. */

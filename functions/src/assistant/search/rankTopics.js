@@ -2,6 +2,8 @@ import { subjectOf } from '../language/words.js';
 import { entryOf, isRareName, searchTopics, topicIndex } from './topicIndex.js';
 
 const SHORTLIST = 15;
+/** What the thread's topic gains when one of its answers accounts for all of a follow-up. */
+const STAYING = 2;
 
 /** What each sign counts for. Most were fitted on topics' questions held out of the index. */
 const WEIGHTS = {
@@ -88,7 +90,9 @@ export function rankInThread({ terms, wording }, topicId, pull) {
   return [...shortlist]
     .map((entry) => {
       const [match, filled] = [alone.scoreOf(entry), filledIn.scoreOf(entry)];
-      const score = (match.score + filled.score) / 2 + pull * kinship(entry.topic, current.topic);
+      const stay = entry === current ? STAYING * match.focus : 0;
+      const score =
+        (match.score + filled.score) / 2 + pull * kinship(entry.topic, current.topic) + stay;
       return {
         ...match,
         score,

@@ -3,7 +3,14 @@ import MiniSearch from 'minisearch';
 import { oncePerKey } from '../../cache/derive.js';
 import { phraseReplacer } from '../language/phraseReplacer.js';
 import { isEverydayStem } from '../language/spelling.js';
-import { isNumber, isQuestionTerm, phrasingOf, termsOf, wordsOf } from '../language/words.js';
+import {
+  isNumber,
+  isQuestionTerm,
+  isYear,
+  phrasingOf,
+  termsOf,
+  wordsOf,
+} from '../language/words.js';
 import { plainText } from '../prose.js';
 import { allTopics, namesOf } from '../topics.js';
 import { weighBy } from './weights.js';
@@ -13,6 +20,8 @@ const RARE_NAME_WEIGHT = 3.3;
 const QUESTION_TERM_WEIGHT = 1.2;
 /** A word such as "birthday" is rare in the topics, and yet says little about a question. */
 const EVERYDAY_TERM_WEIGHT = 2.6;
+/** An amount is usually the user's own example, which a topic holds only by chance. */
+const AMOUNT_WEIGHT = 1.5;
 
 function indexAnswer(answer) {
   const phrasings = answer.asks.map((ask) => phrasingOf(wordsOf(ask)));
@@ -71,6 +80,7 @@ export const topicIndex = oncePerKey(() => {
       entries.map(({ terms }) => terms),
       (term, weight) => {
         if (isQuestionTerm(term)) return QUESTION_TERM_WEIGHT;
+        if (isNumber(term) && !isYear(term) && !nameTerms.has(term)) return AMOUNT_WEIGHT;
         return nameTerms.has(term) || !isEverydayStem(term)
           ? weight
           : Math.min(weight, EVERYDAY_TERM_WEIGHT);

@@ -1,0 +1,91 @@
+import { isFragment } from '../followUp.js';
+import { says } from '../language/cues.js';
+import { doubtAbout, isATopicsOwn, likeliestBesideTopics } from '../search/doubt.js';
+import { isWordForWord } from '../search/rankTopics.js';
+
+// How strongly a question suggests a safety kind: a plain, certain, probable or possible case.
+// The signs are the kind's cues and hints, and the question's likeness to the kind's examples.
+
+const LIKENESS = { certain: 0.9, high: 0.7, fair: 0.45, slight: 0.15 };
+const OVERRULES_A_CUE = { topic: 0.97, offTopic: 0.85 };
+
+/** A question that names a topic of these categories is rarely about a decision or a scam. */
+const FACTUAL_CATEGORIES = ['protocol', 'mining', 'privacy', 'lightning', 'history', 'satlight'];
+
+const isFactual = ({ named }) =>
+  named.some(({ category }) => FACTUAL_CATEGORIES.includes(category));
+
+/** Advice and forecasts shade into each other, so the likelier of the two gets the share of both. */
+function shareOf({ content, declines }, likely) {
+  const { advice, forecast, [content.name]: own } = likely;
+  return declines && own === Math.max(advice, forecast) ? advice + forecast : own;
+}
+
+function likenessTo(kind, { line, likely }) {
+  const { content } = kind;
+  const likeness = shareOf(kind, likely);
+  return likeness >= LIKENESS.high || content.file().vocabulary.test(line) ? likeness : 0;
+}
+
+/** The better a topic answers a question, the more likeness it takes to overrule that topic. */
+function likenessNeeded(question) {
+  const doubt = doubtAbout(question);
+  if (doubt)
+    return doubt === 'nearest' && question.named.length > 0 ? LIKENESS.high : LIKENESS.fair;
+  return isFactual(question) ? LIKENESS.certain : LIKENESS.high;
+}
+
+const isHinted = ({ content, isSuggestedBy }, question) =>
+  content.fits(question) || content.file().hints.test(question.line) || isSuggestedBy?.(question);
+
+const isRuledOut = ({ content }, question) =>
+  content.rulesOut(question) || isWordForWord(question.matches[0]);
+
+const hasNoOtherReading = (question) =>
+  doubtAbout(question) && !isFactual(question) && question.likely.topic < LIKENESS.certain;
+
+function isSurelySomethingElse(question) {
+  const { likely, named } = question;
+  const isATopic = likely.topic >= OVERRULES_A_CUE.topic && named.length > 0;
+  return likely.offTopic >= OVERRULES_A_CUE.offTopic || (isATopic && !doubtAbout(question));
+}
+
+/** "Come on, just tell me" or "What about 80k?" is the question before it, asked again. */
+function pressesOn(kind, question, previous) {
+  const hasNewSubject = question.named.length > 0 || isATopicsOwn(question);
+  if (previous?.kind.content !== kind.content || hasNewSubject) return false;
+  if (likenessTo(kind, question) >= LIKENESS.slight) return true;
+  const asksNothingNew = !says(question, 'opensAQuestion') || question.amounts.length > 0;
+  return isFragment(question) && asksNothingNew && !question.hasJargon;
+}
+
+export const isLikely = (kind, question) => likenessTo(kind, question) >= LIKENESS.fair;
+
+/** To come before a sum or a figure, likeness needs a faint cue as well, unless the kind is urgent. */
+export function isCertain(kind, question) {
+  if (isFactual(question) || isRuledOut(kind, question)) return false;
+  const isBorneOut =
+    kind.isUrgent || isHinted(kind, question) || kind.content.file().whenUnsure.test(question.line);
+  return isBorneOut && likenessTo(kind, question) >= LIKENESS.certain;
+}
+
+export const isPlain = (kind, question) =>
+  kind.content.fits(question) && !isSurelySomethingElse(question);
+
+export function isProbable(kind, question, previous) {
+  if (isRuledOut(kind, question)) return false;
+  if (pressesOn(kind, question, previous)) return true;
+  const likeness = likenessTo(kind, question);
+  return isHinted(kind, question)
+    ? likeness >= LIKENESS.slight || hasNoOtherReading(question)
+    : likeness >= likenessNeeded(question);
+}
+
+export function isPossible(kind, question) {
+  if (isRuledOut(kind, question)) return false;
+  const { name, file } = kind.content;
+  const likeness = likenessTo(kind, question);
+  if (likeness >= LIKENESS.slight || isHinted(kind, question)) return true;
+  const isLastGuess = likeness > 0 && likeliestBesideTopics(question) === name;
+  return doubtAbout(question) && (isLastGuess || file().whenUnsure.test(question.line));
+}
