@@ -24,7 +24,7 @@ function compareLoaded(assets, range) {
 /**
  * Bitcoin against up to three assets, as one resource whose data is `{ start, end, lines }`.
  * Each line carries its `asset` and its `slot` in the choice, which fixes its colour. An asset
- * that cannot be loaded is named in `failedIds`, and the others are still drawn.
+ * with no data is named in `loadingIds` or `failedIds`, and the others are still drawn.
  */
 export function useComparison(assetIds, range) {
   const bitcoin = useAsset('bitcoin', BITCOIN_PACE);
@@ -39,11 +39,13 @@ export function useComparison(assetIds, range) {
   const slots = [bitcoin, first, second, third];
   const used = slots.slice(0, assetIds.length + 1);
   const saved = used.filter(({ status }) => status === 'saved');
+  const idsThatAre = (status) => assetIds.filter((_, index) => slots[index + 1].status === status);
   return {
     ...bitcoin,
     ...(data && saved.length > 0 && { status: 'saved', asOf: min(saved, ({ asOf }) => asOf) }),
     data,
-    failedIds: assetIds.filter((_, index) => slots[index + 1].status === 'failed'),
+    loadingIds: idsThatAre('loading'),
+    failedIds: idsThatAre('failed'),
     refresh: () => Promise.all(used.map(({ refresh }) => refresh())),
   };
 }

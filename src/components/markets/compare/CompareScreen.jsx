@@ -1,5 +1,5 @@
 import { RangePicker } from '@/components/charts';
-import { Appear, Banner, Button, Card, Resource, Skeleton } from '@/components/ui';
+import { Appear, Banner, Button, Card, Resource, Skeleton, Text } from '@/components/ui';
 import { COMPARE_RANGES, useCompareChoices } from '@/hooks/markets/useCompareChoices';
 import { useComparison } from '@/hooks/markets/useComparison';
 
@@ -29,6 +29,11 @@ function Results({ assets, nameOf, range, onRange }) {
           <Appear>
             <Card className="gap-3">
               <ComparisonChart interactive comparison={data} height={240} />
+              {comparison.loadingIds.map((id) => (
+                <Text key={id} variant="caption">
+                  Loading {nameOf(id)}…
+                </Text>
+              ))}
               <RangePicker ranges={COMPARE_RANGES} value={range} onChange={onRange} />
             </Card>
           </Appear>
