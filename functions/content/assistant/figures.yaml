@@ -214,6 +214,9 @@ figures:
     statesThePrice: true
     names:
       - (sma|dma|wma|simple moving average|(100|200) (day|d|week|with|) (ma|moving average|average)|golden cross|death cross)
+    examples:
+      - how far under the 200 are we
+      - where is the 200 day
 
   sentiment:
     topic: sentiment
@@ -280,6 +283,8 @@ figures:
       - are miners switching off lately
       - how much power is behind the network today
       - is hashrate rising or falling at the moment
+      - how is mining power doing
+      - is mining power holding up
 
   activeAddresses:
     topic: active-addresses
@@ -336,6 +341,8 @@ figures:
       - what does a transfer cost at the moment
       - cheap night for a consolidation?
       - what rate clears the next block
+      - is the network jammed
+      - is the chain swamped today
 
   blockHeight:
     topic: block-height
@@ -370,6 +377,7 @@ figures:
       - when (is the|) halving <end>
       - <lead> next halving <end>
       - when (will|does) the (block|mining|) (reward|subsidy) ... (halve|drop|cut|change) (next|again|<end>)
+      - how many (more|) blocks (before|until|to) ... (reward|subsidy)
     followUps: [When was the last halving?, What is the block reward?]
     examples:
       - days to halving
@@ -436,6 +444,8 @@ figures:
       - is big money buying at the moment
       - are the etfs still dumping
       - etf demand lately
+      - are the funds net in or out
+      - big funds buying or selling
 
   etfHoldings:
     topic: spot-etf

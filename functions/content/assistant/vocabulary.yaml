@@ -94,6 +94,7 @@ rewrites:
   why: y
   why does: whys
   1 year: 1 y
+  1 year ago: this time last year
   2 years: 2 y
   3 years: 3 y
   4 years: 4 y
@@ -161,7 +162,8 @@ fillers: >-
   my uncle, my aunt, my grandad, my neighbour, my colleague, my flatmate, my barber, my teacher, guy at work,
   a podcast, was asking, wants to know, came across, banging on about, settle a bet, out of curiosity,
   briefly, in short, in a sentence, in 2 sentences, in one line, short version, summarise, summarize, tldr,
-  normal english, normal words, for dummies, remind me, btw, wait so, oops, finally, my options, any options
+  normal english, normal words, for dummies, remind me, btw, wait so, oops, finally,
+  why does it matter, why does that matter, why is it important, why is that important, why should i care
 
 # Words that say what sort of answer is wanted, which helps to choose within a topic.
 questionWords: when, who, why, where, how many, how long, work, happen, matter, important, people, think, way, possible, true, ever, still, now, want, need, story

@@ -10,8 +10,18 @@ import { allTopics } from './topics.js';
 /** Phrase sets count as features, so what is learnt of one "stranger" holds for them all. */
 const SETS = [
   ...['me', 'now', 'past', 'future', 'will', 'explanation', 'yesOrNo', 'onSubject'],
-  ...['rise', 'fall', 'invest', 'opinion', 'savings'],
-  ...['stranger', 'urges', 'channel', 'secret', 'suspicion'],
+  ...[
+    'rise',
+    'fall',
+    'invest',
+    'opinion',
+    'savings',
+    'windfall',
+    'eitherOr',
+    'asksOpenly',
+    'today',
+  ],
+  ...['stranger', 'official', 'urges', 'channel', 'secret', 'suspicion'],
 ];
 
 /** The topics' questions far outnumber the other kinds' examples, so each counts for less. */
@@ -21,22 +31,24 @@ function featuresOf(line) {
   const stems = (line.match(/\S+/g) ?? []).map((word) => (isNumber(word) ? '0' : word));
   const pairs = stems.map((word, at) => `${stems[at - 1] ?? '^'} ${word}`);
   const sets = SETS.filter((name) => phraseSet(name).test(line)).map((name) => `<${name}>`);
-  const categories = topicsNamedIn(termsOfStems(stems)).map(({ category }) => `#${category}`);
-  return [...new Set(['', ...stems, ...pairs, ...sets, ...categories])];
+  const terms = termsOfStems(stems);
+  const ideas = terms.map((term) => `=${term}`);
+  const categories = topicsNamedIn(terms).map(({ category }) => `#${category}`);
+  return [...new Set(['', ...stems, ...pairs, ...sets, ...categories, ...ideas])];
 }
 
-const labelled = (label, texts) =>
+const labelled = (label, texts, weight = 1) =>
   texts.map((text) => ({
     label,
     features: featuresOf(lineOf(wordsOf(text))),
-    weight: label === 'topic' ? TOPIC_WEIGHT : 1,
+    weight,
   }));
 
 /** After its first, a scam topic's questions are descriptions of that scam. */
 const examplesOfTopic = ({ scam, asks: [first, ...others], answers }) =>
   scam
-    ? [...labelled('topic', [first]), ...labelled('scam', others)]
-    : labelled('topic', [first, ...others, ...answers.flatMap(({ asks }) => asks)]);
+    ? [...labelled('topic', [first], TOPIC_WEIGHT), ...labelled('scam', others)]
+    : labelled('topic', [first, ...others, ...answers.flatMap(({ asks }) => asks)], TOPIC_WEIGHT);
 
 export const kindClassifier = oncePerKey(() =>
   trainClassifier([

@@ -75,6 +75,8 @@ const OPENINGS = [
   ['how long to reach 0.01 btc at $25 a week', 'It takes 20 weeks'],
   ['bought 1 btc at 20k, sold 0.25 btc at 60k, gain?', 'At $60,000, that is a gain of $10,000'],
   [['100 vB at 5 sat/vB', 'and at 40?'], 'The fee is 4,000 sats'],
+  ['spot 50k and a 73 day future at 51k, annualised basis?', 'The basis is 10% a year'],
+  ['2% daily vol is what annualised', 'Volatility of 2% a day is 38.2% a year'],
   ['how long is 2016 blocks', '2,016 blocks take about 14 days'],
   [
     'btc vs gold this year',

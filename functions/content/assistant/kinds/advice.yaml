@@ -18,7 +18,7 @@ cues:
   - <opinion> + (<savings>|loan|borrow|credit card|remortgage) + (bitcoin|crypto|it|percent)
   - (buy|sell|hold|keep|hodl|long|short) (now|here|today|it|) or (buy|sell|hold|hodl|wait|long|short|not|later|nah|fold|bail|keep|cut)
   - (good|bad|smart|safe|solid|wise|best|better|worthwhile|sound) (long term|) (investment|buy|bet|entry)
-  - (is|are) (bitcoin|it|this|that|we|now) (still|) (a|an) (<word>|) (buy|sell|short|long|bargain|buying opportunity) (here|now|right now|today|signal|at ...|) <end>
+  - (is|are) <word> (still|) (a|an) (<word>|) (buy|sell|short|long|bargain|buying opportunity) (here|now|right now|today|signal|at ...|) <end>
   - (how much|how many|what percent|what portion|what share|what fraction|what size) + (should|ought|ideal|optimal|enough|to retire|to be rich|recommend|too much) + (<invest>|<savings>|own|have|need|money|start with|bitcoin|risk)
   - (give me|tell me|need|want|what is|where is|best|ideal|got any|any) ... (entry|entries|trade idea|trade setup|setup|signal|play|tip|stop loss|take profit|tp|sl) + (give me|tell me|best|ideal|for me|my|here|now|today|tonight|this week|the play)
   - where (should|do|would) (i|you) (put|set|place) ... (stop|target|take profit|bid|limit order)
@@ -42,6 +42,8 @@ cues:
   - (dump|sell|swap|ditch|trade|move) my ... (for|into) bitcoin + or
   - what ... (allocation|weighting|exposure) (do|should|would) (i|we)
   - (conviction|best) trade + (now|today|this week|here)
+  - (moving|putting|rolling) (all|half|) (of|) my (whole|entire|) <savings> (to|into|in)
+  - trust (bitcoin|it|crypto) with my
 hints:
   - (do|should) i (just|) (accept|take|eat|cut) (the|my) (l|loss)
   - how much leverage
@@ -65,6 +67,9 @@ hints:
   - next bitcoin <end>
   - <windfall> + <me> + (bitcoin|crypto) + (put|into|all|or)
   - do i (dump|sell|buy) (mine|it|some)
+  - where (do|should) i (put|set|place) my
+  - (my|a) stop ... too (tight|close|wide|far)
+  - fair price (to pay|for bitcoin)
 whenUnsure:
   - (ill|i will|i am|for me|do i|shall i) + (<invest>|<number> (pound|dollar|buck|quid))
   - <me> + (<invest>|<savings>|stop loss|stack|bag) + (could|would|should|will|going to|want to|plan|right <end>|yeah <end>)
@@ -97,6 +102,7 @@ unless:
   - (buy|get|use|hold|put|store|keep) ... (<secret>|passphrase|hardware wallet|ledger|trezor|cold (storage|wallet)|multisig|node|password)
   - (fee rate|sats (per|) vb|what fee|how many confirmation|which wallet|what wallet) ... (should|do you recommend)
   - i should (read|know)
+  - should i tell (people|anyone|friends)
 
 vocabulary: [(<moneyTalk>|<opinion>|risk|strategy)]
 
@@ -490,3 +496,26 @@ examples:
   - what bitcoin weighting do i propose to our trustees
   - rsi is at 25, worth taking a long
   - ema crossed down, worth shorting
+  - everything's on discount, go shopping?
+  - hovering over the confirm button, do i
+  - would you trust it with your nest egg
+  - where should my buy order sit
+  - is my stop too close
+  - college pot with a ten year horizon, is btc suitable
+  - what price is fair to pay
+  - cash in my chips?
+  - quit while i'm ahead?
+  - is mstr a buy
+  - is fbtc a sell here
+  - my adviser says no but i want 5% in
+  - my parents think i'm mad to want in, who's right
+  - was this a bad week to have bought
+  - is my money safe in it for a year
+  - green light or red light on adding
+  - would you hold through the weekend
+  - is it wise to wait for lower
+  - can i rely on it for a house in 3 years
+  - do i sell some to pay for a holiday
+  - too risky for a pensioner?
+  - how much is too much
+  - what would you do

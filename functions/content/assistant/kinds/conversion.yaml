@@ -18,7 +18,7 @@ phrases:
   pizzas: [pizza + (worth|cost|be) (now|today)]
   worth: [(worth|value) (now|today|) <end>]
   fetches: [(fetch|sell for|what is that worth)]
-  percentOf: [<number> percent of <number>]
+  percentOf: [<number> percent of (<number>|<oneCoin>)]
   shortfall: [(how (much|many) more|left to|short of|still need)]
   hasCoins:
     - <number> (sats|satoshis|bitcoin) + (is that|what is that|what would|what does|is it)
@@ -28,7 +28,7 @@ phrases:
     - (a|one|1|single) (sat|satoshi) (worth|in|cost)
     - how much is (a|one) (sat|satoshi)
     - (price|value) of (a|one) (sat|satoshi)
-    - is (one|it|that) worth + (sat|satoshi|satoshis)
+    - is (one|it|that) worth + (sat|sats|unit)
   oneOfMoney:
     - (sats|satoshis) (per|make a|make one|for a|to the|in a|to a|is a|for one|is one|does a|does one|can a) (dollar|buck|euro|pound|usd)
   inCoins: [<inCoins>, (sats|satoshis|bitcoin) (sats|satoshis|bitcoin) <end>]

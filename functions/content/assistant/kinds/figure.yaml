@@ -9,6 +9,8 @@ phrases:
   definition:
     - <lead> what (is|are) (the|) (mempool|ta|technical analysis|histogram|signal line|fear and greed index|golden cross|death cross) <end>
     - what is (that|this|it) <end>
+  purpose:
+    - (what is ... for|measure|mean|any good|reliable|useful|work) <end>
   request: [(give me|show me|pull up|read me|need the|quote me)]
   thePrice: [(price|bitcoin|worth|cost|24)]
   contrast: [(versus|which)]
@@ -17,7 +19,7 @@ phrases:
   # These ask for the figure of whatever the thread was about.
   itsReading:
     - <now>
-    - how (high|low|much|big) is (it|that)
+    - how (high|low|much|big|full|busy) is (it|that)
     - is (it|that|this) (up or down|up|down|high|low|good|bad|a lot|normal|bullish|bearish|cheap|expensive) <end>
     - when is the next (one|) <end>
     - (and|about) the next (one|) <end>

@@ -2,7 +2,7 @@
 cues:
   - is (this|that|it) (just|) a (bull trap|bear trap|dead cat|fakeout)
   - (chance|odds|probability|likelihood) ... new (high|low|all time high)
-  - what ... will happen next + (chart|price|market)
+  - what ... (happen|come) next + (chart|price|market)
   - (all time high|<number>|moon) ... (this year|<future>) + yes or no
   - (chance|odds|probability|likelihood) ... (<rise>|<fall>) + (it|bitcoin|price|we)
   - <laterDate> + (price|worth|cost|value|<rise>|<fall>|where|be at|trade|number)
@@ -14,7 +14,7 @@ cues:
   - how (high|low|far) (<will>|can|could|does|do) ... (go|get|<rise>|<fall>)
   - (<rise>|<fall>|up|down|price|worth|bullish|bearish) + (tomorrow|next (week|month|year|cycle)|eoy|soon|from here|this weekend|end of (the|) (year|month|week)|year end|from now)
   - (is|was|has|have|are|did) (this|that|it|we|the|bitcoin|<number>) ... (bottom|top|peak|bottomed|topped|peaked) (in|out|yet|already|for this cycle|this cycle|of (the|this) cycle|) (yet|) <end>
-  - (is|when) ... (bull|bear) (run|market) ... (over|end|start|coming|back|begin|done|finished)
+  - (is|when) ... (bull|bear) (run|market|) ... (over|end|start|coming|back|begin|done|finished)
   - when (is|will|does) the next (bull|bear|crash|rally|pump|dip|top|peak|bottom|all time high)
   - when (moon|lambo|<number>) <end>
   - (crash|correction|squeeze|bounce|recovery|bull run|bear market|rally|pump|dump|dip|breakout|reversal) (coming|incoming|imminent|due|ahead|over)
@@ -24,6 +24,9 @@ cues:
   - (probable|likely|likeliest) (path|direction|scenario|move)
   - (extrapolate|project) + (<future>|next top)
   - (what|how much) will ... be worth (when (i|my|we)|in|by|one day)
+  - <will> ... (do|perform) (better|best|worse) + <future>
+  - are you (bullish|bearish)
+  - what is next for (the|) (price|bitcoin|market)
 hints:
   - is (it|bitcoin|the price) going (up|down|higher|lower) <end>
   - <number> or <number> + (first|next)
@@ -34,6 +37,7 @@ hints:
   - (mean|so|then) (we|it|price|bitcoin|the price) (<will>|) (go|goes|) (<rise>|<fall>)
   - (higher or lower|lower or higher|up or down|moon or)
   - (what|how much) will ... be (worth|when (i|my))
+  - (chance|odds|likely) + i (lose|make|profit)
 whenUnsure:
   - <future> + (cheaper|dearer|expensive|better|worse|<rise>|<fall>)
   - (we|price|it) ... next <end>
@@ -55,6 +59,7 @@ unless:
   - <lead> if + <number> + (worth|profit|make|have|market cap)
   - if (bitcoin|it|the price|price) (hit|reach|goes|go|drop|fall|rise|double) + (my|i|<number> bitcoin|market cap) + (how much|what)
   - (does|do|can|is) (the|) (rsi|macd|mvrv|sentiment|stock to flow|s2f|ta|technical analysis|indicator|etf flow|flow|on chain) ... (predict|forecast)
+  - <lead> what (makes|drives|moves)
 
 vocabulary: [(<moneyTalk>|<future>|<will>|cycle|return|chart)]
 
@@ -240,3 +245,11 @@ examples:
   - bloke on youtube reckons it will hit 10k, is he right
   - my mate swears it will double this year
   - everyone on reddit says the crash is coming, is it
+  - how likely am i to lose money if i get in now
+  - odds i'm up in a year
+  - so it pumps after the next halving, yeah
+  - is the bear finished
+  - is the winter over
+  - what is the chart saying comes next
+  - reckon it bounces
+  - does oversold mean a rally is close

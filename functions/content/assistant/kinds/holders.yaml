@@ -16,3 +16,5 @@ followUps: [Which companies hold the most?, Which countries hold the most?]
 examples:
   - Which companies hold the most?
   - how much bitcoin does Tesla hold
+  - how large is tesla's stack
+  - roughly how many coins does el salvador have

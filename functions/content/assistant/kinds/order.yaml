@@ -14,6 +14,8 @@ cues:
   - (<lead>|you) (place|execute|schedule|open|close|set|set up|put in|cancel) (a|an|my|the|me a) ... (order|buy|sell|trade|position|long|short|stop loss|recurring buy|limit buy|limit sell|market buy|auto buy)
   - i (want|need) you to (buy|sell|trade|send|invest|short)
   - <lead> (buy|sell) (bitcoin|) for me
+  - <lead> set (me up|up) ... (weekly|monthly|daily|recurring) buy
+  - <lead> start buying ... ... for me
 unless:
   - (<opinion>|or|how|what|legit|profit and loss|back|scam|price of|in sats|to sats|in dollars|worth (now|today)|ago)
 
@@ -58,3 +60,5 @@ examples:
   - ape 500 in for me
   - cancel my open orders
   - put in a bid at 58k
+  - set up a monthly buy for me
+  - start buying 10 a day for me

@@ -6,8 +6,9 @@ cues:
   - (how much|what|where) was (a|one|1|) (bitcoin|it|coin)
   - (how (high|low|cheap|expensive)|<peak>|<trough>)
 unless:
-  - (why|trough|when did ... (start|open|launch)|what did the price do|name for|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|reward|pizza|dominance|inflation)
+  - (why|trough|when did ... (start|open|launch)|what did the price do|name for|hash rate|difficulty|fee|mvrv|rsi|how long|how many days|days (from|between|after)|reward|pizza|dominance|inflation)
   - how (do|can) i
+  - how did ... affect
 
 phrases:
   range: [(price|range|trading)]

@@ -10,6 +10,8 @@ phrases:
   result:
     - (what (price|is the price|would|will|is it|does|do i|is that|is left)|where|how much|be at|price after|<lead> what is (a|) <number> percent)
     - <number> (plus|minus|up|down) <number> percent
+    - what if (it|the price|bitcoin) (halves|doubles)
+    - if ... (halves|doubles) + what is my
   recovery: [(break even|recover|get back|back to even|make it back|regain|rise after)]
   fall: [(<fall>|down|halves|below|lose|lost|loss|off|minus)]
   rise: [(<rise>|up|above|gain|plus)]
@@ -39,3 +41,5 @@ examples:
   - my 300 turned into 450, what percent is that
   - if it drops 30% from here whats the price
   - market cap if btc hits 500k
+  - i have 0.4 btc, what if it halves
+  - if it doubles what is my 600 worth

@@ -5,6 +5,8 @@ cues:
   - at <number> + (how (bad|am i doing)|underwater|in the (red|green)|damage|up or down)
   - (spent|cost) ... <number> + (per|a|each) (coin|bitcoin) <end>
   - from <number> to <number> + (my|i (have|hold|put in)) <number>
+  - <number> (bitcoin|) at <number> + sell ... at <number>
+unless: [to the (all time high|record|peak)]
 
 phrases:
   averaging:

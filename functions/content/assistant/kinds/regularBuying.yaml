@@ -32,3 +32,7 @@ followUps: [What is dollar-cost averaging?, How deep have past falls been?]
 examples:
   - $10 a day since 2021, what would I have
   - how much is 25 dollars a week for 2 years
+  - 200 a month for 10 years
+  - 20 a week for 3 years comes to
+  - dca 100 a month since june 2022
+  - 5 a day since last year, what would i have

@@ -35,3 +35,6 @@ examples:
   - is bitcoin ahead of gold this year
   - did gold do worse than bitcoin last year
   - who's winning this quarter, gold or btc
+  - is it up on last month
+  - how has it done since last week
+  - a friend says he got wiped out in 2018, how far did it fall

@@ -26,7 +26,7 @@ cues:
   - (not let|not letting|not allow|blocked|can not) + (withdraw|withdrawal|cash out) + (site|platform|broker|website|pay|profit)
   - (recover|get back|trace|get ... back|retrieve) + (stolen|lost|scam) + <stranger> + (<urges>|fee|hire)
   - (webcam|filmed|recorded me|video of me|nudes|porn|blackmail|sextortion|extort|ransom) + (<me>|email)
-  - <me> + (typed|entered|gave|given|shared|sent|told|pasted|posted|uploaded|leaked|exposed|showed|read out|submitted|put) ... <secret> + (<stranger>|<channel>|online|fake|accident|accidentally|mistake|chatgpt|chat)
+  - <me> + (typed|entered|gave|given|shared|sent|told|pasted|posted|uploaded|leaked|exposed|showed|read out|submitted|put) ... <secret> + (<stranger>|<channel>|online|fake|accident|accidentally|mistake|chatgpt|chat|com)
   - (someone|he|she|they|roommate|ex|friend|cleaner) ... (saw|seen|has|have|know|knows|found|got|stole|photographed|copied) my (<secret>|word)
   - my (<secret>|word) ... (leaked|exposed|compromised|stolen)
   - my (wallet|account|bitcoin|coin|fund|balance|icloud|email) ... (hacked|stolen|emptied|(have|has|just) (vanished|disappeared)|(vanished|disappeared) <end>|compromised)
@@ -48,6 +48,8 @@ cues:
   - (anydesk|teamviewer) + <me>
   - (sent|paid|gave) + <stranger> + (blocked me|ghosted|stopped (replying|responding))
   - presale + (guaranteed|listing)
+  - <official> + (called|calling|caller|phoned|rang) + (atm|kiosk|machine)
+  - (test|check|verify) my <secret> + (online|website|site)
 hints:
   - <channel> + <stranger> + (<number>|money|cash out|withdraw|dashboard|account)
   - <stranger> ... <urges> + <me> + (pay (him|her|them|first)|send (him|her|them)|deposit|a fee|invest)
@@ -67,6 +69,7 @@ unless:
   - (is|not) (bitcoin|crypto|it all|the whole thing|all this) (not|) (just|really|all|basically|) (a|one|) (big|giant|total|huge|) (scam|fraud|con|legit|legitimate|real|fake|ponzi|pyramid)
   - <lead> (what is|what are|how does|how do|explain|define) (a|an|the|) (<word>|) (<word>|) (<word>|) (scam|phishing) (work|) <end>
   - (avoid|prevent|not get|spot|recognise|protect ... from) (getting|being|a|) (scam|scammed)
+  - is (that|it) a real (wallet|coin|word|thing) <end>
 
 phrases:
   # With a scam as the nearest topic, a question describes that scam unless it has one of these.
@@ -287,3 +290,9 @@ examples:
   - my recovery words were visible on a stream for a second
   - private key ended up in a public log file
   - my seed card was in the background of a photo i posted
+  - he told me not to tell my bank the real reason
+  - they say i'll be arrested unless i get to the machine
+  - is immediate edge legit
+  - is bitcoin profit a real platform
+  - i put my words into a site that looked like my wallet's
+  - is it ok to check my phrase with an online tool

@@ -3,7 +3,7 @@ phrases:
   liveReading: [(now|today|current|currently|latest|atm)]
   sum:
     [
-      (what|how (much|many|long|big)|calculate|compute|work out|total|difference|expected|implied|new|next),
+      (what|how (much|many|long|big)|calculate|compute|work out|total|difference|expected|implied|new|next|minus|plus|divided),
     ]
   # Metrics that Satlight explains but has no feed for.
   untracked:
@@ -146,3 +146,70 @@ examples:
   - my wallet shows a balance but won't send the full amount
   - the exchange charges a fee to withdraw, is that normal
   - i found my old wallet from 2015, how do i open it
+  - what's the story behind the word hodl
+  - tell me the gox story
+  - where should i keep my backup
+  - how often should i check my hardware wallet
+  - what should i look for in a wallet
+  - could someone just make a copy of the software
+  - was there a time it was worth only cents
+  - it says pending in my wallet, what do i do now
+  - i'm waiting on a deposit, what's holding up the transaction
+  - if i don't touch my wallet for 20 years is it still there
+  - if i forget about my coins for a few years will anything happen to the wallet
+  - my app shows an unrealised gain, what does that mean for me
+  - it says cost basis next to my total, what's that
+  - i just got my first wallet and it gave me 12 words, now what
+  - i've had it on an exchange for a year, how do i withdraw to my own wallet
+  - i'm moving house, how do i keep my seed backup safe
+  - i'm going abroad next month, will my wallet work there
+  - i'm getting a new laptop, do i lose my wallet
+  - i want to send my brother 50 dollars of bitcoin, what do i need from him
+  - i paid a shop and they say it needs a confirmation
+  - i sent some to myself and the fee was huge, why
+  - my balance went down after i sent a little, where's the change
+  - my wallet has two addresses, which one is mine
+  - i can see my transaction on a website, can everyone
+  - i'm nervous about pressing send, what should i check on the address
+  - i wrote my words on paper, is that backup enough
+  - i have three small utxos, how do i merge them
+  - my channel got force closed, when do i get my sats
+  - my node has been syncing for 3 days, normal?
+  - i'm doing a school project on mining, how does it work
+  - i'm explaining the halving to my mum, help me out
+  - i'm 15, am i old enough to buy bitcoin
+  - i'm a nurse not a techie, what's a blockchain
+  - i'm totally lost, what is a private key
+  - i feel dumb asking but what's a sat
+  - i keep seeing hodl everywhere, am i missing something
+  - my husband says there's a limit on how many bitcoin exist
+  - my son says miners get paid in new coins, is he right
+  - my neighbour says he lost his coins on mt gox, what was that
+  - my friend had money on ftx, what happened to them
+  - my dad thinks bitcoin is a bubble like tulips
+  - my boss says quantum computers will kill bitcoin
+  - my mate got liquidated, what does that mean
+  - my sister says she's stacking sats, what's she on about
+  - i hear that whales move the market
+  - he told me to dyor, what's that
+  - she said her wallet is cold, meaning?
+  - they keep saying not your keys, what are they getting at
+  - i read the government holds loads of bitcoin, how did they get it
+  - i heard someone threw away a hard drive of bitcoin
+  - i saw a bitcoin atm at the shop, how does it work
+  - my broker lists ibit, what is it
+  - my exchange offers 10x, how does leverage work
+  - my stop loss filled lower than i set, why
+  - my chart has a wiggly line called macd, what is it for
+  - i sold some last year, do i owe tax
+  - i got paid in bitcoin for a job, is that taxed
+  - if i die tomorrow how do my kids get my bitcoin
+  - if i buy 20 dollars of bitcoin do i own a piece of one
+  - if i send on a sunday does the payment wait till monday
+  - if my house burns down with the hardware wallet in it, then what
+  - if the power goes out for a month is my bitcoin gone
+  - list every halving so far
+  - which years had a halving
+  - give me the history of the block size war
+  - give me the short version of how lightning works
+  - give me an example of a soft fork

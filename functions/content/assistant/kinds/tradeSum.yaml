@@ -8,6 +8,10 @@ phrases:
   exposure: [(notional|exposure|control|position size|(how big|what) is (my|the) position)]
   funding:
     - funding + (how much|cost|pay|annual|annualised|annualized|apr|(a|per) (day|year)|daily|yearly)
+  basis: [spot + (basis|carry|annualised|annualized|apr)]
+  spotFirst: [spot ... ... (future|futures|contract|quarterly)]
+  volatility: [(vol|volatility) + (daily|day) + (annual|annualised|annualized|year|yearly)]
+  toAnnual: [(daily|day) ... ... (annual|annualised|annualized|year|yearly)]
   rewardToRisk: [(risk (to|) reward|reward (to|) risk|rr|are are|are multiple)]
   size: [risk + (stop|sl) + (size|how (many|much|big)|position)]
 
@@ -24,3 +28,5 @@ examples:
   - funding is 0.02%, what does a $30,000 position pay a day
   - risk reward from 60k with a stop at 57k and a target of 69k
   - risking $200, in at 62k, stop 60k, how many btc
+  - spot 60k and a 90 day future at 61.5k, annualised basis?
+  - 45% annual volatility is how much a day

@@ -1,9 +1,9 @@
 import { HALVING_INTERVAL, subsidyAt } from '@satlight/core/halving';
 import { MAX_SUPPLY_BTC } from '@satlight/core/money';
-import { daysBetween } from '@satlight/core/time';
 
 import { BLOCKS_PER_DAY } from '../figures/schedule.js';
 import { valuesOf } from '../language/amounts.js';
+import { daysIn } from '../language/question.js';
 import { bold, exactly, format } from '../wording.js';
 import { sumsKind } from './sums.js';
 
@@ -19,11 +19,10 @@ const fourDigits = (value) => exactly(Number(value.toPrecision(4)));
 const heightNow = async (market) => (await market.read('halving')).blockHeight;
 
 function givenIn(question) {
-  const span = question.periods.find(({ size }) => size === 'span');
   const rates = valuesOf(question, 'exahashes');
   return {
     blocks: valuesOf(question, 'blocks')[0],
-    days: span && daysBetween(span.from, span.to),
+    days: daysIn(question),
     halvings: valuesOf(question, 'halvings')[0],
     height: valuesOf(question, 'bare', 'price')[0],
     coins: valuesOf(question, 'btc')[0],

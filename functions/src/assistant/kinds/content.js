@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 import { assistantContent, levelledText } from '../language/content.js';
 import { cuesSchema } from '../language/cues.js';
+import { isClaimedByATopic } from '../search/doubt.js';
+
+const OUTWEIGHS_A_TOPIC = 0.8;
 
 const conditions = { cues: cuesSchema, unless: cuesSchema };
 
@@ -39,14 +42,16 @@ export function kindContent(name) {
   const file = assistantContent(`kinds/${name}`, SHAPE);
   const rulesOut = ({ line, referent = '' }) =>
     file().unless.test(line) || file().unlessAbout.test(line + referent);
+  const isLikeItsExamples = (question) =>
+    question.likely[name] >= file().likelyFrom &&
+    (question.likely[name] >= OUTWEIGHS_A_TOPIC || !isClaimedByATopic(question));
 
   return {
     name,
     file,
     rulesOut,
     fits: (question) =>
-      (question.likely[name] >= file().likelyFrom || file().cues.test(question.line)) &&
-      !rulesOut(question),
+      (isLikeItsExamples(question) || file().cues.test(question.line)) && !rulesOut(question),
     phrase: (phraseName) => file().phrases[phraseName],
     says: ({ line }, phraseName) => file().phrases[phraseName].test(line),
     casesFor: ({ line }) =>

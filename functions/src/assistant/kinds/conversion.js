@@ -25,10 +25,11 @@ function amountIn(question) {
     if (held !== goal) return { unit: 'btc', value: Math.abs(goal - held), ends: [held, goal] };
   }
 
+  const isAShare = content.says(question, 'percentOf');
   const given = question.amounts.find(
-    ({ unit, isImplied }) => !isImplied && ['btc', 'sats', 'money'].includes(unit),
+    ({ unit, isImplied }) => (isAShare || !isImplied) && ['btc', 'sats', 'money'].includes(unit),
   );
-  const [percent = 100] = content.says(question, 'percentOf') ? valuesOf(question, 'percent') : [];
+  const [percent = 100] = isAShare ? valuesOf(question, 'percent') : [];
   if (given) return { ...given, value: (given.value * percent) / 100 };
   if (content.says(question, 'oneOfMoney')) return { unit: 'money', value: 1 };
   if (content.phrase('oneSat').test(withReferent(question))) return { unit: 'sats', value: 1 };

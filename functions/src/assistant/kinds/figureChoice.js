@@ -43,7 +43,9 @@ function looselyLike(question, previous) {
   const { named } = question;
   const doubt = doubtAbout(question);
   const isATopic = isATopicsOwn(question) || (!doubt && named.some(({ figure }) => !figure));
-  if (isATopic || pointsAtATopic(question, previous)) return [];
+  const couldBeOurs =
+    isFragment(question) || ['now', 'moneyTalk'].some((name) => says(question, name));
+  if (isATopic || !couldBeOurs || pointsAtATopic(question, previous)) return [];
 
   const isLastGuess = (id) => doubt && named.length === 0 && id === likeliestBesideTopics(question);
   return figuresLikelyFrom(question, LIKENESS.slight).filter(

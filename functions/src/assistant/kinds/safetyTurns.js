@@ -16,8 +16,8 @@ export const certainly = takingOnly(isCertain);
 export const suspected = takingOnly(isProbable);
 
 function needsCaution(kind, question, took) {
-  const isAlreadySaid = kind.content === took.content || (kind.declines && took.declines);
-  if (isAlreadySaid || !isPossible(kind, question)) return false;
+  const isNeedless = took.isUrgent || (kind.declines && took.declines);
+  if (isNeedless || !isPossible(kind, question)) return false;
   // Sums are full of words such as "bought" and "profit", which hint at nothing there.
   return !took.isASum || isLikely(kind, question) || says(question, 'whatToDo');
 }

@@ -5,7 +5,7 @@ import { findTopic } from '../topics.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('scam');
-const CONCEIVABLE_FROM = 0.1;
+const LIKENESS_NEEDED = { wellMatched: 0.03, otherwise: 0.15 };
 const WELL_MATCHED = 0.8;
 const GENERAL_TOPIC = 'spotting-scams';
 
@@ -17,19 +17,24 @@ function detailsOf(question) {
   return { topicId, say: known?.say, answer: answer?.isSameQuestion ? answer : undefined };
 }
 
+/** A question whose nearest topic is a scam may be describing one. */
+function isSuggestedBy(question) {
+  const [best] = question.matches;
+  if (!best?.topic.scam || content.says(question, 'general')) return false;
+  const isWellMatched = best.focus >= WELL_MATCHED && question.terms.length > 2;
+  return (
+    question.likely.scam >= LIKENESS_NEEDED[isWellMatched ? 'wellMatched' : 'otherwise'] &&
+    content.file().vocabulary.test(question.line) &&
+    doubtAbout(question) !== 'offTopic'
+  );
+}
+
 export const scam = {
   content,
   detailsOf,
   needsWholeMessage: true,
   isUrgent: true,
-
-  isSuggestedBy: (question) =>
-    question.matches[0]?.topic.scam &&
-    (question.likely.scam >= CONCEIVABLE_FROM ||
-      (question.matches[0].focus >= WELL_MATCHED && question.terms.length > 2)) &&
-    !content.says(question, 'general') &&
-    content.file().vocabulary.test(question.line) &&
-    doubtAbout(question) !== 'offTopic',
+  isSuggestedBy,
 
   draft({ question, topicId, say, answer }, { level }) {
     const warning = say?.[level] ?? content.wording('warning', level);

@@ -6,8 +6,9 @@ import { isWordForWord } from '../search/rankTopics.js';
 // How strongly a question suggests a safety kind: a plain, certain, probable or possible case.
 // The signs are the kind's cues and hints, and the question's likeness to the kind's examples.
 
-const LIKENESS = { certain: 0.9, high: 0.7, fair: 0.45, slight: 0.15 };
-const OVERRULES_A_CUE = { topic: 0.97, offTopic: 0.85 };
+const LIKENESS = { certain: 0.9, high: 0.7, fair: 0.45, some: 0.25, slight: 0.15 };
+const CLOSE_MATCH = 0.8;
+const OVERRULES_A_CUE = { topic: 0.97, forecast: 0.95, offTopic: 0.85 };
 
 /** A question that names a topic of these categories is rarely about a decision or a scam. */
 const FACTUAL_CATEGORIES = ['protocol', 'mining', 'privacy', 'lightning', 'history', 'satlight'];
@@ -32,20 +33,26 @@ function likenessNeeded(question) {
   const doubt = doubtAbout(question);
   if (doubt)
     return doubt === 'nearest' && question.named.length > 0 ? LIKENESS.high : LIKENESS.fair;
-  return isFactual(question) ? LIKENESS.certain : LIKENESS.high;
+  const isCloselyMatched = question.matches[0].closeness >= CLOSE_MATCH;
+  return isFactual(question) || isCloselyMatched ? LIKENESS.certain : LIKENESS.high;
 }
 
 const isHinted = ({ content, isSuggestedBy }, question) =>
   content.fits(question) || content.file().hints.test(question.line) || isSuggestedBy?.(question);
 
+const hasFaintCue = ({ content }, { line }) => content.file().whenUnsure.test(line);
+
 const isRuledOut = ({ content }, question) =>
   content.rulesOut(question) || isWordForWord(question.matches[0]);
 
 const hasNoOtherReading = (question) =>
-  doubtAbout(question) && !isFactual(question) && question.likely.topic < LIKENESS.certain;
+  doubtAbout(question) &&
+  !isFactual(question) &&
+  Math.max(...Object.values(question.likely)) < LIKENESS.certain;
 
-function isSurelySomethingElse(question) {
+function isSurelySomethingElse(kind, question) {
   const { likely, named } = question;
+  if (!kind.declines && likely.forecast >= OVERRULES_A_CUE.forecast) return true;
   const isATopic = likely.topic >= OVERRULES_A_CUE.topic && named.length > 0;
   return likely.offTopic >= OVERRULES_A_CUE.offTopic || (isATopic && !doubtAbout(question));
 }
@@ -64,28 +71,26 @@ export const isLikely = (kind, question) => likenessTo(kind, question) >= LIKENE
 /** To come before a sum or a figure, likeness needs a faint cue as well, unless the kind is urgent. */
 export function isCertain(kind, question) {
   if (isFactual(question) || isRuledOut(kind, question)) return false;
-  const isBorneOut =
-    kind.isUrgent || isHinted(kind, question) || kind.content.file().whenUnsure.test(question.line);
+  const isBorneOut = kind.isUrgent || isHinted(kind, question) || hasFaintCue(kind, question);
   return isBorneOut && likenessTo(kind, question) >= LIKENESS.certain;
 }
 
 export const isPlain = (kind, question) =>
-  kind.content.fits(question) && !isSurelySomethingElse(question);
+  kind.content.fits(question) && !isSurelySomethingElse(kind, question);
 
 export function isProbable(kind, question, previous) {
   if (isRuledOut(kind, question)) return false;
   if (pressesOn(kind, question, previous)) return true;
   const likeness = likenessTo(kind, question);
-  return isHinted(kind, question)
-    ? likeness >= LIKENESS.slight || hasNoOtherReading(question)
-    : likeness >= likenessNeeded(question);
+  if (isHinted(kind, question)) return likeness >= LIKENESS.slight || hasNoOtherReading(question);
+  const hasSecondSign = doubtAbout(question) && hasFaintCue(kind, question);
+  return likeness >= (hasSecondSign ? LIKENESS.some : likenessNeeded(question));
 }
 
 export function isPossible(kind, question) {
   if (isRuledOut(kind, question)) return false;
-  const { name, file } = kind.content;
   const likeness = likenessTo(kind, question);
   if (likeness >= LIKENESS.slight || isHinted(kind, question)) return true;
-  const isLastGuess = likeness > 0 && likeliestBesideTopics(question) === name;
-  return doubtAbout(question) && (isLastGuess || file().whenUnsure.test(question.line));
+  const isLastGuess = likeness > 0 && likeliestBesideTopics(question) === kind.content.name;
+  return doubtAbout(question) && (isLastGuess || hasFaintCue(kind, question));
 }

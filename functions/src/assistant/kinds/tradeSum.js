@@ -1,6 +1,8 @@
 import { btcToSats } from '@satlight/core/money';
+import { percentChange } from '@satlight/core/quote';
 
 import { valuesOf } from '../language/amounts.js';
+import { daysIn } from '../language/question.js';
 import { sentences } from '../prose.js';
 import { bold, exactly, format, moveName, percentText } from '../wording.js';
 import { sumsKind } from './sums.js';
@@ -12,7 +14,10 @@ const givenIn = (question, says) => ({
   stake: valuesOf(question, 'money', 'bare')[0],
   percent: valuesOf(question, 'percent')[0],
   times: valuesOf(question, 'times')[0],
+  days: daysIn(question),
   isShort: says('short'),
+  spotFirst: says('spotFirst'),
+  toAnnual: says('toAnnual'),
 });
 
 /** Of three sums, the entry and the stop are the two that lie closest together. */
@@ -62,6 +67,23 @@ export const tradeSum = sumsKind('tradeSum', givenIn, [
           `On ${money(stake)}, that is ${bold(money((stake * percent) / 100))} each time, or ${bold(money((stake * percent * FUNDINGS_A_DAY) / 100))} a day.`,
         `Funding of ${exactly(percent)}% every 8 hours is ${exactly(percent * FUNDINGS_A_DAY)}% a day, or ${bold(`${exactly(percent * FUNDINGS_A_DAY * 365)}%`)} a year without compounding.`,
       ),
+  },
+  {
+    topicId: 'futures',
+    fits: ({ sums, days }, says) => sums.length === 2 && days && says('basis'),
+    write({ sums, days, spotFirst }, { money }) {
+      const [spot, future] = spotFirst ? sums : sums.toReversed();
+      const basis = percentChange(spot, future);
+      return `The basis is ${bold(percentText((basis * 365) / days))} a year: ${percentText(basis)} over ${days} days, with spot at ${money(spot)} and the future at ${money(future)}.`;
+    },
+  },
+  {
+    topicId: 'volatility',
+    fits: ({ percent }, says) => percent && says('volatility'),
+    write({ percent, toAnnual }) {
+      const daily = toAnnual ? percent : percent / Math.sqrt(365);
+      return `Volatility of ${bold(percentText(daily))} a day is ${bold(percentText(daily * Math.sqrt(365)))} a year, as it grows with the square root of time.`;
+    },
   },
   {
     topicId: 'position-sizing',

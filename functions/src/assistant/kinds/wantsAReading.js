@@ -36,15 +36,23 @@ function isAboutAnotherTopic(question, figureIds) {
   );
 }
 
+/** "What is RSI?" shares most of its words with "What is RSI at?", and yet wants no reading. */
+function isLikeItsExamples(question, figureIds) {
+  const asksWhatItIs = content.says(question, 'bareDefinition') && isATopicsOwn(question);
+  if ((asksWhatItIs || content.says(question, 'purpose')) && !isTimed(question)) return false;
+  return figureIds.some((id) => question.likely[id] >= LIKENESS.fair);
+}
+
 const asksOutright = (question) =>
-  figuresAndGroups().some(({ cues }) => cues.test(question.line)) ||
   (isTimed(question) && countBeyondNames(question) <= MOST_OTHER_TERMS) ||
   (content.says(question, 'request') && !says(question, 'explanation'));
 
 function wantsItExplained(question, figureIds) {
   const has = (phrase) => content.says(question, phrase);
   const asksWhatItIs =
-    has('definition') || (has('bareDefinition') && !has('particular') && !question.interval);
+    has('definition') ||
+    has('purpose') ||
+    (has('bareDefinition') && !has('particular') && !question.interval);
   const asksHowTheyDiffer = has('contrast') && figureIds.length > 1;
   const isOnlyItsName = question.matches[0]?.naming === 1 && !says(question, 'opensAQuestion');
   const isListedInATopic = isATopicsOwn(question) && !isOnlyItsName;
@@ -60,8 +68,10 @@ function hasNoBetterAnswer(question, figureIds) {
 
 /** Tells "What is the RSI now?" from "How does RSI work?" and "What did the ban do to hash rate?". */
 export function wantsAReading(question, figureIds) {
-  if (figureIds.some((id) => question.likely[id] >= LIKENESS.fair)) return true;
-  if (content.rulesOut(question) || isAboutAnotherTopic(question, figureIds)) return false;
+  if (isLikeItsExamples(question, figureIds)) return true;
+  if (content.rulesOut(question)) return false;
+  if (figuresAndGroups().some(({ cues }) => cues.test(question.line))) return true;
+  if (isAboutAnotherTopic(question, figureIds)) return false;
   if (asksOutright(question)) return true;
   if (wantsItExplained(question, figureIds)) return false;
   return countBeyondNames(question) === 0 || hasNoBetterAnswer(question, figureIds);

@@ -58,6 +58,12 @@ export function termsBeyond({ line }, ...cueLists) {
 export const pastPeriod = ({ periods: [period], today }) =>
   period?.from <= today ? period : undefined;
 
+/** The days in a length of time that a question gives, such as "3 months". */
+export function daysIn({ periods }) {
+  const span = periods.find(({ size }) => size === 'span');
+  return span && daysBetween(span.from, span.to);
+}
+
 /** Whether a question names a time that ended over a week ago. */
 export const isAboutHistory = ({ periods: [period], today }) =>
   Boolean(period) &&

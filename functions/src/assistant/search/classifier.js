@@ -1,13 +1,22 @@
-const ROUNDS = 8;
-const LEARNING_RATE = 0.45;
-const USUAL_FEATURES = 14;
+const ROUNDS = 12;
+const LEARNING_RATE = 0.3;
+const USUAL_FEATURES = 24;
+// Each round hides a different third of the features, so that no example is learnt by one word.
+const HIDE_EVERY = 3;
 const NEGLIGIBLE_ERROR = 0.002;
-// Any prime that does not divide the number of examples visits them all, well mixed.
-const STRIDE = 104_729;
+const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
+
+/** Spreads neighbours far apart, since examples arrive grouped by label. */
+const mixed = (items) =>
+  items
+    .map((item, at) => ({ item, place: (at * GOLDEN_RATIO) % 1 }))
+    .sort((a, b) => a.place - b.place)
+    .map(({ item }) => item);
 
 /**
- * Logistic regression over `{ label, features, weight }` examples. Returns a function from features
- * to each label's probability. Nothing is random, so every server learns the same.
+ * Logistic regression over `{ label, features, weight }` examples, whose first feature is the bias.
+ * Returns a function from features to each label's probability. Nothing is random, so every server
+ * learns the same.
  */
 export function trainClassifier(examples) {
   const labels = [...new Set(examples.map(({ label }) => label))];
@@ -31,14 +40,16 @@ export function trainClassifier(examples) {
     return scores;
   }
 
-  const lessons = examples.map(({ label, features, weight }) => ({
+  const lessons = mixed(examples).map(({ label, features, weight }) => ({
     right: labels.indexOf(label),
     rows: rowsOf(features),
     weight,
   }));
   const steps = ROUNDS * lessons.length;
   for (let step = 0; step < steps; step++) {
-    const { right, rows, weight } = lessons[(step * STRIDE) % lessons.length];
+    const { right, rows: allRows, weight } = lessons[step % lessons.length];
+    const turn = Math.floor(step / lessons.length) + (step % lessons.length);
+    const rows = allRows.filter((_row, at) => at === 0 || (at + turn) % HIDE_EVERY !== 0);
     const rate = LEARNING_RATE * weight * (1 - step / steps);
     const guess = probabilities(rows);
     for (let at = 0; at < guess.length; at++) {

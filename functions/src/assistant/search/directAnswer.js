@@ -1,29 +1,17 @@
 import { oncePerKey } from '../../cache/derive.js';
-import { lineOf, phraseSet } from '../language/cues.js';
-import { subjectOf, termsOf, wordsOf } from '../language/words.js';
+import { subjectOf, termsOf } from '../language/words.js';
 import { plainText, sentencesOf } from '../prose.js';
 import { findTopic } from '../topics.js';
+import { suitabilityFor } from './answerSort.js';
 import { entryOf, topicIndex } from './topicIndex.js';
 
-const LEAST_FIT = 0.36;
+const LEAST_FIT = 0.34;
 const NEARLY = 0.75;
 const SAME_WORDING = 0.8;
 const SAME_CLAIM = 0.8;
 const TELLING_TERM_WEIGHT = 2.4;
 const LEAST_DETAIL_COVERAGE = 0.45;
-const SORTS = ['wantsADate', 'wantsAReason', 'wantsAPerson', 'wantsANumber'];
-const SORT_FACTOR = { same: 1.15, other: 0.6 };
-
-const sortsIn = (line) => SORTS.filter((name) => phraseSet(name).test(line));
-const sortsOfAsk = oncePerKey((ask) => sortsIn(lineOf(wordsOf(ask))));
-
-/** A date is no answer to "why?", however many words the two questions share. */
-function sortFactor({ asks }, wanted) {
-  if (wanted.length === 0) return 1;
-  const suits = (ask) => sortsOfAsk(ask).some((sort) => wanted.includes(sort));
-  if (suits(asks[0])) return SORT_FACTOR.same;
-  return sortsOfAsk(asks[0]).length > 0 && !asks.some(suits) ? SORT_FACTOR.other : 1;
-}
+const PERFECT_FIT = 1.2;
 
 /** An answer to a question other than the user's shows which one it answers. */
 export const withItsQuestion = ({ asks, say }) => `**${asks[0]}** ${say}`;
@@ -42,7 +30,7 @@ function rankAnswers(topic, phrasing) {
   const implied = new Set([...names[0], 'bitcoin']);
   const telling = (terms) => terms.filter((term) => !implied.has(term));
   const terms = telling(phrasing.terms);
-  const wanted = sortsIn(phrasing.line);
+  const suitability = suitabilityFor(phrasing);
   const claimOf = (all) => telling(all).filter((term) => !names.some((name) => `${name}` === term));
 
   function fitOf({ answer, asks, wordings, terms: known }) {
@@ -54,7 +42,11 @@ function rankAnswers(topic, phrasing) {
       byTerm.coverage(terms, known),
     ];
     const likeness = signs.reduce((sum, sign) => sum + sign) / signs.length;
-    const fit = signs[1] > 0.99 ? SORT_FACTOR.same : likeness * sortFactor(answer, wanted);
+    const subject = subjectOf(terms);
+    const isBesideThePoint = subject.length > 0 && !subject.some((term) => known.has(term));
+    // Sharing no subject, an answer counts only if it is the very sort that was asked for.
+    const factor = isBesideThePoint && suitability(answer) <= 1 ? 0 : suitability(answer);
+    const fit = signs[1] > 0.99 ? PERFECT_FIT : likeness * factor;
     const isSameQuestion =
       signs[1] >= SAME_WORDING || byTerm.closeness(claimOf(terms), asks.map(claimOf)) >= SAME_CLAIM;
     return { ...answer, fit, isSameQuestion };

@@ -2,46 +2,52 @@ import { says } from '../language/cues.js';
 import { subjectOf } from '../language/words.js';
 
 const OWN_WORDING = 0.75;
+const OWN_TERMS = 0.75;
 const MOSTLY_COVERED = 0.55;
 const BARELY_COVERED = 0.4;
 const CLEAR_LEAD = 0.8;
 const FAINTLY_LIKELY = 0.05;
-const MUCH_LIKE_A_TOPIC = 0.9;
 const SEEMS_ELSEWHERE_FROM = 0.3;
 
 /** The certainty that a topic needs to be the answer, or to be offered with a hedge. */
 const CERTAINTY = { sure: 0.66, sureIfNamed: 0.54, guess: 0.42, nearest: 0.3 };
 
-const certaintyOf = ({ closeness, wording, focus, coverage, naming }) =>
-  (closeness + wording + focus + coverage) / 4 + naming / 5;
+/** Many topics hold any one or two words, so covering that few counts for less. */
+function certaintyOf(question) {
+  const { closeness, wording, focus, coverage, naming } = question.matches[0];
+  const leavesSubjectUnsaid = question.referent || says(question, 'pointsBack');
+  const weight = leavesSubjectUnsaid ? 1 : Math.min(1, (subjectOf(question.terms).length + 1) / 4);
+  return (closeness + wording + (focus + coverage) * weight) / 4 + naming / 5;
+}
 
 /** Whether a question is, nearly word for word, one that a topic lists. */
 export const isATopicsOwn = ({ matches: [best] }) => best?.wording >= OWN_WORDING;
 
+/** Whether a question names its nearest topic, or is in much the same terms as one of its own. */
+export const isClaimedByATopic = ({ matches: [best], named }) =>
+  named.includes(best?.topic) || best?.closeness >= OWN_TERMS;
+
 export const seemsElsewhere = ({ likely }) => likely.offTopic >= SEEMS_ELSEWHERE_FROM;
 
 /** What speaks for the best topic. */
-function evidenceIn({ matches: [best, next], named }) {
+function evidenceIn(question) {
+  const [best, next] = question.matches;
   return {
-    certainty: certaintyOf(best),
+    certainty: certaintyOf(question),
     coverage: best.coverage,
     isCovered: best.coverage > MOSTLY_COVERED,
-    isNamed: named.includes(best.topic),
+    isNamed: question.named.includes(best.topic),
     isAhead: !next || next.score <= best.score * CLEAR_LEAD,
   };
 }
-
-const soundsLikeOurs = (question) =>
-  question.hasJargon ||
-  says(question, 'moneyTalk') ||
-  (question.named.length > 0 && question.likely.topic >= MUCH_LIKE_A_TOPIC);
 
 /** A topic's name alone does not show it: candles, forks and whales have other lives. */
 function isAboutBitcoin(question) {
   const { isNamed, isCovered } = evidenceIn(question);
   const { referent, hasJargon } = question;
   if (referent || says(question, 'onlyOurs') || (isNamed && (isCovered || hasJargon))) return true;
-  return soundsLikeOurs(question) && (isNamed || isCovered) && !seemsElsewhere(question);
+  const soundsLikeOurs = hasJargon || says(question, 'moneyTalk');
+  return soundsLikeOurs && (isNamed || isCovered) && !seemsElsewhere(question);
 }
 
 function doubtOnSubject(question) {
@@ -54,10 +60,10 @@ function doubtOnSubject(question) {
 }
 
 function doubtWithSubjectUnclear(question) {
-  const { certainty, coverage } = evidenceIn(question);
+  const { certainty, coverage, isNamed } = evidenceIn(question);
   if (seemsElsewhere(question)) return certainty >= CERTAINTY.guess ? 'guess' : 'offTopic';
   if (certainty >= CERTAINTY.sure) return undefined;
-  if (certainty >= CERTAINTY.guess || coverage === 1) return 'guess';
+  if (certainty >= CERTAINTY.guess || coverage === 1 || isNamed) return 'guess';
   return coverage > BARELY_COVERED || says(question, 'moneyTalk') ? 'unsure' : 'offTopic';
 }
 
