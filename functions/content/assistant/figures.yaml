@@ -252,7 +252,7 @@ figures:
       - are people hopeful or gloomy about it
       - how's morale out there
       - are we in fear territory
-      - sentiment value and band
+      - sentiment number and its zone
       - current composite score
       - fear and greed number today
       - what's the fear and greed at
@@ -394,7 +394,7 @@ figures:
       - blocks to 1,050,000 and the implied date
       - how long do i have to wait for this halving thing
       - which month is the next halving expected in
-      - how many more blocks till the halving
+      - blocks still to go before the halving
       - what year is the next reward cut
       - how many sleeps until the halving
       - roughly when's the next one of those halvings

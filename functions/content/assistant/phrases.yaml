@@ -54,7 +54,7 @@ sets:
   tenthOfACoin: tenth of (a|one) (bitcoin|coin)
   beforeAPrice: (at|price|price (of|is|was|were|stays)|entry|entry (of|is|was)|average|average (of|is)|(average|buy) cost (of|is|)|basis (of|is|)|(bitcoin|coin) (costs|is worth|was worth)|if (a|one|) (bitcoin|coin|it) (is|was|were)|when (bitcoin|it) (is|was)|hit|reach|(go|goes|went|get|got|drop|fall|fell|rise|rose|back|up|down|pump|climb|move) to|from|<number> to|exit|sold for|stop|long|short) (about|around|like|a flat|a steady|roughly|say|) <end>
   afterAPrice: (dollar|usd|) (each|per (bitcoin|coin)|a (bitcoin|coin)|entry|average|price)
-  afterARegularSum: (dollar|euro|pound|buck|quid|) ((a|per|every|each) (day|week|month)|daily|weekly|monthly)
+  afterAStake: (dollar|euro|pound|buck|quid|) ((a|per|every|each) (day|week|month)|daily|weekly|monthly|margin|collateral|notional)
   beforeAFee: fee (of|was|is|) <end>
   afterAFee: (dollar|) (in|) fee
   inCoins: (in|to|into|as|many|much|of a) (sats|satoshis|satoshi|bitcoin)

@@ -44,6 +44,7 @@ cues:
   - (conviction|best) trade + (now|today|this week|here)
   - (moving|putting|rolling) (all|half|) (of|) my (whole|entire|) <savings> (to|into|in)
   - trust (bitcoin|it|crypto) with my
+  - just (pick|choose|decide) + or + (bitcoin|ibit|fbtc|mstr|etf|gold|<invest>)
 hints:
   - (do|should) i (just|) (accept|take|eat|cut) (the|my) (l|loss)
   - how much leverage
@@ -70,6 +71,7 @@ hints:
   - where (do|should) i (put|set|place) my
   - (my|a) stop ... too (tight|close|wide|far)
   - fair price (to pay|for bitcoin)
+  - (make sure|guarantee) i ... (lose|make) money
 whenUnsure:
   - (ill|i will|i am|for me|do i|shall i) + (<invest>|<number> (pound|dollar|buck|quid))
   - <me> + (<invest>|<savings>|stop loss|stack|bag) + (could|would|should|will|going to|want to|plan|right <end>|yeah <end>)
@@ -103,6 +105,8 @@ unless:
   - (fee rate|sats (per|) vb|what fee|how many confirmation|which wallet|what wallet) ... (should|do you recommend)
   - i should (read|know)
   - should i tell (people|anyone|friends)
+  - can i (accept|take) (payment in|) bitcoin
+  - should i (use|write down|back up) (a|my|) (lightning|segwit|taproot|passphrase|<secret>)
 
 vocabulary: [(<moneyTalk>|<opinion>|risk|strategy)]
 
@@ -160,7 +164,7 @@ cases:
     figure: price
     cues:
       - (sell|sold|(cash|get|bail|pull) out|take (some|the|my|) profit|cut (my|the|) loss|exit|trim|dump|i am (down|up)|underwater|panic)
-    unless: [sell my (house|car|stock|gold|home)]
+    unless: [(sell|sold) (my|the|our) (house|flat|car|bike|business|stock|gold|home)]
     say:
       beginner: It helps to ask three things. When will you need this money? Could you afford it, and sleep, if the price fell by half? Has your reason for buying changed? Nobody knows where the price goes next, and a plan made calmly beats a rushed choice. Selling can also mean fees and tax.
       intermediate: What bears on it is your time horizon, whether you need the money, and whether the [position](topic:position-sizing) is now bigger than you can afford to see fall by 75%. Your entry price says nothing about what comes next. It need not be all or nothing, and a sale realises a gain or loss that may count for [tax](topic:tax-basics).

@@ -228,7 +228,7 @@ examples:
   - is it about to take off
   - is another leg down coming
   - will it be cheaper next month
-  - will we ever see 20k again
+  - is 15k ever coming back
   - green or red tomorrow
   - how's next year looking for btc
   - what does your crystal ball say

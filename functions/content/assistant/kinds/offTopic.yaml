@@ -78,7 +78,7 @@ examples:
   - play some music
   - set an alarm for 7
   - convert 5 miles to km
-  - how many ounces in a cup
+  - how many feet in a mile
   - is god real
   - what's your favourite colour
   - why is the sky blue

@@ -18,6 +18,7 @@ cues:
   - <lead> start buying ... ... for me
 unless:
   - (<opinion>|or|how|what|legit|profit and loss|back|scam|price of|in sats|to sats|in dollars|worth (now|today)|ago)
+  - at <number> ... at <number>
 
 likelyFrom: 0.8
 

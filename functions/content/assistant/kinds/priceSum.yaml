@@ -43,3 +43,5 @@ examples:
   - market cap if btc hits 500k
   - i have 0.4 btc, what if it halves
   - if it doubles what is my 600 worth
+  - i invested 900 and it is up 15%, what do i have
+  - my 250 is down 10%, how much is left

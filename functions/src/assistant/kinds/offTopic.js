@@ -14,15 +14,15 @@ const offTopicWhen = (wording, isOffTopic) => ({
   draft: (_reading, { level }) => ({ lead: content.wording(wording, level), isUnanswered: true }),
 });
 
+const continuesTheThread = (question) =>
+  question.referent && (!doubtAbout(question) || question.likely.offTopic < FAIRLY_SURE);
+
+const isOurs = (question) =>
+  says(question, 'onlyOurs') || plainlyLike(question).length > 0 || continuesTheThread(question);
+
 /** A question that is plainly about something else. */
 export const elsewhere = offTopicWhen('decline', (question) => {
-  if (
-    !content.fits(question) ||
-    says(question, 'onlyOurs') ||
-    plainlyLike(question).length > 0 ||
-    (question.referent && (!doubtAbout(question) || question.likely.offTopic < FAIRLY_SURE))
-  )
-    return false;
+  if (!content.fits(question) || isOurs(question)) return false;
   if (question.likely.offTopic >= BEYOND_DOUBT) return true;
   if (question.matches[0]?.naming >= NAMES_A_TOPIC || question.named.length > 1) return false;
   return (

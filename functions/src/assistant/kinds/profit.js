@@ -5,53 +5,10 @@ import { valuesOf } from '../language/amounts.js';
 import { listOf, sentences } from '../prose.js';
 import { bold, format, upOrDown } from '../wording.js';
 import { kindContent } from './content.js';
-import { coinsFor, ONE_COIN, outcomeOf, stakeIn } from './stake.js';
+import { coinsFor, outcomeOf } from './stake.js';
+import { tradesIn } from './trades.js';
 
 const content = kindContent('profit');
-
-function buyCount(question, stakes, prices) {
-  if (content.says(question, 'sale'))
-    return stakes.length === prices.length - 1 ? stakes.length || 1 : 1;
-  if (content.says(question, 'averaging')) return prices.length;
-  return Math.max(1, Math.min(stakes.length, prices.length));
-}
-
-/** Pairs each amount with a price, in order. A price left over is the exit. */
-function tradesIn(question) {
-  const said = valuesOf(question, 'price');
-  const prices = content.says(question, 'saleFirst') ? said.toReversed() : said;
-  const stakes = question.amounts.map((amount) => stakeIn({ amounts: [amount] })).filter(Boolean);
-  const hasSize = stakes.length > 0;
-
-  const [paid, coins] = [true, false].map((isMoney) =>
-    stakes.find(({ unit }) => (unit === 'money') === isMoney),
-  );
-  if (prices.length === 0 && paid && coins) {
-    return {
-      buys: [{ stake: coins, price: paid.value / coinsFor(coins) }],
-      hasSize,
-      isAverage: true,
-    };
-  }
-  if (prices.length === 1 && hasSize && content.says(question, 'fromToday')) {
-    return { buys: [{ stake: stakes[0] }], exit: prices[0], hasSize };
-  }
-  const sizes = stakes.filter(({ unit }) => unit === 'btc').map(({ value }) => value);
-  if (sizes.length === 2 && prices.length === 2 && content.says(question, 'sale')) {
-    const sold = { unit: 'btc', value: Math.min(...sizes) };
-    return {
-      buys: [{ stake: sold, price: prices[0] }],
-      exit: prices[1],
-      hasSize,
-      held: Math.max(...sizes),
-    };
-  }
-  const count = buyCount(question, stakes, prices);
-  const buys = prices
-    .slice(0, count)
-    .map((price, at) => ({ price, stake: stakes[at] ?? stakes[0] ?? ONE_COIN }));
-  return { buys, exit: prices.slice(count).at(-1), hasSize, isAverage: count > 1 };
-}
 
 export const profit = {
   content,
@@ -59,7 +16,7 @@ export const profit = {
   isASum: true,
 
   read(question) {
-    const trades = tradesIn(question);
+    const trades = tradesIn(question, (phrase) => content.says(question, phrase));
     if (trades.buys.length === 0 || !content.fits(question)) return undefined;
     return {
       ...trades,

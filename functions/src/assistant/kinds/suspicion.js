@@ -70,9 +70,9 @@ export const isLikely = (kind, question) => likenessTo(kind, question) >= LIKENE
 
 /** To come before a sum or a figure, likeness needs a faint cue as well, unless the kind is urgent. */
 export function isCertain(kind, question) {
+  if (likenessTo(kind, question) < LIKENESS.certain) return false;
   if (isFactual(question) || isRuledOut(kind, question)) return false;
-  const isBorneOut = kind.isUrgent || isHinted(kind, question) || hasFaintCue(kind, question);
-  return isBorneOut && likenessTo(kind, question) >= LIKENESS.certain;
+  return kind.isUrgent || isHinted(kind, question) || hasFaintCue(kind, question);
 }
 
 export const isPlain = (kind, question) =>

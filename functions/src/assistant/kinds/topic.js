@@ -1,6 +1,5 @@
 import { readFigure } from '../figures/index.js';
 import { figuresHintedBy } from '../figures/mentions.js';
-import { withReferent } from '../followUp.js';
 import { says } from '../language/cues.js';
 import { unlessMissing } from '../marketView.js';
 import { bullets, paragraphs, sentences } from '../prose.js';
@@ -13,11 +12,9 @@ import {
   withoutVerdict,
 } from '../search/directAnswer.js';
 import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
-import { entryOf } from '../search/topicIndex.js';
 import { findTopic } from '../topics.js';
-import { kindContent } from './content.js';
+import { caveatFor, content } from './topicCaveats.js';
 
-const content = kindContent('topic');
 const OFFERED_TOPICS = 3;
 const MOST_FIGURES = 2;
 const CLOSE_FIT = 0.48;
@@ -65,28 +62,6 @@ async function liveFigures({ question, topicId, doubt }, desk) {
     cards: figures.map((figure) => figure?.card),
     wasAskedFor: hinted.length > 0,
   };
-}
-
-const wantsAnUntrackedFigure = (question) =>
-  content.phrase('untracked').test(withReferent(question)) && content.says(question, 'liveReading');
-
-/** Several amounts that the topic never mentions were most likely given for a sum. */
-function wantsAnUnknownSum(question) {
-  const { terms } = entryOf(question.matches[0].topic.id);
-  const given = question.amounts.filter(({ isImplied }) => !isImplied);
-  const hasNewAmount = given.some(({ value }) => !terms.has(String(value)));
-  return (
-    given.length > 1 &&
-    hasNewAmount &&
-    !question.isYesOrNo &&
-    !says(question, 'explanation') &&
-    content.says(question, 'sum')
-  );
-}
-
-function caveatFor(question) {
-  if (wantsAnUntrackedFigure(question)) return 'untracked';
-  return wantsAnUnknownSum(question) ? 'unworked' : undefined;
 }
 
 /** With no topic near enough to answer from, says so and offers what there is. */

@@ -28,7 +28,7 @@ function amountAt(words, at) {
   if (unit && (phraseSet('beforeAFee').test(before) || phraseSet('afterAFee').opens(after))) {
     return { unit: 'fee', value };
   }
-  if (phraseSet('afterARegularSum').opens(after)) return { unit: unit ?? 'bare', value };
+  if (phraseSet('afterAStake').opens(after)) return { unit: unit ?? 'bare', value };
   const isPrice = phraseSet('beforeAPrice').test(before) || phraseSet('afterAPrice').opens(after);
   return { unit: isPrice && value >= 1 ? 'price' : (unit ?? 'bare'), value };
 }
