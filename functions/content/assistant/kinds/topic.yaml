@@ -213,3 +213,6 @@ examples:
   - give me the history of the block size war
   - give me the short version of how lightning works
   - give me an example of a soft fork
+  - my aunt calls bitcoin a pyramid scheme, is she right
+  - my dad says miners waste power, is he right
+  - a colleague insists bitcoin can be hacked, is he right
