@@ -33,7 +33,7 @@ export const profit = {
     const entries = await Promise.all(buys.map((buy) => buy.price ?? market.price()));
     const sizes = buys.map(({ stake }, at) => coinsFor(stake, entries[at]));
     const btc = sizes.reduce((sum, size) => sum + size);
-    const cost = sizes.reduce((sum, size, at) => sum + size * entries[at], fee);
+    const cost = sizes.reduce((sum, size, at) => sum + size * entries[at], isShort ? -fee : fee);
     const entry = cost / btc;
     const value = isShort ? 2 * cost - btc * price : btc * price;
     const change = percentChange(cost, value);
