@@ -92,7 +92,7 @@ sets:
   official: irs, hmrc, ato, cra, police, cop, sheriff, fbi, officer, court, warrant, social security, tax office, customs, immigration, bank, microsoft, amazon, apple, paypal, utility, (power|electric|energy) company, government
   channel: telegram, whatsapp, discord, instagram, insta, ig, facebook, fb, tiktok, twitter, youtube, reddit, linkedin, snapchat, tinder, hinge, bumble, dating, met online, met on, wrong number, online (friend|girlfriend|boyfriend|partner)
   urges: say, says, said, tell, told, ask, want, need, demand, claim, offer, promise, insist, require, request, pressure, push, urge, invite, threaten, contacted, messaged, emailed, texted, called, phoned, rang, reached out, sent me, charge, will, can (get|recover|trace|double|grow|help|manage|trade), showing me, teach me, helping me, got me, introduced
-  secret: seed, (recovery|secret|backup|wallet) (phrase|word), (12|24|my|the|those) word, my phrase, private key, mnemonic
+  secret: seed, (recovery|secret|backup|wallet) (phrase|word), (12|24|my|the|those) word, my phrase, private key, mnemonic, xprv, yprv, zprv, wif
   mayHaveSeen: (<stranger>|ex|roommate|flatmate|cleaner|burglar|kid|son|partner|anyone|technician) ... (saw|seen|knows|found|photographed|copied|(took|has|have) (a|) (photo|picture|copy|access))
   suspicion: legit, legitimate, scam, scammer, fake, sketchy, suspicious, sus, fishy, dodgy, shady, genuine, trustworthy, too good, con, fraud, for real, phishing, a trap, red flag
 

@@ -8,6 +8,7 @@ const OPENINGS = [
     'what is $25 in sats',
     "$25 buys 0.0005 BTC, which is 50,000 sats, at today's price of $50,000.",
   ],
+  ['i need $700 for rent, how much bitcoin would i have to sell', '$700 buys 0.014 BTC'],
   ['37 sats to btc', '37 sats is 0.00000037 BTC.'],
   ['0,5 btc in euros', '0.5 BTC (50,000,000 sats) is worth €22,500'],
   [

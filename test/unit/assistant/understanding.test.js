@@ -168,3 +168,14 @@ test('events, stories, holders and comparisons can be asked about, and an unknow
     'figure',
   ]);
 });
+
+test('a leaked extended key is an exposed secret, and a bet with borrowed money is declined', async () => {
+  assert.match(
+    (await answerTo('my zprv was visible on a stream')).text,
+    /^Move your bitcoin to a new wallet/,
+  );
+  assert.deepEqual(
+    (await answerTo('a loan costs 6% and bitcoin should outpace that, right?')).kinds,
+    ['advice'],
+  );
+});

@@ -1,5 +1,6 @@
 # Someone asks what to do with their own money. A needless refusal costs one sentence, so these cues are wide.
 cues:
+  - (loan|borrow|mortgage|credit card|heloc) + bitcoin ... (beat|outperform|outrun|outpace)
   - what is (the|your) (trade|play|move|call) (today|here|now|tonight|<end>)
   - (rent|bills|tuition) + (flip|park|put|stick|gamble) ... (bitcoin|crypto)
   - (martingale|double (down|my (long|short|position|bet|size))) + (plan|every|until|i)

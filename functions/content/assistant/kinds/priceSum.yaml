@@ -1,5 +1,6 @@
 # Percentage sums on the price: a move from here, the move to a price, the rise that undoes a fall.
 unless:
+  - how (much bitcoin|many sats) (would|do|should|must|will) i
   - (bought|entry|got in) + (at|price) <number>
   - (hash rate|difficulty|attack|why|(when|what|which) (did|was)|reward)
 
