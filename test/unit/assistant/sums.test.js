@@ -9,6 +9,13 @@ const OPENINGS = [
     "$25 buys 0.0005 BTC, which is 50,000 sats, at today's price of $50,000.",
   ],
   ['i need $700 for rent, how much bitcoin would i have to sell', '$700 buys 0.014 BTC'],
+  ['entry 60k, stop 63k, target 51k, whats my risk reward', 'Reward to risk is 3:1, for a short'],
+  ['entry 60k, target 51k, stop 63k, whats my risk reward', 'Reward to risk is 3:1, for a short'],
+  ['entry 60k, target 69k, stop 57k, whats my risk reward', 'Reward to risk is 3:1, for a long'],
+  [
+    'i shorted 1 btc at 60000 and closed at 50000 with a $100 fee, what is my profit',
+    'The average cost, and so the break-even price, is $59,900 a coin. At $50,000, that is a gain of $9,900',
+  ],
   ['37 sats to btc', '37 sats is 0.00000037 BTC.'],
   ['0,5 btc in euros', '0.5 BTC (50,000,000 sats) is worth €22,500'],
   [

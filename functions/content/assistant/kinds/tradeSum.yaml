@@ -3,6 +3,8 @@ unless: [(why|(when|what|which) (did|was))]
 
 phrases:
   short: [short]
+  stopThenTarget: [(stop|sl) ... (target|tp|take profit)]
+  targetThenStop: [(target|tp|take profit) ... (stop|sl)]
   liquidation: [(liquidation|liquidated|liq|wiped|wipe)]
   leverage: [(leverage|margin|long|short|collateral|perp|equity)]
   exposure: [(notional|exposure|control|position size|(how big|what) is (my|the) position)]

@@ -54,7 +54,7 @@ export const chainSum = sumsKind('chainSum', givenIn, [
     async write({ percent, days = 1 }, market) {
       const subsidy = subsidyAt(await heightNow(market));
       const found = (percent * days * BLOCKS_PER_DAY) / 100;
-      return `${fourDigits(percent)}% of the hash rate finds ${bold(`${fourDigits(found)} blocks`)} in ${durationOf(days * BLOCKS_PER_DAY)} on average, and earns ${bold(`${fourDigits(found * subsidy)} BTC`)} before fees.`;
+      return `${fourDigits(percent)}% of the hash rate finds ${bold(`${fourDigits(found)} blocks`)} in ${durationOf(days * BLOCKS_PER_DAY)} on average, and earns ${bold(`${fourDigits(found * subsidy)} BTC`)} before fees, at today's subsidy.`;
     },
   },
   {

@@ -16,9 +16,18 @@ const givenIn = (question, says) => ({
   times: valuesOf(question, 'times')[0],
   days: daysIn(question),
   isShort: says('short'),
+  stopThenTarget: says('stopThenTarget'),
+  targetThenStop: says('targetThenStop'),
   spotFirst: says('spotFirst'),
   toAnnual: says('toAnnual'),
 });
+
+/** A trade is a short when its stop lies above its target, whatever it is called. */
+function isShortTrade({ sums, stopThenTarget, targetThenStop, isShort }) {
+  if (stopThenTarget === targetThenStop) return isShort;
+  const highestFirst = sums.indexOf(Math.max(...sums)) < sums.indexOf(Math.min(...sums));
+  return highestFirst === stopThenTarget;
+}
 
 /** Of three sums, the entry and the stop are the two that lie closest together. */
 function entryAndStop(sums) {
@@ -89,8 +98,9 @@ export const tradeSum = sumsKind('tradeSum', givenIn, [
     topicId: 'position-sizing',
     note: 'stops',
     fits: ({ sums }, says) => areThreeSums(sums) && says('rewardToRisk'),
-    write({ sums, isShort }, { money }) {
-      const [stop, entry, target] = sums.toSorted((a, b) => (isShort ? b - a : a - b));
+    write(given, { money }) {
+      const isShort = isShortTrade(given);
+      const [stop, entry, target] = given.sums.toSorted((a, b) => (isShort ? b - a : a - b));
       const ratio = format.number((target - entry) / (entry - stop), { maxDecimals: 2 });
       return `Reward to risk is ${bold(`${ratio}:1`)}, for a ${isShort ? 'short' : 'long'} from ${money(entry)} with a stop at ${money(stop)} and a target of ${money(target)}.`;
     },
