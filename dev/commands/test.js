@@ -34,6 +34,8 @@ const STAGES = {
   launcher: () => runNodeTests('launcher'),
 };
 
+const STATIC_CHECKS = ['lint', 'format', 'content'];
+
 async function runStage(name) {
   console.log(`\n# ${name}`);
   const start = Date.now();
@@ -46,8 +48,13 @@ async function runStage(name) {
 }
 
 export async function run(args) {
+  const stages = chooseFrom(Object.keys(STAGES), args, 'stage');
+  // The first checks leave a core free for the web build. If it fails, the browser stage says why.
+  const building = stages.includes('browser') && ensureWebBuild().catch(() => {});
+
   const results = [];
-  for (const name of chooseFrom(Object.keys(STAGES), args, 'stage')) {
+  for (const name of stages) {
+    if (!STATIC_CHECKS.includes(name)) await building;
     if (isShuttingDown()) return 1;
     results.push(...(await runStage(name)));
   }
