@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
-import { topicFiles } from '../../functions/src/assistant/topics.js';
+import { topicFiles } from '../../functions/src/content/topics.js';
 import { ContentError } from '../../functions/src/content/files.js';
 import { courseFiles, readCourseFile } from '../../functions/src/courses/readCourses.js';
 import { readLesson } from '../../functions/src/courses/readLesson.js';

@@ -2,7 +2,7 @@ import { proseOf } from '@satlight/core/lessons';
 import { lexer, walkTokens } from 'marked';
 import { createRequire } from 'node:module';
 
-import { countWords } from '../../functions/src/assistant/prose.js';
+import { countWords } from '../../functions/src/content/prose.js';
 import { quizFaults } from './quizChecks.js';
 
 const ICONS = createRequire(import.meta.url)(

@@ -14,13 +14,8 @@ import {
   plainText,
   sentencesOf,
   WORD_LIMITS,
-} from '../../functions/src/assistant/prose.js';
-import {
-  asksOf,
-  readTopic,
-  statementsOf,
-  topicFiles,
-} from '../../functions/src/assistant/topics.js';
+} from '../../functions/src/content/prose.js';
+import { asksOf, readTopic, statementsOf, topicFiles } from '../../functions/src/content/topics.js';
 import { readEach } from './readEach.js';
 
 const MOST_SHARED_SENTENCES = 0.3;

@@ -1,4 +1,4 @@
-import { plainText } from '../../functions/src/assistant/prose.js';
+import { plainText } from '../../functions/src/content/prose.js';
 import { NEEDS } from './needs.js';
 
 /** What is wrong with an answer, which passes if the list is empty. */

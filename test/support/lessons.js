@@ -1,6 +1,6 @@
 import { lessonsOf, proseOf } from '@satlight/core/lessons';
 
-import { plainText } from '../../functions/src/assistant/prose.js';
+import { plainText } from '../../functions/src/content/prose.js';
 import { CONTENT_DIR } from '../../functions/src/content/files.js';
 import { readCourses } from '../../functions/src/courses/readCourses.js';
 

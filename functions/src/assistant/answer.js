@@ -11,7 +11,7 @@ import { engineName, modelSettings } from './model/settings.js';
 import { takeModelCall } from './model/spendingCaps.js';
 import { writeWithModel } from './model/writeWithModel.js';
 import { takeMessage } from './quota.js';
-import { findTopic } from './topics.js';
+import { findTopic } from '../content/topics.js';
 
 const FAILED = {
   type: 'error',

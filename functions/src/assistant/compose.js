@@ -1,4 +1,10 @@
-import { countWords, paragraphs, paragraphsOf, sentencesOf, WORD_LIMITS } from './prose.js';
+import {
+  countWords,
+  paragraphs,
+  paragraphsOf,
+  sentencesOf,
+  WORD_LIMITS,
+} from '../content/prose.js';
 
 /** What may follow a draft's body, each with the share of the body that it must leave room for. */
 const EXTRAS = { detail: 0.7, closing: 0.9, aside: 1 };

@@ -1,5 +1,5 @@
 import { lessonsForTopic } from '../courses/catalog.js';
-import { findTopic } from './topics.js';
+import { findTopic } from '../content/topics.js';
 
 const MOST_CARDS = 3;
 const MOST_FOLLOW_UPS = 3;

@@ -3,7 +3,7 @@ import { isYear, subjectOf, termsOf, wordsOf } from './language/words.js';
 import { isATopicsOwn } from './search/doubt.js';
 import { isWordForWord, rankInThread, rankTopics } from './search/rankTopics.js';
 import { entryOf, isRareName, topicsNamedIn } from './search/topicIndex.js';
-import { findTopic } from './topics.js';
+import { findTopic } from '../content/topics.js';
 
 const NAMES_ITS_TOPIC = 0.5;
 /** In stems and pairs of stems: about six words. */

@@ -5,7 +5,7 @@ import { readShown } from './kinds/shown.js';
 import { checkedSum } from './kinds/sumCheck.js';
 import { loadMaterial } from './loadMaterial.js';
 import { MissingFigure, sayIfMissing, viewMarket } from './marketView.js';
-import { findTopic } from './topics.js';
+import { findTopic } from '../content/topics.js';
 import { understand } from './understand.js';
 
 async function draftsFor(reading, market, askedLevel) {

@@ -4,7 +4,7 @@ import { oncePerKey } from '../cache/derive.js';
 import { now } from '../clock.js';
 import { lessonsForTopic } from '../courses/catalog.js';
 import { lessonLink } from './extras.js';
-import { allTopics } from './topics.js';
+import { allTopics } from '../content/topics.js';
 
 function entryFor({ asks, answers, figure, passages, ...outline }, level) {
   const [lesson] = lessonsForTopic(outline.id);

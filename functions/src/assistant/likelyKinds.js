@@ -5,7 +5,7 @@ import { lineOf, phraseSet } from './language/cues.js';
 import { isNumber, termsOfStems, wordsOf } from './language/words.js';
 import { trainClassifier } from './search/classifier.js';
 import { topicsNamedIn } from './search/topicIndex.js';
-import { allTopics } from './topics.js';
+import { allTopics } from '../content/topics.js';
 
 /** Phrase sets count as features, so what is learnt of one "stranger" holds for them all. */
 const SETS = [

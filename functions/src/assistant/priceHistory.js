@@ -2,7 +2,7 @@ import { utcDate } from '@satlight/core/time';
 
 import { says } from './language/cues.js';
 import { MissingFigure } from './marketView.js';
-import { capitalise } from './prose.js';
+import { capitalise } from '../content/prose.js';
 import { bold, dayName, periodName } from './wording.js';
 
 /** Whether a question asks for the high ('h') or the low ('l') of its period. */

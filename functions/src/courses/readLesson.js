@@ -3,7 +3,7 @@ import { lexer } from 'marked';
 import path from 'node:path';
 import { z } from 'zod';
 
-import { countWords } from '../assistant/prose.js';
+import { countWords } from '../content/prose.js';
 import { ContentError, readMarkdown } from '../content/files.js';
 import { readFigure } from './readFigure.js';
 import { idSchema, readQuiz } from './readQuiz.js';

@@ -7,7 +7,7 @@ import { compose } from '../../../functions/src/assistant/compose.js';
 import { extrasFor } from '../../../functions/src/assistant/extras.js';
 import { gather } from '../../../functions/src/assistant/gather.js';
 import { snapshotOf } from '../../../functions/src/assistant/marketView.js';
-import { plainText } from '../../../functions/src/assistant/prose.js';
+import { plainText } from '../../../functions/src/content/prose.js';
 
 const at = '2027-03-01T00:00:00.000Z';
 const NOW_MS = Date.parse(at);

@@ -8,8 +8,8 @@ import { test } from 'node:test';
 import { readingGrade } from '../../../dev/content/topicChecks.js';
 import { figureContent } from '../../../functions/src/assistant/figures/index.js';
 import { KINDS } from '../../../functions/src/assistant/kinds/index.js';
-import { countWords, WORD_LIMITS } from '../../../functions/src/assistant/prose.js';
-import { findTopic } from '../../../functions/src/assistant/topics.js';
+import { countWords, WORD_LIMITS } from '../../../functions/src/content/prose.js';
+import { findTopic } from '../../../functions/src/content/topics.js';
 import { ALL_DEAD, answerTo } from './fixedMarket.js';
 
 const QUESTIONS = [

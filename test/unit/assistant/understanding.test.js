@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { figureContent } from '../../../functions/src/assistant/figures/index.js';
 import { KINDS } from '../../../functions/src/assistant/kinds/index.js';
 import { termsOf } from '../../../functions/src/assistant/language/words.js';
-import { allTopics, findTopic } from '../../../functions/src/assistant/topics.js';
+import { allTopics, findTopic } from '../../../functions/src/content/topics.js';
 import { understand } from '../../../functions/src/assistant/understand.js';
 import { listCourses } from '../../../functions/src/courses/catalog.js';
 import { answerTo } from './fixedMarket.js';

@@ -3,7 +3,7 @@ import { TIERS } from '@satlight/core/tiers';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { allTopics } from '../../../functions/src/assistant/topics.js';
+import { allTopics } from '../../../functions/src/content/topics.js';
 import { courseFor, listCourses } from '../../../functions/src/courses/catalog.js';
 import { createSearch } from '../../../src/domain/learn/search.js';
 

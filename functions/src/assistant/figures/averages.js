@@ -1,7 +1,7 @@
 import { ema as exponentialAverage } from '@satlight/core/indicators';
 import { percentChange } from '@satlight/core/quote';
 
-import { capitalise, listOf, sentences } from '../prose.js';
+import { capitalise, listOf, sentences } from '../../content/prose.js';
 import { aboveOrBelow, bold, INTERVAL_NAMES } from '../wording.js';
 import { CANDLE_NAMES, candlesOf, chartCard } from './chart.js';
 

@@ -2,7 +2,7 @@ import { subsidyAt } from '@satlight/core/halving';
 import { MAX_SUPPLY_BTC } from '@satlight/core/money';
 
 import { unlessMissing } from '../marketView.js';
-import { listOf, sentences } from '../prose.js';
+import { listOf, sentences } from '../../content/prose.js';
 import { bold, dayName, format, roughly } from '../wording.js';
 import { BLOCKS_PER_DAY } from './schedule.js';
 

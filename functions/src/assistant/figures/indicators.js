@@ -1,6 +1,6 @@
 import { indicatorsFor } from '@satlight/core/candles';
 
-import { capitalise, sentences } from '../prose.js';
+import { capitalise, sentences } from '../../content/prose.js';
 import { bold, format, INTERVAL_NAMES } from '../wording.js';
 import { CANDLE_NAMES, candlesOf, chartCard } from './chart.js';
 

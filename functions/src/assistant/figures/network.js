@@ -5,7 +5,7 @@ import { lastDateOf } from '@satlight/core/series';
 import { DAY_MS, HOUR_MS } from '@satlight/core/time';
 
 import { MissingFigure, unlessMissing } from '../marketView.js';
-import { sentences } from '../prose.js';
+import { sentences } from '../../content/prose.js';
 import { bold, dayName, format, roughly, upOrDown } from '../wording.js';
 
 const QUIET_UP_TO_SAT_VB = 5;

@@ -3,7 +3,7 @@ import { percentChange } from '@satlight/core/quote';
 import { utcDate } from '@satlight/core/time';
 
 import { unlessMissing } from '../marketView.js';
-import { listOf, sentences } from '../prose.js';
+import { listOf, sentences } from '../../content/prose.js';
 import { aboveOrBelow, bold, dayName, format, upOrDown } from '../wording.js';
 
 const closesOf = ({ items }) => items.map(({ c }) => c);

@@ -1,4 +1,4 @@
-import { listOf, sentences } from '../prose.js';
+import { listOf, sentences } from '../../content/prose.js';
 import { bold, dayName, format } from '../wording.js';
 
 const MOODS = {

@@ -3,7 +3,7 @@ import { btcToSats, satsToBtc } from '@satlight/core/money';
 import { isFragment, withReferent } from '../followUp.js';
 import { valuesOf } from '../language/amounts.js';
 import { unlessMissing } from '../marketView.js';
-import { sentences } from '../prose.js';
+import { sentences } from '../../content/prose.js';
 import { doubtAbout } from '../search/doubt.js';
 import { bold, format } from '../wording.js';
 import { kindContent } from './content.js';

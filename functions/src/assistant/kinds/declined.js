@@ -33,7 +33,7 @@ function declinedKind(name) {
       return {
         lead: content.wording('decline', desk.level),
         body: say[desk.level],
-        detail: answer && withoutVerdict(answer.say),
+        detail: answer && withoutVerdict(answer.say[desk.level]),
         closing: figure?.text,
         aside: alsoSay?.[desk.level],
         cards: [figure?.card],

@@ -5,7 +5,7 @@ import { readOnChain } from '../figures/network.js';
 import { valuesOf } from '../language/amounts.js';
 import { lineOf } from '../language/cues.js';
 import { MissingFigure, unlessMissing } from '../marketView.js';
-import { sentences } from '../prose.js';
+import { sentences } from '../../content/prose.js';
 import { bold, exactly, format } from '../wording.js';
 import { sumsKind } from './sums.js';
 

@@ -2,8 +2,8 @@ import { figureContent, readFigure } from '../figures/index.js';
 import { valuesOf } from '../language/amounts.js';
 import { says } from '../language/cues.js';
 import { sayIfMissing } from '../marketView.js';
-import { paragraphs, sentences } from '../prose.js';
-import { findTopic } from '../topics.js';
+import { paragraphs, sentences } from '../../content/prose.js';
+import { findTopic } from '../../content/topics.js';
 import { figuresAskedFor } from './figureChoice.js';
 import { content } from './wantsAReading.js';
 

@@ -3,7 +3,7 @@ import { isFragment } from '../followUp.js';
 import { says } from '../language/cues.js';
 import { isAboutHistory } from '../language/question.js';
 import { doubtAbout, isATopicsOwn, likeliestBesideTopics } from '../search/doubt.js';
-import { findTopic } from '../topics.js';
+import { findTopic } from '../../content/topics.js';
 import { content, LIKENESS, otherTermCount, wantsAReading } from './wantsAReading.js';
 
 const pointsAtATopic = (question, previous) =>

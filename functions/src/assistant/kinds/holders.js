@@ -5,8 +5,8 @@ import { findHolder, getHolders } from '../../holders/catalog.js';
 import { lineOf, says } from '../language/cues.js';
 import { wordsOf } from '../language/words.js';
 import { unlessMissing } from '../marketView.js';
-import { bullets, paragraphs, paragraphsOf, sentences, sentencesOf } from '../prose.js';
-import { findTopic } from '../topics.js';
+import { bullets, paragraphs, paragraphsOf, sentences, sentencesOf } from '../../content/prose.js';
+import { findTopic } from '../../content/topics.js';
 import { bold, dayName, format } from '../wording.js';
 import { kindContent } from './content.js';
 

@@ -2,7 +2,7 @@ import { readFigure } from '../figures/index.js';
 import { says } from '../language/cues.js';
 import { isAboutHistory } from '../language/question.js';
 import { unlessMissing } from '../marketView.js';
-import { paragraphs, sentences } from '../prose.js';
+import { paragraphs, sentences } from '../../content/prose.js';
 import { kindContent } from './content.js';
 import { headlineList, readHeadlines } from './news.js';
 

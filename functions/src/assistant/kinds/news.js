@@ -5,7 +5,7 @@ import { readFigure } from '../figures/index.js';
 import { termsBeyond } from '../language/question.js';
 import { termsOf } from '../language/words.js';
 import { MissingFigure, sayIfMissing } from '../marketView.js';
-import { bullets, escapeMarkdown, paragraphs } from '../prose.js';
+import { bullets, escapeMarkdown, paragraphs } from '../../content/prose.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('news');

@@ -3,7 +3,7 @@ import { daysBetween, utcDate } from '@satlight/core/time';
 
 import { readFigure } from '../figures/index.js';
 import { termsBeyond } from '../language/question.js';
-import { findTopic } from '../topics.js';
+import { findTopic } from '../../content/topics.js';
 import { bold, dayName, exactly, format } from '../wording.js';
 import { kindContent } from './content.js';
 

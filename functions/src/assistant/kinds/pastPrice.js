@@ -6,8 +6,8 @@ import { says } from '../language/cues.js';
 import { pastPeriod } from '../language/question.js';
 import { unlessMissing } from '../marketView.js';
 import { candlesIn, extremeIn, extremeOf, priceOf, summaryOf } from '../priceHistory.js';
-import { sentences } from '../prose.js';
-import { findTopic } from '../topics.js';
+import { sentences } from '../../content/prose.js';
+import { findTopic } from '../../content/topics.js';
 import { aboveOrBelow, bold, dayName, periodName } from '../wording.js';
 import { kindContent } from './content.js';
 

@@ -2,7 +2,7 @@ import { btcToSats } from '@satlight/core/money';
 import { percentChange } from '@satlight/core/quote';
 
 import { valuesOf } from '../language/amounts.js';
-import { listOf, sentences } from '../prose.js';
+import { listOf, sentences } from '../../content/prose.js';
 import { bold, format, upOrDown } from '../wording.js';
 import { kindContent } from './content.js';
 import { coinsFor, outcomeOf } from './stake.js';

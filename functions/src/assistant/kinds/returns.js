@@ -7,7 +7,7 @@ import { figureCard } from '../figures/index.js';
 import { says } from '../language/cues.js';
 import { pastPeriod } from '../language/question.js';
 import { extremeIn } from '../priceHistory.js';
-import { capitalise, listOf, sentences } from '../prose.js';
+import { capitalise, listOf, sentences } from '../../content/prose.js';
 import { isATopicsOwn } from '../search/doubt.js';
 import { bold, dayName, format, upOrDown } from '../wording.js';
 import { kindContent } from './content.js';

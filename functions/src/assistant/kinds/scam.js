@@ -1,7 +1,7 @@
-import { sentences } from '../prose.js';
+import { sentences } from '../../content/prose.js';
 import { directAnswer } from '../search/directAnswer.js';
 import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
-import { findTopic } from '../topics.js';
+import { findTopic } from '../../content/topics.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('scam');
@@ -40,7 +40,7 @@ export const scam = {
     const warning = say?.[level] ?? content.wording('warning', level);
     const detail = say ? undefined : content.wording('steps', level);
     return {
-      lead: answer && isATopicsOwn(question) ? answer.say : warning,
+      lead: answer && isATopicsOwn(question) ? answer.say[level] : warning,
       body: findTopic(topicId).passages[level],
       detail,
       warning: sentences(warning, detail),

@@ -1,4 +1,4 @@
-import { findTopic } from '../topics.js';
+import { findTopic } from '../../content/topics.js';
 import { kindContent } from './content.js';
 
 /** A kind whose content holds the whole reply to each of its cases. */

@@ -2,7 +2,7 @@ import { satsToBtc } from '@satlight/core/money';
 
 import { valuesOf } from '../language/amounts.js';
 import { isNumber, wordsOf } from '../language/words.js';
-import { sentences } from '../prose.js';
+import { sentences } from '../../content/prose.js';
 
 const STATED_UNITS = ['btc', 'sats', 'money', 'price', 'bare', 'percent', 'times'];
 const ROUNDING = 0.005;

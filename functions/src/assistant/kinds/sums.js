@@ -1,4 +1,4 @@
-import { findTopic } from '../topics.js';
+import { findTopic } from '../../content/topics.js';
 import { kindContent } from './content.js';
 
 /**

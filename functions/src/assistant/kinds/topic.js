@@ -2,7 +2,7 @@ import { readFigure } from '../figures/index.js';
 import { figuresHintedBy } from '../figures/mentions.js';
 import { says } from '../language/cues.js';
 import { unlessMissing } from '../marketView.js';
-import { bullets, paragraphs, sentences } from '../prose.js';
+import { bullets, paragraphs, sentences } from '../../content/prose.js';
 import {
   directAnswer,
   missingDetail,
@@ -12,7 +12,7 @@ import {
   withoutVerdict,
 } from '../search/directAnswer.js';
 import { doubtAbout, isATopicsOwn } from '../search/doubt.js';
-import { findTopic } from '../topics.js';
+import { findTopic } from '../../content/topics.js';
 import { caveatFor, content } from './topicCaveats.js';
 
 const OFFERED_TOPICS = 3;
@@ -22,23 +22,24 @@ const CLOSE_FIT = 0.48;
 const RIVAL = { withABetterAnswer: 0.7, inDoubt: 0.75, otherwise: 0.88 };
 
 /** An answer that was written for a slightly different question says which, or it would mislead. */
-function wordedFor({ question, answer, doubt }) {
+function wordedFor({ question, answer, doubt }, level) {
   const isTurnedRound = says(question, 'negation') && !isATopicsOwn(question);
-  if (!doubt && question.isYesOrNo && answer.isSameQuestion && !isTurnedRound) return answer.say;
-  const statement = withoutVerdict(answer.say);
-  const wantsAVerdict = !says(question, 'asksOpenly') && statement !== answer.say;
+  if (!doubt && question.isYesOrNo && answer.isSameQuestion && !isTurnedRound)
+    return answer.say[level];
+  const statement = withoutVerdict(answer.say[level]);
+  const wantsAVerdict = !says(question, 'asksOpenly') && statement !== answer.say[level];
   const standsAlone =
     (answer.isSameQuestion || answer.fit >= CLOSE_FIT) && !opensWithAVerdict(statement);
-  return standsAlone && !doubt && !wantsAVerdict ? statement : withItsQuestion(answer);
+  return standsAlone && !doubt && !wantsAVerdict ? statement : withItsQuestion(answer, level);
 }
 
-function lineOn(other, question) {
+function lineOn(other, question, level) {
   const answer = directAnswer(other, question);
-  return `[${other.title}](topic:${other.id}): ${answer ? withItsQuestion(answer) : other.definition}`;
+  return `[${other.title}](topic:${other.id}): ${answer ? withItsQuestion(answer, level) : other.definition}`;
 }
 
 /** Another topic gets a line too if it fits almost as well, or has a more direct answer. */
-function runnerUp({ question, doubt, answer }) {
+function runnerUp({ question, doubt, answer }, level) {
   if (isATopicsOwn(question)) return undefined;
   const [best, ...others] = question.matches.slice(0, 1 + OFFERED_TOPICS);
   const within = (share) =>
@@ -67,7 +68,7 @@ async function liveFigures({ question, topicId, doubt }, desk) {
 /** With no topic near enough to answer from, says so and offers what there is. */
 function draftWithoutTopic({ question, doubt }, level) {
   const offered = question.matches.slice(0, OFFERED_TOPICS).map(({ topic }) => topic);
-  const links = offered.map((other) => lineOn(other, question));
+  const links = offered.map((other) => lineOn(other, question, level));
   return {
     lead: paragraphs(content.wording(doubt, level), bullets(links)),
     followUps: offered.map(({ asks }) => asks[0]),
@@ -99,16 +100,16 @@ export const topic = {
     if (!topicId) return { ...draftWithoutTopic(reading, level), closing: text, cards };
 
     const found = findTopic(topicId);
-    const direct = answer && wordedFor(reading);
-    const near = nearAnswer(found, question, answer);
-    const said = sentences(answer && withItsQuestion(answer), found.passages[level]);
-    const missing = missingDetail(found, question, said);
+    const direct = answer && wordedFor(reading, level);
+    const near = nearAnswer(found, question, answer, level);
+    const said = sentences(answer && withItsQuestion(answer, level), found.passages[level]);
+    const missing = missingDetail(found, question, said, level);
     const [detail, spare] = new Set((direct ? [missing, near] : [near, missing]).filter(Boolean));
     return {
       lead: sentences(caveat && content.wording(caveat, level), direct),
       body: found.passages[level],
       ...(wasAskedFor ? { detail: text, closing: detail } : { detail, closing: text }),
-      aside: runnerUp(reading) ?? spare,
+      aside: runnerUp(reading, level) ?? spare,
       cards,
     };
   },

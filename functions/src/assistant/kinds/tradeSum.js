@@ -3,7 +3,7 @@ import { percentChange } from '@satlight/core/quote';
 
 import { valuesOf } from '../language/amounts.js';
 import { daysIn } from '../language/question.js';
-import { sentences } from '../prose.js';
+import { sentences } from '../../content/prose.js';
 import { bold, exactly, format, moveName, percentText } from '../wording.js';
 import { sumsKind } from './sums.js';
 

@@ -1,9 +1,9 @@
 import { lineOf } from '../language/cues.js';
 import { mendSpelling } from '../language/spelling.js';
 import { phrasingOf, wordsOf } from '../language/words.js';
-import { bullets } from '../prose.js';
+import { bullets } from '../../content/prose.js';
 import { rankTopics } from '../search/rankTopics.js';
-import { findTopic } from '../topics.js';
+import { findTopic } from '../../content/topics.js';
 import { kindContent } from './content.js';
 
 const content = kindContent('versus');

@@ -2,7 +2,7 @@ import { distance } from 'fastest-levenshtein';
 import { createRequire } from 'node:module';
 
 import { oncePerKey } from '../../cache/derive.js';
-import { allTopics, textsOf } from '../topics.js';
+import { allTopics, textsOf } from '../../content/topics.js';
 import { stem, vocabularyText } from './words.js';
 
 const SHORTEST_MENDED = 4;

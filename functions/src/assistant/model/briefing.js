@@ -1,6 +1,6 @@
 import { readFigure } from '../figures/index.js';
 import { sayIfMissing, unlessMissing } from '../marketView.js';
-import { bullets, paragraphs } from '../prose.js';
+import { bullets, paragraphs } from '../../content/prose.js';
 import { timeName } from '../wording.js';
 
 const HEADLINES = 5;

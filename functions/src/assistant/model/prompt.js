@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { assistantContent, levelledText } from '../language/content.js';
 import { cuesSchema } from '../language/cues.js';
-import { bullets, paragraphs, WORD_LIMITS } from '../prose.js';
+import { bullets, paragraphs, WORD_LIMITS } from '../../content/prose.js';
 
 const MAX_HISTORY_CHARACTERS = 12_000;
 

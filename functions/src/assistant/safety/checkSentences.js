@@ -1,7 +1,7 @@
 import { lineOf } from '../language/cues.js';
 import { wordsOf } from '../language/words.js';
 import { modelContent } from '../model/prompt.js';
-import { plainText } from '../prose.js';
+import { plainText } from '../../content/prose.js';
 import { keepOwnLinks } from './links.js';
 import { wholeSentences } from './sentences.js';
 

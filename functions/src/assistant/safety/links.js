@@ -1,8 +1,8 @@
 import { SCREENS } from '@satlight/core/schemas/assistant';
 
 import { findLessonOutline } from '../../courses/catalog.js';
-import { LINK } from '../prose.js';
-import { findTopic } from '../topics.js';
+import { LINK } from '../../content/prose.js';
+import { findTopic } from '../../content/topics.js';
 
 const IMAGE = new RegExp(`!${LINK.source}`, 'g');
 const HTML_TAG = /<\/?[a-z][^<>]*>/gi;

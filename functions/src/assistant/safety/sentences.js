@@ -1,4 +1,4 @@
-import { SENTENCE_GAP } from '../prose.js';
+import { SENTENCE_GAP } from '../../content/prose.js';
 
 const BOUNDARY = new RegExp(`${SENTENCE_GAP.source}|\\n+`, 'g');
 const OPEN_LINK = /\[[^\]]{0,300}$|\]\([^)]{0,300}$/;

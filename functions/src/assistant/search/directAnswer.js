@@ -1,7 +1,7 @@
 import { oncePerKey } from '../../cache/derive.js';
 import { subjectOf, termsOf } from '../language/words.js';
-import { plainText, sentencesOf } from '../prose.js';
-import { findTopic } from '../topics.js';
+import { plainText, sentencesOf } from '../../content/prose.js';
+import { findTopic } from '../../content/topics.js';
 import { suitabilityFor } from './answerSort.js';
 import { entryOf, topicIndex } from './topicIndex.js';
 
@@ -14,7 +14,7 @@ const LEAST_DETAIL_COVERAGE = 0.45;
 const PERFECT_FIT = 1.2;
 
 /** An answer to a question other than the user's shows which one it answers. */
-export const withItsQuestion = ({ asks, say }) => `**${asks[0]}** ${say}`;
+export const withItsQuestion = ({ asks, say }, level) => `**${asks[0]}** ${say[level]}`;
 
 /** Such as "No, not safely" or "Usually not", which cannot be cut off as a lone "No." can. */
 export const opensWithAVerdict = (say) =>
@@ -71,22 +71,23 @@ export function directAnswer(topic, phrasing) {
 }
 
 /** An answer that came close to being the direct one. */
-export function nearAnswer(topic, phrasing, direct) {
+export function nearAnswer(topic, phrasing, direct, level) {
   const { answers, generalFit } = rankAnswers(topic, phrasing);
   const bar = NEARLY * Math.max(LEAST_FIT, generalFit, direct?.fit ?? 0);
   const near = answers.find(({ say, fit }) => say !== direct?.say && fit >= bar);
-  return near && withItsQuestion(near);
+  return near && withItsQuestion(near, level);
 }
 
-const statementsIn = oncePerKey((topicId) => {
+const statementsIn = oncePerKey((topicId, level) => {
   const { answers, passages } = findTopic(topicId);
-  return [...answers.map(withItsQuestion), ...Object.values(passages).flatMap(sentencesOf)].map(
-    (text) => ({ text, held: new Set(termsOf(plainText(text))) }),
-  );
+  return [
+    ...answers.map((answer) => withItsQuestion(answer, level)),
+    ...sentencesOf(passages[level]),
+  ].map((text) => ({ text, held: new Set(termsOf(plainText(text))) }));
 });
 
 /** A sentence from elsewhere in the topic that covers a part of the question that `said` misses. */
-export function missingDetail(topic, phrasing, said) {
+export function missingDetail(topic, phrasing, said, level) {
   const { coverage, weightOf } = topicIndex().byTerm;
   const saidTerms = new Set(termsOf(plainText(said)));
   const terms = subjectOf(phrasing.terms);
@@ -94,7 +95,7 @@ export function missingDetail(topic, phrasing, said) {
     (term) => !saidTerms.has(term) && weightOf(term) > TELLING_TERM_WEIGHT,
   );
 
-  const [best] = statementsIn(topic.id)
+  const [best] = statementsIn(topic.id, level)
     .filter(
       ({ text, held }) => !text.endsWith(':') && coverage(missing, held) >= LEAST_DETAIL_COVERAGE,
     )

@@ -11,8 +11,8 @@ import {
   termsOf,
   wordsOf,
 } from '../language/words.js';
-import { plainText } from '../prose.js';
-import { allTopics, namesOf } from '../topics.js';
+import { plainText } from '../../content/prose.js';
+import { allTopics, namesOf } from '../../content/topics.js';
 import { weighBy } from './weights.js';
 
 const FIELD_BOOSTS = { names: 2, asks: 1.5, says: 1, text: 1 };
@@ -26,13 +26,16 @@ const AMOUNT_WEIGHT = 1.5;
 function indexAnswer(answer) {
   const phrasings = answer.asks.map((ask) => phrasingOf(wordsOf(ask)));
   const asks = phrasings.map(({ terms }) => terms);
-  const said = termsOf(plainText(answer.say));
+  const said = termsOf(plainText(answer.say.intermediate));
   const wordings = phrasings.map(({ wording }) => wording);
   return { answer, asks, wordings, said, terms: new Set([...asks.flat(), ...said]) };
 }
 
 function entryFor(topic) {
-  const general = indexAnswer({ asks: [...topic.asks, ...namesOf(topic)], say: topic.definition });
+  const general = indexAnswer({
+    asks: [...topic.asks, ...namesOf(topic)],
+    say: { intermediate: topic.definition },
+  });
   const specific = topic.answers.map(indexAnswer);
   const all = (part) => [general, ...specific].flatMap((answer) => answer[part]);
   const names = namesOf(topic).map(termsOf);
