@@ -1,5 +1,5 @@
+import { totalOf } from '@satlight/core/exact';
 import { Row, Text } from '@/components/ui';
-import { totalOf } from '@/domain/ledger/exact';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { useCramped } from '@/hooks/useCramped';
 import { format } from '@/utils/format';

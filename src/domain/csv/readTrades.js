@@ -1,3 +1,4 @@
+import { provenMark } from '@satlight/core/numbers';
 import { HOUR_MS, utcDate } from '@satlight/core/time';
 
 import { FIRST_DAY, MAX_NOTE_LENGTH, tradeSchema } from '../ledger/transaction.js';
@@ -5,7 +6,6 @@ import { isMoney } from './assets.js';
 import { areSerials, readDay, readSeconds, settleDateOrder } from './dates.js';
 import { readDrafts } from './drafts.js';
 import { problemAt, unreadableCell } from './ImportProblem.js';
-import { provenMark } from './numbers.js';
 import { skip } from './skips.js';
 import { numberCellsOf, tradeFigures } from './tradeFigures.js';
 

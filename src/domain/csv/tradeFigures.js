@@ -1,10 +1,11 @@
+import { MONEY_DECIMALS } from '@satlight/core/exact';
+import { readNumber } from '@satlight/core/numbers';
 import { SATS_PER_BTC } from '@satlight/core/money';
 import Big from 'big.js';
 
-import { MONEY_DECIMALS } from '../ledger/transaction.js';
 import { assetCode, isBitcoinUnit } from './assets.js';
 import { problemAt, unreadableCell } from './ImportProblem.js';
-import { isBlank, readNumber, unitOf } from './numbers.js';
+import { isBlank, unitOf } from './numbers.js';
 
 const ZERO = Big(0);
 const BTC_PER_SAT = Big(1).div(SATS_PER_BTC);

@@ -1,20 +1,11 @@
 import { BLOCK_MS, HALVING_INTERVAL, issuedAt, subsidyAt } from '@satlight/core/halving';
 import { DAY_MS } from '@satlight/core/time';
-import Big from 'big.js';
 
 const TERAHASHES_PER_EXAHASH = 1e6;
 const YEARS_PER_HALVING = 4;
 
 /** A round sum worth roughly ten dollars, in a currency with `rate` units to the dollar. */
 export const everydayAmount = (rate) => 10 ** Math.round(Math.log10(10 * rate));
-
-export const riseToRecover = (fallPct) => (100 * fallPct) / (100 - fallPct);
-
-/** What is left of an amount after a yearly fee, with the price held still. */
-export const keptAfterFees = (amount, feePct, years) => amount * (1 - feePct / 100) ** years;
-
-export const networkFeeSats = (sizeVb, rateSatVb) =>
-  Big(sizeVb).times(rateSatVb).round(0, Big.roundUp).toNumber();
 
 /** A machine's day in dollars, from the subsidy alone. */
 export function miningDay({ terahashes, joulesPerTerahash, usdPerKwh }, network) {

@@ -1,4 +1,4 @@
-import { convert, perBtc, settledFor, toAmount, worthOf } from './exact.js';
+import { convert, costOfPart, perBtc, settledFor, toAmount, worthOf } from '@satlight/core/exact';
 import { inLedgerOrder } from './holdings.js';
 
 function settledIn(currency, trade, rateOf) {
@@ -29,7 +29,7 @@ export function replay(transactions, currency, rateOf) {
       cost += settled;
       spent += settled;
     } else {
-      const costOfSold = (cost * BigInt(trade.sats)) / BigInt(sats);
+      const costOfSold = costOfPart({ sats, cost }, trade.sats);
       sats -= trade.sats;
       cost -= costOfSold;
       realised += settled - costOfSold;

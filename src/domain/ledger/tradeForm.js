@@ -1,17 +1,10 @@
+import { totalOf, MONEY_DECIMALS } from '@satlight/core/exact';
+import { parseTyped, toTyped } from '@satlight/core/numbers';
 import { SATS_PER_BTC } from '@satlight/core/money';
 import Big from 'big.js';
 import { z } from 'zod';
 
-import { totalOf } from './exact.js';
-import {
-  FIRST_DAY,
-  MAX_MONEY,
-  MAX_NOTE_LENGTH,
-  MAX_SATS,
-  MONEY_DECIMALS,
-  tradeSchema,
-} from './transaction.js';
-import { parseTyped, toTyped } from './typedNumbers.js';
+import { FIRST_DAY, MAX_MONEY, MAX_NOTE_LENGTH, MAX_SATS, tradeSchema } from './transaction.js';
 
 const SATS_IN = { BTC: SATS_PER_BTC, sats: 1 };
 

@@ -6,9 +6,6 @@ export const MAX_NOTE_LENGTH = 200;
 export const MAX_SATS = MAX_SUPPLY_BTC * SATS_PER_BTC;
 export const MAX_MONEY = 1e12;
 
-/** Enough for a price worked out from a total to give that total back, to the cent. */
-export const MONEY_DECIMALS = 6;
-
 /** The day of the first block. */
 export const FIRST_DAY = '2009-01-03';
 

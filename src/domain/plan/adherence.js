@@ -1,7 +1,7 @@
+import { totalOf } from '@satlight/core/exact';
 import { toUsd } from '@satlight/core/money';
 import { shiftDate } from '@satlight/core/time';
 
-import { totalOf } from '../ledger/exact.js';
 import { figuresAt, replay } from '../ledger/replay.js';
 import { coversDay, isPausedOn, plannedBy } from './plan.js';
 

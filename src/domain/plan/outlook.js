@@ -1,24 +1,21 @@
-import { btcToSats } from '@satlight/core/money';
 import { valueOn } from '@satlight/core/series';
+import { BUYS_A_YEAR, regularBuying, satsBought } from '@satlight/core/sums';
 import { shiftDate } from '@satlight/core/time';
 
 import { pastPoints } from '../ledger/history.js';
 import { replay } from '../ledger/replay.js';
 
 export const OUTLOOK_YEARS = [1, 3, 5];
-const DAYS_A_YEAR = 365;
-
-export const satsBought = (money, price) => btcToSats(money / price);
 
 /** The money put in and the sats gathered if the price stayed where it is. */
 export function project(dailyUsd, years, priceUsd) {
-  const putInUsd = dailyUsd * DAYS_A_YEAR * years;
-  return { putInUsd, sats: priceUsd ? satsBought(putInUsd, priceUsd) : null };
+  const { putIn, sats } = regularBuying({ amount: dailyUsd, every: 'day', years, price: priceUsd });
+  return { putInUsd: putIn, sats };
 }
 
 /** The position that buying at each past close would have built. Null if the closes start too late. */
 export function lookBack(dailyUsd, years, closes, today) {
-  const dayCount = DAYS_A_YEAR * years;
+  const dayCount = BUYS_A_YEAR.day * years;
   if (shiftDate(today, -dayCount) < closes.start) return null;
 
   const buys = Array.from({ length: dayCount }, (_, index) => {

@@ -1,7 +1,7 @@
+import { parseTyped } from '@satlight/core/numbers';
 import { z } from 'zod';
 
 import { dayField } from '../ledger/tradeForm.js';
-import { parseTyped } from '../ledger/typedNumbers.js';
 import { MAX_DAILY_USD, MIN_DAILY_USD, planSchema } from './plan.js';
 
 /** `earliestStart` keeps a plan from taking over days that belong to the one that it replaces. */

@@ -1,9 +1,9 @@
+import { parseTyped, toTyped } from '@satlight/core/numbers';
+import { satsBought } from '@satlight/core/sums';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { amountText } from '@/domain/ledger/tradeForm';
-import { parseTyped, toTyped } from '@/domain/ledger/typedNumbers';
-import { satsBought } from '@/domain/plan/outlook';
 import { DECIMAL_MARK } from '@/utils/portfolioText';
 
 import { useMarketPrice } from './useMarketPrice';

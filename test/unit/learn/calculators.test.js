@@ -1,14 +1,9 @@
+import { networkFeeSats } from '@satlight/core/fees';
+import { keptAfterFees, riseToRecover } from '@satlight/core/sums';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import {
-  everydayAmount,
-  issuedByYear,
-  keptAfterFees,
-  miningDay,
-  networkFeeSats,
-  riseToRecover,
-} from '../../../src/domain/learn/calculators.js';
+import { everydayAmount, issuedByYear, miningDay } from '../../../src/domain/learn/calculators.js';
 
 test('the sats calculator starts on an everyday sum in any currency', () => {
   assert.deepEqual([1, 0.78, 150, 1400].map(everydayAmount), [10, 10, 1000, 10_000]);

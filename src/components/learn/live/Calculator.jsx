@@ -1,10 +1,10 @@
+import { parseTyped, toTyped } from '@satlight/core/numbers';
 import Big from 'big.js';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Field, IconButton } from '@/components/ui';
 import { clamp } from '@/domain/clamp';
-import { parseTyped, toTyped } from '@/domain/ledger/typedNumbers';
 import { format } from '@/utils/format';
 import { DECIMAL_MARK } from '@/utils/portfolioText';
 

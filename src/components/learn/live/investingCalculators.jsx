@@ -1,5 +1,5 @@
+import { keptAfterFees, riseToRecover } from '@satlight/core/sums';
 import { LookBack } from '@/components/portfolio/plan/PlanOutlook';
-import { keptAfterFees, riseToRecover } from '@/domain/learn/calculators';
 import { MAX_DAILY_USD, MIN_DAILY_USD } from '@/domain/plan/plan';
 import { format } from '@/utils/format';
 import { wholeDollars } from '@/utils/portfolioText';

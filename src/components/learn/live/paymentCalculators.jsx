@@ -1,10 +1,10 @@
-import { TYPICAL_PAYMENT_VBYTES } from '@satlight/core/fees';
+import { networkFeeSats, TYPICAL_PAYMENT_VBYTES } from '@satlight/core/fees';
+import { satsBought } from '@satlight/core/sums';
 import { satsToBtc } from '@satlight/core/money';
 import { useState } from 'react';
 
 import { AsOf, Segmented } from '@/components/ui';
-import { everydayAmount, networkFeeSats } from '@/domain/learn/calculators';
-import { satsBought } from '@/domain/plan/outlook';
+import { everydayAmount } from '@/domain/learn/calculators';
 import { useOnChain, useQuote } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
 import { format } from '@/utils/format';

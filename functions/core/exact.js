@@ -1,8 +1,9 @@
-import { SATS_PER_BTC } from '@satlight/core/money';
+import { SATS_PER_BTC } from './money.js';
 
-import { MONEY_DECIMALS } from './transaction.js';
+/** Enough for a price worked out from a total to give that total back, to the cent. */
+export const MONEY_DECIMALS = 6;
 
-// The ledger counts money as a BigInt of the least that a sat can cost, so that sats times a price
+// Trades count money as a BigInt of the least that a sat can cost, so that sats times a price
 // is a whole number and sums never drift.
 const SATS = BigInt(SATS_PER_BTC);
 const PRICE_STEPS = 10 ** MONEY_DECIMALS;
@@ -29,3 +30,7 @@ export const perBtc = (units, sats) => toAmount((units * SATS) / BigInt(sats));
 /** Rates are each currency's units for one dollar. */
 export const convert = (units, fromRate, toRate) =>
   (units * stepsOf(toRate, RATE_STEPS)) / stepsOf(fromRate, RATE_STEPS);
+
+/** The average cost method: what `sats` of a position cost. */
+export const costOfPart = (position, sats) =>
+  (position.cost * BigInt(sats)) / BigInt(position.sats);
