@@ -1,8 +1,8 @@
 import * as logger from 'firebase-functions/logger';
+import pTimeout from 'p-timeout';
 
 import { adapters } from '../adapters.js';
 import { ApiError } from '../http/errors.js';
-import { withDeadline } from '../withDeadline.js';
 
 // The app gives up after 10 seconds, and should hear the reason before then.
 const DEADLINE_MS = 7000;
@@ -30,7 +30,7 @@ export function requireAdapter(role) {
 export async function callAdapter(role, call) {
   requireAdapter(role);
   try {
-    return await withDeadline(call(adapters[role]), DEADLINE_MS);
+    return await pTimeout(Promise.resolve(call(adapters[role])), { milliseconds: DEADLINE_MS });
   } catch (error) {
     logger.warn('Adapter failed', { role, stack: error.stack });
     throw new ApiError(503, 'adapter_failed', WORDING[role].failed);

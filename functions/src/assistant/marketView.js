@@ -1,9 +1,9 @@
 import { fromUsd, latestRate, rateOn } from '@satlight/core/money';
 import { QUOTE_STALE_MS } from '@satlight/core/quote';
 import { DAY_MS, HOUR_MS } from '@satlight/core/time';
+import pTimeout from 'p-timeout';
 
 import { oncePerKey } from '../cache/derive.js';
-import { withDeadline } from '../withDeadline.js';
 import { format, inWords, moneyText, timeName } from './wording.js';
 
 /** A feed can hang for longer than the app waits. Once one fails, the next reads get less time. */
@@ -44,7 +44,7 @@ export const unlessMissing = (work) => work.catch((error) => void sayIfMissing(e
 export function snapshotOf(readers) {
   let patience = PATIENCE_MS.atFirst;
   return oncePerKey((feed, ...args) =>
-    withDeadline(readers[FEEDS[feed].reader](...args), patience).catch(() => {
+    pTimeout(readers[FEEDS[feed].reader](...args), { milliseconds: patience }).catch(() => {
       patience = PATIENCE_MS.afterAFailure;
       return null;
     }),

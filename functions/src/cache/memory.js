@@ -1,10 +1,10 @@
 import * as logger from 'firebase-functions/logger';
+import pTimeout from 'p-timeout';
 import { z } from 'zod';
 
 import { now } from '../clock.js';
 import { outage } from '../http/errors.js';
 import { defineSettings } from '../settings.js';
-import { withDeadline } from '../withDeadline.js';
 
 const OUTAGE_RETRY_MS = 10_000;
 const READ_WAIT_MS = 4000;
@@ -30,7 +30,7 @@ export const isTrusted = (entry, time) => time >= entry.trustedFrom && time < en
 
 /** Firestore's client waits minutes for an answer. With a copy to serve, we give it only `ms`. */
 export const limitWait = (entry, work, ms = READ_WAIT_MS) =>
-  withDeadline(work, entry.saved ? ms : WAIT_WITH_NO_COPY_MS);
+  pTimeout(work, { milliseconds: entry.saved ? ms : WAIT_WITH_NO_COPY_MS });
 
 /** The entry for a key, after `update(entry)` if it is due. If that fails, the last copy stands. */
 export async function currentEntry(key, update) {
