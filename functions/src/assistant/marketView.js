@@ -44,7 +44,9 @@ export const unlessMissing = (work) => work.catch((error) => void sayIfMissing(e
 export function snapshotOf(readers) {
   let patience = PATIENCE_MS.atFirst;
   return oncePerKey((feed, ...args) =>
-    pTimeout(readers[FEEDS[feed].reader](...args), { milliseconds: patience }).catch(() => {
+    pTimeout(Promise.resolve(readers[FEEDS[feed].reader](...args)), {
+      milliseconds: patience,
+    }).catch(() => {
       patience = PATIENCE_MS.afterAFailure;
       return null;
     }),
