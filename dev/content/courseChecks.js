@@ -1,3 +1,4 @@
+import { questionsOf } from '@satlight/core/lessons';
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
@@ -26,11 +27,15 @@ function courseFaults({ file, id, icon, lessonFiles }) {
   ];
 }
 
-/** Every fault in the courses, each as "file: fault". */
-export function checkCourses(contentDir) {
+/** Every fault in the courses, or in the lessons of those with `ids`, each as "file: fault". */
+export function checkCourses(contentDir, ids = []) {
   const courses = readEach(courseFiles(contentDir), (file) => ({ file, ...readCourseFile(file) }));
   const lessonFiles = courses.read.flatMap((course) => course.lessonFiles);
-  const lessons = readEach(lessonFiles, (file) => ({ file, ...readLesson(file) }));
+  const chosen = courses.read.filter(({ id }) => ids.length === 0 || ids.includes(id));
+  const lessons = readEach(
+    chosen.flatMap((course) => course.lessonFiles),
+    (file) => ({ file, ...readLesson(file) }),
+  );
   const repeatedIds = repeatsIn(lessonFiles.map(idOf));
   const links = new Set([
     ...topicFiles(contentDir).map((file) => `topic:${idOf(file)}`),
@@ -41,16 +46,16 @@ export function checkCourses(contentDir) {
 
   const faults = [
     ...courses.faults,
-    ...courses.read.flatMap((course) => inFile(course.file, courseFaults(course))),
+    ...ids
+      .filter((id) => !chosen.some((course) => course.id === id))
+      .map((id) => `${id}: no such course could be read`),
+    ...chosen.flatMap((course) => inFile(course.file, courseFaults(course))),
     ...lessonFiles
       .filter((file) => repeatedIds.includes(idOf(file)))
       .flatMap((file) => inFile(file, [`the lesson id ${idOf(file)} is repeated`])),
     ...lessons.faults,
     ...lessons.read.flatMap((lesson) => inFile(lesson.file, lessonFaults(lesson, links))),
-    ...inFile(
-      path.join(contentDir, 'courses'),
-      guessingFaults(lessons.read.flatMap(({ quiz }) => quiz)),
-    ),
+    ...inFile(path.join(contentDir, 'courses'), guessingFaults(lessons.read.flatMap(questionsOf))),
   ];
   return [...new Set(faults)];
 }

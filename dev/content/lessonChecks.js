@@ -1,8 +1,9 @@
-import { proseOf } from '@satlight/core/lessons';
+import { proseOf, questionsOf } from '@satlight/core/lessons';
 import { lexer, walkTokens } from 'marked';
 import { createRequire } from 'node:module';
 
 import { countWords } from '../../functions/src/content/prose.js';
+import { handsOnFaults, isHandsOn } from './handsOnChecks.js';
 import { quizFaults } from './quizChecks.js';
 
 const ICONS = createRequire(import.meta.url)(
@@ -25,21 +26,25 @@ function tokenFault({ type, href, lang, depth }, links) {
 
 /** `links` holds every address that leads somewhere, such as `topic:halving`. */
 export function lessonFaults(lesson, links) {
-  const { topics, figures, quiz } = lesson;
+  const { topics, figures } = lesson;
+  const questions = questionsOf(lesson);
   const prose = proseOf(lesson);
   const words = countWords(prose);
-  const steps = figures.flatMap(({ diagram }) => diagram?.steps ?? []);
+  const diagrams = figures.flatMap((figure) => (figure.exercise ?? figure).diagram ?? []);
+  const steps = diagrams.flatMap((diagram) => diagram.steps ?? []);
 
   return [
     ...walkTokens(lexer(prose), (token) => tokenFault(token, links)),
-    ...[...topics, ...quiz.map(({ topic }) => topic)].map(
+    ...[...topics, ...questions.map(({ topic }) => topic)].map(
       (id) => !links.has(`topic:${id}`) && `there is no topic called ${id}`,
     ),
     (words < FEWEST_WORDS || words > MOST_WORDS) &&
       `it has ${words} words; a lesson has ${FEWEST_WORDS} to ${MOST_WORDS}`,
     !/^## Recap$/m.test(prose) && 'it needs a ## Recap',
-    figures.every(({ live }) => live) && 'missing picture: it needs a diagram or a picture file',
+    !figures.some(({ diagram, picture }) => diagram || picture) &&
+      'missing picture: it needs a diagram or a picture file',
     ...iconFaults(steps.map(({ icon }) => icon)),
-    ...quizFaults(quiz),
+    ...quizFaults(questions),
+    ...(isHandsOn(lesson) ? handsOnFaults(lesson) : []),
   ].filter(Boolean);
 }

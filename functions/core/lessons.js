@@ -1,5 +1,7 @@
 const FIGURE_MARK = /^!\[\]\(figure:(\d+)\)$/m;
 
+export const QUIZ_SIZE = 5;
+
 export const figureMark = (index) => `![](figure:${index})`;
 
 /** A lesson in reading order: each block is `{ text }` or one of its figures. */
@@ -14,6 +16,9 @@ export const proseOf = (lesson) =>
   blocksOf(lesson)
     .flatMap(({ text }) => text ?? [])
     .join('\n\n');
+
+/** All that a lesson can ask. A quiz draws from them. */
+export const questionsOf = ({ quiz, bank }) => [...quiz, ...bank];
 
 export const isLocked = (course, limits) => course.premium && !limits.advancedCourses;
 

@@ -12,7 +12,7 @@ const PREMIUM_PATH = 'courses/on-chain-analytics';
 function assertOutlinesOnly({ text }, courses) {
   for (const lesson of courses.flatMap(({ lessons }) => lessons)) {
     assert.deepEqual(
-      ['body', 'quiz', 'figures'].filter((field) => field in lesson),
+      ['body', 'quiz', 'bank', 'figures', 'exercises'].filter((field) => field in lesson),
       [],
     );
   }

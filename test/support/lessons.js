@@ -1,4 +1,4 @@
-import { lessonsOf, proseOf } from '@satlight/core/lessons';
+import { lessonsOf, proseOf, questionsOf } from '@satlight/core/lessons';
 
 import { plainText } from '../../functions/src/content/prose.js';
 import { CONTENT_DIR } from '../../functions/src/content/files.js';
@@ -13,11 +13,19 @@ const pieces = wholeLessons
   .filter(({ premium }) => premium)
   .flatMap((lesson) => [
     plainText(proseOf(lesson)),
-    ...lesson.figures.map((figure) => Object.values(figure)[0].caption),
-    ...lesson.quiz.flatMap(({ question, explanation }) => [question, explanation]),
+    ...[...lesson.figures.flatMap(Object.values), ...questionsOf(lesson)].flatMap(
+      ({ caption, prompt, question, explanation, whys = [] }) => [
+        caption,
+        prompt,
+        question,
+        explanation,
+        ...whys,
+      ],
+    ),
   ])
+  .filter(Boolean)
   .flatMap((text) => text.split(/\. |\n/))
   .filter(({ length }) => length >= SHORTEST_TELLING);
 
-/** The sentences of premium lessons, captions and quizzes that some text gives away. */
+/** The sentences of premium lessons, captions, exercises and questions that some text gives away. */
 export const premiumTextIn = (text) => pieces.filter((piece) => text.includes(piece));

@@ -21,11 +21,31 @@ export const LIVE_KINDS = [
   'fund-fee-calculator',
   'loss-calculator',
   'mining-calculator',
+  'gain-calculator',
+  'hash-calculator',
+  'channel-balance',
+  'price-history',
+  'bear-markets',
+  'cycle-peaks',
+  'hash-rate-noise',
+  'hash-rate-year',
+  'addresses-and-price',
+  'fee-share',
+  'mvrv',
+];
+
+export const SANDBOX_KINDS = [
+  'tamper-chain',
+  'mine-block',
+  'build-payment',
+  'practice-send',
+  'order-book',
+  'mystery-year',
 ];
 
 // The limits on lengths and counts are what fits on a phone 320 wide.
-const text = (longest) => z.string().min(1).max(longest);
-const some = (least, most, item) => z.array(item).min(least).max(most);
+export const text = (longest) => z.string().min(1).max(longest);
+export const some = (least, most, item) => z.array(item).min(least).max(most);
 const caption = z.string().min(1);
 const figure = (kind, shape) => z.strictObject({ kind: z.literal(kind), caption, ...shape });
 
@@ -88,9 +108,7 @@ export const diagramSchema = z.discriminatedUnion('kind', [
 
 export const liveSchema = z.strictObject({ kind: z.enum(LIVE_KINDS), caption });
 
-/** What a lesson shows between its paragraphs. A picture file travels inside it, as a data URI. */
-export const lessonFigureSchema = z.union([
-  z.object({ diagram: diagramSchema }),
-  z.object({ live: liveSchema }),
-  z.object({ picture: z.object({ uri: z.string().startsWith('data:image/'), caption }) }),
-]);
+export const sandboxSchema = z.strictObject({ kind: z.enum(SANDBOX_KINDS), caption });
+
+/** A picture file travels inside its lesson, as a data URI. */
+export const pictureSchema = z.object({ uri: z.string().startsWith('data:image/'), caption });

@@ -1,4 +1,5 @@
-import { diagramSchema, liveSchema } from '@satlight/core/schemas/figures';
+import { exerciseSchema } from '@satlight/core/schemas/exercises';
+import { diagramSchema, liveSchema, sandboxSchema } from '@satlight/core/schemas/figures';
 import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -6,7 +7,9 @@ import { ContentError, parseYaml } from '../content/files.js';
 
 const FENCES = new Map([
   ['diagram', diagramSchema],
+  ['exercise', exerciseSchema],
   ['live', liveSchema],
+  ['sandbox', sandboxSchema],
 ]);
 const PICTURE_TYPES = { '.png': 'png', '.jpg': 'jpeg', '.webp': 'webp' };
 const MAX_PICTURE_KB = 60;

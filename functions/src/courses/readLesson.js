@@ -1,4 +1,4 @@
-import { figureMark } from '@satlight/core/lessons';
+import { figureMark, QUIZ_SIZE } from '@satlight/core/lessons';
 import { lexer } from 'marked';
 import path from 'node:path';
 import { z } from 'zod';
@@ -10,6 +10,7 @@ import { idSchema, readQuiz } from './readQuiz.js';
 
 const WORDS_PER_MINUTE = 180;
 const MINUTES_PER_FIGURE = 0.3;
+const MINUTES_PER_EXERCISE = 0.3;
 const MINUTES_PER_QUESTION = 0.25;
 
 const lessonFileSchema = z.strictObject({
@@ -23,7 +24,8 @@ export function readLesson(file) {
   const tokens = lexer(markdown);
   const last = tokens.pop();
   if (last?.lang !== 'quiz') throw new ContentError(file, 'it must end with its ```quiz block');
-  const quiz = readQuiz(file, last.text);
+  const questions = readQuiz(file, last.text);
+  const [quiz, bank] = [questions.slice(0, QUIZ_SIZE), questions.slice(QUIZ_SIZE)];
 
   const figures = [];
   const pieces = tokens.map((token) => {
@@ -31,9 +33,11 @@ export function readLesson(file) {
     return figure ? `${figureMark(figures.push(figure) - 1)}\n` : token.raw;
   });
   const body = pieces.join('').trim();
+  const exercises = figures.flatMap(({ exercise }) => exercise?.kind ?? []);
   const minutes =
     countWords(body) / WORDS_PER_MINUTE +
     figures.length * MINUTES_PER_FIGURE +
+    exercises.length * MINUTES_PER_EXERCISE +
     quiz.length * MINUTES_PER_QUESTION;
 
   return {
@@ -41,8 +45,11 @@ export function readLesson(file) {
     ...fields,
     minutes: Math.max(1, Math.round(minutes)),
     questionIds: quiz.map(({ id }) => id),
+    bankIds: bank.map(({ id }) => id),
     body,
     figures,
+    exercises,
     quiz,
+    bank,
   };
 }
