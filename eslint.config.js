@@ -12,6 +12,7 @@ const LAYERS = [
   ['app'],
   ['src/components'],
   ['src/hooks'],
+  ['src/workflows'],
   ['src/store', 'src/services'],
   ['src/domain'],
   ['functions/core'],
@@ -21,7 +22,7 @@ const importZones = [
   ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
   {
     target: ['app', 'src/components'],
-    from: ['src/store', 'src/services'],
+    from: ['src/workflows', 'src/store', 'src/services'],
     message: 'Screens reach data through a hook.',
   },
   {

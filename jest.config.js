@@ -18,9 +18,12 @@ const COMPILED_PACKAGES = [
   'marked',
   'github-slugger',
   'nativewind',
+  'p-limit',
+  'p-timeout',
   'react-redux',
   'standard-navigation',
   'uuid',
+  'yocto-queue',
 ];
 
 // The app needs a server address to start. This one names no host.

@@ -2,6 +2,7 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import { request } from '@/services/http';
+import { subscriberRequest } from '@/services/identity';
 import { savedReplies } from '@/services/savedReplies';
 
 import { useClock } from './useClock';
@@ -37,7 +38,8 @@ export function resourceQuery(
   return {
     queryKey: [key],
     async queryFn({ signal }) {
-      const payload = await request(path, { schema, signal, personal: tier === 'premium' });
+      const read = tier === 'premium' ? subscriberRequest : request;
+      const payload = await read(path, { schema, signal });
       savedReplies.write(key, payload);
       return payload;
     },

@@ -1,10 +1,26 @@
-import { withIdentity } from './identity';
-import { callServer } from './server';
+import { create } from 'axios';
 
-export { serverUrl } from './server';
+import { backend } from './backend';
+import { REQUEST_TIMEOUT_MS, RequestError } from './requestError';
 
-/** Takes `callServer`'s options. Only a `personal` request says who is asking. */
-export const request = (path, { personal, ...options } = {}) =>
-  personal
-    ? withIdentity((headers) => callServer(path, { ...options, headers }))
-    : callServer(path, options);
+const client = create({ baseURL: backend.apiUrl, timeout: REQUEST_TIMEOUT_MS });
+
+/** The full address of a path on our server, for pictures and streams. */
+export const serverUrl = (path) => client.getUri({ url: path });
+
+/**
+ * Calls the server once and returns the reply as `schema` reads it, or throws a RequestError. It
+ * does not say who is asking: `signedRequest` does.
+ */
+export async function request(path, { method, body, schema, headers, signal } = {}) {
+  const { data } = await client
+    .request({ url: path, method, data: body, headers, signal })
+    .catch(({ response }) => {
+      throw new RequestError({ ...response?.data?.error, status: response?.status });
+    });
+
+  if (!schema) return undefined;
+  const result = schema.safeParse(data);
+  if (result.success) return result.data;
+  throw new RequestError({ code: 'bad_reply', message: 'The reply was unreadable. Try again.' });
+}

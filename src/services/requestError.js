@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 export const REQUEST_TIMEOUT_MS = 10_000;
 
 /** A failed call to the server. `message` is fit to show; `status` is absent with no reply. */
@@ -14,10 +16,8 @@ export class RequestError extends Error {
 }
 
 /** Holds a call that has no time-out of its own, such as Firebase's, to the app's. */
-export function withTimeout(promise) {
-  let timer;
-  const timeout = new Promise((_, reject) => {
-    timer = setTimeout(() => reject(new RequestError()), REQUEST_TIMEOUT_MS);
+export const withTimeout = (promise) =>
+  pTimeout(Promise.resolve(promise), {
+    milliseconds: REQUEST_TIMEOUT_MS,
+    message: new RequestError(),
   });
-  return Promise.race([promise, timeout]).finally(() => clearTimeout(timer));
-}

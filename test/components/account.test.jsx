@@ -2,9 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { File, Paths } from 'expo-file-system';
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
-import { markPending } from '@/services/pendingDeletion';
-import { resumeWipe, wipeDevice } from '@/store/account/deleteData';
-import { accountTask } from '@/store/account/tasks';
+import { resumeWipe, wipeDevice } from '@/workflows/deleteData';
+import { accountTask } from '@/workflows/tasks';
 import { openStore } from '@/store/openStore';
 import { saveNow } from '@/store/saving';
 import { settingsChanged } from '@/store/slices/settings';
@@ -46,7 +45,7 @@ test('a reply that arrives after a wipe changes nothing', async () => {
 
 test('a wipe that was cut off is finished once, and spares what is entered later', async () => {
   const store = await onboardedStore();
-  await markPending('device');
+  await AsyncStorage.setItem('satlight:live:deletion', 'device');
   await store.dispatch(resumeWipe());
   expect(store.getState().settings.onboarded).toBe(false);
 

@@ -1,7 +1,7 @@
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { BackHandler, Share, View } from 'react-native';
 
-import { callServer } from '@/services/server';
+import { request } from '@/services/http';
 import { openStore } from '@/store/openStore';
 import { saveNow } from '@/store/saving';
 import { newsSlice, storyRead } from '@/store/slices/news';
@@ -11,7 +11,7 @@ import { someStories } from '../support/newsPage';
 
 const mockCommands = { goBack: jest.fn(), reload: jest.fn(), injectJavaScript: jest.fn() };
 
-jest.mock('@/services/server', () => ({ callServer: jest.fn() }));
+jest.mock('@/services/http', () => ({ request: jest.fn() }));
 jest.mock('react-native-webview', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   return {
@@ -28,7 +28,7 @@ const page = () => screen.getByTestId('page');
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function open(initialUrl) {
-  callServer.mockImplementation(async (path) => {
+  request.mockImplementation(async (path) => {
     if (path !== 'news?tags=') throw Object.assign(new Error('Not found'), { status: 404 });
     return { items: [story], nextCursor: null, at: new Date().toISOString() };
   });

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useToast } from '@/hooks/useToast';
-import { signOut } from '@/store/account/signIn';
+import { signOut } from '@/workflows/session';
 import { selectAccount } from '@/store/slices/account';
 
 /** `signedInAs` is the user's email address or phone number, or null. */

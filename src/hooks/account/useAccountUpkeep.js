@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useTier } from '@/hooks/useTier';
-import { resumeWipe } from '@/store/account/deleteData';
-import { syncAccount } from '@/store/account/signIn';
-import { retryFailedSyncs } from '@/store/account/tasks';
+import { resumeWipe } from '@/workflows/deleteData';
+import { syncAccount } from '@/workflows/session';
+import { retryFailedSyncs } from '@/workflows/tasks';
 import { selectEntitlement } from '@/store/slices/entitlement';
 
 const RETRY_MS = 20_000;

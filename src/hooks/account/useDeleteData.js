@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useDispatch } from 'react-redux';
 
 import { useToast } from '@/hooks/useToast';
-import { deleteAccount, wipeDevice } from '@/store/account/deleteData';
+import { deleteAccount, wipeDevice } from '@/workflows/deleteData';
 
 const DELETED = 'Your data has been deleted.';
 const NOT_WIPED = 'Some data couldn’t be erased from this device. Delete it again from Settings.';

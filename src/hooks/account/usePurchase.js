@@ -3,7 +3,7 @@ import { useDispatch } from 'react-redux';
 
 import { useToast } from '@/hooks/useToast';
 import { billing } from '@/services/billing';
-import { buyPlan, restorePurchase } from '@/store/account/purchases';
+import { buyPlan, restorePurchase } from '@/workflows/premium';
 import { haptics } from '@/utils/haptics';
 import { goBack } from '@/utils/navigation';
 

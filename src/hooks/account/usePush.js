@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { pushMessageSchema } from '@/domain/account/pushMessage';
 import { useToast } from '@/hooks/useToast';
 import { pushAdapter } from '@/services/pushAdapter';
-import { switchPush } from '@/store/account/syncPush';
+import { switchPush } from '@/workflows/push';
 import { selectAccount } from '@/store/slices/account';
 
 const SHOWN_MS = 8000;

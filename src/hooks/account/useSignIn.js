@@ -8,7 +8,7 @@ import { useDispatch } from 'react-redux';
 import { useClock } from '@/hooks/useClock';
 import { useToast } from '@/hooks/useToast';
 import { requestCode } from '@/services/accountApi';
-import { signIn } from '@/store/account/signIn';
+import { signIn } from '@/workflows/session';
 import { haptics } from '@/utils/haptics';
 import { goBack } from '@/utils/navigation';
 

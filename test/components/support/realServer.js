@@ -43,10 +43,18 @@ jest.mock('axios', () => {
   return axios;
 });
 jest.mock('expo/fetch', () => ({ fetch: (...request) => mockFetch(...request) }));
-jest.mock('@/services/identity', () => ({
-  currentUser: async () => null,
-  withIdentity: (send) => send({ Authorization: 'the subscriber' }),
-}));
+jest.mock('@/services/identity', () => {
+  const headers = { Authorization: 'the subscriber' };
+  const signedRequest = (path, options) =>
+    jest.requireActual('@/services/http').request(path, { ...options, headers });
+  return {
+    ...jest.requireActual('@/services/identity'),
+    currentUser: async () => null,
+    withIdentity: (send) => send(headers),
+    signedRequest,
+    subscriberRequest: signedRequest,
+  };
+});
 
 beforeAll(async () => {
   child = fork('test/components/support/serverProcess.js', { execArgv: [] })

@@ -1,21 +1,19 @@
 import { clearCachedFiles } from '@/services/cachedFiles';
-import {
-  clearAllButMark,
-  finishDeletion,
-  markPending,
-  pendingStage,
-} from '@/services/pendingDeletion';
+import { DELETION_MARK, finishDeletion } from '@/services/identity';
 import { queryClient } from '@/services/queryClient';
 import { savedReplies } from '@/services/savedReplies';
+import { storageArea } from '@/services/storage';
+import { stopAnswer } from '@/store/receiveAnswer';
+import { dataErased } from '@/store/savedSlice';
+import { saveNow } from '@/store/saving';
 
-import { stopAnswer } from '../receiveAnswer';
-import { dataErased } from '../savedSlice';
-import { saveNow } from '../saving';
 import { abandonTasks, syncTask } from './tasks';
+
+const everyRow = storageArea();
 
 /** Erases memory, storage and cached files, keeping only the session and the mark of deletion. */
 export const wipeDevice = () => async (dispatch) => {
-  const marking = markPending('device');
+  const marking = everyRow.write(DELETION_MARK, 'device');
   abandonTasks();
   stopAnswer();
   dispatch(dataErased());
@@ -27,10 +25,14 @@ export const wipeDevice = () => async (dispatch) => {
   queryClient.clear();
   try {
     await dispatch(saveNow());
-    await Promise.all([savedReplies.clear(), clearAllButMark(), clearCachedFiles()]);
+    await Promise.all([
+      savedReplies.clear(),
+      everyRow.clear({ except: DELETION_MARK }),
+      clearCachedFiles(),
+    ]);
   } finally {
     // Left at 'device', the next start would also erase whatever the user has entered since.
-    await markPending('account');
+    await everyRow.write(DELETION_MARK, 'account');
   }
 };
 
@@ -38,5 +40,5 @@ export const deleteAccount = () => syncTask(finishDeletion);
 
 /** Finishes a wipe that the app was closed in the middle of. */
 export const resumeWipe = () => async (dispatch) => {
-  if ((await pendingStage()) === 'device') await dispatch(wipeDevice());
+  if ((await everyRow.read(DELETION_MARK)) === 'device') await dispatch(wipeDevice());
 };

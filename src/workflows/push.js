@@ -4,8 +4,8 @@ import { currentUser, requireUser } from '@/services/identity';
 import { pushAdapter } from '@/services/pushAdapter';
 import { removePushToken, savePushToken } from '@/services/pushToken';
 import { withTimeout } from '@/services/requestError';
+import { accountChanged, selectAccount } from '@/store/slices/account';
 
-import { accountChanged, selectAccount } from '../slices/account';
 import { accountTask, syncTask } from './tasks';
 
 export async function withdrawPushToken({ dispatch, getState }) {

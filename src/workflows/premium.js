@@ -1,9 +1,8 @@
 import { fetchEntitlement, handInReceipt } from '@/services/accountApi';
 import { billing } from '@/services/billing';
-import { currentUser, requireUser } from '@/services/identity';
-import { SESSION_ENDED } from '@/services/session';
-
-import { accountChanged } from '../slices/account';
+import { currentUser, requireUser, SESSION_ENDED } from '@/services/identity';
+import { saveNow } from '@/store/saving';
+import { accountChanged } from '@/store/slices/account';
 import {
   accountLeft,
   entitlementChecked,
@@ -11,9 +10,11 @@ import {
   receiptHandedIn,
   receiptRefused,
   selectEntitlement,
-} from '../slices/entitlement';
-import { selectSettings, settingsChanged } from '../slices/settings';
-import { syncTask } from './tasks';
+  storeFollowed,
+} from '@/store/slices/entitlement';
+import { selectSettings, settingsChanged } from '@/store/slices/settings';
+
+import { accountTask, syncTask } from './tasks';
 
 /** Records who is signed in, and resolves to the account, which may be anonymous or null. */
 async function noteAccount({ dispatch, getState }) {
@@ -74,3 +75,42 @@ async function sync(store) {
 
 /** Checks the entitlement with the server. It makes an account only to hand in a receipt. */
 export const syncEntitlement = () => syncTask(sync);
+
+/** The receipt is saved first, so that a hand-in that is cut off completes by itself. */
+async function unlock({ dispatch, getState }, purchase) {
+  dispatch(purchaseSaved(purchase));
+  await dispatch(saveNow());
+  try {
+    await dispatch(syncEntitlement());
+  } catch (error) {
+    return error.code === 'bad_receipt' ? 'refused' : 'unconfirmed';
+  }
+  return selectEntitlement(getState()).premium ? 'unlocked' : 'refused';
+}
+
+/** Resolves to 'unlocked', 'cancelled', 'failed', 'awaitingApproval', 'unconfirmed' or 'refused'. */
+export const buyPlan = (planId) =>
+  accountTask(async (store) => {
+    const { followsStore } = selectEntitlement(store.getState());
+    // The system may end the app while the store's sheet is up.
+    store.dispatch(storeFollowed(true));
+    await store.dispatch(saveNow());
+
+    return billing.purchase(planId).then(
+      (purchase) => (purchase.premium ? unlock(store, purchase) : 'awaitingApproval'),
+      (error) => {
+        if (error?.code !== 'cancelled') return 'failed';
+        store.dispatch(storeFollowed(followsStore));
+        return 'cancelled';
+      },
+    );
+  });
+
+/** Resolves to 'unlocked', 'nothingToRestore', 'storeUnreachable', 'unconfirmed' or 'refused'. */
+export const restorePurchase = () =>
+  accountTask((store) =>
+    billing.restore().then(
+      (purchase) => (purchase.premium ? unlock(store, purchase) : 'nothingToRestore'),
+      () => 'storeUnreachable',
+    ),
+  );

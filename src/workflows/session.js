@@ -1,8 +1,8 @@
 import { signInWithCode } from '@/services/accountApi';
-import { endSession } from '@/services/session';
+import { endSession } from '@/services/identity';
 
-import { syncEntitlement } from './syncEntitlement';
-import { syncPush, withdrawPushToken } from './syncPush';
+import { syncEntitlement } from './premium';
+import { syncPush, withdrawPushToken } from './push';
 import { queuedTask } from './tasks';
 
 /** Never rejects: what fails is tried again later, and until then the saved entitlement stands. */

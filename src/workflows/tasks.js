@@ -1,7 +1,9 @@
+import pLimit from 'p-limit';
+
 import { RequestError } from '@/services/requestError';
 
 let erasures = 0;
-let lastTurn = Promise.resolve();
+const inTurn = pLimit(1);
 const failedSyncs = new Set();
 
 /** Cuts every running task off from the store, so that a late reply brings nothing back. */
@@ -22,12 +24,7 @@ export const accountTask = (task) => (dispatch, getState) => {
 };
 
 /** A task that waits its turn, so that one account's reply never lands on top of the next one's. */
-export const queuedTask = (task) =>
-  accountTask((store) => {
-    const turn = lastTurn.then(() => task(store));
-    lastTurn = Promise.allSettled([turn]);
-    return turn;
-  });
+export const queuedTask = (task) => accountTask((store) => inTurn(task, store));
 
 /** A queued task that is safe to repeat, and is remembered until it succeeds. */
 export const syncTask = (sync) =>
