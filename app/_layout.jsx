@@ -5,6 +5,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { AccountUpkeep } from '@/components/account/AccountUpkeep';
 import { AppProviders } from '@/components/shell/AppProviders';
 import { AppStack } from '@/components/shell/AppStack';
+import { Reminders } from '@/components/shell/Reminders';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -13,6 +14,7 @@ export default function RootLayout() {
     <AppProviders>
       <AppStack />
       <AccountUpkeep />
+      <Reminders />
     </AppProviders>
   );
 }

@@ -15,3 +15,20 @@ jest.mock('react-native-reanimated/mock', () => {
   const { makeMutable, ...standIn } = jest.requireActual('react-native-reanimated/mock');
   return { ...jest.requireActual('react-native-reanimated'), ...standIn };
 });
+// This library has no stand-in, so here is a schedule kept in memory.
+jest.mock('expo-notifications', () => {
+  const scheduled = new Map();
+  return {
+    AndroidImportance: { DEFAULT: 5 },
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationChannelAsync: async () => null,
+    requestPermissionsAsync: async () => ({ granted: true }),
+    scheduleNotificationAsync: async (request) => scheduled.set(request.identifier, request),
+    cancelScheduledNotificationAsync: async (identifier) => scheduled.delete(identifier),
+    getAllScheduledNotificationsAsync: async () => [...scheduled.values()],
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse: () => {},
+    addNotificationResponseReceivedListener: () => ({ remove: () => {} }),
+    __esModule: true,
+  };
+});

@@ -1,0 +1,7 @@
+import { useOpenedReminders } from '@/hooks/useReminders';
+
+/** Mounted once, above every screen. It keeps each feature's reminders scheduled, and draws nothing. */
+export function Reminders() {
+  useOpenedReminders();
+  return null;
+}
