@@ -48,7 +48,7 @@ function runnerUp({ question, doubt, answer }, level) {
     within(RIVAL.withABetterAnswer).find(
       (one) => directAnswer(one.topic, question)?.fit > (answer?.fit ?? 0),
     ) ?? within(doubt ? RIVAL.inDoubt : RIVAL.otherwise)[0];
-  return other && `See also ${lineOn(other.topic, question)}`;
+  return other && `See also ${lineOn(other.topic, question, level)}`;
 }
 
 /** The topic's own live figure, and any other that the question may be after. */
