@@ -22,6 +22,7 @@ const COMPILED_PACKAGES = [
   'p-timeout',
   'react-redux',
   'standard-navigation',
+  'tinyqueue',
   'uuid',
   'yocto-queue',
 ];
