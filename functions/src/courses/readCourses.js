@@ -32,11 +32,11 @@ export function readCourseFile(file) {
   return { id: path.basename(dir), ...fields, summary, premium, lessonFiles };
 }
 
-export const readCourses = (contentDir) =>
+export const readCourses = (contentDir, readOne = readLesson) =>
   courseFiles(contentDir)
     .map(readCourseFile)
     .sort((a, b) => LEVELS.indexOf(a.level) - LEVELS.indexOf(b.level) || a.order - b.order)
     .map(({ order, lessonFiles, ...course }) => ({
       ...course,
-      lessons: lessonFiles.map(readLesson),
+      lessons: lessonFiles.map(readOne),
     }));

@@ -19,8 +19,19 @@ const lessonFileSchema = z.strictObject({
   topics: z.array(idSchema).min(1),
 });
 
+const readLessonFile = (file) => ({
+  id: path.basename(file, '.md'),
+  ...readMarkdown(file, lessonFileSchema),
+});
+
+/** A lesson's id and front matter, which are public and far quicker to read than the rest. */
+export function readLessonHead(file) {
+  const { body, ...head } = readLessonFile(file);
+  return head;
+}
+
 export function readLesson(file) {
-  const { body: markdown, ...fields } = readMarkdown(file, lessonFileSchema);
+  const { body: markdown, ...head } = readLessonFile(file);
   const tokens = lexer(markdown);
   const last = tokens.pop();
   if (last?.lang !== 'quiz') throw new ContentError(file, 'it must end with its ```quiz block');
@@ -41,8 +52,7 @@ export function readLesson(file) {
     quiz.length * MINUTES_PER_QUESTION;
 
   return {
-    id: path.basename(file, '.md'),
-    ...fields,
+    ...head,
     minutes: Math.max(1, Math.round(minutes)),
     questionIds: quiz.map(({ id }) => id),
     bankIds: bank.map(({ id }) => id),

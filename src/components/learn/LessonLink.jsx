@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { SourceLink } from '@/components/reading/SourceLink';
 import { useCourses } from '@/hooks/learn/useCourses';
 
-import { lessonPath } from './paths';
+import { lessonPath } from './routes';
 
 /** A link to the lesson that teaches a topic, or nothing. A sheet closes itself in `onOpen`. */
 export function LessonLink({ topicId, onOpen }) {

@@ -7,7 +7,7 @@ import { Appear, AsOf, Button, RetryCard, RowGroup } from '@/components/ui';
 import { useCourseStanding } from '@/hooks/learn/useStanding';
 
 import { SaveLiveFigures } from '../live/SaveLiveFigures';
-import { finishedPath, resumePath } from '../paths';
+import { finishedPath, resumePath } from '../routes';
 import { verbFor } from '../wording';
 import { CourseIntro } from './CourseIntro';
 import { LessonRow } from './LessonRow';

@@ -11,7 +11,7 @@ import { openTab } from '@/utils/navigation';
 import { Measure } from '../diagrams/Measure';
 import { FeatureStats } from '../FeatureStats';
 import { LevelOffer } from '../LevelOffer';
-import { coursePath } from '../paths';
+import { coursePath } from '../routes';
 import { wholePercent } from '../wording';
 import { Medal } from './Medal';
 import { Unavailable } from './Unavailable';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Badge, Icon, IconBox, Row, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
 
-import { lessonPath } from '../paths';
+import { lessonPath } from '../routes';
 import { statusLine, wholePercent } from '../wording';
 import { unlockCourses } from './Unavailable';
 

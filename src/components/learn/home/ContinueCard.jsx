@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Button, Card, ProgressRing, Text } from '@/components/ui';
 import { countOf } from '@/utils/format';
 
-import { resumePath } from '../paths';
+import { resumePath } from '../routes';
 import { remainderOf, verbFor } from '../wording';
 
 const lessonOffer = ({ course, lesson }) => ({

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Divider, PremiumBadge, ProgressBar, Row } from '@/components/ui';
 import { countOf } from '@/utils/format';
 
-import { coursePath } from '../paths';
+import { coursePath } from '../routes';
 import { wholePercent } from '../wording';
 
 /** One slice of its level's card. The list draws rows one by one, so each has its part of the border. */

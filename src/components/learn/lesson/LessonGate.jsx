@@ -1,7 +1,7 @@
 import { useCourseStanding } from '@/hooks/learn/useStanding';
 
 import { Unavailable } from '../course/Unavailable';
-import { coursePath } from '../paths';
+import { coursePath } from '../routes';
 
 /** Shows `screen` once the server has given out the lesson's text and quiz, now or earlier. */
 export function LessonGate({ courseId, lessonId, screen: LessonPage }) {

@@ -9,7 +9,7 @@ import { useReadingPlace } from '@/hooks/learn/useReadingPlace';
 import { useReadAloud } from '@/hooks/useReadAloud';
 
 import { SaveLiveFigures } from '../live/SaveLiveFigures';
-import { coursePath, quizPath } from '../paths';
+import { coursePath, quizPath } from '../routes';
 import { LessonBody } from './LessonBody';
 
 function quizButtonFor({ status, questionNumber }) {

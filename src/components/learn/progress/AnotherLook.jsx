@@ -4,7 +4,7 @@ import { Button, Row } from '@/components/ui';
 import { lessonsToRevisit, SITTING_SIZE } from '@/domain/learn/review';
 import { countOf } from '@/utils/format';
 
-import { lessonPath } from '../paths';
+import { lessonPath } from '../routes';
 import { RowsCard } from './RowsCard';
 
 const MOST_LESSONS = 3;

@@ -6,7 +6,7 @@ import { Badge, Button, Row } from '@/components/ui';
 import { strongestAndWeakest } from '@/domain/learn/standing';
 import { format } from '@/utils/format';
 
-import { coursePath, finishedPath } from '../paths';
+import { coursePath, finishedPath } from '../routes';
 import { wholePercent } from '../wording';
 import { RowsCard } from './RowsCard';
 

@@ -8,7 +8,7 @@ import { useStanding } from '@/hooks/learn/useStanding';
 import { format } from '@/utils/format';
 
 import { FeatureStats } from '../FeatureStats';
-import { resumePath } from '../paths';
+import { resumePath } from '../routes';
 import { ShareOfLessons } from '../ShareOfLessons';
 import { verbFor, wholePercent } from '../wording';
 import { ActivityCalendar } from './ActivityCalendar';

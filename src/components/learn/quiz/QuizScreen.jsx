@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 
 import { useQuiz } from '@/hooks/learn/useQuiz';
 
-import { coursePath } from '../paths';
+import { coursePath } from '../routes';
 import { QuestionScreen } from './QuestionScreen';
 import { ResultScreen } from './ResultScreen';
 

@@ -7,7 +7,7 @@ import { lessonAfter } from '@/domain/learn/nextLesson';
 import { PASS_MARK } from '@/domain/learn/quiz';
 import { haptics } from '@/utils/haptics';
 
-import { coursePath, finishedPath, lessonPath } from '../paths';
+import { coursePath, finishedPath, lessonPath } from '../routes';
 import { ShareOfLessons } from '../ShareOfLessons';
 import { wholePercent } from '../wording';
 import { Outcome } from './Outcome';

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { Badge, PremiumBadge, Row } from '@/components/ui';
 import { useTier } from '@/hooks/useTier';
 
-import { lessonPath } from '../paths';
+import { lessonPath } from '../routes';
 
 export function LessonResult({ lesson, excerpt }) {
   const { limits } = useTier();
