@@ -1,7 +1,7 @@
 rules_version = '2';
 
 // Whatever is not matched here belongs to the server alone: feed caches, usage counts, sign-in
-// codes, receipts and the marks of deleted accounts.
+// codes, receipts, devices with their alerts, and the marks of deleted accounts.
 service cloud.firestore {
   match /databases/{database}/documents {
     function isOwner(uid) {

@@ -5,8 +5,12 @@ import { guardDeployment } from './src/localSettings.js';
 
 guardDeployment(process.env);
 
+// Kept in Secret Manager, and given to the functions as environment variables. Add your adapters'
+// keys here. The emulator would ask Google for them, so it reads its own environment instead.
+const secrets = process.env.FUNCTIONS_EMULATOR ? [] : ['DIGEST_KEY', 'MODEL_API_KEY'];
+
 export const api = onRequest(
   // CORS is set in the app, because the emulator ignores the list given here.
-  { cors: false, memory: '512MiB', timeoutSeconds: 120, maxInstances: 20 },
+  { cors: false, memory: '512MiB', timeoutSeconds: 120, maxInstances: 20, secrets },
   app,
 );

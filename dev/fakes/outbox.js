@@ -9,6 +9,7 @@ export function createOutbox({ log }) {
   let outcome = 'ok';
 
   const routes = Router().post('/fake-outbox/:channel', ({ params: { channel }, body }, res) => {
+    if (outcome === 'hang') return;
     if (outcome === 'fail') return res.json({ refusal: 'undeliverable' });
     const [code] = body.text.match(/\d+/);
     messages.push({ channel, code, ...body });
@@ -25,8 +26,8 @@ export function createOutbox({ log }) {
         run: () => messages,
       },
       setOutbox: {
-        about: 'Have mail and text messages go out, or fail.',
-        args: { outcome: z.enum(['ok', 'fail']) },
+        about: 'Have mail and text messages go out, fail, or get no answer.',
+        args: { outcome: z.enum(['ok', 'fail', 'hang']) },
         run: (given) => (outcome = given.outcome),
       },
     },

@@ -42,7 +42,10 @@ export function createStore(options) {
   }
 
   const routes = Router()
-    .use((_req, res, next) => (outcome === 'down' ? res.json({ refusal: 'down' }) : next()))
+    .use((_req, res, next) => {
+      if (outcome === 'down') res.json({ refusal: 'down' });
+      else if (outcome !== 'hang') next();
+    })
     .post('/plans', (_req, res) => res.json({ result: PLANS }))
     .post('/entitlement', (_req, res) => res.json({ result: entitlement() }))
     .post('/purchase', purchase)
@@ -57,8 +60,8 @@ export function createStore(options) {
     env: { RECEIPT_ADAPTER: SERVER_ADAPTER_FILE },
     controls: {
       setStore: {
-        about: 'Have purchases succeed, be cancelled or fail, or take the whole store down.',
-        args: { outcome: z.enum(['ok', 'cancel', 'fail', 'down']) },
+        about: 'Have purchases succeed, be cancelled or fail, or the whole store go down or hang.',
+        args: { outcome: z.enum(['ok', 'cancel', 'fail', 'down', 'hang']) },
         run: (given) => (outcome = given.outcome),
       },
       renewSubscription: { about: 'Add a period to the subscription.', run: subscription.renew },

@@ -1,4 +1,5 @@
 import { execaNode } from 'execa';
+import { randomUUID } from 'node:crypto';
 
 import { runNpm } from '../setup/packages.js';
 import { SetupError } from '../setup/setupError.js';
@@ -10,7 +11,7 @@ export async function runServerAlone(dir) {
   await runNpm(cwd, ['ci', '--omit=dev', '--prefer-offline']);
   const { failed, stderr } = await execaNode(new URL('tryServer.js', import.meta.url), {
     cwd,
-    env: { K_SERVICE: 'api', METADATA_SERVER_DETECTION: 'none' },
+    env: { K_SERVICE: 'api', DIGEST_KEY: randomUUID(), METADATA_SERVER_DETECTION: 'none' },
     extendEnv: false,
     reject: false,
   });

@@ -2,14 +2,31 @@ import express from 'express';
 
 import { loadAdapters } from './adapters.js';
 import { allowWebOrigins } from './http/cors.js';
-import { notFound, sendError } from './http/errors.js';
+import { notFound, outage, sendError } from './http/errors.js';
 import { limitBodySize } from './http/input.js';
 import { sendRecentReply } from './http/recentReplies.js';
 import { ROUTERS } from './routes/index.js';
 
+const REPLY_WITHIN_MS = 9000;
+
+/**
+ * Firebase's clients wait minutes for an answer, and the app gives up after 10 seconds, so it hears
+ * the reason before then. A public read is left to its feed, which has a saved value to fall back on.
+ */
+function limitWait(req, res, next) {
+  if (req.method !== 'GET' || req.get('Authorization')) {
+    const timer = setTimeout(
+      () => res.headersSent || sendError(outage(), req, res),
+      REPLY_WITHIN_MS,
+    );
+    res.once('close', () => clearTimeout(timer));
+  }
+  next();
+}
+
 const router = express
   .Router()
-  .use(limitBodySize, (_req, _res, next) => loadAdapters().then(() => next()))
+  .use(limitBodySize, limitWait, (_req, _res, next) => loadAdapters().then(() => next()))
   .use(ROUTERS);
 
 /** Cloud Functions already wraps each request in Express, so a router is all that is needed. */

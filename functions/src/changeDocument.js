@@ -20,15 +20,16 @@ export const isLostRace = (error) => LOST_RACE.includes(error.code);
  * `decide(data)` gets the fields (undefined if there is no document) and returns
  * `{ write, result }`: the fields to change, if any, and what to resolve with. It may run again.
  */
-export async function changeDocument(ref, decide) {
+export async function changeDocument(ref, decide, commit = (batch) => batch.commit()) {
   for (let tries = 0; tries < MAX_TRIES; tries++) {
     const snapshot = await ref.get();
     const { write, result } = decide(snapshot.data());
     if (!write) return result;
+    const batch = ref.firestore.batch();
+    if (snapshot.exists) batch.update(ref, write, { lastUpdateTime: snapshot.updateTime });
+    else batch.create(ref, write);
     try {
-      await (snapshot.exists
-        ? ref.update(write, { lastUpdateTime: snapshot.updateTime })
-        : ref.create(write));
+      await commit(batch);
       return result;
     } catch (error) {
       if (!isLostRace(error)) throw error;

@@ -31,5 +31,9 @@ export function refuseLocalServerSettings(env, root) {
 /** Stops a deployed server as it starts, which fails the deploy and leaves the last one serving. */
 export function guardDeployment(env) {
   // Cloud Run sets K_SERVICE, and so does the emulator.
-  if (env.K_SERVICE && env.FUNCTIONS_EMULATOR !== 'true') refuseLocalServerSettings(env, '.');
+  if (!env.K_SERVICE || env.FUNCTIONS_EMULATOR === 'true') return;
+  refuseLocalServerSettings(env, '.');
+  if (!(env.DIGEST_KEY?.length >= 32)) {
+    throw new Error('The secret DIGEST_KEY must hold at least 32 random characters.');
+  }
 }

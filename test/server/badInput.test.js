@@ -18,6 +18,7 @@ const ADA = { channel: 'mail', to: 'ada@example.com' };
 const GOOD_BODIES = {
   'POST entitlement': { receipt: 'receipt' },
   'POST auth/code': ADA,
+  'POST push-token': { token: 'new', previous: 'old' },
   'POST auth/verify': { ...ADA, code: '123456' },
   'POST assistant': {
     level: 'beginner',

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { changeForAccount, usageRef } from '../../functions/src/accounts/documents.js';
 import { handInReceipt } from '../../functions/src/accounts/receipts.js';
 import { adapters } from '../../functions/src/adapters.js';
 import { accountsOn } from '../support/accounts.js';
@@ -61,4 +62,30 @@ test('a receipt that was still being verified writes nothing back', async () => 
   };
   await assert.rejects(handInReceipt(user.uid, 'receipt'), { status: 401 });
   assert.deepEqual(await documentsNaming(user.uid), []);
+});
+
+test('nor does any other write that was in flight', async () => {
+  const { uid, token } = await newUser();
+  const count = () => changeForAccount(uid, usageRef(uid), () => ({ write: { questions: {} } }));
+  await count();
+  assert.equal((await documentsNaming(uid)).length, 1);
+
+  await deleteAccount({ token });
+  await assert.rejects(count(), { status: 401 });
+  assert.deepEqual(await documentsNaming(uid), []);
+});
+
+test('a push token follows its device out of an account, and goes with the device', async () => {
+  const offer = (user, token, headers) =>
+    request('POST', 'push-token', { ...user, body: { token }, headers });
+  const tokenOf = async ({ uid }) => (await db.doc(`users/${uid}`).get()).get('pushToken');
+  const [signedIn, signedOut] = [await signIn('grace@example.com'), await newUser()];
+  const headers = { 'Device-Key': (await offer(signedIn, 'first')).body.deviceKey };
+  assert.equal(await tokenOf(signedIn), 'first');
+
+  await offer(signedOut, 'renewed', headers);
+  assert.deepEqual([await tokenOf(signedIn), await tokenOf(signedOut)], [undefined, 'renewed']);
+
+  await request('DELETE', 'account', { ...(await newUser()), headers });
+  assert.deepEqual(await documentsNaming('renewed'), []);
 });

@@ -17,7 +17,15 @@ import { useBackend } from '../support/backend.js';
 
 const SERVER_ONLY = [
   ...['assistantAddresses', 'assistantTotals', 'assistantUsage', 'feedHealth', 'feedPages'],
-  ...['feeds', 'deletedAccounts', 'receipts', 'signInCodes', 'signInSends'],
+  ...[
+    'feeds',
+    'deletedAccounts',
+    'devices',
+    'alertChecks',
+    'receipts',
+    'signInCodes',
+    'signInSends',
+  ],
   ...['roles', 'users/ada/roles'],
 ];
 

@@ -33,6 +33,8 @@ export async function callAdapter(role, call) {
     return await pTimeout(Promise.resolve(call(adapters[role])), { milliseconds: DEADLINE_MS });
   } catch (error) {
     logger.warn('Adapter failed', { role, stack: error.stack });
-    throw new ApiError(503, 'adapter_failed', WORDING[role].failed);
+    throw Object.assign(new ApiError(503, 'adapter_failed', WORDING[role].failed), {
+      cause: error,
+    });
   }
 }

@@ -18,22 +18,21 @@ const wrongCode = () =>
 const spentCode = () =>
   new ApiError(400, 'spent_code', 'That code no longer works. Ask for a new one.');
 
-/** Makes a code for a recipient, in place of any earlier one. */
-export async function issueCode(to) {
+/** Makes a code and calls `send(code)`. Only a code that went out replaces the earlier one. */
+export async function issueCode(to, send) {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const salt = randomBytes(16);
-  await codeRef(to).set({
-    salt,
-    digest: await digestOf(code, salt),
-    tries: 0,
-    used: false,
-    expireAt: new Date(now() + CODE_MINUTES * MINUTE_MS),
-  });
-  return code;
+  const digest = await digestOf(code, salt);
+  await send(code);
+  const expireAt = new Date(now() + CODE_MINUTES * MINUTE_MS);
+  await codeRef(to).set({ salt, digest, tries: 0, used: false, expireAt });
 }
 
-/** Uses up the recipient's code, or throws. A try is counted before the code is compared. */
-export async function redeemCode(to, code) {
+/**
+ * Spends the recipient's code on `use()`, or throws. A try is counted before the code is compared.
+ * If `use` fails, that is no fault of the user's, and the code still works.
+ */
+export async function redeemCode(to, code, use) {
   const ref = codeRef(to);
   const { salt, digest } = await changeDocument(ref, (saved) => {
     if (!saved || saved.used || saved.tries >= MAX_TRIES || now() >= saved.expireAt.toMillis()) {
@@ -47,4 +46,12 @@ export async function redeemCode(to, code) {
     if (!saved?.digest.equals(digest) || saved.used) throw spentCode();
     return { write: { used: true } };
   });
+  try {
+    return await use();
+  } catch (error) {
+    await changeDocument(ref, (saved) =>
+      saved?.digest.equals(digest) ? { write: { used: false, tries: saved.tries - 1 } } : {},
+    );
+    throw error;
+  }
 }

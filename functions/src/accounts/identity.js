@@ -27,6 +27,8 @@ export async function claimsOf(req) {
   }
 }
 
+export const isAnonymous = (claims) => claims.firebase.sign_in_provider === 'anonymous';
+
 export const sessionEnded = () =>
   new ApiError(401, 'unauthenticated', 'Your session has ended. Try again.');
 

@@ -6,8 +6,7 @@ import { now } from '../clock.js';
 import { db } from '../firebase.js';
 import { ApiError } from '../http/errors.js';
 import { callAdapter } from './callAdapter.js';
-import { entitlementRef, receiptRef, tombstoneRef } from './documents.js';
-import { sessionEnded } from './identity.js';
+import { entitlementRef, receiptRef, writeForAccount } from './documents.js';
 
 const RECHECK_MS = HOUR_MS;
 
@@ -24,10 +23,19 @@ const receiptsOf = (uid) => db().collection('receipts').where('uids', 'array-con
 const outlasts = (expiresAt, held) =>
   !held?.premium || (expiresAt ?? Infinity) > (held.expiresAt?.toDate() ?? Infinity);
 
+/** A transaction. If it gives something to the account `gainer`, that account must still exist. */
+function transact(gainer, change) {
+  const run = (guard) =>
+    db().runTransaction(async (transaction) => {
+      await change(transaction);
+      guard?.(transaction);
+    });
+  return gainer ? writeForAccount(gainer, run) : run();
+}
+
 /** Saves the store's word on a purchase and passes it on to its accounts, `newestUid` first. */
 const record = (ref, { receipt, expiresAt }, newestUid) =>
-  db().runTransaction(async (transaction) => {
-    if (newestUid && (await transaction.get(tombstoneRef(newestUid))).exists) throw sessionEnded();
+  transact(newestUid, async (transaction) => {
     const earlierUids = (await transaction.get(ref)).get('uids') ?? [];
     const everyUid = [...new Set([newestUid, ...earlierUids])].filter(Boolean);
     if (everyUid.length === 0) return;
@@ -70,11 +78,21 @@ export async function recheckReceipts(uid) {
   );
 }
 
-/** Deletes an account's entitlement, and every receipt that served no other account. */
-export const leaveReceipts = (uid) =>
-  db().runTransaction(async (transaction) => {
-    for (const saved of (await transaction.get(receiptsOf(uid))).docs) {
-      const uids = saved.get('uids').filter((other) => other !== uid);
+/**
+ * Deletes an account's entitlement, and every receipt that served no other account. An `heir` takes
+ * its place instead, which needs no word from the store.
+ */
+export const leaveReceipts = (uid, heir) =>
+  transact(heir, async (transaction) => {
+    const { docs } = await transaction.get(receiptsOf(uid));
+    if (heir) {
+      const [left, held] = await transaction.getAll(entitlementRef(uid), entitlementRef(heir));
+      if (left.get('premium') && outlasts(left.get('expiresAt')?.toDate(), held.data())) {
+        transaction.set(held.ref, left.data());
+      }
+    }
+    for (const saved of docs) {
+      const uids = [...new Set([heir, ...saved.get('uids')])].filter((id) => id && id !== uid);
       if (uids.length > 0) transaction.update(saved.ref, { uids });
       else transaction.delete(saved.ref);
     }

@@ -1,4 +1,6 @@
 import { DAY_MS, HOUR_MS, utcDate } from '@satlight/core/time';
+import { FieldValue } from 'firebase-admin/firestore';
+import { TimeoutError } from 'p-timeout';
 import { z } from 'zod';
 
 import { changeDocument } from '../changeDocument.js';
@@ -20,20 +22,43 @@ const dailyTotals = defineSettings({
 const tooMany = (when) =>
   new ApiError(429, 'too_many_codes', `Too many codes have been asked for. Try again ${when}.`);
 
-const countSend = (key, { hourly, daily }) =>
-  changeDocument(sendsRef(key), ({ times = [] } = {}) => {
-    const within = (span) => times.filter((time) => now() - time < span);
+// Each of these counts one message or throws, and resolves to a function that takes it back.
+
+async function countFor(key, { hourly, daily }) {
+  const [ref, sentAt] = [sendsRef(key), now()];
+  await changeDocument(ref, ({ times = [] } = {}) => {
+    const within = (span) => times.filter((time) => sentAt - time < span);
     if (within(DAY_MS).length >= daily) throw tooMany('tomorrow');
     if (within(HOUR_MS).length >= hourly) throw tooMany('in an hour');
-    return { write: { times: [...within(DAY_MS), now()], expireAt: new Date(now() + DAY_MS) } };
+    return { write: { times: [...within(DAY_MS), sentAt], expireAt: new Date(sentAt + DAY_MS) } };
   });
+  return () =>
+    changeDocument(ref, ({ times }) => ({
+      write: { times: times.toSpliced(times.indexOf(sentAt), 1) },
+    }));
+}
 
-/** The network address goes first, so that one over its limit uses up nobody else's codes. */
-export async function takeSend({ channel, to }, address) {
-  await countSend(`address ${address}`, PER_ADDRESS);
-  await countSend(`recipient ${to}`, PER_RECIPIENT);
-  // Each message costs the operator money, and addresses and numbers are easy to come by.
+// Each message costs the operator money, and addresses and numbers are easy to come by.
+async function countInTotal(channel) {
+  const ref = sendsRef(`total ${channel} ${utcDate(now())}`);
   const total = dailyTotals()[`${channel.toUpperCase()}_DAILY_TOTAL`];
-  const totalRef = sendsRef(`total ${channel} ${utcDate(now())}`);
-  if (!(await countUpTo(totalRef, total))) throw tooMany('tomorrow');
+  if (!(await countUpTo(ref, total))) throw tooMany('tomorrow');
+  return () => ref.update({ calls: FieldValue.increment(-1) });
+}
+
+/** Calls `send()` if the limits allow a message. One that does not go out is not counted. */
+export async function withinLimits({ channel, to }, address, send) {
+  const refunds = {};
+  try {
+    // The network address goes first, so that one over its limit holds up nobody else's codes.
+    refunds.address = await countFor(`address ${address}`, PER_ADDRESS);
+    refunds.recipient = await countFor(`recipient ${to}`, PER_RECIPIENT);
+    refunds.total = await countInTotal(channel);
+    await send();
+  } catch (error) {
+    // A service that never answered may still deliver, and charge, so the limits on cost keep it.
+    const due = error.cause instanceof TimeoutError ? [refunds.recipient] : Object.values(refunds);
+    await Promise.all(due.map((refund) => refund()));
+    throw error;
+  }
 }

@@ -1,11 +1,13 @@
 import { CODE_MINUTES } from '@satlight/core/schemas/account';
+import { randomUUID } from 'node:crypto';
 
 import { adapters } from '../adapters.js';
 import { auth } from '../firebase.js';
 import { callAdapter, requireAdapter } from './callAdapter.js';
 import { issueCode, redeemCode } from './codes.js';
 import { deleteAccount } from './deleteAccount.js';
-import { takeSend } from './sendLimits.js';
+import { isAnonymous } from './identity.js';
+import { withinLimits } from './sendLimits.js';
 
 const CHANNELS = {
   mail: {
@@ -20,27 +22,51 @@ const CHANNELS = {
 
 export const signInChannels = () => Object.keys(CHANNELS).filter((channel) => adapters[channel]);
 
-/** No account is looked up here, so neither the reply nor its timing can tell if one exists. */
-export async function sendCode({ channel, to }, address) {
-  requireAdapter(channel);
-  await takeSend({ channel, to }, address);
-  const text =
-    `${await issueCode(to)} is your Satlight sign-in code. It works for ${CODE_MINUTES} minutes. ` +
-    'Never share it. If you did not ask for it, ignore this message.';
-  await callAdapter(channel, (adapter) => CHANNELS[channel].send(adapter, { to, text }));
+/** People leave in the 0 that they dial at home, which in some countries is part of the number. */
+async function standardForm({ channel, to }) {
+  if (channel !== 'sms') return to;
+  const { parsePhoneNumberFromString } = await import('libphonenumber-js');
+  return parsePhoneNumberFromString(to)?.number ?? to;
 }
 
-async function accountWith(profile) {
-  const [user] = (await auth().getUsers([profile])).users;
+/** No account is looked up here, so neither the reply nor its timing can tell if one exists. */
+export async function sendCode(recipient, address) {
+  const { channel } = recipient;
+  requireAdapter(channel);
+  const to = await standardForm(recipient);
+
+  function send(code) {
+    const text =
+      `${code} is your Satlight sign-in code. It works for ${CODE_MINUTES} minutes. ` +
+      'Never share it. If you did not ask for it, ignore this message.';
+    return callAdapter(channel, (adapter) => CHANNELS[channel].send(adapter, { to, text }));
+  }
+  await withinLimits({ channel, to }, address, () => issueCode(to, send));
+}
+
+/** The account with this profile. One from release 1.0 may hold its number as it was typed. */
+async function accountWith(profile, asTyped) {
+  const find = async (identifier) => (await auth().getUsers([identifier])).users[0];
+  const user = (await find(profile)) ?? (await find(asTyped));
   if (user && (user.emailVerified || !profile.email)) return user;
   // Firebase can let an account claim an address without proof, and its owner must not share that.
   if (user) await deleteAccount({ uid: user.uid });
   return auth().createUser(profile);
 }
 
-/** Trades a right code for a custom token, making the account on its first sign-in. */
-export async function signInToken({ channel, to }, code) {
-  await redeemCode(to, code);
-  const { uid } = await accountWith(CHANNELS[channel].profileOf(to));
-  return auth().createCustomToken(uid);
+/**
+ * Trades a right code for a custom token, making the account on its first sign-in. `claims` and
+ * `device` are those of the session that this one replaces, if there is one.
+ */
+export async function signInToken(recipient, code, { claims, device = randomUUID() } = {}) {
+  const { profileOf } = CHANNELS[recipient.channel];
+  const to = await standardForm(recipient);
+
+  return redeemCode(to, code, async () => {
+    const { uid } = await accountWith(profileOf(to), profileOf(recipient.to));
+    const token = await auth().createCustomToken(uid, { device });
+    // Nobody could reach the anonymous account again, not even to delete it.
+    if (claims && isAnonymous(claims)) await deleteAccount({ uid: claims.uid }, { heir: uid });
+    return token;
+  });
 }

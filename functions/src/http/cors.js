@@ -1,3 +1,4 @@
+import { DEVICE_HEADER } from '@satlight/core/schemas/account';
 import cors from 'cors';
 
 import { commaList, defineSettings } from '../settings.js';
@@ -7,7 +8,7 @@ const settings = defineSettings({ WEB_ORIGINS: commaList.default([]) });
 export const allowWebOrigins = cors((_req, reply) =>
   reply(null, {
     origin: settings().WEB_ORIGINS,
-    allowedHeaders: ['Authorization', 'Content-Type'],
+    allowedHeaders: ['Authorization', 'Content-Type', DEVICE_HEADER],
     maxAge: 7200,
   }),
 );

@@ -1,7 +1,13 @@
-import { codeSchema, handInSchema, recipientSchema } from '@satlight/core/schemas/account';
+import {
+  codeSchema,
+  handInSchema,
+  pushTokenSchema,
+  recipientSchema,
+} from '@satlight/core/schemas/account';
 import { Router } from 'express';
 
 import { deleteAccount } from '../accounts/deleteAccount.js';
+import { deviceKeyOf, deviceOf, setPushToken } from '../accounts/devices.js';
 import { standingOf } from '../accounts/entitlements.js';
 import { claimsOf, requireClaims } from '../accounts/identity.js';
 import { handInReceipt, recheckReceipts } from '../accounts/receipts.js';
@@ -43,16 +49,20 @@ accountRoutes.post('/auth/code', async (req, res) => {
 accountRoutes.post('/auth/verify', async (req, res) => {
   const recipient = checked(recipientSchema, req.body);
   const { code } = checked(codeSchema, req.body);
-  const previous = await claimsOf(req);
-  const token = await signInToken(recipient, code);
-  // Nobody could reach the anonymous account again, not even to delete it.
-  if (previous?.firebase.sign_in_provider === 'anonymous') {
-    await deleteAccount({ uid: previous.uid });
-  }
-  reply(res, { token });
+  const claims = await claimsOf(req);
+  const previous = claims ? { claims, device: deviceOf(req, claims) } : {};
+  reply(res, { token: await signInToken(recipient, code, previous) });
+});
+
+accountRoutes.post('/push-token', async (req, res) => {
+  const claims = await requireClaims(req);
+  const device = deviceOf(req, claims);
+  await setPushToken({ uid: claims.uid, device }, checked(pushTokenSchema, req.body));
+  reply(res, { deviceKey: deviceKeyOf(device) });
 });
 
 accountRoutes.delete('/account', async (req, res) => {
-  await deleteAccount(await requireClaims(req));
+  const claims = await requireClaims(req);
+  await deleteAccount(claims, { device: deviceOf(req, claims) });
   reply(res, { deleted: true });
 });

@@ -1,4 +1,5 @@
-export const REPORT_SLOTS = 20;
+export { REPORT_SLOTS } from '@satlight/core/schemas/account';
+
 export const REPORT_KEPT_DAYS = 30;
 
 export const REPORT_REASONS = {

@@ -19,6 +19,13 @@ test('what a deploy would send holds no trace of development', () => {
   assert.deepEqual(serverLeaks(FUNCTIONS_DIR), []);
 });
 
+test('a key in a settings file is refused, and not repeated', () => {
+  const dir = folderWith({ '.env': 'MODEL_NAME=small\nMODEL_MAX_TOKENS=9\nMODEL_API_KEY=sk-123' });
+  assert.deepEqual(serverLeaks(dir), [
+    '.env: MODEL_API_KEY would be stored as plain text. Make it a secret.',
+  ]);
+});
+
 test('the scan reads what a deploy sends, and skips what it leaves behind', () => {
   const fakeMail = 'MAIL_ADAPTER=../dev/mail.js';
   const dir = folderWith({

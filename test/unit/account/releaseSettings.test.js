@@ -56,3 +56,13 @@ for (const [name, value] of [
     assert.doesNotThrow(() => guardDeployment({ ...env, FUNCTIONS_EMULATOR: 'true' }));
   });
 }
+
+test('a deployed server needs its digest key, and is given its keys as secrets', async () => {
+  assert.throws(() => guardDeployment({ ...DEPLOYED, DIGEST_KEY: 'short' }), /DIGEST_KEY/);
+  guardDeployment({ ...DEPLOYED, DIGEST_KEY: 'k'.repeat(32) });
+
+  for (const deployed of Object.values(await import('../../../functions/index.js'))) {
+    const secrets = deployed.__endpoint.secretEnvironmentVariables.map(({ key }) => key);
+    assert.deepEqual(secrets, ['DIGEST_KEY', 'MODEL_API_KEY']);
+  }
+});

@@ -1,0 +1,59 @@
+// Alerts and a push token belong to a device, which passes from one account to the next as its user
+// signs in and out. Its document names the account that it used last.
+import { DEVICE_HEADER, DEVICE_KEPT_DAYS } from '@satlight/core/schemas/account';
+import { DAY_MS } from '@satlight/core/time';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { changeDocument } from '../changeDocument.js';
+import { now } from '../clock.js';
+import { db } from '../firebase.js';
+import { commitForAccount, deviceRef, keyedDigest, userRef } from './documents.js';
+import { isAnonymous } from './identity.js';
+
+/** What a device keeps, and sends to show that it is the same one under another account. */
+export const deviceKeyOf = (device) => `${device}.${keyedDigest('device', device)}`;
+
+/** The device that a request comes from: the one that its key names, or else its session's own. */
+export function deviceOf(req, claims) {
+  const key = req.get(DEVICE_HEADER) ?? '';
+  const named = key.slice(0, key.lastIndexOf('.'));
+  // Comparing digests takes a time that says nothing about the right key.
+  if (keyedDigest(key) === keyedDigest(deviceKeyOf(named))) return named;
+  return claims.device ?? (isAnonymous(claims) ? claims.uid : `${claims.uid}-${claims.auth_time}`);
+}
+
+/** The fields that say who last used a device. One that is never heard from again expires. */
+export const usedBy = (uid) => ({ uid, expireAt: new Date(now() + DEVICE_KEPT_DAYS * DAY_MS) });
+
+/** Changes a field in each document of a collection that still has one of these values in it. */
+async function replaceAll(collection, field, values, replacement) {
+  if (values.length === 0) return;
+  const { docs } = await db().collection(collection).where(field, 'in', values).select().get();
+  const replace = (saved) =>
+    values.includes(saved?.[field]) ? { write: { [field]: replacement } } : {};
+  await Promise.all(docs.map(({ ref }) => changeDocument(ref, replace)));
+}
+
+const withdrawTokens = (...tokens) =>
+  replaceAll('users', 'pushToken', tokens.filter(Boolean), FieldValue.delete());
+
+export const leaveDevices = (uid, heir = null) => replaceAll('devices', 'uid', [uid], heir);
+
+/**
+ * Gives a device's push `token`, or null for none, to its present account. The token leaves every
+ * other account, such as one that the device signed out of while it was offline.
+ */
+export async function setPushToken({ uid, device }, { token, previous }) {
+  const ref = deviceRef(device);
+  await withdrawTokens(token, previous, (await ref.get()).get('pushToken'));
+  const batch = db().batch();
+  batch.set(ref, { ...usedBy(uid), pushToken: token }, { merge: true });
+  if (token) batch.set(userRef(uid), { pushToken: token }, { merge: true });
+  await commitForAccount(uid, batch);
+}
+
+export async function deleteDevice(device) {
+  const ref = deviceRef(device);
+  await withdrawTokens((await ref.get()).get('pushToken'));
+  await ref.delete();
+}
