@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useEffect, useReducer, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { queryClient } from '@/services/queryClient';
@@ -18,30 +18,38 @@ const load = () =>
 export function useSavedData() {
   const [attempt, reopen] = useReducer((count) => count + 1, 0);
   const [data, setData] = useState({ status: 'loading' });
+  // What was unsaved when another tab took over. That tab gets it, but may close without saving it.
+  const unsaved = useRef([]);
 
   useEffect(() => {
     let holdsLock = true;
-    const release = takeTabLock(() => {
-      holdsLock = false;
-      setData({ status: 'elsewhere' });
+    let opened;
+
+    const release = takeTabLock({
+      onHandover: (rows) => loading.then(() => opened.takeOver?.(rows)),
+      onLost() {
+        holdsLock = false;
+        setData((shown) => ({ ...shown, status: 'elsewhere' }));
+        if (opened?.store) unsaved.current = opened.stopSaving();
+        return unsaved.current;
+      },
     });
-    load().then((result) => (holdsLock ? setData(result) : result.stopSaving?.()));
+    const loading = load().then((result) => {
+      opened = result;
+      if (!holdsLock) return opened.stopSaving?.();
+      opened.takeOver?.(unsaved.current);
+      setData(opened);
+    });
+    // The system may end a hidden app without warning.
+    const hiding = AppState.addEventListener('change', () => opened?.store?.dispatch(saveNow()));
+
     return () => {
       holdsLock = false;
+      opened?.stopSaving?.();
+      hiding.remove();
       release();
     };
   }, [attempt]);
-
-  const { store, stopSaving } = data;
-  useEffect(() => {
-    if (!store) return undefined;
-    // The system may end a hidden app without warning.
-    const subscription = AppState.addEventListener('change', () => store.dispatch(saveNow()));
-    return () => {
-      subscription.remove();
-      stopSaving();
-    };
-  }, [store, stopSaving]);
 
   return {
     ...data,

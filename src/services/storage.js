@@ -8,16 +8,19 @@ import { backend } from './backend';
  */
 export function storageArea(area) {
   const prefix = `satlight:${backend.dataSpace}:${area ? `${area}:` : ''}`;
+  const remove = (name) => AsyncStorage.removeItem(prefix + name);
   const ownKeys = async () =>
     (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const names = async () => (await ownKeys()).map((key) => key.slice(prefix.length));
 
   return {
+    names,
+    remove,
     read: (name) => AsyncStorage.getItem(prefix + name),
     write: (name, text) => AsyncStorage.setItem(prefix + name, text),
-    remove: (name) => AsyncStorage.removeItem(prefix + name),
+    writeAll: (rows) => AsyncStorage.multiSet(rows.map(([name, text]) => [prefix + name, text])),
     async clear({ except } = {}) {
-      const keys = (await ownKeys()).filter((key) => key.slice(prefix.length) !== except);
-      await Promise.all(keys.map((key) => AsyncStorage.removeItem(key)));
+      await Promise.all((await names()).filter((name) => name !== except).map(remove));
     },
     readAll: async () =>
       (await AsyncStorage.multiGet(await ownKeys())).map(([key, text]) => [

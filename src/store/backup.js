@@ -29,10 +29,7 @@ export const selectBackedUp = (state) => mapSlices(({ name }) => state[name]);
 
 export function writeBackup(state, createdAt) {
   const anonymous = { ...state, settings: { ...state.settings, userId: null } };
-  const parts = mapSlices(({ name, version, pack }) => {
-    const { _persist, ...saved } = anonymous[name];
-    return { version, data: pack(saved) };
-  });
+  const parts = mapSlices(({ name, version, pack }) => ({ version, data: pack(anonymous[name]) }));
   return JSON.stringify({
     format: FORMAT,
     version: VERSION,

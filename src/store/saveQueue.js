@@ -1,34 +1,45 @@
-import { writeRow } from './stateRows';
+import { savedSlices } from './slices';
+import { writeTexts } from './stateRows';
 
 /**
- * Writes slices one at a time, so that a slow write never lands on top of a newer one. A slice
- * that could not be written stays queued. `onResult` hears whether everything is on the device.
+ * Brings the device up to the store's state, one save at a time, so that a slow write never lands
+ * on top of a newer one. `stored` is what the device holds, as `{ [name]: { state, text } }`.
+ * Whatever could not be written is part of the next save.
  */
-export function createSaveQueue(onResult) {
-  const unsaved = new Map();
+export function createSaveQueue({ stored, getState, onResult }) {
   let lastRun = Promise.resolve();
+  let stopped = false;
 
-  async function writeAll() {
-    let saved = true;
-    for (const [slice, state] of [...unsaved]) {
-      try {
-        await writeRow(slice, state);
-        if (unsaved.get(slice) === state) unsaved.delete(slice);
-      } catch {
-        saved = false;
-      }
-    }
+  const unsaved = () =>
+    savedSlices
+      .filter(({ name }) => getState()[name] !== stored[name].state)
+      .map(({ name, toRow }) => ({ name, state: getState()[name], text: toRow(getState()[name]) }));
+
+  async function write() {
+    const changes = unsaved();
+    const rows = changes.filter(({ name, text }) => text !== stored[name].text);
+    if (rows.length > 0) await writeTexts(rows);
+    for (const { name, ...written } of changes) stored[name] = written;
+  }
+
+  async function save() {
+    if (stopped) return false;
+    const saved = await write().then(
+      () => true,
+      () => false,
+    );
     onResult(saved);
     return saved;
   }
 
-  const drain = () => (lastRun = lastRun.then(writeAll));
-
   return {
-    drain,
-    add(slice, state) {
-      unsaved.set(slice, state);
-      return drain();
+    /** Resolves with whether everything is on the device. */
+    save: () => (lastRun = lastRun.then(save)),
+
+    /** Ends saving, and gives each unsaved row with the text that it would have replaced. */
+    stop() {
+      stopped = true;
+      return unsaved().map(({ name, text }) => ({ name, text, replaces: stored[name].text }));
     },
   };
 }

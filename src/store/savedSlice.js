@@ -7,7 +7,7 @@ export const dataErased = createAction('saved/erased');
 export const dataRestored = createAction('saved/restored');
 
 /**
- * A Redux slice that is kept on the device as one versioned row.
+ * A Redux slice that is kept on the device as a versioned row, of any length.
  *
  * - `schema` checks a row on every read, and may transform it into the state.
  * - `pack` turns the state into its row, where the two differ.
@@ -22,10 +22,19 @@ export function createSavedSlice({
 }) {
   const slice = createSlice(options);
 
+  /** The state that packed data holds. Throws if it is damaged or comes from a newer release. */
+  function unpack(data, dataVersion) {
+    if (!(dataVersion <= version)) throw new Error(`Unknown ${slice.name} format: ${dataVersion}`);
+    let current = data;
+    for (let step = dataVersion + 1; step <= version; step++) current = migrations[step](current);
+    return { ...slice.getInitialState(), ...schema.parse(current) };
+  }
+
   return {
     ...slice,
     version,
     pack,
+    unpack,
 
     reducer(state, action) {
       if (dataErased.match(action)) return slice.getInitialState();
@@ -33,12 +42,13 @@ export function createSavedSlice({
       return slice.reducer(state, action);
     },
 
-    /** The state held in a row. Throws if the row is damaged or comes from a newer release. */
-    unpack(row, rowVersion) {
-      if (!(rowVersion <= version)) throw new Error(`Unknown ${slice.name} format: ${rowVersion}`);
-      let current = row;
-      for (let step = rowVersion + 1; step <= version; step++) current = migrations[step](current);
-      return schema.parse(current);
+    toRow: (state) => JSON.stringify({ ...pack(state), _persist: { version, rehydrated: true } }),
+
+    /** The `state` in a row's text, which may be null, and whether the row's format is `current`. */
+    fromRow(text) {
+      if (text === null) return { state: slice.getInitialState(), current: false };
+      const { _persist, ...data } = JSON.parse(text);
+      return { state: unpack(data, _persist.version), current: _persist.version === version };
     },
   };
 }

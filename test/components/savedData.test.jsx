@@ -1,12 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
 import { savedReplies } from '@/services/savedReplies';
 import { openStore } from '@/store/openStore';
-import { createSavedSlice } from '@/store/savedSlice';
+import { createSavedSlice, dataRestored } from '@/store/savedSlice';
 import { saveNow, selectSaveFailed } from '@/store/saving';
 import { settingsChanged } from '@/store/slices/settings';
 import { setRowAside } from '@/store/stateRows';
+
+import { disk } from './support/disk';
 
 const SETTINGS_ROW = 'satlight:live:state:settings';
 
@@ -24,7 +27,26 @@ function saveCurrency(store, currency) {
   return store.dispatch(saveNow());
 }
 
+/** Any slice can be long. This one has the simplest shape, and its records compress poorly. */
+const longRecords = (count) =>
+  Array.from({ length: count }, () => `${randomUUID()} 🎁 `.repeat(4) + randomUUID().repeat(50));
+
+function saveBoth(store, currency, read) {
+  const { settings, news } = store.getState();
+  store.dispatch(dataRestored({ settings: { ...settings, currency }, news: { ...news, read } }));
+  return store.dispatch(saveNow());
+}
+
+async function bothAfterRestart() {
+  disk.mend();
+  const { settings, news } = (await launch()).getState();
+  return [settings.currency, news.read];
+}
+
+const pageKeys = async () => (await AsyncStorage.getAllKeys()).filter((key) => /:page:/.test(key));
+
 beforeEach(() => savedReplies.clear().then(() => AsyncStorage.clear()));
+afterEach(disk.mend);
 
 describe('loading', () => {
   test('a failed read writes nothing, and the next launch has it all', async () => {
@@ -100,6 +122,93 @@ describe('saving', () => {
     expect(selectSaveFailed(store.getState())).toBe(false);
     expect(await savedCurrency()).toBe('EUR');
   });
+});
+
+test('on slow storage, a change made during a write is saved after it', async () => {
+  const store = await launch();
+  const release = disk.holdWrites();
+  const first = saveCurrency(store, 'EUR');
+  await disk.writeWaits();
+  const second = saveCurrency(store, 'USD');
+  release();
+
+  expect(await Promise.all([first, second])).toEqual([true, true]);
+  expect(await savedCurrency()).toBe('USD');
+});
+
+describe('a slice too long for one row', () => {
+  test('can be replaced whole in a browser’s 5 MB, and one edit writes one page', async () => {
+    const store = await launch();
+    disk.leaveFree(5_000_000);
+    const records = longRecords(2000);
+    expect(JSON.stringify(records).length).toBeGreaterThan(3_900_000);
+    expect(await saveBoth(store, 'USD', longRecords(2000))).toBe(true);
+    expect(await saveBoth(store, 'USD', records)).toBe(true);
+
+    const before = await pageKeys();
+    const edited = records.with(725, 'edited');
+    await saveBoth(store, 'USD', edited);
+
+    const after = await pageKeys();
+    expect(after.filter((key) => !before.includes(key))).toHaveLength(1);
+    expect(after).toHaveLength(before.length);
+    expect(Math.max(...(await everyRow()).map(([, text]) => text.length))).toBeLessThan(200_000);
+    expect(await bothAfterRestart()).toEqual(['USD', edited]);
+  });
+
+  test('is refused if a page is missing, and its other pages are kept when set aside', async () => {
+    await saveBoth(await launch(), 'EUR', longRecords(150));
+    await AsyncStorage.removeItem((await pageKeys())[1]);
+    await expect(launch()).rejects.toMatchObject({ sliceName: 'news' });
+
+    await setRowAside('news');
+    expect(await bothAfterRestart()).toEqual(['EUR', []]);
+    expect((await everyRow()).filter(([key]) => /:unreadable:/.test(key))).toHaveLength(3);
+  });
+});
+
+test('a change to several rows is whole or absent, wherever the power is cut', async () => {
+  const [before, after] = ['EUR', 'JPY'].map((currency) => [currency, longRecords(120)]);
+  const outcomes = [];
+  for (let steps = 0; steps < 12; steps++) {
+    await saveBoth(await launch(), ...before);
+    const store = await launch();
+    disk.cutPowerAfter(steps);
+    const saved = await saveBoth(store, ...after);
+
+    expect(await bothAfterRestart()).toEqual(saved ? after : before);
+    outcomes.push(saved);
+  }
+  // Three pages, and then the write that lists them.
+  expect(outcomes.indexOf(true)).toBe(4);
+  expect(await pageKeys()).toHaveLength(3);
+});
+
+test('a change that does not fit gives back the room that it took', async () => {
+  const store = await launch();
+  const before = await everyRow();
+  disk.leaveFree(30_000);
+
+  expect(await saveBoth(store, 'JPY', longRecords(2000))).toBe(false);
+  expect(await everyRow()).toEqual(before);
+});
+
+test('an unsaved change passes to the next store, unless that has a newer one', async () => {
+  const first = await openStore();
+  await saveCurrency(first.store, 'CHF');
+  disk.cutPowerAfter(0);
+  await saveCurrency(first.store, 'EUR');
+  const unsaved = first.stopSaving();
+  disk.mend();
+
+  const second = await openStore();
+  const takeOver = () => (second.takeOver(unsaved), second.store.dispatch(saveNow()));
+  await takeOver();
+  expect(await savedCurrency()).toBe('EUR');
+
+  await saveCurrency(second.store, 'JPY');
+  await takeOver();
+  expect(await savedCurrency()).toBe('JPY');
 });
 
 describe('cached replies', () => {

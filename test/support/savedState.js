@@ -1,3 +1,5 @@
+import { unpackPage } from '../../src/domain/saved/pages.js';
+
 const ONBOARDED = {
   level: 'beginner',
   currency: 'USD',
@@ -35,12 +37,20 @@ export function storageState(origin, state = {}, user) {
 
 const readRow = (page, key) => page.evaluate((key) => JSON.parse(localStorage.getItem(key)), key);
 
-export const savedSlice = (page, name) => readRow(page, sliceKey(name));
+/** What the next launch would read for a slice, from its row or from the pages that the row lists. */
+export async function savedSlice(page, name) {
+  const rows = await page.evaluate(() =>
+    Object.fromEntries(Object.entries(localStorage).filter(([key]) => !key.includes(':cache:'))),
+  );
+  const row = JSON.parse(rows[sliceKey(name)] ?? null);
+  const pages = row?._pages?.map((id) => unpackPage(rows[`satlight:demo:page:${id}`]));
+  return pages ? JSON.parse(pages.join('')) : row;
+}
 
 /** The uid of the page's account, if it has made one. */
 export const uidOf = async (page) => (await readRow(page, SESSION_KEY))?.uid;
 
-// redux-persist takes one timer turn for each changed key of a slice before it writes the row.
+// redux-persist takes one timer turn for each changed slice before it writes them.
 const TURNS_TO_SAVE = 16;
 
 /** Starts the app again, on `path` or where it is, once the changes made so far are written. */
