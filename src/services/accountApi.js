@@ -1,11 +1,12 @@
 import {
   accountOptionsSchema,
+  deviceKeySchema,
   entitlementSchema,
   signInTokenSchema,
 } from '@satlight/core/schemas/account';
 
 import { request } from './http';
-import { currentUser, requestAs, startSession } from './identity';
+import { currentUser, deviceRequest, requestAs, startSession } from './identity';
 import { RequestError } from './requestError';
 
 export const fetchAccountOptions = () =>
@@ -17,11 +18,14 @@ export const fetchEntitlement = (user) =>
 export const handInReceipt = (user, receipt) =>
   requestAs(user, 'entitlement', { method: 'POST', body: { receipt }, schema: entitlementSchema });
 
+export const sendPushToken = (body) =>
+  deviceRequest('push-token', { method: 'POST', body, schema: deviceKeySchema });
+
 export const requestCode = (recipient) => request('auth/code', { method: 'POST', body: recipient });
 
 export async function signInWithCode(recipient, code) {
   const call = { method: 'POST', body: { ...recipient, code }, schema: signInTokenSchema };
-  // The server deletes the anonymous account that this sign-in replaces.
+  // The server passes on what the anonymous account held, and deletes it.
   const user = await currentUser();
   const { token } = await (user
     ? requestAs(user, 'auth/verify', call)

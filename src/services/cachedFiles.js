@@ -1,10 +1,14 @@
-import { Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-/** Deletes what exports, imports and pictures left. The system keeps a few items there locked. */
+// Android's web view keeps publishers' cookies and site storage here, even in incognito, and
+// react-native-webview has no call that clears the storage. On iOS it keeps them only in memory.
+const siteData = () => new Directory(Paths.document.parentDirectory, 'app_webview');
+
+/** Deletes what exports, imports, pictures and stories left. The system keeps a few items locked. */
 export const clearCachedFiles = () =>
   Promise.allSettled([
-    ...Paths.cache.list().map(async (item) => item.delete()),
+    ...[...Paths.cache.list(), siteData()].map(async (item) => item.delete()),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);

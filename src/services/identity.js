@@ -1,5 +1,8 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DEVICE_HEADER } from '@satlight/core/schemas/account';
 import { signInAnonymously, signInWithCustomToken, signOut } from 'firebase/auth';
 
+import { backend } from './backend';
 import { firebase } from './firebase';
 import { request } from './http';
 import { RequestError, withTimeout } from './requestError';
@@ -19,7 +22,12 @@ const ENDED_SESSION_CODES = [
 /** This row says what "Delete my data" has still to delete: 'device', then 'account'. */
 export const DELETION_MARK = 'deletion';
 
+// The server's key for this device, which finds its alerts under any account. Like Firebase's
+// session it stands outside the app's rows, since deleting them on the server needs it.
+const DEVICE_KEY_ROW = `satlight-device:${backend.dataSpace}`;
+
 const rows = storageArea();
+const deviceKey = () => AsyncStorage.getItem(DEVICE_KEY_ROW);
 
 let signingIn;
 let deleting;
@@ -49,7 +57,8 @@ export const endSession = () => signOut(firebase().auth);
 
 async function headersOf(user, renew) {
   try {
-    return { Authorization: `Bearer ${await fromFirebase(user.getIdToken(renew))}` };
+    const [token, key] = await Promise.all([fromFirebase(user.getIdToken(renew)), deviceKey()]);
+    return { Authorization: `Bearer ${token}`, ...(key && { [DEVICE_HEADER]: key }) };
   } catch (error) {
     if (error.code === SESSION_ENDED && firebase().auth.currentUser === user) await endSession();
     throw error;
@@ -70,13 +79,15 @@ export const requestAs = (user, path, options) =>
   asUser(user, (headers) => request(path, { ...options, headers }));
 
 async function deleteAccount() {
-  const user = await sessionUser();
+  const user = (await sessionUser()) ?? ((await deviceKey()) && (await startAnonymousSession()));
   try {
     if (user) await requestAs(user, 'account', { method: 'DELETE' });
   } catch (error) {
     // An earlier call got through, or another device has deleted it.
-    if (error.code !== SESSION_ENDED) throw error;
+    if (error.code === SESSION_ENDED) return deleteAccount();
+    throw error;
   }
+  await AsyncStorage.removeItem(DEVICE_KEY_ROW);
   await endSession();
   await rows.remove(DELETION_MARK);
 }
@@ -111,6 +122,19 @@ export async function withIdentity(send) {
 
 export const signedRequest = (path, options) =>
   withIdentity((headers) => request(path, { ...options, headers }));
+
+/** Whether the server could hold anything for this device. Asking makes no account. */
+export const isKnownToServer = async () => Boolean((await currentUser()) ?? (await deviceKey()));
+
+/** A signed request about this device, whose reply has the key to keep. */
+export async function deviceRequest(path, options) {
+  const { deviceKey: key, ...reply } = await signedRequest(path, options);
+  // With no session left, the reply has come after a deletion.
+  if (key !== (await deviceKey()) && (await sessionUser())) {
+    await AsyncStorage.setItem(DEVICE_KEY_ROW, key);
+  }
+  return reply;
+}
 
 /** Reads what premium unlocks. A locked reply is a failure, so that it is never kept as the real one. */
 export async function subscriberRequest(path, options) {

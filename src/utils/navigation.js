@@ -12,6 +12,24 @@ export function openTab(href) {
   router.navigate(href);
 }
 
-/** `reason` is the name of the limit that was met, a key of the tiers table. */
-export const openPaywall = (reason) =>
-  router.navigate({ pathname: '/paywall', params: { reason } });
+let errand;
+
+/** Opens a screen with something that must not be in its address, or cannot be. */
+export function openWithErrand(href, given) {
+  errand = given;
+  router.navigate(href);
+}
+
+/** The screen takes its errand once, as it opens, so that a later link to it brings none. */
+export function takeErrand() {
+  const taken = errand ?? {};
+  errand = undefined;
+  return taken;
+}
+
+/**
+ * `reason` is the name of the limit that was met, a key of the tiers table. `onUnlocked` finishes
+ * what the user was doing, if the Paywall closes with premium.
+ */
+export const openPaywall = (reason, onUnlocked) =>
+  openWithErrand({ pathname: '/paywall', params: { reason } }, { onUnlocked });

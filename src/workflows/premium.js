@@ -1,6 +1,9 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import { fetchEntitlement, handInReceipt } from '@/services/accountApi';
 import { billing } from '@/services/billing';
-import { currentUser, requireUser, SESSION_ENDED } from '@/services/identity';
+import { currentUser, NOT_PREMIUM, requireUser, SESSION_ENDED } from '@/services/identity';
+import { queryClient } from '@/services/queryClient';
 import { saveNow } from '@/store/saving';
 import { accountChanged } from '@/store/slices/account';
 import {
@@ -48,6 +51,7 @@ async function handIn({ dispatch, getState }) {
   try {
     const entitlement = await handInReceipt(user, receipt);
     dispatch(receiptHandedIn({ receipt, uid: user.uid }));
+    queryClient.refetchQueries({ predicate: ({ state }) => state.error?.code === NOT_PREMIUM });
     return entitlement;
   } catch (error) {
     if (error.code === 'bad_receipt') dispatch(receiptRefused(receipt));
@@ -88,9 +92,18 @@ async function unlock({ dispatch, getState }, purchase) {
   return selectEntitlement(getState()).premium ? 'unlocked' : 'refused';
 }
 
-/** Resolves to 'unlocked', 'cancelled', 'failed', 'awaitingApproval', 'unconfirmed' or 'refused'. */
+// A store can answer from its own cache while the device is offline.
+const isStoreReachable = async () =>
+  onlineManager.isOnline() && billing.getPlans().then(Boolean, () => false);
+
+/**
+ * Resolves to 'unlocked', 'cancelled', 'failed', 'storeUnreachable', 'awaitingApproval',
+ * 'unconfirmed' or 'refused'.
+ */
 export const buyPlan = (planId) =>
   accountTask(async (store) => {
+    // A purchase has no time-out, so a store that hangs must be found out first.
+    if (!(await isStoreReachable())) return 'storeUnreachable';
     const { followsStore } = selectEntitlement(store.getState());
     // The system may end the app while the store's sheet is up.
     store.dispatch(storeFollowed(true));
@@ -98,8 +111,10 @@ export const buyPlan = (planId) =>
 
     return billing.purchase(planId).then(
       (purchase) => (purchase.premium ? unlock(store, purchase) : 'awaitingApproval'),
-      (error) => {
-        if (error?.code !== 'cancelled') return 'failed';
+      async (error) => {
+        if (error?.code !== 'cancelled') {
+          return (await isStoreReachable()) ? 'failed' : 'storeUnreachable';
+        }
         store.dispatch(storeFollowed(followsStore));
         return 'cancelled';
       },

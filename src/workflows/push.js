@@ -1,35 +1,26 @@
 import { z } from 'zod';
 
-import { currentUser, requireUser } from '@/services/identity';
+import { sendPushToken } from '@/services/accountApi';
+import { requireUser } from '@/services/identity';
 import { pushAdapter } from '@/services/pushAdapter';
-import { removePushToken, savePushToken } from '@/services/pushToken';
 import { withTimeout } from '@/services/requestError';
 import { accountChanged, selectAccount } from '@/store/slices/account';
 
 import { accountTask, syncTask } from './tasks';
 
-export async function withdrawPushToken({ dispatch, getState }) {
-  const { savedPushToken } = selectAccount(getState());
-  if (!savedPushToken) return;
-  if ((await currentUser())?.uid === savedPushToken.uid) await removePushToken(savedPushToken);
-  dispatch(accountChanged({ savedPushToken: null }));
-}
+async function sync({ dispatch, getState }) {
+  const { pushOn, savedPushToken: saved } = selectAccount(getState());
+  const isOn = pushAdapter && pushOn;
+  if (!isOn && !saved) return;
 
-async function offerPushToken({ dispatch, getState }) {
   const { uid } = await requireUser();
-  const token = z.string().parse(await withTimeout(pushAdapter.getToken()));
-  const { savedPushToken } = selectAccount(getState());
-  if (savedPushToken?.uid === uid && savedPushToken.token === token) return;
-  await savePushToken({ uid, token });
-  dispatch(accountChanged({ savedPushToken: { uid, token } }));
+  const token = isOn ? z.string().parse(await withTimeout(pushAdapter.getToken())) : null;
+  if (saved?.forAlerts && saved.uid === uid && saved.token === token) return;
+  await sendPushToken({ token, previous: saved?.token });
+  dispatch(accountChanged({ savedPushToken: token && { uid, token, forAlerts: true } }));
 }
 
-const sync = (store) =>
-  pushAdapter && selectAccount(store.getState()).pushOn
-    ? offerPushToken(store)
-    : withdrawPushToken(store);
-
-/** Has the account's document hold this device's token exactly while the switch is on. */
+/** Has the server hold this device's token, for its present account, while the switch is on. */
 export const syncPush = () => syncTask(sync);
 
 /** Resolves to the problem, 'denied' or 'failed', if notifications could not be turned on. */

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { resumeWipe, wipeDevice } from '@/workflows/deleteData';
@@ -19,18 +19,20 @@ async function onboardedStore() {
 
 beforeEach(() => AsyncStorage.clear());
 
-test('a wipe takes queued writes, rows that it has never heard of and exported files', async () => {
+test('a wipe takes queued writes, rows that it has never heard of, exports and site data', async () => {
   const store = await onboardedStore();
   await AsyncStorage.setItem('satlight:live:state:addedLater', '{}');
   const exported = new File(Paths.cache, 'satlight-backup.json');
   exported.create();
+  const siteData = new Directory(Paths.document.parentDirectory, 'app_webview');
+  siteData.create();
   store.dispatch(settingsChanged({ currency: 'JPY' }));
 
   await store.dispatch(wipeDevice());
   await store.dispatch(saveNow());
 
   expect(await AsyncStorage.getAllKeys()).toEqual(['satlight:live:deletion']);
-  expect(exported.exists).toBe(false);
+  expect([exported.exists, siteData.exists]).toEqual([false, false]);
 });
 
 test('a reply that arrives after a wipe changes nothing', async () => {

@@ -38,7 +38,7 @@ function Dashboard({ dashboard, onSwitch }) {
 
   function add(type) {
     setPicking(false);
-    if (actions.add(type)) onAdded();
+    actions.add(type, onAdded);
   }
 
   return (
@@ -95,12 +95,12 @@ function Dashboard({ dashboard, onSwitch }) {
 
 export function DashboardScreen() {
   const { shown } = useDashboards();
-  const [switching, setSwitching] = useState(false);
+  const [step, setStep] = useState(null);
 
   return (
     <>
-      <Dashboard key={shown.id} dashboard={shown} onSwitch={() => setSwitching(true)} />
-      {switching && <Switcher onClose={() => setSwitching(false)} />}
+      <Dashboard key={shown.id} dashboard={shown} onSwitch={() => setStep({ name: 'choosing' })} />
+      {step && <Switcher step={step} goTo={setStep} />}
     </>
   );
 }

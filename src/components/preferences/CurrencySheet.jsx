@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import { RadioMark, Resource, Row, RowGroup, SearchField, Sheet, Text } from '@/components/ui';
+import { currencyName, isCurrency, searchCurrencies } from '@/domain/currencies';
 import { useRates } from '@/hooks/useMarket';
 
-import { COMMON_CURRENCIES, currencyLabel, currencyName, isCurrency } from './currencies';
+import { COMMON_CURRENCIES, currencyLabel } from './currencies';
 
 function OpenSheet({ value, onChange, onClose }) {
   const rates = useRates();
@@ -14,11 +15,7 @@ function OpenSheet({ value, onChange, onClose }) {
     ...COMMON_CURRENCIES,
     ...Object.keys(rates.data?.rates ?? {}).sort(),
   ]);
-  const matches = [...offered]
-    .filter(isCurrency)
-    .filter((code) =>
-      `${code} ${currencyName(code)}`.toLowerCase().includes(search.trim().toLowerCase()),
-    );
+  const matches = searchCurrencies([...offered].filter(isCurrency), search);
 
   const choose = (code) => {
     onChange(code);

@@ -3,10 +3,12 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useTier } from '@/hooks/useTier';
+import { NOT_PREMIUM } from '@/services/identity';
+import { queryClient } from '@/services/queryClient';
+import { selectEntitlement } from '@/store/slices/entitlement';
 import { resumeWipe } from '@/workflows/deleteData';
 import { syncAccount } from '@/workflows/session';
 import { retryFailedSyncs } from '@/workflows/tasks';
-import { selectEntitlement } from '@/store/slices/entitlement';
 
 const RETRY_MS = 20_000;
 
@@ -14,7 +16,10 @@ const whenReachable = (thunk) => (dispatch) => {
   if (focusManager.isFocused() && onlineManager.isOnline()) dispatch(thunk);
 };
 
-/** Syncs the account at start, on return to the app, on reconnecting and as premium runs out. */
+/**
+ * Syncs the account at start, on return to the app, on reconnecting, as premium runs out, and when
+ * the server withholds what the app thought was paid for.
+ */
 export function useAccountUpkeep() {
   const dispatch = useDispatch();
   const { tier } = useTier();
@@ -23,7 +28,13 @@ export function useAccountUpkeep() {
   useEffect(() => {
     const sync = () => dispatch(whenReachable(syncAccount()));
     dispatch(resumeWipe()).then(sync, sync);
-    const unsubscribers = [focusManager.subscribe(sync), onlineManager.subscribe(sync)];
+    const unsubscribers = [
+      focusManager.subscribe(sync),
+      onlineManager.subscribe(sync),
+      queryClient
+        .getQueryCache()
+        .subscribe(({ action }) => action?.error?.code === NOT_PREMIUM && sync()),
+    ];
     const retries = setInterval(() => dispatch(whenReachable(retryFailedSyncs())), RETRY_MS);
     return () => {
       unsubscribers.forEach((unsubscribe) => unsubscribe());

@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useToast } from '@/hooks/useToast';
+import { selectAccount } from '@/store/slices/account';
+import { openWithErrand } from '@/utils/navigation';
 import { deleteAccount, wipeDevice } from '@/workflows/deleteData';
 
 const DELETED = 'Your data has been deleted.';
@@ -9,19 +11,27 @@ const NOT_WIPED = 'Some data couldn’t be erased from this device. Delete it ag
 const ACCOUNT_WAITS =
   'This device is wiped. Your account will be deleted once Satlight can connect.';
 
+/**
+ * `signedOutOf` lists the addresses whose accounts this device has used and can no longer reach.
+ * After `deleteData()` the user is asked to sign in to each, so that it can be deleted too.
+ */
 export function useDeleteData() {
   const dispatch = useDispatch();
   const showToast = useToast();
+  const account = useSelector(selectAccount);
+  const signedOutOf = account.signedOutOf.filter((address) => address !== account.signedInAs);
 
-  return async () => {
+  async function deleteData(toDelete = signedOutOf) {
     // A toast's Undo still holds whatever it would bring back.
     showToast(null);
     const wiping = dispatch(wipeDevice());
     if (router.canDismiss()) router.dismissAll();
 
     const [wipe] = await Promise.allSettled([wiping]);
-    const [account] = await Promise.allSettled([dispatch(deleteAccount())]);
-    const problem = (wipe.reason && NOT_WIPED) || (account.reason && ACCOUNT_WAITS);
-    showToast({ message: problem || DELETED });
-  };
+    const [deletion] = await Promise.allSettled([dispatch(deleteAccount())]);
+    const problem = (wipe.reason && NOT_WIPED) || (deletion.reason && ACCOUNT_WAITS);
+    if (toDelete.length > 0) openWithErrand('/sign-in', { toDelete });
+    if (problem || toDelete.length === 0) showToast({ message: problem || DELETED });
+  }
+  return { signedOutOf, deleteData };
 }

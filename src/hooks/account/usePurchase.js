@@ -1,19 +1,31 @@
+import { cachedTierOf } from '@satlight/core/tiers';
 import { useMutation } from '@tanstack/react-query';
-import { useDispatch } from 'react-redux';
+import { useEffect, useState } from 'react';
+import { useStore } from 'react-redux';
 
 import { useToast } from '@/hooks/useToast';
 import { billing } from '@/services/billing';
-import { buyPlan, restorePurchase } from '@/workflows/premium';
+import { selectEntitlement } from '@/store/slices/entitlement';
 import { haptics } from '@/utils/haptics';
-import { goBack } from '@/utils/navigation';
+import { goBack, takeErrand } from '@/utils/navigation';
+import { buyPlan, restorePurchase } from '@/workflows/premium';
 
 /** Buying and restoring. `running` is 'buy' or 'restore', and `outcome` is how the last one ended. */
 export function usePurchase() {
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
+  const [{ onUnlocked }] = useState(takeErrand);
   const showToast = useToast();
   const { mutate, isPending, variables, data } = useMutation({
     mutationFn: ({ thunk }) => dispatch(thunk),
   });
+
+  // On closing, so that it also follows a purchase that was confirmed late.
+  useEffect(
+    () => () => {
+      if (cachedTierOf(selectEntitlement(getState()), Date.now()) === 'premium') onUnlocked?.();
+    },
+    [getState, onUnlocked],
+  );
 
   // Given to `mutate`, this is skipped if the user has already left the Paywall.
   function onSuccess(outcome, { welcome }) {

@@ -8,11 +8,27 @@ import { useDispatch } from 'react-redux';
 import { useClock } from '@/hooks/useClock';
 import { useToast } from '@/hooks/useToast';
 import { requestCode } from '@/services/accountApi';
-import { signIn } from '@/workflows/session';
 import { haptics } from '@/utils/haptics';
-import { goBack } from '@/utils/navigation';
+import { goBack, takeErrand } from '@/utils/navigation';
+import { signIn } from '@/workflows/session';
+
+import { useDeleteData } from './useDeleteData';
 
 const RESEND_AFTER_SECONDS = 30;
+
+/** What a sign-in is for. With `toDelete`, an address, it is to delete that account. */
+export function useSignInErrand() {
+  const [{ toDelete: [toDelete, ...others] = [] }] = useState(takeErrand);
+  const { deleteData } = useDeleteData();
+  const showToast = useToast();
+
+  function welcome({ to }) {
+    haptics.success();
+    showToast({ message: `Signed in as ${to}` });
+    goBack();
+  }
+  return { toDelete, onSignedIn: toDelete ? () => deleteData(others) : welcome };
+}
 
 /** Where to send a code. `onSent` gets the checked `{ channel, to }`. */
 export function useRecipientForm(defaultValues, onSent) {
@@ -39,9 +55,8 @@ export function useRecipientForm(defaultValues, onSent) {
 }
 
 /** The code that was sent to `recipient`. Its last digit submits it. */
-export function useCodeForm(recipient) {
+export function useCodeForm(recipient, onSignedIn) {
   const dispatch = useDispatch();
-  const showToast = useToast();
   const [sentAt, setSentAt] = useState(Date.now);
   const { control, handleSubmit, setError, clearErrors, reset } = useForm({
     resolver: zodResolver(codeSchema),
@@ -53,7 +68,11 @@ export function useCodeForm(recipient) {
   const onError = ({ message }) => setError('code', { message });
   const signingIn = useMutation({
     mutationFn: (code) => dispatch(signIn(recipient, code)),
-    onError,
+    onError(error) {
+      // A code that was refused makes way for the next. One that never got there can go again.
+      if (error.status === 400) reset();
+      onError(error);
+    },
   });
   const resending = useMutation({
     mutationFn: () => requestCode(recipient),
@@ -64,15 +83,14 @@ export function useCodeForm(recipient) {
     },
   });
 
-  function onSuccess() {
-    haptics.success();
-    showToast({ message: `Signed in as ${recipient.to}` });
-    goBack();
-  }
+  const onSuccess = () => onSignedIn(recipient);
   const submit = handleSubmit(({ code }) => signingIn.mutate(code, { onSuccess }));
 
   function setCode(text) {
-    const code = text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const digits = text.normalize('NFKC').replace(/\D/g, '');
+    // What overflows the boxes, such as a pasted code, replaces what was in them.
+    const kept = digits.length > CODE_LENGTH ? digits.replace(field.value, '') : digits;
+    const code = kept.slice(0, CODE_LENGTH);
     if (signingIn.isPending || code === field.value) return;
     clearErrors();
     field.onChange(code);

@@ -27,19 +27,18 @@ export function useWidgetActions({ id: dashboardId, widgets }) {
     configure: ({ id, config }, changes) => change(id, { config: { ...config, ...changes } }),
     move: (id, place) => dispatch(actions.widgetMoved({ dashboardId, id, place })),
 
-    /** Returns whether the widget was added. If not, the user is shown why. */
-    add(type) {
+    /** Adds the widget, after a purchase if it needs one, or shows the user why not. */
+    add(type, onAdded) {
       const lock = widgetLock(type, widgets.length, limits);
-      if (widgets.length >= MAX_WIDGETS) {
-        showToast({ message: FULL });
-      } else if (lock) {
-        openPaywall(lock);
-      } else {
+      function finish() {
         append({ type: type.id, size: type.firstSize });
         haptics.tap();
         showToast({ message: `${type.title} added` });
+        onAdded();
       }
-      return !lock;
+      if (widgets.length >= MAX_WIDGETS) showToast({ message: FULL });
+      else if (lock) openPaywall(lock, finish);
+      else finish();
     },
 
     remove({ widget, type, place }) {

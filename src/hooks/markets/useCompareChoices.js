@@ -36,7 +36,7 @@ export function useCompareChoices(link) {
   function toggleAsset(id) {
     const next = toggled(assets, id);
     if (next.length <= limits.comparisonAssets) save({ assets: next });
-    else if (tier === 'free') openPaywall('comparisonAssets');
+    else if (tier === 'free') openPaywall('comparisonAssets', () => save({ assets: next }));
     else
       showToast({ message: `You can compare ${assets.length} assets at once. Remove one first.` });
   }

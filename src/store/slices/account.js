@@ -7,13 +7,22 @@ export const accountSlice = createSavedSlice({
   name: 'account',
   schema: z.object({
     signedInAs: z.string().nullable(),
+    signedOutOf: z.array(z.string()).default([]),
     pushOn: z.boolean(),
-    savedPushToken: z.object({ uid: z.string(), token: z.string() }).nullable(),
+    // Release 1.0 gave its token to the account alone, so alerts could not reach it.
+    savedPushToken: z
+      .object({ uid: z.string(), token: z.string(), forAlerts: z.boolean().optional() })
+      .nullable(),
   }),
-  initialState: { signedInAs: null, pushOn: false, savedPushToken: null },
-  reducers: { accountChanged: (state, { payload }) => ({ ...state, ...payload }) },
+  initialState: { signedInAs: null, signedOutOf: [], pushOn: false, savedPushToken: null },
+  reducers: {
+    accountChanged: (state, { payload }) => ({ ...state, ...payload }),
+    sessionLeft({ signedInAs, signedOutOf }) {
+      if (signedInAs && !signedOutOf.includes(signedInAs)) signedOutOf.push(signedInAs);
+    },
+  },
   selectors: { selectAccount: (state) => state },
 });
 
-export const { accountChanged } = accountSlice.actions;
+export const { accountChanged, sessionLeft } = accountSlice.actions;
 export const { selectAccount } = accountSlice.selectors;

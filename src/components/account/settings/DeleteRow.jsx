@@ -9,12 +9,12 @@ const WHAT_GOES = [
   { icon: 'wallet', text: 'Your portfolio and daily plans' },
   { icon: 'school', text: 'Your course progress and chats' },
   { icon: 'grid', text: 'Your dashboards and settings' },
-  { icon: 'person', text: 'Your account on the server' },
+  { icon: 'person', text: 'Your account and alerts on the server' },
 ];
 
 export function DeleteRow() {
   const [confirming, setConfirming] = useState(false);
-  const deleteData = useDeleteData();
+  const { signedOutOf, deleteData } = useDeleteData();
   const { tier } = useTier();
 
   return (
@@ -32,7 +32,7 @@ export function DeleteRow() {
         title="Delete all your data?"
         message="This can’t be undone. Apart from backup files that you’ve saved, all of this goes:"
         confirmTitle="Delete everything"
-        onConfirm={deleteData}
+        onConfirm={() => deleteData()}
         onClose={() => setConfirming(false)}
       >
         <Card className="gap-3">
@@ -43,6 +43,12 @@ export function DeleteRow() {
             </View>
           ))}
         </Card>
+        {signedOutOf.length > 0 && (
+          <Banner
+            icon="person"
+            message={`You signed out of ${signedOutOf.join(' and ')}. To delete that too, you’ll be asked to sign in next.`}
+          />
+        )}
         {tier === 'premium' && (
           <Banner
             icon="diamond"

@@ -4,11 +4,9 @@ import { View } from 'react-native';
 import { CurrencySheet } from '@/components/preferences/CurrencySheet';
 import { LevelSheet } from '@/components/preferences/LevelChoices';
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
-import { IconBox, Row, RowGroup, Segmented, Text } from '@/components/ui';
-import { HAS_PUSH } from '@/hooks/account/usePush';
+import { IconBox, Row, RowGroup, Segmented, SwitchRow, Text } from '@/components/ui';
+import { HAS_PUSH, usePushSwitch } from '@/hooks/account/usePush';
 import { useSettings } from '@/hooks/useSettings';
-
-import { PushRow } from './PushRow';
 
 const THEMES = [
   { value: 'system', title: 'Auto', label: 'Auto, as the system is' },
@@ -26,6 +24,19 @@ function ThemeRow(choice) {
       </Text>
       <Segmented snug label="Theme" options={THEMES} {...choice} />
     </View>
+  );
+}
+
+function PushRow() {
+  const { on, setOn } = usePushSwitch();
+  return (
+    <SwitchRow
+      icon="notifications"
+      title="Notifications"
+      detail="Get your alerts while the app is closed"
+      on={on}
+      onChange={setOn}
+    />
   );
 }
 

@@ -6,15 +6,20 @@ import { useCodeForm } from '@/hooks/account/useSignIn';
 import { CodeField } from './CodeField';
 import { Step } from './Step';
 
-export function CodeStep({ recipient, onBack }) {
-  const form = useCodeForm(recipient);
+const SIGN_IN = { title: 'Sign in' };
+const DELETE = { title: 'Delete the account', variant: 'danger' };
+
+export function CodeStep({ recipient, deleting, onSignedIn, onBack }) {
+  const form = useCodeForm(recipient, onSignedIn);
 
   return (
     <Step
       title="Enter your code"
       message={`We sent it to ${recipient.to}. It works for ${CODE_MINUTES} minutes.`}
       onLeave={onBack}
-      footer={<Button title="Sign in" loading={form.busy} onPress={form.submit} />}
+      footer={
+        <Button {...(deleting ? DELETE : SIGN_IN)} loading={form.busy} onPress={form.submit} />
+      }
     >
       <CodeField value={form.code} error={form.error} onChange={form.setCode} />
       {form.secondsToResend > 0 ? (

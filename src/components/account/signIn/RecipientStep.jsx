@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { Button, Field, Row, RowGroup, Segmented } from '@/components/ui';
+import { Button, Field, FieldError, Row, RowGroup, Segmented } from '@/components/ui';
 import { useRecipientForm } from '@/hooks/account/useSignIn';
+import { goBack } from '@/utils/navigation';
 
 import { SmallPrint } from '../SmallPrint';
 import { Step } from './Step';
@@ -71,6 +72,40 @@ export function RecipientStep({ channels, recipient, onSent }) {
           detail="Your portfolio, chats and progress"
         />
       </RowGroup>
+    </Step>
+  );
+}
+
+/** Follows "Delete my data" on a device that had signed out of the account at `address`. */
+export function DeletionStep({ address, onSent }) {
+  const channel = address.includes('@') ? 'mail' : 'sms';
+  const form = useRecipientForm({ channel, to: address }, onSent);
+
+  return (
+    <Step
+      title="Delete your account too?"
+      message="This device is wiped. You had signed out, so your account is still on the server."
+      footer={
+        <>
+          <Button title="Sign in and delete it" loading={form.busy} onPress={form.submit} />
+          <Button title="Keep the account" variant="quiet" onPress={() => goBack()} />
+        </>
+      }
+    >
+      <RowGroup>
+        <Row
+          icon={FIELDS[channel].icon}
+          title={address}
+          detail="We’ll send a code to check it’s you"
+        />
+        <Row
+          icon="trash"
+          tone="down"
+          title="What it still holds"
+          detail="This address, any receipt, and answers that you reported"
+        />
+      </RowGroup>
+      <FieldError message={form.error} />
     </Step>
   );
 }

@@ -2,25 +2,32 @@ import { useState } from 'react';
 
 import { Button, EmptyState, Resource, RowsSkeleton } from '@/components/ui';
 import { useSignInChannels } from '@/hooks/account/useOffers';
+import { useSignInErrand } from '@/hooks/account/useSignIn';
 import { goBack } from '@/utils/navigation';
 
 import { CodeStep } from './CodeStep';
-import { RecipientStep } from './RecipientStep';
+import { DeletionStep, RecipientStep } from './RecipientStep';
 import { Step } from './Step';
 
 export function SignInScreen() {
   const channels = useSignInChannels();
   const [{ recipient, sent }, setProgress] = useState({});
+  const { toDelete, onSignedIn } = useSignInErrand();
+  const onSent = (sentTo) => setProgress({ recipient: sentTo, sent: true });
 
-  if (sent) return <CodeStep recipient={recipient} onBack={() => setProgress({ recipient })} />;
-  if (channels.data?.length) {
+  if (sent) {
     return (
-      <RecipientStep
-        channels={channels.data}
+      <CodeStep
         recipient={recipient}
-        onSent={(sentTo) => setProgress({ recipient: sentTo, sent: true })}
+        deleting={Boolean(toDelete)}
+        onSignedIn={onSignedIn}
+        onBack={() => setProgress({ recipient })}
       />
     );
+  }
+  if (toDelete) return <DeletionStep address={toDelete} onSent={onSent} />;
+  if (channels.data?.length) {
+    return <RecipientStep channels={channels.data} recipient={recipient} onSent={onSent} />;
   }
   return (
     <Step>

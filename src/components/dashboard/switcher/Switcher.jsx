@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { Button, RowGroup, Sheet, Text } from '@/components/ui';
 import { useDashboards } from '@/hooks/dashboard/useDashboards';
 import { openPaywall } from '@/utils/navigation';
@@ -11,6 +9,7 @@ import { DashboardRow, ReorderRow } from './rows';
 function Choosing({ dashboards: { all, shown, lockAt, choose }, goTo, closeAnd }) {
   const newLock = lockAt(all.length);
   const unlock = closeAnd(openPaywall);
+  const create = () => goTo({ name: 'creating' });
 
   return (
     <>
@@ -22,7 +21,7 @@ function Choosing({ dashboards: { all, shown, lockAt, choose }, goTo, closeAnd }
             shown={dashboard === shown}
             lock={lockAt(place)}
             onChoose={closeAnd(choose)}
-            onUnlock={unlock}
+            onUnlock={(lock) => unlock(lock, () => choose(dashboard.id))}
             onRename={() => goTo({ name: 'renaming', dashboard })}
           />
         ))}
@@ -36,7 +35,7 @@ function Choosing({ dashboards: { all, shown, lockAt, choose }, goTo, closeAnd }
       <Button
         title="New dashboard"
         icon={newLock ? 'lock-closed' : 'add'}
-        onPress={() => (newLock ? unlock(newLock) : goTo({ name: 'creating' }))}
+        onPress={() => (newLock ? unlock(newLock, create) : create())}
       />
       {all.length > 1 && (
         <Button title="Reorder" variant="quiet" onPress={() => goTo({ name: 'reordering' })} />
@@ -95,15 +94,17 @@ const STEPS = {
 };
 
 /** One sheet in which dashboards are chosen, made, renamed, reordered and deleted. */
-export function Switcher({ onClose }) {
+export function Switcher({ step: { name, dashboard }, goTo }) {
   const dashboards = useDashboards();
-  const [{ name, dashboard }, goTo] = useState({ name: 'choosing' });
+  const onClose = () => goTo(null);
   const { title, Step } = STEPS[name];
 
-  const closeAnd = (action) => (value) => {
-    onClose();
-    action(value);
-  };
+  const closeAnd =
+    (action) =>
+    (...values) => {
+      onClose();
+      action(...values);
+    };
 
   return (
     <Sheet title={title} scrollKey={name} onClose={onClose}>
