@@ -8,6 +8,7 @@ import { startMetro } from '../expo/startMetro.js';
 import { launchDemoBackend, launchLiveBackend, PROJECT_ID } from '../launcher/launchBackend.js';
 import { planNetwork } from '../launcher/network.js';
 import { fromUsersFolder, ROOT_DIR, workPath } from '../setup/paths.js';
+import { waitForEarlierRun } from '../setup/service.js';
 
 const OPTIONS = {
   demo: { type: 'boolean' },
@@ -31,6 +32,7 @@ export async function run(args) {
   if (existsSync(LOCAL_SETTINGS)) process.loadEnvFile(LOCAL_SETTINGS);
 
   await requireJava();
+  await waitForEarlierRun();
   const { appPort, ...network } = await planNetwork({
     forPhone,
     onFreePorts: values['free-ports'],

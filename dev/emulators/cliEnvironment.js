@@ -29,6 +29,9 @@ export async function prepareCliEnvironment(dir) {
     GCE_METADATA_HOST: `${LOOPBACK}:${closed}`,
     VSCODE_WEBHOOK_PORT: `${closed}`,
 
+    // Java's optimising compiler costs more than it saves on an emulator's light work.
+    JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
+
     // Loading the code: through a file instead of one more port, and with time for a slow machine.
     FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',

@@ -17,8 +17,7 @@ export async function requireJava() {
     throw new SetupError("Firestore's emulator needs Java: install JDK 21 and try again.");
 }
 
-/** The Firebase CLI: the one on PATH if it has the right major version, else a private copy. */
-export async function findFirebaseCli(env) {
+async function findOrInstallCli(env) {
   const { stdout } = await execa('firebase', ['--version'], { env, reject: false });
   if (parseInt(stdout) === parseInt(CLI_VERSION)) return 'firebase';
 
@@ -30,4 +29,13 @@ export async function findFirebaseCli(env) {
     await runNpm(CLI_DIR, ['install', '--no-audit', '--no-fund']);
   }
   return path.join(CLI_DIR, 'node_modules', '.bin', 'firebase');
+}
+
+/**
+ * The Firebase CLI: the one on PATH if it has the right major version, else a private copy. Asking
+ * its version takes seconds, so the answer is kept for this process and those that it starts.
+ */
+export async function findFirebaseCli(env) {
+  process.env.FIREBASE_CLI_PATH ||= await findOrInstallCli(env);
+  return process.env.FIREBASE_CLI_PATH;
 }

@@ -2,16 +2,18 @@ import { LOOPBACK } from '../setup/ports.js';
 import { startSimulator } from '../simulator/startSimulator.js';
 import { createFeedCache } from './feedCache.js';
 import { EMULATORS } from './project.js';
-import { startEmulators } from './startEmulators.js';
+import { startEmulators, startFunctionAlone } from './startEmulators.js';
 
 export const BACKEND_PORT_NAMES = [...EMULATORS, 'simulator'];
 
 /**
  * Starts the simulator and the emulators, joined up. With `dataSpace: 'demo'` the feeds go to the
  * simulator; with 'live' it serves only the fakes. The settings in `env` win over the fakes' own.
+ * If `only` leaves out the Functions emulator, the function runs as a process of its own.
  */
 export async function startBackend({ dataSpace, webOrigins, dataDir, env, ...options }) {
   const { ports, savedDataDir, log, host = LOOPBACK, publicHost = LOOPBACK } = options;
+  const { only = EMULATORS } = options;
   const simulator = await startSimulator({
     host,
     port: ports.simulator,
@@ -20,14 +22,18 @@ export async function startBackend({ dataSpace, webOrigins, dataDir, env, ...opt
     webOrigins,
     log,
   });
-  const emulators = await startEmulators({
+  const backend = {
     ...options,
     host,
     env: { ...simulator.env, WEB_ORIGINS: webOrigins.join(), ...env },
-  });
+  };
+  const services = await Promise.all([
+    ...(only.length > 0 ? [startEmulators({ ...backend, only })] : []),
+    ...(only.includes('functions') ? [] : [startFunctionAlone(backend)]),
+  ]);
 
   return {
-    waitForEnd: emulators.waitForEnd,
-    stop: () => emulators.stop().then(simulator.stop),
+    waitForEnd: () => Promise.race(services.map(({ waitForEnd }) => waitForEnd())),
+    stop: () => Promise.all(services.map(({ stop }) => stop())).then(simulator.stop),
   };
 }

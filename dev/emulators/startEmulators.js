@@ -1,13 +1,14 @@
-import { execa } from 'execa';
-import { mkdir } from 'node:fs/promises';
+import { mkdir, mkdtemp } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { FUNCTIONS_DIR } from '../setup/paths.js';
 import { startService } from '../setup/service.js';
-import { makeTempDir } from '../setup/tempDir.js';
 import { addressesOf } from './addresses.js';
 import { prepareCliEnvironment, WORKERS } from './cliEnvironment.js';
+import { adminEnvironment } from './firestore.js';
 import { findFirebaseCli, requireJava } from './programs.js';
-import { EMULATORS, writeProject } from './project.js';
+import { writeProject } from './project.js';
 
 const NOISE = [
   /functions: (Beginning execution|Finished)/,
@@ -24,46 +25,80 @@ async function functionAnswers(apiUrl) {
 }
 
 /**
- * Starts Auth, Firestore and the function with the settings in `env`, and resolves once every
+ * Starts the emulators named in `only` with the settings in `env`, and resolves once every
  * worker answers. With `savedDataDir`, data is read from there and saved there on stopping.
  */
-export async function startEmulators({ projectId, host, ports, env, isolated, savedDataDir, log }) {
-  const dir = makeTempDir();
-  const cliEnv = await prepareCliEnvironment(dir);
+export async function startEmulators({ only, isolated, savedDataDir, ...backend }) {
+  const { projectId, host, ports, env, log } = backend;
   await requireJava();
+  // The CLI saves through this folder, so it must outlast a crash of ours. The service removes it.
+  const dir = await mkdtemp(path.join(tmpdir(), 'satlight-'));
+  const cliEnv = await prepareCliEnvironment(dir);
   const firebase = await findFirebaseCli(cliEnv);
   await writeProject(dir, { host, ports, isolated });
 
   const project = ['--project', projectId, '--non-interactive'];
-  const options = { cwd: dir, env: { ...env, ...cliEnv }, extendEnv: false };
   const saving = savedDataDir ? ['--import', savedDataDir, '--export-on-exit'] : [];
   if (savedDataDir) await mkdir(path.dirname(savedDataDir), { recursive: true });
 
   let listening = false;
   const service = startService({
-    ...options,
     name: 'The Firebase emulators',
-    command: [firebase, 'emulators:start', '--only', EMULATORS.join(), ...project, ...saving],
+    command: [firebase, 'emulators:start', '--only', only.join(), ...project, ...saving],
+    saveCommand: savedDataDir && [
+      firebase,
+      'emulators:export',
+      savedDataDir,
+      '--force',
+      ...project,
+    ],
+    scratchDir: dir,
+    env: { ...env, ...cliEnv },
+    extendEnv: false,
     isNoise,
     onLine(line) {
       if (listening && !isNoise(line)) log(line);
       if (!listening && /downloading/i.test(line)) console.error(line);
       listening ||= line.includes('All emulators ready');
     },
-    async beforeStop() {
-      // On Windows the CLI is ended outright, with no chance to save.
-      if (process.platform !== 'win32' || !savedDataDir) return;
-      const args = ['emulators:export', savedDataDir, '--force', ...project];
-      await execa(firebase, args, { ...options, reject: false });
-    },
   });
 
   await service.waitUntil(() => listening);
+  if (!only.includes('functions')) return service;
+
   // The CLI says it is ready even when the code failed to load. Parallel calls start every worker.
   const { apiUrl } = addressesOf({ projectId, ports });
   const answers = await Promise.all(Array.from({ length: WORKERS }, () => functionAnswers(apiUrl)));
   if (answers.includes(false)) {
     throw service.failure("could not load the server's code or settings");
   }
+  return service;
+}
+
+/**
+ * Starts the function as one process that serves many requests at once, as a deployed instance
+ * does. That loads its code once, where the Functions emulator loads it five times.
+ */
+export async function startFunctionAlone({ projectId, ports, env, log }) {
+  let listening = false;
+  const service = startService({
+    name: 'The function',
+    command: [process.execPath, path.join(import.meta.dirname, 'serveFunction.js')],
+    cwd: FUNCTIONS_DIR,
+    env: {
+      ...env,
+      ...adminEnvironment({ projectId, ports }),
+      FIREBASE_CONFIG: JSON.stringify({ projectId }),
+      FUNCTIONS_EMULATOR: 'true',
+      PORT: `${ports.functions}`,
+      TZ: 'UTC',
+    },
+    extendEnv: false,
+    onLine(line) {
+      if (listening) log(line);
+      listening ||= line === 'The function is listening.';
+    },
+  });
+  await service.waitUntil(() => listening);
   return service;
 }

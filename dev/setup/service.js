@@ -1,42 +1,52 @@
 import { execa } from 'execa';
+import { existsSync, readdirSync, statSync } from 'node:fs';
+import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { setTimeout as delay } from 'node:timers/promises';
 
+import { workPath } from './paths.js';
 import { SetupError } from './setupError.js';
 import { onShutdown } from './shutdown.js';
 
 const KEPT_LINES = 60;
 const POLL_MS = 200;
 const START_LIMIT_MS = 5 * 60_000;
-const STOP_LIMIT_MS = 60_000;
+export const STOP_LIMIT_MS = 60_000;
 
-// Windows has no signal that asks a program to stop, so there its whole tree is ended.
-const terminate = (child) =>
-  process.platform === 'win32'
-    ? execa('taskkill', ['/pid', child.pid, '/t', '/f'], { reject: false })
-    : child.kill();
+/** Holds a file for each service that is in the middle of stopping. */
+export const STOPPING_DIR = workPath('stopping');
 
-function endGroup({ pid }) {
-  try {
-    process.kill(-pid, 'SIGKILL');
-  } catch {
-    // It left nothing behind.
-  }
+const KEEPER = path.join(import.meta.dirname, 'keeper.js');
+
+function isAnyStopping() {
+  const markers = existsSync(STOPPING_DIR) ? readdirSync(STOPPING_DIR) : [];
+  return markers.some((name) => {
+    const marker = statSync(path.join(STOPPING_DIR, name), { throwIfNoEntry: false });
+    return marker && Date.now() - marker.mtimeMs < STOP_LIMIT_MS;
+  });
 }
 
-/** Starts a long-running program that ends when this process does. Other options go to execa. */
-export function startService({ name, command, onLine, isNoise, beforeStop, ...options }) {
-  const child = execa(command[0], command.slice(1), {
-    // In our process group it would get Ctrl-C as well as our signal, and two cut its clean-up short.
+/** Waits until the services of a run that was killed have saved their data and freed their ports. */
+export async function waitForEarlierRun() {
+  if (isAnyStopping()) console.log('Waiting for the last run to stop…');
+  while (isAnyStopping()) await delay(POLL_MS);
+}
+
+/**
+ * Starts a long-running program that ends when this process does. It runs in `cwd`, or in a
+ * `scratchDir` that is removed after it. On Windows, `saveCommand` runs before it is ended.
+ */
+export function startService({ name, onLine, isNoise, cwd, env, extendEnv = true, ...program }) {
+  const child = execa(process.execPath, [KEEPER, JSON.stringify(program)], {
+    cwd,
+    env,
+    extendEnv,
+    // Outside our process group, it outlives a signal that ends all of that group.
     detached: true,
-    stdio: ['ignore', 'pipe', 'pipe'],
     all: true,
     buffer: false,
     reject: false,
-    forceKillAfterDelay: STOP_LIMIT_MS,
-    ...options,
   });
-  child.once('exit', () => endGroup(child));
 
   const lastLines = [];
   createInterface(child.all).on('line', (line) => {
@@ -46,17 +56,9 @@ export function startService({ name, command, onLine, isNoise, beforeStop, ...op
   const failure = (what) => new SetupError([...lastLines, `${name} ${what}.`].join('\n'));
 
   let running = true;
-  const stopOnCrash = () => terminate(child);
-  process.on('exit', stopOnCrash);
-  const ended = child.then(() => {
-    running = false;
-    process.off('exit', stopOnCrash);
-  });
-
+  const ended = child.then(() => (running = false));
   const stop = onShutdown(async () => {
-    if (!running) return;
-    await beforeStop?.();
-    await terminate(child);
+    child.stdin.end();
     await ended;
   });
 

@@ -8,8 +8,9 @@ after(shutDown);
 let ordinary;
 
 /**
- * The backend for a test file, empty at the file's start. `npm test` runs one for all files; a file
- * run alone starts its own. With `{ env, dataDir }` it is always a separate one, which has `logs`.
+ * The backend for a test file, empty at the file's start. Under `npm test` it is the worker's, which
+ * no other file is using; a file run alone starts its own. With `{ env, dataDir, functionsEmulator }`
+ * it is always a separate one, which has `logs`.
  */
 export async function useBackend(options) {
   try {

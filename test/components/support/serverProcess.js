@@ -1,6 +1,6 @@
 // Jest cannot load the backend's modules, so this runs beside it and passes its requests on.
+import { connectBackend } from '../../../dev/emulators/scratchBackend.js';
 import { shutDown } from '../../../dev/setup/shutdown.js';
-import { connectBackend } from '../../support/backendClient.js';
 import { startTestBackend } from '../../support/testBackend.js';
 
 // A shared backend is not wiped, since the other platform's tests may be using it.

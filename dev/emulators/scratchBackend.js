@@ -1,8 +1,17 @@
 import assert from 'node:assert/strict';
+import { randomBytes } from 'node:crypto';
 
-import { addressesOf } from '../../dev/emulators/addresses.js';
-import { connectFirestore } from '../../dev/emulators/firestore.js';
-import { connectControls } from '../../dev/simulator/controls/client.js';
+import { freePorts } from '../setup/ports.js';
+import { printError } from '../setup/setupError.js';
+import { connectControls } from '../simulator/controls/client.js';
+import { addressesOf } from './addresses.js';
+import { connectFirestore } from './firestore.js';
+
+// A model or feed that the developer set in the shell must never be called unasked.
+const SERVER_SETTING = /^(MODEL_|FEEDS?_|ASSISTANT_|WEB_ORIGINS$)|_ADAPTER$/;
+
+const shellWithoutSettings = () =>
+  Object.fromEntries(Object.entries(process.env).filter(([name]) => !SERVER_SETTING.test(name)));
 
 /** Resolves to `{ status, headers, body, text }`. `body` is the parsed JSON, or else the text. */
 async function send(method, url, { token, body, headers } = {}) {
@@ -31,7 +40,7 @@ async function sendToEmulator(method, url, options) {
   return body;
 }
 
-/** What a test needs to drive the running backend at `location`: `{ projectId, ports, appUrl }`. */
+/** What it takes to drive the running backend at `location`, which has `projectId` and `ports`. */
 export async function connectBackend(location) {
   const addresses = addressesOf(location);
   const { apiUrl, authUrl, firestoreUrl, simulatorUrl } = addresses;
@@ -61,4 +70,36 @@ export async function connectBackend(location) {
 
   const get = (path, options) => request('GET', path, options);
   return { ...location, ...addresses, db, controls, get, request, newUser, grantPremium, wipe };
+}
+
+/**
+ * Starts a backend on demo data, with free ports and a project id of its own. `running` may give the
+ * `ports` of emulators to use instead of new ones. Firestore's holds any number of projects, but
+ * Auth's serves only the one that it was started for, so with it comes its `projectId`.
+ */
+export async function startScratchBackend({ env, running, functionsEmulator, ...options } = {}) {
+  // Loaded here, as most test files only join a backend and have no use for the simulator's code.
+  const { BACKEND_PORT_NAMES, startBackend } = await import('./startBackend.js');
+  const location = {
+    projectId: running?.projectId ?? `demo-satlight-${randomBytes(4).toString('hex')}`,
+    ports: { ...(await freePorts(BACKEND_PORT_NAMES)), ...running?.ports },
+  };
+  const needed = ['auth', 'firestore', ...(functionsEmulator ? ['functions'] : [])];
+
+  const logs = [];
+  const { stop, waitForEnd } = await startBackend({
+    webOrigins: [],
+    ...options,
+    ...location,
+    only: needed.filter((name) => !running?.ports[name]),
+    isolated: functionsEmulator,
+    dataSpace: 'demo',
+    env: { ...shellWithoutSettings(), ...env },
+    log(line) {
+      logs.push(line);
+      if (process.env.SATLIGHT_SERVER_LOG || line.includes('"ERROR"')) console.error(line);
+    },
+  });
+  waitForEnd().catch(printError);
+  return { ...(await connectBackend(location)), location, logs, stop };
 }

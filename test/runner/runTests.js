@@ -1,0 +1,85 @@
+import { execa } from 'execa';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { ROOT_DIR } from '../../dev/setup/paths.js';
+import { onShutdown } from '../../dev/setup/shutdown.js';
+import { makeTempDir } from '../../dev/setup/tempDir.js';
+
+const LIMIT_MS = 20 * 60_000;
+const REPORTER = new URL('reporter.js', import.meta.url);
+const NODE_TOTALS = /^ℹ (tests|suites|pass|fail|cancelled|skipped|todo|duration_ms) .*\n?/gm;
+
+/**
+ * Runs a program, and prints its output in one piece so that others' cannot cut into it. Resolves
+ * to the `{ name, outcome }` of each test that `readResults` finds afterwards.
+ */
+async function runProgram({ name, command: [file, ...args], env, readResults }) {
+  const child = execa(file, args, {
+    cwd: ROOT_DIR,
+    env,
+    preferLocal: true,
+    stdin: 'ignore',
+    all: true,
+    reject: false,
+    timeout: LIMIT_MS,
+  });
+  onShutdown(() => child.kill() && child);
+  const { all, failed, durationMs } = await child;
+  const output = all.replace(NODE_TOTALS, '').trimEnd();
+  console.log(`\n# ${name} (${Math.round(durationMs / 1000)} s)${output && `\n${output}`}`);
+
+  const results = readResults(failed);
+  // A program that crashed, or could not load a file, has no test to carry its failure.
+  const isUnexplained = failed && results.every(({ outcome }) => outcome !== 'failed');
+  return isUnexplained ? [...results, { name, outcome: 'failed' }] : results;
+}
+
+const newReport = () => path.join(makeTempDir(), 'report.json');
+const readReport = (file) => JSON.parse((existsSync(file) && readFileSync(file, 'utf8')) || 'null');
+
+/** Runs a check that passes or fails as a whole, and counts as one test. */
+export const runCheck = (name, command) =>
+  runProgram({
+    name,
+    command,
+    readResults: (failed) => [{ name, outcome: failed ? 'failed' : 'passed' }],
+  });
+
+export const testFilesIn = (folder) =>
+  readdirSync(path.join(ROOT_DIR, 'test', folder), { recursive: true })
+    .filter((file) => file.endsWith('.test.js'))
+    .map((file) => path.join('test', folder, file))
+    .sort();
+
+export function runTestFile(file, env) {
+  const report = newReport();
+  return runProgram({
+    name: file,
+    command: [
+      process.execPath,
+      ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
+      ...[`--test-reporter=${REPORTER}`, `--test-reporter-destination=${report}`],
+      file,
+    ],
+    env,
+    readResults: () =>
+      (readReport(report) ?? []).map((test) => ({ ...test, name: `${file}: ${test.name}` })),
+  });
+}
+
+const resultsOfJestFile = ({ name, assertionResults }) =>
+  assertionResults.map(({ fullName, status }) => ({
+    name: `${path.relative(ROOT_DIR, name)}: ${fullName}`,
+    outcome: ['passed', 'failed'].includes(status) ? status : 'skipped',
+  }));
+
+export function runJest(env) {
+  const report = newReport();
+  return runProgram({
+    name: 'components',
+    command: ['jest', '--json', '--outputFile', report],
+    env,
+    readResults: () => readReport(report)?.testResults.flatMap(resultsOfJestFile) ?? [],
+  });
+}
