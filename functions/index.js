@@ -1,5 +1,7 @@
 import { onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
 
+import { checkAlerts } from './src/alerts/check.js';
 import { app } from './src/app.js';
 import { guardDeployment } from './src/localSettings.js';
 
@@ -13,4 +15,9 @@ export const api = onRequest(
   // CORS is set in the app, because the emulator ignores the list given here.
   { cors: false, memory: '512MiB', timeoutSeconds: 120, maxInstances: 20, secrets },
   app,
+);
+
+export const alertChecks = onSchedule(
+  { schedule: '* * * * *', memory: '512MiB', timeoutSeconds: 120, maxInstances: 2, secrets },
+  checkAlerts,
 );

@@ -1,4 +1,4 @@
-// Loaded inside each emulator worker as MAIL_ADAPTER, SMS_ADAPTER and RECEIPT_ADAPTER.
+// Loaded inside each emulator worker as the mail, SMS, push and receipt adapters.
 import { fileURLToPath } from 'node:url';
 
 import { postJson } from './postJson.js';
@@ -10,6 +10,8 @@ const call = (path, body) => postJson(`${process.env.SIMULATOR_URL}/${path}`, bo
 export const sendMail = (message) => call('fake-outbox/mail', message);
 
 export const sendSms = (message) => call('fake-outbox/sms', message);
+
+export const sendPush = (message) => call('fake-push/send', message);
 
 export async function verifyReceipt(receipt) {
   const purchase = await call('fake-store/verify', { receipt });

@@ -8,6 +8,7 @@ const SETTING_NAMES = {
   clock: 'CLOCK_ADAPTER',
   mail: 'MAIL_ADAPTER',
   sms: 'SMS_ADAPTER',
+  push: 'PUSH_ADAPTER',
   receipts: 'RECEIPT_ADAPTER',
 };
 

@@ -29,16 +29,24 @@ function statusOf({ data, error }, outdated) {
  * - `freshMs`: how long a reply is used without asking again. `pollMs`: how often to ask.
  * - `oldAfterMs`: the age of the reply's own `at` past which it counts as saved.
  * - `tier`: for a reply that premium changes. Only a subscriber's request carries an identity.
+ * - `read`: takes the place of `request`.
  */
 export function resourceQuery(
   path,
-  { schema, pollMs, freshMs = pollMs ?? DEFAULT_FRESH_MS, oldAfterMs, tier, enabled },
+  {
+    schema,
+    pollMs,
+    freshMs = pollMs ?? DEFAULT_FRESH_MS,
+    oldAfterMs,
+    tier,
+    read = tier === 'premium' ? subscriberRequest : request,
+    enabled,
+  },
 ) {
   const key = tier ? `${path}#${tier}` : path;
   return {
     queryKey: [key],
     async queryFn({ signal }) {
-      const read = tier === 'premium' ? subscriberRequest : request;
       const payload = await read(path, { schema, signal });
       savedReplies.write(key, payload);
       return payload;

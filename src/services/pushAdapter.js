@@ -4,7 +4,7 @@
  *
  * - `requestPermission()` resolves to whether the user allows notifications.
  * - `getToken()` resolves to this device's token.
- * - `onMessage(listener)` passes on each `{ title, body?, screen? }`, and returns a function that
- *   stops it. `screen` is a path in the app, such as '/news'.
+ * - `onMessage(listener)` passes on each `{ title, body?, screen?, id? }`, and returns a function
+ *   that stops it. `screen` is a path in the app, such as '/news'. An alert has the server's `id`.
  */
 export const pushAdapter = null;

@@ -9,6 +9,7 @@ import { Appearance, DeviceEventEmitter, Platform } from 'react-native';
 import { server } from './support/realServer';
 
 import { request } from '@/services/http';
+import { signedRequest } from '@/services/identity';
 import { queryClient } from '@/services/queryClient';
 
 import { livedInRows } from './support/livedIn';
@@ -109,7 +110,7 @@ test.each(['All S', 'All M'])('the dashboard “%s” draws its widgets', async 
 test('every kind of live figure is drawn in a lesson', async () => {
   const examples = new Map();
   for (const { id } of (await request('courses', { schema: coursesSchema })).items) {
-    const { lessons } = await request(`courses/${id}`, { schema: courseSchema, personal: true });
+    const { lessons } = await signedRequest(`courses/${id}`, { schema: courseSchema });
     for (const lesson of lessons) {
       for (const { live } of lesson.figures) {
         if (live) examples.set(live.kind, { ...live, url: `/courses/${id}/${lesson.id}` });

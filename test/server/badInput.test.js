@@ -17,6 +17,7 @@ const errorSchema = z.strictObject({
 const ADA = { channel: 'mail', to: 'ada@example.com' };
 const GOOD_BODIES = {
   'POST entitlement': { receipt: 'receipt' },
+  'POST alerts': { kind: 'price', direction: 'above', price: 1e6, currency: 'EUR', restHours: 1 },
   'POST auth/code': ADA,
   'POST push-token': { token: 'new', previous: 'old' },
   'POST auth/verify': { ...ADA, code: '123456' },

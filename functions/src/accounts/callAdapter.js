@@ -16,6 +16,7 @@ const WORDING = {
     absent: 'Sign-in by text message is unavailable.',
     failed: 'The text message couldn’t be sent. Check the number and try again.',
   },
+  push: { absent: 'Notifications are unavailable.', failed: 'The notification wasn’t sent.' },
   receipts: {
     absent: 'Purchases are unavailable.',
     failed: 'The store couldn’t be reached. Try again shortly.',

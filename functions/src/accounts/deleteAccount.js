@@ -28,13 +28,10 @@ async function passOnReports(uid, heir) {
 }
 
 /**
- * Deletes the account that a token's claims name, with the `device` if one is given. With an `heir`,
+ * Deletes the account that a token's claims name, and the `device` if they name one. With an `heir`,
  * its premium and reports go to that account. If it is cut off, it can be run again.
  */
-export async function deleteAccount(
-  { uid, email, phone_number: phoneNumber },
-  { device, heir } = {},
-) {
+export async function deleteAccount({ uid, email, phone_number: phoneNumber, device }, heir) {
   // First, so that no request in flight and no other device can write a document back.
   await tombstoneRef(uid).set({ expireAt: new Date(now() + TOMBSTONE_MS) });
   if (device) await deleteDevice(device);

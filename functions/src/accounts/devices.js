@@ -8,7 +8,7 @@ import { changeDocument } from '../changeDocument.js';
 import { now } from '../clock.js';
 import { db } from '../firebase.js';
 import { commitForAccount, deviceRef, keyedDigest, userRef } from './documents.js';
-import { isAnonymous } from './identity.js';
+import { isAnonymous, requireClaims } from './identity.js';
 
 /** What a device keeps, and sends to show that it is the same one under another account. */
 export const deviceKeyOf = (device) => `${device}.${keyedDigest('device', device)}`;
@@ -20,6 +20,12 @@ export function deviceOf(req, claims) {
   // Comparing digests takes a time that says nothing about the right key.
   if (keyedDigest(key) === keyedDigest(deviceKeyOf(named))) return named;
   return claims.device ?? (isAnonymous(claims) ? claims.uid : `${claims.uid}-${claims.auth_time}`);
+}
+
+/** The claims of a request's token, with the `device` that it comes from. */
+export async function requireDevice(req) {
+  const claims = await requireClaims(req);
+  return { ...claims, device: deviceOf(req, claims) };
 }
 
 /** The fields that say who last used a device. One that is never heard from again expires. */

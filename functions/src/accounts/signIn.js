@@ -66,7 +66,7 @@ export async function signInToken(recipient, code, { claims, device = randomUUID
     const { uid } = await accountWith(profileOf(to), profileOf(recipient.to));
     const token = await auth().createCustomToken(uid, { device });
     // Nobody could reach the anonymous account again, not even to delete it.
-    if (claims && isAnonymous(claims)) await deleteAccount({ uid: claims.uid }, { heir: uid });
+    if (claims && isAnonymous(claims)) await deleteAccount({ uid: claims.uid }, uid);
     return token;
   });
 }

@@ -7,7 +7,7 @@ import {
 import { Router } from 'express';
 
 import { deleteAccount } from '../accounts/deleteAccount.js';
-import { deviceKeyOf, deviceOf, setPushToken } from '../accounts/devices.js';
+import { deviceKeyOf, deviceOf, requireDevice, setPushToken } from '../accounts/devices.js';
 import { standingOf } from '../accounts/entitlements.js';
 import { claimsOf, requireClaims } from '../accounts/identity.js';
 import { handInReceipt, recheckReceipts } from '../accounts/receipts.js';
@@ -55,14 +55,12 @@ accountRoutes.post('/auth/verify', async (req, res) => {
 });
 
 accountRoutes.post('/push-token', async (req, res) => {
-  const claims = await requireClaims(req);
-  const device = deviceOf(req, claims);
-  await setPushToken({ uid: claims.uid, device }, checked(pushTokenSchema, req.body));
-  reply(res, { deviceKey: deviceKeyOf(device) });
+  const owner = await requireDevice(req);
+  await setPushToken(owner, checked(pushTokenSchema, req.body));
+  reply(res, { deviceKey: deviceKeyOf(owner.device) });
 });
 
 accountRoutes.delete('/account', async (req, res) => {
-  const claims = await requireClaims(req);
-  await deleteAccount(claims, { device: deviceOf(req, claims) });
+  await deleteAccount(await requireDevice(req));
   reply(res, { deleted: true });
 });

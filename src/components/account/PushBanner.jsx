@@ -2,13 +2,10 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { openRoute } from '@/components/reading/openRoute';
-import { TABS } from '@/components/shell/tabs';
+import { openPath } from '@/components/shell/tabs';
 import { Appear, IconButton, Row } from '@/components/ui';
 import { usePushMessage } from '@/hooks/account/usePush';
 import { useTheme } from '@/theme/useTheme';
-
-const isTab = (path) => TABS.some(({ name }) => name === (path.slice(1) || 'index'));
 
 export function PushBanner() {
   const { message, dismiss } = usePushMessage();
@@ -24,7 +21,7 @@ export function PushBanner() {
 
   function open() {
     dismiss();
-    openRoute({ href: screen, isTab: isTab(screen) });
+    openPath(screen);
   }
 
   return (

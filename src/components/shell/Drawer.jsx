@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import {
   Appear,
+  Badge,
   GradientFill,
   Icon,
   IconButton,
@@ -14,13 +15,30 @@ import {
   RowGroup,
   Text,
 } from '@/components/ui';
+import { useUnreadCount } from '@/hooks/alerts/useAlerts';
 import { useSettings } from '@/hooks/useSettings';
 import { useTier } from '@/hooks/useTier';
 
 const WIDTH = 320;
 const PANEL = { flex: 1, width: '80%' };
 
+function UnreadAlerts() {
+  const count = useUnreadCount();
+  return count > 0 ? (
+    <Badge title={`${count} new`} />
+  ) : (
+    <Icon name="chevron-forward" size={18} tone="soft" />
+  );
+}
+
 const LINKS = [
+  {
+    href: '/alerts',
+    icon: 'notifications',
+    title: 'Alerts',
+    detail: 'Prices, fees and the mood',
+    trailing: <UnreadAlerts />,
+  },
   { href: '/news', icon: 'newspaper', title: 'News', detail: 'ETFs, law, institutions' },
   { href: '/holdings', icon: 'earth', title: 'Holdings', detail: 'Countries and companies' },
   { href: '/settings', icon: 'settings', title: 'Settings', detail: 'Level, currency, your data' },

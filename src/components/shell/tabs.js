@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import { createContext, useContext } from 'react';
 import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { layout } from '@/theme/tokens';
+import { openTab } from '@/utils/navigation';
 
 export const TABS = [
   { name: 'index', title: 'Dashboard', icon: 'grid' },
@@ -12,6 +14,11 @@ export const TABS = [
   { name: 'learn', title: 'Learn', icon: 'school' },
   { name: 'portfolio', title: 'Portfolio', icon: 'wallet' },
 ];
+
+export function openPath(path) {
+  if (TABS.some(({ name }) => name === (path.slice(1) || 'index'))) openTab(path);
+  else router.navigate(path);
+}
 
 export const InTabsContext = createContext(false);
 

@@ -1,12 +1,15 @@
+import { describeFiring } from '@satlight/core/alerts';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { pushMessageSchema } from '@/domain/account/pushMessage';
+import { refreshAlerts, useAlertArrivals } from '@/hooks/alerts/useAlerts';
 import { useToast } from '@/hooks/useToast';
 import { pushAdapter } from '@/services/pushAdapter';
-import { switchPush } from '@/workflows/push';
 import { selectAccount } from '@/store/slices/account';
+import { format } from '@/utils/format';
+import { switchPush } from '@/workflows/push';
 
 const SHOWN_MS = 8000;
 
@@ -29,16 +32,24 @@ export function usePushSwitch() {
   return { on: useSelector(selectPushOn), setOn: mutate };
 }
 
-/** The push message to show now, if any. */
+function messageFor([newest, ...others]) {
+  const { title, body } = describeFiring(newest, format);
+  return { title, body: others.length > 0 ? `And ${others.length} more` : body, screen: '/alerts' };
+}
+
+/** The push message or alert to show now, if any. */
 export function usePushMessage() {
   const on = useSelector(selectPushOn);
   const [message, setMessage] = useState(null);
+  useAlertArrivals((entries) => setMessage(messageFor(entries)));
 
   useEffect(() => {
     if (!on) return undefined;
     return pushAdapter.onMessage((received) => {
       const { data } = pushMessageSchema.safeParse(received);
-      if (data) setMessage(data);
+      // An alert is shown from the inbox, and so only once, however often its push is repeated.
+      if (data?.id && data.screen === '/alerts') refreshAlerts();
+      else if (data) setMessage(data);
     });
   }, [on]);
 
@@ -48,5 +59,5 @@ export function usePushMessage() {
     return () => clearTimeout(timer);
   }, [message]);
 
-  return { message: on ? message : null, dismiss: () => setMessage(null) };
+  return { message, dismiss: () => setMessage(null) };
 }

@@ -13,8 +13,20 @@ export const accountSlice = createSavedSlice({
     savedPushToken: z
       .object({ uid: z.string(), token: z.string(), forAlerts: z.boolean().optional() })
       .nullable(),
+    expectsAlerts: z.boolean().default(false),
+    // The newest inbox entries that have had their banner, and that have been read.
+    alertsShownTo: z.string().nullable().default(null),
+    alertsReadTo: z.string().nullable().default(null),
   }),
-  initialState: { signedInAs: null, signedOutOf: [], pushOn: false, savedPushToken: null },
+  initialState: {
+    signedInAs: null,
+    signedOutOf: [],
+    pushOn: false,
+    savedPushToken: null,
+    expectsAlerts: false,
+    alertsShownTo: null,
+    alertsReadTo: null,
+  },
   reducers: {
     accountChanged: (state, { payload }) => ({ ...state, ...payload }),
     sessionLeft({ signedInAs, signedOutOf }) {

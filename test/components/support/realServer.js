@@ -50,6 +50,7 @@ jest.mock('@/services/identity', () => {
   return {
     ...jest.requireActual('@/services/identity'),
     currentUser: async () => null,
+    isKnownToServer: async () => false,
     withIdentity: (send) => send(headers),
     signedRequest,
     subscriberRequest: signedRequest,

@@ -25,6 +25,8 @@ export const ROUTES = {
   '(tabs)/learn': { shows: /^\d+ due today$/, failed: failing('the courses') },
   '(tabs)/portfolio': { shows: '0.401 BTC', chart: /Now worth \$\d/, failed: failing('the price') },
   '+not-found': { url: '/nowhere', shows: 'Nothing in this orbit' },
+  'alerts/index': { url: '/alerts', shows: 'Stop checking the price' },
+  'alerts/new': { shows: /^It is \$[\d,]+ now$/, failed: 'Bitcoin reaches my price' },
   chart: { shows: /^RSI 14 \d/, chart: CANDLES, failed: failing('the chart') },
   compare: { shows: /^Gold [+-]?\d/, chart: /^Change since/, failed: failing('the comparison') },
   'courses/[courseId]/index': {

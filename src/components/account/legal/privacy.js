@@ -1,3 +1,4 @@
+import { DEVICE_KEPT_DAYS } from '@satlight/core/schemas/account';
 import { MAX_THREAD_MESSAGES } from '@satlight/core/schemas/assistant';
 
 import { REPORT_KEPT_DAYS } from '@/domain/assistant/reports';
@@ -31,11 +32,19 @@ export const PRIVACY = {
       ],
     },
     {
+      icon: 'notifications',
+      heading: 'When you set an alert',
+      paragraphs: [
+        `The server keeps your alerts and their inbox, since it must watch while the app is closed. They belong to this device, and your other devices never see them. They expire if the app doesn’t ask for them for ${DEVICE_KEPT_DAYS} days.`,
+        'With notifications on, an alert’s words also pass through the service that delivers them.',
+      ],
+    },
+    {
       icon: 'person',
       heading: 'Your account',
       paragraphs: [
-        'The first time you ask, buy or turn on notifications, Satlight makes an anonymous account: a random id with no name. From then on the app checks that account for Premium whenever you open it.',
-        'If you sign in, your email address or phone number is stored with the account, and is passed to the service that delivers your code. With notifications on, the account also holds this device’s push token.',
+        'The first time you ask, buy, set an alert or turn on notifications, Satlight makes an anonymous account: a random id with no name. From then on the app checks that account for Premium whenever you open it.',
+        'If you sign in, your email address or phone number is stored with the account, and is passed to the service that delivers your code. With notifications on, the server also holds this device’s push token.',
       ],
     },
     {
@@ -49,7 +58,7 @@ export const PRIVACY = {
       icon: 'trash',
       heading: 'Deleting your data',
       paragraphs: [
-        '“Delete my data” in Settings erases this device’s data and your account with its records. Your other devices are signed out, and keep their own data.',
+        '“Delete my data” in Settings erases this device’s data, its alerts, and your account with its records. If you have signed out, it asks you to sign in so that it can delete that account too. Your other devices are signed out, and keep their own data.',
         'Counts that guard against abuse are stored under scrambled ids, and expire within a few days. A receipt that another account also uses stays with that account.',
       ],
     },

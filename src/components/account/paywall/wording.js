@@ -10,6 +10,11 @@ export const LIMITS = [
     met: `You’ve used today’s ${free.messagesPerDay} free messages. They come back at midnight.`,
   },
   {
+    key: 'alerts',
+    title: 'Alerts',
+    met: `The free plan has ${free.alerts} alerts at a time. Premium has ${premium.alerts}.`,
+  },
+  {
     key: 'dashboards',
     title: 'Dashboards',
     met: `The free plan has ${free.dashboards} dashboard. With Premium, make as many as you like.`,

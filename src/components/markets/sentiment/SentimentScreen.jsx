@@ -1,3 +1,6 @@
+import { bandOf } from '@satlight/core/sentiment';
+
+import { AlertLink } from '@/components/alerts/AlertCard';
 import { Appear, Card, Resource, Skeleton, Text, TitledCard } from '@/components/ui';
 import { useSentiment } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
@@ -49,6 +52,11 @@ export function SentimentScreen() {
                 <SentimentGauge legend score={score} />
               </Card>
             </Appear>
+            <AlertLink
+              title="Alert me when the mood turns"
+              detail="Choose a band to be told about"
+              proposal={{ kind: 'sentiment', band: bandOf(score > 80 ? score - 20 : score + 20) }}
+            />
             <ScoreParts parts={components} />
             {history.length > 1 && <ScoreHistory history={history} />}
             <Method date={date} />

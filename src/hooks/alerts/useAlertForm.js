@@ -1,0 +1,103 @@
+import { isMet } from '@satlight/core/alerts';
+import { rsi } from '@satlight/core/indicators';
+import { fromUsd, latestRate } from '@satlight/core/money';
+import { parseTyped, toTyped } from '@satlight/core/numbers';
+import { alertIdSchema, alertSchema } from '@satlight/core/schemas/alerts';
+import { useState } from 'react';
+
+import { useCandles, useOnChain, useQuote, useRates, useSentiment } from '@/hooks/useMarket';
+import { useSettings } from '@/hooks/useSettings';
+import { useToast } from '@/hooks/useToast';
+import { haptics } from '@/utils/haptics';
+import { goBack } from '@/utils/navigation';
+import { newId } from '@/utils/newId';
+import { DECIMAL_MARK } from '@/utils/portfolioText';
+
+import { useSaveAlert } from './useAlerts';
+
+/** Each kind's first values. `text` is what the user types, and becomes the alert's `field`. */
+const BLANKS = {
+  price: { field: 'price', text: '' },
+  move: { field: 'percent', text: '5', direction: 'either' },
+  high: {},
+  fee: { field: 'satVb', text: '2' },
+  sentiment: { band: 'Blastoff' },
+  rsi: { field: 'rsi', text: '70' },
+};
+
+/** The draft for a link's params. Whatever in them makes no sense is left out. */
+function draftFrom({ kind: wanted, ...params }, currency) {
+  const kind = Object.hasOwn(BLANKS, wanted) ? wanted : 'price';
+  const { shape } = alertSchema.options.find((option) => option.shape.kind.value === kind);
+  const draft = { kind, currency, restHours: null, ...BLANKS[kind] };
+  for (const [name, schema] of Object.entries(shape)) {
+    const { data } = schema.safeParse(Number(params[name]) || params[name]);
+    if (data)
+      Object.assign(
+        draft,
+        name === draft.field ? { text: toTyped(data, DECIMAL_MARK) } : { [name]: data },
+      );
+  }
+  return draft;
+}
+
+/** Where the figure that a draft watches stands now, or null. */
+function useFigureNow({ kind, currency }) {
+  const quote = useQuote().data;
+  const rates = useRates({ enabled: currency !== 'USD' }).data;
+  const fees = useOnChain({ enabled: kind === 'fee' }).data;
+  const sentiment = useSentiment({ enabled: kind === 'sentiment' }).data;
+  const days = useCandles('1d', '1M', { enabled: kind === 'rsi' }).data;
+  const pastCloses = () => [...days.warmUp, ...days.items.slice(0, -1).map(({ c }) => c)];
+
+  const read = {
+    price: () => quote && fromUsd(quote.priceUsd, latestRate(rates, currency)),
+    move: () => quote?.change24hPct,
+    fee: () => fees?.medianFeeSatVb,
+    sentiment: () => sentiment?.score,
+    rsi: () => quote && days && rsi([...pastCloses(), quote.priceUsd], 14).at(-1),
+  };
+  return read[kind]?.() ?? null;
+}
+
+/** The form for a new alert, or with `params.id` for a change to one. */
+export function useAlertForm(params) {
+  const { currency } = useSettings();
+  const showToast = useToast();
+  const [id] = useState(() => alertIdSchema.safeParse(params).data?.id ?? newId());
+  const [draft, setDraft] = useState(() => draftFrom(params, currency));
+  const [submitted, setSubmitted] = useState(false);
+  const now = useFigureNow(draft);
+  const { save, saving, error } = useSaveAlert(() => {
+    haptics.success();
+    showToast({ message: 'Alert set' });
+    goBack('/alerts');
+  });
+
+  const number = draft.field && parseTyped(draft.text, DECIMAL_MARK)?.toNumber();
+  // Until the user chooses, the direction is the way that the figure would have to go.
+  const direction = draft.direction ?? (now !== null && number < now ? 'below' : 'above');
+  const checked = alertSchema.safeParse({ ...draft, direction, [draft.field]: number });
+  const change = (changes) => setDraft({ ...draft, ...changes });
+
+  return {
+    draft: { ...draft, direction },
+    alert: checked.data,
+    now,
+    isMetAlready: checked.success && isMet(checked.data, now),
+    fieldError: submitted ? checked.error?.issues[0].message : undefined,
+    error,
+    saving,
+    change,
+    setNumber: (value) => change({ text: toTyped(value, DECIMAL_MARK), direction: undefined }),
+    setKind(kind) {
+      if (kind === draft.kind) return;
+      setDraft(draftFrom({ kind, restHours: draft.restHours }, draft.currency));
+      setSubmitted(false);
+    },
+    submit() {
+      setSubmitted(true);
+      if (checked.success) save({ ...checked.data, id });
+    },
+  };
+}
