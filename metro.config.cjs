@@ -8,8 +8,13 @@ const { buildSettings } = require('./config/buildSettings.cjs');
 const settings = buildSettings(process.env);
 const config = getDefaultConfig(__dirname);
 
-// Metro inlines the settings but leaves them out of its cache key.
-config.cacheVersion = createHash('sha256').update(JSON.stringify(settings)).digest('hex');
+// An export inlines the settings, but Metro leaves them out of its cache key. The development server
+// adds them to each bundle afresh, so its cache holds whatever ports a run has.
+const cached = process.env.SATLIGHT_BUILD === 'dev' ? { ...settings, inlined: [] } : settings;
+config.cacheVersion = createHash('sha256').update(JSON.stringify(cached)).digest('hex');
+
+// Shortening names gives nearly all of the saving in size, for a small part of the minifier's time.
+if (process.env.SATLIGHT_BUILD === 'test') config.transformer.minifierConfig.compress = false;
 
 // The server's own packages would put a second copy of zod in the bundle.
 const folderPattern = (folder) =>
