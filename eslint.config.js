@@ -18,8 +18,22 @@ const LAYERS = [
   ['functions/core'],
 ];
 
+const SERVER_LAYERS = [
+  ['app.js'],
+  ['routes'],
+  ['assistant', 'alerts'],
+  ['accounts', 'courses', 'holders', 'market'],
+  ['cache'],
+  ['feeds'],
+  ['content', 'http', 'adapters.js', 'clock.js', 'firebase.js', 'settings.js'],
+].map((layer) => layer.map((name) => `functions/src/${name}`));
+
+const oneWay = (layers) =>
+  layers.slice(1).map((target, index) => ({ target, from: layers.slice(0, index + 1).flat() }));
+
 const importZones = [
-  ...LAYERS.slice(1).map((target, index) => ({ target, from: LAYERS.slice(0, index + 1).flat() })),
+  ...oneWay(LAYERS),
+  ...oneWay(SERVER_LAYERS),
   {
     target: ['app', 'src/components'],
     from: ['src/workflows', 'src/store', 'src/services'],

@@ -30,6 +30,7 @@ export function createFeedCache({ memorySeconds = 0, ...location }) {
       await Promise.all(['feeds', 'feedHealth', 'feedTurns'].map(deleteAll));
       await outlastMemory();
     },
+    forgetFeed: (prefix) => changeAll('feeds', (ref) => ref.id.startsWith(prefix) && ref.delete()),
     async refreshQuote() {
       await (await fetch(`${addressesOf(location).apiUrl}/quote`)).arrayBuffer();
     },

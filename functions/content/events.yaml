@@ -1,5 +1,7 @@
 # The markers on the chart, which the assistant also knows. Dates and times are UTC.
 # kind: halving, protocol, market, policy, institution, etf or failure.
+# A halving that core/halving.js dates gives its height instead. A later one gets a plain marker
+# from the chain, until it is written here with its date.
 
 - id: white-paper
   date: 2008-10-31
@@ -45,8 +47,7 @@
     old.
 
 - id: halving-2012
-  date: 2012-11-28
-  time: 2012-11-28T15:24:00Z
+  height: 210000
   kind: halving
   label: First halving
   story: At block 210,000 the new coins in each block drop from 50 BTC to 25. It is the first test
@@ -82,8 +83,7 @@
     or spending it now makes a gain or a loss.
 
 - id: halving-2016
-  date: 2016-07-09
-  time: 2016-07-09T16:46:00Z
+  height: 420000
   kind: halving
   label: Second halving
   story: At block 420,000 the new coins in each block drop from 25 BTC to 12.5. The day closes near
@@ -145,8 +145,7 @@
     together with shares, a warning against counting on it as a safe haven.
 
 - id: halving-2020
-  date: 2020-05-11
-  time: 2020-05-11T19:23:00Z
+  height: 630000
   kind: halving
   label: Third halving
   story: At block 630,000 the new coins in each block drop from 12.5 BTC to 6.25. The day closes
@@ -257,8 +256,7 @@
     Bitcoin. Trading starts the next day.
 
 - id: halving-2024
-  date: 2024-04-20
-  time: 2024-04-20T00:09:00Z
+  height: 840000
   kind: halving
   label: Fourth halving
   story: At block 840,000 the new coins in each block drop from 6.25 BTC to 3.125. It is still 19

@@ -32,6 +32,9 @@ export function finerInterval(interval, range) {
   return fills(interval) ? undefined : INTERVALS.filter(fills).at(-1);
 }
 
+/** The candles that a range's change, high and low are read from, whichever the chart shows. */
+export const measuringInterval = (range) => finerInterval('1d', range) ?? '1d';
+
 /** The start of the candle that contains a time. Candles are UTC, and weeks start on Monday. */
 export const candleStart = (timeMs, interval) =>
   timeMs - ((timeMs - A_MONDAY_MS) % INTERVAL_MS[interval]);

@@ -34,7 +34,8 @@ export function compareBetween(assets, from, to) {
   const lines = assets.map((asset) => {
     const closes = closesFrom(asset, start, daysBetween(start, to) + 1);
     const values = closes.map((close) => percentChange(closes[0], close));
-    const { id, name } = asset;
+    const { id, standIn } = asset;
+    const name = standIn ? `${asset.name} (${standIn} token)` : asset.name;
     return { id, name, values, returnPct: values.at(-1), worstFallPct: worstFall(closes) };
   });
   return { start, end: to, lines };
@@ -45,4 +46,16 @@ export function compareOver(assets, range) {
   const end = assets.map(lastDateOf).sort().at(-1);
   const from = range === 'ALL' ? assets[0].start : shiftDate(end, -RANGE_DAYS[range]);
   return compareBetween(assets, from, end);
+}
+
+/** An asset's dollar closes in another currency, each at the rate of its own day. */
+export function inCurrency(asset, rateHistory) {
+  const start = [asset.start, rateHistory.start].sort().at(-1);
+  const length = Math.max(1, daysBetween(start, lastDateOf(asset)) + 1);
+  const rates = closesFrom(rateHistory, start, length);
+  return {
+    ...asset,
+    start,
+    values: closesFrom(asset, start, length).map((usd, day) => usd * rates[day]),
+  };
 }

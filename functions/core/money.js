@@ -14,6 +14,9 @@ export function latestRate(latest, currency) {
   return currency === 'USD' ? 1 : (latest?.rates[currency] ?? null);
 }
 
+/** The day that a currency's latest rate is from. */
+export const latestRateDate = (latest, currency) => latest.olderDates?.[currency] ?? latest.date;
+
 /** The rate of a date or the last before it. `history` is that currency's record, if loaded. */
 export function rateOn(history, currency, date) {
   if (currency === 'USD') return 1;

@@ -22,3 +22,12 @@ export const lastDateOf = ({ start, values }) => shiftDate(start, values.length 
 export function valueOn({ start, values }, date) {
   return values[Math.min(daysBetween(start, date), values.length - 1)] ?? null;
 }
+
+/** The mean of each value and those before it, `days` in all. It is NaN until there are enough. */
+export function trailingMeans(values, days) {
+  let sum = 0;
+  return values.map((value, day) => {
+    sum += value - (day < days ? 0 : values[day - days]);
+    return day < days - 1 ? NaN : sum / days;
+  });
+}

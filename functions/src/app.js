@@ -1,10 +1,10 @@
 import express from 'express';
 
 import { loadAdapters } from './adapters.js';
+import { sendRecentReply } from './cache/recentReplies.js';
 import { allowWebOrigins } from './http/cors.js';
 import { notFound, outage, sendError } from './http/errors.js';
 import { limitBodySize } from './http/input.js';
-import { sendRecentReply } from './http/recentReplies.js';
 import { ROUTERS } from './routes/index.js';
 
 const REPLY_WITHIN_MS = 9000;

@@ -2,6 +2,8 @@ import { focusManager } from '@tanstack/react-query';
 import { lightFormat } from 'date-fns/lightFormat';
 import { useSyncExternalStore } from 'react';
 
+import { toServerTime } from '@/services/http';
+
 const TICK_MS = 1000;
 const listeners = new Set();
 let stopTicking;
@@ -31,6 +33,9 @@ function subscribe(listener) {
  * or a label, and the component redraws only when that changes.
  */
 export const useClock = (derive) => useSyncExternalStore(subscribe, () => derive(Date.now()));
+
+/** As `useClock`, for the age of anything that the server dated. */
+export const useServerClock = (derive) => useClock((now) => derive(toServerTime(now)));
 
 /** The local calendar day, as yyyy-MM-dd. */
 export const useToday = () => useClock((now) => lightFormat(now, 'yyyy-MM-dd'));

@@ -1,8 +1,10 @@
-import { latestRate } from '@satlight/core/money';
+import { latestRate, latestRateDate } from '@satlight/core/money';
+import { DAY_MS } from '@satlight/core/time';
 import { useMemo } from 'react';
 
 import { format } from '@/utils/format';
 
+import { useServerClock } from './useClock';
 import { useRates } from './useMarket';
 import { useSettings } from './useSettings';
 
@@ -25,4 +27,15 @@ export function useMoney() {
       fromUsd: (usd, options) => format.money(usd * rate, currency, options),
     };
   }, [wanted, known, missingRate]);
+}
+
+// Banks publish no rates over a long weekend.
+const USUAL_RATE_AGE_MS = 6 * DAY_MS;
+
+/** The date of the display currency's rate, if that is older than holidays explain. */
+export function useOldRateDate() {
+  const { currency } = useMoney();
+  const { data } = useRates({ enabled: currency !== 'USD' });
+  const date = currency === 'USD' ? null : latestRateDate(data, currency);
+  return useServerClock((now) => (now - Date.parse(date) > USUAL_RATE_AGE_MS ? date : null));
 }

@@ -1,11 +1,11 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
-import { request } from '@/services/http';
+import { request, toServerTime } from '@/services/http';
 import { subscriberRequest } from '@/services/identity';
 import { savedReplies } from '@/services/savedReplies';
 
-import { useClock } from './useClock';
+import { useServerClock } from './useClock';
 import { useOnline } from './useOnline';
 
 const RECOVERY_POLL_MS = 20_000;
@@ -16,11 +16,13 @@ const FINAL_ERRORS = ['not_found', 'bad_request'];
 
 /** Whether the last try failed, or brought a value that the server had not yet renewed. */
 const mayRecover = ({ error, data, dataUpdatedAt }, oldAfterMs) =>
-  error ? !FINAL_ERRORS.includes(error.code) : dataUpdatedAt - Date.parse(data?.at) > oldAfterMs;
+  error
+    ? !FINAL_ERRORS.includes(error.code)
+    : data?.refreshFailed || toServerTime(dataUpdatedAt) - Date.parse(data?.at) > oldAfterMs;
 
 function statusOf({ data, error }, outdated) {
   if (data === undefined) return error ? 'failed' : 'loading';
-  return error || outdated ? 'saved' : 'fresh';
+  return error || outdated || data.refreshFailed ? 'saved' : 'fresh';
 }
 
 /**
@@ -53,8 +55,10 @@ export function resourceQuery(
     },
     initialData: () => savedReplies.read(key, schema),
     initialDataUpdatedAt: () => savedReplies.fetchedAt(key),
-    // A reply from an earlier run is shown at once, and always checked.
-    staleTime: ({ state }) => (state.dataUpdateCount > 0 ? freshMs : 0),
+    // A reply from an earlier run is shown at once, and always checked. So is one that seems to come
+    // from the future, because the device's clock has been put back.
+    staleTime: ({ state }) =>
+      state.dataUpdateCount > 0 && state.dataUpdatedAt <= Date.now() ? freshMs : -Infinity,
     refetchInterval: ({ state }) =>
       mayRecover(state, oldAfterMs) ? Math.min(pollMs ?? Infinity, RECOVERY_POLL_MS) : pollMs,
     enabled,
@@ -75,7 +79,7 @@ export function useResource(path, { keepPrevious, ...options }) {
 
   const { data, error } = query;
   const asOf = data?.at ? Date.parse(data.at) : query.dataUpdatedAt;
-  const old = useClock((now) => data !== undefined && now - asOf > options.oldAfterMs);
+  const old = useServerClock((now) => data !== undefined && now - asOf > options.oldAfterMs);
   const online = useOnline();
 
   return {

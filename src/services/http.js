@@ -1,9 +1,21 @@
+import { SERVER_TIME_HEADER } from '@satlight/core/time';
 import { create } from 'axios';
 
 import { backend } from './backend';
 import { REQUEST_TIMEOUT_MS, RequestError } from './requestError';
 
 const client = create({ baseURL: backend.apiUrl, timeout: REQUEST_TIMEOUT_MS });
+
+let serverAheadMs = 0;
+
+/** The time by the server's clock, as of its last reply. The device's own may be wrong. */
+export const toServerTime = (deviceMs) => deviceMs + serverAheadMs;
+
+client.interceptors.response.use((response) => {
+  const serverMs = Number(response.headers[SERVER_TIME_HEADER]);
+  if (serverMs) serverAheadMs = serverMs - Date.now();
+  return response;
+});
 
 /** The full address of a path on our server, for pictures and streams. */
 export const serverUrl = (path) => client.getUri({ url: path });

@@ -83,7 +83,6 @@ test('the price ticker', async (t) => {
   });
 
   await t.test('is stale after two minutes without a price, until the next', async () => {
-    await page.clock.setSystemTime(Date.now());
     await page.route(SERVER, (route) => route.abort());
     await page.clock.fastForward(15_000);
     await app.shows('price', /^Saved · as of/);
@@ -92,7 +91,6 @@ test('the price ticker', async (t) => {
     await app.shows('price', '$71,119');
 
     await page.unrouteAll();
-    await page.clock.setSystemTime(Date.now());
     await page.clock.fastForward(15_000);
     await app.shows('price', /^Live/);
   });

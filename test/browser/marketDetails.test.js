@@ -1,3 +1,4 @@
+import { DAY_MS } from '@satlight/core/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -71,20 +72,24 @@ test('a subscriber compares three assets, and one that fails leaves the others',
   assert.equal(await page.getByRole('rowheader').count(), 4);
 });
 
-test('Compare keeps up with Bitcoin’s close, and says that returns are in dollars', async (t) => {
+test('Compare keeps up with Bitcoin’s close, in the display currency', async (t) => {
   const bitcoin = { start: '2025-03-08', values: [80_000, 84_000] };
   const page = await openApp(t, {
     path: '/compare?range=ALL',
     state: { settings: { currency: 'EUR' } },
     beforeLoad: (page) =>
-      Promise.all([page.clock.install(), amend(page, 'assets/bitcoin', bitcoin)]),
+      Promise.all([
+        page.clock.install(),
+        amend(page, 'assets/bitcoin', bitcoin),
+        amend(page, 'rates/EUR', { start: '2025-03-08', values: [0.5, 0.6] }),
+      ]),
   });
-  await sees(page, 'Bitcoin +5.0%');
-  await sees(page, '· in US dollars');
+  await sees(page, 'Bitcoin +26.0%');
+  await sees(page, '· in EUR');
 
   bitcoin.values = [80_000, 88_000];
   await page.clock.fastForward('05:00');
-  await sees(page, 'Bitcoin +10.0%');
+  await sees(page, 'Bitcoin +32.0%');
 });
 
 test('two quick taps open Compare once, so Back returns to Markets', async (t) => {
@@ -163,4 +168,28 @@ test('the ETF detail calls estimates estimates, credits them, and reads out a to
   await page.getByText('-500 BTC', { exact: true }).waitFor();
   await page.getByText('-€28M').waitFor();
   await page.getByText('Mar 5, 2026').waitFor();
+});
+
+test('on a phone whose clock is fast, figures are live until their sources fail', async (t) => {
+  t.after(() => backend.controls.reset());
+  const page = await openApp(t, {
+    path: '/markets',
+    state: { chart: { comparison: { assets: ['oil'], range: 'ALL' } } },
+    beforeLoad: (blank) => blank.clock.install({ time: Date.now() + 30 * DAY_MS }),
+  });
+  await sees(page, 'Median of 5 exchanges · just now');
+
+  await page.getByRole('button', { name: 'Compare' }).click();
+  await sees(page, 'Oil closed below zero');
+  const chart = page.getByRole('img', { name: /^Change since.*Oil/ });
+  await chart.getByText('100×').waitFor();
+  assert.doesNotMatch(await chart.innerHTML(), /NaN/);
+  assert.equal(await page.getByText('as of').count(), 0);
+
+  // With the clock put right, replies that seem to come from next month are fetched again.
+  await backend.controls.setSource('all', 'fail');
+  await refreshFeed('sentiment');
+  await page.clock.setSystemTime(Date.now());
+  await page.reload();
+  await sees(page, /^Delayed · as of/);
 });

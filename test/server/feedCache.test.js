@@ -73,6 +73,16 @@ test('with nothing saved, the others wait for that request', async () => {
   assert.equal((await waiting).value, 'first');
 });
 
+test('a value long overdue is not served as fresh while another request refreshes it', async () => {
+  const { read, begin, refreshTo } = manualFeed();
+  await refreshTo('old');
+  time += 5 * PERIOD_MS;
+  const answer = await begin();
+  const waiting = read();
+  await answer('new');
+  assert.equal((await waiting).value, 'new');
+});
+
 test('a lease that runs out passes on, and its late holder overwrites nothing', async () => {
   const { read, begin, refreshTo } = manualFeed();
   await refreshTo('old');

@@ -29,6 +29,11 @@ async function get(path, headers) {
   return { status: response.status, body: await response.json() };
 }
 
+async function savedQuote() {
+  const { refreshFailed, ...quote } = (await get('quote')).body;
+  return quote;
+}
+
 const FAULTS = {
   fail: () => Promise.reject(Object.assign(new Error('14 UNAVAILABLE'), { code: 14 })),
   hang: () => new Promise(() => {}),
@@ -41,16 +46,17 @@ const BREAKERS = {
 for (const [calls, breakCalls] of Object.entries(BREAKERS)) {
   for (const [name, fault] of Object.entries(FAULTS)) {
     test(`while Firestore's ${calls} ${name}, a feed keeps its value and time, then recovers`, async (t) => {
-      const before = await get('quote');
+      const before = await savedQuote();
       const broken = breakCalls(t, fault);
       aheadMs += 15_000;
-      assert.deepEqual(await get('quote'), before);
-      aheadMs += 2000;
-      assert.deepEqual([await get('quote'), broken.callCount()], [before, 1]);
+      assert.deepEqual(await savedQuote(), before);
+      aheadMs += 6000;
+      const { body } = await get('quote');
+      assert.deepEqual([body, broken.callCount()], [{ ...before, refreshFailed: true }, 1]);
 
       broken.restore();
       aheadMs += 15_000;
-      assert.ok((await get('quote')).body.at > before.body.at);
+      assert.ok((await get('quote')).body.at > before.at);
     });
   }
 }

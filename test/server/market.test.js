@@ -110,6 +110,15 @@ test('the halving counts down from the live height', async () => {
   );
 });
 
+test('a halving that has just happened is dated by its block, in the list and on the chart', async () => {
+  await controls.setBlockHeight(1_050_003);
+  const { past, nextHeight } = await read('halving');
+  assert.deepEqual([past.length, past[4].height, nextHeight], [5, 1_050_000, 1_260_000]);
+  assert.match(past[4].at, /^2026-12-09T11:40/);
+  const { label, time } = (await read('events')).items.findLast(({ kind }) => kind === 'halving');
+  assert.deepEqual([label, time], ['2026 halving', past[4].at]);
+});
+
 test('a story published between two pages of news neither repeats nor hides one', async () => {
   const ten = await read('news?limit=10');
   const first = await read('news?limit=5');

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { adapters } from '../../functions/src/adapters.js';
 import { trackSources } from '../../functions/src/cache/sourceHealth.js';
 import { createAsker } from '../../functions/src/feeds/ask.js';
-import { RateLimitError } from '../../functions/src/feeds/rateLimitError.js';
+import { RateLimitError } from '../../functions/src/feeds/parse.js';
 import { blockchain } from '../../functions/src/feeds/sources/blockchain.js';
 import { frankfurter, frankfurterV1 } from '../../functions/src/feeds/sources/frankfurter.js';
 import { fred } from '../../functions/src/feeds/sources/fred.js';

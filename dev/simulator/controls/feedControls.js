@@ -33,14 +33,19 @@ export function feedControls({ market, newsroom, gates, feedCache }) {
       args: { score: number.int().min(0).max(100) },
       run({ score }) {
         market.setSentiment(score);
-        // The server never fetches old candles twice.
+        // The server fetches old candles again only once a day.
         return feedCache.forget();
       },
     },
     setBlockHeight: {
       about: 'Make this the height of the newest block.',
       args: { height: number.int().min(100) },
-      run: shownAtOnce(({ height }) => market.chain.setHeight(height)),
+      async run({ height }) {
+        market.chain.setHeight(height);
+        // The server would not believe such a jump from the height that it saved.
+        await feedCache.forgetFeed('onchain-height');
+        await feedCache.expire();
+      },
     },
     addHeadline: {
       about: 'Publish a story now, in a section such as ETF or Mining.',

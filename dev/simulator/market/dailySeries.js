@@ -7,18 +7,28 @@ const rowsUpTo = bisector(([day]) => day).right;
 
 /**
  * One value for each day that `isOpen`, as `[day, value]` rows: the `recorded` rows and a walk on
- * from the last, or with none recorded, a walk through the landmarks.
+ * from the last, or with none recorded, a walk through the landmarks. `oddDays` stand outside it.
  */
 export function createDailySeries(options) {
-  const { name, landmarks, volatility, persistence, recorded = [], isOpen = () => true } = options;
+  const {
+    name,
+    landmarks,
+    volatility,
+    persistence,
+    oddDays = {},
+    recorded = [],
+    isOpen = () => true,
+  } = options;
   const points = recorded.length > 0 ? recorded.slice(-1) : datedPoints(landmarks);
   const walk = createWalk({ name, landmarks: points, volatilityOn: () => volatility, persistence });
+  const odd = new Map(datedPoints(oddDays));
   const rows = recorded.length > 0 ? [...recorded] : [];
   let nextDay = points[0][0] + (recorded.length > 0 ? DAY_MS : 0);
 
   function countUpTo(lastDay) {
     for (; nextDay <= lastDay; nextDay += DAY_MS) {
-      if (isOpen(nextDay)) rows.push([nextDay, Number(walk(nextDay).toPrecision(6))]);
+      if (!isOpen(nextDay)) continue;
+      rows.push([nextDay, odd.get(nextDay) ?? Number(walk(nextDay).toPrecision(6))]);
     }
     return rowsUpTo(rows, lastDay);
   }

@@ -41,11 +41,14 @@ export const SERIES = {
       23200, 26000,
     ],
   ),
-  oil: asset(
-    0.02,
-    isUsTradingDay,
-    [91, 99, 92, 98, 53, 37, 54, 60, 45, 61, 48, 75, 80, 72, 72, 57, 82],
-  ),
+  oil: {
+    oddDays: { '2020-04-17': 18.31, '2020-04-20': -36.98, '2020-04-21': 8.91 },
+    ...asset(
+      0.02,
+      isUsTradingDay,
+      [91, 99, 92, 98, 53, 37, 54, 60, 45, 61, 48, 75, 80, 72, 72, 57, 82],
+    ),
+  },
 
   hashRateEhs: {
     volatility: 0.055,
@@ -78,6 +81,7 @@ export const SERIES = {
 /** Units for a dollar in 2011, 2015, 2019, 2023 and 2027. */
 const DOLLAR_RATES = {
   AED: [3.6725],
+  ARS: [3.97, 8.5, 37.7, 177, 1600],
   AUD: [0.98, 1.22, 1.42, 1.47, 1.45],
   BRL: [1.66, 2.66, 3.88, 5.29, 5.2],
   CAD: [1, 1.16, 1.36, 1.35, 1.38],
@@ -97,6 +101,7 @@ const DOLLAR_RATES = {
   KRW: [1130, 1090, 1120, 1260, 1480],
   MXN: [12.3, 14.7, 19.6, 19.5, 17.6],
   MYR: [3.08, 3.5, 4.13, 4.4, 4.05],
+  NGN: [152, 183, 363, 460, 1400],
   NOK: [5.8, 7.45, 8.65, 9.8, 9.9],
   NZD: [1.29, 1.28, 1.49, 1.57, 1.72],
   PHP: [43.8, 44.7, 52.5, 55.7, 59],
@@ -108,6 +113,9 @@ const DOLLAR_RATES = {
   TRY: [1.54, 2.33, 5.3, 18.7, 48],
   ZAR: [6.6, 11.6, 14.4, 17, 16.6],
 };
+
+/** Frankfurter's second version has these, and its fall-backs do not. */
+export const UNKNOWN_TO_ECB = ['AED', 'ARS', 'NGN'];
 
 export const CURRENCIES = Object.fromEntries(
   Object.entries(DOLLAR_RATES).map(([code, rates]) => {

@@ -28,6 +28,8 @@ export function bitstamp({ bitcoin, ether }) {
         .map(({ t, o, h, l, c, v }) =>
           asStrings({ timestamp: toSeconds(t), open: o, high: h, low: l, close: c, volume: v }),
         );
+      // A full page covers one candle fewer than it has rows, as recorded ones do.
+      if (ohlc.length === MAX_ROWS) ohlc[0] = ohlc[1];
       res.json({ data: { pair: `${symbol}/USD`, ohlc } });
     });
   }

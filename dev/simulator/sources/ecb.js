@@ -15,7 +15,7 @@ const envelope = (days) => `<?xml version="1.0" encoding="UTF-8"?>
 </gesmes:Envelope>`;
 
 export function ecb(market) {
-  const { table } = createExchangeRates(market);
+  const { table } = createExchangeRates(market, { ecbOnly: true });
   const send = (res, from) => res.type('xml').send(envelope(table({ base: 'EUR', from })));
 
   return Router()

@@ -2,14 +2,22 @@ import { range } from 'd3-array';
 import { Router } from 'express';
 
 import { round } from '../market/candles.js';
+import { toSeconds } from '../time.js';
 
 const TARGETS = [...range(1, 26), 144, 504, 1008];
 
-export const esplora = ({ chain }) =>
+/** The part of Esplora's API that mempool.space has too. */
+export const blockRoutes = (chain) =>
   Router()
     .get('/api/blocks/tip/height', (_req, res) => res.type('text').send(`${chain.height()}`))
-    .get('/api/fee-estimates', (_req, res) => {
-      const { medianFee } = chain.block(chain.height());
-      const feeWithin = (blocks) => round(medianFee * Math.cbrt(3 / blocks), 3);
-      res.json(Object.fromEntries(TARGETS.map((blocks) => [blocks, feeWithin(blocks)])));
+    .get('/api/blocks/:newest', ({ params: { newest } }, res) => {
+      const blocks = range(newest, newest - 10, -1).map(chain.block);
+      res.json(blocks.map(({ height, time }) => ({ height, timestamp: toSeconds(time) })));
     });
+
+export const esplora = ({ chain }) =>
+  blockRoutes(chain).get('/api/fee-estimates', (_req, res) => {
+    const { medianFee } = chain.block(chain.height());
+    const feeWithin = (blocks) => round(medianFee * Math.cbrt(3 / blocks), 3);
+    res.json(Object.fromEntries(TARGETS.map((blocks) => [blocks, feeWithin(blocks)])));
+  });

@@ -1,7 +1,11 @@
+import { UNKNOWN_TO_ECB } from '../market/outlines.js';
+
 /** Cross rates between the dollar, the other currencies and the metals, on each working day. */
-export function createExchangeRates({ currencies, series, lastWholeDay }) {
+export function createExchangeRates({ currencies, series, lastWholeDay }, { ecbOnly } = {}) {
   const metals = { XAU: series.gold, XAG: series.silver };
-  const currencyCodes = ['USD', ...Object.keys(currencies)];
+  const currencyCodes = ['USD', ...Object.keys(currencies)].filter(
+    (code) => !(ecbOnly && UNKNOWN_TO_ECB.includes(code)),
+  );
 
   function perDollar(code, day) {
     if (code === 'USD') return 1;

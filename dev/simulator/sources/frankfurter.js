@@ -5,20 +5,23 @@ import { parseOptionalDate } from '../time.js';
 import { createExchangeRates } from './exchangeRates.js';
 
 export function frankfurter(market) {
-  const { table, isKnown } = createExchangeRates(market);
-  const knowsAll = (base, quotes = []) => [base, ...quotes].every(isKnown);
+  const v2 = createExchangeRates(market);
+  const v1 = createExchangeRates(market, { ecbOnly: true });
+  const knowsAll = ({ isKnown }, base, quotes = []) => [base, ...quotes].every(isKnown);
 
   return Router()
     .get('/v2/rates', ({ query }, res) => {
       const [base, quotes] = [query.base ?? 'EUR', query.quotes?.split(',')];
-      if (!knowsAll(base, quotes))
+      if (!knowsAll(v2, base, quotes))
         return res.status(422).json({ status: 422, message: 'invalid currency' });
 
       const [from, to] = [query.from, query.to ?? query.date].map(parseOptionalDate);
       res.json(
-        table({ base, quotes, from, to }).flatMap(([day, rates]) =>
-          rates.map(([quote, rate]) => ({ date: utcDate(day), base, quote, rate })),
-        ),
+        v2
+          .table({ base, quotes, from, to })
+          .flatMap(([day, rates]) =>
+            rates.map(([quote, rate]) => ({ date: utcDate(day), base, quote, rate })),
+          ),
       );
     })
     .get('/v1/:when', ({ params: { when }, query }, res) => {
@@ -26,7 +29,7 @@ export function frankfurter(market) {
       const isRange = when.includes('..');
       const dates = isRange ? when.split('..') : ['', when.replace('latest', '')];
       const [from, to] = dates.map(parseOptionalDate);
-      const rows = knowsAll(base, quotes) ? table({ base, quotes, from, to }) : [];
+      const rows = knowsAll(v1, base, quotes) ? v1.table({ base, quotes, from, to }) : [];
       if (rows.length === 0) return res.status(404).json({ message: 'not found' });
 
       const days = rows.map(([day, rates]) => [utcDate(day), Object.fromEntries(rates)]);

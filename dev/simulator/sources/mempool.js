@@ -3,6 +3,7 @@ import { mean, range } from 'd3-array';
 import { Router } from 'express';
 
 import { toSeconds } from '../time.js';
+import { blockRoutes } from './esplora.js';
 
 export function mempool({ chain, series, lastWholeDay }) {
   const hashRates = (days) =>
@@ -11,7 +12,7 @@ export function mempool({ chain, series, lastWholeDay }) {
       .map(([day, ehs]) => ({ timestamp: toSeconds(day), avgHashrate: ehs * 1e18 }));
 
   return Router()
-    .get('/api/blocks/tip/height', (_req, res) => res.type('text').send(`${chain.height()}`))
+    .use(blockRoutes(chain))
     .get('/api/v1/blocks', (_req, res) => {
       const newest = chain.height();
       const blocks = range(newest, newest - 15, -1).map(chain.block);
@@ -24,8 +25,8 @@ export function mempool({ chain, series, lastWholeDay }) {
         })),
       );
     })
-    .get('/api/v1/mining/hashrate/1y', (_req, res) => {
+    .get('/api/v1/mining/hashrate/2y', (_req, res) => {
       const currentHashrate = mean(hashRates(7), (day) => day.avgHashrate);
-      res.json({ hashrates: hashRates(365), currentHashrate });
+      res.json({ hashrates: hashRates(730), currentHashrate });
     });
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { INTERVALS, RANGES } from '../candles.js';
+import { PAST_HALVINGS } from '../halving.js';
 
 export const NEWS_TAGS = ['ETF', 'Legislation', 'Institutional', 'Markets', 'Mining', 'Technology'];
 export const EVENT_KINDS = [
@@ -17,7 +18,10 @@ const time = z.iso.datetime();
 const date = z.iso.date();
 const positive = z.number().positive();
 const score = z.number().min(0).max(100);
-const listOf = (item) => z.object({ items: z.array(item), at: time });
+
+/** When the server fetched the data, and whether it has since failed to renew it. */
+const stamp = { at: time, refreshFailed: z.boolean().optional() };
+const listOf = (item) => z.object({ items: z.array(item), ...stamp });
 
 /** One value for each calendar day from `start`. See ../series.js. */
 const dailySeries = z.object({ start: date, values: z.array(z.number()).min(1) });
@@ -26,7 +30,7 @@ export const quoteSchema = z.object({
   priceUsd: positive,
   change24hPct: z.number(),
   sources: z.array(z.string()).min(1),
-  at: time,
+  ...stamp,
 });
 
 /** The last candle is still open. `warmUp` holds the closes before the first. */
@@ -43,12 +47,12 @@ export const sentimentSchema = z.object({
     z.object({ id: z.string(), label: z.string(), weight: positive, value: z.number(), score }),
   ),
   history: z.array(z.object({ date, score: score.int() })),
-  at: time,
+  ...stamp,
 });
 
 /**
  * The parts come from different sources. One that was never fetched is null, as is its entry in
- * `times`. `at` is the newest of those times.
+ * `times`. `at` is the newest of those times, and `failedParts` names those not renewed.
  */
 export const onChainSchema = z.object({
   hashRateEhs: positive.nullable(),
@@ -63,16 +67,19 @@ export const onChainSchema = z.object({
     medianFeeSatVb: time.nullable(),
     blockHeight: time.nullable(),
   }),
-  at: time,
+  failedParts: z.array(z.string()).default([]),
+  ...stamp,
 });
 
+/** `past` holds every halving so far, oldest first. */
 export const halvingSchema = z.object({
   nextHeight: z.int(),
   estDate: time,
   blockHeight: z.int(),
   blocksLeft: z.int(),
   progress: z.number().min(0).max(1),
-  at: time,
+  past: z.array(z.object({ height: z.int(), at: time })).default(PAST_HALVINGS),
+  ...stamp,
 });
 
 /**
@@ -98,7 +105,7 @@ export const etfSchema = z.object({
   ),
   fundsDate: date,
   fundsCredit: z.string(),
-  at: time,
+  ...stamp,
 });
 
 /** Oldest first. `time` is the exact moment, where it is known. */
@@ -126,20 +133,26 @@ export const storySchema = z.object({
 /** Pinned stories, then the newest first. `nextCursor` asks for the next page, if there is one. */
 export const newsSchema = listOf(storySchema).extend({ nextCursor: z.string().nullable() });
 
-/** Units of each currency for one dollar. */
-export const ratesSchema = z.object({ date, rates: z.record(z.string(), positive), at: time });
+/** Units of each currency for one dollar. `olderDates` dates those kept from an earlier day. */
+export const ratesSchema = z.object({
+  date,
+  rates: z.record(z.string(), positive),
+  olderDates: z.record(z.string(), date).optional(),
+  ...stamp,
+});
 
-export const rateHistorySchema = dailySeries.extend({ currency: z.string(), at: time });
+export const rateHistorySchema = dailySeries.extend({ currency: z.string(), ...stamp });
 
 const assetOutline = z.object({ id: z.string(), name: z.string(), unit: z.string() });
 
 export const assetsSchema = listOf(assetOutline);
 
-/** Daily closes. A closed day repeats the close before it. */
+/** Daily closes. A closed day repeats the close before it. `standIn` names a token in its place. */
 export const assetSchema = assetOutline.extend({
   ...dailySeries.shape,
   source: z.string(),
-  at: time,
+  standIn: z.string().optional(),
+  ...stamp,
 });
 
 export const statusSchema = z.object({
@@ -153,5 +166,5 @@ export const statusSchema = z.object({
       lastSuccess: time.nullable(),
     }),
   ),
-  at: time,
+  ...stamp,
 });

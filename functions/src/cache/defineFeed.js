@@ -1,8 +1,11 @@
+import { utcDate } from '@satlight/core/time';
 import * as logger from 'firebase-functions/logger';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { now } from '../clock.js';
 import { createAsker } from '../feeds/ask.js';
+import { ApiError } from '../http/errors.js';
+import { derive } from './derive.js';
 import { createFeedStore } from './feedStore.js';
 import { currentEntry, limitWait, trust } from './memory.js';
 import { fromPages } from './pages.js';
@@ -11,18 +14,31 @@ import { trackSources } from './sourceHealth.js';
 const LEASE_POLL_MS = 200;
 // How long a request waits for a refresh. The app gives up after 10 seconds.
 const LONGEST_WAIT_MS = 8500;
+const REFRESH_WAIT = { withCopyMs: LONGEST_WAIT_MS, withNoneMs: 20_000 };
+
+/**
+ * What a refresh knows of the last one: the `saved` value and its `ageMs`. Once a day `recheck` asks
+ * for the whole history, so that a wrong row heals; if that fails, the next try asks for less.
+ */
+function lastOf({ saved, record: { failures = 0 } }) {
+  if (!saved) return {};
+  const recheck = utcDate(saved.at) !== utcDate(now()) && failures % 2 === 0;
+  return { saved: saved.value, ageMs: now() - Date.parse(saved.at), recheck };
+}
 
 /**
  * Declares a feed, kept in memory over Firestore and refreshed on read, and returns its reader.
- * That resolves to `{ value, at }`, the last good value and when it was fetched, or to null if
- * there has never been one. One request refreshes a feed that is due. The others get the saved
- * value at once, or wait if there is none.
+ * That resolves to `{ value, at }`, the last good value and when it was fetched, with
+ * `refreshFailed` if it should have been renewed since; or to null if there has never been one.
+ * One request refreshes a feed that is due. The others get the saved value at once, or wait if
+ * there is none or it is long overdue.
  *
- * `refresh(ask, saved)` resolves to the new value or rejects. A list that could outgrow one document
+ * `refresh(ask, last)` resolves to the new value or rejects. A list that could outgrow one document
  * gives `pageOf(item)`, which must keep neighbours together.
  */
 export function defineFeed({ key, periodMs, pageOf, refresh }) {
   const store = createFeedStore({ key, periodMs, pageOf });
+  const asFailed = derive((saved) => ({ ...saved, refreshFailed: true }));
 
   function remember(entry, record) {
     const { at, pages, refreshAt, leased } = record;
@@ -44,9 +60,9 @@ export function defineFeed({ key, periodMs, pageOf, refresh }) {
   }
 
   async function renew(entry) {
-    const { record, saved } = entry;
+    const { record } = entry;
     const sources = await trackSources();
-    const renewed = await refresh(createAsker(sources), saved?.value).then(
+    const renewed = await refresh(createAsker(sources), lastOf(entry)).then(
       (value) => store.saveValue(record, value, sources),
       (error) => {
         logger.warn('Feed not refreshed', { feed: key, reason: error.message });
@@ -59,15 +75,24 @@ export function defineFeed({ key, periodMs, pageOf, refresh }) {
   }
 
   async function update(entry) {
-    if (await catchUp(entry)) await limitWait(entry, renew(entry), LONGEST_WAIT_MS);
+    if (await catchUp(entry)) await limitWait(entry, renew(entry), REFRESH_WAIT);
   }
 
   return async function read(waitedMs = 0) {
     const time = now();
-    const entry = await currentEntry(key, update);
-    if (entry.saved) return entry.saved;
-    if (!entry.record.leased || waitedMs >= LONGEST_WAIT_MS) return null;
+    const { saved, record } = await currentEntry(key, update);
+    if (saved && record.failures) return asFailed(saved);
+    if (saved && time - Date.parse(saved.at) <= 2 * periodMs) return saved;
+
+    const spentMs = waitedMs + now() - time;
+    if (!record.leased || spentMs >= LONGEST_WAIT_MS) return saved ? asFailed(saved) : null;
     await delay(LEASE_POLL_MS);
-    return read(waitedMs + Math.max(LEASE_POLL_MS, now() - time));
+    return read(spentMs + LEASE_POLL_MS);
   };
+}
+
+/** Passes on what a feed has saved, or refuses the request if it has never had anything. */
+export function required(saved, what) {
+  if (saved) return saved;
+  throw new ApiError(503, 'unavailable', `Satlight could not get ${what} yet. Try again shortly.`);
 }

@@ -5,6 +5,14 @@ import { z } from 'zod';
 
 // Status 200 proves nothing, so every body is read through a schema, which throws if it is wrong.
 
+/** A source asked for fewer calls. `retryAfterMs` is for how long, if it said. */
+export class RateLimitError extends Error {
+  constructor(retryAfterMs) {
+    super('Rate limited');
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
 /** A number or a numeric string. Plain coercion would read "" and null as 0. */
 export const numeric = z
   .union([z.number(), z.string().trim().min(1).transform(Number)])
@@ -15,6 +23,9 @@ export const nonNegative = numeric.pipe(z.number().nonnegative());
 export const unixTime = positive.transform((seconds) => seconds * 1000);
 export const unixDate = unixTime.transform(utcDate);
 export const isoDate = z.iso.date();
+
+/** A figure that the rest of a reply is still good without. */
+export const ifReadable = (schema) => schema.optional().catch(undefined);
 
 /** An array read by position. Sources add items at the end, so those are ignored. */
 export const row = (...items) => z.tuple(items, z.unknown());

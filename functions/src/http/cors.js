@@ -1,3 +1,4 @@
+import { SERVER_TIME_HEADER } from '@satlight/core/time';
 import { DEVICE_HEADER } from '@satlight/core/schemas/account';
 import cors from 'cors';
 
@@ -9,6 +10,7 @@ export const allowWebOrigins = cors((_req, reply) =>
   reply(null, {
     origin: settings().WEB_ORIGINS,
     allowedHeaders: ['Authorization', 'Content-Type', DEVICE_HEADER],
+    exposedHeaders: SERVER_TIME_HEADER,
     maxAge: 7200,
   }),
 );

@@ -1,5 +1,8 @@
+import { SERVER_TIME_HEADER } from '@satlight/core/time';
 import { hash } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
+
+import { now } from '../clock.js';
 
 const GZIP_FROM_BYTES = 1024;
 
@@ -23,7 +26,11 @@ function encode(value) {
  */
 export function sendJson(req, res, value, { personal = false } = {}) {
   const { plain, gzipped, etag } = encode(value);
-  const headers = { 'Cache-Control': personal ? 'no-store' : 'no-cache', ETag: etag };
+  const headers = {
+    'Cache-Control': personal ? 'no-store' : 'no-cache',
+    ETag: etag,
+    [SERVER_TIME_HEADER]: now(),
+  };
   if (gzipped) res.appendHeader('Vary', 'Accept-Encoding');
   if (req.headers['if-none-match']?.includes(etag)) return res.writeHead(304, headers).end();
 

@@ -2,10 +2,10 @@ import { HISTORY_START } from '@satlight/core/candles';
 import { toDailySeries } from '@satlight/core/series';
 import { HOUR_MS, isoTime } from '@satlight/core/time';
 
-import { defineFeed } from '../cache/defineFeed.js';
+import { defineFeed, required } from '../cache/defineFeed.js';
 import { derive } from '../cache/derive.js';
 import { now } from '../clock.js';
-import { toClose } from '../feeds/closesFromCandles.js';
+import { toClose } from '../feeds/candles.js';
 import { bitstamp } from '../feeds/sources/bitstamp.js';
 import { cboe } from '../feeds/sources/cboe.js';
 import { coinbase } from '../feeds/sources/coinbase.js';
@@ -14,37 +14,32 @@ import { fred } from '../feeds/sources/fred.js';
 import { kraken } from '../feeds/sources/kraken.js';
 import { notFound } from '../http/errors.js';
 import { readHistory } from './candles.js';
-import { datesToFetch, extendSeries } from './dailyHistory.js';
-import { required } from './required.js';
+import { extendSeries, refreshSeries, seriesRequest } from './dailyHistory.js';
+
+const refreshFrom = (asset, sources, options) => (ask, last) =>
+  refreshSeries(ask, last, { sources, method: 'closes', asset, ...options });
 
 /** The PAXG token stands in for gold, but is never joined to a saved series of the metal. */
-async function refreshGold(ask, saved) {
-  const metal = saved?.source === frankfurter.name ? saved : undefined;
-  const sources = metal ? [frankfurter] : [frankfurter, kraken, coinbase];
-  const { source, value } = await ask.first(sources, 'closes', {
-    asset: 'gold',
-    ...datesToFetch(metal),
-  });
-  const name = source === frankfurter ? source.name : `PAXG token on ${source.name}`;
-  return { ...extendSeries(metal, value), source: name };
+async function refreshGold(ask, last) {
+  if (last.saved?.source === frankfurter.name) return refreshFrom('gold', [frankfurter])(ask, last);
+  const series = await refreshFrom('gold', [frankfurter, kraken, coinbase])(ask, {});
+  if (series.source === frankfurter.name) return series;
+  return { ...series, source: `PAXG token on ${series.source}`, standIn: 'PAXG' };
 }
 
-/** FRED has only ten years of the index, so Cboe is asked too until the older ones are saved. */
-async function refreshSp500(ask, saved) {
-  if (saved?.start === HISTORY_START) return refreshFrom('sp500', [fred, cboe])(ask, saved);
-  const answers = await ask.all([cboe, fred], 'closes', { asset: 'sp500', ...datesToFetch() });
-  const points = answers.flatMap(({ value }) => value);
-  return { ...extendSeries(saved, points), source: answers.at(-1).source.name };
+/** FRED has only ten years of the index, so Cboe is asked too whenever the older ones are wanted. */
+async function refreshSp500(ask, last) {
+  const isWhole = last.saved?.start === HISTORY_START && !last.recheck;
+  if (isWhole) return refreshFrom('sp500', [fred, cboe])(ask, last);
+  const question = seriesRequest({ ...last, recheck: true }, { asset: 'sp500' });
+  const answers = await ask.all([cboe, fred], 'closes', ...question);
+  const series = answers.reduce((sum, { value }) => extendSeries(sum, value), last.saved);
+  return { ...series, source: answers.at(-1).source.name };
 }
-
-const refreshFrom = (asset, sources) => async (ask, saved) => {
-  const { source, value } = await ask.first(sources, 'closes', { asset, ...datesToFetch(saved) });
-  return { ...extendSeries(saved, value), source: source.name };
-};
 
 function defineAsset({ refresh, ...outline }) {
   const read = defineFeed({ key: `asset-${outline.id}`, periodMs: 6 * HOUR_MS, refresh });
-  const toAsset = derive(({ value, at }) => ({ ...outline, ...value, at }));
+  const toAsset = derive(({ value, ...stamp }) => ({ ...outline, ...value, ...stamp }));
   return { outline, get: async () => toAsset(required(await read(), `${outline.name} prices`)) };
 }
 
@@ -58,17 +53,22 @@ const ASSETS = [
     unit: 'USD per troy ounce',
     refresh: refreshFrom('silver', [frankfurter]),
   },
-  { id: 'oil', name: 'Oil', unit: 'USD per barrel', refresh: refreshFrom('oil', [fred]) },
+  {
+    id: 'oil',
+    name: 'Oil',
+    unit: 'USD per barrel',
+    refresh: refreshFrom('oil', [fred], { mayCollapse: true }),
+  },
   { id: 'ether', name: 'Ether', unit: 'USD', refresh: refreshFrom('ether', [bitstamp]) },
 ].map(defineAsset);
 
-const toBitcoin = derive(({ value, at }) => ({
+const toBitcoin = derive(({ value, ...stamp }) => ({
   id: 'bitcoin',
   name: 'Bitcoin',
   unit: 'USD',
   ...toDailySeries(value.map(toClose)),
   source: value.at(-1).source,
-  at,
+  ...stamp,
 }));
 
 const listAssets = derive(() => ({

@@ -1,5 +1,6 @@
+import { PAST_HALVINGS } from '@satlight/core/halving';
 import { EVENT_KINDS, NEWS_TAGS } from '@satlight/core/schemas/market';
-import { isoTime } from '@satlight/core/time';
+import { isoTime, utcDate } from '@satlight/core/time';
 import path from 'node:path';
 import { z } from 'zod';
 
@@ -17,17 +18,25 @@ const optionalList = (item) =>
     .nullish()
     .transform((items) => items ?? []);
 
+/** A halving may give its `height` in place of its date and time. */
+function dateHalving(event) {
+  const at = PAST_HALVINGS.find(({ height }) => height === event?.height)?.at;
+  if (!at) return event;
+  const { height, ...rest } = event;
+  return { ...rest, date: utcDate(at), time: at };
+}
+
+const eventSchema = z.strictObject({
+  id: z.string().regex(/^[a-z0-9-]+$/),
+  date,
+  time: time.nullable().default(null),
+  kind: z.enum(EVENT_KINDS),
+  label: text,
+  story: text,
+});
+
 const eventsFile = z
-  .array(
-    z.strictObject({
-      id: z.string().regex(/^[a-z0-9-]+$/),
-      date,
-      time: time.nullable().default(null),
-      kind: z.enum(EVENT_KINDS),
-      label: text,
-      story: text,
-    }),
-  )
+  .array(z.preprocess(dateHalving, eventSchema))
   .refine((events) => new Set(events.map(({ id }) => id)).size === events.length, 'an id repeats');
 
 const newsFile = z.strictObject({

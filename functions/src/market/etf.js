@@ -5,11 +5,20 @@ import { derive } from '../cache/derive.js';
 import { now } from '../clock.js';
 import { tftc } from '../feeds/sources/tftc.js';
 import { readEtfFile } from './content.js';
+import { recentDates } from './dailyHistory.js';
 
 const readFlows = defineFeed({
   key: 'etf',
   periodMs: 3 * HOUR_MS,
-  refresh: async (ask) => (await ask.first([tftc], 'etfFlows')).value,
+  async refresh(ask) {
+    const { from, to } = recentDates();
+    function accept(reply) {
+      const { date } = reply.flows.at(-1);
+      if (date < from || date > to) throw new Error(`The flows end on ${date}`);
+      return reply;
+    }
+    return (await ask.first([tftc], 'etfFlows', {}, accept)).value;
+  },
 });
 
 /** The editors' file, in the form of a saved feed. */
@@ -25,7 +34,7 @@ const toEtf = derive((fetched) => {
   // The file takes over from a feed that last answered before the file's date.
   const superseded = fetched?.at < curated.date && curated.date <= utcDate(now());
   const estimated = fetched !== null && !superseded;
-  const { value, at } = estimated ? fetched : curatedFlows(curated);
+  const { value, ...stamp } = estimated ? fetched : curatedFlows(curated);
   const { credit, totalBtc, flows, fundFlows } = value;
   return {
     ...flows.at(-1),
@@ -38,7 +47,7 @@ const toEtf = derive((fetched) => {
       .sort((a, b) => b.btc - a.btc),
     fundsDate: curated.date,
     fundsCredit: curated.credit,
-    at,
+    ...stamp,
   };
 });
 

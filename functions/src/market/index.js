@@ -3,9 +3,9 @@
 export { getAsset, getAssets } from './assets.js';
 export { getCandles } from './candles.js';
 export { getEtf } from './etf.js';
-export { getEvents } from './events.js';
+export { getEvents, getHalving, getPastHalvings } from './halvings.js';
 export { getHeadlines, getNews, getStory } from './news.js';
-export { getHalving, getOnChain } from './onchain.js';
+export { getOnChain } from './onchain.js';
 export { getQuote } from './quote.js';
 export { getRateHistory, getRates } from './rates.js';
 export { getSentiment } from './sentiment.js';

@@ -1,14 +1,13 @@
 import { NEWS_TAGS } from '@satlight/core/schemas/market';
 import { DAY_MS, MINUTE_MS } from '@satlight/core/time';
 
-import { defineFeed } from '../cache/defineFeed.js';
+import { defineFeed, required } from '../cache/defineFeed.js';
 import { derive, oncePerKey } from '../cache/derive.js';
 import { now } from '../clock.js';
 import { isEnabled } from '../feeds/settings.js';
 import { outlets } from '../feeds/sources/outlets.js';
 import { notFound } from '../http/errors.js';
 import { readNewsFile } from './content.js';
-import { required } from './required.js';
 import { addToArchive, applyEdits, cursorOf, storiesOf } from './stories.js';
 
 const PAGE_STORIES = 30;
@@ -18,7 +17,7 @@ const readArchive = defineFeed({
   key: 'news',
   periodMs: 15 * MINUTE_MS,
   pageOf: ({ publishedAt }) => Math.floor(Date.parse(publishedAt) / SAVED_PAGE_MS),
-  async refresh(ask, saved = []) {
+  async refresh(ask, { saved = [] }) {
     // An operator may list no outlet and publish the editors' stories alone.
     const answers = outlets.some(isEnabled) ? await ask.all(outlets, 'stories') : [];
     return addToArchive(
@@ -31,22 +30,22 @@ const readArchive = defineFeed({
 const newestFirst = (stories) =>
   [...stories].sort((a, b) => b.publishedAt.localeCompare(a.publishedAt));
 
-function pageOf({ stories, at }, tags, limit, cursor) {
+function pageOf({ stories, stamp }, tags, limit, cursor) {
   const matching = stories.filter(
     (story) =>
       (tags.length === 0 || story.tags.some((tag) => tags.includes(tag))) &&
       (!cursor || cursorOf(story) < cursor),
   );
   const items = matching.slice(0, limit);
-  return { items, nextCursor: matching.length > limit ? cursorOf(items.at(-1)) : null, at };
+  return { items, nextCursor: matching.length > limit ? cursorOf(items.at(-1)) : null, ...stamp };
 }
 
 const toList = derive((archive) => {
   const stories = applyEdits(archive?.value ?? [], readNewsFile());
   const newest = newestFirst(stories);
-  const at = archive?.at ?? newest[0]?.publishedAt;
-  const firstPage = oncePerKey((tags) => pageOf({ stories, at }, tags, PAGE_STORIES));
-  return at && { stories, newest, firstPage, at };
+  const { value, ...stamp } = archive ?? { at: newest[0]?.publishedAt, refreshFailed: true };
+  const firstPage = oncePerKey((tags) => pageOf({ stories, stamp }, tags, PAGE_STORIES));
+  return stamp.at && { stories, newest, firstPage, stamp };
 });
 
 const readList = async () => required(toList(await readArchive()), 'the news');

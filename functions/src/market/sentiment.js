@@ -1,15 +1,13 @@
 import { bandOf, SENTIMENT_DAYS, sentimentOf } from '@satlight/core/sentiment';
-import { DAY_MS, utcDate } from '@satlight/core/time';
+import { utcDate } from '@satlight/core/time';
 
+import { required } from '../cache/defineFeed.js';
 import { derive } from '../cache/derive.js';
-import { readHistory } from './candles.js';
-import { required } from './required.js';
+import { readClosedDays } from './candles.js';
 
 const HISTORY_DAYS = 30;
 
-const toSentiment = derive(({ value, at }) => {
-  // A candle is complete only if its day had ended when it was fetched.
-  const days = value.filter(({ t }) => t + DAY_MS <= Date.parse(at));
+const toSentiment = derive(({ value: days, ...stamp }) => {
   const firstEnd = Math.max(SENTIMENT_DAYS, days.length - HISTORY_DAYS + 1);
   const readings = [];
   for (let end = firstEnd; end <= days.length; end++) {
@@ -20,8 +18,8 @@ const toSentiment = derive(({ value, at }) => {
 
   const latest = readings.at(-1);
   const history = readings.map(({ date, score }) => ({ date, score }));
-  return { ...latest, band: bandOf(latest.score), history, at };
+  return { ...latest, band: bandOf(latest.score), history, ...stamp };
 });
 
 export const getSentiment = async () =>
-  required(toSentiment(await readHistory('1d')), 'a year of prices');
+  required(toSentiment(await readClosedDays()), 'a year of prices');

@@ -1,12 +1,11 @@
-import { engineName } from '../assistant/model/settings.js';
 import { derive } from '../cache/derive.js';
 import { readSourceHealth } from '../cache/sourceHealth.js';
 import { feedSettings, isEnabled } from '../feeds/settings.js';
 import { SOURCES } from '../feeds/sources/index.js';
 
-const toStatus = derive(({ lastSuccess, at }) => ({
+const toStatus = derive(({ lastSuccess, at }, engine) => ({
   feeds: feedSettings().FEEDS_URL ? 'demo' : 'live',
-  engine: engineName(),
+  engine,
   sources: SOURCES.filter(isEnabled).map(({ id, name, credit }) => ({
     id,
     name,
@@ -16,4 +15,4 @@ const toStatus = derive(({ lastSuccess, at }) => ({
   at,
 }));
 
-export const getStatus = async () => toStatus(await readSourceHealth());
+export const getStatus = async (engine) => toStatus(await readSourceHealth(), engine);

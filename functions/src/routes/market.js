@@ -3,8 +3,9 @@ import { NEWS_TAGS } from '@satlight/core/schemas/market';
 import { Router } from 'express';
 import { z } from 'zod';
 
+import { engineName } from '../assistant/model/settings.js';
+import { sendPublicReply } from '../cache/recentReplies.js';
 import { checked } from '../http/input.js';
-import { sendPublicReply } from '../http/recentReplies.js';
 import * as market from '../market/index.js';
 import { commaList } from '../settings.js';
 
@@ -41,7 +42,7 @@ const READS = {
   '/assets/:id': ({ params }) => market.getAsset(params.id),
   '/etf': () => market.getEtf(),
   '/events': () => market.getEvents(),
-  '/status': () => market.getStatus(),
+  '/status': () => market.getStatus(engineName()),
 };
 
 export const marketRoutes = Router();

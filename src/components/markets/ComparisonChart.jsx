@@ -4,10 +4,10 @@ import { View } from 'react-native';
 
 import { dateLabels, Legend, LineChart, SERIES_TONES } from '@/components/charts';
 import { Text } from '@/components/ui';
-import { useMoney } from '@/hooks/useMoney';
+import { useSettings } from '@/hooks/useSettings';
 import { format } from '@/utils/format';
 
-import { returnText } from './returnText';
+import { currencyName, returnText } from './returnText';
 
 // Past a tenfold rise, a plain axis would flatten every other line.
 const LOG_FROM_PCT = 900;
@@ -17,14 +17,17 @@ const growthText = (growth) => returnText((growth - 1) * 100, { short: true });
 const multipleText = (growth) => `${format.compact(growth)}×`;
 
 function chartOf({ start, end, lines }) {
+  const log = lines.some(({ values }) => values.some((percent) => percent > LOG_FROM_PCT));
+  // Oil once closed below zero, which a log axis can show only as a gap.
+  const growthOf = (percent) => (log && percent <= -100 ? NaN : 1 + percent / 100);
   return {
     label: `Change since ${format.date(start)}: ${lines.map(({ name, returnPct }) => `${name} ${returnText(returnPct)}`).join(', ')}`,
     series: lines.map(({ values, slot }) => ({
-      values: values.map((percent) => 1 + percent / 100),
+      values: values.map(growthOf),
       tone: SERIES_TONES[slot],
       endDot: true,
     })),
-    log: lines.some(({ values }) => values.some((percent) => percent > LOG_FROM_PCT)),
+    log,
     xLabels: dateLabels(start, end),
   };
 }
@@ -36,8 +39,8 @@ function chartOf({ start, end, lines }) {
 export function ComparisonChart({ comparison, height, interactive, bare }) {
   const [scrubbed, setScrubbed] = useState(null);
   const { xLabels, ...chart } = useMemo(() => chartOf(comparison), [comparison]);
-  const { currency } = useMoney();
-  const { start, end, lines } = comparison;
+  const wanted = useSettings().currency;
+  const { start, end, lines, currency } = comparison;
   const day = Math.min(scrubbed ?? Infinity, daysBetween(start, end));
 
   return (
@@ -45,7 +48,7 @@ export function ComparisonChart({ comparison, height, interactive, bare }) {
       {interactive && (
         <Text variant="detail" weight="bold" tone="ink" figure>
           {format.date(start)} – {format.date(shiftDate(start, day))}
-          {currency !== 'USD' && <Text variant="caption"> · in US dollars</Text>}
+          {wanted !== 'USD' && <Text variant="caption"> · in {currencyName(currency)}</Text>}
           {chart.log && <Text variant="caption"> · log scale</Text>}
         </Text>
       )}

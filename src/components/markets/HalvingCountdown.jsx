@@ -6,15 +6,18 @@ import { countOf, format } from '@/utils/format';
 
 const unitFor = (count, unit) => (count === 1 ? unit : `${unit}s`);
 
-function Days({ estDate }) {
-  const { days } = useTimeLeft(estDate);
+function Roughly({ estDate }) {
+  const { days, hours, minutes } = useTimeLeft(estDate);
+  const counts = { day: days, hour: 24 * days + hours, minute: 60 * hours + minutes };
+  const unit = Object.keys(counts).find((name) => counts[name] >= 2) ?? 'minute';
   return (
     <View accessible>
       <Text variant="heading" figure>
-        {format.number(days)}
+        {format.number(counts[unit])}
       </Text>
       <Text variant="detail">
-        {unitFor(days, 'day')} · {format.date(estDate, 'month')}
+        {unitFor(counts[unit], unit)} ·{' '}
+        {unit === 'day' ? format.date(estDate, 'month') : format.moment(estDate)}
       </Text>
     </View>
   );
@@ -36,11 +39,11 @@ function Clock({ estDate }) {
   );
 }
 
-/** The wait for the next halving: in days, which fits half a row, or `detailed` to the minute. */
+/** The wait for the next halving: in one unit, which fits half a row, or `detailed` to the minute. */
 export function HalvingCountdown({ halving: { estDate, blocksLeft, progress }, detailed }) {
   return (
     <View className="grow justify-between gap-3">
-      {detailed ? <Clock estDate={estDate} /> : <Days estDate={estDate} />}
+      {detailed ? <Clock estDate={estDate} /> : <Roughly estDate={estDate} />}
       <View className="gap-2">
         <ProgressBar label="Progress to the next halving" percent={progress * 100} />
         <View className="flex-row flex-wrap justify-between gap-x-3">

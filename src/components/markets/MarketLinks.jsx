@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { AsOf, Card, Icon, Row, RowGroup, Text } from '@/components/ui';
 import { Tile } from '@/components/ui/Tile';
 import { useHalving, useOnChain, useQuote, useSentiment } from '@/hooks/useMarket';
-import { format } from '@/utils/format';
 
 import { HalvingCountdown } from './HalvingCountdown';
 import { hashRateText } from './onchain/hashRateText';
@@ -12,11 +11,7 @@ import { hashRateText } from './onchain/hashRateText';
 function FigureTile({ href, title, resource, value, ...icon }) {
   return (
     <Tile {...icon} title={value ?? '–'} detail={title} onPress={() => router.navigate(href)}>
-      {resource.status === 'saved' && (
-        <Text variant="caption" tone="gold">
-          as of {format.moment(resource.asOf)}
-        </Text>
-      )}
+      <AsOf plain resource={resource} />
     </Tile>
   );
 }

@@ -35,7 +35,6 @@ function CompareButton() {
 
 export function MarketsScreen() {
   const priceChart = usePriceChart();
-  const { resource } = priceChart;
   const refresh = useRefreshShown();
 
   const header = (
@@ -49,7 +48,7 @@ export function MarketsScreen() {
       <LivePrice />
       <ChartCard priceChart={priceChart} />
       <MarketTiles />
-      {resource.status !== 'loading' && <RangeCard chart={resource.data} />}
+      <RangeCard range={priceChart.choices.range} />
       <HalvingLink />
       <MoreLinks />
       <LearnMore asks={asksFor(priceChart)} topicId="candlesticks" />

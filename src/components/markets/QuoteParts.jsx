@@ -2,7 +2,7 @@ import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { AsOf, ChangeBadge, Text } from '@/components/ui';
-import { useClock } from '@/hooks/useClock';
+import { useServerClock } from '@/hooks/useClock';
 import { countOf, format } from '@/utils/format';
 
 /** The quote's 24-hour change. `short` leaves out the "24h". */
@@ -16,7 +16,7 @@ export function QuoteChange({ quote: { change24hPct }, short, ...badge }) {
 /** Where the quote resource's price comes from, or since when it has been stale. */
 export function QuoteStatus({ resource, short, onFeature }) {
   const { sources, at } = resource.data;
-  const age = useClock((now) => format.ago(at, now));
+  const age = useServerClock((now) => format.ago(at, now));
   if (resource.status === 'saved') {
     return <AsOf resource={resource} prefix={resource.old ? 'Stale' : 'Saved'} />;
   }

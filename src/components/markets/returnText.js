@@ -12,3 +12,5 @@ export function returnTone(percent) {
   if (Math.abs(percent) < 0.05) return undefined;
   return percent < 0 ? 'down' : 'up';
 }
+
+export const currencyName = (currency) => (currency === 'USD' ? 'US dollars' : currency);

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Badge, Text, Touchable } from '@/components/ui';
 import { useIsRead } from '@/hooks/news/useNews';
 import { useOpenStory } from '@/hooks/news/useOpenStory';
-import { useClock } from '@/hooks/useClock';
+import { useServerClock } from '@/hooks/useClock';
 import { format } from '@/utils/format';
 
 /** A headline that opens its story. `lines` and `maxTags` fit it to a small space. */
@@ -13,7 +13,7 @@ export const StoryRow = memo(function StoryRow({ story, lines, maxTags = 1, clas
   const { id, title, source, publishedAt, tags, pinned } = story;
   const read = useIsRead(id);
   const openStory = useOpenStory();
-  const age = useClock((now) => format.ago(publishedAt, now));
+  const age = useServerClock((now) => format.ago(publishedAt, now));
 
   return (
     <Touchable role="link" className={clsx('gap-1', className)} onPress={() => openStory(story)}>

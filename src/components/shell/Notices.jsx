@@ -1,7 +1,8 @@
 import { Banner, Button } from '@/components/ui';
-import { useMoney } from '@/hooks/useMoney';
+import { useMoney, useOldRateDate } from '@/hooks/useMoney';
 import { useOnline } from '@/hooks/useOnline';
 import { useSaving } from '@/hooks/useSaving';
+import { format } from '@/utils/format';
 
 export function SaveNotice() {
   const { failed, saveNow } = useSaving();
@@ -23,10 +24,14 @@ export function OfflineNotice({ message = 'You’re offline. Showing saved value
 
 /** What a screen of market figures may need to say about them. */
 export function MarketNotices() {
-  const { missingRate } = useMoney();
+  const { currency, missingRate } = useMoney();
+  const rateDate = useOldRateDate();
   return (
     <>
       <OfflineNotice />
+      {rateDate && (
+        <Banner icon="time" message={`The ${currency} rate is as of ${format.date(rateDate)}.`} />
+      )}
       {missingRate && (
         <Banner
           icon="swap-horizontal"

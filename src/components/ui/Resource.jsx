@@ -9,17 +9,23 @@ import { IconBox } from './IconBox';
 import { RowsSkeleton } from './Skeleton';
 import { Text } from './Text';
 
-/** The time of a resource that is showing saved data; nothing while it is fresh. */
-export function AsOf({ resource, prefix = 'Saved' }) {
-  if (resource.status !== 'saved') return null;
-  return (
-    <Badge
-      tone="gold"
-      icon="time"
-      title={`${prefix} · as of ${format.moment(resource.asOf)}`}
-      className="self-start"
-    />
-  );
+/**
+ * The time of figures that are not fresh, and nothing while they are. They are "Saved" when the
+ * server is out of reach, and "Delayed" when it is the server's sources that fail. It takes a
+ * `resource`, or a `part` of a reply that has its own `at`. `plain` fits where a badge would not.
+ */
+export function AsOf({ resource, part = resource.data, prefix, plain }) {
+  if (resource ? resource.status !== 'saved' : !part.refreshFailed) return null;
+  const time = `as of ${format.moment(resource?.asOf ?? part.at)}`;
+  if (plain) {
+    return (
+      <Text variant="caption" weight="bold" tone="gold">
+        {prefix ? `${prefix} · ${time}` : time}
+      </Text>
+    );
+  }
+  const reason = prefix ?? (part?.refreshFailed ? 'Delayed' : 'Saved');
+  return <Badge tone="gold" icon="time" title={`${reason} · ${time}`} className="self-start" />;
 }
 
 /** `bare` leaves out the card, for use inside another. */

@@ -28,8 +28,17 @@ test('the open candle closes at the quote, which stretches its high or low', () 
   assert.deepEqual(followQuote(REPLY, quoteOf(5)).items.at(-1), { ...OPEN_CANDLE, l: 5, c: 5 });
 });
 
+const LATE_REPLY = { ...REPLY, at: '2024-04-09T23:58:00.000Z' };
+const AFTER_MIDNIGHT = quoteOf(900, '2024-04-10T00:00:05.000Z');
+
+test('a live quote adds no candle to stale ones', () => {
+  for (const reply of [REPLY, { ...LATE_REPLY, refreshFailed: true }]) {
+    assert.equal(followQuote(reply, AFTER_MIDNIGHT), reply);
+  }
+});
+
 test('a quote after midnight opens the next candle', () => {
-  const { items } = followQuote(REPLY, quoteOf(900, '2024-04-10T00:00:05.000Z'));
+  const { items } = followQuote(LATE_REPLY, AFTER_MIDNIGHT);
   assert.deepEqual(items.slice(-2), [
     OPEN_CANDLE,
     { t: Date.parse('2024-04-10'), o: 900, h: 900, l: 900, c: 900, v: 0 },

@@ -23,6 +23,8 @@ export function callsOf(source) {
   const args = {
     candles: spanOf('1d', days.from, days.to),
     closes: { asset: ASSET_OF[source.id] ?? 'gold', ...days },
+    rates: days,
+    blockTime: { height: 1_050_000 },
     rateHistory: { currency: 'EUR', ...days },
   };
   return Object.entries(source)

@@ -17,7 +17,7 @@ const ECB_FILE = `<gesmes:Envelope><Cube><Cube time='${date}'>
 test('three sources give the same units for one dollar', async () => {
   const rates = { USD: 1, GBP: 0.7, EUR: 0.8 };
   const rows = Object.entries(rates).map(([quote, rate]) => ({ date, base: 'USD', quote, rate }));
-  assert.deepEqual(await frankfurter.rates(answering(rows)), { date, rates });
+  assert.deepEqual(await frankfurter.rates(answering(rows), DAYS), { date, rates });
   assert.deepEqual(await ecb.rates(answering(ECB_FILE)), { date, rates });
   assert.deepEqual(await frankfurterV1.rates(answering({ base: 'USD', date, rates })), {
     date,
@@ -40,7 +40,7 @@ test('three sources give the same history', async () => {
 
 test('rates to another base, or for a currency that is not listed, are refused', async () => {
   await assert.rejects(
-    frankfurter.rates(answering([{ date, base: 'EUR', quote: 'GBP', rate: 0.875 }])),
+    frankfurter.rates(answering([{ date, base: 'EUR', quote: 'GBP', rate: 0.875 }]), DAYS),
   );
   await assert.rejects(ecb.rateHistory(answering(ECB_FILE), { currency: 'JPY', ...DAYS }), /JPY/);
 });

@@ -37,10 +37,10 @@ describe("the providers' sample bodies", needsReference, () => {
     assert.deepEqual(await read('coinbase-candles-1d.made.json', 'candles', span), candles);
   });
 
-  test("Kraken's volume comes after its average price", async () => {
+  test("Kraken's volume comes after its average price, and its minutes are not taken for days", async () => {
     const span = spanOf('1d', '2017-01-01', '2027-01-01');
     assert.equal((await read('kraken-ohlc-1d-eth.json', 'candles', span))[0].v, 22857.77408464);
-    assert.equal((await read('kraken-ohlc-1m.json', 'candles', span))[0].v, 1.2095);
+    await assert.rejects(read('kraken-ohlc-1m.json', 'candles', span), /0 of 120/);
   });
 
   test('on-chain figures', async () => {
@@ -58,7 +58,7 @@ describe("the providers' sample bodies", needsReference, () => {
       0.8531,
     );
     // These two were recorded with the euro as their base, and must not pass for dollar rates.
-    await assert.rejects(read('frankfurter-v2-latest.json', 'rates'), /USD/);
+    await assert.rejects(read('frankfurter-v2-latest.json', 'rates', {}), /USD/);
     await assert.rejects(read('frankfurter-v2-range.json', 'rateHistory', {}), /USD/);
   });
 

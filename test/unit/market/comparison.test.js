@@ -1,4 +1,10 @@
-import { compareBetween, compareOver, drawdowns, worstFall } from '@satlight/core/comparison';
+import {
+  compareBetween,
+  compareOver,
+  drawdowns,
+  inCurrency,
+  worstFall,
+} from '@satlight/core/comparison';
 import { toDailySeries } from '@satlight/core/series';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
@@ -46,4 +52,18 @@ test('the worst fall is measured from an earlier high, not a later one', () => {
   assert.deepEqual(drawdowns([100, 50, 400, 300]), [0, -50, 0, -25]);
   assert.equal(worstFall([100, 50, 400, 300]), -50);
   assert.equal(worstFall([1, 2, 3]), 0);
+});
+
+test("in another currency, each close takes its own day's rate", () => {
+  const euros = asset({ '2025-03-01': 0.5, '2025-03-09': 1 });
+  const { lines } = compareOver([inCurrency(bitcoin, euros), inCurrency(gold, euros)], 'ALL');
+  assert.deepEqual(lines.map(rounded), [
+    [0, 110, 90],
+    [0, 100, 105],
+  ]);
+});
+
+test('a token that stands in for an asset is named in its line', () => {
+  const { lines } = compareOver([{ ...gold, name: 'Gold', standIn: 'PAXG' }], 'ALL');
+  assert.equal(lines[0].name, 'Gold (PAXG token)');
 });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { sendPublicReply, sendRecentReply } from '../../../functions/src/http/recentReplies.js';
+import { sendPublicReply, sendRecentReply } from '../../../functions/src/cache/recentReplies.js';
 
 test('a public reply is repeated only to a GET of the same URL, and only for a second', (t) => {
   t.mock.timers.enable({ apis: ['Date'] });

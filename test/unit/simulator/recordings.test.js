@@ -74,7 +74,7 @@ test('real daily and hourly candles come back unchanged', needsReference, async 
   for (const [file, step] of Object.entries({ 'btc-usd-1d.csv': 86400, 'btc-usd-1h.csv': 3600 })) {
     const rows = readReferenceCsv('data', file);
     while (rows.length > 0) {
-      const page = rows.splice(-1000);
+      const page = rows.splice(-999);
       const served = await candles(step, page.length, page.at(-1).t);
       assert.deepEqual(
         served.map(Object.values),

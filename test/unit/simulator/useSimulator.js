@@ -10,7 +10,12 @@ const nothing = async () => {};
 
 /** A simulator with no server behind it. */
 export async function useSimulator(dataDir) {
-  const feedCache = { expire: nothing, forget: nothing, refreshQuote: nothing };
+  const feedCache = {
+    expire: nothing,
+    forget: nothing,
+    forgetFeed: nothing,
+    refreshQuote: nothing,
+  };
   const { url } = await startSimulator({
     feeds: { feedCache, dataDir, publicHost: '127.0.0.1' },
     webOrigins: [],

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { numeric, positive, readJson } from '../parse.js';
+import { ifReadable, numeric, positive, readJson } from '../parse.js';
 
 const CHANGE = 4;
 const LAST = 6;
@@ -17,6 +17,7 @@ export const bitfinex = {
   async ticker(get) {
     const fields = readJson(await get('/v2/ticker/tBTCUSD'), tickerSchema);
     const last = positive.parse(fields[LAST]);
-    return { last, dayAgo: positive.parse(last - numeric.parse(fields[CHANGE])) };
+    const dayAgo = numeric.transform((change) => last - change).pipe(positive);
+    return { last, dayAgo: ifReadable(dayAgo).parse(fields[CHANGE]) };
   },
 };

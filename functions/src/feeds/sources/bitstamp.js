@@ -2,16 +2,17 @@ import { INTERVAL_MS } from '@satlight/core/candles';
 import { isQuoteStale } from '@satlight/core/quote';
 import { z } from 'zod';
 
-import { candlesWithin, candleWindows } from '../candleWindows.js';
-import { closesFromCandles } from '../closesFromCandles.js';
-import { nonNegative, positive, readJson, unixTime } from '../parse.js';
+import { candlesWithin, candleWindows, closesFromCandles } from '../candles.js';
+import { ifReadable, nonNegative, positive, readJson, unixTime } from '../parse.js';
 
-const PAGE_SIZE = 1000;
+const PAGE_ROWS = 1000;
+// A page of 1,000 rows can cover only 999 candles, so each reaches into the one before.
+const OVERLAP_ROWS = 10;
 const PAIRS = { bitcoin: 'btcusd', ether: 'ethusd' };
 
 const tickerSchema = z.object({
   last: positive,
-  open_24: positive,
+  open_24: ifReadable(positive),
   timestamp: unixTime.optional(),
 });
 
@@ -44,9 +45,9 @@ async function ticker(get, nowMs) {
 
 async function candles(get, span) {
   const step = INTERVAL_MS[span.interval] / 1000;
-  const asked = candleWindows(span, PAGE_SIZE).map(async ({ end, count }) => {
+  const asked = candleWindows(span, PAGE_ROWS - OVERLAP_ROWS).map(async ({ end, count }) => {
     // Bitstamp ignores `start` when it is also given `end`.
-    const query = { step, limit: count, end: end / 1000 };
+    const query = { step, limit: count + OVERLAP_ROWS, end: end / 1000 };
     return readJson(await get(`/api/v2/ohlc/${PAIRS[span.asset]}/`, query), pageSchema).data.ohlc;
   });
   const pages = await Promise.all(asked);

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { nonNegative, readJson, unixDate } from '../parse.js';
-import { weekAverage } from '../weekAverage.js';
 
 const TERAHASHES_PER_EXAHASH = 1e6;
 
@@ -15,7 +14,7 @@ const chartSchema = z.object({
 });
 
 async function chart(get, name, unit = 1) {
-  const query = { timespan: '365days', format: 'json', sampled: false };
+  const query = { timespan: '380days', format: 'json', sampled: false };
   const { values } = readJson(await get(`/charts/${name}`, query), chartSchema);
   return values.map(({ x, y }) => ({ date: x, value: y / unit }));
 }
@@ -27,9 +26,5 @@ export const blockchain = {
   origin: 'https://api.blockchain.info',
   gapMs: 10_000,
   addresses: (get) => chart(get, 'n-unique-addresses'),
-
-  async hashRate(get) {
-    const points = await chart(get, 'hash-rate', TERAHASHES_PER_EXAHASH);
-    return { current: weekAverage(points), points };
-  },
+  hashRate: async (get) => ({ points: await chart(get, 'hash-rate', TERAHASHES_PER_EXAHASH) }),
 };

@@ -1,11 +1,14 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { parse } from 'date-fns/parse';
 import { z } from 'zod';
 
-import { isoDate, positive, readCsv, row } from '../parse.js';
+import { positive, readCsv, row } from '../parse.js';
 
 const usDate = z
   .string()
-  .transform((text) => text.replace(/^(\d\d)\/(\d\d)\/(\d{4})$/, '$3-$1-$2'))
-  .pipe(isoDate);
+  .transform((text) => parse(text, 'MM/dd/yyyy', 0))
+  .pipe(z.date())
+  .transform((day) => lightFormat(day, 'yyyy-MM-dd'));
 
 const fileSchema = z.tuple([row(z.literal('DATE'), z.literal('SPX'))], row(usDate, positive));
 

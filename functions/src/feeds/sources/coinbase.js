@@ -2,9 +2,8 @@ import { INTERVAL_MS, rollUp } from '@satlight/core/candles';
 import { isoTime } from '@satlight/core/time';
 import { z } from 'zod';
 
-import { candlesWithin, candleWindows } from '../candleWindows.js';
-import { closesFromCandles } from '../closesFromCandles.js';
-import { nonNegative, positive, readJson, row, unixTime } from '../parse.js';
+import { candlesWithin, candleWindows, closesFromCandles } from '../candles.js';
+import { ifReadable, nonNegative, positive, readJson, row, unixTime } from '../parse.js';
 
 const PAGE_SIZE = 300;
 // Coinbase allows bursts of 15 calls, which the three intervals and the quote may share.
@@ -12,7 +11,7 @@ const MAX_PAGES = 4;
 const PRODUCTS = { bitcoin: 'BTC-USD', gold: 'PAXG-USD' };
 
 const statsSchema = z
-  .object({ last: positive, open: positive })
+  .object({ last: positive, open: ifReadable(positive) })
   .transform(({ last, open }) => ({ last, dayAgo: open }));
 
 const pageSchema = z.array(

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { nonNegative, readJson } from '../parse.js';
+import { nonNegative, readJson, row, unixTime } from '../parse.js';
 
 // Esplora has no median. Its estimate for three blocks is close to one.
 const feeSchema = z.object({ 3: nonNegative }).transform((byTarget) => byTarget[3]);
@@ -12,4 +12,9 @@ export const esplora = {
   origin: 'https://blockstream.info',
   height: async (get) => readJson(await get('/api/blocks/tip/height'), z.int().positive()),
   fee: async (get) => readJson(await get('/api/fee-estimates'), feeSchema),
+
+  async blockTime(get, { height }) {
+    const schema = row(z.object({ height: z.literal(height), timestamp: unixTime }));
+    return readJson(await get(`/api/blocks/${height}`), schema)[0].timestamp;
+  },
 };

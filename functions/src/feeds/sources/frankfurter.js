@@ -31,8 +31,10 @@ async function history(get, query) {
 export const frankfurter = {
   ...host,
 
-  async rates(get) {
-    const latest = await rows(get, { base: 'USD' });
+  async rates(get, { from }) {
+    // Each row has its own date, and a currency that is no longer quoted keeps its last.
+    const latest = (await rows(get, { base: 'USD' })).filter(({ date }) => date >= from);
+    if (latest.length === 0) throw new Error('The rates are stale');
     return {
       date: latest
         .map(({ date }) => date)

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { positive, readJson } from '../parse.js';
+import { ifReadable, positive, readJson } from '../parse.js';
 
 const tickerSchema = z
-  .object({ close: positive, open: positive })
+  .object({ close: positive, open: ifReadable(positive) })
   .transform(({ close, open }) => ({ last: close, dayAgo: open }));
 
 export const gemini = {

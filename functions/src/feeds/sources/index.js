@@ -17,7 +17,7 @@ export const EXCHANGES = [coinbase, kraken, bitstamp, gemini, bitfinex];
 
 /**
  * A source is `{ id, name, credit, origin }` and a method for each thing that it can be asked for.
- * A method takes `get(path, query)` first, and throws on any body that it cannot vouch for. One
+ * A method takes `get(path, query)` and a request, and throws on any body that it cannot vouch for. One
  * that takes only a call at a time has `gapMs`, the pause that it wants after each.
  */
 export const SOURCES = [

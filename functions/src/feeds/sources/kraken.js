@@ -2,10 +2,8 @@ import { INTERVAL_MS } from '@satlight/core/candles';
 import { MINUTE_MS } from '@satlight/core/time';
 import { z } from 'zod';
 
-import { candlesWithin } from '../candleWindows.js';
-import { closesFromCandles } from '../closesFromCandles.js';
-import { nonNegative, positive, readJson, row, unixTime } from '../parse.js';
-import { RateLimitError } from '../rateLimitError.js';
+import { candlesWithin, closesFromCandles } from '../candles.js';
+import { nonNegative, positive, RateLimitError, readJson, row, unixTime } from '../parse.js';
 
 const PAIRS = { bitcoin: 'XBTUSD', gold: 'PAXGUSD' };
 

@@ -1,8 +1,7 @@
 import { median } from '@satlight/core/quote';
 import { z } from 'zod';
 
-import { nonNegative, positive, readJson, unixDate } from '../parse.js';
-import { weekAverage } from '../weekAverage.js';
+import { ifReadable, nonNegative, positive, readJson, unixDate } from '../parse.js';
 import { esplora } from './esplora.js';
 
 const FEE_BLOCKS = 6;
@@ -15,7 +14,8 @@ const blocksSchema = z.array(
 const exahashes = nonNegative.transform((hashes) => hashes / HASHES_PER_EXAHASH);
 
 const hashRateSchema = z.object({
-  currentHashrate: exahashes,
+  // This is 0 while the site's own node is down.
+  currentHashrate: ifReadable(exahashes),
   hashrates: z.array(z.object({ timestamp: unixDate, avgHashrate: exahashes })).min(1),
 });
 
@@ -26,6 +26,7 @@ export const mempool = {
   origin: 'https://mempool.space',
   // This part of its API is Esplora's.
   height: esplora.height,
+  blockTime: esplora.blockTime,
 
   async fee(get) {
     const blocks = readJson(await get('/api/v1/blocks'), blocksSchema);
@@ -37,9 +38,8 @@ export const mempool = {
   },
 
   async hashRate(get) {
-    const body = readJson(await get('/api/v1/mining/hashrate/1y'), hashRateSchema);
+    const body = readJson(await get('/api/v1/mining/hashrate/2y'), hashRateSchema);
     const points = body.hashrates.map((day) => ({ date: day.timestamp, value: day.avgHashrate }));
-    // The current rate is 0 while the site's own node is down.
-    return { current: positive.parse(body.currentHashrate || weekAverage(points)), points };
+    return { current: body.currentHashrate, points };
   },
 };

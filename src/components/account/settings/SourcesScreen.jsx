@@ -1,6 +1,6 @@
 import { Header, OfflineNotice, Screen } from '@/components/shell';
 import { EmptyState, Resource, Row, RowGroup, SectionTitle, Text } from '@/components/ui';
-import { useClock } from '@/hooks/useClock';
+import { useServerClock } from '@/hooks/useClock';
 import { IS_DEMO, useStatus } from '@/hooks/useStatus';
 import { format } from '@/utils/format';
 
@@ -9,7 +9,9 @@ const INTRODUCTION = IS_DEMO
   : 'Satlight’s server reads these public sources for you. None of them is affiliated with Satlight.';
 
 function SourceRow({ name, credit, lastSuccess }) {
-  const lastRead = useClock((now) => (lastSuccess ? format.ago(lastSuccess, now) : 'Not yet'));
+  const lastRead = useServerClock((now) =>
+    lastSuccess ? format.ago(lastSuccess, now) : 'Not yet',
+  );
   return <Row title={name} detail={credit} value={lastRead} />;
 }
 

@@ -1,5 +1,4 @@
-import { AsOf, Button, Resource, Skeleton, Text } from '@/components/ui';
-import { format } from '@/utils/format';
+import { AsOf, Button, Resource, Skeleton } from '@/components/ui';
 
 import { Notice } from './parts';
 import { useCell } from './useCell';
@@ -35,11 +34,7 @@ export function ResourceCard({ of: resource, what, savedAs, note, children, ...c
       <Resource bare ownAsOf of={resource} what={what} skeleton={skeletonFor(size)}>
         {children}
       </Resource>
-      {saved && size === 'S' && (
-        <Text variant="caption" weight="bold" tone="gold">
-          {savedAs && `${savedAs} · `}as of {format.moment(resource.asOf)}
-        </Text>
-      )}
+      {size === 'S' && <AsOf plain resource={resource} prefix={savedAs} />}
     </WidgetCard>
   );
 }

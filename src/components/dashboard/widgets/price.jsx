@@ -1,4 +1,4 @@
-import { finerInterval } from '@satlight/core/candles';
+import { measuringInterval } from '@satlight/core/candles';
 import { SATS_PER_BTC } from '@satlight/core/money';
 import { View } from 'react-native';
 import { z } from 'zod';
@@ -20,7 +20,7 @@ import { useCell } from '../frame/useCell';
 
 const DATE_STYLES = { '1D': 'time', '1W': 'day', '1M': 'day', '1Y': 'shortMonth' };
 
-const useHistory = (range) => useLiveCandles(finerInterval('1d', range) ?? '1d', range);
+const useHistory = (range) => useLiveCandles(measuringInterval(range), range);
 
 function axesFor({ candles, range, currency }) {
   const dateOf = ({ t }) => format.date(t, DATE_STYLES[range], { utc: range !== '1D' });
@@ -64,7 +64,9 @@ function Headline({ quote, small, feature }) {
 }
 
 function Brief(props) {
-  const history = useHistory('1D').data;
+  const { data, old } = useHistory('1D');
+  // Beside a live price, an old line would pass for the last 24 hours.
+  const history = old && props.quote.status === 'fresh' ? undefined : data;
   return (
     <>
       <Headline {...props} />

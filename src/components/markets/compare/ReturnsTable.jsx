@@ -7,7 +7,7 @@ import { useMoney } from '@/hooks/useMoney';
 import { useTheme } from '@/theme/useTheme';
 import { format } from '@/utils/format';
 
-import { returnText, returnTone } from '../returnText';
+import { currencyName, returnText, returnTone } from '../returnText';
 
 const NAME = 'flex-[3]';
 const FIGURE = 'flex-[2] text-right';
@@ -17,6 +17,13 @@ function lastCloseText({ unit, values }, { currency, rate, fromUsd }) {
   if (!unit.startsWith('USD')) return `${format.number(close)} points`;
   return close * rate < 1e7 ? fromUsd(close) : format.compact(close * rate, { currency });
 }
+
+const notesOn = ({ asset: { name, standIn, source }, worstFallPct }) =>
+  [
+    standIn &&
+      `${name} itself can’t be had just now. The ${source} stands in: it follows the price closely, and its history is short.`,
+    worstFallPct < -100 && `${name} closed below zero in this range, so it fell by more than 100%.`,
+  ].filter(Boolean);
 
 function PercentCell({ percent, ...text }) {
   return (
@@ -55,7 +62,7 @@ function AssetRow({ line: { name, slot, asset, returnPct, worstFallPct }, end })
 }
 
 /** `bare` leaves out the card, for use inside another. */
-export function ReturnsTable({ comparison: { lines, end }, bare }) {
+export function ReturnsTable({ comparison: { lines, end, currency }, bare }) {
   const Box = bare ? View : Card;
   return (
     <Box className="gap-1">
@@ -75,8 +82,13 @@ export function ReturnsTable({ comparison: { lines, end }, bare }) {
       </View>
       <Text variant="caption">
         Worst fall is the deepest drop from an earlier high in this range. Both figures use daily
-        closes in US dollars, without dividends.
+        closes in {currencyName(currency)}, without dividends.
       </Text>
+      {lines.flatMap(notesOn).map((note) => (
+        <Text key={note} variant="caption" weight="bold" tone="gold">
+          {note}
+        </Text>
+      ))}
     </Box>
   );
 }

@@ -21,25 +21,27 @@ export function NextHalving({ halving }) {
   );
 }
 
-export function PastHalvings() {
+export function PastHalvings({ halvings = PAST_HALVINGS }) {
   return (
     <TitledCard title="Past halvings" note="New coins per block" order={4}>
       <RowGroup bare className="-my-2">
-        {PAST_HALVINGS.map(({ height, at }, place) => (
-          <Row
-            key={height}
-            leading={
-              <IconBox tone="gold">
-                <Text weight="heavy" tone="gold">
-                  {place + 1}
-                </Text>
-              </IconBox>
-            }
-            title={format.date(at, 'full', { utc: true })}
-            detail={`Block ${format.number(height)}`}
-            value={rewardAt(height)}
-          />
-        )).reverse()}
+        {halvings
+          .map(({ height, at }, place) => (
+            <Row
+              key={height}
+              leading={
+                <IconBox tone="gold">
+                  <Text weight="heavy" tone="gold">
+                    {place + 1}
+                  </Text>
+                </IconBox>
+              }
+              title={format.date(at, 'full', { utc: true })}
+              detail={`Block ${format.number(height)}`}
+              value={rewardAt(height)}
+            />
+          ))
+          .reverse()}
       </RowGroup>
     </TitledCard>
   );

@@ -1,8 +1,7 @@
 import { RANGE_DAYS } from '@satlight/core/candles';
 import { percentChange } from '@satlight/core/quote';
-import { lastDateOf } from '@satlight/core/series';
+import { lastDateOf, trailingMeans } from '@satlight/core/series';
 import { shiftDate } from '@satlight/core/time';
-import { mean } from 'd3-array';
 import { useMemo, useState } from 'react';
 
 import { dateLabels, Legend, LineChart, RangePicker } from '@/components/charts';
@@ -21,12 +20,12 @@ const LEGEND = [
 ];
 
 // Daily figures swing by a tenth on chance alone, so the trend and the change use a week's average.
-const weekAverages = (values) =>
-  values.map((_, day) => mean(values.slice(Math.max(0, day - 6), day + 1)));
+const WEEK_DAYS = 7;
 
 function recentPart(history, range) {
-  const [daily, averages] = [history.values, weekAverages(history.values)].map((values) =>
-    values.slice(-RANGE_DAYS[range] - 1),
+  const days = Math.min(RANGE_DAYS[range], history.values.length - WEEK_DAYS);
+  const [daily, averages] = [history.values, trailingMeans(history.values, WEEK_DAYS)].map(
+    (values) => values.slice(-days - 1),
   );
   const end = lastDateOf(history);
   const start = shiftDate(end, 1 - daily.length);
@@ -46,7 +45,10 @@ function recentPart(history, range) {
 export function HistoryCard({ latest, history, write, ...card }) {
   const [range, setRange] = useState('1Y');
   const [index, setIndex] = useState(null);
-  const shown = useMemo(() => history && recentPart(history, range), [history, range]);
+  const shown = useMemo(
+    () => history?.values.length > WEEK_DAYS && recentPart(history, range),
+    [history, range],
+  );
   if (!shown) return <MetricCard {...card} figure={latest && write(latest)} />;
 
   const { start, daily, series, xLabels, change } = shown;

@@ -4,12 +4,12 @@ import { AsOf, Text, TitledCard } from '@/components/ui';
 
 /**
  * One on-chain figure and what it means. Each has its own source, so it may be missing (a null
- * `figure`) or have fallen behind the others (`savedAt`).
+ * `figure`) or delayed, as its `part` says.
  */
-export function MetricCard({ figure, badge, meaning, savedAt, children, ...card }) {
+export function MetricCard({ figure, badge, meaning, part, children, ...card }) {
   return (
     <TitledCard {...card}>
-      {savedAt && <AsOf resource={{ status: 'saved', asOf: savedAt }} />}
+      <AsOf part={part} />
       <View className="gap-1">
         {figure === null ? (
           <Text weight="bold">Its source isn’t answering. Satlight keeps trying.</Text>

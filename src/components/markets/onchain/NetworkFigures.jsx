@@ -1,7 +1,6 @@
 import { TYPICAL_PAYMENT_VBYTES, typicalFeeSats } from '@satlight/core/fees';
 import { issuedAt } from '@satlight/core/halving';
 import { MAX_SUPPLY_BTC, satsToBtc } from '@satlight/core/money';
-import { DAY_MS, MINUTE_MS } from '@satlight/core/time';
 
 import { Stat, StatRow } from '@/components/ui';
 import { useQuote } from '@/hooks/useMarket';
@@ -11,8 +10,6 @@ import { format } from '@/utils/format';
 import { hashRateText } from './hashRateText';
 import { HistoryCard } from './HistoryCard';
 import { MetricCard } from './MetricCard';
-
-const LIVE_LAG_MS = 15 * MINUTE_MS;
 
 function FeeCard({ rate, ...card }) {
   const money = useMoney();
@@ -51,8 +48,10 @@ function HeightCard({ height, ...card }) {
 }
 
 export function NetworkFigures({ onChain }) {
-  const savedAt = (name, lagMs) =>
-    Date.parse(onChain.at) - Date.parse(onChain.times[name]) > lagMs ? onChain.times[name] : null;
+  const partOf = (name) => ({
+    at: onChain.times[name],
+    refreshFailed: onChain.failedParts.includes(name),
+  });
 
   return (
     <>
@@ -63,7 +62,7 @@ export function NetworkFigures({ onChain }) {
         latest={onChain.hashRateEhs}
         history={onChain.hashRateHistory}
         write={hashRateText}
-        savedAt={savedAt('hashRateEhs', DAY_MS)}
+        part={partOf('hashRateEhs')}
       />
       <HistoryCard
         order={2}
@@ -72,18 +71,10 @@ export function NetworkFigures({ onChain }) {
         latest={onChain.activeAddresses}
         history={onChain.activeAddressHistory}
         write={format.number}
-        savedAt={savedAt('activeAddresses', DAY_MS)}
+        part={partOf('activeAddresses')}
       />
-      <FeeCard
-        order={3}
-        rate={onChain.medianFeeSatVb}
-        savedAt={savedAt('medianFeeSatVb', LIVE_LAG_MS)}
-      />
-      <HeightCard
-        order={4}
-        height={onChain.blockHeight}
-        savedAt={savedAt('blockHeight', LIVE_LAG_MS)}
-      />
+      <FeeCard order={3} rate={onChain.medianFeeSatVb} part={partOf('medianFeeSatVb')} />
+      <HeightCard order={4} height={onChain.blockHeight} part={partOf('blockHeight')} />
     </>
   );
 }

@@ -26,10 +26,15 @@ export function OnChainScreen() {
       <Resource of={halving} what="the halving countdown" skeleton={<Skeleton className="h-56" />}>
         {(data) => <NextHalving halving={data} />}
       </Resource>
-      <Resource of={onChain} what="the on-chain figures" skeleton={<Skeleton className="h-80" />}>
+      <Resource
+        ownAsOf={onChain.data?.refreshFailed}
+        of={onChain}
+        what="the on-chain figures"
+        skeleton={<Skeleton className="h-80" />}
+      >
         {(data) => <NetworkFigures onChain={data} />}
       </Resource>
-      <PastHalvings />
+      <PastHalvings halvings={halving.data?.past} />
     </DetailScreen>
   );
 }

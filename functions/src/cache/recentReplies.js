@@ -1,6 +1,6 @@
-import { isTrusted, memoryEntry, trust } from '../cache/memory.js';
 import { now } from '../clock.js';
-import { sendJson } from './reply.js';
+import { sendJson } from '../http/reply.js';
+import { isTrusted, memoryEntry, trust } from './memory.js';
 
 const RECENT_MS = 1000;
 
