@@ -1,6 +1,7 @@
 import { useEffect, useReducer, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { clearOldExports } from '@/services/cachedFiles';
 import { queryClient } from '@/services/queryClient';
 import { savedReplies } from '@/services/savedReplies';
 import { takeTabLock } from '@/services/tabLock';
@@ -50,6 +51,9 @@ export function useSavedData() {
       release();
     };
   }, [attempt]);
+
+  // A cache that cannot be listed is no reason to trouble the user.
+  useEffect(() => void clearOldExports().catch(() => {}), []);
 
   return {
     ...data,

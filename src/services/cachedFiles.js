@@ -12,3 +12,9 @@ export const clearCachedFiles = () =>
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);
+
+/** Release 1.0 left a copy of every export and backup in the cache. */
+export async function clearOldExports() {
+  for (const item of Paths.cache.list())
+    if (/^satlight-.*\.(csv|json)$/.test(item.name)) item.delete();
+}

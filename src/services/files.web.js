@@ -1,12 +1,17 @@
 import { MINUTE_MS } from '@satlight/core/time';
 
-export const readPicked = ({ file }) => file.text();
+/** A browser does not tell a page what became of a download. */
+export const SAVED_WORD = 'downloaded';
 
-export const releasePicked = ({ uri }) => URL.revokeObjectURL(uri);
+export function readPicked({ file, uri }) {
+  URL.revokeObjectURL(uri);
+  return file.text();
+}
 
-export async function offerFile({ name, text, mimeType }) {
+export async function saveFile({ name, text, mimeType }) {
   const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: name }).click();
   // Safari reads the file only after it has asked the user.
   setTimeout(() => URL.revokeObjectURL(href), MINUTE_MS);
+  return true;
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { BACKUP_FORMAT, DAMAGED, TOO_NEW } from '@/domain/saved/backupFile';
 import { backend } from '@/services/backend';
 
 import { dashboardsSlice } from './slices/dashboards';
@@ -7,15 +8,15 @@ import { ledgerSlice } from './slices/ledger';
 import { plansSlice } from './slices/plans';
 import { progressSlice } from './slices/progress';
 import { settingsSlice } from './slices/settings';
+import { nothingSince } from './slices/sinceBackup';
 
-const FORMAT = 'satlight-backup';
 const VERSION = 1;
 
 // The entitlement is not among them, so no file can grant premium.
 const SLICES = [ledgerSlice, plansSlice, dashboardsSlice, progressSlice, settingsSlice];
 
 const fileSchema = z.object({
-  format: z.literal(FORMAT),
+  format: z.literal(BACKUP_FORMAT),
   version: z.int(),
   createdAt: z.iso.datetime(),
   dataSpace: z.enum(['live', 'demo']),
@@ -25,13 +26,17 @@ const fileSchema = z.object({
 const mapSlices = (valueOf) =>
   Object.fromEntries(SLICES.map((slice) => [slice.name, valueOf(slice)]));
 
-export const selectBackedUp = (state) => mapSlices(({ name }) => state[name]);
+/** The states that record that `ledger` and `settings` are in a backup made at `createdAt`. */
+export const recordOfBackup = ({ ledger, settings }, createdAt) => ({
+  settings: { ...settings, lastBackupAt: createdAt },
+  sinceBackup: nothingSince(ledger),
+});
 
 export function writeBackup(state, createdAt) {
   const anonymous = { ...state, settings: { ...state.settings, userId: null } };
   const parts = mapSlices(({ name, version, pack }) => ({ version, data: pack(anonymous[name]) }));
   return JSON.stringify({
-    format: FORMAT,
+    format: BACKUP_FORMAT,
     version: VERSION,
     createdAt,
     dataSpace: backend.dataSpace,
@@ -42,24 +47,18 @@ export function writeBackup(state, createdAt) {
 /** Checks a whole backup. Gives `{ createdAt, states }` to put in place of `state`, or `{ problem }`. */
 export function readBackup(text, state) {
   try {
-    const { version, createdAt, dataSpace, parts } = fileSchema.parse(JSON.parse(text));
+    const { version, createdAt, dataSpace, parts } = fileSchema.parse(JSON.parse(text.trim()));
     if (version > VERSION || SLICES.some((slice) => parts[slice.name]?.version > slice.version)) {
-      return { problem: 'This backup is from a newer Satlight. Update the app, then restore it.' };
+      return { problem: TOO_NEW };
     }
     if (dataSpace === 'demo' && backend.dataSpace !== 'demo') {
       return { problem: 'This backup was made with demo data, whose prices are invented.' };
     }
 
     const states = mapSlices(({ name, unpack }) => unpack(parts[name].data, parts[name].version));
-    const { userId, onboarded } = state.settings;
-    return {
-      createdAt,
-      states: {
-        ...states,
-        settings: { ...states.settings, userId, onboarded, lastBackupAt: createdAt },
-      },
-    };
+    states.settings = { ...states.settings, userId: state.settings.userId, onboarded: true };
+    return { createdAt, states: { ...states, ...recordOfBackup(states, createdAt) } };
   } catch {
-    return { problem: 'This file isn’t a Satlight backup, or it is damaged.' };
+    return { problem: DAMAGED };
   }
 }

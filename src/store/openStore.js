@@ -3,7 +3,7 @@ import { persistReducer, persistStore } from 'redux-persist';
 
 import { dataRestored } from './savedSlice';
 import { createSaveQueue } from './saveQueue';
-import { saveFinished, savingSlice } from './saving';
+import { savingSlice } from './saving';
 import { savedSlices } from './slices';
 import { makeSenseOf, readTexts } from './stateRows';
 
@@ -32,8 +32,9 @@ export async function openStore() {
   const queue = createSaveQueue({
     stored,
     getState: () => store.getState(),
-    onResult: (saved) => store.dispatch(saveFinished(saved)),
+    dispatch: (action) => store.dispatch(action),
   });
+  const flush = () => persistor.flush().then(queue.save);
   const persistence = {
     key: 'state',
     whitelist: Object.keys(SLICES),
@@ -50,7 +51,7 @@ export async function openStore() {
       defaults({
         immutableCheck: false,
         serializableCheck: false,
-        thunk: { extraArgument: { flush: () => persistor.flush().then(queue.save) } },
+        thunk: { extraArgument: { flush, replace: queue.replace } },
       }),
     devTools: false,
   });

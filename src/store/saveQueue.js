@@ -1,3 +1,7 @@
+import pLimit from 'p-limit';
+
+import { dataRestored } from './savedSlice';
+import { saveFinished } from './saving';
 import { savedSlices } from './slices';
 import { writeTexts } from './stateRows';
 
@@ -6,40 +10,52 @@ import { writeTexts } from './stateRows';
  * on top of a newer one. `stored` is what the device holds, as `{ [name]: { state, text } }`.
  * Whatever could not be written is part of the next save.
  */
-export function createSaveQueue({ stored, getState, onResult }) {
-  let lastRun = Promise.resolve();
+export function createSaveQueue({ stored, getState, dispatch }) {
+  const inTurn = pLimit(1);
   let stopped = false;
 
-  const unsaved = () =>
+  const unsavedIn = (states) =>
     savedSlices
-      .filter(({ name }) => getState()[name] !== stored[name].state)
-      .map(({ name, toRow }) => ({ name, state: getState()[name], text: toRow(getState()[name]) }));
+      .filter(({ name }) => states[name] !== stored[name].state)
+      .map(({ name, toRow }) => ({ name, state: states[name], text: toRow(states[name]) }));
 
-  async function write() {
-    const changes = unsaved();
-    const rows = changes.filter(({ name, text }) => text !== stored[name].text);
-    if (rows.length > 0) await writeTexts(rows);
-    for (const { name, ...written } of changes) stored[name] = written;
-  }
-
-  async function save() {
+  /** Resolves with whether the device now holds `states`. If not, it holds what it did before. */
+  async function write(states) {
     if (stopped) return false;
-    const saved = await write().then(
-      () => true,
-      () => false,
-    );
-    onResult(saved);
-    return saved;
+    try {
+      const changes = unsavedIn(states);
+      const rows = changes.filter(({ name, text }) => text !== stored[name].text);
+      if (rows.length > 0) await writeTexts(rows);
+      for (const { name, ...written } of changes) stored[name] = written;
+      return true;
+    } catch {
+      return false;
+    }
   }
 
   return {
-    /** Resolves with whether everything is on the device. */
-    save: () => (lastRun = lastRun.then(save)),
+    save: () =>
+      inTurn(async () => {
+        const saved = await write(getState());
+        dispatch(saveFinished(saved));
+        return saved;
+      }),
+
+    replace: (states) =>
+      inTurn(async () => {
+        const saved = await write({ ...getState(), ...states });
+        if (saved) dispatch(dataRestored(states));
+        return saved;
+      }),
 
     /** Ends saving, and gives each unsaved row with the text that it would have replaced. */
     stop() {
       stopped = true;
-      return unsaved().map(({ name, text }) => ({ name, text, replaces: stored[name].text }));
+      return unsavedIn(getState()).map(({ name, text }) => ({
+        name,
+        text,
+        replaces: stored[name].text,
+      }));
     },
   };
 }

@@ -19,3 +19,9 @@ export const saveNow =
   () =>
   (_dispatch, _getState, { flush }) =>
     flush();
+
+/** Replaces slices, `{ [name]: state }`, if the device can hold them all, and resolves with whether it did. */
+export const replaceSaved =
+  (states) =>
+  (_dispatch, _getState, { replace }) =>
+    replace(states);

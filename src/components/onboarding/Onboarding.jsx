@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { RestoreButton } from '@/components/backup/Restore';
 import {
   COMMON_CURRENCIES,
   currencyLabel,
@@ -74,7 +75,10 @@ export function Onboarding() {
             iconAfter="arrow-forward"
             onPress={() => settings.change({ level, currency, onboarded: true })}
           />
-          <SignInLink signedIn={settings.userId !== null} />
+          <View className="flex-row flex-wrap items-center justify-center gap-x-5">
+            <SignInLink signedIn={settings.userId !== null} />
+            <RestoreButton size="small" />
+          </View>
         </View>
       }
     >

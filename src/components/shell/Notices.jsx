@@ -1,4 +1,5 @@
 import { Banner, Button } from '@/components/ui';
+import { useCloseWarning } from '@/hooks/useBrowserExits';
 import { useMoney, useOldRateDate } from '@/hooks/useMoney';
 import { useOnline } from '@/hooks/useOnline';
 import { useSaving } from '@/hooks/useSaving';
@@ -6,6 +7,7 @@ import { format } from '@/utils/format';
 
 export function SaveNotice() {
   const { failed, saveNow } = useSaving();
+  useCloseWarning(failed);
   if (!failed) return null;
   return (
     <Banner

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import * as SplashScreen from 'expo-splash-screen';
-import { useEffect, useState } from 'react';
+import { Activity, useEffect, useState } from 'react';
 import { Provider } from 'react-redux';
 
 import { Button, ConfirmSheet } from '@/components/ui';
@@ -44,20 +44,27 @@ export function StoreGate({ children }) {
 
   if (data.status === 'loading') return null;
   if (data.status === 'failed') return <LoadFailed {...data} />;
-  if (data.status === 'elsewhere') {
-    return (
-      <MessagePage
-        icon="browsers"
-        title="Satlight is open in another tab"
-        message="It runs in one tab at a time, so that your changes can’t be saved over."
-      >
-        <Button title="Use it here" onPress={data.reopen} />
-      </MessagePage>
-    );
-  }
+
+  // Hidden, the app runs no effects, but keeps its screen and whatever was typed there.
+  const elsewhere = data.status === 'elsewhere';
   return (
-    <Provider store={data.store}>
-      <QueryClientProvider client={data.queryClient}>{children}</QueryClientProvider>
-    </Provider>
+    <>
+      {elsewhere && (
+        <MessagePage
+          icon="browsers"
+          title="Satlight is open in another tab"
+          message="It runs in one tab at a time, so that your changes can’t be saved over."
+        >
+          <Button title="Use it here" onPress={data.reopen} />
+        </MessagePage>
+      )}
+      {data.store && (
+        <Activity mode={elsewhere ? 'hidden' : 'visible'}>
+          <Provider store={data.store}>
+            <QueryClientProvider client={data.queryClient}>{children}</QueryClientProvider>
+          </Provider>
+        </Activity>
+      )}
+    </>
   );
 }

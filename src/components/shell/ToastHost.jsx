@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, Pressable, View } from 'react-native';
 
-import { Appear, Button, Text } from '@/components/ui';
+import { Appear, Button, Text, useSingleTap } from '@/components/ui';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { ToastContext } from '@/hooks/useToast';
 import { layout } from '@/theme/tokens';
@@ -14,6 +14,7 @@ const SHOWN_WITH_ACTION_MS = 8000;
 
 function Toast({ message, action, onDone }) {
   const { shadows } = useTheme();
+  const dismiss = useSingleTap(onDone);
   const act = () => {
     onDone();
     action.onPress();
@@ -26,7 +27,7 @@ function Toast({ message, action, onDone }) {
       tabIndex={-1}
       className="min-h-12 flex-row items-center gap-3 rounded-control border border-brandLine bg-card px-4"
       style={{ boxShadow: shadows.floating }}
-      onPress={onDone}
+      {...dismiss}
     >
       <Text variant="detail" weight="bold" tone="ink" className="flex-1 py-2">
         {message}

@@ -1,4 +1,5 @@
 export { DemoPill, Header } from './Header';
+export { LeaveGuard } from './LeaveGuard';
 export { MarketNotices, OfflineNotice } from './Notices';
 export { NotFound } from './NotFound';
 export { FixedScreen, ListScreen, Screen } from './Screen';

@@ -2,9 +2,11 @@ import { useEffect, useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { useBrowserBack } from '@/hooks/useBrowserExits';
 import { ThemeScope } from '@/theme/ThemeScope';
 
 import { Appear } from './Appear';
+import { useSingleTap } from './useSingleTap';
 
 const HANDOVER_MS = 80;
 let openCount = 0;
@@ -29,6 +31,9 @@ function useTurn() {
 
 /** Dims the page behind a sheet or the drawer. A tap outside, Back and Escape all close it. */
 export function Overlay({ label, onClose, children }) {
+  const tapOutside = useSingleTap(onClose);
+  useBrowserBack(onClose);
+
   return (
     <Modal
       visible={useTurn()}
@@ -46,7 +51,7 @@ export function Overlay({ label, onClose, children }) {
               accessible={false}
               tabIndex={-1}
               className="flex-1 bg-scrim web:outline-none"
-              onPress={onClose}
+              {...tapOutside}
             />
           </Appear>
           {children}

@@ -29,3 +29,4 @@ export { Tile } from './Tile';
 export { TitledCard } from './TitledCard';
 export { Touchable } from './Touchable';
 export { useEased } from './useEased';
+export { useSingleTap } from './useSingleTap';

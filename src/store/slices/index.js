@@ -8,6 +8,7 @@ import { newsSlice } from './news';
 import { plansSlice } from './plans';
 import { progressSlice } from './progress';
 import { settingsSlice } from './settings';
+import { sinceBackupSlice } from './sinceBackup';
 
 /** Everything that the device keeps. A slice listed here is loaded, saved and erased with the rest. */
 export const savedSlices = [
@@ -20,5 +21,6 @@ export const savedSlices = [
   progressSlice,
   ledgerSlice,
   plansSlice,
+  sinceBackupSlice,
   newsSlice,
 ];

@@ -1,5 +1,7 @@
 import Constants from 'expo-constants';
 
+import { BackUpRow } from '@/components/backup/BackUp';
+import { RestoreRow } from '@/components/backup/Restore';
 import { Header, Screen } from '@/components/shell';
 import { Row, RowGroup, SectionTitle } from '@/components/ui';
 import { useTier } from '@/hooks/useTier';
@@ -7,7 +9,6 @@ import { openPaywall } from '@/utils/navigation';
 
 import { SmallPrint } from '../SmallPrint';
 import { AccountRow } from './AccountRow';
-import { BackUpRow, RestoreRow } from './BackupRows';
 import { DeleteRow } from './DeleteRow';
 import { Preferences } from './Preferences';
 
