@@ -1,56 +1,59 @@
-import { LEVELS } from '@satlight/core/levels';
 import { median } from '@satlight/core/quote';
 import { SCREENS } from '@satlight/core/schemas/assistant';
-import { fleschKincaid } from 'flesch-kincaid';
 import { lexer, walkTokens } from 'marked';
 import path from 'node:path';
-import { syllable } from 'syllable';
 
 import { FIGURE_IDS } from '../../functions/src/assistant/figures/index.js';
-import { lineOf } from '../../functions/src/assistant/language/cues.js';
-import { wordsOf } from '../../functions/src/assistant/language/words.js';
-import {
-  countWords,
-  plainText,
-  sentencesOf,
-  WORD_LIMITS,
-} from '../../functions/src/content/prose.js';
+import { countWords, plainText, WORD_LIMITS } from '../../functions/src/content/prose.js';
 import { asksOf, readTopic, statementsOf, topicFiles } from '../../functions/src/content/topics.js';
+import {
+  beginnerFaults,
+  JARGON_FILE,
+  levelFaults,
+  readAlike,
+  readingGrade,
+  readJargon,
+} from './levelChecks.js';
 import { readEach } from './readEach.js';
 
-const MOST_SHARED_SENTENCES = 0.3;
-const MOST_DIRECT_ANSWER_WORDS = 45;
+const ANSWER_WORD_LIMITS = { beginner: 45, intermediate: 55, advanced: 70 };
+const SIMPLER_WORDS = { least: 25, most: 50 };
 const HIGHEST_MEDIAN_GRADE = 7;
-const HIGHEST_GRADE = 9;
-const ANALOGY = /\b(think of|imagine|is like an?)\b/i;
 
-export const readingGrade = (markdown) =>
-  fleschKincaid({
-    sentence: sentencesOf(markdown.replaceAll('\n- ', '\n\n')).length,
-    word: countWords(markdown),
-    syllable: syllable(plainText(markdown)),
-  });
+const within = (place, faults) => faults.filter(Boolean).map((fault) => `${place} ${fault}`);
 
-function levelFaults({ passages }) {
-  const grade = readingGrade(passages.beginner);
+export const hasOneWording = ({ say }) => new Set(Object.values(say)).size === 1;
+
+function answerFaults(answer, topic) {
+  const { beginner } = answer.say;
+  const most = ANSWER_WORD_LIMITS.beginner;
+  return hasOneWording(answer)
+    ? [...beginnerFaults(beginner, topic), countWords(beginner) > most && `has over ${most} words`]
+    : within('at', levelFaults(answer.say, { wordLimits: ANSWER_WORD_LIMITS, topic }));
+}
+
+function simplerFaults(topic) {
+  const { least, most } = SIMPLER_WORDS;
+  const words = countWords(topic.simpler);
   return [
-    grade > HIGHEST_GRADE &&
-      `Beginner reads at grade ${grade.toFixed(1)}; the most is ${HIGHEST_GRADE}`,
-    ANALOGY.test(passages.advanced) && 'Advanced uses a beginner’s analogy',
-    ...LEVELS.flatMap((level, at) => [
-      countWords(passages[level]) > WORD_LIMITS[level] &&
-        `${level} has over ${WORD_LIMITS[level]} words`,
-      ...LEVELS.slice(at + 1).map((other) => {
-        const [ours, theirs] = [passages[level], passages[other]].map((text) =>
-          sentencesOf(plainText(text)),
-        );
-        const shared = ours.filter((sentence) => theirs.includes(sentence)).length;
-        const share = shared / Math.min(ours.length, theirs.length);
-        return (
-          share > MOST_SHARED_SENTENCES && `${level} and ${other} share over 30% of their sentences`
-        );
-      }),
+    ...beginnerFaults(topic.simpler, topic),
+    (words < least || words > most) && `needs ${least} to ${most} words`,
+    readAlike(topic.simpler, topic.passages.beginner) && 'reads like the Beginner passage',
+  ];
+}
+
+function wordingFaults(topic) {
+  const { passages, definition, simpler, answers } = topic;
+  return [
+    ...levelFaults(passages, { wordLimits: WORD_LIMITS, topic }),
+    ...within('the definition', [
+      ...beginnerFaults(definition, topic),
+      plainText(definition) !== definition && 'is shown as plain text, so it cannot hold Markdown',
     ]),
+    ...within('simpler', simpler ? simplerFaults(topic) : []),
+    ...answers.flatMap((answer) =>
+      within(`the answer to “${answer.asks[0]}”`, answerFaults(answer, topic)),
+    ),
   ];
 }
 
@@ -67,18 +70,13 @@ function referenceFaults(topic, links) {
     topic.figure &&
       !FIGURE_IDS.includes(topic.figure) &&
       `there is no figure called ${topic.figure}`,
-    ...topic.answers.map(
-      ({ asks, say }) =>
-        countWords(say) > MOST_DIRECT_ANSWER_WORDS &&
-        `the answer to “${asks[0]}” has over ${MOST_DIRECT_ANSWER_WORDS} words`,
-    ),
   ];
 }
 
 /** A question that is listed twice could be answered in only one of its places. */
 function repeatFaults(topic, seen) {
   return asksOf(topic).map((ask) => {
-    const key = lineOf(wordsOf(ask));
+    const key = ask.toLowerCase().replace(/[^\p{L}\d ]/gu, '');
     const other = seen.get(key);
     seen.set(key, topic.id);
     return other && `“${ask}” is already listed in ${other}`;
@@ -87,6 +85,9 @@ function repeatFaults(topic, seen) {
 
 /** Every fault in the topics of a content folder, each naming its file. */
 export function checkTopics(contentDir) {
+  const unreadable = readEach([JARGON_FILE], readJargon).faults;
+  if (unreadable.length > 0) return unreadable;
+
   const files = topicFiles(contentDir);
   const { read: topics, faults } = readEach(files, readTopic);
   const dir = path.relative(process.cwd(), path.join(contentDir, 'topics'));
@@ -98,11 +99,11 @@ export function checkTopics(contentDir) {
   const seenAsks = new Map();
   for (const topic of topics) {
     const found = [
-      ...levelFaults(topic),
+      ...wordingFaults(topic),
       ...referenceFaults(topic, links),
       ...repeatFaults(topic, seenAsks),
-    ].filter(Boolean);
-    faults.push(...found.map((fault) => `${path.join(dir, `${topic.id}.md`)}: ${fault}`));
+    ];
+    faults.push(...within(`${path.join(dir, topic.id)}.md:`, found));
   }
   const grade = median(topics.map(({ passages }) => readingGrade(passages.beginner)));
   if (grade > HIGHEST_MEDIAN_GRADE) {

@@ -115,7 +115,7 @@ explained:
   simple-moving-average: [moving average, SMA]
   soft-and-hard-forks: [soft fork, hard fork]
   sopr: [SOPR]
-  spot-etf: [ETF]
+  spot-etf: [ETF, exchange-traded]
   stablecoins: [stablecoin]
   stock-to-flow: [stock-to-flow]
   stuck-transaction: [RBF, CPFP, replace-by-fee]
