@@ -10,6 +10,7 @@ export const TIERS = {
     comparisonWidget: false,
     advancedCourses: false,
     holderHistory: false,
+    cycleHistory: false,
   },
   premium: {
     messagesPerDay: 100,
@@ -20,6 +21,7 @@ export const TIERS = {
     comparisonWidget: true,
     advancedCourses: true,
     holderHistory: true,
+    cycleHistory: true,
   },
 };
 

@@ -11,10 +11,11 @@ const LANES = [
     'candles?interval=1h&range=1D',
     'candles?interval=4h&range=1D',
     'assets/ether',
+    'cycle',
   ],
   ['rates', 'assets/gold', 'assets/silver'],
   ['assets/sp500', 'assets/nasdaq', 'assets/oil'],
-  ['onchain', 'news', 'etf'],
+  ['onchain', 'fees', 'news', 'etf'],
 ];
 
 async function warm(apiUrl, path) {

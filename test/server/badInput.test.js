@@ -31,7 +31,7 @@ const GOOD_BODIES = {
     },
   },
 };
-const GOOD_IDS = { rates: 'EUR', assets: 'bitcoin' };
+const GOOD_IDS = { rates: 'EUR', assets: 'bitcoin', cycle: 'months' };
 for (const list of ['courses', 'holders', 'news']) {
   GOOD_IDS[list] = (await backend.get(list)).body.items.at(-1).id;
 }

@@ -1,4 +1,5 @@
 import { indicatorsFor } from '@satlight/core/candles';
+import { CYCLE_FIGURES } from '@satlight/core/cycleWording';
 import * as schemas from '@satlight/core/schemas/market';
 import { DAY_MS, utcDate } from '@satlight/core/time';
 import assert from 'node:assert/strict';
@@ -10,7 +11,7 @@ import { promisify } from 'node:util';
 import { assertClose } from '../support/assertClose.js';
 import { useBackend } from '../support/backend.js';
 
-const { apiUrl, controls, get } = await useBackend();
+const { apiUrl, controls, get, newUser } = await useBackend();
 const read = async (path) => (await get(path)).body;
 
 // At midday no candle closes, and no day ends, between two reads.
@@ -45,6 +46,9 @@ test('every read has its declared shape and nothing more', async () => {
     sentiment: schemas.sentimentSchema,
     onchain: schemas.onChainSchema,
     halving: schemas.halvingSchema,
+    cycle: schemas.cycleSchema,
+    'cycle/halvings': schemas.cycleHistorySchema,
+    fees: schemas.feesSchema,
     etf: schemas.etfSchema,
     events: schemas.eventsSchema,
     news: schemas.newsSchema,
@@ -99,6 +103,38 @@ test('sentiment scores the last completed day', async () => {
   const { score, band, date, history, at } = await read('sentiment');
   assert.deepEqual([score, band, date], [85, 'Blastoff', utcDate(Date.parse(at) - DAY_MS)]);
   assert.deepEqual([history.length, history.at(-1)], [30, { date, score }]);
+});
+
+test('cycle figures are of the last closed day, and only a subscriber gets their histories', async () => {
+  const { date, mvrv, closeUsd, realisedPrice } = await read('cycle');
+  assert.deepEqual([date, mvrv], ['2026-12-08', closeUsd / realisedPrice]);
+
+  const [free, subscriber] = await Promise.all([newUser(), newUser({ premium: true })]);
+  for (const id of Object.keys(CYCLE_FIGURES)) {
+    const [anonymous, unpaid, paid] = await Promise.all(
+      [{}, free, subscriber].map(async ({ token }) => (await get(`cycle/${id}`, { token })).body),
+    );
+    const { series, months, periods } = schemas.cycleHistorySchema.parse(paid);
+    assert.ok((series ?? months ?? periods).length > 0, id);
+    for (const { at, ...reply } of [anonymous, unpaid]) {
+      assert.deepEqual(
+        reply,
+        id === 'halvings' ? { id, locked: false, series } : { id, locked: true },
+      );
+    }
+  }
+});
+
+test('the going fee is judged against the last month', async () => {
+  for (const [rate, verdict] of [
+    [0.5, 'cheap'],
+    [3, 'usual'],
+    [40, 'dear'],
+  ]) {
+    await controls.setFee(rate);
+    const { goingRate, month } = await read('fees');
+    assert.deepEqual([goingRate, month.verdict, month.daily.values.length], [rate, verdict, 31]);
+  }
 });
 
 test('the halving counts down from the live height', async () => {

@@ -1,4 +1,4 @@
-import { onChainSchema } from '@satlight/core/schemas/market';
+import { feesSchema, onChainSchema } from '@satlight/core/schemas/market';
 import { HOUR_MS } from '@satlight/core/time';
 import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
@@ -38,6 +38,8 @@ test('price, chart and sentiment work on Bitstamp alone', async () => {
   await leaveOnly('bitstamp');
   assert.deepEqual((await read('quote')).sources, ['Bitstamp']);
   assert.equal((await read('candles')).items.length, 365);
+  const { mvrv, sinceHalving } = await read('cycle');
+  assert.deepEqual([mvrv, sinceHalving.date], [null, '2024-04-20']);
   assert.equal((await read('sentiment')).history.length, 30);
 });
 
@@ -58,12 +60,30 @@ test('a broken first source gives way to its fall-back', async () => {
   assert.ok(
     Object.values(onChainSchema.parse(await read('onchain'))).every((part) => part !== null),
   );
+  assert.ok(Object.values(feesSchema.parse(await read('fees'))).every(Boolean));
   assert.ok((await read('rates')).rates.EUR > 0);
   assert.ok((await read('rates/GBP')).values.length > 5000);
   assert.equal((await read('assets/sp500')).source, 'Cboe');
   assert.equal((await read('assets/gold')).source, 'PAXG token on Kraken');
   const { estimated, at, fundsDate } = await read('etf');
   assert.deepEqual([estimated, at.slice(0, 10)], [false, fundsDate]);
+});
+
+test('wrong figures in well-formed replies change nothing that is served', async () => {
+  await controls.setPrice(62_000, 2);
+  const figures = async () => [
+    (await read('quote')).change24hPct.toFixed(2),
+    (await read('halving')).blockHeight,
+    (await read('rates')).rates.NGN,
+    (await read('rates/GBP')).values.map((rate) => Math.round(rate * 10)),
+    (await read('candles?range=1W')).items.map(({ c }) => c),
+  ];
+  const before = await figures();
+  for (const behaviour of ['wrong', 'misdated', 'partial']) {
+    for (const source of ['bitstamp', 'mempool', 'frankfurter'])
+      await controls.setSource(source, behaviour);
+    assert.deepEqual(await figures(), before, behaviour);
+  }
 });
 
 test('the gold token is never joined to the metal', async () => {
@@ -82,6 +102,7 @@ test('the older years of the S&P 500 are filled in once Cboe is back', async () 
 test('Bitstamp fills the history once it is back, and then fetches only the newest candles', async () => {
   await controls.setSource('bitstamp', 'fail');
   assert.equal((await read('assets/bitcoin')).source, 'Coinbase');
+  assert.equal((await get('cycle')).status, 503, 'a short history has no true high');
   assert.equal((await read('sentiment')).history.length, 30);
 
   await controls.setSource('bitstamp', 'ok');

@@ -47,6 +47,11 @@ export function feedControls({ market, newsroom, gates, feedCache }) {
         await feedCache.expire();
       },
     },
+    setFee: {
+      about: 'Hold the going fee at this many sat/vB. The last month stays as it was.',
+      args: { rate: number.min(0.1).max(5000) },
+      run: shownAtOnce(({ rate }) => market.chain.holdFee(rate)),
+    },
     addHeadline: {
       about: 'Publish a story now, in a section such as ETF or Mining.',
       args: { title: z.string().min(1), section: z.string().optional() },

@@ -17,7 +17,6 @@ export const blockRoutes = (chain) =>
 
 export const esplora = ({ chain }) =>
   blockRoutes(chain).get('/api/fee-estimates', (_req, res) => {
-    const { medianFee } = chain.block(chain.height());
-    const feeWithin = (blocks) => round(medianFee * Math.cbrt(3 / blocks), 3);
+    const feeWithin = (blocks) => round(chain.goingRate() * Math.cbrt(3 / blocks), 3);
     res.json(Object.fromEntries(TARGETS.map((blocks) => [blocks, feeWithin(blocks)])));
   });

@@ -1,6 +1,7 @@
 import { OUTLETS } from '../news/newsroom.js';
 import { bitfinex } from './bitfinex.js';
 import { bitstamp } from './bitstamp.js';
+import { bitview } from './bitview.js';
 import { blockchain } from './blockchain.js';
 import { cboe } from './cboe.js';
 import { coinbase } from './coinbase.js';
@@ -24,6 +25,7 @@ export const SOURCES = {
   mempool: ['mempool.space', mempool],
   esplora: ['blockstream.info', esplora],
   blockchain: ['api.blockchain.info', blockchain],
+  bitview: ['bitview.space', bitview],
   frankfurter: ['api.frankfurter.dev', frankfurter],
   ecb: ['www.ecb.europa.eu', ecb],
   fred: ['fred.stlouisfed.org', fred],

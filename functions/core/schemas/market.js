@@ -168,3 +168,82 @@ export const statusSchema = z.object({
   ),
   ...stamp,
 });
+
+const datedReturn = z.object({ date, returnPct: z.number() });
+/** `earlier` holds the return, after as many `days`, of each earlier run that lasted so long. */
+const runSoFar = datedReturn.extend({ days: z.int(), earlier: z.array(datedReturn) });
+const monthlyReturn = z.object({ month: z.string(), returnPct: z.number() });
+const holdingResult = z.object({
+  days: z.int(),
+  periods: z.int(),
+  profitPct: score,
+  worstPct: z.number(),
+  medianPct: z.number(),
+});
+
+/**
+ * The figures of `date`, the last closed day, from the closes `since`. `places` has each figure's
+ * place in its history; that of `average200w` is of the price over the average.
+ */
+export const cycleSchema = z.object({
+  date,
+  since: date,
+  closeUsd: positive,
+  highUsd: positive,
+  drawdownPct: z.number().max(0),
+  mayerMultiple: positive.nullable(),
+  average200w: positive.nullable(),
+  realisedPrice: positive.nullable(),
+  mvrv: positive.nullable(),
+  places: z.record(
+    z.string(),
+    z.object({ since: date, low: z.number(), high: z.number(), percentile: score }),
+  ),
+  sinceHalving: runSoFar.nullable(),
+  sincePeak: runSoFar,
+  thisMonth: monthlyReturn.extend({ earlierMonths: z.int(), risenMonths: z.int() }).nullable(),
+  heldAYear: holdingResult.nullable(),
+  realisedFeed: z.object(stamp).nullable(),
+  ...stamp,
+});
+
+/** One figure's history, as `series`, `months` or `periods`. A `locked` one has none of them. */
+export const cycleHistorySchema = z.object({
+  id: z.string(),
+  locked: z.boolean(),
+  series: z.array(dailySeries).optional(),
+  months: z.array(monthlyReturn).optional(),
+  periods: z.array(holdingResult).optional(),
+  ...stamp,
+});
+
+const feeRate = z.number().nonnegative();
+const feePart = (shape) => z.object({ ...shape, ...stamp }).nullable();
+
+/**
+ * Rates are in sat/vB, and `goingRate` is the half-hour tier's. The last of the projected blocks
+ * holds all the rest of the queue, so its `blocks` may be over 1. A part never fetched is null.
+ */
+export const feesSchema = z.object({
+  goingRate: positive,
+  tiers: z.object({ fastest: positive, halfHour: positive, hour: positive, economy: positive }),
+  blocks: feePart({
+    items: z
+      .array(z.object({ medianRate: feeRate, payments: z.int(), fullPct: score, blocks: z.int() }))
+      .min(1),
+  }),
+  month: feePart({
+    verdict: z.enum(['cheap', 'usual', 'dear']),
+    usualRate: feeRate,
+    dearerPct: score,
+    cheaperPct: score,
+    daily: dailySeries,
+  }),
+  difficulty: feePart({
+    changePct: z.number(),
+    progressPct: score,
+    blocksLeft: z.int(),
+    estDate: time,
+  }),
+  ...stamp,
+});

@@ -2,7 +2,9 @@
 // data is unchanged. It throws a 503 ApiError if its feed has never been fetched.
 export { getAsset, getAssets } from './assets.js';
 export { getCandles } from './candles.js';
+export { getCycle, getCycleHistory } from './cycle.js';
 export { getEtf } from './etf.js';
+export { getFees } from './fees.js';
 export { getEvents, getHalving, getPastHalvings } from './halvings.js';
 export { getHeadlines, getNews, getStory } from './news.js';
 export { getOnChain } from './onchain.js';

@@ -3,9 +3,11 @@ import { NEWS_TAGS } from '@satlight/core/schemas/market';
 import { Router } from 'express';
 import { z } from 'zod';
 
+import { limitsFor } from '../accounts/entitlements.js';
 import { engineName } from '../assistant/model/settings.js';
 import { sendPublicReply } from '../cache/recentReplies.js';
 import { checked } from '../http/input.js';
+import { sendJson } from '../http/reply.js';
 import * as market from '../market/index.js';
 import { commaList } from '../settings.js';
 
@@ -34,6 +36,8 @@ const READS = {
   '/sentiment': () => market.getSentiment(),
   '/onchain': () => market.getOnChain(),
   '/halving': () => market.getHalving(),
+  '/cycle': () => market.getCycle(),
+  '/fees': () => market.getFees(),
   '/news': ({ query }) => market.getNews(checked(newsQuery, query)),
   '/news/:id': ({ params }) => market.getStory(params.id),
   '/rates': () => market.getRates(),
@@ -50,3 +54,8 @@ export const marketRoutes = Router();
 for (const [path, read] of Object.entries(READS)) {
   marketRoutes.get(path, async (req, res) => sendPublicReply(req, res, await read(req)));
 }
+
+marketRoutes.get('/cycle/:id', async (req, res) => {
+  const history = await market.getCycleHistory(req.params.id, await limitsFor(req));
+  sendJson(req, res, history, { personal: true });
+});

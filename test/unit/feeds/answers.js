@@ -24,6 +24,7 @@ export function callsOf(source) {
     candles: spanOf('1d', days.from, days.to),
     closes: { asset: ASSET_OF[source.id] ?? 'gold', ...days },
     rates: days,
+    realisedPrices: days,
     blockTime: { height: 1_050_000 },
     rateHistory: { currency: 'EUR', ...days },
   };

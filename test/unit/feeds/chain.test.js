@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { bitview } from '../../../functions/src/feeds/sources/bitview.js';
 import { blockchain } from '../../../functions/src/feeds/sources/blockchain.js';
 import { esplora } from '../../../functions/src/feeds/sources/esplora.js';
 import { mempool } from '../../../functions/src/feeds/sources/mempool.js';
@@ -36,4 +37,33 @@ test("Blockchain.com's terahashes become exahashes, and an uncounted day is left
     points: [{ date: '2026-01-05', value: 900 }],
   });
   assert.deepEqual(await blockchain.addresses(get), [{ date: '2026-01-05', value: 9e8 }]);
+});
+
+test('two layouts give the same fee tiers, and a slower tier never costs more', async () => {
+  const tiers = { fastest: 6, halfHour: 4.5, hour: 4.5, economy: 0.2 };
+  const body = { fastestFee: 6, halfHourFee: 4.5, hourFee: 5, economyFee: 0.2 };
+  assert.deepEqual(await mempool.feeTiers(answering(body)), tiers);
+  assert.deepEqual(await esplora.feeTiers(answering({ 144: 0.2, 1: 6, 3: 4.5, 6: 5 })), tiers);
+  await assert.rejects(mempool.feeTiers(answering({ ...body, fastestFee: 6e8 })));
+});
+
+test('the last projected block counts for the whole rest of the queue', async () => {
+  const block = (blockVSize) => ({ blockVSize, nTx: 9, medianFee: 2 });
+  const blocks = await mempool.nextBlocks(answering([block(500_000), block(12_300_000)]));
+  assert.deepEqual(
+    blocks.map((one) => [one.fullPct, one.blocks]),
+    [
+      [50, 1],
+      [100, 13],
+    ],
+  );
+});
+
+test("Bitview's values are dated by their place, without gaps or today's", async () => {
+  const get = answering({ start: 6209, data: [49_000, null, 49_300, 49_400] });
+  assert.deepEqual(await bitview.realisedPrices(get, { from: '2011-08-18', to: '2026-01-04' }), [
+    { date: '2026-01-01', value: 49_000 },
+    { date: '2026-01-03', value: 49_300 },
+  ]);
+  assert.equal(get.calls[0].start, '2015-02-01');
 });

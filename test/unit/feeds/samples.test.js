@@ -51,6 +51,15 @@ describe("the providers' sample bodies", needsReference, () => {
     assert.equal((await read('blockchain-addresses.made.json', 'addresses')).at(-1).value, 515630);
   });
 
+  test('fees and the next retarget', async () => {
+    assert.equal((await read('mempool-fees.json', 'feeTiers')).halfHour, 5);
+    const { changePct, blocksLeft, estDate } = await read('mempool-difficulty.json', 'difficulty');
+    assert.deepEqual(
+      [changePct.toFixed(1), blocksLeft, estDate.slice(0, 10)],
+      ['10.2', 857, '2026-11-26'],
+    );
+  });
+
   test('currency rates', async () => {
     assert.equal((await read('ecb-daily.xml', 'rates')).rates.EUR, 0.8689607);
     assert.equal(

@@ -1,9 +1,25 @@
+import { FEE_TIERS } from '@satlight/core/fees';
 import { z } from 'zod';
 
-import { nonNegative, readJson, row, unixTime } from '../parse.js';
+import { nonNegative, positive, readJson, row, unixTime } from '../parse.js';
 
 // Esplora has no median. Its estimate for three blocks is close to one.
 const feeSchema = z.object({ 3: nonNegative }).transform((byTarget) => byTarget[3]);
+
+// The worst hours on record, at the 2024 halving, cost under 3,000 sat/vB.
+export const feeRate = positive.pipe(z.number().max(50_000));
+
+/** The rate of each tier by id. No tier costs more than a faster one. */
+export function neverRising(rateOf) {
+  let least = Infinity;
+  return Object.fromEntries(
+    FEE_TIERS.map((tier) => [tier.id, (least = Math.min(least, rateOf(tier)))]),
+  );
+}
+
+const tiersSchema = z
+  .object(Object.fromEntries(FEE_TIERS.map(({ blocks }) => [blocks, feeRate])))
+  .transform((byTarget) => neverRising(({ blocks }) => byTarget[blocks]));
 
 export const esplora = {
   id: 'esplora',
@@ -12,6 +28,7 @@ export const esplora = {
   origin: 'https://blockstream.info',
   height: async (get) => readJson(await get('/api/blocks/tip/height'), z.int().positive()),
   fee: async (get) => readJson(await get('/api/fee-estimates'), feeSchema),
+  feeTiers: async (get) => readJson(await get('/api/fee-estimates'), tiersSchema),
 
   async blockTime(get, { height }) {
     const schema = row(z.object({ height: z.literal(height), timestamp: unixTime }));

@@ -1,5 +1,6 @@
 import { bitfinex } from './bitfinex.js';
 import { bitstamp } from './bitstamp.js';
+import { bitview } from './bitview.js';
 import { blockchain } from './blockchain.js';
 import { cboe } from './cboe.js';
 import { coinbase } from './coinbase.js';
@@ -25,6 +26,7 @@ export const SOURCES = [
   mempool,
   esplora,
   blockchain,
+  bitview,
   frankfurter,
   ecb,
   fred,

@@ -1,11 +1,13 @@
 import { median } from '@satlight/core/quote';
+import { isoTime } from '@satlight/core/time';
 import { z } from 'zod';
 
-import { ifReadable, nonNegative, positive, readJson, unixDate } from '../parse.js';
-import { esplora } from './esplora.js';
+import { ifReadable, nonNegative, numeric, positive, readJson, unixDate } from '../parse.js';
+import { esplora, feeRate, neverRising } from './esplora.js';
 
 const FEE_BLOCKS = 6;
 const HASHES_PER_EXAHASH = 1e18;
+const BLOCK_VBYTES = 1e6;
 
 const blocksSchema = z.array(
   z.object({ tx_count: positive, extras: z.object({ medianFee: nonNegative }).nullish() }),
@@ -19,6 +21,41 @@ const hashRateSchema = z.object({
   hashrates: z.array(z.object({ timestamp: unixDate, avgHashrate: exahashes })).min(1),
 });
 
+const tiersSchema = z
+  .object({ fastestFee: feeRate, halfHourFee: feeRate, hourFee: feeRate, economyFee: feeRate })
+  .transform((fees) => neverRising(({ id }) => fees[`${id}Fee`]));
+
+// The last projected block holds the whole of the remaining queue.
+const nextBlockSchema = z
+  .object({ blockVSize: positive, nTx: z.int(), medianFee: nonNegative })
+  .transform(({ blockVSize, nTx, medianFee }) => ({
+    medianRate: medianFee,
+    payments: nTx,
+    fullPct: Math.min(100, (100 * blockVSize) / BLOCK_VBYTES),
+    blocks: Math.ceil(blockVSize / BLOCK_VBYTES),
+  }));
+
+const pastFeeSchema = z
+  .object({ timestamp: unixDate, avgFee_50: nonNegative })
+  .transform(({ timestamp, avgFee_50 }) => ({ date: timestamp, rate: avgFee_50 }));
+
+const difficultySchema = z
+  .object({
+    // One retarget can at most quarter or quadruple the difficulty.
+    difficultyChange: numeric.pipe(z.number().min(-75).max(300)),
+    progressPercent: nonNegative.pipe(z.number().max(100)),
+    remainingBlocks: z.int().min(0).max(2016),
+    estimatedRetargetDate: positive,
+  })
+  .transform((body) => ({
+    changePct: body.difficultyChange,
+    progressPct: body.progressPercent,
+    blocksLeft: body.remainingBlocks,
+    estDate: isoTime(body.estimatedRetargetDate),
+  }));
+
+const reading = (path, schema) => async (get) => readJson(await get(`/api/v1/${path}`), schema);
+
 export const mempool = {
   id: 'mempool',
   name: 'mempool.space',
@@ -27,6 +64,10 @@ export const mempool = {
   // This part of its API is Esplora's.
   height: esplora.height,
   blockTime: esplora.blockTime,
+  feeTiers: reading('fees/precise', tiersSchema),
+  nextBlocks: reading('fees/mempool-blocks', z.array(nextBlockSchema).min(1)),
+  feeHistory: reading('mining/blocks/fee-rates/1m/precise', z.array(pastFeeSchema).min(1)),
+  difficulty: reading('difficulty-adjustment', difficultySchema),
 
   async fee(get) {
     const blocks = readJson(await get('/api/v1/blocks'), blocksSchema);
@@ -42,4 +83,11 @@ export const mempool = {
     const points = body.hashrates.map((day) => ({ date: day.timestamp, value: day.avgHashrate }));
     return { current: body.currentHashrate, points };
   },
+};
+
+/** The older paths, which every installation has. They round rates to whole numbers. */
+export const mempoolWhole = {
+  ...mempool,
+  feeTiers: reading('fees/recommended', tiersSchema),
+  feeHistory: reading('mining/blocks/fee-rates/1m', z.array(pastFeeSchema).min(1)),
 };

@@ -40,6 +40,11 @@ export const LIMITS = [
     met: 'Advanced courses are part of Premium. Beginner and intermediate ones are free.',
   },
   {
+    key: 'cycleHistory',
+    title: 'Cycle histories',
+    met: 'Cycle histories are part of Premium. Today’s readings and the halving chart are free.',
+  },
+  {
     key: 'holderHistory',
     title: 'Holdings history',
     met: 'Holdings history is part of Premium. It shows how each holder’s bitcoin has changed.',
