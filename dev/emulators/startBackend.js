@@ -1,8 +1,9 @@
 import { LOOPBACK } from '../setup/ports.js';
 import { startSimulator } from '../simulator/startSimulator.js';
+import { createAlertChecks } from './alertChecks.js';
 import { createFeedCache } from './feedCache.js';
 import { EMULATORS } from './project.js';
-import { startEmulators, startFunctionAlone } from './startEmulators.js';
+import { functionProcess, startEmulators, startFunctionAlone } from './startEmulators.js';
 
 export const BACKEND_PORT_NAMES = [...EMULATORS, 'simulator'];
 
@@ -14,10 +15,12 @@ export const BACKEND_PORT_NAMES = [...EMULATORS, 'simulator'];
 export async function startBackend({ dataSpace, webOrigins, dataDir, env, ...options }) {
   const { ports, savedDataDir, log, host = LOOPBACK, publicHost = LOOPBACK } = options;
   const { only = EMULATORS } = options;
+  const alertChecks = createAlertChecks(options, () => functionProcess(backend));
   const simulator = await startSimulator({
     host,
     port: ports.simulator,
     feeds: dataSpace === 'demo' && { feedCache: createFeedCache(options), dataDir, publicHost },
+    extraParts: [alertChecks],
     savedFile: savedDataDir && `${savedDataDir}-fakes.json`,
     webOrigins,
     log,
@@ -31,9 +34,11 @@ export async function startBackend({ dataSpace, webOrigins, dataDir, env, ...opt
     ...(only.length > 0 ? [startEmulators({ ...backend, only })] : []),
     ...(only.includes('functions') ? [] : [startFunctionAlone(backend)]),
   ]);
+  alertChecks.start();
 
   return {
     waitForEnd: () => Promise.race(services.map(({ waitForEnd }) => waitForEnd())),
-    stop: () => Promise.all(services.map(({ stop }) => stop())).then(simulator.stop),
+    stop: () =>
+      Promise.all([alertChecks, ...services].map(({ stop }) => stop())).then(simulator.stop),
   };
 }

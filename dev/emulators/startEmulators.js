@@ -75,25 +75,30 @@ export async function startEmulators({ only, isolated, savedDataDir, ...backend 
   return service;
 }
 
+/** The options for a process that runs the server's code outside the Functions emulator. */
+export const functionProcess = ({ projectId, ports, env }) => ({
+  cwd: FUNCTIONS_DIR,
+  env: {
+    ...env,
+    ...adminEnvironment({ projectId, ports }),
+    FIREBASE_CONFIG: JSON.stringify({ projectId }),
+    FUNCTIONS_EMULATOR: 'true',
+    PORT: `${ports.functions}`,
+    TZ: 'UTC',
+  },
+  extendEnv: false,
+});
+
 /**
  * Starts the function as one process that serves many requests at once, as a deployed instance
  * does. That loads its code once, where the Functions emulator loads it five times.
  */
-export async function startFunctionAlone({ projectId, ports, env, log }) {
+export async function startFunctionAlone({ log, ...backend }) {
   let listening = false;
   const service = startService({
     name: 'The function',
     command: [process.execPath, path.join(import.meta.dirname, 'serveFunction.js')],
-    cwd: FUNCTIONS_DIR,
-    env: {
-      ...env,
-      ...adminEnvironment({ projectId, ports }),
-      FIREBASE_CONFIG: JSON.stringify({ projectId }),
-      FUNCTIONS_EMULATOR: 'true',
-      PORT: `${ports.functions}`,
-      TZ: 'UTC',
-    },
-    extendEnv: false,
+    ...functionProcess(backend),
     onLine(line) {
       if (listening) log(line);
       listening ||= line === 'The function is listening.';

@@ -19,6 +19,7 @@ async function launch({ dataSpace, savedDir, beforeWarmUp, ...options }) {
     ...options,
     projectId: PROJECT_ID,
     dataSpace,
+    checkSeconds: 3,
     savedDataDir: path.resolve(savedDir, dataSpace),
     log: (line) => !isShuttingDown() && print(line),
   });

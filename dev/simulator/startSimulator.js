@@ -12,9 +12,20 @@ import { createSimulatedFeeds } from './feeds.js';
  * `routes`, `controls`, a `reset` and `env`, the settings that connect the function to it. Without
  * the `feeds` options it hosts only the fakes.
  */
-export async function startSimulator({ host, port, feeds, savedFile, webOrigins, log }) {
+export async function startSimulator({
+  host,
+  port,
+  feeds,
+  extraParts = [],
+  savedFile,
+  webOrigins,
+  log,
+}) {
   const clock = createClock();
-  const parts = FAKES.map((createFake) => createFake({ clock, savedFile, log }));
+  const parts = [
+    ...FAKES.map((createFake) => createFake({ clock, savedFile, log })),
+    ...extraParts,
+  ];
   if (feeds) parts.push(createSimulatedFeeds({ clock, ...feeds }));
   const gather = (key) => Object.assign({}, ...parts.map((part) => part[key]));
 

@@ -1,3 +1,4 @@
+import { rsi as rsiSeries } from './indicators.js';
 import { bandOf } from './sentiment.js';
 
 const CROSSES = { above: 'rises above', below: 'falls below' };
@@ -84,6 +85,10 @@ export function isMet(alert, value) {
   const { above, below, band } = triggerOf(alert);
   return band ? band === bandOf(value) : value >= above || value <= below;
 }
+
+/** The RSI of a `candles` reply whose open candle closes at the live price, as on the chart. */
+export const liveRsi = ({ warmUp, items }, priceUsd) =>
+  rsiSeries([...warmUp, ...items.slice(0, -1).map(({ c }) => c), priceUsd], 14).at(-1);
 
 /** "Bitcoin falls below $62,000". `format` comes from `createFormat`. */
 export const describeAlert = (alert, format) => KINDS[alert.kind].line(alert, format);

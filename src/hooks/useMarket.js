@@ -5,6 +5,7 @@ import {
   candlesSchema,
   etfSchema,
   eventsSchema,
+  feesSchema,
   halvingSchema,
   onChainSchema,
   quoteSchema,
@@ -30,6 +31,7 @@ const hookFor = (path, schema, pace) =>
 
 export const useQuote = hookFor('quote', quoteSchema, LIVE);
 export const useOnChain = hookFor('onchain', onChainSchema, EACH_MINUTE);
+export const useFees = hookFor('fees', feesSchema, EACH_MINUTE);
 export const useHalving = hookFor('halving', halvingSchema, EACH_MINUTE);
 export const useSentiment = hookFor('sentiment', sentimentSchema, EVERY_FEW_MINUTES);
 export const useEtf = hookFor('etf', etfSchema, HOURLY);

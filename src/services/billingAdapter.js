@@ -5,6 +5,7 @@
  * - `getPlans()` resolves to `[{ id, title, price, currency, months }]`, the suggested plan first.
  * - `purchase(planId)` resolves to `{ premium, expiresAt, receipt }`, with `premium: false` while
  *   a payment awaits approval. If the user backs out, it rejects with the `code` 'cancelled'.
+ *   `expiresAt` is an ISO time in UTC or null, and `receipt` is a string.
  * - `restore()` resolves to the same for an earlier purchase, and must not prompt.
  * - `getEntitlement()` resolves to `{ premium, expiresAt }`, as the store sees it now.
  * - `manageUrl` (optional) is the store's page for changing or cancelling the subscription.

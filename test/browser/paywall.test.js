@@ -3,6 +3,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, test } from 'node:test';
 
 import { accountOn } from '../support/accountPage.js';
+import { accountsOn } from '../support/accounts.js';
 import { useBackend } from '../support/backend.js';
 import { FAILED_REQUESTS, openApp } from '../support/browser.js';
 import { uidOf } from '../support/savedState.js';
@@ -26,6 +27,10 @@ test('a purchase clears the locks, and after a reinstall Restore does', async (t
   await controls.setStore('fail');
   await app.press('Subscribe for $39.99 a year');
   await app.sees(/^The purchase didn’t go through/);
+
+  await controls.setStore('down');
+  await app.press(/^Subscribe/);
+  await app.sees(/^The store couldn’t be reached/);
 
   await controls.setStore('cancel');
   await Promise.all([page.waitForResponse('**/purchase'), app.press(/^Subscribe/)]);
@@ -95,4 +100,23 @@ test('offline, premium holds on day 7, is gone on day 8 and returns on reconnect
   await app.seesTier('Free');
   await page.context().setOffline(false);
   await app.seesTier('Premium');
+});
+
+test('a subscriber who is sent a locked course gets it once the store is back', async (t) => {
+  const purchase = { ...(await accountsOn(backend).buy()), handedInFor: 'an earlier account' };
+  const entitlement = {
+    premium: true,
+    expiresAt: null,
+    lastChecked: isoTime(Date.now()),
+    purchase,
+  };
+  await controls.setStore('down');
+  const options = { path: ADVANCED_COURSE, state: { entitlement }, allowErrors: [FAILED_REQUESTS] };
+  const app = accountOn(await openApp(t, options));
+  await app.press('Start lesson 1');
+  await app.sees(/^Your Premium couldn’t be confirmed/);
+
+  await controls.setStore('ok');
+  await app.returnToApp();
+  await app.button('Mark complete').waitFor();
 });

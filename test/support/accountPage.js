@@ -6,8 +6,14 @@ export function accountOn(page, backend) {
   const app = portfolioOn(page);
   const { button, press, fill, sees } = app;
 
+  async function enterCode(sentTo) {
+    await sees('Enter your code');
+    await fill({ Code: await accountsOn(backend).codeFor(sentTo) });
+  }
+
   return {
     ...app,
+    enterCode,
     seesTier: (name) => button(`Manage subscription ${name}`).waitFor(),
 
     async openSettings() {
@@ -24,9 +30,14 @@ export function accountOn(page, backend) {
       await press(/Sign in/);
       await fill({ 'Email address': email });
       await press('Send code');
-      await sees('Enter your code');
-      await fill({ Code: await accountsOn(backend).codeFor(email) });
+      await enterCode(email);
       await sees(`Signed in as ${email}`);
+    },
+
+    async signOut(email) {
+      await press(`Sign out ${email}`);
+      await press('Sign out');
+      await sees(/^Signed out/);
     },
 
     async deleteData() {

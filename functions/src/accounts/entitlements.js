@@ -22,18 +22,25 @@ function toStanding(uid, saved) {
  */
 export const standingOf = async (uid) => toStanding(uid, await readEntitlement(uid));
 
-/** The standing of the account that a request's token names. */
-export async function requireCaller(req) {
-  const { uid } = await requireClaims(req);
+/**
+ * An account's standing, after asking the store if its last word may have been overtaken. An app that
+ * never read its entitlement would otherwise keep premium after a refund, or lose it at a renewal.
+ */
+export async function confirmedStanding(uid) {
   const saved = await readEntitlement(uid);
   const standing = toStanding(uid, saved);
-  // A client that never read its entitlement would otherwise keep premium after a refund.
-  if (standing.tier === 'premium' && now() - saved.checkedAt?.toMillis() > CONFIRMED_FOR_MS) {
-    await recheckReceipts(uid);
-    return standingOf(uid);
-  }
-  return standing;
+  const checkedAt = saved?.checkedAt?.toMillis();
+  const isInDoubt =
+    standing.tier === 'premium'
+      ? now() - checkedAt > CONFIRMED_FOR_MS
+      : checkedAt < Date.parse(standing.expiresAt);
+  if (!isInDoubt) return standing;
+  await recheckReceipts(uid);
+  return standingOf(uid);
 }
+
+/** The standing of the account that a request's token names. */
+export const requireCaller = async (req) => confirmedStanding((await requireClaims(req)).uid);
 
 /** The limits for a read that anyone may make. A request with no token is a free user's. */
 export async function limitsFor(req) {

@@ -7,8 +7,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { usedBy } from '../accounts/devices.js';
 import { changeForAccount, deviceRef } from '../accounts/documents.js';
-import { standingOf } from '../accounts/entitlements.js';
-import { recheckReceipts } from '../accounts/receipts.js';
+import { confirmedStanding } from '../accounts/entitlements.js';
 import { adapters } from '../adapters.js';
 import { now } from '../clock.js';
 import { db } from '../firebase.js';
@@ -28,14 +27,9 @@ export const readChecks = async () => ({
   ...(await checksRef().get()).data(),
 });
 
-/** A subscription that seems to have run out may have been renewed while the app was closed. */
-export async function alertLimitOf(uid) {
-  if (!uid) return TIERS.free.alerts;
-  const { tier, limits, receiptId } = await standingOf(uid);
-  if (tier === 'premium' || !receiptId) return limits.alerts;
-  await recheckReceipts(uid);
-  return (await standingOf(uid)).limits.alerts;
-}
+/** A device has no account for a while, if another device has deleted the one that they shared. */
+export const alertLimitOf = async (uid) =>
+  (uid ? (await confirmedStanding(uid)).limits : TIERS.free).alerts;
 
 function shown(alert, device, { checkedAt, unread }) {
   const canRead = (figure) => now() - checkedAt < CHECKS_STOPPED_MS && !unread.includes(figure);

@@ -1,4 +1,4 @@
-import { rsi } from '@satlight/core/indicators';
+import { liveRsi } from '@satlight/core/alerts';
 import { QUOTE_STALE_MS } from '@satlight/core/quote';
 import { DAY_MS, MINUTE_MS } from '@satlight/core/time';
 
@@ -50,22 +50,13 @@ async function dailyCandles({ getCandles }, range) {
 
 const FIGURES = {
   change: async (readers) => (await soundQuote(readers)).change24hPct,
-  async fee({ getOnChain }) {
-    const { medianFeeSatVb, times } = await getOnChain();
-    requireWithin(RECENT_MS, times.medianFeeSatVb);
-    return medianFeeSatVb;
-  },
+  fee: async ({ getFees }) => fresh(await getFees(), RECENT_MS).goingRate,
   async sentiment({ getSentiment }) {
     const { score, date } = fresh(await getSentiment(), RECENT_MS);
     requireWithin(2 * DAY_MS + RECENT_MS, date);
     return score;
   },
-  /** As on the chart, today's candle closes at the live price. */
-  async rsi(readers) {
-    const { warmUp, items } = await dailyCandles(readers, '1M');
-    const closes = [...warmUp, ...items.slice(0, -1).map(({ c }) => c)];
-    return rsi([...closes, await priceIn('USD', readers)], 14).at(-1);
-  },
+  rsi: async (readers) => liveRsi(await dailyCandles(readers, '1M'), await priceIn('USD', readers)),
   async high(readers) {
     const { items } = await dailyCandles(readers, 'ALL');
     return Math.max(...items.map(({ h }) => h), await priceIn('USD', readers));

@@ -2,7 +2,7 @@ import { describeAlert, describeRepeat } from '@satlight/core/alerts';
 import { SENTIMENT_BANDS } from '@satlight/core/sentiment';
 import { View } from 'react-native';
 
-import { Header, OfflineNotice, Screen } from '@/components/shell';
+import { Header, LeaveGuard, OfflineNotice, Screen } from '@/components/shell';
 import {
   Banner,
   Button,
@@ -143,7 +143,7 @@ export function AlertFormScreen({ params }) {
           }
           value={draft.text}
           error={form.fieldError}
-          onChangeText={(text) => change({ text })}
+          onChangeText={form.type}
           onSubmitEditing={form.submit}
         />
       )}
@@ -186,6 +186,7 @@ export function AlertFormScreen({ params }) {
             : 'It fires one time, and then makes room for another.'}
         </Text>
       </Labelled>
+      <LeaveGuard unsaved={form.unsaved} />
     </Screen>
   );
 }

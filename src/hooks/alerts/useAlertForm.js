@@ -1,11 +1,10 @@
-import { isMet } from '@satlight/core/alerts';
-import { rsi } from '@satlight/core/indicators';
+import { isMet, liveRsi } from '@satlight/core/alerts';
 import { fromUsd, latestRate } from '@satlight/core/money';
 import { parseTyped, toTyped } from '@satlight/core/numbers';
 import { alertIdSchema, alertSchema } from '@satlight/core/schemas/alerts';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useCandles, useOnChain, useQuote, useRates, useSentiment } from '@/hooks/useMarket';
+import { useCandles, useFees, useQuote, useRates, useSentiment } from '@/hooks/useMarket';
 import { useSettings } from '@/hooks/useSettings';
 import { useToast } from '@/hooks/useToast';
 import { haptics } from '@/utils/haptics';
@@ -45,17 +44,16 @@ function draftFrom({ kind: wanted, ...params }, currency) {
 function useFigureNow({ kind, currency }) {
   const quote = useQuote().data;
   const rates = useRates({ enabled: currency !== 'USD' }).data;
-  const fees = useOnChain({ enabled: kind === 'fee' }).data;
+  const fees = useFees({ enabled: kind === 'fee' }).data;
   const sentiment = useSentiment({ enabled: kind === 'sentiment' }).data;
   const days = useCandles('1d', '1M', { enabled: kind === 'rsi' }).data;
-  const pastCloses = () => [...days.warmUp, ...days.items.slice(0, -1).map(({ c }) => c)];
 
   const read = {
     price: () => quote && fromUsd(quote.priceUsd, latestRate(rates, currency)),
     move: () => quote?.change24hPct,
-    fee: () => fees?.medianFeeSatVb,
+    fee: () => fees?.goingRate,
     sentiment: () => sentiment?.score,
-    rsi: () => quote && days && rsi([...pastCloses(), quote.priceUsd], 14).at(-1),
+    rsi: () => quote && days && liveRsi(days, quote.priceUsd),
   };
   return read[kind]?.() ?? null;
 }
@@ -66,13 +64,17 @@ export function useAlertForm(params) {
   const showToast = useToast();
   const [id] = useState(() => alertIdSchema.safeParse(params).data?.id ?? newId());
   const [draft, setDraft] = useState(() => draftFrom(params, currency));
+  const [isSet, setIsSet] = useState(false);
   const [submitted, setSubmitted] = useState(false);
   const now = useFigureNow(draft);
-  const { save, saving, error } = useSaveAlert(() => {
+  const { save, saving, error } = useSaveAlert(() => setIsSet(true));
+
+  useEffect(() => {
+    if (!isSet) return;
     haptics.success();
     showToast({ message: 'Alert set' });
     goBack('/alerts');
-  });
+  }, [isSet, showToast]);
 
   const number = draft.field && parseTyped(draft.text, DECIMAL_MARK)?.toNumber();
   // Until the user chooses, the direction is the way that the figure would have to go.
@@ -87,8 +89,10 @@ export function useAlertForm(params) {
     isMetAlready: checked.success && isMet(checked.data, now),
     fieldError: submitted ? checked.error?.issues[0].message : undefined,
     error,
-    saving,
+    saving: saving || isSet,
+    unsaved: Boolean(draft.isTyped && draft.text) && !isSet,
     change,
+    type: (text) => change({ text, isTyped: true }),
     setNumber: (value) => change({ text: toTyped(value, DECIMAL_MARK), direction: undefined }),
     setKind(kind) {
       if (kind === draft.kind) return;
