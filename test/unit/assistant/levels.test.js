@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { readingGrade } from '../../../dev/content/topicChecks.js';
+import { readingGrade } from '../../../dev/content/levelChecks.js';
 import { figureContent } from '../../../functions/src/assistant/figures/index.js';
 import { KINDS } from '../../../functions/src/assistant/kinds/index.js';
 import { countWords, WORD_LIMITS } from '../../../functions/src/content/prose.js';
