@@ -11,6 +11,7 @@ export const TIERS = {
     advancedCourses: false,
     holderHistory: false,
     cycleHistory: false,
+    gainsReport: false,
   },
   premium: {
     messagesPerDay: 100,
@@ -22,6 +23,7 @@ export const TIERS = {
     advancedCourses: true,
     holderHistory: true,
     cycleHistory: true,
+    gainsReport: true,
   },
 };
 

@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 
-import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/csv/readTrades';
+import { FILE_TOO_LARGE, MAX_FILE_BYTES } from '@/domain/csv/problems';
 
 import { readPicked } from './files';
 

@@ -5,7 +5,7 @@ import { useBackend } from '../support/backend.js';
 import { openApp } from '../support/browser.js';
 import { portfolioOn } from '../support/portfolioPage.js';
 import { savedSlice } from '../support/savedState.js';
-import { buy, ledgerOf } from '../support/trades.js';
+import { buy, dailyPlan, ledgerOf } from '../support/trades.js';
 
 const backend = await useBackend();
 await backend.controls.setPrice(73_000);
@@ -37,7 +37,7 @@ test('a daily plan of $100 is refused, and one of $25 totals $100 after four day
   await page.clock.setSystemTime(inMarch('10T00:30'));
   await app.seesStat('Planned to date', '$100');
   const { items } = await savedSlice(page, 'plans');
-  assert.deepEqual(items, [{ ...PLAN, id: items[0].id }]);
+  assert.deepEqual(items, [dailyPlan(25, PLAN.startDate, { id: items[0].id })]);
 });
 
 test('keeping to a daily plan', async (t) => {
@@ -81,6 +81,17 @@ test('keeping to a daily plan', async (t) => {
     await app.sees('4 active days · 3 paused');
     await app.press('Resume');
     await app.seesStat('Planned to date', '$125');
+  });
+
+  await t.test('a change that is still to come leaves the amount as it is', async () => {
+    await app.press('Change the amount');
+    await app.choose('Weekly');
+    await app.fill({ 'Weekly amount': '200', 'Start date': '2025-04-01' });
+    await app.press('Save plan');
+    await app.sees('Changes to $200 a week on Apr 1, 2025.');
+    await app.press('Back');
+    await app.press(/^Daily plan · \$25\s*\$74 behind/);
+    await app.press('Cancel the change');
   });
 
   await t.test('a new amount starts a new plan, and ended ones are kept', async () => {

@@ -31,6 +31,12 @@ test('a buy of 0.01 BTC at $60,000 with a $5 fee costs $605, and gains $95 at $7
   await app.seesStat('Cost basis', '$605.00');
   await app.sees('+$95.00 (+15.70%)');
   assert.equal((await savedTrades(page)).length, 1, 'a double tap saves once');
+
+  await app.press('Hide amounts');
+  await app.press(/^Bought/);
+  await app.press('Delete');
+  await app.sees('Track your bitcoin');
+  await app.press('Show amounts');
 });
 
 test('a sell of 0.02 BTC is refused to a holder of 0.01', async (t) => {
@@ -100,6 +106,21 @@ test('keeping a portfolio', async (t) => {
     await app.press('Show amounts');
   });
 
+  await t.test('a transfer makes a place, and the list finds it', async () => {
+    await app.press('Add');
+    await app.choose('Other');
+    await app.choose(/^Transfer/);
+    await app.press('To, No place');
+    await app.fill({ Name: 'Trezor' });
+    await app.press('Save place');
+    await app.save({ Amount: '0.015' });
+    await app.sees('50% in your own custody');
+    await app.press('Search and filter');
+    await app.fill({ 'Search transactions': 'trez' });
+    await app.sees('1 transaction');
+    await app.press('Search and filter');
+  });
+
   await t.test('offline, a tiny buy keeps its digits, and a delete can be undone', async () => {
     await page.context().setOffline(true);
     await app.press('Add');
@@ -134,7 +155,7 @@ for (const [timezoneId, locale, typed, cost, day] of [
     await app.seesStat('Cost basis', cost);
     await app.press('Import');
     await app.upload('Choose a CSV file', 'Date,BTC,Price\n2025-03-01,0.5,80000');
-    await app.press('Import 1 trade');
+    await app.press('Import 1 transaction');
     for (const index of [0, 1]) {
       await rows.nth(index).click();
       await app.sees(day);
@@ -165,7 +186,9 @@ test('with no rate the portfolio is in labelled dollars, and then in yen', async
   });
   const app = portfolioOn(page);
   await app.sees('$700.00');
-  await app.sees('No JPY rate yet. Showing US dollars. 1 trade waits for an exchange rate.');
+  await app.sees(
+    'No JPY rate yet. Showing US dollars. 1 transaction waits for a past price or exchange rate.',
+  );
   await app.press('Add');
   await app.sees('No market price');
   await app.seesValue(PRICE, '');

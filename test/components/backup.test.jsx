@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { inLedgerOrder } from '@/domain/ledger/holdings';
+import { inLedgerOrder } from '@/domain/ledger/order';
 import { readBackup, writeBackup } from '@/store/backup';
 import { openStore } from '@/store/openStore';
 import { dataErased, dataRestored } from '@/store/savedSlice';
@@ -9,10 +9,10 @@ import { changeLedger } from '@/store/slices/ledger';
 import { changePlans } from '@/store/slices/plans';
 import { settingsChanged } from '@/store/slices/settings';
 
-import { buy, manyTrades, sell } from '../support/trades';
+import { buy, dailyPlan, manyTrades, sell } from '../support/trades';
 
 const CREATED_AT = '2025-06-02T10:00:00.000Z';
-const PLAN = { id: 'plan', dailyUsd: 25, startDate: '2025-03-01', endDate: null, pauses: [] };
+const PLAN = dailyPlan(25, '2025-03-01');
 const TRADES = [buy(0.5, 60_000, { dcaPlanId: PLAN.id, note: '=Ünïcode ₿' }), sell(0.1, 70_000)];
 
 let store;

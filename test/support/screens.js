@@ -24,7 +24,7 @@ export const LIVED_IN = {
   ledger: ledgerOf(
     buy(0.5, 40_000, { date: daysAgo(400), currency: 'EUR' }),
     sell(0.1, 60_000, { date: daysAgo(90) }),
-    buy(0.001, 50_000, { date: daysAgo(3), dcaPlanId: 'plan' }),
+    buy(0.001, 50_000, { date: daysAgo(3), dcaPlanId: 'plan', place: 'Trezor' }),
   ),
   ...havingTaken(lessonsIn('bitcoin-basics'), { right: 4, at: daysAgo(30) }),
 };

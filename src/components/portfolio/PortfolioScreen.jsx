@@ -1,40 +1,75 @@
-import { clsx } from 'clsx';
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { View } from 'react-native';
 
+import { BackupReminder } from '@/components/backup/BackUp';
+import { RestoreButton } from '@/components/backup/Restore';
 import { Header, ListScreen, OfflineNotice } from '@/components/shell';
-import { Appear, Button, Divider, EmptyState, IconButton, SectionTitle } from '@/components/ui';
-import { exportCsv } from '@/domain/csv/layouts/satlight';
-import { inLedgerOrder } from '@/domain/ledger/holdings';
+import { Appear, Button, EmptyState, IconButton, SectionTitle, Text, Tile } from '@/components/ui';
+import { ledgerCsv } from '@/domain/csv/exports';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
-import { useCramped } from '@/hooks/useCramped';
-import { useTransactions } from '@/hooks/portfolio/useLedger';
+import { useCustody, useLedger } from '@/hooks/portfolio/useLedger';
 import { usePortfolio } from '@/hooks/portfolio/usePortfolio';
+import { useCramped } from '@/hooks/useCramped';
 import { useFileOffer } from '@/hooks/useFileOffer';
+import { countOf, format } from '@/utils/format';
 
 import { PlanLink } from './plan/PlanLink';
 import { RateNotice } from './RateNotice';
-import { addTransaction, editTransaction, openImport } from './routes';
+import {
+  addTransaction,
+  editTransaction,
+  openGains,
+  openImport,
+  openPlaces,
+  openWhatIf,
+} from './routes';
 import { SummaryCard } from './SummaryCard';
-import { TransactionRow } from './TransactionRow';
+import { TransactionFilter, useFilteredList } from './TransactionFilter';
+import { CardPart, TransactionRow } from './TransactionRow';
 
-/** A virtualised list has no one parent to be its card, so each row draws its part of one. */
-const ListItem = memo(function ListItem({ transaction, first, last }) {
+function MonthTitle({ month, sats }) {
+  const { btc } = useAmounts();
   return (
-    <View
-      className={clsx(
-        'border-x border-line bg-card px-4',
-        first && 'rounded-t-card border-t',
-        last && 'rounded-b-card border-b',
-      )}
-    >
-      {!first && <Divider />}
-      <TransactionRow transaction={transaction} onPress={() => editTransaction(transaction.id)} />
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-1 pb-2 pt-3">
+      <Text weight="bold" role="heading" aria-level={3}>
+        {format.date(month, 'month')}
+      </Text>
+      <Text variant="detail" figure>
+        {btc(sats, { signed: true })}
+      </Text>
     </View>
+  );
+}
+
+const ListItem = memo(function ListItem({ item: { month, sats, transaction, first, last } }) {
+  if (month) return <MonthTitle month={month} sats={sats} />;
+  return (
+    <CardPart first={first} last={last}>
+      <TransactionRow
+        transaction={transaction}
+        dateStyle="day"
+        onPress={() => editTransaction(transaction.id)}
+      />
+    </CardPart>
   );
 });
 
-function Overview({ portfolio, transactions }) {
+const renderItem = ({ item }) => <ListItem item={item} />;
+
+function PlacesTile({ count }) {
+  const { ownPct } = useCustody();
+  return (
+    <Tile
+      icon="key"
+      title={countOf(count, 'place')}
+      detail={`${format.percent(ownPct ?? 0, { decimals: 0 })} in your own custody`}
+      onPress={openPlaces}
+    />
+  );
+}
+
+function Overview({ portfolio, list }) {
+  const ledger = useLedger();
   const offer = useFileOffer();
   return (
     <View>
@@ -42,21 +77,41 @@ function Overview({ portfolio, transactions }) {
         <Appear>
           <SummaryCard portfolio={portfolio} />
         </Appear>
+        <BackupReminder />
         <Appear order={1}>
           <PlanLink />
         </Appear>
+        <Appear order={2}>
+          <View className="flex-row flex-wrap gap-3">
+            <Tile icon="receipt" title="Gains" detail="By tax year" onPress={openGains} />
+            <Tile icon="git-compare" title="What if" detail="Gold, stocks" onPress={openWhatIf} />
+            {ledger.places.length > 0 && <PlacesTile count={ledger.places.length} />}
+          </View>
+        </Appear>
       </View>
-      <SectionTitle title="Transactions">
-        <View className="flex-row gap-4">
-          <Button title="Import" variant="link" size="small" onPress={openImport} />
-          <Button
-            title="Export"
-            variant="link"
-            size="small"
-            onPress={() => offer('transactions', 'csv', exportCsv(transactions))}
-          />
-        </View>
-      </SectionTitle>
+      <View className="pt-1">
+        <SectionTitle title="Transactions">
+          <View className="flex-row items-center gap-3">
+            <Button title="Import" variant="link" size="small" onPress={openImport} />
+            <Button
+              title="Export"
+              variant="link"
+              size="small"
+              onPress={() => offer('transactions', 'csv', ledgerCsv(ledger))}
+            />
+            <IconButton
+              icon={list.filter ? 'close' : 'search'}
+              label="Search and filter"
+              aria-expanded={Boolean(list.filter)}
+              variant="plain"
+              tone="brand"
+              className="-mx-2"
+              onPress={list.toggle}
+            />
+          </View>
+        </SectionTitle>
+      </View>
+      {list.filter && <TransactionFilter {...list} />}
     </View>
   );
 }
@@ -71,44 +126,41 @@ function NothingYet() {
       >
         <Button title="Add your first buy" icon="add" onPress={addTransaction} />
         <Button title="Import from a file" variant="quiet" onPress={openImport} />
+        <RestoreButton />
       </EmptyState>
       <PlanLink />
     </View>
   );
 }
 
-function Actions() {
-  const { hidden, toggle } = useAmounts();
-  const cramped = useCramped();
-  return (
-    <>
-      <IconButton
-        icon={hidden ? 'eye-off' : 'eye'}
-        label={hidden ? 'Show amounts' : 'Hide amounts'}
-        onPress={toggle}
-      />
-      {cramped ? (
-        <IconButton icon="add" label="Add" variant="primary" onPress={addTransaction} />
-      ) : (
-        <View className="overflow-hidden rounded-full">
-          <Button title="Add" icon="add" size="small" onPress={addTransaction} />
-        </View>
-      )}
-    </>
+function AddButton() {
+  return useCramped() ? (
+    <IconButton icon="add" label="Add" variant="primary" onPress={addTransaction} />
+  ) : (
+    <View className="overflow-hidden rounded-full">
+      <Button title="Add" icon="add" size="small" onPress={addTransaction} />
+    </View>
   );
 }
 
 export function PortfolioScreen() {
   const portfolio = usePortfolio();
-  const transactions = useTransactions();
-  const newestFirst = useMemo(() => inLedgerOrder(transactions).reverse(), [transactions]);
+  const list = useFilteredList(portfolio.transactions);
+  const { hidden, toggle } = useAmounts();
   const filled = !portfolio.isEmpty;
 
   return (
     <ListScreen
       header={
         <Header title="Portfolio" market={filled}>
-          {filled && <Actions />}
+          {(filled || hidden) && (
+            <IconButton
+              icon={hidden ? 'eye-off' : 'eye'}
+              label={hidden ? 'Show amounts' : 'Hide amounts'}
+              onPress={toggle}
+            />
+          )}
+          {filled && <AddButton />}
         </Header>
       }
       notices={
@@ -120,15 +172,11 @@ export function PortfolioScreen() {
         )
       }
       onRefresh={portfolio.quote.refresh}
-      data={newestFirst}
+      data={list.items}
       windowSize={7}
-      renderItem={({ item, index }) => (
-        <ListItem transaction={item} first={index === 0} last={index === newestFirst.length - 1} />
-      )}
-      ListHeaderComponent={
-        filled ? <Overview portfolio={portfolio} transactions={transactions} /> : null
-      }
-      ListEmptyComponent={NothingYet}
+      renderItem={renderItem}
+      ListHeaderComponent={filled ? <Overview portfolio={portfolio} list={list} /> : null}
+      ListEmptyComponent={filled ? null : NothingYet}
     />
   );
 }

@@ -15,13 +15,12 @@ import {
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { usePortfolioHistory } from '@/hooks/portfolio/usePortfolioHistory';
 import { format } from '@/utils/format';
-import { gainPercent } from '@/utils/portfolioText';
 import { toneOf } from '@/utils/tone';
 
 import { ProfitBadge } from './ProfitBadge';
 import { ValueChart, ValueLegend } from './ValueChart';
 
-const CHART_HEIGHT = 120;
+const CHART_HEIGHT = 150;
 // The points of screen width that each character of the large figure needs, margins included.
 const CHARACTER_WIDTH = 28;
 const PERIODS = { '1W': 'past week', '1M': 'past month', '1Y': 'past year', ALL: 'all time' };
@@ -70,8 +69,8 @@ function RangeGain({ period, gain, currency }) {
   return (
     <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
       <Text variant="detail">Total gain, {period}</Text>
-      <Text variant="detail" weight="bold" tone={toneOf(gain.amount)} figure>
-        {money(gain.amount, currency, { signed: true })} ({gainPercent(gain.pct)})
+      <Text variant="detail" weight="bold" tone={toneOf(gain)} figure>
+        {money(gain, currency, { signed: true })}
       </Text>
     </View>
   );
@@ -105,13 +104,16 @@ export function SummaryCard({ portfolio }) {
             label={`Value against cost, ${PERIODS[range]}. Now worth ${text.value}, at a cost of ${text.cost}.`}
             height={CHART_HEIGHT}
             points={points}
+            withAxes
             activeIndex={point ? scrubbed : null}
             onScrub={setScrubbed}
           />
         )}
       </Resource>
       <Segmented label="Range" options={RANGES} value={range} onChange={setRange} />
-      {gain && <RangeGain period={PERIODS[range]} gain={gain} currency={figures.currency} />}
+      {gain !== null && (
+        <RangeGain period={PERIODS[range]} gain={gain} currency={figures.currency} />
+      )}
       <Divider />
       <StatRow>
         <Stat label="Cost basis" value={text.cost} />

@@ -1,34 +1,82 @@
-import { totalOf } from '@satlight/core/exact';
-import { Row, Text } from '@/components/ui';
+import { clsx } from 'clsx';
+import { View } from 'react-native';
+
+import { Divider, Row, Text } from '@/components/ui';
+import { hasPrice, moneyOf } from '@/domain/ledger/transaction';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { useCramped } from '@/hooks/useCramped';
 import { format } from '@/utils/format';
+import { placeText, REASONS, TYPES } from '@/utils/portfolioText';
 
-const TYPES = {
-  buy: { verb: 'Bought', icon: 'arrow-down', tone: 'up' },
-  sell: { verb: 'Sold', icon: 'arrow-up', tone: 'down' },
-  gift: { verb: 'Received', icon: 'gift', tone: 'gold' },
-};
+/** A virtualised list has no one parent to be its card, so each row draws its part of one. */
+export function CardPart({ first, last, children }) {
+  return (
+    <View
+      className={clsx(
+        'border-x border-line bg-card px-4',
+        first && 'rounded-t-card border-t',
+        last && 'rounded-b-card border-b',
+      )}
+    >
+      {!first && <Divider />}
+      {children}
+    </View>
+  );
+}
 
-/** A trade as it was entered, in its own currency. */
-export function TransactionRow({ transaction, ...row }) {
-  const { type, date, sats, price, currency, note } = transaction;
-  const amounts = useAmounts();
+/** A row about an amount of bitcoin of some type, with a `figure` of money at its end. */
+export function CoinRow({ type, sats, figure, figureTone, ...row }) {
+  const { btc } = useAmounts();
   const cramped = useCramped();
-  const isGift = type === 'buy' && price === 0;
-  const { verb, ...mark } = TYPES[isGift ? 'gift' : type];
-  const facts = `${format.date(date)} · ${isGift ? 'a gift' : `at\u00a0${format.money(price, currency)}`}`;
-
+  const { past, icon, tone } = TYPES[type];
   return (
     <Row
-      {...(!cramped && mark)}
-      title={`${verb} ${amounts.btc(sats)}`}
-      detail={note && !amounts.hidden ? `${facts}\n${note}` : facts}
+      {...(!cramped && { icon, tone })}
+      title={`${past} ${btc(sats)}`}
       trailing={
-        <Text weight="bold" figure className="max-w-[40%] text-right">
-          {amounts.money(totalOf(transaction), currency)}
-        </Text>
+        figure && (
+          <Text weight="bold" figure tone={figureTone} className="max-w-[40%] text-right">
+            {figure}
+          </Text>
+        )
       }
+      {...row}
+    />
+  );
+}
+
+function factsOf({ type, date, price, currency, label, place, toPlace, feeSats }, dateStyle) {
+  const particular = {
+    transfer: `${placeText(place)} to ${placeText(toPlace)}`,
+    fee: 'network fee',
+    receive: REASONS[label],
+    swapIn: label && `from ${label}`,
+    swapOut: label && `for ${label}`,
+  }[type];
+  return [
+    format.date(date, dateStyle),
+    particular || (price > 0 && `at\u00a0${format.money(price, currency)}`),
+    type === 'buy' && price === 0 && 'at no cost',
+    type !== 'transfer' && place,
+    feeSats > 0 && `fee ${format.sats(feeSats)}`.replaceAll(' ', '\u00a0'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** A transaction as it was entered, in its own currency. */
+export function TransactionRow({ transaction, dateStyle, ...row }) {
+  const { type, sats, currency, note } = transaction;
+  const { money, hidden } = useAmounts();
+  const facts = factsOf(transaction, dateStyle);
+  const amount = hasPrice(transaction) ? moneyOf(transaction) : null;
+
+  return (
+    <CoinRow
+      type={type}
+      sats={sats}
+      detail={note && !hidden ? `${facts}\n${note}` : facts}
+      figure={amount !== null && money(amount, currency)}
       {...row}
     />
   );

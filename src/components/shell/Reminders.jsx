@@ -1,7 +1,9 @@
+import { useBuyDayReminders } from '@/hooks/portfolio/usePlans';
 import { useOpenedReminders } from '@/hooks/useReminders';
 
 /** Mounted once, above every screen. It keeps each feature's reminders scheduled, and draws nothing. */
 export function Reminders() {
   useOpenedReminders();
+  useBuyDayReminders();
   return null;
 }

@@ -1,28 +1,31 @@
-import { DAY_MS, shiftDate } from '@satlight/core/time';
+import { DAY_MS, HOUR_MS, isoTime } from '@satlight/core/time';
+import { isValid } from 'date-fns/isValid';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parse } from 'date-fns/parse';
 
-import { ASK_DATE_ORDER, ImportProblem } from './ImportProblem.js';
+import { ImportProblem } from './problems.js';
 
-const MONTHS = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+// A file's dates are in its own time zone, where it may already be tomorrow.
+export const FURTHEST_ZONE_MS = 14 * HOUR_MS;
+
+// For a date whose parts stand between single spaces. A year of two digits is near this one.
+const MID_CENTURY = new Date(2050, 0, 1);
+const withYears = (...starts) => starts.flatMap((start) => [`${start} yy`, `${start} yyyy`]);
+const PATTERNS = {
+  yearFirst: ['yyyy M d', 'yyyyMMdd', 'yyyy MMMM d'],
+  dayFirst: withYears('d M'),
+  monthFirst: withYears('M d'),
+  named: withYears('MMMM do', 'do MMMM'),
+};
 
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/i;
-const YEAR = String.raw`(?<year>\d{4}|\d{2})(?![\d:])`;
-const DAY = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th)?`;
-const MONTH_NAME = `(?<month>${MONTHS.join('|')})[a-z]*`;
-const GAP = String.raw`[\s.,/-]+`;
-
-const PLAIN_FORMS = [
-  /^(?<year>\d{4})[/.-](?<month>\d{1,2})[/.-](?<day>\d{1,2})(?!\d)/,
-  /^(?<year>20\d{2})(?<month>\d{2})(?<day>\d{2})(?!\d)/,
-  new RegExp(String.raw`^(?<day>\d{1,2})\. ?(?<month>\d{1,2})\. ?${YEAR}`),
-  new RegExp(`^${MONTH_NAME}${GAP}${DAY}${GAP}${YEAR}`, 'i'),
-  new RegExp(`^${DAY}${GAP}${MONTH_NAME}${GAP}${YEAR}`, 'i'),
-];
-const OPEN_FORM = /^(\d{1,2})[/-](\d{1,2})[/-](\d{4}|\d{2})(?![\d:])/;
-const TIME = /(\d{1,2}):(\d{2})(?::(\d{2}(?:\.\d+)?))?\s*([ap]\.?m)?/i;
+const TIME = /(?:T|\bat )?(\d{1,2}):(\d{2})(?::(\d{2}))?(?:[.,]\d+)?\s*(?:([ap])\.?m\b)?/i;
+const EITHER_WAY = /^(\d{1,2})[/-](\d{1,2})[/-](\d{4}|\d{2})(?![\d:])/;
+const UNIX_TIME = /^(1\d{9})(?:\d{3}|\.\d+)?$/;
 
 // A spreadsheet cell that has lost its date format shows the days since this one, and a fraction.
-const SERIAL_DAY_ZERO = '1899-12-30';
-const SERIAL = /^(?<days>\d{5})(?:[.,](?<fraction>\d+))?$/;
+const SERIAL_DAY_ZERO = Date.parse('1899-12-30');
+const SERIAL = /^\d{5}([.,]\d+)?$/;
 
 /**
  * Only a file of nothing but serials is clear. One among written dates may be a price in the wrong
@@ -30,54 +33,87 @@ const SERIAL = /^(?<days>\d{5})(?:[.,](?<fraction>\d+))?$/;
  */
 export const areSerials = (texts) => texts.length > 0 && texts.every((text) => SERIAL.test(text));
 
-const openParts = (text) => OPEN_FORM.exec(text.replace(WEEKDAY, ''))?.slice(1);
+/** The part of a cell such as `05/03/2024`, which does not say whether its day or month is first. */
+export const eitherWayDate = (text = '') => EITHER_WAY.exec(text.replace(WEEKDAY, ''))?.[0];
 
-/** Whether a file's dates such as `05/03/2024` are 'dayFirst' or 'monthFirst'. Never a guess. */
-export function settleDateOrder(texts) {
-  const dates = texts.map(openParts).filter(Boolean);
+/**
+ * Whether all of a file's such dates are 'dayFirst' or 'monthFirst'. Never a guess. What the dates
+ * prove wins over the service's `usual` order, since a spreadsheet may have saved them again.
+ */
+export function settleDateOrder(eitherWayDates, usual) {
+  const dates = [...eitherWayDates].map((text) => text.split(/[/-]/));
   const dayFirst = dates.some(([first]) => Number(first) > 12);
   const monthFirst = dates.some(([, second]) => Number(second) > 12);
   if (dayFirst !== monthFirst) return dayFirst ? 'dayFirst' : 'monthFirst';
 
   const unclear = dates.find(([first, second]) => Number(first) !== Number(second));
-  if (!unclear) return 'dayFirst';
+  if (usual || !unclear) return usual ?? 'dayFirst';
   throw new ImportProblem(
-    ASK_DATE_ORDER,
+    'day or month first',
     `Is the day or month first in dates such as ${unclear.join('/')}?`,
+    {
+      options: [
+        { title: 'Day first', detail: '03/04 is 3 April', answer: { dateOrder: 'dayFirst' } },
+        { title: 'Month first', detail: '03/04 is March 4', answer: { dateOrder: 'monthFirst' } },
+      ],
+    },
   );
 }
 
-function dateParts(text, order) {
-  const [first, second, year] = openParts(text) ?? [];
-  if (year)
-    return order === 'dayFirst'
-      ? { year, month: second, day: first }
-      : { year, month: first, day: second };
+function patternsFor(text, order) {
+  if (/^\d{4}/.test(text)) return PATTERNS.yearFirst;
+  if (/[a-z]/i.test(text)) return PATTERNS.named;
+  return PATTERNS[EITHER_WAY.test(text) ? order : 'dayFirst'];
+}
 
-  const bare = text.replace(WEEKDAY, '');
-  return PLAIN_FORMS.find((form) => form.test(bare))?.exec(bare).groups;
+function readDay(text, order) {
+  const spaced = text
+    .replace(/[\s.,/年月日-]+/g, ' ')
+    .replace(/\bsept\b/i, 'Sep')
+    .trim();
+  for (const pattern of patternsFor(text, order)) {
+    const date = parse(spaced, pattern, MID_CENTURY);
+    if (isValid(date)) return lightFormat(date, 'yyyy-MM-dd');
+  }
+  return undefined;
+}
+
+function readTime(text) {
+  const [, hours, minutes, seconds = '00', half] = TIME.exec(text) ?? [];
+  const hour = half ? (hours % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
+  const isReal = hour < 24 && minutes < 60 && seconds < 60;
+  return isReal ? `${String(hour).padStart(2, '0')}:${minutes}:${seconds}` : null;
+}
+
+function momentAt(timeMs) {
+  const iso = isoTime(Math.round(timeMs / 1000) * 1000);
+  return { date: iso.slice(0, 10), time: iso.slice(11, 19) };
 }
 
 /**
- * The calendar day as written, in the form `2024-03-05`, or undefined if there is no such day.
- * `order` is the file's: 'dayFirst', 'monthFirst' or 'serial'.
+ * Returns `read(dateText, timeText)`, which gives the `date` and `time` as written, in no other
+ * zone. A day that cannot be read is undefined. `order` is the file's, or 'serial'.
  */
-export function readDay(text, order) {
-  if (order === 'serial') return shiftDate(SERIAL_DAY_ZERO, Number(SERIAL.exec(text).groups.days));
-  const parts = dateParts(text, order);
-  if (!parts) return undefined;
-  const year = Number(parts.year.padStart(4, '20'));
-  const month = MONTHS.indexOf(parts.month.toLowerCase()) + 1 || Number(parts.month);
-  const date = new Date(Date.UTC(year, month - 1, Number(parts.day)));
-  return date.getUTCMonth() === month - 1 ? date.toISOString().slice(0, 10) : undefined;
+export function momentReader(order) {
+  const days = new Map();
+  return (dateText = '', timeText = '') => {
+    const seconds = UNIX_TIME.exec(dateText)?.[1];
+    if (seconds) return momentAt(seconds * 1000);
+    if (order === 'serial') {
+      const serial = Number(dateText.replace(',', '.'));
+      const { date, time } = momentAt(SERIAL_DAY_ZERO + serial * DAY_MS);
+      return { date, time: Number.isInteger(serial) ? readTime(timeText) : time };
+    }
+    const [day] = dateText.replace(WEEKDAY, '').split(TIME);
+    if (!days.has(day)) days.set(day, readDay(day, order));
+    return { date: days.get(day), time: readTime(timeText) ?? readTime(dateText) };
+  };
 }
 
-/** Seconds since midnight, used only to order one day's trades. */
-export function readSeconds(text) {
-  const fraction = SERIAL.exec(text)?.groups.fraction;
-  if (fraction) return (Number(`0.${fraction}`) * DAY_MS) / 1000;
+export const looksLikeDate = (text = '') =>
+  /\d\d/.test(text) && Boolean(eitherWayDate(text) ?? momentReader()(text).date);
 
-  const [, hours = 0, minutes = 0, seconds = 0, half] = TIME.exec(text) ?? [];
-  const hour = half ? (Number(hours) % 12) + (/p/i.test(half) ? 12 : 0) : Number(hours);
-  return hour * 3600 + Number(minutes) * 60 + Number(seconds);
-}
+export const looksLikeTime = (text) => TIME.exec(text)?.index === 0;
+
+/** A transaction's moment as its file wrote it, in ms. NaN if it has no time. */
+export const writtenMoment = ({ date, time }) => Date.parse(`${date}T${time}Z`);

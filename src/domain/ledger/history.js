@@ -1,14 +1,7 @@
-import { fromUsd } from '@satlight/core/money';
-import { valueOn } from '@satlight/core/series';
 import { daysBetween, shiftDate } from '@satlight/core/time';
 
+import { closeOn } from './rates.js';
 import { figuresAt } from './replay.js';
-
-/** A day's closing price in a currency, or null if the close or the rate is not known. */
-export function closeOn(closes, date, currency, rateOf) {
-  const usd = closes && valueOn(closes, date);
-  return usd ? fromUsd(usd, rateOf(currency, date)) : null;
-}
 
 /**
  * A point for each of the `dayCount` days before today, from the eve of the first trade at the
@@ -38,13 +31,3 @@ export const pointNow = (position, today, price) => ({
   date: today,
   ...figuresAt(position, price),
 });
-
-/**
- * What was gained between two points. Money put in is not gain, and money taken out is not loss.
- * The percentage is of the value at the start plus the money put in since.
- */
-export function gainBetween(start, end) {
-  const amount = end.profit + end.realised - (start.profit + start.realised);
-  const staked = start.value + (end.spent - start.spent);
-  return { amount, pct: staked > 0 ? (100 * amount) / staked : null };
-}

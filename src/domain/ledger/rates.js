@@ -1,32 +1,55 @@
-import { latestRate, rateOn } from '@satlight/core/money';
+import { fromUsd, latestRate, rateOn } from '@satlight/core/money';
+import { valueOn } from '@satlight/core/series';
 
 import { replay } from './replay.js';
 
 const AFTER_EVERY_RATE = '9999-12-31';
 
-/** Builds `rateOf(currency, date)` from what has loaded. With no date, it gives the latest rate. */
+/**
+ * Builds `rateOf(currency, date)` from what has loaded. With no date it gives the latest rate, and
+ * for a date before a currency's history the first.
+ */
 export function rateLookup(latest, histories) {
   return (currency, date = AFTER_EVERY_RATE) => {
     const history = histories.find((candidate) => candidate?.currency === currency);
     const current = latest && date >= latest.date ? latestRate(latest, currency) : null;
-    return current ?? rateOn(history, currency, date);
+    return current ?? rateOn(history, currency, date < history?.start ? history.start : date);
   };
+}
+
+/** A day's closing price in a currency, or null if the close or the rate is not known. */
+export function closeOn(closes, date, currency, rateOf) {
+  const usd = closes && valueOn(closes, date);
+  return usd ? fromUsd(usd, rateOf(currency, date)) : null;
+}
+
+/** Gives each transaction with no price that day's close, or 0 before there were any closes. */
+export function withMarketPrices(transactions, closes, rateOf) {
+  if (!closes || transactions.every(({ price }) => price !== null)) return transactions;
+  return transactions.map((transaction) => {
+    const { price, date, currency } = transaction;
+    if (price !== null) return transaction;
+    return {
+      ...transaction,
+      price: date < closes.start ? 0 : closeOn(closes, date, currency, rateOf),
+    };
+  });
 }
 
 /**
  * The position in the `wanted` currency or, while a rate for that is missing, in dollars.
- * `waitingTrades` counts the trades that cannot be shown in the wanted one yet.
+ * `waiting` counts the transactions that cannot be shown in the wanted one yet.
  */
 export function positionIn(wanted, transactions, rateOf) {
   const position = replay(transactions, wanted, rateOf);
   const hasCurrentRate = rateOf(wanted) !== null;
   if (wanted === 'USD' || (hasCurrentRate && position.waiting === 0)) {
-    return { position, waitingTrades: position.waiting };
+    return { position, waiting: position.waiting };
   }
 
   const inDollars = replay(transactions, 'USD', rateOf);
   return {
     position: hasCurrentRate && inDollars.waiting > 0 ? position : inDollars,
-    waitingTrades: Math.max(position.waiting, inDollars.waiting),
+    waiting: Math.max(position.waiting, inDollars.waiting),
   };
 }

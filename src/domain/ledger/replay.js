@@ -1,54 +1,78 @@
 import { convert, costOfPart, perBtc, settledFor, toAmount, worthOf } from '@satlight/core/exact';
-import { inLedgerOrder } from './holdings.js';
 
-function settledIn(currency, trade, rateOf) {
-  const units = settledFor(trade);
-  if (trade.currency === currency || units === 0n) return units;
-  const [from, to] = [rateOf(trade.currency, trade.date), rateOf(currency, trade.date)];
+import { asTrade, flowOf, hasPrice, isGivenOrLost } from './transaction.js';
+
+/**
+ * A transaction's money in a currency, at the rate of its own date and in the units of exact.js.
+ * Null while its price or a rate is not known.
+ */
+export function settledIn(currency, transaction, rateOf) {
+  if (transaction.price === null) return null;
+  const units = settledFor(asTrade(transaction));
+  if (transaction.currency === currency || units === 0n) return units;
+  const [from, to] = [transaction.currency, currency].map((code) => rateOf(code, transaction.date));
   return from && to ? convert(units, from, to) : null;
 }
 
 /**
- * Replays transactions by the average cost method, each at the rate of its own date.
- * `rateOf(currency, date)` is null for a rate that is not known; `waiting` counts such trades.
- *
- * `days` has the running totals at the end of each day that had a trade. `spent` is all that buys
- * have cost, and `cost` the part of it that is still held. Money is in the units of exact.js.
+ * `putIn` is all that incoming coins have cost, and `cost` the part of it that is still held.
+ * `satsOut` is all that has left. `givenAway` is the unrealised profit of coins given or lost.
+ */
+export const NOTHING_HELD = {
+  sats: 0,
+  satsOut: 0,
+  cost: 0n,
+  putIn: 0n,
+  realised: 0n,
+  givenAway: 0n,
+};
+
+/** Takes coins out of the totals at average cost, and returns that cost. */
+function takeOut(totals, sats) {
+  const cost = costOfPart(totals, sats);
+  totals.sats -= sats;
+  totals.satsOut += sats;
+  totals.cost -= cost;
+  return cost;
+}
+
+/**
+ * Replays transactions, which are in ledger order, by the average cost method. `days` has the
+ * running totals at the end of each day that had one. `waiting` counts those whose money is not
+ * known yet.
  */
 export function replay(transactions, currency, rateOf) {
   const days = [];
-  let [sats, cost, realised, spent, waiting] = [0, 0n, 0n, 0n, 0];
+  let totals = { date: '', ...NOTHING_HELD };
+  let waiting = 0;
 
-  for (const trade of inLedgerOrder(transactions)) {
-    const known = settledIn(currency, trade, rateOf);
-    const settled = known ?? 0n;
-    if (known === null) waiting += 1;
+  for (const transaction of transactions) {
+    const { date, sats, feeSats } = transaction;
+    if (date !== totals.date) days.push((totals = { ...totals, date }));
+    const money = hasPrice(transaction) ? settledIn(currency, transaction, rateOf) : 0n;
+    if (money === null && !isGivenOrLost(transaction)) waiting += 1;
 
-    if (trade.type === 'buy') {
-      sats += trade.sats;
-      cost += settled;
-      spent += settled;
-    } else {
-      const costOfSold = costOfPart({ sats, cost }, trade.sats);
-      sats -= trade.sats;
-      cost -= costOfSold;
-      realised += settled - costOfSold;
+    if (flowOf(transaction) > 0) {
+      totals.sats += sats;
+      totals.cost += money ?? 0n;
+      totals.putIn += money ?? 0n;
+    } else if (flowOf(transaction) < 0) {
+      const cost = takeOut(totals, sats);
+      totals[isGivenOrLost(transaction) ? 'givenAway' : 'realised'] += (money ?? cost) - cost;
     }
-
-    if (days.at(-1)?.date === trade.date) days.pop();
-    days.push({ date: trade.date, sats, cost, realised, spent });
+    // A network fee is a sale whose proceeds all went on the fee.
+    if (feeSats > 0) totals.realised -= takeOut(totals, feeSats);
   }
   return { currency, days, waiting };
 }
 
-const NOTHING_HELD = { sats: 0, cost: 0n, realised: 0n, spent: 0n };
-
 /**
  * A replayed position's figures at a price, in constant time. A figure is null if it needs a price
  * or a rate that is not known: a cost that left some trades out would show a false profit.
+ * `gain` is all that prices have added so far, which giving coins away does not change.
  */
 export function figuresAt({ currency, days, waiting }, price, dayIndex = days.length - 1) {
-  const { sats, cost, realised, spent } = days[dayIndex] ?? NOTHING_HELD;
+  const { sats, cost, realised, putIn, givenAway } = days[dayIndex] ?? NOTHING_HELD;
   const value = price === null ? null : worthOf(sats, price);
   const hasCost = waiting === 0;
   const profit = hasCost && value !== null ? toAmount(value - cost) : null;
@@ -62,6 +86,7 @@ export function figuresAt({ currency, days, waiting }, price, dayIndex = days.le
     profit,
     profitPct: profit !== null && cost > 0n ? (100 * profit) / toAmount(cost) : null,
     realised: hasCost ? toAmount(realised) : null,
-    spent: hasCost ? toAmount(spent) : null,
+    putIn: hasCost ? toAmount(putIn) : null,
+    gain: profit === null ? null : toAmount(value - cost + realised + givenAway),
   };
 }

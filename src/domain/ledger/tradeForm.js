@@ -1,10 +1,43 @@
-import { totalOf, MONEY_DECIMALS } from '@satlight/core/exact';
-import { parseTyped, toTyped } from '@satlight/core/numbers';
+import { MONEY_DECIMALS } from '@satlight/core/exact';
 import { SATS_PER_BTC } from '@satlight/core/money';
+import { parseTyped, toTyped } from '@satlight/core/numbers';
 import Big from 'big.js';
 import { z } from 'zod';
 
-import { FIRST_DAY, MAX_MONEY, MAX_NOTE_LENGTH, MAX_SATS, tradeSchema } from './transaction.js';
+import {
+  FIRST_DAY,
+  MAX_MONEY,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_SATS,
+  moneyOf,
+  transactionSchema,
+  UNSAID,
+} from './transaction.js';
+
+/** The fields that each type has, beyond its amount, date, time, place and note. */
+export const FIELDS_OF = {
+  buy: ['price', 'fee', 'dcaPlanId'],
+  sell: ['price', 'fee'],
+  receive: ['reason', 'price'],
+  spend: ['price', 'networkFee'],
+  swapIn: ['coin', 'price', 'fee'],
+  swapOut: ['coin', 'price', 'fee'],
+  give: ['price', 'networkFee'],
+  lose: ['price'],
+  transfer: ['toPlace', 'networkFee'],
+  fee: [],
+};
+
+const BLANK_FIELDS = {
+  price: '',
+  fee: '',
+  networkFee: '',
+  reason: null,
+  coin: '',
+  toPlace: null,
+  dcaPlanId: null,
+};
 
 const SATS_IN = { BTC: SATS_PER_BTC, sats: 1 };
 
@@ -45,62 +78,109 @@ export function switchUnit(amount, unit, mark) {
   return { unit, text: typeof sats === 'number' ? amountText(sats, unit, mark) : amount.text };
 }
 
-/** What the typed trade comes to after its fee, or null while a figure cannot be read. */
+const readFee = (text, mark) => readMoney(text.trim() || '0', 'fee', mark);
+
+const readNetworkFee = (text, mark) =>
+  /^[\s0]*$/.test(text) ? 0 : readSats({ text, unit: 'sats' }, mark);
+
+/** What the typed transaction comes to after its fee, or null while a figure cannot be read. */
 export function typedTotal({ type, amount, price, fee }, mark) {
   const figures = {
     sats: readSats(amount, mark),
     price: readMoney(price, 'price', mark),
-    fee: readMoney(fee.trim() || '0', 'fee', mark),
+    fee: FIELDS_OF[type].includes('fee') ? readFee(fee, mark) : 0,
   };
-  return Object.values(figures).every(Number.isFinite) ? totalOf({ type, ...figures }) : null;
+  return Object.values(figures).every(Number.isFinite) ? moneyOf({ type, ...figures }) : null;
 }
 
 export const dayField = z.iso
   .date('Choose a date.')
   .refine((date) => date >= FIRST_DAY, 'Bitcoin began in January 2009.');
 
-/** Turns the form's fields into a trade. `mark` is the locale's decimal mark. */
-export const tradeFormSchema = ({
+export const BLANK_TRADE_FORM = {
+  ...BLANK_FIELDS,
+  type: 'buy',
+  amount: { unit: 'BTC', text: '' },
+  time: null,
+  place: null,
+  note: '',
+};
+
+export function tradeFormValues(transaction, mark) {
+  const { id, refs, half, sats, price, fee, feeSats, label, ...asStored } = transaction;
+  const received = transaction.type === 'receive';
+  return {
+    ...asStored,
+    amount: { unit: 'BTC', text: amountText(sats, 'BTC', mark) },
+    price: price === null ? '' : toTyped(price, mark),
+    fee: fee === 0 ? '' : toTyped(fee, mark),
+    networkFee: feeSats === 0 ? '' : String(feeSats),
+    reason: received ? label : null,
+    coin: (!received && label) || '',
+  };
+}
+
+/**
+ * Turns the form's fields into a transaction's. `mark` is the locale's decimal mark. A field that
+ * the type does not show is blank, or as the `original` had it if that was of the same type.
+ */
+export function tradeFormSchema({
   mark,
+  original,
   latestDay,
   tooLate = 'The date can’t be in the future.',
-}) =>
-  tradeSchema
-    .omit({ sats: true })
+}) {
+  function withoutHidden(values) {
+    const shown = FIELDS_OF[values.type];
+    const kept = original?.type === values.type ? tradeFormValues(original, mark) : BLANK_FIELDS;
+    const hidden = Object.keys(BLANK_FIELDS).filter((field) => !shown.includes(field));
+    const fields = { ...values, ...Object.fromEntries(hidden.map((key) => [key, kept[key]])) };
+    // Only a trade needs a price typed. Anything else is worth the close of its day.
+    const mayLackPrice = !['buy', 'sell'].includes(values.type) || original?.price === null;
+    return { ...fields, price: mayLackPrice && fields.price.trim() === '' ? null : fields.price };
+  }
+
+  const fields = transactionSchema
+    .pick({ type: true, currency: true, time: true, place: true, toPlace: true, dcaPlanId: true })
     .extend({
       amount: z.any().transform(readWith((amount) => readSats(amount, mark))),
-      price: z.string().transform(readWith((text) => readMoney(text, 'price', mark))),
-      fee: z.string().transform(readWith((text) => readMoney(text.trim() || '0', 'fee', mark))),
+      price: z
+        .string()
+        .transform(readWith((text) => readMoney(text, 'price', mark)))
+        .nullable(),
+      fee: z.string().transform(readWith((text) => readFee(text, mark))),
+      networkFee: z.string().transform(readWith((text) => readNetworkFee(text, mark))),
+      reason: z.string().nullable(),
+      coin: z.string().trim().max(MAX_NAME_LENGTH, 'Enter its short name, such as ETH.'),
       date: dayField.refine((date) => date <= latestDay, tooLate),
       note: z
         .string()
         .trim()
         .max(MAX_NOTE_LENGTH, `Keep the note to ${MAX_NOTE_LENGTH} characters.`),
     })
-    .transform(({ amount, ...trade }) => ({
-      ...trade,
-      sats: amount,
-      dcaPlanId: trade.type === 'buy' ? trade.dcaPlanId : null,
-    }));
+    // A file can move coins between two accounts of one place.
+    .refine(
+      ({ type, place, toPlace }) =>
+        type !== 'transfer' ||
+        place !== toPlace ||
+        (original?.type === 'transfer' && original.place === original.toPlace),
+      { path: ['toPlace'], message: 'Choose where the bitcoin went.' },
+    );
 
-export const BLANK_TRADE_FORM = {
-  type: 'buy',
-  amount: { unit: 'BTC', text: '' },
-  price: '',
-  fee: '',
-  note: '',
-};
-
-export const tradeFormValues = (
-  { type, date, sats, price, fee, currency, dcaPlanId, note },
-  mark,
-) => ({
-  type,
-  date,
-  amount: { unit: 'BTC', text: amountText(sats, 'BTC', mark) },
-  price: toTyped(price, mark),
-  fee: fee === 0 ? '' : toTyped(fee, mark),
-  currency,
-  dcaPlanId,
-  note,
-});
+  return z.preprocess(withoutHidden, fields).transform((typed) => {
+    const { amount: sats, networkFee: feeSats, reason, coin, ...rest } = typed;
+    const edited = {
+      ...UNSAID,
+      ...original,
+      ...rest,
+      sats,
+      feeSats,
+      label: reason || coin || null,
+    };
+    // The user's own reading of an imported move stands, whatever later files say.
+    const reread = ['type', 'label', 'place', 'toPlace'].some(
+      (field) => edited[field] !== original?.[field],
+    );
+    return reread ? { ...edited, half: null } : edited;
+  });
+}

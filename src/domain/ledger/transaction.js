@@ -1,46 +1,116 @@
+import { totalOf } from '@satlight/core/exact';
 import { MAX_SUPPLY_BTC, SATS_PER_BTC } from '@satlight/core/money';
 import { z } from 'zod';
 
 export const MAX_TRANSACTIONS = 15_000;
 export const MAX_NOTE_LENGTH = 200;
+export const MAX_NAME_LENGTH = 30;
+export const MAX_REFS = 4;
 export const MAX_SATS = MAX_SUPPLY_BTC * SATS_PER_BTC;
 export const MAX_MONEY = 1e12;
 
 /** The day of the first block. */
 export const FIRST_DAY = '2009-01-03';
 
-const money = z.number().min(0).max(MAX_MONEY);
+/** Whether each type brings coins in, takes them out, or only moves them. */
+const DIRECTIONS = {
+  buy: 1,
+  receive: 1,
+  swapIn: 1,
+  transfer: 0,
+  sell: -1,
+  spend: -1,
+  swapOut: -1,
+  give: -1,
+  lose: -1,
+  fee: -1,
+};
 
-/** A buy or a sell as it was entered. `price` is for one BTC; it and `fee` are in `currency`. */
-export const tradeSchema = z.object({
-  type: z.enum(['buy', 'sell']),
+/** The labels that make received coins income. The other is 'gift'. */
+export const INCOME_LABELS = ['reward', 'mining', 'pay'];
+
+export const flowOf = ({ type }) => DIRECTIONS[type];
+export const isTrade = ({ type }) => type === 'buy' || type === 'sell';
+export const isSwap = ({ type }) => type === 'swapIn' || type === 'swapOut';
+export const isGivenOrLost = ({ type }) => type === 'give' || type === 'lose';
+
+/** A transfer or a lone network fee changes no money, so it needs no price. */
+export const hasPrice = ({ type }) => type !== 'transfer' && type !== 'fee';
+
+/** What a transaction adds to the coins held. */
+export const satsChange = (transaction) =>
+  flowOf(transaction) * transaction.sats - transaction.feeSats;
+
+/** In money, whatever comes in counts as a buy and whatever goes out as a sell. */
+export const asTrade = ({ type, sats, price, fee }) => ({
+  type: DIRECTIONS[type] > 0 ? 'buy' : 'sell',
+  sats,
+  price,
+  fee,
+});
+
+/** What a transaction cost, brought in or was worth, in its own currency. Null with no price. */
+export const moneyOf = (transaction) =>
+  transaction.price === null ? null : totalOf(asTrade(transaction));
+
+const money = z.number().min(0).max(MAX_MONEY);
+export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
+
+export const transactionSchema = z.object({
+  id: z.string().min(1),
+  type: z.enum(Object.keys(DIRECTIONS)),
   date: z.iso.date(),
   sats: z.int().positive().max(MAX_SATS),
-  price: money,
+  // For one BTC, in `currency` like the fee. Null stands for that day's close.
+  price: money.nullable(),
   fee: money,
   currency: z.string().regex(/^[A-Z]{3}$/),
   dcaPlanId: z.string().nullable(),
   note: z.string().max(MAX_NOTE_LENGTH),
+  time: z.iso.time({ precision: 0 }).nullable(),
+  // Where the coins arrive or leave from. A transfer has a `toPlace` too.
+  place: nameSchema.nullable(),
+  // Fingerprints of the imported rows that it stands for.
+  refs: z.array(z.string().min(1).max(12)).max(MAX_REFS),
+  // Why coins were received, or the other coin of a swap.
+  label: nameSchema.nullable(),
+  toPlace: nameSchema.nullable(),
+  // A network fee, which leaves on top of `sats`.
+  feeSats: z.int().min(0).max(MAX_SATS),
+  // A file showed only this half of a move, so a later import may read it another way.
+  half: z.enum(['deposit', 'withdrawal']).nullable(),
 });
 
-const transactionSchema = tradeSchema.extend({ id: z.string().min(1) });
+/** What a plain buy leaves unsaid. */
+export const UNSAID = {
+  dcaPlanId: null,
+  note: '',
+  time: null,
+  place: null,
+  refs: [],
+  label: null,
+  toPlace: null,
+  feeSats: 0,
+  half: null,
+};
 
-/** As objects, 10,000 transactions would not fit the 2 MB row that Android can read back. */
-export const packTransaction = ({
-  id,
-  type,
-  date,
-  sats,
-  price,
-  fee,
-  currency,
-  dcaPlanId,
-  note,
-}) => [id, type, date, sats, price, fee, currency, dcaPlanId, note];
+// The order of a stored transaction's cells. New fields go last.
+const FIELDS = Object.keys(transactionSchema.shape);
+const ALWAYS_STORED = FIELDS.indexOf('time');
+
+const isSaid = (value) => (Array.isArray(value) ? value.length > 0 : Boolean(value));
+
+/** An array with no empty tail takes a third of an object's room. */
+export function packTransaction(transaction) {
+  const cells = FIELDS.map((field) => transaction[field]);
+  return cells.slice(0, Math.max(ALWAYS_STORED, cells.findLastIndex(isSaid) + 1));
+}
 
 export const packedTransactionSchema = z
   .array(z.unknown())
-  .transform(([id, type, date, sats, price, fee, currency, dcaPlanId, note]) => {
-    return { id, type, date, sats, price, fee, currency, dcaPlanId, note };
+  .transform((cells) => {
+    const transaction = { ...UNSAID };
+    cells.forEach((cell, index) => (transaction[FIELDS[index]] = cell));
+    return transaction;
   })
   .pipe(transactionSchema);

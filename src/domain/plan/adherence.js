@@ -1,51 +1,51 @@
-import { totalOf } from '@satlight/core/exact';
-import { toUsd } from '@satlight/core/money';
+import { toAmount } from '@satlight/core/exact';
 import { shiftDate } from '@satlight/core/time';
 
-import { figuresAt, replay } from '../ledger/replay.js';
-import { coversDay, isPausedOn, plannedBy } from './plan.js';
+import { figuresAt, replay, settledIn } from '../ledger/replay.js';
+import { buyDay, buyNumberOn, coversDay, isPausedOn, plannedBy } from './plan.js';
 
-const buysOf = (plan, transactions) =>
-  transactions.filter(({ type, dcaPlanId }) => type === 'buy' && dcaPlanId === plan.id);
-
-/** Buys in no plan, on days that this one lacks, of half to twice its amount. */
-function uncountedBuys(plan, transactions, rateOf, isOpen) {
-  return transactions.filter((trade) => {
-    if (trade.type !== 'buy' || trade.dcaPlanId !== null || !isOpen(trade.date)) return false;
-    const share = toUsd(totalOf(trade), rateOf(trade.currency, trade.date)) / plan.dailyUsd;
-    return share >= 0.5 && share <= 2;
-  });
-}
-
-/** A plan's logged buys against what was planned. Dollars are null while a buy waits for a rate. */
-export function progressOf(plan, transactions, rateOf, today) {
-  const buys = buysOf(plan, transactions);
-  const { sats, cost: loggedUsd } = figuresAt(replay(buys, 'USD', rateOf), null);
-  const planned = plannedBy(plan, today);
-  const loggedDays = new Set(buys.map(({ date }) => date));
-  const comparable = loggedUsd !== null && planned.plannedUsd > 0;
-  const isOpen = (date) => ['missed', 'due'].includes(markOf(plan, loggedDays, date, today));
-
-  return {
-    ...planned,
-    sats,
-    loggedUsd,
-    buyCount: buys.length,
-    loggedDays,
-    uncounted: uncountedBuys(plan, transactions, rateOf, isOpen),
-    // Neither a pause nor a new amount may take away a day already bought.
-    nextOpenDay: loggedDays.has(today) ? shiftDate(today, 1) : today,
-    earliestChange: [plan.startDate, ...[...loggedDays].map((day) => shiftDate(day, 1))]
-      .sort()
-      .at(-1),
-    adherencePct: comparable ? (100 * loggedUsd) / planned.plannedUsd : null,
-  };
-}
+/** A weekly or monthly buy that is made late still stands for the buy day before it. */
+const buyDayFor = (plan, date) => buyDay(plan, buyNumberOn(plan, date));
 
 /** How a calendar marks a day: 'logged', 'due', 'missed', 'paused' or 'outside' the plan so far. */
 export function markOf(plan, loggedDays, date, today) {
   if (loggedDays.has(date)) return 'logged';
-  if (date > today || !coversDay(plan, date)) return 'outside';
+  if (date > today || !coversDay(plan, date) || buyDayFor(plan, date) !== date) return 'outside';
   if (isPausedOn(plan, date)) return 'paused';
   return date === today ? 'due' : 'missed';
+}
+
+/**
+ * A plan's logged buys against what was planned, in its currency. The money is null while a buy
+ * waits for a rate. A plan buy counts by its day, so a plan that replaces another takes over its buys.
+ */
+export function progressOf(plan, transactions, rateOf, today) {
+  const inSpan = transactions.filter(({ type, date }) => type === 'buy' && coversDay(plan, date));
+  const buys = inSpan.filter(({ dcaPlanId }) => dcaPlanId !== null);
+  const { sats, cost: logged } = figuresAt(replay(buys, plan.currency, rateOf), null);
+  const { planned, ...days } = plannedBy(plan, today);
+  const loggedDays = new Set(buys.map(({ date }) => buyDayFor(plan, date)));
+
+  /** In no plan, for a day that this one lacks, and of half to twice its amount. */
+  function mayCount(buy) {
+    if (buy.dcaPlanId !== null) return false;
+    const mark = markOf(plan, loggedDays, buyDayFor(plan, buy.date), today);
+    const share = toAmount(settledIn(plan.currency, buy, rateOf) ?? 0n) / plan.amount;
+    return ['missed', 'due'].includes(mark) && share >= 0.5 && share <= 2;
+  }
+
+  return {
+    ...days,
+    planned,
+    logged,
+    ahead: logged === null ? null : Math.round(logged - planned),
+    adherencePct: logged !== null && planned > 0 ? (100 * logged) / planned : null,
+    sats,
+    buyCount: buys.length,
+    loggedDays,
+    uncounted: inSpan.filter(mayCount),
+    // Neither a pause nor a new amount may take away a day already bought.
+    nextOpenDay: loggedDays.has(today) ? shiftDate(today, 1) : today,
+    earliestChange: buys.length > 0 ? shiftDate(buys.at(-1).date, 1) : plan.startDate,
+  };
 }

@@ -1,9 +1,15 @@
 import { shiftDate, utcDate } from '@satlight/core/time';
 
+import { buyDay, buyNumberOn } from './plan.js';
+
 const daysFrom = (first, count) =>
   Array.from({ length: count }, (_, index) => shiftDate(first, index));
 
-export const weekEndingOn = (date) => daysFrom(shiftDate(date, -6), 7);
+/** A daily plan's week up to today. A slower plan that is young shows its first seven. */
+export function lastSevenBuyDays(plan, today) {
+  const first = Math.max(buyNumberOn(plan, today) - 6, plan.every === 'day' ? -Infinity : 0);
+  return Array.from({ length: 7 }, (_, step) => buyDay(plan, first + step));
+}
 
 /** The first day of a date's month, or of the month `step` away. */
 export function monthOf(date, step = 0) {

@@ -1,6 +1,6 @@
 import { useSettings } from '@/hooks/useSettings';
 import { format } from '@/utils/format';
-import { exactMoney, wholeDollars } from '@/utils/portfolioText';
+import { exactMoney, wholeMoney } from '@/utils/portfolioText';
 
 const mask = () => '••••';
 
@@ -13,6 +13,6 @@ export function useAmounts({ alwaysShown } = {}) {
     toggle: () => change({ amountsHidden: !amountsHidden }),
     btc: hidden ? () => `${mask()} BTC` : format.btc,
     money: hidden ? mask : exactMoney,
-    dollars: hidden ? mask : wholeDollars,
+    whole: hidden ? mask : wholeMoney,
   };
 }

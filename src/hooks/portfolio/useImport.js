@@ -1,72 +1,150 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
-import { ASK_DATE_ORDER, ImportProblem } from '@/domain/csv/ImportProblem';
-import { previewImport } from '@/domain/csv/preview';
-import { readTrades } from '@/domain/csv/readTrades';
+import { doubtsAbout, previewImport, standingOf } from '@/domain/csv/preview';
+import { ImportProblem } from '@/domain/csv/problems';
+import { readFile } from '@/domain/csv/readFile';
+import { isBackup } from '@/domain/saved/backupFile';
+import { useAsset } from '@/hooks/useMarket';
+import { useSettings } from '@/hooks/useSettings';
 import { pickTextFile } from '@/services/pickTextFile';
+import { columnsMapped, selectMappings } from '@/store/slices/portfolio';
 import { countOf } from '@/utils/format';
 import { newId } from '@/utils/newId';
 import { refusalText } from '@/utils/portfolioText';
 
 import { useFinish } from './useFinish';
-import { useLedgerChange, useTransactions } from './useLedger';
+import { useLedger, useLedgerChange, useRateLookup } from './useLedger';
 
-function examine(file, transactions, dateOrder) {
+function examine(text, options) {
   try {
-    const preview = previewImport(
-      readTrades(file.text, { nowMs: Date.now(), dateOrder }),
-      transactions,
-      newId,
-    );
-    const overLimit = preview.refusal && preview.refusal.kind !== 'shortfall';
-    return overLimit ? { problem: refusalText(preview.refusal) } : { file, preview };
+    return { reading: readFile(text, { nowMs: Date.now(), newId, ...options }) };
   } catch (error) {
     if (!(error instanceof ImportProblem)) throw error;
-    return error.ask === ASK_DATE_ORDER
-      ? { file, question: error.message }
-      : { problem: error.message };
+    return { problem: error };
   }
 }
 
-/** An import in steps. A chosen file leads to a `problem`, a `question` about dates or a `preview`. */
+/**
+ * The first steps of an import. A chosen `file` leads to a `problem`, which may be a question, or to
+ * a `reading`. Each `answer` reads the file again. `isMapping` says that its columns need a look first.
+ */
 export function useImport() {
-  const transactions = useTransactions();
-  const change = useLedgerChange();
+  const { places } = useLedger();
+  const remembered = useSelector(selectMappings);
   const [step, setStep] = useState({});
   const [busy, setBusy] = useState(false);
-  const [openingBuyId] = useState(newId);
-  const { finish } = useFinish();
 
-  async function chooseFile() {
-    setBusy(true);
-    const file = await pickTextFile();
-    setBusy(false);
-    if (file) setStep(file.problem ? file : examine(file, transactions));
-  }
-
-  async function confirm(openingBuy) {
-    const put = [
-      ...(openingBuy ? [{ ...openingBuy, id: openingBuyId }] : []),
-      ...step.preview.additions,
-    ];
-    setBusy(true);
-    const refusal = await change(
-      { put },
-      {
-        message: `Imported ${countOf(put.length, 'trade')}`,
-        undo: { remove: put.map(({ id }) => id) },
-      },
-    );
-    if (!refusal) return finish();
-    setBusy(false);
-    setStep({ problem: refusalText(refusal) });
+  function read(file, answers) {
+    const { reading, problem } = examine(file.text, { places, remembered, ...answers });
+    const { mapping } = reading ?? problem;
+    const isMapping = Boolean(mapping) && (!mapping.isCertain || problem?.needsMapping);
+    setStep({ key: newId(), file, answers, reading, problem, mapping, isMapping });
   }
 
   return {
     ...step,
     busy,
-    chooseFile,
+    async chooseFile() {
+      setBusy(true);
+      const file = await pickTextFile();
+      setBusy(false);
+      if (file?.problem) setStep({ problem: { message: file.problem } });
+      else if (file && isBackup(file.text)) setStep({ backup: file });
+      else if (file) read(file, {});
+    },
+    answer: (more) =>
+      read(step.file, {
+        ...step.answers,
+        ...more,
+        words: { ...step.answers.words, ...more.words },
+      }),
+    mapColumns: (roles) => read(step.file, { roles }),
+    startAgain: () => setStep({}),
+    openMapper: () => setStep({ ...step, isMapping: true }),
+  };
+}
+
+/** The one currency of a ledger's buys, if they have only one. */
+function onlyCurrency({ transactions }) {
+  const [one, other] = new Set(
+    transactions.filter(({ type }) => type === 'buy').map((buy) => buy.currency),
+  );
+  return other ? undefined : one;
+}
+
+/** What a reading would change, the questions that are still `open` about it, and the way to `confirm`. */
+export function useImportPreview({ reading, answers, mapping }) {
+  const dispatch = useDispatch();
+  const change = useLedgerChange();
+  const { currency: own } = useSettings();
+  const { finish } = useFinish();
+  const [choices, setChoices] = useState({ prices: {}, twins: {}, moves: {} });
+  const [failure, setFailure] = useState(null);
+  // While the import is saved and the screen slides away, the preview stays as it was confirmed.
+  const [confirmedOn, setConfirmedOn] = useState(null);
+  const live = useLedger();
+  const ledger = confirmedOn ?? live;
+
+  const preview = useMemo(
+    () => previewImport(reading, ledger, { newId, ...choices }),
+    [reading, ledger, choices],
+  );
+  const all = useMemo(
+    () => [...ledger.transactions, ...reading.rows.map(({ transaction }) => transaction)],
+    [ledger, reading],
+  );
+  const { rateOf, loading } = useRateLookup(own, all);
+  const closes = useAsset('bitcoin');
+  const doubts = useMemo(
+    () => doubtsAbout(reading, { closes: closes.data, rateOf }),
+    [reading, closes.data, rateOf],
+  ).filter(({ transaction }) => !preview.known.has(transaction.id));
+  const standing = useMemo(() => {
+    const currency = onlyCurrency(preview.after) ?? own;
+    const [before, after] = [ledger, preview.after].map((each) =>
+      standingOf(each, currency, rateOf),
+    );
+    return { currency, before, after };
+  }, [ledger, preview, own, rateOf]);
+
+  const changes = preview.additions.length + preview.updated;
+  const asksCurrency =
+    changes > 0 && reading.namesNoCurrency && !answers.currency && own !== reading.currency;
+  const unanswered = doubts.filter(({ transaction }) => !(transaction.id in choices.prices));
+
+  async function confirm(openingBuy) {
+    setConfirmedOn(ledger);
+    const put = [...(openingBuy ? [openingBuy] : []), ...preview.change.put];
+    const message = `Imported ${countOf(changes, 'transaction')}`;
+    const refusal = await change({ ...preview.change, put }, { message, undoable: true });
+    if (refusal) {
+      setConfirmedOn(null);
+      return setFailure(refusalText(refusal));
+    }
+    if (mapping?.key) {
+      const { key, roles, words } = mapping;
+      dispatch(columnsMapped({ key, roles, words: { ...words, ...answers.words } }));
+    }
+    return finish();
+  }
+
+  return {
+    ...preview,
+    changes,
+    standing,
+    doubts,
+    unanswered,
+    asksCurrency,
+    ownCurrency: own,
+    open: unanswered.length + Number(asksCurrency),
+    checkingPrices: !reading.layout.own && (loading || closes.status === 'loading'),
+    pricesUnchecked: !reading.layout.own && closes.status === 'failed',
+    choices,
+    choose: (kind, more) => setChoices((now) => ({ ...now, [kind]: { ...now[kind], ...more } })),
+    saving: confirmedOn !== null,
+    unsaved: !confirmedOn && Object.values(choices).some((made) => Object.keys(made).length > 0),
+    failure,
     confirm,
-    answer: (dateOrder) => setStep(examine(step.file, transactions, dateOrder)),
   };
 }

@@ -1,14 +1,54 @@
+import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import { custodyOf } from '@/domain/ledger/places';
+import { rateLookup, withMarketPrices } from '@/domain/ledger/rates';
+import { useAsset, useRateHistories, useRates } from '@/hooks/useMarket';
 import { useToast } from '@/hooks/useToast';
-import { changeLedger, selectTransactions } from '@/store/slices/ledger';
+import { changeLedger, selectLedger } from '@/store/slices/ledger';
 import { refusalText } from '@/utils/portfolioText';
 
-export const useTransactions = () => useSelector(selectTransactions);
+/** The `transactions`, in ledger order, and the `places` that they name. */
+export const useLedger = () => useSelector(selectLedger);
+
+export function useCustody() {
+  const ledger = useLedger();
+  return useMemo(() => ({ ledger, ...custodyOf(ledger) }), [ledger]);
+}
 
 /**
- * Returns `change({ put, remove }, { message, undo })`, which resolves with the refusal if there is
- * one. The message shows once the change is on the device, and offers the `undo` change if given.
+ * `rateOf(currency, date)` for one currency and for those that the transactions use. Each history
+ * is fetched whole, so that no request says when a trade was made.
+ */
+export function useRateLookup(currency, transactions) {
+  const foreign = useMemo(() => {
+    const used = transactions?.map((transaction) => transaction.currency) ?? [];
+    return [...new Set([currency, ...used])].filter((code) => code !== 'USD');
+  }, [currency, transactions]);
+
+  const needed = foreign.length > 0;
+  const latest = useRates({ enabled: needed });
+  const { histories, loading } = useRateHistories(foreign);
+  const rateOf = useMemo(() => rateLookup(latest.data, histories), [latest.data, histories]);
+  return { rateOf, loading: loading || (needed && latest.status === 'loading') };
+}
+
+/** The transactions with their missing prices filled in, and the rates to show them in a currency. */
+export function useValuedLedger(currency) {
+  const { transactions: stored } = useLedger();
+  const { rateOf, loading } = useRateLookup(currency, stored);
+  const lacksPrices = useMemo(() => stored.some(({ price }) => price === null), [stored]);
+  const closes = useAsset('bitcoin', { enabled: lacksPrices });
+  const transactions = useMemo(
+    () => withMarketPrices(stored, closes.data, rateOf),
+    [stored, closes.data, rateOf],
+  );
+  return { transactions, rateOf, loading: loading || (lacksPrices && closes.status === 'loading') };
+}
+
+/**
+ * Returns `change({ put, remove, places }, { message, undoable })`, which resolves with the refusal
+ * if there is one. The message shows once the change is on the device.
  */
 export function useLedgerChange() {
   const dispatch = useDispatch();
@@ -19,10 +59,10 @@ export function useLedgerChange() {
     if (refusal) showToast({ message: `Couldn’t undo. ${refusalText(refusal)}` });
   }
 
-  return async (change, { message, undo }) => {
-    const { refusal, saved } = await dispatch(changeLedger(change));
-    if (saved)
-      showToast({ message, action: undo && { title: 'Undo', onPress: () => takeBack(undo) } });
+  return async (change, { message, undoable }) => {
+    const { refusal, saved, undo } = await dispatch(changeLedger(change));
+    const action = undoable && { title: 'Undo', onPress: () => takeBack(undo) };
+    if (saved) showToast({ message, action });
     return refusal;
   };
 }

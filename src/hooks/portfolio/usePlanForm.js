@@ -1,30 +1,53 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { planFormSchema } from '@/domain/plan/planForm';
+import { amountRange, planFormSchema } from '@/domain/plan/planForm';
+import { useSettings } from '@/hooks/useSettings';
 import { format } from '@/utils/format';
 import { haptics } from '@/utils/haptics';
-import { DECIMAL_MARK } from '@/utils/portfolioText';
+import { DECIMAL_MARK, wholeMoney } from '@/utils/portfolioText';
 
-import { usePlanActions } from './usePlans';
+import { useRateLookup } from './useLedger';
+import { usePlanActions, usePlans } from './usePlans';
 
-/** The form that starts a plan. `dailyUsd` is the amount typed so far, once it is a valid one. */
-export function usePlanForm(startDate, earliestStart) {
+/**
+ * The form that starts a plan, on the terms of the current one if there is one. `terms` are those
+ * typed so far, once they are valid.
+ */
+export function usePlanForm({ startDate, earliestStart, onSaved }) {
+  const { plans, current: { currency, every } = { currency: 'USD', every: 'day' } } = usePlans();
+  const own = useSettings().currency;
+  const { rateOf } = useRateLookup(own, plans);
+  const { start } = usePlanActions();
+
   const tooEarly =
     earliestStart &&
     `Choose ${format.date(earliestStart)} or later, so that the current plan keeps its record.`;
-  const schema = planFormSchema({ mark: DECIMAL_MARK, earliestStart, tooEarly });
-  const { start } = usePlanActions();
+  const schema = planFormSchema({
+    mark: DECIMAL_MARK,
+    rateOf,
+    money: wholeMoney,
+    earliestStart,
+    tooEarly,
+  });
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(schema),
     mode: 'onChange',
-    defaultValues: { dailyUsd: '', startDate },
+    defaultValues: { amount: '', currency, every, startDate },
   });
+  const values = useWatch({ control });
 
   return {
-    control,
-    dailyUsd: schema.shape.dailyUsd.safeParse(useWatch({ control, name: 'dailyUsd' })).data,
+    fields: {
+      control,
+      values,
+      earliestStart,
+      range: amountRange(values, rateOf),
+      currencies: [...new Set(['USD', own, currency])],
+    },
+    terms: schema.safeParse(values).data,
     save: handleSubmit(async (fields) => {
+      onSaved?.();
       if (await start(fields)) haptics.success();
     }),
   };

@@ -7,21 +7,19 @@ import { useQuote } from '@/hooks/useMarket';
 import { useSettings } from '@/hooks/useSettings';
 
 import { useAmounts } from './useAmounts';
-import { useTransactions } from './useLedger';
-import { useRateLookup } from './useRateLookup';
+import { useValuedLedger } from './useLedger';
 
 /**
  * The portfolio at the live price: its `figures`, and as `text` the same in words that respect
  * hidden amounts. The ledger is replayed when it or a rate changes, never for a new price.
  */
 export function usePortfolio() {
-  const transactions = useTransactions();
   const { currency: wanted } = useSettings();
-  const { rateOf, loading: loadingRates } = useRateLookup(wanted, transactions);
+  const { transactions, rateOf, loading } = useValuedLedger(wanted);
   const quote = useQuote({ enabled: transactions.length > 0 });
   const amounts = useAmounts();
 
-  const { position, waitingTrades } = useMemo(
+  const { position, waiting } = useMemo(
     () => positionIn(wanted, transactions, rateOf),
     [wanted, transactions, rateOf],
   );
@@ -31,14 +29,15 @@ export function usePortfolio() {
 
   return {
     isEmpty: transactions.length === 0,
+    transactions,
     hidden: amounts.hidden,
     quote,
     price,
     position,
     rateOf,
     figures,
-    missingRate: !loadingRates && figures.currency !== wanted ? wanted : null,
-    waitingTrades: loadingRates ? 0 : waitingTrades,
+    missingRate: !loading && figures.currency !== wanted ? wanted : null,
+    waiting: loading ? 0 : waiting,
     text: {
       btc: amounts.btc(figures.sats),
       value: money(figures.value),

@@ -1,7 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { usualPlace } from '@/domain/ledger/places';
 import { BLANK_TRADE_FORM, tradeFormSchema, tradeFormValues } from '@/domain/ledger/tradeForm';
 import { useToday } from '@/hooks/useClock';
 import { useSettings } from '@/hooks/useSettings';
@@ -10,29 +12,40 @@ import { newId } from '@/utils/newId';
 import { DECIMAL_MARK, refusalText } from '@/utils/portfolioText';
 
 import { useFinish } from './useFinish';
-import { useLeaveGuard } from './useLeaveGuard';
-import { useLedgerChange } from './useLedger';
+import { useLedger, useLedgerChange } from './useLedger';
 import { usePrefill } from './usePrefill';
 
-/** The form that edits `original` or adds a transaction, perhaps `plan`'s buy for a `date`. */
-export function useTransactionForm({ original, plan, date }) {
+/** The form that edits `original` or adds a transaction of a `type`, perhaps `plan`'s buy for a `date`. */
+export function useTransactionForm({ original, type, plan, date }) {
   const today = useToday();
   const { currency } = useSettings();
+  const ledger = useLedger();
   const change = useLedgerChange();
   // One id for the form's whole life makes a second tap on Save replace the first.
   const [id] = useState(() => original?.id ?? newId());
+  const [chosenPlaces, setChosenPlaces] = useState([]);
   const { finished, finish } = useFinish();
 
+  const [defaultValues] = useState(() =>
+    original
+      ? tradeFormValues(original, DECIMAL_MARK)
+      : {
+          ...BLANK_TRADE_FORM,
+          type,
+          date: date ?? today,
+          currency: plan?.currency ?? currency,
+          dcaPlanId: plan?.id ?? null,
+          place: usualPlace(ledger, type),
+        },
+  );
   // An imported trade can be dated tomorrow, in the time zone of its file.
   const latestDay = original?.date > today ? original.date : today;
   const form = useForm({
-    resolver: zodResolver(tradeFormSchema({ mark: DECIMAL_MARK, latestDay })),
-    defaultValues: original
-      ? tradeFormValues(original, DECIMAL_MARK)
-      : { ...BLANK_TRADE_FORM, date: date ?? today, currency, dcaPlanId: plan?.id ?? null },
+    resolver: zodResolver(tradeFormSchema({ mark: DECIMAL_MARK, original, latestDay })),
+    defaultValues,
   });
-  const prefill = usePrefill(form, { isNew: !original, dailyUsd: plan?.dailyUsd });
-  const guard = useLeaveGuard(!finished && Object.keys(form.formState.dirtyFields).length > 0);
+  const { dirtyFields } = form.formState;
+  const prefill = usePrefill(form, { isNew: !original, plan });
 
   async function commit(field, ...request) {
     const refusal = await change(...request);
@@ -45,20 +58,29 @@ export function useTransactionForm({ original, plan, date }) {
     );
   }
 
+  function save(entered) {
+    const isNewToday = entered.date === today && original?.date !== today;
+    const time = entered.time ?? (isNewToday ? lightFormat(new Date(), 'HH:mm:ss') : null);
+    return commit(
+      'amount',
+      { put: [{ ...entered, id, time }], places: chosenPlaces },
+      { message: 'Transaction saved' },
+    );
+  }
+
   return {
     form,
-    guard,
+    unsaved: !finished && Object.keys(dirtyFields).length > 0,
     finished,
     latestDay,
     ...prefill,
-    save: form.handleSubmit((trade) =>
-      commit('amount', { put: [{ ...trade, id }] }, { message: 'Transaction saved' }),
-    ),
+    hasPlaces: ledger.places.length > 0,
+    onPlace: (place) => setChosenPlaces([...chosenPlaces, place]),
+    onType(chosen) {
+      if (!original && !dirtyFields.place) form.setValue('place', usualPlace(ledger, chosen));
+    },
+    save: form.handleSubmit(save),
     remove: () =>
-      commit(
-        'root',
-        { remove: [id] },
-        { message: 'Transaction deleted', undo: { put: [original] } },
-      ),
+      commit('root', { remove: [id] }, { message: 'Transaction deleted', undoable: true }),
   };
 }

@@ -6,6 +6,7 @@ import { entitlementSlice } from './entitlement';
 import { ledgerSlice } from './ledger';
 import { newsSlice } from './news';
 import { plansSlice } from './plans';
+import { portfolioSlice } from './portfolio';
 import { progressSlice } from './progress';
 import { settingsSlice } from './settings';
 import { sinceBackupSlice } from './sinceBackup';
@@ -21,6 +22,7 @@ export const savedSlices = [
   progressSlice,
   ledgerSlice,
   plansSlice,
+  portfolioSlice,
   sinceBackupSlice,
   newsSlice,
 ];

@@ -20,7 +20,7 @@ import { plansChanged } from '@/store/slices/plans';
 import { settingsChanged } from '@/store/slices/settings';
 
 import { takeQuiz } from '../../support/learner';
-import { buy, sell } from '../../support/trades';
+import { buy, dailyPlan, sell } from '../../support/trades';
 
 const daysAgo = (days) => utcDate(Date.now() - days * DAY_MS);
 
@@ -41,11 +41,11 @@ async function firstCoursePassed() {
 /** The saved rows of a subscriber with widgets, trades, a plan, a finished course and an answer. */
 export async function livedInRows() {
   const { store } = await openStore();
-  const plan = { id: 'plan', dailyUsd: 10, startDate: daysAgo(20), endDate: null, pauses: [] };
+  const plan = dailyPlan(10, daysAgo(20));
   const trades = [
     buy(0.5, 40_000, { id: 'first', date: daysAgo(400), currency: 'EUR' }),
     sell(0.1, 60_000, { date: daysAgo(90) }),
-    buy(0.001, 50_000, { date: daysAgo(3), dcaPlanId: plan.id }),
+    buy(0.001, 50_000, { date: daysAgo(3), dcaPlanId: plan.id, place: 'Trezor' }),
   ];
 
   for (const action of [

@@ -50,6 +50,7 @@ export const ROUTES = {
     shows: 'What you covered',
     failed: failing('this course'),
   },
+  gains: { shows: 'Sold 0.1 BTC', failed: failing('past prices') },
   'holdings/index': { shows: 'El Salvador', failed: failing('the holdings') },
   'holdings/[id]': {
     url: '/holdings/strategy',
@@ -72,6 +73,7 @@ export const ROUTES = {
   },
   onboarding: { freshInstall: true, shows: 'Bitcoin, made clear' },
   paywall: { shows: 'Your subscription is active.' },
+  places: { shows: 'Trezor' },
   plan: {
     shows: '1 buy · 0.001 BTC',
     chart: /would be worth \$\d/,
@@ -91,4 +93,9 @@ export const ROUTES = {
   sources: { shows: 'Kraken', failed: failing('the data sources') },
   terms: { shows: 'Education, not advice' },
   transaction: { shows: 'Current price', failed: 'Price per BTC' },
+  'what-if': {
+    shows: 'What you really did',
+    chart: /^Gain since.*Gold.*S&P/,
+    failed: failing('the price'),
+  },
 };

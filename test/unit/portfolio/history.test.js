@@ -1,14 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import {
-  fromFirstHolding,
-  gainBetween,
-  pastPoints,
-  pointNow,
-} from '../../../src/domain/ledger/history.js';
+import { fromFirstHolding, pastPoints, pointNow } from '../../../src/domain/ledger/history.js';
 import { replay } from '../../../src/domain/ledger/replay.js';
-import { buy, sell } from '../../support/trades.js';
+import { allAtOnce, flowsOf, gainsIn } from '../../../src/domain/ledger/whatIf.js';
+import { buy, sell, transactionOf } from '../../support/trades.js';
 
 const today = '2025-03-05';
 
@@ -25,7 +21,7 @@ function chart(
     pointNow(position, today, price),
   ];
 }
-const gainOf = (points) => gainBetween(points[0], points.at(-1));
+const gainOf = (points) => points.at(-1).gain - points[0].gain;
 
 test('the history runs from the eve of the first trade to the live price', () => {
   const points = chart([buy(1, 100), buy(1, 120, { date: '2025-03-03' })], [100, 110, 120], 130);
@@ -55,17 +51,17 @@ test('money put in is not gain, and money taken out is not loss', () => {
     buy(5, 100, { date: '2025-03-03' }),
     sell(2, 100, { date: '2025-03-04' }),
   ];
-  assert.deepEqual(gainOf(chart(trades, [100], 100, { dayCount: 3 })), { amount: 0, pct: 0 });
+  assert.deepEqual(gainOf(chart(trades, [100], 100, { dayCount: 3 })), 0);
 });
 
-test('the gain in a range is a share of its opening value and its new money', () => {
+test('the gain in a range is that of its opening value and of its new money', () => {
   const trades = [buy(1, 50), buy(1, 100, { date: '2025-03-04' })];
-  assert.deepEqual(gainOf(chart(trades, [100], 110, { dayCount: 3 })), { amount: 20, pct: 10 });
+  assert.deepEqual(gainOf(chart(trades, [100], 110, { dayCount: 3 })), 20);
 });
 
 test('the gain over all time is the unrealised and the realised together', () => {
   const trades = [buy(0.02, 50_000, { fee: 10 }), sell(0.01, 70_000, { fee: 7 })];
-  assert.equal(gainOf(chart(trades, [55_000], 60_000)).amount, 283);
+  assert.equal(gainOf(chart(trades, [55_000], 60_000)), 283);
 });
 
 test('each day is valued at its own rate', () => {
@@ -83,5 +79,33 @@ test('days before the first known close are left out, not valued at a later one'
     points.slice(0, 2).map(({ date }) => date),
     ['2025-02-19', '2025-03-01'],
   );
-  assert.equal(gainOf(points).amount, 90);
+  assert.equal(gainOf(points), 90);
+});
+
+test('giving coins away is no loss on the chart', () => {
+  const moves = [buy(2, 50), transactionOf('give', 1, 100, { date: '2025-03-04' })];
+  assert.equal(gainOf(chart(moves, [100], 100, { dayCount: 3 })), 0);
+});
+
+test('the same money goes into another asset on the same days, and a sale takes the same share', () => {
+  const trades = [
+    buy(1, 100),
+    buy(1, 200, { date: '2025-03-03' }),
+    sell(1, 400, { date: '2025-03-04' }),
+  ];
+  const position = replay(trades, 'USD', () => 1);
+  const prices =
+    (...values) =>
+    (date) =>
+      values[date.slice(-1) - 1];
+
+  // 10 + 10 ounces for 300. Half go at 30, and the rest end at 40.
+  assert.deepEqual(
+    gainsIn(flowsOf(position), prices(10, 10, 20, 30, 40), today),
+    [0, 0, 100, 300, 400],
+  );
+  assert.equal(gainsIn(flowsOf(position), prices(null, 10, 20, 30, 40), today), null);
+
+  const { gains, gainAt } = allAtOnce(position, prices(100, 150, 200, 400), today);
+  assert.deepEqual([...gains, gainAt(500)], [0, 150, 300, 900, 1200]);
 });

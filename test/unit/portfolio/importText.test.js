@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { outcome, read } from './csvFiles.js';
+import { outcome, read, transactionsIn } from './csvFiles.js';
 
 const HEADER = 'Date,BTC,Price';
 const ONE_BUY = ['2024-03-05 buy 1000000 at 60000 USD fee 0', 0];
@@ -47,12 +47,12 @@ test('what is not a plain number stops the import at its line', () => {
   ]) {
     assert.equal(outcome(withPrice(price)), 'line 2', price);
   }
-  assert.equal(outcome(['Date,Amount,Price', '2024-03-05,$600,60000']), 'line 2');
+  assert.equal(outcome(['Date,Amount,Price', '2024-03-05,$600,60000']), 'missing amount');
 });
 
 test('the other numbers of a file decide what 61.500 means', () => {
   const priceBeside = (amount) =>
-    read(['Date;BTC;Price', `2024-03-05;${amount};61.500`]).trades[0].price;
+    transactionsIn(['Date;BTC;Price', `2024-03-05;${amount};61.500`])[0].price;
   assert.deepEqual(['0,5', '0.5', '1'].map(priceBeside), [61_500, 61.5, 61_500]);
   assert.equal(
     outcome(['Date;BTC;Price', '2024-03-05;0,5;60000.5', '2024-03-06;1;61.500']),
@@ -61,11 +61,14 @@ test('the other numbers of a file decide what 61.500 means', () => {
 });
 
 test('BTC rounds to the nearest sat in decimal, halves up', () => {
-  const { trades, skips } = read([
+  const { rows, skips } = read([
     HEADER,
     ...['1.000000005', '0.000000014999', '0.000000004'].map((btc) => `2024-03-05,${btc},1`),
   ]);
-  assert.deepEqual([trades.map(({ sats }) => sats), skips[0].reason], [[100_000_001, 1], 'dust']);
+  assert.deepEqual(
+    [rows.map(({ transaction }) => transaction.sats), skips[0].label],
+    [[100_000_001, 1], 'Less than one sat'],
+  );
 });
 
 for (const zone of ['America/Los_Angeles', 'Australia/Sydney']) {
@@ -80,6 +83,9 @@ for (const zone of ['America/Los_Angeles', 'Australia/Sydney']) {
       '5 March 2024',
       '05-Mar-24',
       '5.3.24',
+      '20240305',
+      '1709596800',
+      'Mar 5, 2024 at 9:05 PM',
     ]) {
       assert.deepEqual(outcome(withDates(date)), ONE_BUY, date);
     }
@@ -88,7 +94,7 @@ for (const zone of ['America/Los_Angeles', 'Australia/Sydney']) {
 
 test('a spreadsheet’s day numbers are dates when every trade has one', () => {
   assert.deepEqual(outcome(withDates('45356')), ONE_BUY);
-  const { trades, serialDates } = read([
+  const { rows, notices } = read([
     'Date;BTC;Price',
     '45351;1;1',
     '45356,99999;3;1',
@@ -96,13 +102,13 @@ test('a spreadsheet’s day numbers are dates when every trade has one', () => {
     '45657;4;1',
   ]);
   assert.deepEqual(
-    trades.map(({ date, sats }) => `${date} ${sats / 1e8}`),
+    rows.map(({ transaction: { date, sats } }) => `${date} ${sats / 1e8}`),
     ['2024-02-29 1', '2024-03-05 2', '2024-03-05 3', '2024-12-31 4'],
   );
-  assert.equal(serialDates, true);
+  assert.match(notices[0], /day numbers/);
 
   assert.equal(outcome(withDates('45415', '13/03/2024')), 'line 2');
-  for (const outOfRange of ['39815', '61500', '1709596800'])
+  for (const outOfRange of ['39815', '61500', '170959680'])
     assert.equal(outcome(withDates(outOfRange)), 'line 2', outOfRange);
 });
 
@@ -121,20 +127,20 @@ test('a date that cannot be stops the import at its line', () => {
 });
 
 test('day or month first is settled by the whole file, or asked', () => {
-  assert.equal(read(withDates('05/03/2024', '13/03/2024')).trades[0].date, '2024-03-05');
+  assert.equal(transactionsIn(withDates('05/03/2024', '13/03/2024'))[0].date, '2024-03-05');
   assert.deepEqual(
-    outcome(['Date,Type,BTC,Price', '03/05/24,Buy,0.01,60000', '03/13/24,Transfer,1,']),
+    outcome(['Date,Type,BTC,Price', '03/05/24,Buy,0.01,60000', '03/13/24,Deposit,,']),
     [ONE_BUY[0], 1],
   );
-  assert.equal(read(withDates('03/03/2024')).trades[0].date, '2024-03-03');
+  assert.equal(transactionsIn(withDates('03/03/2024'))[0].date, '2024-03-03');
   assert.equal(outcome(withDates('05/03/2024')), 'day or month first');
   assert.equal(outcome(withDates('13/03/2024', '03/13/2024')), 'day or month first');
-  assert.deepEqual(outcome(withDates('05/03/2024'), 'dayFirst'), ONE_BUY);
-  assert.deepEqual(outcome(withDates('03/05/2024'), 'monthFirst'), ONE_BUY);
+  assert.deepEqual(outcome(withDates('05/03/2024'), { dateOrder: 'dayFirst' }), ONE_BUY);
+  assert.deepEqual(outcome(withDates('03/05/2024'), { dateOrder: 'monthFirst' }), ONE_BUY);
 });
 
 test('trades come oldest first, and ties follow the direction of the file', () => {
-  const { trades } = read([
+  const trades = transactionsIn([
     HEADER,
     '2024-03-05 1:00 PM,1,4',
     '2024-03-05 11:00 AM,1,3',
@@ -176,4 +182,35 @@ test('a file of something else names the columns that it lacks', () => {
 
 test('more trades than the ledger holds are refused', () => {
   assert.equal(outcome([HEADER, ...Array(15_001).fill('2024-03-05,1,1')]), 'too many trades');
+});
+
+test('an amount that may be 1.25 or 1,250 BTC is asked about, unless other amounts settle it', () => {
+  const file = (...amounts) => [
+    'Date;BTC;Price',
+    ...amounts.map((btc) => `2024-03-05;${btc};60000,5`),
+  ];
+  const btcIn = (...asked) => transactionsIn(...asked)[0].sats / 1e8;
+  assert.equal(outcome(file('1.250')), 'decimal mark');
+  assert.equal(btcIn(file('1.250'), { amountMark: '.' }), 1.25);
+  assert.equal(btcIn(file('1.250'), { amountMark: ',' }), 1250);
+  assert.equal(btcIn(file('1.250', '0.5')), 1.25);
+  assert.equal(btcIn(file('1,250')), 1.25);
+});
+
+test('text that did not decode is refused with the way to save it', () => {
+  const text = 'Datum;BTC;Preis;Gebühr\n05.03.2024;0,01;60000;5';
+  for (const encoding of ['latin1', 'utf16le']) {
+    assert.throws(() => read(Buffer.from(text, encoding).toString()), {
+      ask: 'not UTF-8',
+      message: /CSV UTF-8/,
+    });
+  }
+  assert.deepEqual(outcome(text), ['2024-03-05 buy 1000000 at 60000 USD fee 5', 0]);
+});
+
+test('junk is refused by its length or at its first rows', () => {
+  const junk = (row, count) => `Date,Type,BTC,Price\n${`${row}\n`.repeat(count)}`;
+  assert.equal(outcome(junk('x', 5_000_000)), 'too many lines');
+  assert.equal(outcome(junk('lorem,ipsum,dolor,sit', 190_000)), 'missing date');
+  assert.equal(outcome(junk('2024-03-05,ipsum,1,1', 190_000)), 'unknown type');
 });

@@ -4,26 +4,42 @@ import { test } from 'node:test';
 import { figuresAt } from '../../../src/domain/ledger/replay.js';
 import { markOf, progressOf } from '../../../src/domain/plan/adherence.js';
 import { monthOf, weeksOf } from '../../../src/domain/plan/calendar.js';
-import { lookBack, project } from '../../../src/domain/plan/outlook.js';
+import { lookBack } from '../../../src/domain/plan/outlook.js';
 import {
-  endRunningPlan,
+  buyDaysFrom,
+  cancelNextPlan,
+  endPlan,
+  isPaused,
+  lineUp,
   pausePlan,
   plannedBy,
   resumePlan,
   startPlan,
-  statusOf,
 } from '../../../src/domain/plan/plan.js';
 import { planFormSchema } from '../../../src/domain/plan/planForm.js';
-import { buy } from '../../support/trades.js';
+import { buy, dailyPlan } from '../../support/trades.js';
 
 const june = (day) => `2025-06-${String(day).padStart(2, '0')}`;
-const [plan] = startPlan([], { id: 'june', dailyUsd: 10, startDate: june(1) }, june(1));
+const plan = dailyPlan(10, june(1), { id: 'june' });
+const pause = (one, day) => pausePlan([one], day, day)[0];
+const resume = (one, day) => resumePlan([one], day)[0];
+const planBuy = (day, more) =>
+  buy(0.0001, 100_000, { date: june(day), dcaPlanId: 'june', ...more });
+
+const rates = (currency) => ({ USD: 1, EUR: 0.8 })[currency] ?? null;
+const submit = (fields, earliestStart) =>
+  planFormSchema({ mark: '.', rateOf: rates, money: String, earliestStart }).safeParse({
+    currency: 'USD',
+    every: 'day',
+    startDate: june(1),
+    ...fields,
+  });
 
 for (const zone of ['America/New_York', 'Australia/Sydney']) {
   test(`a clock change costs no day in ${zone}`, () => {
     process.env.TZ = zone;
     assert.equal(
-      plannedBy({ ...plan, dailyUsd: 25, startDate: '2025-03-07' }, '2025-03-10').plannedUsd,
+      plannedBy({ ...plan, amount: 25, startDate: '2025-03-07' }, '2025-03-10').planned,
       100,
     );
     assert.equal(plannedBy({ ...plan, startDate: '2025-10-03' }, '2025-10-06').activeDays, 4);
@@ -39,39 +55,39 @@ for (const zone of ['America/New_York', 'Australia/Sydney']) {
 }
 
 test('paused days come off, whether or not the app was open', () => {
-  const paused = pausePlan(plan, june(6));
-  assert.equal(statusOf(paused), 'paused');
-  assert.equal(plannedBy(paused, june(7)).plannedUsd, 50);
-  assert.deepEqual(plannedBy(resumePlan(paused, june(11)), june(12)), {
+  const paused = pause(plan, june(6));
+  assert.ok(isPaused(paused));
+  assert.equal(plannedBy(paused, june(7)).planned, 50);
+  assert.deepEqual(plannedBy(resume(paused, june(11)), june(12)), {
     activeDays: 7,
     pausedDays: 5,
-    plannedUsd: 70,
+    planned: 70,
   });
 });
 
 test('pausing and resuming on one day changes nothing', () => {
-  assert.deepEqual(resumePlan(pausePlan(pausePlan(plan, june(6)), june(6)), june(6)), plan);
+  assert.deepEqual(resume(pause(pause(plan, june(6)), june(6)), june(6)), plan);
 });
 
 test('a day inside two pauses comes off once', () => {
-  const twice = pausePlan(resumePlan(pausePlan(plan, june(3)), june(6)), june(5));
+  const twice = pause(resume(pause(plan, june(3)), june(6)), june(5));
   assert.equal(plannedBy(twice, june(8)).activeDays, 2);
 });
 
 test('nothing is planned before the start or after the end', () => {
-  const [ended] = endRunningPlan([plan], june(4));
-  assert.equal(statusOf(ended), 'ended');
-  assert.equal(plannedBy(ended, june(30)).plannedUsd, 40);
-  assert.equal(plannedBy(plan, '2025-05-20').plannedUsd, 0);
+  const [ended] = endPlan([plan], june(4));
+  assert.deepEqual(lineUp([ended], june(4)).past, [ended]);
+  assert.equal(plannedBy(ended, june(30)).planned, 40);
+  assert.equal(plannedBy(plan, '2025-05-20').planned, 0);
 });
 
 test('a new amount starts a new plan, and no day is in both', () => {
-  const plans = startPlan([plan], { id: 'more', dailyUsd: 20, startDate: june(5) }, june(5));
+  const plans = startPlan([plan], dailyPlan(20, june(5)), june(5));
   assert.deepEqual(
-    plans.map((each) => [statusOf(each), plannedBy(each, june(6)).plannedUsd]),
+    plans.map((each) => [each.endDate, plannedBy(each, june(6)).planned]),
     [
-      ['ended', 40],
-      ['active', 40],
+      [june(4), 40],
+      [null, 40],
     ],
   );
 });
@@ -81,14 +97,13 @@ test('saving a plan twice leaves one', () => {
 });
 
 test('the amount is a whole number from 1 to 99', () => {
-  const read = (dailyUsd) =>
-    planFormSchema({ mark: '.' }).safeParse({ dailyUsd, startDate: june(1) });
+  const read = (amount) => submit({ amount });
   assert.deepEqual(
     ['1', '25', '$99'].map((text) => read(text).data.dailyUsd),
     [1, 25, 99],
   );
   for (const text of ['', '0', '100', '2.5', '-5', 'ten']) {
-    assert.equal(read(text).error.issues[0].message, 'Enter a whole amount from $1 to $99.');
+    assert.equal(read(text).error.issues[0].message, 'Enter a whole amount from 1 to 99.');
   }
 });
 
@@ -105,7 +120,7 @@ test('adherence is the dollars of its own buys with their fees, and may pass 100
     june(2),
   );
   assert.deepEqual(
-    [progress.loggedUsd, progress.adherencePct, progress.nextOpenDay],
+    [progress.logged, progress.adherencePct, progress.nextOpenDay],
     [31, 155, june(3)],
   );
 });
@@ -118,11 +133,10 @@ test('a new amount cannot start before the plan, or on a day that it has a buy f
       () => 1,
       june(9),
     ).earliestChange;
-  assert.deepEqual([earliestWith(), earliestWith(5, 2)], [june(1), june(6)]);
+  assert.deepEqual([earliestWith(), earliestWith(2, 5)], [june(1), june(6)]);
 
-  const schema = planFormSchema({ mark: '.', earliestStart: june(6) });
   assert.deepEqual(
-    [5, 6].map((day) => schema.safeParse({ dailyUsd: '40', startDate: june(day) }).success),
+    [5, 6].map((day) => submit({ amount: '40', startDate: june(day) }, june(6)).success),
     [false, true],
   );
 });
@@ -141,22 +155,74 @@ test('only free buys of about the daily amount, on days still open, are offered 
     spend(10, 5, { currency: 'EUR' }),
     spend(10, 7),
   ];
-  const paused = resumePlan(pausePlan(plan, june(3)), june(4));
+  const paused = resume(pause(plan, june(3)), june(4));
   const rateOf = (currency) => (currency === 'USD' ? 1 : null);
   assert.deepEqual(progressOf(paused, [...others, ...offered], rateOf, june(6)).uncounted, offered);
 });
 
 test('the calendar marks each kind of day', () => {
-  const resumed = resumePlan(pausePlan(plan, june(3)), june(4));
+  const resumed = resume(pause(plan, june(3)), june(4));
   assert.deepEqual(
     [1, 2, 3, 4, 5].map((day) => markOf(resumed, new Set([june(1)]), june(day), june(4))),
     ['logged', 'missed', 'paused', 'due', 'outside'],
   );
 });
 
-test('the projection counts 365 days a year at one price', () => {
-  assert.deepEqual(project(25, 3, 73_000), { putInUsd: 27_375, sats: 37_500_000 });
-  assert.deepEqual(project(25, 1, undefined), { putInUsd: 9125, sats: null });
+test('another rhythm or currency must be worth $1 to $99 a day', () => {
+  const limits = (fields) => submit({ amount: '0', ...fields }).error.issues[0].message;
+  assert.match(limits({ every: 'week' }), /from 7 to 693/);
+  assert.match(limits({ every: 'month', currency: 'EUR' }), /from 25 to 2409/);
+  assert.match(limits({ currency: 'JPY' }), /no JPY rate/);
+  assert.equal(submit({ amount: '140', every: 'week', currency: 'EUR' }).data.dailyUsd, 25);
+});
+
+test('a monthly date that a month lacks falls on its last day', () => {
+  const monthly = { ...plan, every: 'month', amount: 300, startDate: '2025-01-31' };
+  assert.deepEqual(buyDaysFrom(monthly, '2025-02-01', 3), [
+    '2025-02-28',
+    '2025-03-31',
+    '2025-04-30',
+  ]);
+  assert.deepEqual(
+    ['2025-03-30', '2025-03-31'].map((day) => plannedBy(monthly, day).planned),
+    [600, 900],
+  );
+});
+
+test('a weekly plan counts its unpaused buy days, in its own currency, and takes a late buy', () => {
+  const weekly = resume(
+    pause({ ...plan, every: 'week', amount: 80, currency: 'EUR' }, june(7)),
+    june(9),
+  );
+  const { planned, logged, ahead, loggedDays } = progressOf(
+    weekly,
+    [planBuy(3, { sats: 100_000 })],
+    rates,
+    june(22),
+  );
+  assert.deepEqual([planned, logged, ahead], [240, 80, -160]);
+  assert.deepEqual(
+    [1, 3, 8, 15, 22].map((day) => markOf(weekly, loggedDays, june(day), june(22))),
+    ['logged', 'outside', 'paused', 'missed', 'due'],
+  );
+});
+
+test('a plan over the days of an earlier one counts its buys, but none from before its start', () => {
+  const again = dailyPlan(10, june(2), { id: 'again' });
+  const buys = [planBuy(1, { dcaPlanId: 'again' }), planBuy(2), planBuy(3)];
+  const { logged, adherencePct } = progressOf(again, buys, rates, june(3));
+  assert.deepEqual([logged, adherencePct], [20, 100]);
+});
+
+test('the old amount runs until a change that is still to come', () => {
+  const [today, january] = ['2027-01-09', dailyPlan(25, '2027-01-01')];
+  const plans = startPlan([january], dailyPlan(40, '2027-02-01', { id: 'more' }), today);
+  const plannedOn = (day) => plannedBy(lineUp(plans, day).current, day).planned;
+  assert.deepEqual([today, '2027-01-31', '2027-02-01'].map(plannedOn), [225, 775, 40]);
+
+  assert.deepEqual(cancelNextPlan(plans, today), [january]);
+  assert.deepEqual(endPlan(plans, today), [{ ...january, endDate: today }]);
+  assert.equal(plannedBy(pausePlan(plans, today, today)[1], '2027-02-05').planned, 0);
 });
 
 test('the look back buys at each close, and needs closes for the whole span', () => {
@@ -164,10 +230,11 @@ test('the look back buys at each close, and needs closes for the whole span', ()
     start: '2025-01-01',
     values: [...Array(100).fill(50_000), ...Array(265).fill(100_000)],
   };
-  const { putInUsd, position, points } = lookBack(10, 1, closes, '2026-01-01');
-  assert.deepEqual(
-    [putInUsd, figuresAt(position, 100_000).value, points.length],
-    [3650, 4650, 365],
-  );
-  assert.equal(lookBack(10, 3, closes, '2026-01-01'), null);
+  const { putIn, position, points } = lookBack(plan, 1, {
+    closes,
+    rateOf: rates,
+    today: '2026-01-01',
+  });
+  assert.deepEqual([putIn, figuresAt(position, 100_000).value, points.length], [3650, 4650, 365]);
+  assert.equal(lookBack(plan, 3, { closes, rateOf: rates, today: '2026-01-01' }), null);
 });

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { positionIn, rateLookup } from '../../../src/domain/ledger/rates.js';
+import { positionIn, rateLookup, withMarketPrices } from '../../../src/domain/ledger/rates.js';
 import { figuresAt } from '../../../src/domain/ledger/replay.js';
-import { buy } from '../../support/trades.js';
+import { buy, transactionOf } from '../../support/trades.js';
 
 const LATEST = { date: '2025-06-02', rates: { EUR: 0.9, JPY: 150 } };
 const EURO = { currency: 'EUR', start: '2025-02-28', values: [0.7, 0.8, 0.85] };
@@ -11,12 +11,12 @@ const YEN = { currency: 'JPY', start: '2025-02-28', values: [160] };
 
 function shown(wanted, transactions, priceUsd, latest, histories = []) {
   const rateOf = rateLookup(latest, histories);
-  const { position, waitingTrades } = positionIn(wanted, transactions, rateOf);
+  const { position, waiting } = positionIn(wanted, transactions, rateOf);
   const { currency, cost, value, profit } = figuresAt(
     position,
     priceUsd * rateOf(position.currency),
   );
-  return [currency, cost, value, profit, waitingTrades];
+  return [currency, cost, value, profit, waiting];
 }
 
 test('a cost converts at the rate of its date, and the value at the latest', () => {
@@ -36,11 +36,11 @@ test('a cost converts at the rate of its date, and the value at the latest', () 
   ]);
 });
 
-test('a date takes the last rate before it, never a later one', () => {
+test('a date takes the last rate before it, or else the first', () => {
   const rateOf = rateLookup(LATEST, [EURO]);
   assert.deepEqual(
     ['2025-02-27', '2025-06-01', '2025-06-02'].map((date) => rateOf('EUR', date)),
-    [null, 0.85, 0.9],
+    [0.7, 0.85, 0.9],
   );
 });
 
@@ -73,4 +73,19 @@ test('no cost or profit is shown while a trade waits for its rate', () => {
     shown('USD', [buy(0.01, 60_000), buy(0.01, 50_000, { currency: 'EUR' })], 70_000),
     ['USD', null, 1400, null, 1],
   );
+});
+
+test('a trade older than every rate leaves the portfolio in its currency', () => {
+  const early = [buy(1, 10, { date: '2011-06-01' })];
+  assert.deepEqual(shown('EUR', early, 100, LATEST, [EURO]), ['EUR', 7, 90, 83, 0]);
+});
+
+test('coins received with no price cost their value on the day, once that is known', () => {
+  const received = ['2010-01-01', '2025-03-01'].map((date) =>
+    transactionOf('receive', 1, null, { date, currency: 'EUR' }),
+  );
+  const closes = { start: '2025-03-01', values: [1000] };
+  assert.deepEqual(shown('EUR', received, 1000, LATEST, [EURO]), ['EUR', null, 1800, null, 2]);
+  const priced = withMarketPrices(received, closes, rateLookup(LATEST, [EURO]));
+  assert.deepEqual(shown('EUR', priced, 1000, LATEST, [EURO]), ['EUR', 800, 1800, 1000, 0]);
 });

@@ -7,7 +7,7 @@ import {
   tradeFormValues,
   typedTotal,
 } from '../../../src/domain/ledger/tradeForm.js';
-import { buy } from '../../support/trades.js';
+import { buy, transfer } from '../../support/trades.js';
 
 const btc = (text) => ({ unit: 'BTC', text });
 const sats = (text) => ({ unit: 'sats', text });
@@ -77,4 +77,36 @@ test('each fault is reported at its own field', () => {
 
 test('a sell never counts toward a plan', () => {
   assert.equal(submit({ type: 'sell', dcaPlanId: 'plan' }).data.dcaPlanId, null);
+});
+
+test('a transfer needs somewhere to go, and drops the fields that it does not show', () => {
+  const typed = { type: 'transfer', fee: 'left over', networkFee: '1,200' };
+  assert.deepEqual(submit(typed).error.issues[0].path, ['toPlace']);
+  const { price, fee, feeSats } = submit({ ...typed, toPlace: 'Trezor' }).data;
+  assert.deepEqual([price, fee, feeSats], [null, 0, 1200]);
+});
+
+test('coins received need no price', () => {
+  const { price, label } = submit({ type: 'receive', reason: 'mining', price: '' }).data;
+  assert.deepEqual([price, label], [null, 'mining']);
+});
+
+test('an imported move stays open to matching until the user reads it another way', () => {
+  const original = transfer(1, 'Kraken', 'My wallet', {
+    half: 'withdrawal',
+    refs: ['a'],
+    price: 5,
+  });
+  const edit = (fields) =>
+    tradeFormSchema({ mark: '.', original, latestDay: original.date }).parse({
+      ...tradeFormValues(original, '.'),
+      ...fields,
+    });
+  assert.deepEqual(edit({ note: 'Savings' }), { ...original, note: 'Savings' });
+  assert.deepEqual(edit({ type: 'spend' }), {
+    ...original,
+    type: 'spend',
+    toPlace: null,
+    half: null,
+  });
 });

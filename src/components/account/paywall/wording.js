@@ -49,6 +49,11 @@ export const LIMITS = [
     title: 'Holdings history',
     met: 'Holdings history is part of Premium. It shows how each holder’s bitcoin has changed.',
   },
+  {
+    key: 'gainsReport',
+    title: 'Itemised gains report',
+    met: 'The year’s totals are free. Premium lists each disposal and lot, and exports them.',
+  },
 ];
 
 /** What to say when a purchase or a restore ends short of premium. A cancel needs no words. */

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { z } from 'zod';
 
-import { dateLabels, RangePicker } from '@/components/charts';
+import { RangePicker } from '@/components/charts';
 import { ProfitBadge } from '@/components/portfolio/ProfitBadge';
 import { RateNotice } from '@/components/portfolio/RateNotice';
 import { ValueChart, ValueLegend } from '@/components/portfolio/ValueChart';
@@ -89,13 +89,7 @@ function Full({ portfolio, range, onRange }) {
           what="past prices"
           skeleton={<Skeleton className="h-40" />}
         >
-          {() => (
-            <ValueChart
-              points={points}
-              label={summaryOf(portfolio, range)}
-              xLabels={dateLabels(points[0].date, points.at(-1).date)}
-            />
-          )}
+          {() => <ValueChart points={points} label={summaryOf(portfolio, range)} withAxes />}
         </Resource>
       </View>
       <ValueLegend />

@@ -30,7 +30,7 @@ function DollarBars({ amounts }) {
 }
 
 export const DcaLookBack = () => (
-  <Calculator fields={[DAILY]}>{(dailyUsd) => <LookBack bare dailyUsd={dailyUsd} />}</Calculator>
+  <Calculator fields={[DAILY]}>{(dailyUsd) => <LookBack bare amount={dailyUsd} />}</Calculator>
 );
 
 export const FundFeeCalculator = () => (

@@ -6,20 +6,21 @@ import { Keyboard, Platform } from 'react-native';
 
 import { Button, Sheet, Touchable } from '@/components/ui';
 import { useTheme } from '@/theme/useTheme';
-import { format } from '@/utils/format';
 
-/** Covers its parent, and opens the system's calendar. Days are yyyy-MM-dd. */
-export function DatePicker({ label, value, min, max, onChange }) {
+/** Covers its parent, and opens the system's calendar or clock. Values are yyyy-MM-dd or HH:mm:ss. */
+export function DatePicker({ mode = 'date', label, shown, value, min, max, onChange }) {
   const { colors, scheme } = useTheme();
   const [open, setOpen] = useState(false);
   const close = () => setOpen(false);
+  const isTime = mode === 'time';
 
   const picker = {
-    mode: 'date',
-    value: parseISO(value),
-    minimumDate: parseISO(min),
+    mode,
+    value: parseISO(isTime ? `2000-01-01T${value ?? '12:00'}` : value),
+    minimumDate: min && parseISO(min),
     maximumDate: max && parseISO(max),
-    onValueChange: (_event, date) => onChange(lightFormat(date, 'yyyy-MM-dd')),
+    onValueChange: (_event, date) =>
+      onChange(lightFormat(date, isTime ? 'HH:mm:00' : 'yyyy-MM-dd')),
   };
 
   function show() {
@@ -31,7 +32,7 @@ export function DatePicker({ label, value, min, max, onChange }) {
   return (
     <>
       <Touchable
-        label={`${label}, ${format.date(value)}`}
+        label={`${label}, ${shown}`}
         className="absolute inset-0 rounded-control border-brand active:border"
         onPress={show}
       />
@@ -43,7 +44,7 @@ export function DatePicker({ label, value, min, max, onChange }) {
       >
         <DateTimePicker
           {...picker}
-          display="inline"
+          display={isTime ? 'spinner' : 'inline'}
           themeVariant={scheme}
           accentColor={colors.brand}
           style={{ alignSelf: 'center' }}

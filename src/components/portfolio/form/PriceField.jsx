@@ -10,7 +10,7 @@ import { TextField } from './fields';
 const LABEL = 'Price per BTC';
 
 /** The price and its currency. `source` says where the price comes from until it is typed in. */
-export function PriceField({ control, source, onType }) {
+export function PriceField({ control, source, placeholder, onType }) {
   const {
     field: { value: currency, onChange },
   } = useController({ control, name: 'currency' });
@@ -29,6 +29,7 @@ export function PriceField({ control, source, onType }) {
         control={control}
         name="price"
         label={LABEL}
+        placeholder={placeholder}
         inputMode="decimal"
         selectTextOnFocus={Boolean(source)}
         trailing={

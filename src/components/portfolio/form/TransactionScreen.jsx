@@ -1,25 +1,24 @@
 import { useState } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Header, NotFound, Screen } from '@/components/shell';
-import { Banner, Button, Card, ConfirmSheet, IconButton, Segmented, Text } from '@/components/ui';
-import { dayField, typedTotal } from '@/domain/ledger/tradeForm';
-import { useTransactions } from '@/hooks/portfolio/useLedger';
+import { Header, LeaveGuard, NotFound, Screen } from '@/components/shell';
+import { Banner, Button, Card, IconButton, Text } from '@/components/ui';
+import { dayField, FIELDS_OF, typedTotal } from '@/domain/ledger/tradeForm';
+import { isTrade } from '@/domain/ledger/transaction';
+import { useLedger } from '@/hooks/portfolio/useLedger';
 import { usePlans } from '@/hooks/portfolio/usePlans';
 import { useTransactionForm } from '@/hooks/portfolio/useTransactionForm';
 import { DECIMAL_MARK, exactMoney } from '@/utils/portfolioText';
 
 import { RecordOnlyNote } from '../RecordOnlyNote';
 import { AmountField } from './AmountField';
-import { DateField, TextField } from './fields';
-import { PlanSwitch } from './PlanSwitch';
+import { PlaceField, PlanSwitch, ReasonField, TypeField } from './choiceFields';
+import { DateField, TextField, TimeField } from './fields';
 import { PriceField } from './PriceField';
 
-const TYPES = [
-  { value: 'buy', title: 'Buy' },
-  { value: 'sell', title: 'Sell' },
-];
+const TOTALS = { buy: 'You pay', sell: 'You receive' };
+const HALF = 'grow basis-36';
 
 // A refused sell is reported at the amount, though another type or date may mend it.
 const RECHECK_AMOUNT = { deps: ['amount'] };
@@ -33,7 +32,7 @@ function Total({ control }) {
       variant="tint"
       className="flex-row flex-wrap justify-between gap-x-3 px-4 py-3"
     >
-      <Text tone="soft">{values.type === 'buy' ? 'You pay' : 'You receive'}</Text>
+      <Text tone="soft">{TOTALS[values.type] ?? 'Worth'}</Text>
       <Text weight="heavy" figure>
         {exactMoney(typedTotal(values, DECIMAL_MARK), values.currency)}
       </Text>
@@ -41,14 +40,131 @@ function Total({ control }) {
   );
 }
 
+/** Someone who only logs buys needs neither, so they wait behind a link. */
+function TimeAndPlace({ control, isTransfer, hasPlaces, onPlace }) {
+  const { field: time } = useController({ control, name: 'time' });
+  const [open, setOpen] = useState(hasPlaces || time.value !== null);
+  const place = useWatch({ control, name: 'place' });
+
+  if (!open && (isTransfer || place === null)) {
+    return (
+      <Button
+        title={isTransfer ? 'Add a time' : 'Add a time or place'}
+        icon="add"
+        variant="link"
+        size="small"
+        className="-my-2 self-start"
+        onPress={() => setOpen(true)}
+      />
+    );
+  }
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {!isTransfer && (
+        <PlaceField
+          control={control}
+          name="place"
+          label="Place"
+          className={HALF}
+          onPlace={onPlace}
+        />
+      )}
+      <TimeField optional value={time.value} className={HALF} onChange={time.onChange} />
+    </View>
+  );
+}
+
+function Fields({
+  form: { control },
+  original,
+  latestDay,
+  priceSource,
+  typedIn,
+  hasPlaces,
+  onType,
+  onPlace,
+}) {
+  const type = useWatch({ control, name: 'type' });
+  const has = (field) => FIELDS_OF[type].includes(field);
+  const fee = { control, placeholder: '0', className: 'grow-[3] basis-24' };
+
+  return (
+    <>
+      <TypeField control={control} rules={RECHECK_AMOUNT} onType={onType} />
+      {has('reason') && <ReasonField control={control} />}
+      <AmountField control={control} onType={typedIn} />
+      {has('toPlace') && (
+        <View className="flex-row flex-wrap gap-3">
+          <PlaceField
+            control={control}
+            name="place"
+            label="From"
+            className={HALF}
+            onPlace={onPlace}
+          />
+          <PlaceField
+            control={control}
+            name="toPlace"
+            label="To"
+            className={HALF}
+            onPlace={onPlace}
+          />
+        </View>
+      )}
+      {has('coin') && (
+        <TextField
+          control={control}
+          name="coin"
+          label="Other coin"
+          placeholder="Such as ETH"
+          autoCapitalize="characters"
+        />
+      )}
+      {has('price') && (
+        <PriceField
+          control={control}
+          source={priceSource}
+          placeholder={
+            !isTrade({ type }) || original?.price === null ? 'That day’s close' : undefined
+          }
+          onType={typedIn}
+        />
+      )}
+      <View className="flex-row flex-wrap gap-3">
+        {has('fee') && <TextField {...fee} name="fee" label="Fee" inputMode="decimal" />}
+        {has('networkFee') && (
+          <TextField {...fee} name="networkFee" label="Fee in sats" inputMode="numeric" />
+        )}
+        <DateField
+          control={control}
+          name="date"
+          rules={RECHECK_AMOUNT}
+          label="Date"
+          max={latestDay}
+          className="grow basis-44"
+        />
+      </View>
+      {has('networkFee') && (
+        <Text variant="caption">
+          The amount is what arrived. The network fee left on top of it.
+        </Text>
+      )}
+      <TextField control={control} name="note" label="Note" placeholder="Optional" />
+      <TimeAndPlace
+        control={control}
+        isTransfer={has('toPlace')}
+        hasPlaces={hasPlaces}
+        onPlace={onPlace}
+      />
+      {has('dcaPlanId') && <PlanSwitch control={control} />}
+      {has('price') && <Total control={control} />}
+    </>
+  );
+}
+
 function TransactionForm({ original, ...draft }) {
-  const { form, guard, finished, latestDay, priceSource, typedIn, save, remove } =
-    useTransactionForm({
-      original,
-      ...draft,
-    });
-  const { control, formState } = form;
-  const refusal = formState.errors.root?.message;
+  const { unsaved, finished, save, remove, ...fields } = useTransactionForm({ original, ...draft });
+  const refusal = fields.form.formState.errors.root?.message;
 
   return (
     <Screen
@@ -65,60 +181,28 @@ function TransactionForm({ original, ...draft }) {
       notices={refusal && <Banner icon="alert-circle" tone="down" message={refusal} />}
       footer={<Button title="Save" loading={finished} onPress={save} />}
     >
-      <Controller
-        control={control}
-        name="type"
-        rules={RECHECK_AMOUNT}
-        render={({ field: { value, onChange } }) => (
-          <Segmented label="Type" options={TYPES} value={value} onChange={onChange} />
-        )}
-      />
-      <AmountField control={control} onType={typedIn} />
-      <PriceField control={control} source={priceSource} onType={typedIn} />
-      <View className="flex-row flex-wrap gap-3">
-        <TextField
-          control={control}
-          name="fee"
-          label="Fee"
-          placeholder="0"
-          inputMode="decimal"
-          className="grow-[3] basis-24"
-        />
-        <DateField
-          control={control}
-          name="date"
-          rules={RECHECK_AMOUNT}
-          label="Date"
-          max={latestDay}
-          className="grow basis-44"
-        />
-      </View>
-      <TextField control={control} name="note" label="Note" placeholder="Optional" />
-      <PlanSwitch control={control} />
-      <Total control={control} />
+      <Fields {...fields} original={original} />
       <RecordOnlyNote />
-      <ConfirmSheet
-        danger
-        visible={guard.asking}
-        title="Discard your changes?"
-        message="What you entered here hasn’t been saved."
-        confirmTitle="Discard"
-        cancelTitle="Keep editing"
-        onConfirm={guard.leave}
-        onClose={guard.stay}
-      />
+      <LeaveGuard unsaved={unsaved} />
     </Screen>
   );
 }
 
 /** Edits the transaction with this `id`, logs the current plan's buy for `planDay`, or adds one. */
-export function TransactionScreen({ id, planDay }) {
-  const transactions = useTransactions();
+export function TransactionScreen({ id, isTransfer, planDay }) {
+  const { transactions } = useLedger();
   const { current } = usePlans();
   // Kept from the first render, so that a deleted transaction's form stays while it slides away.
   const [original] = useState(() => transactions.find((transaction) => transaction.id === id));
   const date = dayField.safeParse(planDay).data;
 
   if (id && !original) return <NotFound />;
-  return <TransactionForm original={original} plan={date && current} date={date} />;
+  return (
+    <TransactionForm
+      original={original}
+      type={isTransfer ? 'transfer' : 'buy'}
+      plan={date && current}
+      date={date}
+    />
+  );
 }

@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
+import { RestoreSheet } from '@/components/backup/Restore';
 import { Header, Screen } from '@/components/shell';
 import {
   Badge,
-  Banner,
   Button,
   Card,
   EmptyState,
@@ -15,15 +14,21 @@ import {
 } from '@/components/ui';
 import { NAMED_LAYOUTS } from '@/domain/csv/layouts';
 import { useImport } from '@/hooks/portfolio/useImport';
-import { countOf, format } from '@/utils/format';
+import { goBack } from '@/utils/navigation';
 
-import { OpeningBuySheet } from './OpeningBuySheet';
-import { Additions, PreviewSummary, PreviewWarnings, SkipReasons } from './PreviewDetails';
+import { ColumnMapper } from './ColumnMapper';
+import { Preview } from './Preview';
 
-const SOURCES = [...new Set(NAMED_LAYOUTS.map(({ name }) => name))].sort();
-const HEADER = <Header title="Import trades" backTo="/portfolio" />;
+const SOURCES = [...new Set(NAMED_LAYOUTS.map(({ name }) => name))].sort((a, b) =>
+  a.localeCompare(b),
+);
+const HEADER = <Header title="Import" backTo="/portfolio" />;
 
-function Start({ problem, busy, chooseFile }) {
+function ChangeColumns({ mapping, openMapper }) {
+  return mapping && <Button title="Change columns" variant="quiet" onPress={openMapper} />;
+}
+
+function Start({ step: { problem, busy, chooseFile, mapping, openMapper, backup, startAgain } }) {
   return (
     <Screen
       header={HEADER}
@@ -38,7 +43,9 @@ function Start({ problem, busy, chooseFile }) {
     >
       <View aria-live="polite" className="grow">
         {problem ? (
-          <EmptyState icon="alert-circle" title="Nothing was imported" message={problem} />
+          <EmptyState icon="alert-circle" title="Nothing was imported" message={problem.message}>
+            <ChangeColumns mapping={mapping} openMapper={openMapper} />
+          </EmptyState>
         ) : (
           <EmptyState
             icon="document-text"
@@ -55,73 +62,46 @@ function Start({ problem, busy, chooseFile }) {
           ))}
         </View>
         <Text variant="detail">
-          Or your own spreadsheet, with columns for Date, BTC, and Price or Total.
+          Or any other CSV file, such as your own spreadsheet. Export a service’s whole history, and
+          import each of your accounts and wallets in any order.
         </Text>
       </Card>
+      {backup && (
+        <RestoreSheet file={backup} onClose={startAgain} onRestored={() => goBack('/portfolio')} />
+      )}
     </Screen>
   );
 }
 
-function DateQuestion({ question, answer }) {
+function Question({ step: { problem, answer, mapping, openMapper, chooseFile } }) {
   return (
     <Screen header={HEADER}>
-      <EmptyState icon="calendar" title="One question" message={question}>
+      <EmptyState icon="help" title="One question" message={problem.message}>
         <RowGroup>
-          <Row title="Day first" detail="03/04 is 3 April" onPress={() => answer('dayFirst')} />
-          <Row title="Month first" detail="03/04 is March 4" onPress={() => answer('monthFirst')} />
+          {problem.options.map(({ title, detail, answer: chosen }) => (
+            <Row key={title} title={title} detail={detail} onPress={() => answer(chosen)} />
+          ))}
         </RowGroup>
+        <ChangeColumns mapping={mapping} openMapper={openMapper} />
+        <Button title="Choose another file" variant="link" onPress={chooseFile} />
       </EmptyState>
-    </Screen>
-  );
-}
-
-function Preview({ file, preview, busy, confirm, chooseFile }) {
-  const { additions, refusal: shortfall } = preview;
-  const [opening, setOpening] = useState(false);
-  const action = shortfall
-    ? { title: 'Add an opening buy', onPress: () => setOpening(true) }
-    : { title: `Import ${countOf(additions.length, 'trade')}`, onPress: () => confirm() };
-
-  return (
-    <Screen
-      header={HEADER}
-      footer={
-        <>
-          <Button
-            title="Choose another file"
-            variant="quiet"
-            disabled={busy}
-            onPress={chooseFile}
-          />
-          {additions.length > 0 && <Button {...action} loading={busy} />}
-        </>
-      }
-    >
-      <PreviewSummary fileName={file.name} preview={preview} />
-      {shortfall && (
-        <Banner
-          icon="alert-circle"
-          tone="down"
-          message={`The sells are ${format.btc(shortfall.missing)} more than you held, first on ${format.date(shortfall.date)}. Import your earlier buys first, or add an opening buy.`}
-        />
-      )}
-      <PreviewWarnings preview={preview} />
-      <Additions additions={additions} />
-      <SkipReasons reasons={preview.skipReasons} />
-      {opening && (
-        <OpeningBuySheet
-          preview={preview}
-          busy={busy}
-          onConfirm={confirm}
-          onClose={() => setOpening(false)}
-        />
-      )}
     </Screen>
   );
 }
 
 export function ImportScreen() {
   const step = useImport();
-  if (step.preview) return <Preview {...step} />;
-  return step.question ? <DateQuestion {...step} /> : <Start {...step} />;
+  if (step.isMapping) {
+    return (
+      <ColumnMapper
+        key={step.key}
+        header={HEADER}
+        mapping={step.mapping}
+        onDone={step.mapColumns}
+        onOtherFile={step.chooseFile}
+      />
+    );
+  }
+  if (step.reading) return <Preview key={step.key} header={HEADER} step={step} />;
+  return step.problem?.options ? <Question key={step.key} step={step} /> : <Start step={step} />;
 }

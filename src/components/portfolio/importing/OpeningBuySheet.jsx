@@ -1,24 +1,27 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button, Sheet, Text } from '@/components/ui';
 import { openingBuy } from '@/domain/csv/preview';
 import { tradeFormSchema, tradeFormValues } from '@/domain/ledger/tradeForm';
 import { format } from '@/utils/format';
+import { newId } from '@/utils/newId';
 import { DECIMAL_MARK } from '@/utils/portfolioText';
 
 import { DateField, TextField } from '../form/fields';
 
-/** Asks what was paid for the BTC that a file sells without ever buying. */
+/** Asks what was paid for the BTC that a file parts with and never got. */
 export function OpeningBuySheet({ preview, busy, onConfirm, onClose }) {
   const proposed = openingBuy(preview);
+  const [id] = useState(newId);
   const latestDay = preview.refusal.date;
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(
       tradeFormSchema({
         mark: DECIMAL_MARK,
         latestDay,
-        tooLate: 'The buy must come before the sell.',
+        tooLate: 'The buy must come before the bitcoin left.',
       }),
     ),
     defaultValues: tradeFormValues(proposed, DECIMAL_MARK),
@@ -31,7 +34,7 @@ export function OpeningBuySheet({ preview, busy, onConfirm, onClose }) {
         <Button
           title="Add it and import"
           loading={busy}
-          onPress={handleSubmit((trade) => onConfirm(trade))}
+          onPress={handleSubmit((trade) => onConfirm({ ...trade, id }))}
         />
       }
       onClose={onClose}

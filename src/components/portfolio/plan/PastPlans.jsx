@@ -4,15 +4,16 @@ import { usePlanActions, usePlanProgress, usePlans } from '@/hooks/portfolio/use
 import { format } from '@/utils/format';
 
 function PastPlan({ plan }) {
-  const { plannedUsd, loggedUsd, adherencePct } = usePlanProgress(plan);
+  const { planned, logged, adherencePct } = usePlanProgress(plan);
   const { remove } = usePlanActions();
-  const { dollars } = useAmounts();
+  const { whole } = useAmounts();
+  const { amount, currency, every } = plan;
   const span = `${format.date(plan.startDate)} to ${format.date(plan.endDate)}`;
 
   return (
     <Row
-      title={`${dollars(plan.dailyUsd)} a day`}
-      detail={`${span}\nLogged ${dollars(loggedUsd)} of ${dollars(plannedUsd)} · ${format.percent(adherencePct, { decimals: 0 })}`}
+      title={`${whole(amount, currency)} a ${every}`}
+      detail={`${span}\nLogged ${whole(logged, currency)} of ${whole(planned, currency)} · ${format.percent(adherencePct, { decimals: 0 })}`}
       trailing={
         <IconButton
           icon="trash"

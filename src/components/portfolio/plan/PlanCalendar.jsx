@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
-import { monthOf, weekEndingOn, weeksOf } from '@/domain/plan/calendar';
+import { lastSevenBuyDays, monthOf, weeksOf } from '@/domain/plan/calendar';
 import { format } from '@/utils/format';
 
 import { logPlanBuy } from '../routes';
@@ -65,35 +65,35 @@ function Day({ date, mark: { box, tone, icon, words, loggable }, numbered }) {
   );
 }
 
-function WeekdayInitials({ week }) {
+function DayNames({ days, style = 'weekdayInitial' }) {
   return (
     <View aria-hidden className="flex-row">
-      {week.map((date) => (
+      {days.map((date) => (
         <Text key={date} variant="caption" className="flex-1 text-center">
-          {format.date(date, 'weekdayInitial')}
+          {format.date(date, style)}
         </Text>
       ))}
     </View>
   );
 }
 
-/** The last seven days. `markOf(date)` names each day's mark. */
-export function PlanWeek({ today, markOf }) {
-  const week = weekEndingOn(today);
+/** The last seven buy days. `markOf(date)` names each day's mark. */
+export function RecentDays({ plan, today, markOf }) {
+  const days = lastSevenBuyDays(plan, today);
   return (
     <View className="-mx-2">
       <View className="flex-row">
-        {week.map((date) => (
+        {days.map((date) => (
           <Day key={date} date={date} mark={MARKS[markOf(date)]} />
         ))}
       </View>
-      <WeekdayInitials week={week} />
+      <DayNames days={days} style={plan.every === 'day' ? undefined : 'day'} />
     </View>
   );
 }
 
 /** A month at a time, from the plan's first to this one. */
-export function PlanMonths({ startDate, today, markOf }) {
+export function PlanMonths({ plan: { startDate }, today, markOf }) {
   const [month, setMonth] = useState(monthOf(today));
   const weeks = weeksOf(month, FIRST_WEEKDAY);
 
@@ -101,6 +101,7 @@ export function PlanMonths({ startDate, today, markOf }) {
     <View className="-mx-2">
       <View className="flex-row items-center justify-between">
         <IconButton
+          repeatable
           icon="chevron-back"
           label="Previous month"
           variant="plain"
@@ -111,6 +112,7 @@ export function PlanMonths({ startDate, today, markOf }) {
           {format.date(month, 'month')}
         </Text>
         <IconButton
+          repeatable
           icon="chevron-forward"
           label="Next month"
           variant="plain"
@@ -118,7 +120,7 @@ export function PlanMonths({ startDate, today, markOf }) {
           onPress={() => setMonth(monthOf(month, 1))}
         />
       </View>
-      <WeekdayInitials week={weeks[0]} />
+      <DayNames days={weeks[0]} />
       {weeks.map((week) => (
         <View key={week[0]} className="flex-row">
           {week.map((date) =>

@@ -1,15 +1,54 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button, ConfirmSheet, Sheet, Text } from '@/components/ui';
-import { statusOf } from '@/domain/plan/plan';
+import { Banner, Button, Card, ConfirmSheet, Sheet, SwitchRow, Text } from '@/components/ui';
+import { isPaused } from '@/domain/plan/plan';
+import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { usePlanForm } from '@/hooks/portfolio/usePlanForm';
-import { usePlanActions } from '@/hooks/portfolio/usePlans';
+import { usePlanActions, usePlanReminder } from '@/hooks/portfolio/usePlans';
+import { format } from '@/utils/format';
 
+import { TimeField } from '../form/fields';
 import { PlanFields } from './PlanFields';
 
+/** A change of amount that is still to come. */
+export function NextPlan({ plan: { amount, currency, every, startDate } }) {
+  const { whole } = useAmounts();
+  const { cancelNext } = usePlanActions();
+  return (
+    <Banner
+      icon="calendar"
+      tone="brand"
+      message={`Changes to ${whole(amount, currency)} a ${every} on ${format.date(startDate)}.`}
+    >
+      <Button
+        title="Cancel"
+        label="Cancel the change"
+        variant="link"
+        size="small"
+        onPress={cancelNext}
+      />
+    </Banner>
+  );
+}
+
+export function PlanReminder() {
+  const { time, setTime, turn } = usePlanReminder();
+  return (
+    <Card flush className="px-4">
+      <SwitchRow
+        icon="notifications"
+        title="Remind me on buy days"
+        on={time !== null}
+        onChange={turn}
+      />
+      {time && <TimeField label="Reminder time" value={time} className="mb-4" onChange={setTime} />}
+    </Card>
+  );
+}
+
 function NewAmountSheet({ startDate, earliestStart, onClose }) {
-  const { control, save } = usePlanForm(startDate, earliestStart);
+  const { fields, save } = usePlanForm({ startDate, earliestStart, onSaved: onClose });
   return (
     <Sheet
       title="Change the amount"
@@ -17,9 +56,9 @@ function NewAmountSheet({ startDate, earliestStart, onClose }) {
       onClose={onClose}
     >
       <Text tone="soft">
-        A new amount starts a new plan. This one ends, and its days so far stay under past plans.
+        A new amount starts a new plan. This one runs until then, and stays under past plans.
       </Text>
-      <PlanFields control={control} earliestStart={earliestStart} />
+      <PlanFields {...fields} />
     </Sheet>
   );
 }
@@ -32,7 +71,7 @@ export function PlanControls({ plan, progress: { nextOpenDay, earliestChange } }
   return (
     <View>
       <View className="flex-row gap-3">
-        {statusOf(plan) === 'paused' ? (
+        {isPaused(plan) ? (
           <Button title="Resume" icon="play" className="flex-1" onPress={resume} />
         ) : (
           <Button

@@ -1,25 +1,28 @@
 import { Button, Card, Row } from '@/components/ui';
 import { markOf } from '@/domain/plan/adherence';
-import { statusOf } from '@/domain/plan/plan';
+import { isPaused } from '@/domain/plan/plan';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { useCramped } from '@/hooks/useCramped';
 import { usePlanProgress, usePlans } from '@/hooks/portfolio/usePlans';
 import { useToday } from '@/hooks/useClock';
 import { format } from '@/utils/format';
+import { RHYTHMS } from '@/utils/portfolioText';
 
 import { logPlanBuy, openPlan } from '../routes';
 
 const ROW = { icon: 'repeat', tone: 'gold', className: 'flex-1', onPress: openPlan };
 
-function standing(plan, { adherencePct }, today) {
-  if (statusOf(plan) === 'paused') return 'Paused';
+function standing(plan, { ahead }, today, whole) {
+  if (isPaused(plan)) return 'Paused';
   if (plan.startDate > today) return `Starts ${format.date(plan.startDate)}`;
-  return `${format.percent(adherencePct, { decimals: 0 })} on track`;
+  if (ahead === null) return 'Waiting for a rate';
+  if (ahead === 0) return 'On track';
+  return `${whole(Math.abs(ahead), plan.currency)} ${ahead > 0 ? 'ahead' : 'behind'}`;
 }
 
 function CurrentPlan({ plan }) {
   const progress = usePlanProgress(plan);
-  const { dollars } = useAmounts();
+  const { whole } = useAmounts();
   const cramped = useCramped();
   const today = useToday();
   const due = markOf(plan, progress.loggedDays, today, today) === 'due';
@@ -29,8 +32,8 @@ function CurrentPlan({ plan }) {
       <Row
         {...ROW}
         icon={cramped && due ? undefined : ROW.icon}
-        title={`Daily plan · ${dollars(plan.dailyUsd)}`}
-        detail={standing(plan, progress, today)}
+        title={`${RHYTHMS[plan.every]} plan · ${whole(plan.amount, plan.currency)}`}
+        detail={standing(plan, progress, today, whole)}
         trailing={due ? false : undefined}
       />
       {due && (

@@ -1,3 +1,5 @@
+import { fromUsd } from '@satlight/core/money';
+import { regularBuying } from '@satlight/core/sums';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -13,8 +15,9 @@ import {
   Text,
 } from '@/components/ui';
 import { pointNow } from '@/domain/ledger/history';
-import { lookBack, OUTLOOK_YEARS, project } from '@/domain/plan/outlook';
+import { lookBack, OUTLOOK_YEARS } from '@/domain/plan/outlook';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
+import { useRateLookup } from '@/hooks/portfolio/useLedger';
 import { useToday } from '@/hooks/useClock';
 import { useAsset, useQuote } from '@/hooks/useMarket';
 import { countOf } from '@/utils/format';
@@ -25,11 +28,13 @@ import { ValueChart, ValueLegend } from '../ValueChart';
 const SPANS = OUTLOOK_YEARS.map((value) => ({ value, title: countOf(value, 'year') }));
 const BARS_A_YEAR = { 1: 12, 3: 4, 5: 4 };
 
-export function Projection({ dailyUsd }) {
+export function Projection({ plan: { amount, currency, every } }) {
   const [years, setYears] = useState(3);
-  const { dollars, btc } = useAmounts();
+  const { whole, btc } = useAmounts();
   const quote = useQuote();
-  const { putInUsd, sats } = project(dailyUsd, years, quote.data?.priceUsd);
+  const { rateOf } = useRateLookup(currency);
+  const price = fromUsd(quote.data?.priceUsd, rateOf(currency));
+  const { putIn, sats } = regularBuying({ amount, every, years, price });
   const length = years * BARS_A_YEAR[years];
   const shares = Array.from({ length }, (_, index) => (index + 1) / length);
 
@@ -38,13 +43,13 @@ export function Projection({ dailyUsd }) {
       <SectionTitle title="If you keep going" note="At today’s price, not a forecast" />
       <Segmented label="Years ahead" options={SPANS} value={years} onChange={setYears} />
       <StatRow>
-        <Stat label="You would put in" value={dollars(putInUsd)} />
+        <Stat label="You would put in" value={whole(putIn, currency)} />
         <Stat label="You would add" value={btc(sats, { decimals: 4 })} />
       </StatRow>
       <Resource bare of={quote} what="the price" skeleton={<Skeleton className="h-24" />}>
         {() => (
           <BarChart
-            label={`Money put in grows evenly to ${dollars(putInUsd)} over ${countOf(years, 'year')}.`}
+            label={`Money put in grows evenly to ${whole(putIn, currency)} over ${countOf(years, 'year')}.`}
             height={96}
             values={shares}
             toneOf={() => 'brand'}
@@ -57,13 +62,14 @@ export function Projection({ dailyUsd }) {
   );
 }
 
-function PastResult({ dailyUsd, years, closes, alwaysShown }) {
+function PastResult({ amount, currency, every, years, closes, alwaysShown }) {
   const today = useToday();
-  const { dollars, btc } = useAmounts({ alwaysShown });
-  const price = useQuote().data?.priceUsd ?? closes.values.at(-1);
+  const { whole, btc } = useAmounts({ alwaysShown });
+  const { rateOf } = useRateLookup(currency);
+  const price = fromUsd(useQuote().data?.priceUsd ?? closes.values.at(-1), rateOf(currency));
   const past = useMemo(
-    () => lookBack(dailyUsd, years, closes, today),
-    [dailyUsd, years, closes, today],
+    () => lookBack({ amount, currency, every }, years, { closes, rateOf, today }),
+    [amount, currency, every, years, closes, rateOf, today],
   );
   if (!past) return <Text tone="soft">Prices don’t go back that far yet.</Text>;
 
@@ -71,16 +77,16 @@ function PastResult({ dailyUsd, years, closes, alwaysShown }) {
   return (
     <>
       <StatRow>
-        <Stat label="Put in" value={dollars(past.putInUsd)} />
+        <Stat label="Put in" value={whole(past.putIn, currency)} />
         <Stat label="Gathered" value={btc(now.sats, { decimals: 4 })} />
-        <Stat label="Worth now" value={dollars(now.value)} />
+        <Stat label="Worth now" value={whole(now.value, currency)} />
       </StatRow>
       <View className="flex-row flex-wrap items-center justify-between gap-2">
         <ProfitBadge short figures={now} />
         <ValueLegend />
       </View>
       <ValueChart
-        label={`${dollars(past.putInUsd)} put in over ${countOf(years, 'year')} would be worth ${dollars(now.value)}.`}
+        label={`${whole(past.putIn, currency)} put in over ${countOf(years, 'year')} would be worth ${whole(now.value, currency)}.`}
         height={110}
         points={[...past.points, now]}
       />
@@ -92,7 +98,7 @@ function PastResult({ dailyUsd, years, closes, alwaysShown }) {
 }
 
 /** `bare` is for a lesson's example: no card, no title, and no amount to hide. */
-export function LookBack({ dailyUsd, bare }) {
+export function LookBack({ amount, currency = 'USD', every = 'day', bare }) {
   const [years, setYears] = useState(3);
   const closes = useAsset('bitcoin');
   const Box = bare ? View : Card;
@@ -103,7 +109,14 @@ export function LookBack({ dailyUsd, bare }) {
       <Segmented label="Years back" options={SPANS} value={years} onChange={setYears} />
       <Resource bare of={closes} what="past prices" skeleton={<Skeleton className="h-36" />}>
         {(data) => (
-          <PastResult dailyUsd={dailyUsd} years={years} closes={data} alwaysShown={bare} />
+          <PastResult
+            amount={amount}
+            currency={currency}
+            every={every}
+            years={years}
+            closes={data}
+            alwaysShown={bare}
+          />
         )}
       </Resource>
     </Box>

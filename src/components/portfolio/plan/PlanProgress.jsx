@@ -8,11 +8,11 @@ import { useToday } from '@/hooks/useClock';
 import { countOf, format } from '@/utils/format';
 
 import { logPlanBuy } from '../routes';
-import { PlanMonths, PlanWeek } from './PlanCalendar';
+import { PlanMonths, RecentDays } from './PlanCalendar';
 
 export function PlanHero({ plan, progress: { activeDays, pausedDays, adherencePct } }) {
   const today = useToday();
-  const { dollars } = useAmounts();
+  const { whole } = useAmounts();
 
   return (
     <Card variant="feature" className="min-h-[108px] flex-row items-center gap-3">
@@ -21,13 +21,13 @@ export function PlanHero({ plan, progress: { activeDays, pausedDays, adherencePc
           {plan.startDate > today ? 'Starts' : 'Since'} {format.date(plan.startDate)}
         </Text>
         <Text variant="heading" tone="onFeature">
-          {dollars(plan.dailyUsd)}{' '}
+          {whole(plan.amount, plan.currency)}{' '}
           <Text weight="bold" tone="onFeature" className="tracking-normal">
-            a day
+            a {plan.every}
           </Text>
         </Text>
         <Text variant="detail" tone="onFeatureSoft">
-          {countOf(activeDays, 'active day')}
+          {countOf(activeDays, plan.every === 'day' ? 'active day' : 'buy day')}
           {pausedDays > 0 && ` · ${format.number(pausedDays)} paused`}
         </Text>
       </View>
@@ -36,16 +36,14 @@ export function PlanHero({ plan, progress: { activeDays, pausedDays, adherencePc
   );
 }
 
-function Balance({ plannedUsd, loggedUsd }) {
-  const { dollars } = useAmounts();
-  if (loggedUsd === null) return <Stat label="Waiting for" value="A rate" />;
-
-  const ahead = Math.round(loggedUsd - plannedUsd);
+function Balance({ ahead, currency }) {
+  const { whole } = useAmounts();
+  if (ahead === null) return <Stat label="Waiting for" value="A rate" />;
   if (ahead === 0) return <Stat label="Standing" value="On track" tone="up" />;
   return (
     <Stat
       label={ahead > 0 ? 'Ahead by' : 'Behind by'}
-      value={dollars(Math.abs(ahead))}
+      value={whole(Math.abs(ahead), currency)}
       tone={ahead > 0 ? 'up' : 'gold'}
     />
   );
@@ -53,19 +51,19 @@ function Balance({ plannedUsd, loggedUsd }) {
 
 export function PlanProgress({ plan, progress }) {
   const today = useToday();
-  const { dollars, btc } = useAmounts();
+  const { whole, btc } = useAmounts();
   const [byMonth, setByMonth] = useState(false);
   const markOn = (date) => markOf(plan, progress.loggedDays, date, today);
-  const Calendar = byMonth ? PlanMonths : PlanWeek;
+  const Calendar = byMonth ? PlanMonths : RecentDays;
 
   return (
     <Card flush className="gap-3 px-4 pb-1 pt-4">
       <StatRow>
-        <Stat label="Planned to date" value={dollars(progress.plannedUsd)} />
-        <Stat label="Logged" value={dollars(progress.loggedUsd)} />
-        <Balance {...progress} />
+        <Stat label="Planned to date" value={whole(progress.planned, plan.currency)} />
+        <Stat label="Logged" value={whole(progress.logged, plan.currency)} />
+        {plan.startDate <= today && <Balance ahead={progress.ahead} currency={plan.currency} />}
       </StatRow>
-      <Calendar startDate={plan.startDate} today={today} markOf={markOn} />
+      <Calendar plan={plan} today={today} markOf={markOn} />
       {markOn(today) === 'due' && (
         <Button title="Log today’s buy" onPress={() => logPlanBuy(today)} />
       )}

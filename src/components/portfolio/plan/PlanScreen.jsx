@@ -1,55 +1,66 @@
-import { Header, OfflineNotice, Screen } from '@/components/shell';
+import { Header, LeaveGuard, OfflineNotice, Screen } from '@/components/shell';
 import { Appear, Badge, Button, Card, Text } from '@/components/ui';
-import { statusOf } from '@/domain/plan/plan';
+import { isPaused } from '@/domain/plan/plan';
 import { usePlanForm } from '@/hooks/portfolio/usePlanForm';
 import { usePlanProgress, usePlans } from '@/hooks/portfolio/usePlans';
 import { useToday } from '@/hooks/useClock';
+import { CAN_REMIND } from '@/hooks/useReminders';
+import { RHYTHMS } from '@/utils/portfolioText';
 
 import { RecordOnlyNote } from '../RecordOnlyNote';
 import { PastPlans } from './PastPlans';
-import { PlanControls } from './PlanControls';
+import { NextPlan, PlanControls, PlanReminder } from './PlanControls';
 import { PlanFields } from './PlanFields';
 import { LookBack, Projection } from './PlanOutlook';
 import { PlanHero, PlanProgress } from './PlanProgress';
 import { UncountedBuys } from './UncountedBuys';
 
-const HEADER = { title: 'Daily plan', backTo: '/portfolio', market: true };
+const headerFor = (every) => ({
+  title: `${RHYTHMS[every]} plan`,
+  backTo: '/portfolio',
+  market: true,
+});
 const STATUS_BADGES = {
   active: { title: 'Active', tone: 'up' },
   paused: { title: 'Paused', tone: 'gold' },
 };
 
 function NewPlan() {
-  const { control, dailyUsd, save } = usePlanForm(useToday());
+  const { fields, terms, save } = usePlanForm({ startDate: useToday() });
+  const { every } = fields.values;
   return (
-    <Screen header={<Header {...HEADER} />} footer={<Button title="Save plan" onPress={save} />}>
+    <Screen
+      header={<Header {...headerFor(every)} />}
+      footer={<Button title="Save plan" onPress={save} />}
+    >
       <Card variant="feature" className="gap-1">
         <Text variant="eyebrow" tone="onFeatureSoft">
           Dollar-cost averaging
         </Text>
         <Text variant="title" tone="onFeature">
-          The same amount, every day
+          The same amount, every {every}
         </Text>
         <Text variant="detail" tone="onFeatureSoft">
           Choose an amount, log each buy that you make, and see how closely you keep to it.
         </Text>
       </Card>
-      <PlanFields control={control} />
+      <PlanFields {...fields} />
       <RecordOnlyNote />
-      {dailyUsd && <Projection dailyUsd={dailyUsd} />}
-      {dailyUsd && <LookBack dailyUsd={dailyUsd} />}
+      {terms && <Projection plan={terms} />}
+      {terms && <LookBack {...terms} />}
       <PastPlans />
+      <LeaveGuard unsaved={fields.values.amount !== ''} />
     </Screen>
   );
 }
 
-function RunningPlan({ plan }) {
+function RunningPlan({ plan, next }) {
   const progress = usePlanProgress(plan);
   return (
     <Screen
       header={
-        <Header {...HEADER}>
-          <Badge size="regular" {...STATUS_BADGES[statusOf(plan)]} />
+        <Header {...headerFor(plan.every)}>
+          <Badge size="regular" {...STATUS_BADGES[isPaused(plan) ? 'paused' : 'active']} />
         </Header>
       }
       notices={<OfflineNotice />}
@@ -57,15 +68,17 @@ function RunningPlan({ plan }) {
       <Appear>
         <PlanHero plan={plan} progress={progress} />
       </Appear>
+      {next && <NextPlan plan={next} />}
       <Appear order={1}>
         <PlanProgress plan={plan} progress={progress} />
       </Appear>
       <UncountedBuys plan={plan} buys={progress.uncounted} />
+      {CAN_REMIND && <PlanReminder />}
       <RecordOnlyNote />
       <Appear order={2}>
-        <Projection dailyUsd={plan.dailyUsd} />
+        <Projection plan={plan} />
       </Appear>
-      <LookBack dailyUsd={plan.dailyUsd} />
+      <LookBack {...plan} />
       <PlanControls plan={plan} progress={progress} />
       <PastPlans />
     </Screen>
@@ -73,6 +86,6 @@ function RunningPlan({ plan }) {
 }
 
 export function PlanScreen() {
-  const { current } = usePlans();
-  return current ? <RunningPlan key={current.id} plan={current} /> : <NewPlan />;
+  const { current, next } = usePlans();
+  return current ? <RunningPlan key={current.id} plan={current} next={next} /> : <NewPlan />;
 }

@@ -11,14 +11,14 @@ export function UncountedBuys({ plan, buys }) {
   const count = () =>
     change(
       { put: buys.map((buy) => ({ ...buy, dcaPlanId: plan.id })) },
-      { message: `Counted ${howMany}`, undo: { put: buys } },
+      { message: `Counted ${howMany}`, undoable: true },
     );
 
   return (
     <Card className="gap-1">
       <Text weight="bold">Already bought?</Text>
       <Text variant="detail">
-        Your portfolio has {howMany} of about the daily amount that this plan doesn’t count yet.
+        Your portfolio has {howMany} of about the plan’s amount that it doesn’t count yet.
       </Text>
       <Button title={`Count ${howMany}`} variant="quiet" className="mt-2" onPress={count} />
     </Card>

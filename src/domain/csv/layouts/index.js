@@ -1,37 +1,25 @@
-import { binance, binanceOld } from './binance.js';
-import { bitstamp } from './bitstamp.js';
-import { cashApp } from './cashApp.js';
-import { coinbase } from './coinbase.js';
-import { gemini } from './gemini.js';
-import { krakenLedgers, krakenTrades } from './kraken.js';
-import { satlight } from './satlight.js';
-import { koinly, river, swanTrades } from './sentAndReceived.js';
-import { strike } from './strike.js';
-import { swanTransfers } from './swan.js';
+import { BROKERS } from './brokers.js';
+import { EXCHANGES } from './exchanges.js';
+import { satlight, TRACKERS } from './trackers.js';
+import { WALLETS } from './wallets.js';
 
 /**
- * The layouts that a header can identify, in the order tried. A layout has:
+ * The layouts that a header can identify, in the order tried. A layout has a `name`, and:
  *
- * - `columns`: the column, or the choice of columns, for each field (see columns.js).
- * - `needs`: the fields that identify it, and perhaps `fits(names)` for a further test.
- * - `read(row, rows)`: a skip, or a draft `{ type, currency, btc, value, price, fees }` whose
- *   figures are still cell text. With no `type`, the sign of `btc` decides. `feeInValue` says that
- *   `value` is what changed hands after the fee.
- * - perhaps `tradeKey(row)`, shared by the `rows` of one trade, and a fixed `dateOrder`.
+ * - `columns`: the column, or the choice of columns, for each field (see table.js). A file gives
+ *   either one `amount` of an `asset` or a `pair`, or what was `sent` and `received`. Its money is a
+ *   `value` before the fee or a `total` after it. `kind` and `tag` are its words for a row.
+ * - `needs`: the fields that identify it, and perhaps a column that it `lacks`.
+ * - `kind`: what sort of place it is (see ledger/places.js), and `place` if that has another name.
+ *
+ * Where a file needs them:
+ *
+ * - `implied`: the value of a field that it leaves out. `dateOrder`: how it writes `03/04/2024`.
+ * - `localTime`: its times are the user's own, not UTC.
+ * - `words`: its own words for the meanings in words.js, or for 'internal' or 'margin' rows.
+ * - `signed`: an amount's sign says which way the coins went.
+ * - `btcAfterFee`, `moneyAfterFee`: the ways, 'in' or 'out', on which that figure has the fee in it.
+ * - `btcOrSats`: its amounts are in either unit. `knowsBtcFees`: it corrects its service's other files.
+ * - `amend(row)`: fields to change, for what no column says. Rows given one `group` are one trade.
  */
-export const NAMED_LAYOUTS = [
-  satlight,
-  coinbase,
-  krakenTrades,
-  krakenLedgers,
-  cashApp,
-  strike,
-  river,
-  koinly,
-  swanTrades,
-  swanTransfers,
-  gemini,
-  bitstamp,
-  binance,
-  binanceOld,
-];
+export const NAMED_LAYOUTS = [satlight, ...EXCHANGES, ...BROKERS, ...WALLETS, ...TRACKERS];

@@ -1,0 +1,1 @@
+export { GainsScreen as default } from '@/components/portfolio/gains/GainsScreen';

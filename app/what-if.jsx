@@ -1,0 +1,1 @@
+export { WhatIfScreen as default } from '@/components/portfolio/WhatIfScreen';
