@@ -5,7 +5,6 @@ import { randomUUID } from 'node:crypto';
 import { packTransaction, UNSAID } from '../../src/domain/ledger/transaction.js';
 
 export const transactionOf = (type, btc, price, more) => ({
-  ...UNSAID,
   id: randomUUID(),
   type,
   date: '2025-03-01',
@@ -13,6 +12,7 @@ export const transactionOf = (type, btc, price, more) => ({
   price,
   fee: 0,
   currency: 'USD',
+  ...UNSAID,
   ...more,
 });
 

@@ -41,6 +41,7 @@ const CODE_BY_NAME = new Map(
 
 /** The one code for an asset, however a file spells it: `xbt` is BTC; `ZUSD` and `USD (Dollar)` are USD. */
 export function assetCode(name = '') {
+  if (name === 'BTC' || CURRENCIES.has(name)) return name;
   const [upper] = name.toUpperCase().split(' (');
   if (upper.startsWith('Z') && CURRENCIES.has(upper.slice(1))) return upper.slice(1);
   return CODE_BY_NAME.get(upper) ?? upper;

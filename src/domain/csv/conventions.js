@@ -52,6 +52,7 @@ const signOf = (draft, field) =>
 
 /** The currency that a draft names, or undefined. In a spreadsheet a bare `$` names none. */
 export function namedCurrency(draft, layout, answers) {
+  if (draft.currency !== '$' && isMoney(draft.currency)) return assetCode(draft.currency);
   const filled = ['value', 'total', 'price'].filter((field) => !isBlank([draft[field]].flat()[0]));
   const signs = [
     ...[draft.currency, draft.against].filter((name) => isMoney(name)),

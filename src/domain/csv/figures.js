@@ -5,7 +5,7 @@ import Big from 'big.js';
 
 import { isSwap, isTrade } from '../ledger/transaction.js';
 import { assetCode, isBitcoinUnit, isBlank, isNonZero, SHARED_SIGNS, unitOf } from './cells.js';
-import { problemAt, unreadableCell } from './problems.js';
+import { ImportProblem, problemAt, unreadableCell } from './problems.js';
 import { MEANINGS } from './words.js';
 
 const ZERO = Big(0);
@@ -50,6 +50,12 @@ function exchanged({ draft, layout, kind, way, written, fees, read }) {
     const sats = toSats(afterFee(traded, fees.btc)) - feeSats;
     return { sats, feeSats, price: null, fee: 0, feeLeftOut: fees.money.gt(0) };
   }
+
+  if ([draft.price, draft.value, draft.total].every((cell) => cell === undefined))
+    throw new ImportProblem(
+      'missing price',
+      'Check the file’s columns: missing price. Its buys and sells need a Price or a Total.',
+    );
 
   const hasFeeInIt = isTotal || layout.moneyAfterFee?.includes(way);
   const value = afterFee(read('total', money).abs(), hasFeeInIt ? fees.money : ZERO);
@@ -121,7 +127,7 @@ export function figuresOf(draft, { layout, decimalMark, usualUnit, currency }) {
   const feeUnit = draft.feeUnit ?? (isExchange || layout.handmade ? currency : unit);
   const fees = feesOf(draft, currency, feeUnit, read);
   const row = { draft, layout, kind, way, written: signed.abs(), fees, read };
-  const figures = { ...kind, ...(isExchange ? exchanged(row) : moved(row)) };
+  const figures = Object.assign({}, kind, isExchange ? exchanged(row) : moved(row));
   figures.feeLeftOut ||= fees.other.gt(0);
   return figures.sats > 0 ? figures : undefined;
 }

@@ -205,16 +205,19 @@ function columnsOf({ titles, names, samples }) {
 /** The header of a file in no known layout. A file with none gets one of empty names. */
 function likelyHeader(candidates) {
   const hasDate = (cells) => cells.some((cell) => looksLikeDate(tidy(cell)));
-  const named = ({ names }) => names.filter((name) => name && roleNamed(splitName(name).words));
+  const rolesNamed = ({ names }) =>
+    names.filter((name) => name && roleNamed(splitName(name).words)).length;
+  const clearest = greatest(candidates, rolesNamed);
+  if (clearest && rolesNamed(clearest) > 1 && !hasDate(clearest.titles)) return clearest;
+
   const firstRow = candidates.find(
     ({ titles }) => titles.filter(Boolean).length > 2 && hasDate(titles),
   );
-  const above = candidates.filter(
-    ({ index, separator }) =>
-      !firstRow || (index < firstRow.index && separator === firstRow.separator),
+  if (!firstRow) return clearest;
+  const above = candidates.findLast(
+    ({ index, separator }) => index < firstRow.index && separator === firstRow.separator,
   );
-  const header = greatest(above.reverse(), (candidate) => named(candidate).length);
-  if (header || !firstRow) return header;
+  if (above) return above;
 
   const { titles, index, samples } = firstRow;
   const names = titles.map(() => '');

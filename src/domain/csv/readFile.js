@@ -166,16 +166,17 @@ function readRows(text, header, { nowMs, newId, places: knownPlaces = [], ...ans
     const figures = figuresOf(draft, { layout, decimalMark, usualUnit, currency });
     if (!figures) return addSkip(skips, 'dust', line, rowCount);
 
-    const fields = {
-      ...UNSAID,
-      id: newId(),
-      currency,
-      note: note.slice(0, MAX_NOTE_LENGTH).trim(),
-      label: (isSwap(figures) && against?.slice(0, MAX_NAME_LENGTH)) || null,
-      ...moment,
-      ...figures,
-      ...placesOf(draft, figures),
-    };
+    const fields = Object.assign(
+      { id: newId(), currency },
+      UNSAID,
+      {
+        note: note.slice(0, MAX_NOTE_LENGTH).trim(),
+        label: (isSwap(figures) && against?.slice(0, MAX_NAME_LENGTH)) || null,
+      },
+      moment,
+      figures,
+      placesOf(draft, figures),
+    );
     fields.refs = refsOf(fields, draft.id);
     if (!fields.refs) return addSkip(skips, 'repeated', line, rowCount);
     const { data: transaction } = transactionSchema.safeParse(

@@ -109,8 +109,10 @@ export function packTransaction(transaction) {
 export const packedTransactionSchema = z
   .array(z.unknown())
   .transform((cells) => {
-    const transaction = { ...UNSAID };
-    cells.forEach((cell, index) => (transaction[FIELDS[index]] = cell));
+    const transaction = {};
+    FIELDS.forEach(
+      (field, at) => (transaction[field] = at < cells.length ? cells[at] : UNSAID[field]),
+    );
     return transaction;
   })
   .pipe(transactionSchema);

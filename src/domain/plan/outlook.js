@@ -19,7 +19,7 @@ export function lookBack({ amount, every, currency }, years, { closes, rateOf, t
     const date = buyDay(plan, number);
     const price = closeOn(closes, date, currency, rateOf);
     const sats = satsBought(amount, price);
-    return { ...UNSAID, type: 'buy', date, sats, price, fee: 0, currency };
+    return { type: 'buy', date, sats, price, fee: 0, currency, ...UNSAID };
   });
   if (buys.some(({ price }) => price === null)) return null;
 

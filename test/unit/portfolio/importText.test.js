@@ -11,6 +11,7 @@ const withPrice = (price) => [HEADER, `2024-03-05,0.01,"${price}"`];
 test('a byte order mark, any line ending and any separator are read', () => {
   for (const text of [
     '\uFEFF"Date",BTC,Price\r\n2024-03-05,0.01,60000\r\n',
+    'Exported,2024-06-01,by Ada\nDate,BTC,Price\n2024-03-05,0.01,60000',
     'My coins; all of them\n\nDATE;BTC;PRICE;\n05.03.2024;0,01;60.000;\n;;;',
     ' date \tbtc\tprice\r2024-03-05\t 0.01 \t６００００',
   ]) {
@@ -177,6 +178,7 @@ test('a file of something else names the columns that it lacks', () => {
     'missing date, missing amount, missing price',
   );
   assert.equal(outcome(['Date,BTC', '2024-03-05,1']), 'missing price');
+  assert.equal(outcome(['Date,Type,BTC', '2024-03-05,Buy,1']), 'missing price');
   assert.equal(outcome(['Date,Amount (USD),Price', '2024-03-05,1,1']), 'missing amount');
 });
 

@@ -6,6 +6,7 @@ import { inLedgerOrder } from '../../../src/domain/ledger/order.js';
 import { byMonth, filtered, NO_FILTER } from '../../../src/domain/ledger/list.js';
 import { custodyOf, placeChange } from '../../../src/domain/ledger/places.js';
 import { figuresAt, replay } from '../../../src/domain/ledger/replay.js';
+import { packedTransactionSchema } from '../../../src/domain/ledger/transaction.js';
 import {
   buy,
   manyMovements,
@@ -229,5 +230,28 @@ test('a stored ledger with a repeated id or an uncovered sell is not trusted', (
   assert.deepEqual(
     [isWhole(bought, sell(1, 100)), isWhole(bought, bought), isWhole(sell(1, 100))],
     [true, false, false],
+  );
+});
+
+test('a full ledger of release 1.0 opens with the figures that it had', () => {
+  const rows = manyTrades(15_000).map(({ id, type, date, sats, price, fee }) => [
+    id,
+    type,
+    date,
+    sats,
+    price,
+    fee,
+    'USD',
+    null,
+    'A note',
+  ]);
+  const { transactions } = wholeLedger({
+    transactions: rows.map((row) => packedTransactionSchema.parse(row)),
+    places: [],
+  });
+  const { sats, cost, realised } = figures(transactions, null);
+  assert.deepEqual(
+    [sats, cost, realised],
+    [1_487_240_962, 1_178_540.4192707539, 43_515.42039280969],
   );
 });
