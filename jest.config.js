@@ -1,5 +1,7 @@
 import android from 'jest-expo/android/jest-preset.js';
 import ios from 'jest-expo/ios/jest-preset.js';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
 
 // Packages that ship as ES modules or JSX, which Jest must compile first.
 const COMPILED_PACKAGES = [
@@ -30,12 +32,29 @@ const COMPILED_PACKAGES = [
 // The app needs a server address to start. This one names no host.
 process.env.EXPO_PUBLIC_API_URL = '/';
 
-const project = ({ watchPlugins, ...preset }) => ({
+const SCRIPTS = '\\.[jt]sx?$';
+const transformerFor = ({ transform }) => [
+  '<rootDir>/test/components/support/transformer.cjs',
+  transform[SCRIPTS][1],
+];
+
+const TESTS_DIR = path.join(import.meta.dirname, 'test', 'components');
+const allTests = readdirSync(TESTS_DIR).filter((file) => file.endsWith('.test.jsx'));
+// A test that tells the platforms apart runs on both, as the walk through every route does.
+const platformTests = allTests.filter((file) =>
+  /\bPlatform\b/.test(readFileSync(path.join(TESTS_DIR, file), 'utf8')),
+);
+
+const project = ({ watchPlugins, ...preset }, tests) => ({
   ...preset,
-  testMatch: ['<rootDir>/test/components/**/*.test.jsx'],
+  testMatch: tests.map((file) => `<rootDir>/test/components/${file}`),
   roots: ['<rootDir>/test/components'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transform: {
+    ...preset.transform,
+    [SCRIPTS]: transformerFor(preset),
+    '\\.mjs$': transformerFor(preset),
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!${COMPILED_PACKAGES.join('|')})`,
     ...preset.transformIgnorePatterns.slice(1),
@@ -50,7 +69,7 @@ const project = ({ watchPlugins, ...preset }) => ({
 });
 
 export default {
-  projects: [ios, android].map(project),
+  projects: [project(ios, platformTests), project(android, allTests)],
   globalSetup: '<rootDir>/test/components/support/compileStyles.cjs',
   testTimeout: 120_000,
   // One for each preset's walk through every route. On two cores Jest would use only one.
