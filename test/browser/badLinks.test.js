@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { FAILED_REQUESTS, openApp } from '../support/browser.js';
-import { leaveToTabs, LIVED_IN, screenLoaded } from '../support/screens.js';
+import { followLink, leaveToTabs, screenLoaded, WITHOUT_WIDGETS } from '../support/screens.js';
 
 const JUNK = encodeURIComponent('<b>../?&%💥');
 const NOT_FOUND = 'Nothing in this orbit';
@@ -24,12 +24,17 @@ const LINKS = {
   'an impossible day of a plan': ['/transaction#2025-13-45', 'Current price'],
 };
 
-for (const [target, [path, shows, offer]] of Object.entries(LINKS)) {
-  test(`a link to ${target} opens a sound screen, with a way back`, async (t) => {
-    const page = await openApp(t, { path, state: LIVED_IN, allowErrors: [FAILED_REQUESTS] });
-    await screenLoaded(page, { shows });
-    assert.doesNotMatch(await page.locator('body').innerText(), /went wrong|undefined|NaN/);
-    if (offer) await page.getByRole('button', { name: offer }).click();
-    await leaveToTabs(page);
-  });
-}
+test('a bad link opens a sound screen, with a way back', async (t) => {
+  const page = await openApp(t, { state: WITHOUT_WIDGETS, allowErrors: [FAILED_REQUESTS] });
+  await leaveToTabs(page);
+
+  for (const [target, [path, shows, offer]] of Object.entries(LINKS)) {
+    await t.test(target, async () => {
+      await followLink(page, path);
+      await screenLoaded(page, { shows });
+      assert.doesNotMatch(await page.locator('body').innerText(), /went wrong|undefined|NaN/);
+      if (offer) await page.getByRole('button', { name: offer }).click();
+      await leaveToTabs(page);
+    });
+  }
+});

@@ -4,35 +4,55 @@ import { test } from 'node:test';
 import { useBackend } from '../support/backend.js';
 import { openApp } from '../support/browser.js';
 import { accessFaults, enlargeText, keyboardFaults, overflows } from '../support/pageChecks.js';
-import { leaveToTabs, listScreens, LIVED_IN, screenLoaded } from '../support/screens.js';
+import {
+  followLink,
+  leaveToTabs,
+  listScreens,
+  LIVED_IN,
+  screenLoaded,
+  WITHOUT_WIDGETS,
+} from '../support/screens.js';
 
 const screens = await listScreens(await useBackend());
 
-for (const screen of screens) {
-  test(`${screen.file} is accessible, fits a small phone and leads back`, async (t) => {
-    const page = await openApp(t, {
-      path: screen.path,
-      reducedMotion: 'reduce',
-      ...(screen.freshInstall ? { state: { settings: null } } : { state: LIVED_IN, premium: true }),
-    });
-    const faults = [];
-    const note = (where, found) => faults.push(...found.map((fault) => `${where}: ${fault}`));
-    await screenLoaded(page, screen);
+async function faultsOn(page) {
+  const faults = [];
+  const note = (where, found) => faults.push(...found.map((fault) => `${where}: ${fault}`));
 
-    note('In light', await accessFaults(page));
-    await page.emulateMedia({ colorScheme: 'dark' });
-    note(
-      'In dark',
-      await accessFaults(page, { runOnly: ['color-contrast', 'link-in-text-block'] }),
-    );
-    note('By keyboard', await keyboardFaults(page));
+  note('In light', await accessFaults(page));
+  await page.emulateMedia({ colorScheme: 'dark' });
+  note('In dark', await accessFaults(page, { runOnly: ['color-contrast', 'link-in-text-block'] }));
+  note('By keyboard', await keyboardFaults(page));
 
-    await page.setViewportSize({ width: 320, height: 844 });
-    note('Overflows at 320', await overflows(page));
-    await enlargeText(page, 1.5);
-    note('Overflows at 320 with 150% text', await overflows(page));
-    assert.deepEqual(faults, []);
-
-    if (!screen.freshInstall) await leaveToTabs(page);
-  });
+  await page.setViewportSize({ width: 320, height: 844 });
+  note('Overflows at 320', await overflows(page));
+  await enlargeText(page, 1.5);
+  note('Overflows at 320 with 150% text', await overflows(page));
+  return faults;
 }
+
+async function walk(t, stops, device) {
+  const page = await openApp(t, { path: '/terms', reducedMotion: 'reduce', ...device });
+  const usualSize = page.viewportSize();
+
+  for (const screen of stops) {
+    await t.test(`${screen.file} is accessible, fits a small phone and leads back`, async () => {
+      await page.emulateMedia({ colorScheme: 'light' });
+      await page.setViewportSize(usualSize);
+      await followLink(page, screen.path);
+      await screenLoaded(page, screen);
+      assert.deepEqual(await faultsOn(page), []);
+      if (!screen.freshInstall) await leaveToTabs(page);
+    });
+  }
+}
+
+const beforeOnboarding = screens.filter(({ freshInstall }) => freshInstall);
+const dashboard = screens.filter(({ path }) => path === '/');
+const others = screens.filter(({ freshInstall, path }) => !freshInstall && path !== '/');
+
+test('on a fresh install', (t) => walk(t, beforeOnboarding, { state: { settings: null } }));
+
+test('with every widget', (t) => walk(t, dashboard, { state: LIVED_IN, premium: true }));
+
+test('for a subscriber', (t) => walk(t, others, { state: WITHOUT_WIDGETS, premium: true }));

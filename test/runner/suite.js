@@ -59,11 +59,12 @@ const STAGES = {
   // The Functions emulator spreads requests over several processes, which races in the API need.
   server: () =>
     onWorker(async () => {
-      const env = lend(await startBackend({ functionsEmulator: true }));
+      const backend = await startBackend({ functionsEmulator: true });
       const results = [];
       for (const file of testFilesIn('server')) {
-        if (!isShuttingDown()) results.push(...(await runTestFile(file, env)));
+        if (!isShuttingDown()) results.push(...(await runTestFile(file, lend(backend))));
       }
+      idleBackends.push(backend);
       return results;
     }),
   async launcher() {
@@ -85,6 +86,8 @@ const runStage = (name) =>
 
 export async function run(args) {
   const stages = chooseFrom(Object.keys(STAGES), args, 'stage');
+  // Compilers and linters make so much garbage that Node's small nursery costs a tenth of their time.
+  process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
   console.log(`Running ${stages.join(', ')}. Each part prints its results when it ends.`);
   const results = (await Promise.all(stages.map(runStage))).flat();
   if (isShuttingDown()) return 1;

@@ -29,6 +29,9 @@ export const LIVED_IN = {
   ...havingTaken(lessonsIn('bitcoin-basics'), { right: 4, at: daysAgo(30) }),
 };
 
+/** For a walk through many screens, most of which lead back to the dashboard. */
+export const WITHOUT_WIDGETS = { ...LIVED_IN, dashboards: null };
+
 /** Every route in app/, each with the `path` that opens it in a browser. */
 export async function listScreens(backend) {
   const story = (await backend.get('news')).body.items.find(({ pinned }) => !pinned);
@@ -37,6 +40,15 @@ export async function listScreens(backend) {
     return { ...route, ...ON_THE_WEB[file], file, path: url.replace('LATEST', story.id) };
   });
 }
+
+/** Opens `path` with no screen beneath it, as a link from outside does, but without a restart. */
+export const followLink = (page, path) =>
+  page.evaluate(async (url) => {
+    history.replaceState(null, '', url);
+    dispatchEvent(new PopStateEvent('popstate'));
+    // By the next frame, the last screen has gone.
+    await new Promise(requestAnimationFrame);
+  }, path);
 
 /** Waits until a screen has its data, and its chart if it draws one. */
 export async function screenLoaded(page, { shows, chart }) {

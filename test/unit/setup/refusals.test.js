@@ -6,7 +6,7 @@ import { ROOT_DIR } from '../../../dev/setup/paths.js';
 import { requireFreePorts, serve } from '../../../dev/setup/ports.js';
 
 async function refusalOf(args, options) {
-  const { exitCode, stderr } = await execa(process.execPath, ['dev/run.js', ...args], {
+  const { exitCode, stderr } = await execa(process.execPath, args, {
     cwd: ROOT_DIR,
     reject: false,
     ...options,
@@ -25,11 +25,14 @@ test('a busy port is named', async (t) => {
 
 test('a missing Java is named in one sentence', async () => {
   assert.equal(
-    await refusalOf(['start', '--demo'], { env: { PATH: ROOT_DIR } }),
+    await refusalOf(['dev/run.js', 'start', '--demo'], { env: { PATH: ROOT_DIR } }),
     "Firestore's emulator needs Java: install JDK 21 and try again.",
   );
 });
 
 test('an unknown test stage is refused with the choices', async () => {
-  assert.match(await refusalOf(['test', 'units']), /^There is no stage named units: .* unit, /);
+  assert.match(
+    await refusalOf(['test/run.js', 'units']),
+    /^There is no stage named units: .* unit\b/,
+  );
 });
