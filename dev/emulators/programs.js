@@ -1,5 +1,4 @@
 import { execa } from 'execa';
-import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -21,12 +20,12 @@ async function findOrInstallCli(env) {
   const { stdout } = await execa('firebase', ['--version'], { env, reject: false });
   if (parseInt(stdout) === parseInt(CLI_VERSION)) return 'firebase';
 
-  if (!existsSync(path.join(CLI_DIR, 'package-lock.json')) || !hasPackages(CLI_DIR)) {
+  if (!hasPackages(CLI_DIR)) {
     console.error(`Installing the Firebase CLI ${CLI_VERSION}…`);
     await mkdir(CLI_DIR, { recursive: true });
     const manifest = { private: true, dependencies: { 'firebase-tools': CLI_VERSION } };
     await writeFile(path.join(CLI_DIR, 'package.json'), JSON.stringify(manifest));
-    await runNpm(CLI_DIR, ['install', '--no-audit', '--no-fund']);
+    await runNpm(CLI_DIR, ['install']);
   }
   return path.join(CLI_DIR, 'node_modules', '.bin', 'firebase');
 }

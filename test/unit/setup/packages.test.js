@@ -1,7 +1,12 @@
+import { execa } from 'execa';
 import assert from 'node:assert/strict';
+import { existsSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 
-import { hasPackages } from '../../../dev/setup/packages.js';
+import { hasPackages, installPackages } from '../../../dev/setup/packages.js';
+import { ROOT_DIR } from '../../../dev/setup/paths.js';
+import { readJson } from '../../../dev/setup/readJson.js';
 import { folderWith } from '../../support/folderWith.js';
 
 const NEEDED = { 'node_modules/a': { version: '1.0.0' }, 'node_modules/core': { link: true } };
@@ -26,4 +31,23 @@ test('an install is needed at first, and when a package is missing or has anothe
     hasPackages(projectWith({ ...NEEDED, 'node_modules/a': { version: '0.9.0' } })),
     false,
   );
+});
+
+test('what `npm pack` builds gets its lock file back', async () => {
+  const { name, version, scripts } = readJson(ROOT_DIR, 'package.json');
+  const cwd = folderWith({
+    'package.json': JSON.stringify({ name, version, scripts }),
+    'package-lock.json': JSON.stringify({ packages: LOCKED }),
+  });
+  await execa({ cwd })`npm pack --offline --no-update-notifier --ignore-scripts=false`;
+  await execa({ cwd })`tar -xzf ${name}-${version}.tgz`;
+  assert.equal(existsSync(path.join(cwd, 'packed-lock.json')), false);
+
+  const unpacked = path.join(cwd, 'package');
+  const [installed, link] = [projectWith(NEEDED), unpacked].map((dir) =>
+    path.join(dir, 'node_modules'),
+  );
+  symlinkSync(installed, link, 'junction');
+  await installPackages(unpacked);
+  assert.deepEqual(readJson(unpacked, 'package-lock.json').packages, LOCKED);
 });
