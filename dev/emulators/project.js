@@ -25,12 +25,12 @@ async function copyFunctions(destination) {
  * Lays out a Firebase project in `dir`: firebase.json with this run's addresses, beside the server's
  * code. An `isolated` one gets a copy, which neither edits nor the developer's .env files reach.
  */
-export async function writeProject(dir, { host, ports, isolated }) {
+export async function writeProject(dir, { ports, isolated }) {
   const config = readJson(ROOT_DIR, 'firebase.json');
   const { emulators, firestore } = config;
   const spare = await freePorts([...SIDE_SERVICES, 'websocket']);
 
-  for (const name of EMULATORS) emulators[name] = { host, port: ports[name] };
+  for (const name of EMULATORS) emulators[name].port = ports[name];
   for (const name of SIDE_SERVICES) emulators[name].port = spare[name];
   emulators.firestore.websocketPort = spare.websocket;
   firestore.rules = path.join(ROOT_DIR, firestore.rules);

@@ -13,11 +13,9 @@ export const BACKEND_PORT_NAMES = [...EMULATORS, 'simulator'];
  * If `only` leaves out the Functions emulator, the function runs as a process of its own.
  */
 export async function startBackend({ dataSpace, webOrigins, dataDir, env, ...options }) {
-  const { ports, savedDataDir, log, host = LOOPBACK, publicHost = LOOPBACK } = options;
-  const { only = EMULATORS } = options;
+  const { ports, savedDataDir, log, publicHost = LOOPBACK, only = EMULATORS } = options;
   const alertChecks = createAlertChecks(options, () => functionProcess(backend));
   const simulator = await startSimulator({
-    host,
     port: ports.simulator,
     feeds: dataSpace === 'demo' && { feedCache: createFeedCache(options), dataDir, publicHost },
     extraParts: [alertChecks],
@@ -27,7 +25,6 @@ export async function startBackend({ dataSpace, webOrigins, dataDir, env, ...opt
   });
   const backend = {
     ...options,
-    host,
     env: { ...simulator.env, WEB_ORIGINS: webOrigins.join(), ...env },
   };
   const services = await Promise.all([

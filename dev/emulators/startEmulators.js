@@ -1,8 +1,10 @@
+import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { FUNCTIONS_DIR } from '../setup/paths.js';
+import { readJson } from '../setup/readJson.js';
 import { startService } from '../setup/service.js';
 import { addressesOf } from './addresses.js';
 import { prepareCliEnvironment, WORKERS } from './cliEnvironment.js';
@@ -24,18 +26,31 @@ async function functionAnswers(apiUrl) {
   return /json/.test(response.headers.get('Content-Type')) && response.status < 500;
 }
 
+/** Auth's emulator revokes the sessions of all the accounts that it imports. This gives them back. */
+async function restoreSessions(savedDataDir, location) {
+  const file = path.join(savedDataDir, 'auth_export', 'accounts.json');
+  const accounts = `identitytoolkit.googleapis.com/v1/projects/${location.projectId}/accounts`;
+  for (const { localId, validSince = '1' } of existsSync(file) ? readJson(file).users : []) {
+    await fetch(`${addressesOf(location).authUrl}/${accounts}:update`, {
+      method: 'POST',
+      headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
+      body: JSON.stringify({ localId, validSince }),
+    });
+  }
+}
+
 /**
  * Starts the emulators named in `only` with the settings in `env`, and resolves once every
  * worker answers. With `savedDataDir`, data is read from there and saved there on stopping.
  */
 export async function startEmulators({ only, isolated, savedDataDir, ...backend }) {
-  const { projectId, host, ports, env, log } = backend;
+  const { projectId, ports, env, log } = backend;
   await requireJava();
   // The CLI saves through this folder, so it must outlast a crash of ours. The service removes it.
   const dir = await mkdtemp(path.join(tmpdir(), 'satlight-'));
   const cliEnv = await prepareCliEnvironment(dir);
   const firebase = await findFirebaseCli(cliEnv);
-  await writeProject(dir, { host, ports, isolated });
+  await writeProject(dir, { ports, isolated });
 
   const project = ['--project', projectId, '--non-interactive'];
   const saving = savedDataDir ? ['--import', savedDataDir, '--export-on-exit'] : [];
@@ -64,6 +79,7 @@ export async function startEmulators({ only, isolated, savedDataDir, ...backend 
   });
 
   await service.waitUntil(() => listening);
+  if (savedDataDir) await restoreSessions(savedDataDir, backend);
   if (!only.includes('functions')) return service;
 
   // The CLI says it is ready even when the code failed to load. Parallel calls start every worker.

@@ -7,10 +7,10 @@ export const expoCommand = (...args) => [
   ...args,
 ];
 
-/** Settings for a `dev`, `test` or `release` build, during which Expo calls no outside host. */
-export const expoEnvironment = (build) => ({
+/** Settings for a `dev`, `test` or `release` build, where Expo calls out only if `online`. */
+export const expoEnvironment = (build, { online } = {}) => ({
   SATLIGHT_BUILD: build,
-  EXPO_OFFLINE: '1',
+  ...(!online && { EXPO_OFFLINE: '1' }),
   EXPO_NO_TELEMETRY: '1',
   // Without this, Expo downloads the React Native DevTools window.
   EXPO_UNSTABLE_HEADLESS: '1',

@@ -15,13 +15,16 @@ async function download(url) {
 }
 
 /** Starts Expo's server on the given local backend, and resolves once the web app is bundled. */
-export async function startMetro({ port, localBackend, forPhone }) {
+export async function startMetro({ port, localBackend, forPhone, expoOnline }) {
   let bundled = false;
   const service = startService({
     name: 'Expo',
     command: expoCommand('start', '--port', `${port}`, forPhone ? '--lan' : '--localhost'),
     cwd: ROOT_DIR,
-    env: { ...expoEnvironment('dev'), EXPO_PUBLIC_LOCAL_BACKEND: JSON.stringify(localBackend) },
+    env: {
+      ...expoEnvironment('dev', { online: expoOnline }),
+      EXPO_PUBLIC_LOCAL_BACKEND: JSON.stringify(localBackend),
+    },
     onLine: (line) => bundled && console.log(line),
   });
 

@@ -18,8 +18,6 @@ const isHomeNetwork = (address) => address.startsWith('192.168.');
 
 /** This machine's addresses. A VPN or Docker adds some, so the likeliest for a phone comes first. */
 function lanAddresses() {
-  const chosen = process.env.REACT_NATIVE_PACKAGER_HOSTNAME;
-  if (chosen) return [chosen];
   const addresses = Object.values(networkInterfaces())
     .flat()
     .filter(({ family, internal }) => family === 'IPv4' && !internal)
@@ -28,17 +26,19 @@ function lanAddresses() {
   return addresses.sort((a, b) => isHomeNetwork(b) - isHomeNetwork(a));
 }
 
-/** Where this run listens, and which web origins may call it. Only a phone run leaves loopback. */
+/** Where this run listens, and which web origins may call it. Only a phone run has a `publicHost`. */
 export async function planNetwork({ forPhone, onFreePorts }) {
   if (!onFreePorts) await requireFreePorts(USUAL_PORTS);
   const { app, ...ports } = onFreePorts ? await freePorts(Object.keys(USUAL_PORTS)) : USUAL_PORTS;
-  const lan = forPhone ? lanAddresses() : [];
+  const lanHosts = forPhone ? lanAddresses() : [];
+  const chosen = forPhone && process.env.REACT_NATIVE_PACKAGER_HOSTNAME;
+  const publicHosts = chosen ? [chosen] : lanHosts;
 
   return {
-    host: forPhone ? '0.0.0.0' : LOOPBACK,
-    publicHost: lan[0],
+    lanHosts,
+    publicHost: publicHosts[0],
     appPort: app,
     ports,
-    webOrigins: ['localhost', LOOPBACK, ...lan].map((host) => `http://${host}:${app}`),
+    webOrigins: ['localhost', LOOPBACK, ...publicHosts].map((host) => `http://${host}:${app}`),
   };
 }
