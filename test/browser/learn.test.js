@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { FAILED_REQUESTS, openApp } from '../support/browser.js';
 import {
   answerAll,
+  answerDrawn,
   button,
   choose,
   goBack,
@@ -36,7 +37,9 @@ test('passing every quiz at 60% shows 100%, and an advanced course stays locked'
     await press(page, /Next lesson|Finish the course/);
   }
 
-  await press(page, 'Share');
+  const [card] = await Promise.all([page.waitForEvent('download'), press(page, 'Share card')]);
+  assert.equal(card.suggestedFilename(), 'satlight-bitcoin-basics.png');
+  await press(page, 'Share as text');
   await see(page, 'Summary copied');
   assert.match(
     await page.evaluate(() => navigator.clipboard.readText()),
@@ -53,7 +56,7 @@ test('passing every quiz at 60% shows 100%, and an advanced course stays locked'
   await button(page, 'Intermediate').waitFor();
 });
 
-test('a third pass of six shows as 50% everywhere at once, and after a restart', async (t) => {
+test('a third pass of six shows as 50% everywhere at once, and a restart keeps its unseen result', async (t) => {
   const page = await open(t, '/learn', havingTaken(basics.slice(0, 2)));
   await press(page, 'Bitcoin basics');
   await press(page, basics[2].title);
@@ -68,6 +71,8 @@ test('a third pass of six shows as 50% everywhere at once, and after a restart',
   await seePercent(page, 'Bitcoin basics', 50);
   await restart(page);
   await seePercent(page, 'Bitcoin basics', 50);
+  await press(page, 'See your result');
+  await page.getByLabel('Bitcoin basics: from 33% to 50%').waitFor();
 });
 
 test('a failed retake is felt at each answer and keeps the pass, and only a confirmed reset clears it', async (t) => {
@@ -78,12 +83,14 @@ test('a failed retake is felt at each answer and keeps the pass, and only a conf
     navigator.vibrate = (pattern) => globalThis.buzzes.push(String(pattern));
   });
   await press(page, 'Retake the quiz');
-  await answerAll(page, lesson.quiz, 1);
+  const asked = await answerDrawn(page, 5, 1);
+  assert.deepEqual(new Set(asked), new Set(lesson.bank));
   const [forRight, ...forWrong] = await page.evaluate(() => globalThis.buzzes);
   assert.equal(forWrong.filter((pattern) => pattern !== forRight).length, 4);
   await see(page, 'Your pass still stands');
-  await see(page, lesson.quiz[4].explanation);
+  await see(page, asked[4].explanation);
   await press(page, 'Close');
+  await see(page, /^Passed today$/);
 
   await press(page, 'Reset this course');
   await press(page, 'Cancel');
@@ -102,11 +109,12 @@ test('a review asks ten questions at most, the missed ones first', async (t) => 
     page,
     taken.map(({ quiz }) => quiz[4]),
   );
-  await answerAll(page, taken.flatMap(({ quiz }) => quiz.slice(0, 4)).slice(0, 7), 6);
+  const reworded = await answerDrawn(page, 7, 6);
+  assert.ok(taken[0].bank.includes(reworded[0]));
 
   await see(page, '9 of 10 right');
   await press(page, 'Review 6 more');
-  await see(page, taken[1].quiz[2].question);
+  await see(page, reworded[6].question);
   await press(page, 'Close');
   await button(page, '6 due today').waitFor();
   await button(page, 'Streak: 1 day').waitFor();

@@ -1,12 +1,21 @@
+import { SANDBOX_KINDS } from '@satlight/core/schemas/figures';
 import * as Haptics from 'expo-haptics';
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { Share } from 'react-native';
+import { getAllScheduledNotificationsAsync } from 'expo-notifications';
+import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import { AccessibilityInfo, Share } from 'react-native';
 
+import { TUTOR_CARDS } from '@/components/learn/tutor';
 import { request } from '@/services/http';
 import { openStore } from '@/store/openStore';
+import { dataErased } from '@/store/savedSlice';
 import { saveNow } from '@/store/saving';
 import { settingsChanged } from '@/store/slices/settings';
 
+import { EXERCISES } from '../support/exercises';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/tmp/card.png' }));
 jest.mock('@/services/http', () => ({ request: jest.fn() }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
@@ -41,11 +50,13 @@ const LESSON = {
   id: 'keys',
   title: 'Keys',
   summary: 'What keys do.',
-  topics: [],
+  topics: ['wallet'],
   minutes: 5,
   questionIds: ['spend'],
   figures: [
     ...DIAGRAMS.map((diagram) => ({ diagram: { ...diagram, caption: 'A diagram' } })),
+    ...EXERCISES.map(({ exercise }) => ({ exercise })),
+    ...SANDBOX_KINDS.map((kind) => ({ sandbox: { kind, caption: 'A sandbox' } })),
     { live: { kind: 'loss-calculator', caption: 'Try a fall.' } },
     { live: { kind: 'from-a-later-release', caption: 'Too new' } },
   ],
@@ -56,6 +67,7 @@ const LESSON = {
       options: ['A PIN', 'A key'],
       answer: 1,
       explanation: 'Keys sign.',
+      whys: ['A PIN only unlocks.', null],
       topic: 'wallet',
     },
   ],
@@ -76,18 +88,29 @@ const REPLIES = {
   'courses/wallets': COURSE,
 };
 
-async function press(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
+async function press(name, role = 'button', scope = screen) {
+  const control = await scope.findByRole(role, { name });
   await act(async () => fireEvent.press(control));
 }
 
-test('a phone draws every kind of diagram, marks a quiz with a haptic and shares the course', async () => {
+async function launch(initialUrl, overrides = {}) {
   request.mockImplementation(async (path, { schema }) => schema.parse(REPLIES[path]));
-  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   const { store } = await openStore();
+  store.dispatch(dataErased());
   store.dispatch(settingsChanged({ onboarded: true }));
   await store.dispatch(saveNow());
-  renderRouter('./app', { initialUrl: '/learn' });
+  renderRouter({ appDir: './app', overrides }, { initialUrl });
+}
+
+function figureWith(text) {
+  let figure = screen.getByText(text);
+  while (figure.props.role !== 'figure') figure = figure.parent;
+  return within(figure);
+}
+
+test('a phone draws every kind of block, speaks each exercise’s verdict, marks a quiz and shares the course', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await launch('/learn');
 
   await press('Start lesson');
   expect(await screen.findAllByText('A diagram')).toHaveLength(DIAGRAMS.length);
@@ -98,14 +121,55 @@ test('a phone draws every kind of diagram, marks a quiz with a haptic and shares
   fireEvent.changeText(screen.getByLabelText('Fall in %'), '80');
   expect(screen.getByText('+400%')).toBeOnTheScreen();
   expect(screen.queryByText('Too new')).toBeNull();
+  expect(screen.getAllByText('A sandbox')).toHaveLength(SANDBOX_KINDS.length);
+
+  for (const { exercise, presses, verdict } of EXERCISES) {
+    const figure = figureWith(exercise.prompt);
+    for (const [role, name] of presses) await press(name, role, figure);
+    expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      `${verdict}. ${exercise.explanation}`,
+      { queue: true },
+    );
+  }
 
   await press('Mark complete');
   await press('A key', 'radio');
   expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
   await press('See result');
   await press('Finish the course');
-  await press('Share');
+  await press('Share card');
+  expect(shareAsync).toHaveBeenCalledWith('file:///tmp/card.png', { mimeType: 'image/png' });
+  await press('Share as text');
   expect(share).toHaveBeenCalledWith({
     message: 'I finished “Wallets” on Satlight: 1 lesson, with a quiz average of 100%.\n• Keys',
   });
+});
+
+test('the tutor’s cards fill themselves in, and a miss in its quiz becomes a mistake to review', async () => {
+  const Tutor = () =>
+    Object.entries(TUTOR_CARDS).map(([skill, Card]) => <Card key={skill} topic="wallet" />);
+  await launch('/tutor', { tutor: Tutor });
+
+  expect(await screen.findByText('Lesson 1 of Wallets · 5 min')).toBeOnTheScreen();
+  expect(screen.getByText(/^Nothing is waiting/)).toBeOnTheScreen();
+  await press('A PIN', 'radio');
+
+  expect(await screen.findByText('You picked: A PIN')).toBeOnTheScreen();
+  expect(screen.getAllByText('A PIN only unlocks.')).toHaveLength(2);
+  expect(screen.getByText('Review 1 question')).toBeOnTheScreen();
+});
+
+test('reminders are off until asked for, then fill a week, and go when turned off', async () => {
+  const hours = async () =>
+    (await getAllScheduledNotificationsAsync()).map(({ trigger }) =>
+      new Date(trigger.date).getHours(),
+    );
+  await launch('/progress');
+  await press('Set your daily goal');
+  expect(await hours()).toEqual([]);
+
+  await press(/Remind me/, 'switch');
+  expect(await hours()).toEqual(Array(new Date().getHours() < 19 ? 7 : 6).fill(19));
+  await press(/Remind me/, 'switch');
+  expect(await hours()).toEqual([]);
 });

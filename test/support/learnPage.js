@@ -1,3 +1,5 @@
+import { questionsOf } from '@satlight/core/lessons';
+
 import { NO_PROGRESS } from '../../src/domain/learn/progress.js';
 import { takeQuiz } from './learner.js';
 import { wholeLessons } from './lessons.js';
@@ -31,4 +33,16 @@ export async function answerAll(page, questions, right = questions.length) {
     await choose(page, question, index < right);
     await press(page, /Next question|See result/);
   }
+}
+
+/** The same for `count` questions that were drawn, which it returns. */
+export async function answerDrawn(page, count, right = count) {
+  const asked = [];
+  while (asked.length < count) {
+    await see(page, new RegExp(`^${asked.length + 1} of \\d+$`));
+    const heading = await page.getByRole('heading').last().textContent();
+    const question = wholeLessons.flatMap(questionsOf).find((each) => each.question === heading);
+    await answerAll(page, [question], asked.push(question) <= right ? 1 : 0);
+  }
+  return asked;
 }

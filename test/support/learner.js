@@ -10,7 +10,6 @@ export function takeQuiz(progress, lesson, { right = 5, answered = 5, at = Date.
       event,
     );
 
-  return lesson.questionIds
-    .slice(0, answered)
-    .reduce(answer, openQuiz(progress, { ...event, seed: 0.5 }));
+  const opened = openQuiz(progress, { ...event, seed: 0.5 });
+  return opened.lessons[lesson.id].attempt.drawn.slice(0, answered).reduce(answer, opened);
 }

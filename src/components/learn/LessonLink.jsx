@@ -6,10 +6,10 @@ import { useCourses } from '@/hooks/learn/useCourses';
 
 import { lessonPath } from './routes';
 
-/** A link to the lesson that teaches a topic, or nothing. A sheet closes itself in `onOpen`. */
-export function LessonLink({ topicId, onOpen }) {
+/** A link to a lesson, or to the one that teaches a topic, if any. A sheet closes itself in `onOpen`. */
+export function LessonLink({ lesson: given, topicId, onOpen }) {
   const courses = useCourses().data?.items ?? [];
-  const [lesson] = lessonsTeaching(lessonsOf(courses), topicId);
+  const lesson = given ?? lessonsTeaching(lessonsOf(courses), topicId)[0];
   if (!lesson) return null;
 
   const open = () => {

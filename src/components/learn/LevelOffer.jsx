@@ -2,17 +2,23 @@ import { View } from 'react-native';
 
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { Button, Card, Row } from '@/components/ui';
-import { useLevelOffer } from '@/hooks/learn/useLevelOffer';
+import { levelEarned } from '@/domain/learn/standing';
+import { useChoice } from '@/hooks/learn/useProgress';
+import { useSettings } from '@/hooks/useSettings';
 import { useToast } from '@/hooks/useToast';
 
+/** The offer to raise the assistant's level after a level's courses, until it is answered. */
 export function LevelOffer({ standing }) {
   const showToast = useToast();
-  const offer = useLevelOffer(standing);
-  if (!offer) return null;
+  const settings = useSettings();
+  const [offered, setOffered] = useChoice('levelOffered');
+  const level = levelEarned(standing, settings.level);
+  if (!level || level === offered) return null;
 
-  const { title, icon, detail } = LEVEL_DETAILS[offer.level];
+  const { title, icon, detail } = LEVEL_DETAILS[level];
   const accept = () => {
-    offer.accept();
+    settings.change({ level });
+    setOffered(level);
     showToast({ message: `The assistant now answers at ${title} level.` });
   };
 
@@ -32,7 +38,7 @@ export function LevelOffer({ standing }) {
           className="flex-1"
           onPress={accept}
         />
-        <Button title="Not now" variant="link" size="small" onPress={offer.decline} />
+        <Button title="Not now" variant="link" size="small" onPress={() => setOffered(level)} />
       </View>
     </Card>
   );

@@ -18,7 +18,6 @@ import {
 } from '@/components/ui';
 import { lessonRoute } from '@/domain/reading/links';
 import { useGlossary } from '@/hooks/useGlossary';
-import { useSettings } from '@/hooks/useSettings';
 
 import { openRoute } from './openRoute';
 import { Prose } from './Prose';
@@ -33,9 +32,7 @@ const SKELETON = (
   </>
 );
 
-function Definition({ topic, related, onOpen }) {
-  const level = LEVEL_DETAILS[useSettings().level];
-
+function Definition({ topic, level, related, onOpen }) {
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
@@ -112,6 +109,7 @@ export function DefinitionSheet({ topicId, title = 'Definition', onClose, childr
             topic ? (
               <Definition
                 topic={topic}
+                level={LEVEL_DETAILS[glossary.level]}
                 related={topic.related.map(find).filter(Boolean)}
                 onOpen={open}
               />

@@ -1,22 +1,54 @@
+import { max } from 'd3-array';
+
 const isUnpassed = ({ status }) => status !== 'passed';
 
 /** The items from `start` to the end, then those before it. */
 const onwardFrom = (items, start) =>
   start > 0 ? [...items.slice(start), ...items.slice(0, start)] : items;
 
-/** In a course: the lesson that was left part-way, or else the next one that is not passed. */
-export function nextInCourse({ lessons }, lastLessonId) {
-  const at = lessons.findIndex(({ id, record }) => record && id === lastLessonId);
-  return lessons[at]?.questionNumber ? lessons[at] : onwardFrom(lessons, at).find(isUnpassed);
+/** The latest quiz, if it or its result still waits. A dropped retake leaves nothing to finish. */
+function waitingQuiz(lessons) {
+  const touchedAt = ({ record }) => record?.attempt?.at;
+  const latest = max(lessons, touchedAt);
+  return lessons.find(
+    (lesson) =>
+      (lesson.resultUnseen || (lesson.questionNumber && isUnpassed(lesson))) &&
+      touchedAt(lesson) === latest,
+  );
 }
 
-/** Over all the open courses. A learner who has read nothing starts at their own level. */
-export function nextLesson({ courses }, lastLessonId, level) {
+function onwardIn({ lessons }, lastLessonId) {
+  const at = lessons.findIndex(({ id }) => id === lastLessonId);
+  return onwardFrom(lessons, at).find(isUnpassed);
+}
+
+/** In a course: what was left part-way, or else the next lesson that is not passed. */
+export const nextInCourse = (course, lastLessonId) =>
+  waitingQuiz(course.lessons) ?? onwardIn(course, lastLessonId);
+
+/**
+ * Over all the open courses: a waiting quiz, the bookmarked lesson, then the `path` or the course
+ * that the learner was following. With neither, they start at their own `level`.
+ */
+export function nextLesson({ courses, openLessons }, { lastLessonId, level, path }) {
   const open = courses.filter(({ locked }) => !locked);
-  const current = open.findIndex(({ lessons }) => lessons.some(({ id }) => id === lastLessonId));
-  const start = current >= 0 ? current : open.findIndex((course) => course.level === level);
-  const course = onwardFrom(open, start).find((each) => nextInCourse(each, lastLessonId));
-  return course && { course, lesson: nextInCourse(course, lastLessonId) };
+  const isLast = ({ id }) => id === lastLessonId;
+  const current = open.find(({ lessons }) => lessons.some(isLast));
+  const start = open.indexOf(current ?? open.find((course) => course.level === level));
+  const pathLessons = path?.steps.flatMap((step) => step.lesson ?? []) ?? [];
+  const onPath = pathLessons.find(isUnpassed);
+
+  const lesson =
+    waitingQuiz(openLessons) ||
+    current?.lessons.filter(isLast).find(isUnpassed) ||
+    (pathLessons.some(isLast) && onPath) ||
+    (current && onwardIn(current, lastLessonId)) ||
+    onPath ||
+    onwardFrom(open, start)
+      .flatMap(({ lessons }) => lessons)
+      .find(isUnpassed);
+  const course = lesson && open.find(({ id }) => id === lesson.courseId);
+  return lesson && { lesson, course, onPath: pathLessons.includes(lesson) };
 }
 
 /** The next lesson of a course that is not passed, other than this one. */

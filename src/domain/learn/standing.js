@@ -1,28 +1,32 @@
 import { isLocked } from '@satlight/core/lessons';
 import { LEVELS, stepLevel } from '@satlight/core/levels';
-import { greatest, least, max, mean, sum } from 'd3-array';
+import { max, mean, sum } from 'd3-array';
 
-import { currentQuestion } from './quiz.js';
+import { askedIn, currentQuestion } from './quiz.js';
 
 // Every figure is worked out from today's courses and the saved records, and none is stored.
 
 function statusOf(record) {
-  if (!record) return 'new';
-  if (record.completedAt) return 'passed';
+  if (record?.completedAt) return 'passed';
+  if (!record?.opened) return 'new';
   return record.attempts > 0 ? 'retry' : 'started';
 }
 
-function lessonStanding(lesson, record) {
-  const { minutes, questionIds } = lesson;
-  const inQuiz = record?.attempt?.score === null;
-  return {
-    ...lesson,
-    record,
-    status: statusOf(record),
-    minutesLeft: Math.max(1, Math.round(minutes * (1 - (record?.position ?? 0)))),
-    questionNumber: inQuiz ? currentQuestion(record.attempt, questionIds) + 1 : 0,
-  };
+/** Where an attempt that is under way stands. A retake is not under way until its first answer. */
+function quizPlace(lesson, { attempt, completedAt } = {}) {
+  if (attempt?.score !== null || (completedAt && attempt.answers.length === 0)) return undefined;
+  const asked = askedIn(attempt, lesson);
+  return { questionNumber: currentQuestion(attempt, asked) + 1, questionCount: asked.length };
 }
+
+const lessonStanding = (lesson, record) => ({
+  ...lesson,
+  ...quizPlace(lesson, record),
+  record,
+  status: statusOf(record),
+  minutesLeft: Math.max(1, Math.round(lesson.minutes * (1 - (record?.position ?? 0)))),
+  resultUnseen: Boolean(record?.attempt?.showing) && record.attempt.score !== null,
+});
 
 function totalsOf(lessons) {
   const passed = lessons.filter(({ status }) => status === 'passed').length;
@@ -49,6 +53,7 @@ export function courseStanding(course, progress, limits) {
     ...totalsOf(lessons),
     locked: course.locked ?? isLocked(course, limits),
     minutes: sum(lessons, ({ minutes }) => minutes),
+    testScore: progress.testScores[course.id],
     lastPassedAt: max(lessons, ({ record }) => record?.completedAt),
   };
 }
@@ -67,16 +72,6 @@ export function standingOf(outlines, progress, limits) {
     levels: levels.filter(({ lessons }) => lessons.length > 0),
     openLessons: courses.flatMap(({ locked, lessons }) => (locked ? [] : lessons)),
   };
-}
-
-/** The courses with the best and the worst quiz average, once they differ. */
-export function strongestAndWeakest({ courses }) {
-  const [strongest, weakest] = [greatest, least].map((pick) =>
-    pick(courses, ({ average }) => average),
-  );
-  return Math.round(strongest?.average) > Math.round(weakest?.average)
-    ? { strongest, weakest }
-    : undefined;
 }
 
 /** The level above the highest finished one, if the assistant is set lower than that. */

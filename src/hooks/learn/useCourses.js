@@ -5,6 +5,8 @@ import { useGlossary } from '../useGlossary';
 import { resourceQuery, useResource } from '../useResource';
 import { useTier } from '../useTier';
 
+const UNREACHABLE = new Error('Check your connection and try again.');
+
 export const useCourses = () => useResource('courses', { schema: coursesSchema });
 
 /** A free course is saved under no tier, so it still opens offline after a purchase or a lapse. */
@@ -31,13 +33,19 @@ export function useCourse(courseId) {
   return { ...course, outline: outline && (course.data ?? outline), missing: !outline };
 }
 
-const combineCourses = (queries) => ({
-  courses: queries.flatMap(({ data }) => data ?? []),
-  loading: queries.some(({ isPending }) => isPending),
-  failure: queries.find(({ data, error }) => error && !data),
-});
+// A query with no data goes back to pending at each retry, but it has been fetched and has failed.
+function combineCourses(queries) {
+  const lacking = queries.filter(({ data }) => !data);
+  const wait = lacking.some(({ isFetched }) => !isFetched) ? 'loading' : 'failed';
+  return {
+    data: queries.flatMap(({ data }) => data ?? []),
+    status: lacking.length > 0 ? wait : 'fresh',
+    error: UNREACHABLE,
+    refresh: () => lacking.forEach(({ refetch }) => refetch()),
+  };
+}
 
-/** Of the courses with these outlines, those that have loaded. `failure` is a query that did not. */
+/** The courses with these outlines, as one resource. Its data is always those that have loaded. */
 export function useWholeCourses(outlines) {
   const { tier } = useTier();
   return useQueries({

@@ -1,7 +1,9 @@
-import { answerTo, currentQuestion, optionOrders } from '@/domain/learn/quiz';
+import { questionsOf } from '@satlight/core/lessons';
+
+import { answerTo, askedIn, currentQuestion, optionOrders } from '@/domain/learn/quiz';
 import { questionLeft, quizAnswered, quizOpened } from '@/store/slices/progress';
 
-import { useLearningStep } from './useLearningStep';
+import { useLearningStep } from './useProgress';
 
 function stageOf(attempt, index) {
   if (index >= 0) return 'question';
@@ -11,19 +13,20 @@ function stageOf(attempt, index) {
 /** A lesson's latest attempt. Its `stage` is 'unopened', 'question' or 'result'. */
 export function useQuiz(lesson) {
   const step = useLearningStep();
-  const { quiz: questions, questionIds } = lesson;
   const attempt = lesson.record?.attempt;
-  const index = attempt ? currentQuestion(attempt, questionIds) : -1;
+  const ids = attempt ? askedIn(attempt, lesson) : [];
+  const questions = ids.map((id) => questionsOf(lesson).find((question) => question.id === id));
+  const index = attempt ? currentQuestion(attempt, ids) : -1;
 
   return {
     stage: stageOf(attempt, index),
     questions,
     index,
     order: attempt && optionOrders(questions, attempt.seed)[index],
-    answers: attempt && questionIds.map((id) => answerTo(attempt, id)),
+    answers: ids.map((id) => answerTo(attempt, id)),
     score: attempt?.score,
-    open: () => step(quizOpened, lesson, { seed: Math.random() }),
-    answer: (answer) => step(quizAnswered, lesson, { ...answer, questionId: questionIds[index] }),
-    advance: () => step(questionLeft, lesson),
+    open: () => step(quizOpened, { lesson, seed: Math.random() }),
+    answer: (answer) => step(quizAnswered, { ...answer, lesson, questionId: ids[index] }),
+    advance: () => step(questionLeft, { lesson }),
   };
 }

@@ -1,25 +1,29 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
+import { clamp } from '@/domain/clamp';
 import { lessonRead } from '@/store/slices/progress';
 
-import { useLearningStep } from './useLearningStep';
+import { useLearningStep } from './useProgress';
 
 const SAVE_AFTER_MS = 200;
 const SCROLL_SLACK = 4;
+const ROOM_ABOVE_PASSAGE = 72;
 
 /**
  * Keeps the learner's place in a lesson, as a share of its length so that it survives a change of
- * width or text size. `scrollProps` go on the lesson's ScrollView.
+ * width or text size. `scrollProps` go on the lesson's ScrollView. A view with `passageRef` is where
+ * it opens instead.
  */
 export function useReadingPlace(lesson) {
   const step = useLearningStep();
   const [position, setPosition] = useState(lesson.record?.position ?? 0);
   const scroller = useRef(null);
+  const passageRef = useRef(null);
   const sizes = useRef({ content: 0, viewport: 0 });
   // The offset that was last restored, until the learner scrolls away from it.
   const restored = useRef(0);
 
-  const save = useEffectEvent(() => step(lessonRead, lesson, { position }));
+  const save = useEffectEvent(() => step(lessonRead, { lesson, position }));
   useEffect(() => {
     const timer = setTimeout(save, SAVE_AFTER_MS);
     return () => clearTimeout(timer);
@@ -29,8 +33,15 @@ export function useReadingPlace(lesson) {
   function measured(change) {
     const { content, viewport } = Object.assign(sizes.current, change);
     if (restored.current === null || !content || !viewport) return;
-    restored.current = position * Math.max(content - viewport, 0);
-    scroller.current?.scrollTo({ y: restored.current, animated: false });
+    const range = Math.max(content - viewport, 0);
+    const restore = (offset) => {
+      restored.current = clamp(offset, 0, range);
+      scroller.current?.scrollTo({ y: restored.current, animated: false });
+    };
+    if (!passageRef.current) return restore(position * range);
+    passageRef.current.measureLayout(scroller.current.getInnerViewRef(), (_x, y) =>
+      restore(y - ROOM_ABOVE_PASSAGE),
+    );
   }
 
   function onScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
@@ -44,6 +55,7 @@ export function useReadingPlace(lesson) {
 
   return {
     position,
+    passageRef,
     scrollProps: {
       ref: scroller,
       scrollEventThrottle: 100,

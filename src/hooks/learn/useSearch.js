@@ -23,21 +23,14 @@ export function useSearch(query) {
   if (query && !searched) setSearched(true);
 
   const texts = useWholeCourses(outlines.filter((course) => searched && !isLocked(course, limits)));
-  // Indexing is slow, so it waits for the last of them.
-  const wholes = texts.loading ? NONE : texts.courses;
-  const search = useMemo(() => {
-    const fullest = outlines.map(
-      (outline) => wholes.find(({ id }) => id === outline.id) ?? outline,
-    );
-    return createSearch(lessonsOf(fullest), terms);
-  }, [outlines, wholes, terms]);
+  const search = useMemo(() => createSearch(lessonsOf(outlines), terms), [outlines, terms]);
 
   const results = useMemo(
     () =>
       query
-        ? search(query)
+        ? search(query, lessonsOf(texts.data))
         : sort(terms, ({ title }) => title.toLowerCase()).map((term) => ({ term })),
-    [search, terms, query],
+    [search, texts.data, terms, query],
   );
   return { courses, glossary, texts, results };
 }

@@ -3,11 +3,15 @@ import { original } from '@reduxjs/toolkit';
 import {
   answerQuiz,
   answerReview,
+  finishExercise,
+  finishTask,
+  finishTest,
   leaveQuestion,
   NO_PROGRESS,
   openQuiz,
   readTo,
-  resetLessons,
+  resetCourse,
+  study,
 } from '@/domain/learn/progress';
 import { progressSchema } from '@/domain/learn/progressSchema';
 
@@ -21,26 +25,32 @@ export const progressSlice = createSavedSlice({
   schema: progressSchema,
   initialState: NO_PROGRESS,
   reducers: {
+    studied: reducerFor(study),
     lessonRead: reducerFor(readTo),
+    exerciseFinished: reducerFor(finishExercise),
+    taskFinished: reducerFor(finishTask),
     quizOpened: reducerFor(openQuiz),
     quizAnswered: reducerFor(answerQuiz),
     questionLeft: reducerFor(leaveQuestion),
     reviewAnswered: reducerFor(answerReview),
-    lessonsReset: reducerFor(resetLessons),
-    levelOfferAnswered(state, { payload: level }) {
-      state.levelOffered = level;
-    },
+    testFinished: reducerFor(finishTest),
+    courseReset: reducerFor(resetCourse),
+    choiceMade: reducerFor((progress, choices) => ({ ...progress, ...choices })),
   },
 });
 
 export const {
+  studied,
   lessonRead,
+  exerciseFinished,
+  taskFinished,
   quizOpened,
   quizAnswered,
   questionLeft,
   reviewAnswered,
-  lessonsReset,
-  levelOfferAnswered,
+  testFinished,
+  courseReset,
+  choiceMade,
 } = progressSlice.actions;
 
 export const selectProgress = (state) => state.progress;

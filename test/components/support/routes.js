@@ -44,6 +44,11 @@ export const ROUTES = {
     shows: '1 of 5',
     failed: failing('this lesson'),
   },
+  'course-test/[courseId]': {
+    url: '/course-test/bitcoin-basics',
+    shows: 'Start the test',
+    failed: failing('this course'),
+  },
   etf: { shows: /^IBIT · /, chart: /^Daily net flows/, failed: failing('the ETF figures') },
   'finished/[courseId]': {
     url: '/finished/bitcoin-basics',
@@ -60,6 +65,7 @@ export const ROUTES = {
   },
   'holdings/compare': { shows: /^Strategy and \d+ more$/, failed: failing('the holdings') },
   import: { shows: 'Bring in your history' },
+  mastery: { shows: 'Practise what’s weak', failed: failing('the courses') },
   'news/index': { shows: / · .+ ago$/, failed: failing('the news') },
   'news/[id]': {
     url: '/news/LATEST',
@@ -72,11 +78,20 @@ export const ROUTES = {
     failed: failing('the on-chain figures'),
   },
   onboarding: { freshInstall: true, shows: 'Bitcoin, made clear' },
+  path: { shows: 'I was given some', failed: failing('the courses') },
   paywall: { shows: 'Your subscription is active.' },
   places: { shows: 'Trezor' },
+  placement: { shows: 'Start the check', failed: failing('the questions') },
   plan: {
     shows: '1 buy · 0.001 BTC',
     chart: /would be worth \$\d/,
+    failed: failing('past prices'),
+  },
+  'practice/index': { shows: 'Tamper with a chain' },
+  'practice/[kind]': {
+    url: '/practice/mystery-year',
+    shows: 'Hold a month',
+    chart: /^Your \$1,000 is now/,
     failed: failing('past prices'),
   },
   privacy: { shows: 'What stays on this device' },

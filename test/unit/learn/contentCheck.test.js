@@ -40,7 +40,43 @@ test('a sound course has no faults, also as Windows saves it or with blank lines
   assert.equal(faultsWith({ 'keys.md': `\ufeff${LESSON}\n\n\n`.replaceAll('\n', '\r\n') }), '');
 });
 
+const EXPLAINED = 'wrong: { Tan: Too pale., Ash: Too grey., Sky: Too blue. }';
+const ORDER = fence(
+  'exercise',
+  '{ kind: order, id: steps, prompt: Go., steps: [A, B, C], explanation: So. }',
+);
+const STORY = fence(
+  'exercise',
+  `{ kind: story, id: call, prompt: Go., explanation: So., scenes: { start: { text: A call., choices: { Pay: lost, Stop: safe } },
+    lost: { text: Gone., end: bad }, safe: { text: Kept., end: good } } }`,
+);
+const STRETCH = 'It holds keys. '.repeat(50);
+const HANDS_ON = [
+  LESSON.split('\n\n')[0],
+  ...[STRETCH, ORDER, STRETCH, STORY, STRETCH, PICTURE, '## Recap'],
+  fence(
+    'quiz',
+    [...'0123456789'].map((n) => question(`q${n}`).replace(/wrong: \[.*\]/, EXPLAINED)).join('\n'),
+  ),
+].join('\n\n');
+const inHandsOn = (from, to) => ({ 'keys.md': HANDS_ON.replace(from, to) });
+
+test('so has one with exercises and ten explained questions', () => {
+  assert.equal(faultsWith({ 'keys.md': HANDS_ON }), '');
+});
+
 const FAULTS = {
+  'keys.md: it needs 2 exercises': inHandsOn(ORDER, PICTURE),
+  'keys.md: 300 words pass with nothing to do or look at': inHandsOn(ORDER, ''),
+  'keys.md: the exercise id call is repeated': inHandsOn('id: steps', 'id: call'),
+  'keys.md: every choice must lead to a later scene': inHandsOn('Pay: lost', 'Pay: start'),
+  'keys.md: the quiz needs 10 questions': inHandsOn(/- \{ id: q9.*\n/, ''),
+  'keys.md: the question q0 needs its own explanation for each wrong option': inHandsOn(
+    'grey',
+    'pale',
+  ),
+  'could be a real address': inHandsOn('It holds', `bc1q${'x'.repeat(38)}`),
+  'always choosing the mildest option scores 100%': inLesson('[Tan, Ash, Sky]', '[All, Any, Only]'),
   'keys.md: broken link: topic:walet': inLesson('topic:wallet', 'topic:walet'),
   'keys.md: broken link: lesson:wallets/fees': inLesson('topic:wallet', 'lesson:wallets/fees'),
   'keys.md: broken link: https://shop.example': inLesson('topic:wallet', 'https://shop.example'),

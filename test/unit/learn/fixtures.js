@@ -21,3 +21,21 @@ export const courseOf = (id, lessonIds, level = 'beginner') => ({
 
 export const passAll = (courses, progress = NO_PROGRESS) =>
   lessonsOf(courses).reduce((state, lesson) => takeQuiz(state, lesson), progress);
+
+export const on = (day) => ({ at: Date.parse(day), offset: 0 });
+
+const questionsNamed = (ids) =>
+  ids.map((id) => ({ id, topic: 'bg'.includes(id) ? 'fees' : 'keys' }));
+
+/** A whole course whose lessons have ten questions each, from a to j. */
+export function bankedCourse(...outline) {
+  const course = courseOf(...outline);
+  const bankIds = [...'fghij'];
+  const banked = (lesson) => ({
+    ...lesson,
+    bankIds,
+    quiz: questionsNamed(lesson.questionIds),
+    bank: questionsNamed(bankIds),
+  });
+  return { ...course, lessons: course.lessons.map(banked) };
+}

@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import { momentAt } from '../../../src/domain/learn/activity.js';
 import { answerQuiz, NO_PROGRESS, openQuiz } from '../../../src/domain/learn/progress.js';
 import { progressSchema } from '../../../src/domain/learn/progressSchema.js';
-import { currentQuestion, optionOrders } from '../../../src/domain/learn/quiz.js';
+import { askedIn, currentQuestion, optionOrders } from '../../../src/domain/learn/quiz.js';
 import { takeQuiz } from '../../support/learner.js';
-import { lessonNamed } from './fixtures.js';
+import { bankedCourse, lessonNamed } from './fixtures.js';
 
 const lesson = lessonNamed('keys');
 const now = momentAt(Date.parse('2026-03-02T12:00Z'));
@@ -80,4 +81,32 @@ test('over many attempts, an option lands in each place about equally often', ()
     assert.ok(Math.abs(share - 0.25) < 0.03, `place ${place}: ${share}`);
   }
   assert.deepEqual(optionOrders(questions, 0.3), optionOrders(questions, 0.3));
+});
+
+test('a retake asks the five questions that the last attempt did not', () => {
+  const [banked] = bankedCourse('wallet', ['keys']).lessons;
+  const first = takeQuiz(NO_PROGRESS, banked);
+  const drawnIn = ({ lessons }) => lessons.keys.attempt.drawn.toSorted().join('');
+  assert.deepEqual([first, takeQuiz(first, banked)].map(drawnIn), ['abcde', 'fghij']);
+});
+
+test('progress saved by 1.0 opens whole, and its unfinished quiz keeps its five questions', () => {
+  const rows = JSON.parse(readFileSync(new URL('../../fixtures/1.0/state.json', import.meta.url)));
+  const saved = rows['satlight:live:state:progress'];
+  const { lessons, activity } = progressSchema.parse(saved);
+
+  assert.deepEqual(activity, saved.activity);
+  for (const [id, record] of Object.entries(saved.lessons)) {
+    assert.deepEqual(lessons[id], {
+      ...record,
+      opened: true,
+      readOn: null,
+      exercisesDone: [],
+      testedOut: false,
+    });
+  }
+  assert.deepEqual(
+    askedIn(lessons['counting-in-sats'].attempt, { ...lesson, bankIds: ['f'] }),
+    lesson.questionIds,
+  );
 });

@@ -4,12 +4,18 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { answerReview, NO_PROGRESS } from '../../../src/domain/learn/progress.js';
-import { dueQuestions, lessonsToRevisit, reschedule } from '../../../src/domain/learn/review.js';
+import {
+  dueQuestions,
+  lessonsOnTopic,
+  lessonsToRevisit,
+  practiceQuestions,
+  reschedule,
+  wordQuestions,
+} from '../../../src/domain/learn/review.js';
 import { standingOf } from '../../../src/domain/learn/standing.js';
 import { takeQuiz } from '../../support/learner.js';
-import { courseOf, lessonNamed } from './fixtures.js';
+import { bankedCourse, courseOf, lessonNamed, on } from './fixtures.js';
 
-const on = (day) => ({ at: Date.parse(day), offset: 0 });
 const waitOf = ({ seen, due }) => daysBetween(seen, due);
 
 const dueOn = (progress, day) =>
@@ -60,4 +66,48 @@ test('a right answer in a review clears the question and leaves the quiz score a
 test('an answer after the clock was set back is still scheduled', () => {
   const fromTheFuture = reschedule(undefined, true, on('2030-01-01'));
   assert.equal(reschedule(fromTheFuture, true, on('2026-03-01')).due, '2026-03-04');
+});
+
+const banked = bankedCourse('wallet', ['keys']);
+const bankedLessons = (progress) => standingOf([banked], progress, TIERS.free).lessons;
+const oneMissed = takeQuiz(NO_PROGRESS, banked.lessons[0], { right: 4, at: '2026-03-01T12:00' });
+
+test('a review repeats a missed question, and asks a known idea in new words', () => {
+  const asked = wordQuestions(dueQuestions(bankedLessons(oneMissed), '2026-03-04'), banked.lessons);
+  assert.deepEqual(
+    asked.map(({ inPlaceOf, id }) => inPlaceOf + id),
+    ['ee', 'af', 'bg', 'ch', 'di'],
+  );
+
+  const { cards } = answerReview(oneMissed, {
+    ...asked[1],
+    questionId: 'f',
+    right: true,
+    now: on('2026-03-04'),
+  }).lessons.keys;
+  assert.deepEqual([Object.keys(cards).join(''), waitOf(cards.f)], ['bcdef', 14]);
+});
+
+test('practice takes what was missed, then what was never asked, then the rest', () => {
+  const order = practiceQuestions(bankedLessons(oneMissed), '2026-03-01');
+  assert.equal(order.map(({ questionId }) => questionId).join(''), 'efghijabcd');
+});
+
+test('a question in the chat joins the review without starting its lesson', () => {
+  const answer = { lesson: banked.lessons[0], questionId: 'h', choice: 2, right: false };
+  const lessons = bankedLessons(answerReview(NO_PROGRESS, { ...answer, now: on('2026-03-01') }));
+  assert.equal(lessons[0].status, 'new');
+  assert.equal(dueQuestions(lessons, '2026-03-01')[0].card.choice, 2);
+});
+
+test('a quiz on a topic takes its lessons and their kin, and none that is locked', () => {
+  const teaching = (topic) => lessonNamed(topic, { topics: [topic], premium: false });
+  const lessons = ['hardware-wallet', 'wallet', 'mining', 'mvrv'].map(teaching);
+  const idsFor = (topic) =>
+    lessonsOnTopic({ lessons, openLessons: lessons.slice(0, 3) }, topic)?.map(({ id }) => id);
+  assert.deepEqual(['wallet', 'mvrv', undefined].map(idsFor), [
+    ['wallet', 'hardware-wallet'],
+    [],
+    undefined,
+  ]);
 });

@@ -5,8 +5,11 @@ import {
   activityWeeks,
   momentAt,
   NO_ACTIVITY,
+  passesIn,
   recordActivity,
+  reminderTimes,
   streakOf,
+  weekOf,
 } from '../../../src/domain/learn/activity.js';
 
 const inZone = (zone) => (localTime) => {
@@ -80,4 +83,20 @@ test('the calendar runs in weeks from Monday and stops at today', () => {
     weeks[1].map(({ count }) => count),
     [0, 6, 0],
   );
+});
+
+test('a week totals its steps, its goals and the passes between its local midnights', () => {
+  const days = { '2025-06-01': 9, '2025-06-02': 6, '2025-06-04': 2 };
+  const week = weekOf({ days }, '2025-06-04', 6);
+  const lessons = ['06-01T23:59', '06-02T00:00', '06-08T23:59']
+    .map(newYork)
+    .map(({ at }) => ({ record: { completedAt: new Date(at).toISOString() } }));
+
+  assert.deepEqual([week.steps, week.studied, week.goalsMet], [8, 2, 1]);
+  assert.equal(passesIn(week, [...lessons, {}]), 2);
+});
+
+test('reminders skip a day already studied, keep their hour over a clock change, and stop after a week', () => {
+  const wanted = ['08', '09', '10', '11', '12', '13'].map((day) => newYork(`03-${day}T19:30`).at);
+  assert.deepEqual(reminderTimes({ days: { '2025-03-07': 1 } }, '2025-03-07', '19:30'), wanted);
 });

@@ -1,6 +1,7 @@
 import { comparison } from './comparison';
 import { etf } from './etf';
 import { halving } from './halving';
+import { learn } from './learn';
 import { news } from './news';
 import { portfolio } from './portfolio';
 import { price } from './price';
@@ -8,6 +9,6 @@ import { sentiment } from './sentiment';
 import { unknown } from './unknown';
 
 /** Every type of widget, in the picker's order. docs/dashboards.md says how to add one. */
-export const WIDGET_TYPES = [price, sentiment, halving, etf, news, portfolio, comparison];
+export const WIDGET_TYPES = [price, sentiment, halving, etf, news, portfolio, learn, comparison];
 
 export const typeOf = (widget) => WIDGET_TYPES.find(({ id }) => id === widget.type) ?? unknown;

@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import { AskAbout } from '@/components/assistant/AskAbout';
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { Header, Screen } from '@/components/shell';
-import { Appear, AsOf, Button, RetryCard, RowGroup } from '@/components/ui';
+import { Appear, AsOf, Button, RetryCard, Row, RowGroup } from '@/components/ui';
+import { TEST_PASS_MARK } from '@/domain/learn/progress';
 import { useCourseStanding } from '@/hooks/learn/useStanding';
 
 import { SaveLiveFigures } from '../live/SaveLiveFigures';
-import { finishedPath, resumePath } from '../routes';
-import { verbFor } from '../wording';
+import { finishedPath, resumePath, testPath } from '../routes';
+import { actionFor, wholePercent } from '../wording';
 import { CourseIntro } from './CourseIntro';
 import { LessonRow } from './LessonRow';
 import { ResetCourse } from './ResetCourse';
@@ -18,7 +19,7 @@ function MainAction({ course: { id, locked, next } }) {
   if (locked) return <UnlockButton />;
   return next ? (
     <Button
-      title={`${verbFor(next)} lesson ${next.number}`}
+      title={actionFor(next, `lesson ${next.number}`)}
       onPress={() => router.navigate(resumePath(next))}
     />
   ) : (
@@ -26,6 +27,21 @@ function MainAction({ course: { id, locked, next } }) {
       title="See your summary"
       icon="ribbon"
       onPress={() => router.navigate(finishedPath(id))}
+    />
+  );
+}
+
+function TestRow({ course: { id, finished, testScore } }) {
+  const offer = finished
+    ? 'See what has stayed with you'
+    : `Know it already? Pass out of it with ${wholePercent(TEST_PASS_MARK)}`;
+  return (
+    <Row
+      icon="trophy"
+      tone={testScore >= TEST_PASS_MARK ? 'up' : 'gold'}
+      title="Course test"
+      detail={testScore === undefined ? offer : `Your best is ${wholePercent(testScore)}`}
+      onPress={() => router.navigate(testPath(id))}
     />
   );
 }
@@ -56,6 +72,7 @@ export function CourseScreen({ courseId }) {
       </Appear>
       <Appear order={2}>
         <RowGroup>
+          {!course.locked && <TestRow course={course} />}
           <AskAbout
             variant="row"
             title="Stuck on something?"

@@ -1,9 +1,10 @@
 import { Redirect, router } from 'expo-router';
+import { useRef } from 'react';
 import { View } from 'react-native';
 
 import { Header, Screen } from '@/components/shell';
-import { Appear, Button, Card, Icon, SectionTitle, Text } from '@/components/ui';
-import { useShareText } from '@/hooks/learn/useShareText';
+import { Appear, Button, Card, Icon, Logo, SectionTitle, Text } from '@/components/ui';
+import { useSharePicture, useShareText } from '@/hooks/learn/useShare';
 import { useStanding } from '@/hooks/learn/useStanding';
 import { countOf, format } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
@@ -11,6 +12,7 @@ import { openTab } from '@/utils/navigation';
 import { Measure } from '../diagrams/Measure';
 import { FeatureStats } from '../FeatureStats';
 import { LevelOffer } from '../LevelOffer';
+import { Actions } from '../quiz/Outcome';
 import { coursePath } from '../routes';
 import { wholePercent } from '../wording';
 import { Medal } from './Medal';
@@ -24,6 +26,7 @@ const summaryOf = ({ title, lessons, average }) =>
 
 function Award({ course: { icon, title, lastPassedAt, lessons, average } }) {
   const firstTime = lessons.filter(({ record }) => record.passedOnAttempt === 1).length;
+  const testedOut = lessons.filter(({ record }) => record.testedOut).length;
 
   return (
     <Card variant="feature" className="items-center gap-4">
@@ -45,17 +48,25 @@ function Award({ course: { icon, title, lastPassedAt, lessons, average } }) {
       <FeatureStats
         stats={[
           [lessons.length, 'passed'],
-          [firstTime, 'on the first try'],
+          testedOut > 0 ? [testedOut, 'tested out'] : [firstTime, 'on the first try'],
           [wholePercent(average), 'quiz average'],
         ]}
       />
+      <View className="flex-row items-center gap-2">
+        <Logo size={24} />
+        <Text aria-hidden weight="heavy" tone="onFeature">
+          Satlight
+        </Text>
+      </View>
     </Card>
   );
 }
 
 export function FinishedScreen({ courseId }) {
   const standing = useStanding();
-  const share = useShareText();
+  const card = useRef(null);
+  const { share, sharing } = useSharePicture(`satlight-${courseId}`);
+  const shareText = useShareText();
   const course = standing.data?.courses.find(({ id }) => id === courseId);
   if (!course) return <Unavailable resource={standing} what="course" backTo="/learn" />;
   if (!course.finished) return <Redirect href={coursePath(courseId)} />;
@@ -69,19 +80,21 @@ export function FinishedScreen({ courseId }) {
     <Screen
       header={<Header leading="close" title="Course complete" backTo="/learn" />}
       footer={
-        <View className="flex-row gap-2">
-          <Button
-            title="Share"
-            icon="share"
-            variant="quiet"
-            onPress={() => share(summaryOf(course))}
-          />
-          <Button className="flex-1" {...onward} />
-        </View>
+        <Actions
+          other={{
+            title: 'Share card',
+            icon: 'share',
+            loading: sharing,
+            onPress: () => share(card.current),
+          }}
+          main={onward}
+        />
       }
     >
       <Appear>
-        <Award course={course} />
+        <View ref={card} collapsable={false}>
+          <Award course={course} />
+        </View>
       </Appear>
       <LevelOffer standing={standing.data} />
       <Appear order={1}>
@@ -94,6 +107,12 @@ export function FinishedScreen({ courseId }) {
           ))}
         </Card>
       </Appear>
+      <Button
+        title="Share as text"
+        variant="link"
+        size="small"
+        onPress={() => shareText(summaryOf(course))}
+      />
     </Screen>
   );
 }

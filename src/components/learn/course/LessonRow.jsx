@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 
 import { Badge, Icon, IconBox, Row, Text } from '@/components/ui';
 import { useToday } from '@/hooks/useClock';
+import { openPaywall } from '@/utils/navigation';
 
 import { lessonPath } from '../routes';
 import { statusLine, wholePercent } from '../wording';
-import { unlockCourses } from './Unavailable';
 
 const MARKS = {
   started: { icon: 'play', filled: true },
@@ -27,9 +27,11 @@ function StatusMark({ status, number }) {
 export function LessonRow({ lesson, locked }) {
   const today = useToday();
   const { status, number, title, summary, record } = lesson;
-  const score = record?.attempts ? (
-    <Badge title={wholePercent(record.quizScore)} tone={MARKS[status].tone} />
-  ) : undefined;
+  const open = () => router.navigate(lessonPath(lesson));
+  const score =
+    record?.attempts || record?.testedOut ? (
+      <Badge title={wholePercent(record.quizScore)} tone={MARKS[status].tone} />
+    ) : undefined;
 
   return (
     <Row
@@ -37,7 +39,7 @@ export function LessonRow({ lesson, locked }) {
       title={title}
       detail={locked && status === 'new' ? summary : statusLine(lesson, today)}
       trailing={locked ? <Icon name="lock-closed" size={16} tone="gold" /> : score}
-      onPress={locked ? unlockCourses : () => router.navigate(lessonPath(lesson))}
+      onPress={locked ? () => openPaywall('advancedCourses', open) : open}
     />
   );
 }

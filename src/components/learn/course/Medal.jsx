@@ -7,7 +7,7 @@ import { useTheme } from '@/theme/useTheme';
 
 const RAY_ANGLES = Array.from({ length: 12 }, (_, index) => index * 30);
 
-/** A course's icon in gold, with rays that burst out from behind it. */
+/** An icon in gold, with rays that burst out from behind it. */
 export function Medal({ icon }) {
   const { colors } = useTheme();
   const opened = useEased(1, { duration: 900, delay: 150 });

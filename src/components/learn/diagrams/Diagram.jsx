@@ -1,3 +1,5 @@
+import { View } from 'react-native';
+
 import { Card } from '@/components/ui';
 
 import { BarsDiagram } from './BarsDiagram';
@@ -24,12 +26,22 @@ const KINDS = {
 // Grid lines would vanish on the tint.
 const GRIDDED = ['line', 'candles'];
 
-export function Diagram({ kind, caption, ...data }) {
+/** One that is `nested` in another card needs no plain card of its own. */
+export function Diagram({ kind, caption, nested, ...data }) {
   const Drawing = KINDS[kind];
-  return (
-    <Card variant={GRIDDED.includes(kind) ? 'plain' : 'tint'} role="figure" className="gap-3">
+  const gridded = GRIDDED.includes(kind);
+  const content = (
+    <>
       <Drawing {...data} />
       <Caption>{caption}</Caption>
+    </>
+  );
+
+  return nested && gridded ? (
+    <View className="gap-3">{content}</View>
+  ) : (
+    <Card variant={gridded ? 'plain' : 'tint'} role="figure" className="gap-3">
+      {content}
     </Card>
   );
 }

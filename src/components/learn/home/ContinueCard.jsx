@@ -5,17 +5,14 @@ import { Button, Card, ProgressRing, Text } from '@/components/ui';
 import { countOf } from '@/utils/format';
 
 import { resumePath } from '../routes';
-import { remainderOf, verbFor } from '../wording';
+import { actionFor, remainderOf } from '../wording';
 
 const lessonOffer = ({ course, lesson }) => ({
   eyebrow: `${lesson.status === 'new' ? 'Up next' : 'Continue'} · ${course.title}`,
   title: lesson.title,
   detail: `Lesson ${lesson.number} of ${course.lessons.length} · ${remainderOf(lesson)}`,
   ring: { label: 'This course', percent: course.percent },
-  action: {
-    title: `${verbFor(lesson)} ${lesson.questionNumber ? 'quiz' : 'lesson'}`,
-    icon: 'play',
-  },
+  action: { title: actionFor(lesson), icon: 'play' },
   path: resumePath(lesson),
 });
 

@@ -3,10 +3,12 @@ import { View } from 'react-native';
 
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { Header, ListScreen, OfflineNotice } from '@/components/shell';
-import { IconButton, Resource, RowsSkeleton, SectionTitle, Skeleton } from '@/components/ui';
+import { Chip, IconButton, Resource, RowsSkeleton, SectionTitle, Skeleton } from '@/components/ui';
 import { useStanding } from '@/hooks/learn/useStanding';
 
 import { LevelOffer } from '../LevelOffer';
+import { TodayCard } from '../progress/today';
+import { PathCard, StartCard } from '../start/StartCard';
 import { ContinueCard } from './ContinueCard';
 import { CourseRow } from './CourseRow';
 import { Shortcuts } from './Shortcuts';
@@ -44,6 +46,28 @@ function renderRow({ item: { key, level, courses, ...row } }) {
   );
 }
 
+/** The opening question comes early for a newcomer, and last once they are under way without a path. */
+function Overview({ standing }) {
+  const { path, passed } = standing;
+  const question = !path && (
+    <StartCard>
+      <Chip title="Find my level" icon="compass" onPress={() => router.navigate('/placement')} />
+    </StartCard>
+  );
+
+  return (
+    <>
+      <ContinueCard standing={standing} />
+      <LevelOffer standing={standing} />
+      {path && <PathCard path={path} />}
+      {passed === 0 && question}
+      <TodayCard />
+      <Shortcuts standing={standing} />
+      {passed > 0 && question}
+    </>
+  );
+}
+
 export function LearnScreen() {
   const standing = useStanding();
 
@@ -64,13 +88,7 @@ export function LearnScreen() {
       ListHeaderComponent={
         <View className="gap-3">
           <Resource of={standing} what="the courses" skeleton={SKELETON}>
-            {(data) => (
-              <>
-                <ContinueCard standing={data} />
-                <LevelOffer standing={data} />
-                <Shortcuts standing={data} />
-              </>
-            )}
+            {(data) => <Overview standing={data} />}
           </Resource>
         </View>
       }

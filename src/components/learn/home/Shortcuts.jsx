@@ -15,6 +15,18 @@ export function Shortcuts({ standing: { due, passed, lessons } }) {
         onPress={() => router.navigate('/review')}
       />
       <Tile
+        icon="flask"
+        title="Practice"
+        detail="Sandboxes"
+        onPress={() => router.navigate('/practice')}
+      />
+      <Tile
+        icon="planet"
+        title="Mastery"
+        detail="Your map"
+        onPress={() => router.navigate('/mastery')}
+      />
+      <Tile
         icon="ribbon"
         title="Progress"
         detail={`${passed} of ${lessons.length}`}

@@ -12,21 +12,23 @@ import { SaveLiveFigures } from '../live/SaveLiveFigures';
 import { coursePath, quizPath } from '../routes';
 import { LessonBody } from './LessonBody';
 
-function quizButtonFor({ status, questionNumber }) {
+function quizButtonFor({ status, questionNumber, resultUnseen }) {
+  if (resultUnseen) return { title: 'See your result', icon: 'ribbon' };
   if (questionNumber) return { title: 'Resume the quiz', icon: 'play' };
   if (status === 'retry') return { title: 'Retry the quiz', icon: 'refresh' };
   if (status === 'passed') return { title: 'Retake the quiz', icon: 'refresh', variant: 'quiet' };
   return { title: 'Mark complete', icon: 'checkmark' };
 }
 
-export function LessonScreen({ course, lesson }) {
+export function LessonScreen({ course, lesson, excerpt }) {
   const quiz = useQuiz(lesson);
-  const { position, scrollProps } = useReadingPlace(lesson);
+  const { position, passageRef, scrollProps } = useReadingPlace(lesson);
   const { speaking, toggle } = useReadAloud(`${lesson.title}\n\n${proseOf(lesson)}`);
 
   const openQuiz = () => {
-    quiz.open();
-    router.replace(quizPath(lesson));
+    if (!lesson.resultUnseen) quiz.open();
+    // A quiz can link to its lesson, so go back to one that is open instead of stacking another.
+    router.dismissTo(quizPath(lesson));
   };
 
   return (
@@ -53,7 +55,14 @@ export function LessonScreen({ course, lesson }) {
         {lesson.title}
       </Text>
       <SaveLiveFigures course={course} />
-      <LessonBody body={lesson.body} figures={lesson.figures} />
+      <LessonBody
+        id={lesson.id}
+        courseId={course.id}
+        body={lesson.body}
+        figures={lesson.figures}
+        excerpt={excerpt}
+        passageRef={passageRef}
+      />
       <AskAbout
         about={{ kind: 'lesson', id: `${course.id}/${lesson.id}` }}
         question={`Explain the lesson “${lesson.title}”`}

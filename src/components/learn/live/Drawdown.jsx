@@ -4,11 +4,10 @@ import { shiftDate } from '@satlight/core/time';
 import { maxIndex, min, range } from 'd3-array';
 
 import { dateLabels } from '@/components/charts';
-import { useAsset } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 
 import { LineDiagram } from '../diagrams/LineDiagram';
-import { LiveData, Reading } from './parts';
+import { PastPrices, Reading } from './parts';
 
 const DAYS_PER_POINT = 45;
 
@@ -38,10 +37,4 @@ function Falls({ closes }) {
   );
 }
 
-export function Drawdown() {
-  return (
-    <LiveData of={useAsset('bitcoin')} what="past prices">
-      {(closes) => <Falls closes={closes} />}
-    </LiveData>
-  );
-}
+export const Drawdown = () => <PastPrices>{(closes) => <Falls closes={closes} />}</PastPrices>;

@@ -9,16 +9,21 @@ import {
   useQuote,
   useSentiment,
 } from '@/hooks/useMarket';
+import { useMoney } from '@/hooks/useMoney';
 
+import { SANDBOXES } from '../sandboxes/kinds';
 import { LIVE_KINDS } from './kinds';
 
-/** Fetches what a course's live blocks read, so that they work offline unseen. It draws nothing. */
+/** Fetches what a course's blocks read, and the exchange rate, so that they work offline unseen. It draws nothing. */
 export function SaveLiveFigures({ course }) {
   const feeds = course.lessons
     .flatMap(({ figures = [] }) => figures)
-    .flatMap(({ live }) => (live ? LIVE_KINDS[live.kind].feeds : []));
+    .flatMap(
+      ({ live, sandbox }) => (LIVE_KINDS[live?.kind] ?? SANDBOXES[sandbox?.kind])?.feeds ?? [],
+    );
   const once = (feed) => ({ enabled: feeds.includes(feed), pollMs: undefined, freshMs: HOUR_MS });
 
+  useMoney();
   useQuote(once('quote'));
   useOnChain(once('chain'));
   useHalving(once('halving'));

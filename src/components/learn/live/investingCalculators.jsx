@@ -1,12 +1,14 @@
 import { keptAfterFees, riseToRecover } from '@satlight/core/sums';
+
 import { LookBack } from '@/components/portfolio/plan/PlanOutlook';
 import { MAX_DAILY_USD, MIN_DAILY_USD } from '@/domain/plan/plan';
+import { useQuote } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 import { wholeDollars } from '@/utils/portfolioText';
 
 import { BarsDiagram } from '../diagrams/BarsDiagram';
 import { Calculator } from './Calculator';
-import { Reading } from './parts';
+import { LiveData, Reading } from './parts';
 
 const STAKE_USD = 10_000;
 const DAILY = {
@@ -19,6 +21,18 @@ const DAILY = {
 const FEE = { label: 'Yearly fee in %', initial: 0.25, min: 0, max: 10, step: 0.25 };
 const YEARS = { label: 'Years held', initial: 10, min: 0, max: 60, step: 5 };
 const FALL = { label: 'Fall in %', initial: 50, min: 0, max: 99, step: 10 };
+const REALISED = {
+  label: 'Suppose realised price is, in dollars',
+  initial: 50_000,
+  min: 1000,
+  max: 1e7,
+  step: 5000,
+};
+const SALE = [
+  { label: 'Dollars paid', initial: 1000, step: 100 },
+  { label: 'Dollars sold for', initial: 1500, step: 100 },
+  { label: 'Fees on both trades', initial: 20, step: 5 },
+].map((field) => ({ ...field, min: 0, max: 1e8 }));
 
 function DollarBars({ amounts }) {
   const bars = Object.entries(amounts).map(([label, value]) => ({
@@ -65,3 +79,41 @@ export const LossCalculator = () => (
     )}
   </Calculator>
 );
+
+export const GainCalculator = () => (
+  <Calculator fields={SALE}>
+    {(paid, soldFor, fees) => {
+      const gain = soldFor - paid - fees;
+      return (
+        <>
+          <Reading
+            value={format.money(gain, 'USD', { signed: true })}
+            tone={gain < 0 ? 'down' : 'up'}
+            note={`is the ${gain < 0 ? 'loss' : 'gain'}, after fees`}
+          />
+          <DollarBars amounts={{ 'Sold for': soldFor, 'Paid, with fees': paid + fees }} />
+        </>
+      );
+    }}
+  </Calculator>
+);
+
+export function Mvrv() {
+  return (
+    <LiveData of={useQuote()} what="the price">
+      {({ priceUsd }) => (
+        <Calculator fields={[REALISED]}>
+          {(realised) => (
+            <>
+              <Reading
+                value={format.number(priceUsd / realised, { decimals: 2 })}
+                note={`Holders as a whole would stand at ${format.percent(100 * (priceUsd / realised - 1), { decimals: 0, signed: true })}.`}
+              />
+              <DollarBars amounts={{ 'Price now': priceUsd, 'Realised price': realised }} />
+            </>
+          )}
+        </Calculator>
+      )}
+    </LiveData>
+  );
+}

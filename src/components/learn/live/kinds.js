@@ -1,10 +1,26 @@
 import { Drawdown } from './Drawdown';
-import { DcaLookBack, FundFeeCalculator, LossCalculator } from './investingCalculators';
+import {
+  AddressesAndPrice,
+  BearMarkets,
+  CyclePeaks,
+  FeeShare,
+  HashRateNoise,
+  HashRateYear,
+  PriceHistory,
+} from './histories';
+import {
+  DcaLookBack,
+  FundFeeCalculator,
+  GainCalculator,
+  LossCalculator,
+  Mvrv,
+} from './investingCalculators';
 import { Candles, Ema, Macd, Rsi } from './indicators';
 import { EtfFlows, Price, Sentiment } from './market';
 import { MiningCalculator } from './MiningCalculator';
 import { ActiveAddresses, BlockHeight, Halving, HashRate, MedianFee } from './network';
 import { FeeCalculator, SatsCalculator } from './paymentCalculators';
+import { ChannelBalance, HashCalculator } from './protocolToys';
 import { SupplyCurve } from './SupplyCurve';
 
 /** `feeds` names the market data that a block reads. A `handsOn` block takes input. */
@@ -17,6 +33,17 @@ export const LIVE_KINDS = {
   rsi: { title: 'RSI 14', Body: Rsi, feeds: ['candles'] },
   macd: { title: 'MACD 12, 26, 9', Body: Macd, feeds: ['candles'] },
   drawdown: { title: 'Drawdown', Body: Drawdown, feeds: ['closes'] },
+  'price-history': { title: 'The whole history', Body: PriceHistory, feeds: ['closes'] },
+  'bear-markets': { title: 'Falls of over half', Body: BearMarkets, feeds: ['closes'] },
+  'cycle-peaks': { title: 'Halvings and peaks', Body: CyclePeaks, feeds: ['closes', 'halving'] },
+  'hash-rate-noise': { title: 'Hash rate in EH/s', Body: HashRateNoise, feeds: ['chain'] },
+  'hash-rate-year': { title: 'A year of hash rate', Body: HashRateYear, feeds: ['chain'] },
+  'addresses-and-price': {
+    title: 'Addresses and price',
+    Body: AddressesAndPrice,
+    feeds: ['chain', 'closes'],
+  },
+  'fee-share': { title: 'Fees in a block’s reward', Body: FeeShare, feeds: ['chain'] },
   'median-fee': { title: 'Median fee', Body: MedianFee, feeds: ['chain'] },
   'block-height': { title: 'Block height', Body: BlockHeight, feeds: ['chain'] },
   'hash-rate': { title: 'Hash rate', Body: HashRate, feeds: ['chain'] },
@@ -48,5 +75,9 @@ export const LIVE_KINDS = {
     feeds: [],
     handsOn: true,
   },
+  mvrv: { title: 'MVRV', Body: Mvrv, feeds: ['quote'], handsOn: true },
+  'gain-calculator': { title: 'A sale’s gain', Body: GainCalculator, feeds: [], handsOn: true },
+  'hash-calculator': { title: 'SHA-256', Body: HashCalculator, feeds: [], handsOn: true },
+  'channel-balance': { title: 'A channel', Body: ChannelBalance, feeds: [], handsOn: true },
   'loss-calculator': { title: 'The way back', Body: LossCalculator, feeds: [], handsOn: true },
 };

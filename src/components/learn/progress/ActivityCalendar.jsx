@@ -2,6 +2,7 @@ import { scaleThreshold } from 'd3-scale';
 import { useWindowDimensions, View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 
+import { LabelMark } from '@/components/charts';
 import { Card, SectionTitle, Text } from '@/components/ui';
 import { activityWeeks } from '@/domain/learn/activity';
 import { useTheme } from '@/theme/useTheme';
@@ -16,10 +17,10 @@ const shadeOf = scaleThreshold([6, 12], [0.45, 0.72, 1]);
 
 export function ActivityCalendar({ activity }) {
   const { colors } = useTheme();
-  const weekCount = useWindowDimensions().width < WIDE_FROM ? 16 : 30;
+  const weekCount = useWindowDimensions().width < WIDE_FROM ? 14 : 30;
   const weeks = activityWeeks(activity, activity.today, weekCount);
   const activeDays = countOf(weeks.flat().filter(({ count }) => count > 0).length, 'active day');
-  const [width, height] = [weekCount * CELL, 7 * CELL];
+  const [width, height] = [(weekCount + 1) * CELL, 7 * CELL];
 
   return (
     <Card className="gap-2">
@@ -31,11 +32,16 @@ export function ActivityCalendar({ activity }) {
         style={{ aspectRatio: width / height }}
       >
         <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`}>
+          {weeks[0].map(({ day }, row) => (
+            <LabelMark key={day} x={CELL / 2 - GAP} y={(row + 0.5) * CELL} anchor="middle">
+              {format.date(day, 'weekdayInitial')}
+            </LabelMark>
+          ))}
           {weeks.flatMap((week, column) =>
             week.map(({ day, count }, row) => (
               <Rect
                 key={day}
-                x={column * CELL + GAP / 2}
+                x={(column + 1) * CELL + GAP / 2}
                 y={row * CELL + GAP / 2}
                 width={CELL - GAP}
                 height={CELL - GAP}

@@ -26,7 +26,7 @@ export function AnotherLook({ standing: { due } }) {
             icon="flash"
             tone="gold"
             title={lesson.title}
-            detail={`Missed ${missed} of ${countOf(lesson.questionIds.length, 'question')}`}
+            detail={`${countOf(missed, 'question')} missed`}
             onPress={() => router.navigate(lessonPath(lesson))}
           />
         ))}

@@ -2,18 +2,19 @@ import { router } from 'expo-router';
 
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { Header, Screen } from '@/components/shell';
-import { Button, Card, Resource, SectionTitle, Skeleton } from '@/components/ui';
+import { Button, Card, Resource, Row, RowGroup, SectionTitle, Skeleton } from '@/components/ui';
 import { useActivity } from '@/hooks/learn/useActivity';
 import { useStanding } from '@/hooks/learn/useStanding';
 import { format } from '@/utils/format';
 
 import { FeatureStats } from '../FeatureStats';
 import { resumePath } from '../routes';
-import { ShareOfLessons } from '../ShareOfLessons';
-import { verbFor, wholePercent } from '../wording';
+import { Tally } from '../Tally';
+import { actionFor, wholePercent } from '../wording';
 import { ActivityCalendar } from './ActivityCalendar';
 import { AnotherLook } from './AnotherLook';
-import { FinishedCourses, StrongestAndWeakest } from './CourseResults';
+import { FinishedCourses } from './FinishedCourses';
+import { WeekSummary } from './WeekSummary';
 
 const SKELETON = ['h-20', 'h-48', 'h-44'].map((size) => <Skeleton key={size} className={size} />);
 
@@ -32,19 +33,32 @@ function Overview({ standing }) {
           ]}
         />
       </Card>
+      <WeekSummary activity={activity} lessons={standing.lessons} />
       <ActivityCalendar activity={activity} />
       <Card className="gap-3">
         <SectionTitle title="By level" note={`${wholePercent(percent)} overall`} />
         {levels.map((group) => (
-          <ShareOfLessons key={group.level} title={LEVEL_DETAILS[group.level].title} of={group} />
+          <Tally
+            key={group.level}
+            title={LEVEL_DETAILS[group.level].title}
+            count={group.passed}
+            of={group.lessons.length}
+          />
         ))}
       </Card>
       <AnotherLook standing={standing} />
-      <StrongestAndWeakest standing={standing} />
+      <RowGroup>
+        <Row
+          icon="planet"
+          title="Mastery"
+          detail="What is solid, and what is fading"
+          onPress={() => router.navigate('/mastery')}
+        />
+      </RowGroup>
       <FinishedCourses standing={standing} />
       {passed === 0 && next && (
         <Button
-          title={`${verbFor(next.lesson)} your first lesson`}
+          title={actionFor(next.lesson, 'your first lesson')}
           variant="quiet"
           onPress={() => router.navigate(resumePath(next.lesson))}
         />

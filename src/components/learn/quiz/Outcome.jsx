@@ -1,49 +1,41 @@
 import { View } from 'react-native';
 
-import { Appear, Card, Icon, ProgressRing, RowGroup, SectionTitle, Text } from '@/components/ui';
+import { Appear, Button, Card, ProgressRing, RowGroup, SectionTitle, Text } from '@/components/ui';
 
-import { VERDICT_ICONS } from './verdicts';
+import { Explained } from '../answering';
+import { Medal } from '../course/Medal';
 
-function Missed({ question, options, answer, explanation }) {
-  return (
-    <View className="gap-2 py-4">
-      <Text weight="bold">{question}</Text>
-      <View className="flex-row gap-2 rounded-control bg-upTint px-3 py-2">
-        <Icon size={18} {...VERDICT_ICONS.right} />
-        <Text variant="detail" weight="bold" tone="up" className="flex-1">
-          {options[answer]}
-        </Text>
-      </View>
-      <Text variant="detail">{explanation}</Text>
-    </View>
-  );
-}
-
-/** The score of a quiz or a review, its children, then each missed question with its answer. */
+/** The score of a quiz, a test or a review, its children, then each missed question with its answer. */
 export function Outcome({ quiz: { questions, answers }, title, message, celebrate, children }) {
   // A question that an editor added after the attempt has no answer.
   const asked = answers.filter(Boolean).length;
-  const missed = questions.filter((_, index) => answers[index]?.right === false);
+  const missed = [...questions.keys()].filter((index) => answers[index]?.right === false);
   const right = asked - missed.length;
+  const perfect = celebrate && missed.length === 0;
   const [strong, soft] = celebrate ? ['onFeature', 'onFeatureSoft'] : ['ink', 'soft'];
 
   return (
     <>
       <Appear>
-        <Card flush variant={celebrate ? 'feature' : 'plain'} className="items-center gap-1 p-6">
-          <ProgressRing
-            label="Score"
-            size={124}
-            percent={(100 * right) / (asked || 1)}
-            onFeature={celebrate}
-          />
-          <Text
-            variant="title"
-            tone={strong}
-            role="heading"
-            aria-level={2}
-            className="mt-3 text-center"
-          >
+        <Card flush variant={celebrate ? 'feature' : 'plain'} className="items-center gap-1 p-5">
+          {perfect ? (
+            <>
+              <Medal icon="star" />
+              <Text variant="eyebrow" tone="featureGold">
+                Full marks
+              </Text>
+            </>
+          ) : (
+            <View className="pb-2">
+              <ProgressRing
+                label="Score"
+                size={112}
+                percent={(100 * right) / (asked || 1)}
+                onFeature={celebrate}
+              />
+            </View>
+          )}
+          <Text variant="title" tone={strong} role="heading" aria-level={2} className="text-center">
             {title}
           </Text>
           <Text tone={soft} className="text-center">
@@ -54,14 +46,26 @@ export function Outcome({ quiz: { questions, answers }, title, message, celebrat
       {children}
       {missed.length > 0 && (
         <>
-          <SectionTitle title="What you missed" note="Saved for your review" />
+          <SectionTitle title="What you missed" />
           <RowGroup>
-            {missed.map((question, index) => (
-              <Missed key={index} {...question} />
+            {missed.map((index) => (
+              <View key={index} className="py-4">
+                <Explained question={questions[index]} choice={answers[index].choice} />
+              </View>
             ))}
           </RowGroup>
         </>
       )}
     </>
+  );
+}
+
+/** A screen's main button, after a quiet `other` if there is one. Both are a Button's props. */
+export function Actions({ other, main }) {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {other && <Button variant="quiet" {...other} />}
+      <Button className="grow" {...main} />
+    </View>
   );
 }

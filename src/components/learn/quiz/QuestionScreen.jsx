@@ -2,33 +2,21 @@ import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { FixedScreen, Header, useBottomClearance } from '@/components/shell';
-import { Appear, Text } from '@/components/ui';
-import { haptics } from '@/utils/haptics';
+import { Appear, Button, Text } from '@/components/ui';
 
+import { Options } from '../answering';
 import { Feedback } from './Feedback';
-import { Option } from './Option';
-import { QuizSteps } from './QuizSteps';
+import { nextTitleIn, QuizSteps } from './QuizSteps';
 
 const ROOM_ABOVE_ANSWER = 88;
 
-function verdictOn(choice, question, given) {
-  if (given && choice === question.answer) return 'right';
-  return choice === given?.choice && !given.right ? 'wrong' : 'open';
-}
-
-/** The current question of a quiz or a review, and the feedback once it is answered. */
-export function QuestionScreen({ quiz, eyebrow, backTo }) {
+/** The current question of a quiz, a test or a review, and the feedback once it is answered. */
+export function QuestionScreen({ quiz, lesson, eyebrow, reviewed, skippable, backTo }) {
   const scroller = useRef(null);
   const rightOption = useRef(null);
   const clearance = useBottomClearance();
   const { questions, index, order, answers } = quiz;
   const [question, given] = [questions[index], answers[index]];
-
-  function choose(choice) {
-    const right = choice === question.answer;
-    haptics[right ? 'success' : 'failure']();
-    quiz.answer({ choice, right });
-  }
 
   // On a small phone the feedback would otherwise cover the right answer.
   function showAnswer() {
@@ -56,26 +44,31 @@ export function QuestionScreen({ quiz, eyebrow, backTo }) {
             <Text variant="title" role="heading" className="mb-1">
               {question.question}
             </Text>
-            <View role="radiogroup" aria-label="Answers" className="gap-3">
-              {order.map((choice, place) => (
-                <Appear key={choice} order={place}>
-                  <Option
-                    ref={choice === question.answer ? rightOption : null}
-                    title={question.options[choice]}
-                    verdict={verdictOn(choice, question, given)}
-                    chosen={choice === given?.choice}
-                    onPress={given ? undefined : () => choose(choice)}
-                  />
-                </Appear>
-              ))}
-            </View>
+            <Appear>
+              <Options
+                {...question}
+                order={order}
+                given={given}
+                rightRef={rightOption}
+                onAnswer={quiz.answer}
+              />
+            </Appear>
+            {skippable && !given && (
+              <Button
+                title="I’m not sure"
+                variant="link"
+                onPress={() => quiz.answer({ right: false })}
+              />
+            )}
           </View>
         </ScrollView>
         {given && (
           <Feedback
             question={question}
-            right={given.right}
-            nextTitle={index === questions.length - 1 ? 'See result' : 'Next question'}
+            lesson={lesson ?? question.lesson}
+            given={given}
+            reviewed={reviewed}
+            nextTitle={nextTitleIn(quiz)}
             onNext={quiz.advance}
           />
         )}

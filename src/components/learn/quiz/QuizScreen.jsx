@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 
 import { useQuiz } from '@/hooks/learn/useQuiz';
 
@@ -16,6 +16,16 @@ export function QuizScreen({ course, lesson }) {
     if (needsOpening) open();
   }, [needsOpening]);
 
+  // Coming back after the last answer leads to the result.
+  const skipToResult = useEffectEvent(() => lesson.resultUnseen && quiz.advance());
+  useLayoutEffect(() => {
+    skipToResult();
+  }, []);
+
   if (quiz.stage === 'result') return <ResultScreen course={course} lesson={lesson} quiz={quiz} />;
-  return quiz.stage === 'question' && <QuestionScreen quiz={quiz} backTo={coursePath(course.id)} />;
+  return (
+    quiz.stage === 'question' && (
+      <QuestionScreen reviewed quiz={quiz} lesson={lesson} backTo={coursePath(course.id)} />
+    )
+  );
 }

@@ -1,23 +1,25 @@
-import { useState } from 'react';
-
 import { Header, Screen } from '@/components/shell';
 import { Button, EmptyState, Resource } from '@/components/ui';
-import { useDueQuestions, useSitting } from '@/hooks/learn/useReview';
+import { practiceQuestions, SITTING_SIZE } from '@/domain/learn/review';
+import { useReview, useRounds } from '@/hooks/learn/useSitting';
+import { useToday } from '@/hooks/useClock';
 import { goBack, openTab } from '@/utils/navigation';
 
-import { Outcome } from './Outcome';
+import { TodayCard } from '../progress/today';
+import { Actions, Outcome } from './Outcome';
 import { QuestionScreen } from './QuestionScreen';
 
 const HEADER = <Header leading="close" title="Review" backTo="/learn" />;
 
 function Sitting({ questions, moreCount, onMore }) {
-  const sitting = useSitting(questions);
-  const question = questions[sitting.index];
-  if (question) {
+  const sitting = useReview(questions);
+  if (!sitting.finished) {
+    const { lesson } = questions[sitting.index];
     return (
       <QuestionScreen
+        reviewed
         quiz={sitting}
-        eyebrow={`Review · ${question.lesson.title}`}
+        eyebrow={`Review · ${lesson.title}`}
         backTo="/learn"
       />
     );
@@ -28,12 +30,10 @@ function Sitting({ questions, moreCount, onMore }) {
     <Screen
       header={HEADER}
       footer={
-        <>
-          {moreCount > 0 && (
-            <Button title={`Review ${moreCount} more`} variant="quiet" onPress={onMore} />
-          )}
-          <Button title="Done" onPress={() => goBack('/learn')} />
-        </>
+        <Actions
+          other={moreCount > 0 && { title: `Review ${moreCount} more`, onPress: onMore }}
+          main={{ title: 'Done', onPress: () => goBack('/learn') }}
+        />
       }
     >
       <Outcome
@@ -45,31 +45,34 @@ function Sitting({ questions, moreCount, onMore }) {
             ? 'Each right answer waits longer before it comes back.'
             : 'Read the answers below, then try them again.'
         }
-      />
+      >
+        <TodayCard />
+      </Outcome>
     </Screen>
   );
 }
 
-export function ReviewScreen() {
-  const due = useDueQuestions();
-  // Each answer changes what is due, so a sitting keeps the questions that it began with.
-  const [sitting, setSitting] = useState(null);
-  const begin = () => setSitting({ number: (sitting?.number ?? 0) + 1, questions: due.data });
-  if (!sitting && due.data?.length > 0) begin();
+/** What is due, or with a `courseId` the weakest questions of the lessons begun in that course. */
+export function ReviewScreen({ courseId }) {
+  const today = useToday();
+  const isBegun = (lesson) => lesson.courseId === courseId && lesson.record;
+  const rounds = useRounds(({ due, openLessons }) =>
+    (courseId ? practiceQuestions(openLessons.filter(isBegun), today) : due).slice(0, SITTING_SIZE),
+  );
+  const { round, nextCount, begin } = rounds;
 
-  if (sitting) {
+  if (round)
     return (
       <Sitting
-        key={sitting.number}
-        questions={sitting.questions}
-        moreCount={due.data?.length}
+        key={round.number}
+        questions={round.questions}
+        moreCount={nextCount}
         onMore={begin}
       />
     );
-  }
   return (
     <Screen header={HEADER}>
-      <Resource of={due} what="your review">
+      <Resource of={rounds} what="your review">
         {() => (
           <EmptyState
             icon="checkmark-done"

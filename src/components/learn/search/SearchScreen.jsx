@@ -17,11 +17,12 @@ import { countOf } from '@/utils/format';
 
 import { LessonResult, TermResult } from './results';
 
-function NoResults({ texts: { loading, failure }, onClear }) {
-  if (loading) return <RowsSkeleton />;
-  const message = failure
-    ? 'Some lessons couldn’t be loaded, so their text wasn’t searched. Check your connection.'
-    : 'Try another word, or check the spelling.';
+function NoResults({ texts: { status }, onClear }) {
+  if (status === 'loading') return <RowsSkeleton />;
+  const message =
+    status === 'failed'
+      ? 'Some lessons couldn’t be loaded, so their text wasn’t searched. Check your connection.'
+      : 'Try another word, or check the spelling.';
 
   return (
     <EmptyState icon="search" title="Nothing found" message={message}>

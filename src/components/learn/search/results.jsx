@@ -2,6 +2,7 @@ import { isLocked } from '@satlight/core/lessons';
 import { router } from 'expo-router';
 
 import { Badge, PremiumBadge, Row } from '@/components/ui';
+import { passageKey } from '@/domain/learn/search';
 import { useTier } from '@/hooks/useTier';
 
 import { lessonPath } from '../routes';
@@ -14,7 +15,12 @@ export function LessonResult({ lesson, excerpt }) {
       title={lesson.title}
       detail={excerpt ?? lesson.summary}
       trailing={isLocked(lesson, limits) ? <PremiumBadge /> : <Badge title="Lesson" />}
-      onPress={() => router.navigate(lessonPath(lesson))}
+      onPress={() =>
+        router.navigate({
+          pathname: lessonPath(lesson),
+          params: excerpt && { find: passageKey(excerpt) },
+        })
+      }
     />
   );
 }

@@ -1,5 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
 import * as Clipboard from 'expo-clipboard';
 import { Share } from 'react-native';
+
+import { sharePicture } from '@/services/sharePicture';
 
 import { useToast } from '../useToast';
 
@@ -13,4 +16,15 @@ export function useShareText() {
       const copied = await Clipboard.setStringAsync(message);
       showToast({ message: copied ? 'Summary copied' : 'Couldn’t share or copy the summary.' });
     });
+}
+
+/** `share(view)` offers a picture of a view, as a file with this `name`. */
+export function useSharePicture(name) {
+  const showToast = useToast();
+  const { mutate, isPending } = useMutation({
+    mutationFn: (view) => sharePicture(view, name),
+    onError: (error) =>
+      error.name !== 'AbortError' && showToast({ message: 'Couldn’t share the card. Try again.' }),
+  });
+  return { share: mutate, sharing: isPending };
 }

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { ProgressBar, Text } from '@/components/ui';
 
-/** How many of a course's or a level's lessons are passed, in figures and as a bar. */
-export function ShareOfLessons({ title, of: { passed, lessons, percent } }) {
+/** A `count` out `of` a total, in figures and as a bar. */
+export function Tally({ title, count, of: total }) {
   return (
     <View className="gap-1.5">
       <View className="flex-row gap-3">
@@ -11,10 +11,10 @@ export function ShareOfLessons({ title, of: { passed, lessons, percent } }) {
           {title}
         </Text>
         <Text variant="detail" figure>
-          {passed} of {lessons.length}
+          {count} of {total}
         </Text>
       </View>
-      <ProgressBar label={title} percent={percent} />
+      <ProgressBar label={title} percent={(100 * count) / total} />
     </View>
   );
 }

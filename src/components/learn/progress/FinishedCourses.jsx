@@ -3,38 +3,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Badge, Button, Row } from '@/components/ui';
-import { strongestAndWeakest } from '@/domain/learn/standing';
 import { format } from '@/utils/format';
 
-import { coursePath, finishedPath } from '../routes';
+import { finishedPath } from '../routes';
 import { wholePercent } from '../wording';
 import { RowsCard } from './RowsCard';
 
 const SHOWN_AT_FIRST = 4;
-
-function ScoredCourse({ course, tone, path = coursePath, ...row }) {
-  return (
-    <Row
-      {...row}
-      tone={tone}
-      title={course.title}
-      trailing={<Badge title={wholePercent(course.average)} tone={tone} />}
-      onPress={() => router.navigate(path(course.id))}
-    />
-  );
-}
-
-export function StrongestAndWeakest({ standing }) {
-  const ends = strongestAndWeakest(standing);
-  if (!ends) return null;
-
-  return (
-    <RowsCard title="Your courses" note="Quiz average">
-      <ScoredCourse course={ends.strongest} icon="trending-up" tone="up" detail="Strongest" />
-      <ScoredCourse course={ends.weakest} icon="trending-down" tone="gold" detail="Weakest" />
-    </RowsCard>
-  );
-}
 
 export function FinishedCourses({ standing: { courses } }) {
   const [limit, setLimit] = useState(SHOWN_AT_FIRST);
@@ -59,12 +34,13 @@ export function FinishedCourses({ standing: { courses } }) {
       }
     >
       {finished.slice(0, limit).map((course) => (
-        <ScoredCourse
+        <Row
           key={course.id}
-          course={course}
           icon="ribbon"
-          detail={format.date(course.lastPassedAt)}
-          path={finishedPath}
+          title={course.title}
+          detail={`${format.date(course.lastPassedAt)} · quiz average ${wholePercent(course.average)}`}
+          trailing={<Badge title={wholePercent(course.percent)} tone="up" />}
+          onPress={() => router.navigate(finishedPath(course.id))}
         />
       ))}
     </RowsCard>

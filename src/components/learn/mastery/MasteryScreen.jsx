@@ -1,0 +1,158 @@
+import { groups } from 'd3-array';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { LEVEL_DETAILS } from '@/components/preferences/levels';
+import { Header, Screen } from '@/components/shell';
+import {
+  Badge,
+  Button,
+  Card,
+  Icon,
+  Resource,
+  Row,
+  RowGroup,
+  Sheet,
+  Skeleton,
+  Text,
+  TitledCard,
+  Touchable,
+} from '@/components/ui';
+import { subjectOf, weakestOf } from '@/domain/learn/mastery';
+import { useStanding } from '@/hooks/learn/useStanding';
+import { useToday } from '@/hooks/useClock';
+import { useCramped } from '@/hooks/useCramped';
+import { countOf } from '@/utils/format';
+
+import { FeatureStats } from '../FeatureStats';
+import { coursePath, lessonPath, subjectReviewPath } from '../routes';
+import { MASTERY, Orbit } from './Orbit';
+
+const SKELETON = ['h-24', 'h-72', 'h-44'].map((size) => <Skeleton key={size} className={size} />);
+const THREE_ACROSS_FROM = 300;
+
+function SubjectSheet({ subject, onClose }) {
+  const canPractise = subject.mastery !== 'new' && !subject.locked;
+  function open(path) {
+    onClose();
+    router.navigate(path);
+  }
+
+  return (
+    <Sheet
+      title={subject.title}
+      footer={
+        <Button
+          title={canPractise ? 'Practise this subject' : 'Open the course'}
+          onPress={() => open((canPractise ? subjectReviewPath : coursePath)(subject.id))}
+        />
+      }
+      onClose={onClose}
+    >
+      <RowGroup>
+        {subject.lessons.map((lesson) => {
+          const { title, tone } = MASTERY[lesson.mastery];
+          return (
+            <Row
+              key={lesson.id}
+              title={lesson.title}
+              trailing={<Badge title={title} tone={tone} />}
+              onPress={() => open(lessonPath(lesson))}
+            />
+          );
+        })}
+      </RowGroup>
+    </Sheet>
+  );
+}
+
+function Summary({ subjects }) {
+  const weakest = weakestOf(subjects);
+  const lessons = subjects.flatMap((subject) => subject.lessons);
+  const stat = (state) => [lessons.filter(({ mastery }) => mastery === state).length, state];
+
+  return (
+    <Card variant="feature" className="gap-3">
+      <Text variant="eyebrow" tone="onFeatureSoft" className="text-center">
+        Your {countOf(lessons.length, 'lesson')}
+      </Text>
+      <FeatureStats stats={['learning', 'solid', 'fading'].map(stat)} />
+      <Text variant="detail" tone="onFeatureSoft" className="text-center">
+        {weakest
+          ? `${weakest.title} has the most to mend: ${countOf(weakest.weak, 'question')}.`
+          : 'Quizzes light up the map, and reviews make it solid.'}
+      </Text>
+      {weakest && (
+        <Button
+          title="Practise what’s weak"
+          icon="barbell"
+          variant="onFeature"
+          onPress={() => router.navigate(subjectReviewPath(weakest.id))}
+        />
+      )}
+    </Card>
+  );
+}
+
+function MasteryMap({ courses }) {
+  const today = useToday();
+  const width = useCramped(THREE_ACROSS_FROM) ? '50%' : '33.3%';
+  const [openId, setOpenId] = useState(null);
+  const subjects = courses.map((course) => subjectOf(course, today));
+  const opened = subjects.find(({ id }) => id === openId);
+
+  return (
+    <>
+      <Summary subjects={subjects} />
+      {groups(subjects, ({ level }) => level).map(([level, members], order) => (
+        <TitledCard key={level} title={LEVEL_DETAILS[level].title} order={order}>
+          <View className="-mx-3 flex-row flex-wrap gap-y-4">
+            {members.map((subject) => (
+              <Touchable
+                key={subject.id}
+                className="items-center px-1"
+                style={{ width }}
+                onPress={() => setOpenId(subject.id)}
+              >
+                <Orbit subject={subject} />
+                <Text variant="caption" weight="bold" tone="ink" className="mt-1.5 text-center">
+                  {subject.title}
+                </Text>
+                <Text variant="caption" tone={MASTERY[subject.mastery].tone}>
+                  {MASTERY[subject.mastery].title}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
+        </TitledCard>
+      ))}
+      <TitledCard title="Each stretch of a ring is a lesson" order={3}>
+        {Object.values(MASTERY).map(({ title, fill, rule }) => (
+          <View key={title} accessible className="flex-row gap-2">
+            <Icon name="ellipse" size={16} tone={fill} filled />
+            <Text variant="detail" className="flex-1">
+              <Text variant="detail" weight="bold" tone="ink">
+                {title}.
+              </Text>{' '}
+              {rule}.
+            </Text>
+          </View>
+        ))}
+      </TitledCard>
+      {opened && <SubjectSheet subject={opened} onClose={() => setOpenId(null)} />}
+    </>
+  );
+}
+
+export function MasteryScreen() {
+  const standing = useStanding();
+
+  return (
+    <Screen header={<Header title="Mastery" backTo="/learn" />} onRefresh={standing.refresh}>
+      <Resource of={standing} what="the courses" skeleton={SKELETON}>
+        {({ courses }) => <MasteryMap courses={courses} />}
+      </Resource>
+    </Screen>
+  );
+}
