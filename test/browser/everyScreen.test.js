@@ -12,8 +12,11 @@ import {
   screenLoaded,
   WITHOUT_WIDGETS,
 } from '../support/screens.js';
+import { warmUp } from '../support/testBackend.js';
 
-const screens = await listScreens(await useBackend());
+const backend = await useBackend();
+await warmUp(backend);
+const screens = await listScreens(backend);
 
 async function faultsOn(page) {
   const faults = [];

@@ -11,7 +11,7 @@ import { someStories } from '../support/newsPage';
 
 const mockCommands = { goBack: jest.fn(), reload: jest.fn(), injectJavaScript: jest.fn() };
 
-jest.mock('@/services/http', () => ({ request: jest.fn() }));
+jest.mock('@/services/http', () => ({ ...jest.requireActual('@/services/http'), request: jest.fn() }));
 jest.mock('react-native-webview', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   return {

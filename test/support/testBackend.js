@@ -1,4 +1,8 @@
+import { execaNode } from 'execa';
+import path from 'node:path';
+
 import { connectBackend, startScratchBackend } from '../../dev/emulators/scratchBackend.js';
+import { FUNCTIONS_DIR } from '../../dev/setup/paths.js';
 import { serveWebBuild } from './webBuild.js';
 
 let lent = process.env.SATLIGHT_TEST_BACKEND;
@@ -39,3 +43,14 @@ export async function startTestBackend(options) {
 
 /** An empty backend: the one that this process was lent, or else a new one. */
 export const joinOrStartBackend = async () => (await takeLentBackend()) ?? startTestBackend();
+
+/** Loads every feed and the assistant, which on a busy machine can outlast the app's time limit. */
+export async function warmUp({ apiUrl, request, newUser }) {
+  await execaNode(path.join(FUNCTIONS_DIR, 'scripts', 'warmUp.js'), [apiUrl], { nodeOptions: [] });
+  const body = {
+    level: 'beginner',
+    messages: [{ id: 'first', role: 'user', text: 'What is a block?' }],
+    context: { currency: 'USD', timeZone: 'UTC' },
+  };
+  await request('POST', 'assistant', { ...(await newUser()), body });
+}

@@ -1,11 +1,12 @@
 // Jest cannot load the backend's modules, so this runs beside it and passes its requests on.
 import { connectBackend } from '../../../dev/emulators/scratchBackend.js';
 import { shutDown } from '../../../dev/setup/shutdown.js';
-import { startTestBackend } from '../../support/testBackend.js';
+import { startTestBackend, warmUp } from '../../support/testBackend.js';
 
 // A shared backend is not wiped, since the other platform's tests may be using it.
 const shared = process.env.SATLIGHT_TEST_BACKEND;
 const backend = await (shared ? connectBackend(JSON.parse(shared)) : startTestBackend());
+await warmUp(backend);
 const subscriber = await backend.newUser({ premium: true });
 
 process.on('message', async ({ id, method = 'GET', path, body, personal }) => {
