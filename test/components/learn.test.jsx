@@ -16,7 +16,10 @@ import { EXERCISES } from '../support/exercises';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/tmp/card.png' }));
-jest.mock('@/services/http', () => ({ request: jest.fn() }));
+jest.mock('@/services/http', () => ({
+  ...jest.requireActual('@/services/http'),
+  request: jest.fn(),
+}));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   notificationAsync: jest.fn(),

@@ -53,6 +53,9 @@ export function useReadingPlace(lesson) {
     setPosition(contentOffset.y / range);
   }
 
+  // An exercise grows as it is answered, which must not move the page under the finger.
+  const stopRestoring = () => (restored.current = null);
+
   return {
     position,
     passageRef,
@@ -60,6 +63,8 @@ export function useReadingPlace(lesson) {
       ref: scroller,
       scrollEventThrottle: 100,
       onScroll,
+      onTouchStart: stopRestoring,
+      onPointerDown: stopRestoring,
       onLayout: ({ nativeEvent }) => measured({ viewport: nativeEvent.layout.height }),
       onContentSizeChange: (_width, content) => measured({ content }),
     },

@@ -3,11 +3,20 @@ import { View } from 'react-native';
 
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { Header, ListScreen, OfflineNotice } from '@/components/shell';
-import { Chip, IconButton, Resource, RowsSkeleton, SectionTitle, Skeleton } from '@/components/ui';
+import {
+  IconButton,
+  Resource,
+  Row,
+  RowGroup,
+  RowsSkeleton,
+  SectionTitle,
+  Skeleton,
+} from '@/components/ui';
 import { useStanding } from '@/hooks/learn/useStanding';
 
 import { LevelOffer } from '../LevelOffer';
 import { TodayCard } from '../progress/today';
+import { START_QUESTION } from '../start/paths';
 import { PathCard, StartCard } from '../start/StartCard';
 import { ContinueCard } from './ContinueCard';
 import { CourseRow } from './CourseRow';
@@ -46,25 +55,20 @@ function renderRow({ item: { key, level, courses, ...row } }) {
   );
 }
 
-/** The opening question comes early for a newcomer, and last once they are under way without a path. */
-function Overview({ standing }) {
-  const { path, passed } = standing;
-  const question = !path && (
-    <StartCard>
-      <Chip title="Find my level" icon="compass" onPress={() => router.navigate('/placement')} />
-    </StartCard>
-  );
-
-  return (
-    <>
-      <ContinueCard standing={standing} />
-      <LevelOffer standing={standing} />
-      {path && <PathCard path={path} />}
-      {passed === 0 && question}
-      <TodayCard />
-      <Shortcuts standing={standing} />
-      {passed > 0 && question}
-    </>
+/** The learner's path, or the question that starts one. It shrinks for someone who has gone on without. */
+function PathOffer({ standing: { path, passed } }) {
+  if (path) return <PathCard path={path} />;
+  return passed > 0 ? (
+    <RowGroup>
+      <Row
+        icon="trail-sign"
+        title={START_QUESTION}
+        detail="Pick a path, or find your level"
+        onPress={() => router.navigate('/path')}
+      />
+    </RowGroup>
+  ) : (
+    <StartCard />
   );
 }
 
@@ -88,7 +92,15 @@ export function LearnScreen() {
       ListHeaderComponent={
         <View className="gap-3">
           <Resource of={standing} what="the courses" skeleton={SKELETON}>
-            {(data) => <Overview standing={data} />}
+            {(data) => (
+              <>
+                <ContinueCard standing={data} />
+                <LevelOffer standing={data} />
+                <PathOffer standing={data} />
+                <TodayCard />
+                <Shortcuts standing={data} />
+              </>
+            )}
           </Resource>
         </View>
       }

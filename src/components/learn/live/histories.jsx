@@ -54,7 +54,7 @@ const peakEvents = (closes, halvings) =>
     if (!peak) return [];
     return {
       when: `Halving of ${format.date(date, 'month')}`,
-      label: `Highest close within two years: ${format.money(peak.close, 'USD')}, ${peak.days} days later`,
+      label: `${peak.days} days to the highest close of the next two years, ${format.money(peak.close, 'USD')}`,
     };
   });
 

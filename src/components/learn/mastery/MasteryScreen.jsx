@@ -1,10 +1,10 @@
-import { groups } from 'd3-array';
+import { groups, range } from 'd3-array';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
-import { Header, Screen } from '@/components/shell';
+import { Header, ListScreen } from '@/components/shell';
 import {
   Badge,
   Button,
@@ -13,6 +13,7 @@ import {
   Resource,
   Row,
   RowGroup,
+  SectionTitle,
   Sheet,
   Skeleton,
   Text,
@@ -30,6 +31,7 @@ import { coursePath, lessonPath, subjectReviewPath } from '../routes';
 import { MASTERY, Orbit } from './Orbit';
 
 const SKELETON = ['h-24', 'h-72', 'h-44'].map((size) => <Skeleton key={size} className={size} />);
+const ROWS_AT_FIRST = 5;
 const THREE_ACROSS_FROM = 300;
 
 function SubjectSheet({ subject, onClose }) {
@@ -95,64 +97,91 @@ function Summary({ subjects }) {
   );
 }
 
-function MasteryMap({ courses }) {
-  const today = useToday();
-  const width = useCramped(THREE_ACROSS_FROM) ? '50%' : '33.3%';
-  const [openId, setOpenId] = useState(null);
-  const subjects = courses.map((course) => subjectOf(course, today));
-  const opened = subjects.find(({ id }) => id === openId);
-
-  return (
-    <>
-      <Summary subjects={subjects} />
-      {groups(subjects, ({ level }) => level).map(([level, members], order) => (
-        <TitledCard key={level} title={LEVEL_DETAILS[level].title} order={order}>
-          <View className="-mx-3 flex-row flex-wrap gap-y-4">
-            {members.map((subject) => (
-              <Touchable
-                key={subject.id}
-                className="items-center px-1"
-                style={{ width }}
-                onPress={() => setOpenId(subject.id)}
-              >
-                <Orbit subject={subject} />
-                <Text variant="caption" weight="bold" tone="ink" className="mt-1.5 text-center">
-                  {subject.title}
-                </Text>
-                <Text variant="caption" tone={MASTERY[subject.mastery].tone}>
-                  {MASTERY[subject.mastery].title}
-                </Text>
-              </Touchable>
-            ))}
-          </View>
-        </TitledCard>
+const LEGEND = (
+  <View className="pt-5">
+    <TitledCard title="Each stretch of a ring is a lesson">
+      {Object.values(MASTERY).map(({ title, fill, rule }) => (
+        <View key={title} accessible className="flex-row gap-2">
+          <Icon name="ellipse" size={16} tone={fill} filled />
+          <Text variant="detail" className="flex-1">
+            <Text variant="detail" weight="bold" tone="ink">
+              {title}.
+            </Text>{' '}
+            {rule}.
+          </Text>
+        </View>
       ))}
-      <TitledCard title="Each stretch of a ring is a lesson" order={3}>
-        {Object.values(MASTERY).map(({ title, fill, rule }) => (
-          <View key={title} accessible className="flex-row gap-2">
-            <Icon name="ellipse" size={16} tone={fill} filled />
-            <Text variant="detail" className="flex-1">
-              <Text variant="detail" weight="bold" tone="ink">
-                {title}.
-              </Text>{' '}
-              {rule}.
+    </TitledCard>
+  </View>
+);
+
+/** The map, level by level, in rows of so many `across`. A level's first row has its `title`. */
+const rowsOf = (subjects, across) =>
+  groups(subjects, ({ level }) => level).flatMap(([level, members]) =>
+    range(0, members.length, across).map((start) => ({
+      key: members[start].id,
+      title: start === 0 && LEVEL_DETAILS[level].title,
+      subjects: members.slice(start, start + across),
+    })),
+  );
+
+function MapRow({ row: { title, subjects }, across, onOpen }) {
+  return (
+    <View className="gap-3 pt-4">
+      {title && <SectionTitle title={title} />}
+      <View className="flex-row justify-center">
+        {subjects.map((subject) => (
+          <Touchable
+            key={subject.id}
+            className="items-center px-1"
+            style={{ width: `${100 / across}%` }}
+            onPress={() => onOpen(subject.id)}
+          >
+            <Orbit subject={subject} size={80} />
+            <Text
+              variant="detail"
+              weight="bold"
+              tone="ink"
+              className="mt-1.5 max-w-full text-center"
+            >
+              {subject.title}
             </Text>
-          </View>
+            <Text variant="caption" tone={MASTERY[subject.mastery].tone}>
+              {MASTERY[subject.mastery].title}
+            </Text>
+          </Touchable>
         ))}
-      </TitledCard>
-      {opened && <SubjectSheet subject={opened} onClose={() => setOpenId(null)} />}
-    </>
+      </View>
+    </View>
   );
 }
 
 export function MasteryScreen() {
   const standing = useStanding();
+  const today = useToday();
+  const across = useCramped(THREE_ACROSS_FROM) ? 2 : 3;
+  const [openId, setOpenId] = useState(null);
+  const subjects = standing.data?.courses.map((course) => subjectOf(course, today)) ?? [];
+  const opened = subjects.find(({ id }) => id === openId);
 
   return (
-    <Screen header={<Header title="Mastery" backTo="/learn" />} onRefresh={standing.refresh}>
-      <Resource of={standing} what="the courses" skeleton={SKELETON}>
-        {({ courses }) => <MasteryMap courses={courses} />}
-      </Resource>
-    </Screen>
+    <>
+      <ListScreen
+        header={<Header title="Mastery" backTo="/learn" />}
+        onRefresh={standing.refresh}
+        ListHeaderComponent={
+          <View className="gap-3">
+            <Resource of={standing} what="the courses" skeleton={SKELETON}>
+              {() => <Summary subjects={subjects} />}
+            </Resource>
+          </View>
+        }
+        data={rowsOf(subjects, across)}
+        initialNumToRender={ROWS_AT_FIRST}
+        renderItem={({ item }) => <MapRow row={item} across={across} onOpen={setOpenId} />}
+        ListFooterComponent={standing.data && LEGEND}
+      />
+      {opened && <SubjectSheet subject={opened} onClose={() => setOpenId(null)} />}
+    </>
   );
 }

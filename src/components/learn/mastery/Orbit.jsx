@@ -34,7 +34,7 @@ export const MASTERY = {
 const stretch = arc().innerRadius(40).outerRadius(50).cornerRadius(5).padAngle(0.08).digits(1);
 
 /** A subject's icon, in a ring that has a stretch for each of its lessons. */
-export function Orbit({ subject: { icon, lessons, mastery, locked }, size = 72 }) {
+export function Orbit({ subject: { icon, lessons, mastery, locked }, size }) {
   const { colors } = useTheme();
   const angleAt = (index) => (2 * Math.PI * index) / lessons.length;
 

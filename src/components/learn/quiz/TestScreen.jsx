@@ -2,18 +2,20 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { Header, Screen } from '@/components/shell';
-import { Button, EmptyState } from '@/components/ui';
+import { Button } from '@/components/ui';
 import { testSize } from '@/domain/learn/exams';
 import { TEST_PASS_MARK } from '@/domain/learn/progress';
 import { percentRight } from '@/domain/learn/quiz';
 import { useCourseTest } from '@/hooks/learn/useSitting';
 import { useCourseStanding } from '@/hooks/learn/useStanding';
+import { countOf } from '@/utils/format';
 import { goBack } from '@/utils/navigation';
 
 import { Unavailable } from '../course/Unavailable';
 import { TodayCard } from '../progress/today';
 import { coursePath, finishedPath } from '../routes';
 import { wholePercent } from '../wording';
+import { Briefing } from './Briefing';
 import { Actions, Outcome } from './Outcome';
 import { QuestionScreen } from './QuestionScreen';
 
@@ -62,10 +64,27 @@ export function TestScreen({ courseId }) {
 
   return (
     <Screen header={header} footer={<Button title="Start the test" onPress={begin} />}>
-      <EmptyState
+      <Briefing
         icon="trophy"
+        eyebrow="Show what you know"
         title={course.title}
-        message={`There are ${testSize(course)} questions, from across the course. Score ${wholePercent(TEST_PASS_MARK)} to pass all its lessons at once. A lower score undoes nothing.`}
+        facts={[
+          {
+            icon: 'list',
+            title: countOf(testSize(course), 'question'),
+            detail: 'Drawn afresh from every lesson',
+          },
+          {
+            icon: 'ribbon',
+            title: `Pass at ${wholePercent(TEST_PASS_MARK)}`,
+            detail: 'That passes all the lessons at once',
+          },
+          {
+            icon: 'shield-checkmark',
+            title: 'Nothing to lose',
+            detail: 'A lower score undoes no pass',
+          },
+        ]}
       />
     </Screen>
   );

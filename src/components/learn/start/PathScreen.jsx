@@ -28,14 +28,16 @@ import { describeStep, PATH_DETAILS, START_QUESTION } from './paths';
 const MARKS = {
   done: { box: 'bg-up', icon: { name: 'checkmark', tone: 'card', filled: true } },
   next: { box: 'bg-brand', icon: { tone: 'onBrand', filled: true } },
-  later: { box: 'border-2 border-line', icon: { tone: 'soft' } },
+  lesson: { box: 'bg-tint' },
+  task: { box: 'bg-goldTint', icon: { tone: 'gold' } },
 };
 
 const railOf = (step) => step && (step.done ? 'bg-up' : 'bg-line');
 
 function Stop({ step, isNext, previous, last, onPress }) {
   const { title, detail, icon } = describeStep(step);
-  const mark = MARKS[step.done ? 'done' : isNext ? 'next' : 'later'];
+  const mark =
+    MARKS[(step.done && 'done') || (isNext && 'next') || (step.lesson ? 'lesson' : 'task')];
 
   return (
     <Touchable className="min-h-[68px] flex-row items-center gap-3" onPress={onPress}>

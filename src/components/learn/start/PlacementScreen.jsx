@@ -3,16 +3,7 @@ import { useState } from 'react';
 
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { Header, Screen } from '@/components/shell';
-import {
-  Button,
-  Card,
-  EmptyState,
-  RetryCard,
-  Row,
-  RowGroup,
-  Text,
-  TitledCard,
-} from '@/components/ui';
+import { Button, RetryCard, TitledCard } from '@/components/ui';
 import { placementCourses, placementResult } from '@/domain/learn/exams';
 import { useWholeCourses } from '@/hooks/learn/useCourses';
 import { useChoice } from '@/hooks/learn/useProgress';
@@ -21,13 +12,27 @@ import { useStanding } from '@/hooks/learn/useStanding';
 import { useSettings } from '@/hooks/useSettings';
 import { goBack } from '@/utils/navigation';
 
-import { Medal } from '../course/Medal';
+import { Briefing } from '../quiz/Briefing';
 import { Actions } from '../quiz/Outcome';
 import { QuestionScreen } from '../quiz/QuestionScreen';
 import { lessonPath } from '../routes';
 import { Tally } from '../Tally';
 
 const HEADER = <Header leading="close" title="Find your level" backTo="/learn" />;
+
+const FACTS = [
+  {
+    icon: 'list',
+    title: 'Ten questions at most',
+    detail: 'They get harder or easier as you answer',
+  },
+  { icon: 'help-circle', title: 'No need to guess', detail: '“I’m not sure” places you better' },
+  {
+    icon: 'flag',
+    title: 'A level and a first lesson',
+    detail: 'Nothing changes unless you accept them',
+  },
+];
 
 const leave = () => goBack('/learn');
 
@@ -53,25 +58,19 @@ function Proposal({ level, lesson, levels }) {
         />
       }
     >
-      <Card variant="feature" className="items-center gap-1">
-        <Medal icon={icon} />
-        <Text variant="eyebrow" tone="onFeatureSoft">
-          A good level for you
-        </Text>
-        <Text variant="heading" tone="onFeature" role="heading" aria-level={2}>
-          {title}
-        </Text>
-      </Card>
-      <RowGroup>
-        {lesson && (
-          <Row
-            icon="book"
-            title={lesson.title}
-            detail={`Your first lesson · ${lesson.minutes} min`}
-          />
-        )}
-        <Row icon="sparkles" title="The assistant will match it" detail={detail} />
-      </RowGroup>
+      <Briefing
+        icon={icon}
+        eyebrow="A good level for you"
+        title={title}
+        facts={[
+          lesson && {
+            icon: 'book',
+            title: lesson.title,
+            detail: `Your first lesson · ${lesson.minutes} min`,
+          },
+          { icon: 'sparkles', title: 'The assistant will match it', detail },
+        ]}
+      />
       <TitledCard title="Right answers">
         {levels.map((group) => (
           <Tally
@@ -115,13 +114,13 @@ export function PlacementScreen() {
         )
       }
     >
-      <EmptyState
+      {status === 'failed' && <RetryCard what="the questions" error={error} onRetry={refresh} />}
+      <Briefing
         icon="compass"
-        title="Ten questions at most"
-        message="They get harder or easier as you answer. At the end you’re offered a level and a first lesson, and you can say no to both."
-      >
-        {status === 'failed' && <RetryCard what="the questions" error={error} onRetry={refresh} />}
-      </EmptyState>
+        eyebrow="About three minutes"
+        title="Skip what you know"
+        facts={FACTS}
+      />
     </Screen>
   );
 }

@@ -29,8 +29,8 @@ export function PathCard({ path: { id, steps, done, next, percent }, onPress = o
   );
 }
 
-/** The one question that starts a path. Children go under its answers. */
-export function StartCard({ children }) {
+/** The one question that starts a path. */
+export function StartCard() {
   const { choose } = usePathChoice();
   function start(id) {
     choose(id);
@@ -49,7 +49,7 @@ export function StartCard({ children }) {
         {Object.entries(PATH_DETAILS).map(([id, { answer, icon }]) => (
           <Chip key={id} accent title={answer} icon={icon} onPress={() => start(id)} />
         ))}
-        {children}
+        <Chip title="Find my level" icon="compass" onPress={() => router.navigate('/placement')} />
       </ChipRow>
     </Card>
   );

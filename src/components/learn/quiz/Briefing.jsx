@@ -1,0 +1,33 @@
+import { Appear, Card, Row, RowGroup, Text } from '@/components/ui';
+
+import { Medal } from '../course/Medal';
+
+/** What comes before or after a test: a medal with a title, then `facts`, each a Row's props. */
+export function Briefing({ icon, eyebrow, title, facts }) {
+  return (
+    <>
+      <Card variant="feature" className="items-center gap-1">
+        <Medal icon={icon} />
+        <Text variant="eyebrow" tone="onFeatureSoft">
+          {eyebrow}
+        </Text>
+        <Text
+          variant="heading"
+          tone="onFeature"
+          role="heading"
+          aria-level={2}
+          className="text-center"
+        >
+          {title}
+        </Text>
+      </Card>
+      <Appear order={1}>
+        <RowGroup>
+          {facts.filter(Boolean).map((fact) => (
+            <Row key={fact.title} {...fact} />
+          ))}
+        </RowGroup>
+      </Appear>
+    </>
+  );
+}
