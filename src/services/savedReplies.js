@@ -1,11 +1,17 @@
+import { sum } from 'd3-array';
+
+import { packPage, unpackPage } from '@/domain/saved/pages';
+
 import { storageArea } from './storage';
 
 const MAX_CHARACTERS = 2_000_000;
 const DROP_FIRST = /^candles\?interval=\dh/;
 const DROP_LAST = /^(courses|glossary|rates|assets\/bitcoin)/;
+const PROSE = /^(courses|glossary)/;
 
-// A row is the time it was fetched, a space, and the reply as JSON.
-const TIME_PREFIX = /^\d+ /;
+// A row is the time it was fetched, then a space and the reply as JSON, or ~ and that compressed.
+const PLAIN = /^\d+ /;
+const PACKED = /^\d+~/;
 
 const area = storageArea('cache');
 
@@ -14,19 +20,30 @@ let rows = new Map();
 
 const worth = (key) => (DROP_LAST.test(key) ? 2 : DROP_FIRST.test(key) ? 0 : 1);
 
-/** Drops rows until the rest fit: the least needed kind first, and of a kind the largest. */
+const jsonIn = (row) =>
+  PACKED.test(row) ? unpackPage(row.replace(PACKED, '')) : row.replace(PLAIN, '');
+
+/**
+ * Compresses prose, which is slow enough to leave until room runs out. Then it drops rows until the
+ * rest fit: the least needed kind first, and of a kind the largest.
+ */
 function makeRoom() {
   const size = (key) => rows.get(key).length;
   const keys = [...rows.keys()].sort((a, b) => worth(a) - worth(b) || size(b) - size(a));
-  let excess = keys.reduce((sum, key) => sum + size(key), -MAX_CHARACTERS);
-  const removals = [];
-  for (const key of keys) {
-    if (excess <= 0) break;
-    excess -= size(key);
-    rows.delete(key);
-    removals.push(area.remove(key));
+  const fits = () => sum(rows.keys(), size) <= MAX_CHARACTERS;
+  const changes = [];
+
+  for (const key of keys.filter((each) => PROSE.test(each) && PLAIN.test(rows.get(each)))) {
+    if (fits()) break;
+    rows.set(key, `${savedReplies.fetchedAt(key)}~${packPage(jsonIn(rows.get(key)))}`);
+    changes.push(area.write(key, rows.get(key)));
   }
-  return Promise.all(removals);
+  for (const key of keys) {
+    if (fits()) break;
+    rows.delete(key);
+    changes.push(area.remove(key));
+  }
+  return Promise.all(changes);
 }
 
 /** The server's last reply to each query. All of it can be fetched again, so faults are quiet. */
@@ -38,7 +55,7 @@ export const savedReplies = {
   /** The saved reply, or undefined if there is none that still fits the schema. */
   read(key, schema) {
     try {
-      return schema.parse(JSON.parse(rows.get(key).replace(TIME_PREFIX, '')));
+      return schema.parse(JSON.parse(jsonIn(rows.get(key))));
     } catch {
       return undefined;
     }

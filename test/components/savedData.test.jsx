@@ -215,14 +215,22 @@ describe('cached replies', () => {
   const HOURLY = 'candles?interval=1h&range=1Y';
   const kept = (keys) => keys.filter((key) => savedReplies.read(key, z.string()) !== undefined);
 
-  test('hourly candles make way first and opened courses last', async () => {
-    const keys = ['courses/one#free', HOURLY, 'news', 'courses/two#free'];
+  test('hourly candles make way first and exchange rates last', async () => {
+    const keys = ['rates/EUR', HOURLY, 'news', 'rates/GBP'];
     for (const key of keys.slice(0, 3)) await savedReplies.write(key, 'x'.repeat(800_000));
-    expect(kept(keys)).toEqual(['courses/one#free', 'news']);
+    expect(kept(keys)).toEqual(['rates/EUR', 'news']);
 
     await savedReplies.write(keys[3], 'x'.repeat(800_000));
     await savedReplies.load();
-    expect(kept(keys)).toEqual(['courses/one#free', 'courses/two#free']);
+    expect(kept(keys)).toEqual(['rates/EUR', 'rates/GBP']);
+  });
+
+  test('courses are compressed before anything is dropped, and read back whole', async () => {
+    const text = 'A learner’s lesson. '.repeat(40_000);
+    const keys = ['courses/one', 'news', 'courses/two', 'courses/three'];
+    for (const key of keys) await savedReplies.write(key, text);
+    await savedReplies.load();
+    expect(keys.filter((key) => savedReplies.read(key, z.string()) === text)).toEqual(keys);
   });
 
   test('a reply that no longer fits its schema is ignored', async () => {
