@@ -44,6 +44,7 @@ const importZones = [
     from: ['dev', 'test', 'bench'],
     message: 'Settings name the fakes.',
   },
+  { target: 'dev', from: ['test', 'bench'] },
   {
     target: ['app', 'src', 'functions/core'],
     from: ['functions/src', 'functions/content'],

@@ -5,7 +5,10 @@ import { halving } from '@/components/dashboard/widgets/halving';
 
 import { savedDashboards } from '../support/dashboardPage';
 
-jest.mock('@/services/http', () => ({ ...jest.requireActual('@/services/http'), request: () => new Promise(() => {}) }));
+jest.mock('@/services/http', () => ({
+  ...jest.requireActual('@/services/http'),
+  request: () => new Promise(() => {}),
+}));
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 

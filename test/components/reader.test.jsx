@@ -11,7 +11,10 @@ import { someStories } from '../support/newsPage';
 
 const mockCommands = { goBack: jest.fn(), reload: jest.fn(), injectJavaScript: jest.fn() };
 
-jest.mock('@/services/http', () => ({ ...jest.requireActual('@/services/http'), request: jest.fn() }));
+jest.mock('@/services/http', () => ({
+  ...jest.requireActual('@/services/http'),
+  request: jest.fn(),
+}));
 jest.mock('react-native-webview', () => {
   const { useImperativeHandle } = jest.requireActual('react');
   return {
