@@ -140,7 +140,8 @@ function draftOf(rows, layout, words) {
   const isPlainList = layout.handmade && !isTwoSided && first.kind === undefined;
   const isTrade = ['buy', 'sell'].includes(worded);
   const hasMoney = ![first.price, first.value, first.total].every(isBlank);
-  const movesCoins = side && (side.coins.some(isNonZero) || isTrade || (isPlainList && hasMoney));
+  const movesCoins =
+    side && (isTwoSided || side.coins.some(isNonZero) || isTrade || (isPlainList && hasMoney));
   if (!movesCoins && !fees.some(paidInBitcoin)) return 'otherAsset';
   if (!words.isFinished(first.status)) return 'unfinished';
   if (worded === 'internal' || worded === 'margin') return worded;

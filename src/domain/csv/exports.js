@@ -50,7 +50,7 @@ export function ledgerCsv({ transactions, places }) {
     'Place kind': ({ place }) => kinds.get(place),
     'To place': ({ toPlace }) => toPlace,
     'To place kind': ({ toPlace }) => kinds.get(toPlace),
-    'Imported as': ({ half }) => half,
+    'Imported as': ({ half, pair }) => half ?? (pair && `pair ${pair.join(' ')}`.trim()),
     'Imported from': ({ refs }) => refs.map((ref) => `#${ref}`).join(' '),
   });
 }

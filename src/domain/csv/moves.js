@@ -1,5 +1,5 @@
-import { shiftDate } from '@satlight/core/time';
-import { groups, sum } from 'd3-array';
+import { HOUR_MS, shiftDate } from '@satlight/core/time';
+import { cross, groups, sum } from 'd3-array';
 
 import { inLedgerOrder } from '../ledger/order.js';
 import { drawFrom, moveCoins, UNNAMED_WALLET } from '../ledger/places.js';
@@ -9,6 +9,13 @@ import { shelf } from './duplicates.js';
 
 // The days, counted from a deposit's own, on which its withdrawal may be dated. Nearest first.
 const WITHDRAWAL_DAYS = [0, -1, 1, -2, -3];
+
+// How long after its withdrawal a deposit is timed, likeliest first. Two files' clocks can differ.
+const DELAYS_MS = [
+  [0, 2 * HOUR_MS],
+  [-FURTHEST_ZONE_MS, FURTHEST_ZONE_MS],
+  [-FURTHEST_ZONE_MS, Infinity],
+];
 
 // The most that exchanges have kept of a withdrawal without listing it.
 const UNSTATED_FEE = { sats: 100_000, share: 0.25 };
@@ -29,10 +36,36 @@ export function reopenDeposits(transactions) {
   return { reopened, parts };
 }
 
-function mayHaveSent(withdrawal, deposit) {
-  const lead = writtenMoment(deposit) - writtenMoment(withdrawal);
+/** Parts each matched transfer into its halves, since a later file may hold a better match for one. */
+export function reopenPairs(transactions, places) {
+  const wallets = places.filter(({ kind }) => kind === 'wallet').map(({ name }) => name);
+  return transactions.flatMap((each) => {
+    if (!each.pair || each.refs.length < 2) return [each];
+    const [sats, feeSats, date, time] = each.pair;
+    const [sent, arrived, ...others] = each.refs;
+    const half = { ...each, pair: null, toPlace: null };
+    const unmatched = wallets.includes(each.place)
+      ? { type: 'spend' }
+      : { toPlace: UNNAMED_WALLET };
+    const deposit = {
+      id: `${arrived}-${each.sats}`,
+      type: 'receive',
+      place: each.toPlace,
+      date,
+      time,
+    };
+    return [
+      { ...half, ...unmatched, half: 'withdrawal', sats, feeSats, refs: [sent, ...others] },
+      { ...half, ...deposit, half: 'deposit', feeSats: 0, refs: [arrived] },
+    ];
+  });
+}
+
+function mayHaveSent(withdrawal, deposit, [soonest, latest]) {
+  const delay = writtenMoment(deposit) - writtenMoment(withdrawal);
   // Within one place, only a move between two of its accounts has both halves at one time.
-  return withdrawal.place === deposit.place ? lead === 0 : !(lead < -FURTHEST_ZONE_MS);
+  if (withdrawal.place === deposit.place) return delay === 0;
+  return Number.isNaN(delay) ? latest === Infinity : delay >= soonest && delay <= latest;
 }
 
 const isExact = (withdrawal, deposit) => withdrawal.sats === deposit.sats;
@@ -51,7 +84,10 @@ const asOneTransfer = (withdrawal, deposit) => ({
   sats: deposit.sats,
   feeSats: withdrawal.feeSats || withdrawal.sats - deposit.sats,
   note: withdrawal.note || deposit.note,
-  refs: [withdrawal, deposit].flatMap(({ refs }) => refs.slice(0, MAX_REFS / 2)),
+  refs: [withdrawal.refs[0], deposit.refs[0], ...withdrawal.refs.slice(1)]
+    .filter(Boolean)
+    .slice(0, MAX_REFS),
+  pair: [withdrawal.sats, withdrawal.feeSats, deposit.date, deposit.time],
 });
 
 /** The transfer that each matching withdrawal and deposit make, under the ids of both. */
@@ -61,9 +97,10 @@ function pairHalves(transactions) {
   const deposits = withdrawals.length > 0 ? transactions.filter(isDeposit) : [];
   const transfers = new Map();
 
-  for (const amountsFit of [isExact, isShortByAFee]) {
+  const searches = cross(DELAYS_MS, [isExact, isShortByAFee]);
+  for (const [delays, amountsFit] of searches) {
     for (const deposit of deposits.filter(({ id }) => !transfers.has(id))) {
-      const fits = (other) => amountsFit(other, deposit) && mayHaveSent(other, deposit);
+      const fits = (other) => amountsFit(other, deposit) && mayHaveSent(other, deposit, delays);
       const withdrawal = WITHDRAWAL_DAYS.reduce(
         (found, days) => found ?? take(shiftDate(deposit.date, days), fits),
         undefined,

@@ -9,7 +9,7 @@ import { closeOn } from '../ledger/rates.js';
 import { settledIn } from '../ledger/replay.js';
 import { hasPrice, satsChange, UNSAID } from '../ledger/transaction.js';
 import { findTwins, merged } from './duplicates.js';
-import { readAs, reopenDeposits, settleMoves } from './moves.js';
+import { readAs, reopenDeposits, reopenPairs, settleMoves } from './moves.js';
 
 // How far outside the closes of its day, and of the days on either side, a real price can be.
 const MARKET_LEEWAY = 0.25;
@@ -69,7 +69,8 @@ export function previewImport(reading, ledger, { newId, prices = {}, twins = {},
     if (one.price === match.twin.price) known.add(row.id);
   }
 
-  const together = [...reopened.map((each) => mergedById.get(each.id) ?? each), ...additions];
+  const existing = reopened.map((each) => mergedById.get(each.id) ?? each);
+  const together = [...reopenPairs(existing, ledger.places), ...additions];
   const chosen = (half) => (moves[half.id] ? readAs(half, moves[half.id]) : half);
   const described = [...ledger.places, ...reading.places];
   const settled = settleMoves(

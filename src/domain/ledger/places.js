@@ -104,6 +104,8 @@ export function placeChange({ transactions }, oldName, { name, kind }) {
         ...each,
         place: renamed(each.place),
         toPlace: renamed(each.toPlace),
+        // Two halves that now share a place would not be matched again.
+        pair: renamed(each.place) === renamed(each.toPlace) ? null : each.pair,
         // Only the unnamed wallet covers deposits unasked, so those that it covered are now settled.
         half: isNamedNow && each.half === 'deposit' ? null : each.half,
       })),

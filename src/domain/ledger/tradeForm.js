@@ -107,7 +107,7 @@ export const BLANK_TRADE_FORM = {
 };
 
 export function tradeFormValues(transaction, mark) {
-  const { id, refs, half, sats, price, fee, feeSats, label, ...asStored } = transaction;
+  const { id, refs, half, pair, sats, price, fee, feeSats, label, ...asStored } = transaction;
   const received = transaction.type === 'receive';
   return {
     ...asStored,
@@ -178,9 +178,8 @@ export function tradeFormSchema({
       label: reason || coin || null,
     };
     // The user's own reading of an imported move stands, whatever later files say.
-    const reread = ['type', 'label', 'place', 'toPlace'].some(
-      (field) => edited[field] !== original?.[field],
-    );
-    return reread ? { ...edited, half: null } : edited;
+    const changed = (...fields) => fields.some((field) => edited[field] !== original?.[field]);
+    if (changed('type', 'label', 'place', 'toPlace')) return { ...edited, half: null, pair: null };
+    return changed('sats', 'feeSats', 'date', 'time') ? { ...edited, pair: null } : edited;
   });
 }

@@ -54,6 +54,7 @@ export const moneyOf = (transaction) =>
   transaction.price === null ? null : totalOf(asTrade(transaction));
 
 const money = z.number().min(0).max(MAX_MONEY);
+const timeOfDay = z.iso.time({ precision: 0 }).nullable();
 export const nameSchema = z.string().min(1).max(MAX_NAME_LENGTH);
 
 export const transactionSchema = z.object({
@@ -67,7 +68,7 @@ export const transactionSchema = z.object({
   currency: z.string().regex(/^[A-Z]{3}$/),
   dcaPlanId: z.string().nullable(),
   note: z.string().max(MAX_NOTE_LENGTH),
-  time: z.iso.time({ precision: 0 }).nullable(),
+  time: timeOfDay,
   // Where the coins arrive or leave from. A transfer has a `toPlace` too.
   place: nameSchema.nullable(),
   // Fingerprints of the imported rows that it stands for.
@@ -79,6 +80,9 @@ export const transactionSchema = z.object({
   feeSats: z.int().min(0).max(MAX_SATS),
   // A file showed only this half of a move, so a later import may read it another way.
   half: z.enum(['deposit', 'withdrawal']).nullable(),
+  // What it takes to part two halves that were matched: the withdrawal's own `sats` and `feeSats`,
+  // then the deposit's `date` and `time`.
+  pair: z.tuple([z.int().positive(), z.int().min(0), z.iso.date(), timeOfDay]).nullable(),
 });
 
 /** What a plain buy leaves unsaid. */
@@ -92,6 +96,7 @@ export const UNSAID = {
   toPlace: null,
   feeSats: 0,
   half: null,
+  pair: null,
 };
 
 // The order of a stored transaction's cells. New fields go last.

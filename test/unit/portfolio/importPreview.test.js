@@ -85,6 +85,21 @@ test('every order of four files gives one history, and importing them again chan
   }
 });
 
+test('a match gives way when a later file has a better one, also after an export', () => {
+  const binance = [
+    'UTC_Time,Account,Operation,Coin,Change',
+    '2024-05-04 00:10:00,Spot,Deposit,BTC,0.015',
+    '2024-05-05 09:00:00,Spot,Withdraw,BTC,-0.015',
+  ];
+  const wallet = sparrow('2024-05-05 09:30:00,1490000,,,aa');
+  for (const [first, second, last] of ordersOf([KRAKEN, binance, wallet])) {
+    assert.deepEqual(story(imported(ledgerCsv(imported(first, second)), last)).slice(1), [
+      'transfer 1500000 10000 Kraken Binance',
+      'transfer 1490000 10000 Binance Sparrow',
+    ]);
+  }
+});
+
 test('a tracker’s export adds nothing to the files that it was made from, in either order', () => {
   const koinly = [
     'Date,Sending Wallet,Sent Amount,Sent Currency,Receiving Wallet,Received Amount,Received Currency,Fee Amount,Fee Currency',

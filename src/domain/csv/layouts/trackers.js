@@ -7,6 +7,11 @@ import { ImportProblem } from '../problems.js';
 
 const unescaped = (text = '') => text.replace(/^'/, '');
 
+function pairIn(text) {
+  const [, sats, feeSats, date, time = null] = /^pair (\d+) (\d+) (\S+) ?(\S+)?$/.exec(text) ?? [];
+  return date ? [Number(sats), Number(feeSats), date, time] : null;
+}
+
 export const satlight = {
   name: 'Satlight',
   own: true,
@@ -41,6 +46,7 @@ export const satlight = {
       dcaPlanId: plan || null,
       label: unescaped(label).slice(0, MAX_NAME_LENGTH) || null,
       half: /^(deposit|withdrawal)$/.test(half) ? half : null,
+      pair: pairIn(half),
       refs: (summary.match(/\w{1,12}/g) ?? []).slice(0, MAX_REFS),
     },
   }),
