@@ -68,7 +68,7 @@ export async function startEmulators({ only, isolated, savedDataDir, ...backend 
       ...project,
     ],
     scratchDir: dir,
-    env: { ...env, ...cliEnv },
+    env: { ...env, ...adminEnvironment(backend), ...cliEnv },
     extendEnv: false,
     isNoise,
     onLine(line) {

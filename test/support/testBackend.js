@@ -22,13 +22,19 @@ const emulatorsOf = ({ projectId, ports: { auth, firestore } }) => ({
   ports: { auth, firestore },
 });
 
+// An Auth emulator that the developer keeps running, for quick rounds on one file.
+const { SATLIGHT_AUTH_PORT: authPort } = process.env;
+const keptAuth = authPort
+  ? { projectId: 'demo-satlight-test', ports: { auth: Number(authPort) } }
+  : undefined;
+
 /** Starts a backend on demo data with its own function and simulator, and serves the web app for it. */
 export async function startTestBackend(options) {
   // Auth's emulator takes longer to start than all the rest, so a lent one is put to use.
   const host = await takeLentBackend();
   const { url: appUrl, stop: stopWeb } = await serveWebBuild();
   const backend = await startScratchBackend({
-    running: host && emulatorsOf(host),
+    running: host ? emulatorsOf(host) : keptAuth,
     functionsEmulator: Boolean(process.env.SATLIGHT_FUNCTIONS_EMULATOR),
     webOrigins: [appUrl],
     ...options,
