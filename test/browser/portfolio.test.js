@@ -149,7 +149,7 @@ for (const [timezoneId, locale, typed, cost, day] of [
   test(`figures and dates stay as entered for ${locale} in ${timezoneId}`, async (t) => {
     const page = await open(t, { path: '/transaction', timezoneId, locale });
     const app = portfolioOn(page);
-    const rows = app.button(new RegExp(day));
+    const rows = app.button(new RegExp(day.replace('2025', '·')));
 
     await app.save({ Amount: typed[0], [PRICE]: typed[1], Fee: typed[2], Date: '2025-03-01' });
     await app.seesStat('Cost basis', cost);
