@@ -35,14 +35,14 @@ async function faultsOn(page) {
 }
 
 async function walk(t, stops, device) {
-  const page = await openApp(t, { path: '/terms', reducedMotion: 'reduce', ...device });
+  const page = await openApp(t, { path: stops[0].path, reducedMotion: 'reduce', ...device });
   const usualSize = page.viewportSize();
 
   for (const screen of stops) {
     await t.test(`${screen.file} is accessible, fits a small phone and leads back`, async () => {
       await page.emulateMedia({ colorScheme: 'light' });
       await page.setViewportSize(usualSize);
-      await followLink(page, screen.path);
+      if (screen !== stops[0]) await followLink(page, screen.path);
       await screenLoaded(page, screen);
       assert.deepEqual(await faultsOn(page), []);
       if (!screen.freshInstall) await leaveToTabs(page);

@@ -41,7 +41,7 @@ export async function listScreens(backend) {
   });
 }
 
-/** Opens `path` with no screen beneath it, as a link from outside does, but without a restart. */
+/** In an app that has started, opens `path` with no screen beneath it, as a link from outside does. */
 export const followLink = (page, path) =>
   page.evaluate(async (url) => {
     history.replaceState(null, '', url);
