@@ -8,14 +8,14 @@ import { checkTopics } from '../content/topicChecks.js';
 const FILE_READERS = [readEventsFile, readNewsFile, readEtfFile, readHolders];
 
 const checkAll = () => [
-  ...checkCourses(CONTENT_DIR),
+  ...checkCourses(CONTENT_DIR, { shipped: true }),
   ...checkTopics(CONTENT_DIR),
   ...readEach(FILE_READERS, (read) => read(CONTENT_DIR)).faults,
 ];
 
 /** Prints every fault in the files that editors change, or in some courses, each as "file: fault". */
 export function run(courseIds = []) {
-  const faults = courseIds.length > 0 ? checkCourses(CONTENT_DIR, courseIds) : checkAll();
+  const faults = courseIds.length > 0 ? checkCourses(CONTENT_DIR, { ids: courseIds }) : checkAll();
   for (const fault of faults) console.error(fault);
   console.log(
     faults.length > 0 ? `Content faults: ${faults.length}` : 'The content has no faults.',

@@ -7,6 +7,7 @@ import { ContentError } from '../../functions/src/content/files.js';
 import { courseFiles, readCourseFile } from '../../functions/src/courses/readCourses.js';
 import { readLesson } from '../../functions/src/courses/readLesson.js';
 import { idSchema } from '../../functions/src/courses/readQuiz.js';
+import { shippedFaults } from './handsOnChecks.js';
 import { iconFaults, lessonFaults } from './lessonChecks.js';
 import { guessingFaults, repeatsIn } from './quizChecks.js';
 import { readEach } from './readEach.js';
@@ -27,18 +28,22 @@ function courseFaults({ file, id, icon, lessonFiles }) {
   ];
 }
 
-/** Every fault in the courses, or in the lessons of those with `ids`, each as "file: fault". */
-export function checkCourses(contentDir, ids = []) {
+/**
+ * Every fault in the courses, or in those with `ids`, each as "file: fault". Content that is
+ * `shipped` must also reach Satlight's totals.
+ */
+export function checkCourses(contentDir, { ids = [], shipped } = {}) {
   const courses = readEach(courseFiles(contentDir), (file) => ({ file, ...readCourseFile(file) }));
   const lessonFiles = courses.read.flatMap((course) => course.lessonFiles);
   const chosen = courses.read.filter(({ id }) => ids.length === 0 || ids.includes(id));
   const lessons = readEach(
     chosen.flatMap((course) => course.lessonFiles),
-    (file) => ({ file, ...readLesson(file) }),
+    (file) => ({ file, courseId: path.basename(path.dirname(file)), ...readLesson(file) }),
   );
   const repeatedIds = repeatsIn(lessonFiles.map(idOf));
+  const topicIds = topicFiles(contentDir).map(idOf);
   const links = new Set([
-    ...topicFiles(contentDir).map((file) => `topic:${idOf(file)}`),
+    ...topicIds.map((id) => `topic:${id}`),
     ...courses.read.flatMap((course) =>
       course.lessonFiles.map((file) => `lesson:${course.id}/${idOf(file)}`),
     ),
@@ -55,7 +60,10 @@ export function checkCourses(contentDir, ids = []) {
       .flatMap((file) => inFile(file, [`the lesson id ${idOf(file)} is repeated`])),
     ...lessons.faults,
     ...lessons.read.flatMap((lesson) => inFile(lesson.file, lessonFaults(lesson, links))),
-    ...inFile(path.join(contentDir, 'courses'), guessingFaults(lessons.read.flatMap(questionsOf))),
+    ...inFile(path.join(contentDir, 'courses'), [
+      ...guessingFaults(lessons.read.flatMap(questionsOf)),
+      ...(shipped ? shippedFaults(lessons.read, topicIds) : []),
+    ]),
   ];
   return [...new Set(faults)];
 }

@@ -1,7 +1,12 @@
 import { blocksOf, questionsOf } from '@satlight/core/lessons';
+import { EXERCISE_KINDS } from '@satlight/core/schemas/exercises';
+import { SANDBOX_KINDS } from '@satlight/core/schemas/figures';
 
 import { countWords } from '../../functions/src/content/prose.js';
 import { guessFault, guessScore, LENGTH_GUESSES, repeatsIn } from './quizChecks.js';
+
+// What Satlight's own content amounts to. Anything added on top may be plainer.
+const SHIPPED = { courses: 16, lessons: 96, topics: 238 };
 
 const FEWEST_EXERCISES = 2;
 const FEWEST_QUESTIONS = 10;
@@ -50,4 +55,24 @@ export function handsOnFaults(lesson) {
       (address) => `${address} could be a real address; shorten it with …`,
     ),
   ];
+}
+
+/** Where the courses as a whole fall short of what ships. Each lesson comes with its `courseId`. */
+export function shippedFaults(lessons, topicIds) {
+  const handsOn = lessons.filter(isHandsOn);
+  const courseCount = new Set(handsOn.map(({ courseId }) => courseId)).size;
+  const untaught = topicIds.filter((id) => !lessons.some(({ topics }) => topics.includes(id)));
+  const kinds = lessons.flatMap(({ figures }) =>
+    figures.map(({ exercise, sandbox }) => (exercise ?? sandbox)?.kind),
+  );
+
+  return [
+    (handsOn.length < SHIPPED.lessons || courseCount < SHIPPED.courses) &&
+      `${handsOn.length} lessons in ${courseCount} courses have exercises and a bank; the least is ${SHIPPED.lessons} in ${SHIPPED.courses}`,
+    topicIds.length - untaught.length < Math.min(SHIPPED.topics, topicIds.length) &&
+      `no lesson teaches ${untaught.join(', ')}`,
+    ...[...EXERCISE_KINDS, ...SANDBOX_KINDS].map(
+      (kind) => !kinds.includes(kind) && `no lesson uses ${kind}`,
+    ),
+  ].filter(Boolean);
 }

@@ -17,9 +17,10 @@ test('a newcomer takes a path, tries a sandbox, is placed, tests out of a course
   const page = await openApp(t, { reducedMotion: 'reduce', allowErrors: [FAILED_REQUESTS] });
   await press(page, 'I’m curious');
   await press(page, 'Mine a block');
+  await page.getByRole('radio', { name: '1 zero' }).click();
   await press(page, /^Mine$/);
   await see(page, /^Block found in/);
-  await page.getByRole('img', { name: /^A hash that starts 00/ }).waitFor();
+  await page.getByRole('img', { name: /^A hash that starts 0/ }).waitFor();
   await goBack(page);
   await button(page, 'Mine a block Done').waitFor();
 

@@ -17,11 +17,6 @@ jest.mock('@/domain/ledger/replay', () => {
   const actual = jest.requireActual('@/domain/ledger/replay');
   return { ...actual, replay: jest.fn(actual.replay) };
 });
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: jest.fn(() => null),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 
 const SAVED = {
   settings: { level: 'beginner', currency: 'USD', theme: 'system', userId: null, onboarded: true },

@@ -17,7 +17,6 @@ import { nativeFaults } from './support/nativeFaults';
 import { nativeViews, open, press } from './support/phone';
 import { ROUTES } from './support/routes';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 const routeFiles = readdirSync('app', { recursive: true })

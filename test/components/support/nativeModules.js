@@ -15,7 +15,12 @@ jest.mock('react-native-reanimated/mock', () => {
   const { makeMutable, ...standIn } = jest.requireActual('react-native-reanimated/mock');
   return { ...jest.requireActual('react-native-reanimated'), ...standIn };
 });
-// This library has no stand-in, so here is a schedule kept in memory.
+// These two have no stand-in of their own.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: jest.fn(() => null),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-notifications', () => {
   const scheduled = new Map();
   return {

@@ -20,16 +20,17 @@ const LESSON = [
 ].join('\n\n');
 
 /** The faults of a one-lesson course once `files` are written over it. */
-function faultsWith(files) {
+function faultsWith(files, options) {
   const inFolder = Object.entries({
     'course.md': COURSE,
     'keys.md': LESSON,
     'card.png': 'x',
     ...files,
   }).map(([name, text]) => [`courses/wallets/${name}`, text]);
-  return checkCourses(folderWith({ 'topics/wallet.md': '', ...Object.fromEntries(inFolder) })).join(
-    '; ',
-  );
+  return checkCourses(
+    folderWith({ 'topics/wallet.md': '', ...Object.fromEntries(inFolder) }),
+    options,
+  ).join('; ');
 }
 
 const inLesson = (from, to) => ({ 'keys.md': LESSON.replaceAll(from, to) });
@@ -118,3 +119,11 @@ for (const [fault, files] of Object.entries(FAULTS)) {
     assert.ok(faults.includes(fault), faults);
   });
 }
+
+test('content that ships must reach the totals', () => {
+  const faults = faultsWith({ 'keys.md': HANDS_ON, '../../topics/dust.md': '' }, { shipped: true });
+  assert.match(
+    faults,
+    /the least is 96 in 16.*no lesson teaches dust.*no lesson uses predict.*mystery-year/,
+  );
+});

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { MASTERY, Orbit } from '@/components/learn/mastery/Orbit';
-import { DayRing, goalLine, streakLine, WeekStrip } from '@/components/learn/progress/today';
+import { DayRing, goalLine, streakLine, WeekStrip } from '@/components/learn/progress/week';
 import { resumePath } from '@/components/learn/routes';
 import { actionFor, remainderOf } from '@/components/learn/wording';
 import { Button, IconButton, Text } from '@/components/ui';

@@ -15,7 +15,7 @@ import {
 import { useStanding } from '@/hooks/learn/useStanding';
 
 import { LevelOffer } from '../LevelOffer';
-import { TodayCard } from '../progress/today';
+import { TodayCard } from '../progress/goal';
 import { START_QUESTION } from '../start/paths';
 import { PathCard, StartCard } from '../start/StartCard';
 import { ContinueCard } from './ContinueCard';

@@ -6,8 +6,8 @@ import { Button, Card, Divider, SectionTitle, Text } from '@/components/ui';
 import { passesIn, weekOf } from '@/domain/learn/activity';
 import { format } from '@/utils/format';
 
-import { GoalSheet, STREAK_RULE } from './GoalSheet';
-import { goalLine, WeekStrip } from './today';
+import { GoalSheet, STREAK_RULE } from './goal';
+import { goalLine, WeekStrip } from './week';
 
 export function WeekSummary({ activity, lessons }) {
   const [editing, setEditing] = useState(false);

@@ -13,7 +13,7 @@ import { useToday } from '@/hooks/useClock';
 import { haptics } from '@/utils/haptics';
 
 import { MASTERY } from '../mastery/Orbit';
-import { TodayCard } from '../progress/today';
+import { TodayCard } from '../progress/goal';
 import { coursePath, finishedPath, lessonPath } from '../routes';
 import { PathCard } from '../start/StartCard';
 import { dayInWords, wholePercent } from '../wording';

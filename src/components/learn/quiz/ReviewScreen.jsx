@@ -5,7 +5,7 @@ import { useReview, useRounds } from '@/hooks/learn/useSitting';
 import { useToday } from '@/hooks/useClock';
 import { goBack, openTab } from '@/utils/navigation';
 
-import { TodayCard } from '../progress/today';
+import { TodayCard } from '../progress/goal';
 import { Actions, Outcome } from './Outcome';
 import { QuestionScreen } from './QuestionScreen';
 

@@ -12,7 +12,7 @@ import { countOf } from '@/utils/format';
 import { goBack } from '@/utils/navigation';
 
 import { Unavailable } from '../course/Unavailable';
-import { TodayCard } from '../progress/today';
+import { TodayCard } from '../progress/goal';
 import { coursePath, finishedPath } from '../routes';
 import { wholePercent } from '../wording';
 import { Briefing } from './Briefing';

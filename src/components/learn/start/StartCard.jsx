@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Card, Chip, ChipRow, ProgressBar, Row, Text } from '@/components/ui';
 import { usePathChoice } from '@/hooks/learn/useProgress';
+import { useCramped } from '@/hooks/useCramped';
 
 import { describeStep, PATH_DETAILS, START_QUESTION } from './paths';
 
@@ -32,6 +33,7 @@ export function PathCard({ path: { id, steps, done, next, percent }, onPress = o
 /** The one question that starts a path. */
 export function StartCard() {
   const { choose } = usePathChoice();
+  const withIcons = !useCramped();
   function start(id) {
     choose(id);
     openPath();
@@ -43,13 +45,17 @@ export function StartCard() {
         <Text variant="subtitle" role="heading" aria-level={2}>
           {START_QUESTION}
         </Text>
-        <Text variant="detail">Get a short path of lessons and things to try.</Text>
+        <Text variant="detail">Get a path of lessons and things to try.</Text>
       </View>
       <ChipRow>
         {Object.entries(PATH_DETAILS).map(([id, { answer, icon }]) => (
-          <Chip key={id} accent title={answer} icon={icon} onPress={() => start(id)} />
+          <Chip key={id} accent title={answer} icon={withIcons && icon} onPress={() => start(id)} />
         ))}
-        <Chip title="Find my level" icon="compass" onPress={() => router.navigate('/placement')} />
+        <Chip
+          title="Find my level"
+          icon={withIcons && 'compass'}
+          onPress={() => router.navigate('/placement')}
+        />
       </ChipRow>
     </Card>
   );

@@ -1,14 +1,10 @@
 import { clsx } from 'clsx';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
-import { Card, Icon, Text } from '@/components/ui';
-import { useActivity } from '@/hooks/learn/useActivity';
+import { Icon, Text } from '@/components/ui';
 import { useTheme } from '@/theme/useTheme';
 import { countOf, format } from '@/utils/format';
-
-import { GoalSheet } from './GoalSheet';
 
 const RING = { cx: 16, cy: 16, r: 14.25, strokeWidth: 3.5, fill: 'none' };
 const RING_LENGTH = 2 * Math.PI * RING.r;
@@ -71,29 +67,5 @@ export function WeekStrip({ activity: { week, goal, today } }) {
         </View>
       ))}
     </View>
-  );
-}
-
-/** Today's goal and this week's days. It opens the goal and the reminder. */
-export function TodayCard() {
-  const activity = useActivity();
-  const [editing, setEditing] = useState(false);
-
-  return (
-    <>
-      <Card className="gap-3" onPress={() => setEditing(true)}>
-        <View className="flex-row items-center gap-2">
-          <View className="flex-1">
-            <Text weight="bold">{goalLine(activity)}</Text>
-            <Text variant="detail">{streakLine(activity)}</Text>
-          </View>
-          <Text variant="detail" weight="bold" tone="brand">
-            Set goal
-          </Text>
-        </View>
-        <WeekStrip activity={activity} />
-      </Card>
-      {editing && <GoalSheet onClose={() => setEditing(false)} />}
-    </>
   );
 }

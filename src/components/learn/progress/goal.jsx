@@ -1,14 +1,18 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
 import { Platform, View } from 'react-native';
 
-import { Button, Choice, Row, RowGroup, Sheet, SwitchRow, Text } from '@/components/ui';
+import { Button, Card, Choice, Row, RowGroup, Sheet, SwitchRow, Text } from '@/components/ui';
 import { USUAL_GOAL } from '@/domain/learn/activity';
+import { useActivity } from '@/hooks/learn/useActivity';
 import { useChoice } from '@/hooks/learn/useProgress';
 import { useToday } from '@/hooks/useClock';
 import { CAN_REMIND, useReminderPermission } from '@/hooks/useReminders';
 import { format } from '@/utils/format';
+
+import { goalLine, streakLine, WeekStrip } from './week';
 
 const USUAL_TIME = '19:00';
 const GOALS = [
@@ -80,5 +84,29 @@ export function GoalSheet({ onClose }) {
       </View>
       {CAN_REMIND && <Reminder />}
     </Sheet>
+  );
+}
+
+/** Today's goal and this week's days. It opens the goal and the reminder. */
+export function TodayCard() {
+  const activity = useActivity();
+  const [editing, setEditing] = useState(false);
+
+  return (
+    <>
+      <Card className="gap-3" onPress={() => setEditing(true)}>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1">
+            <Text weight="bold">{goalLine(activity)}</Text>
+            <Text variant="detail">{streakLine(activity)}</Text>
+          </View>
+          <Text variant="detail" weight="bold" tone="brand">
+            Set goal
+          </Text>
+        </View>
+        <WeekStrip activity={activity} />
+      </Card>
+      {editing && <GoalSheet onClose={() => setEditing(false)} />}
+    </>
   );
 }
