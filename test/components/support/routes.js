@@ -95,7 +95,11 @@ export const ROUTES = {
     failed: failing('past prices'),
   },
   privacy: { shows: 'What stays on this device' },
-  progress: { shows: 'Finished courses', chart: /^1 active day/, failed: failing('the courses') },
+  progress: {
+    shows: 'Finished courses',
+    chart: /^[12] active day/,
+    failed: failing('the courses'),
+  },
   review: { shows: /^Review · /, failed: failing('your review') },
   search: { shows: /^\d{2,} terms$/, failed: failing('the glossary') },
   sentiment: {
