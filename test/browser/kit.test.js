@@ -25,8 +25,30 @@ test('Space works checkboxes, radios and tabs, and the title follows the screen'
   await hasTitle(page, 'Learn · Satlight');
 });
 
-test('Enter follows a link, once', async (t) => {
+test('a sheet closes in each of its ways, and Enter follows a link once', async (t) => {
   const page = await openApp(t, { path: '/settings' });
+  const sheet = page.getByRole('dialog');
+  const close = sheet.getByRole('button', { name: 'Close' });
+
+  async function dragDown() {
+    const { y } = await close.boundingBox();
+    await page.mouse.move(100, y + 20);
+    await page.mouse.down();
+    await page.mouse.move(100, 830, { steps: 6 });
+    await page.mouse.up();
+  }
+  for (const leave of [
+    dragDown,
+    () => close.click(),
+    () => page.mouse.click(100, 20),
+    () => page.keyboard.press('Escape'),
+  ]) {
+    await page.getByRole('button', { name: /^Level/ }).dblclick();
+    await close.hover();
+    await leave();
+    await sheet.waitFor({ state: 'detached' });
+  }
+
   await page.getByRole('link', { name: 'Privacy' }).press('Enter');
   await hasTitle(page, 'Privacy · Satlight');
   assert.equal(await page.getByText('What stays on this device').count(), 1);

@@ -1,6 +1,6 @@
-import { useEffect, useState } from 'react';
 import { Modal, Platform, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { FullWindowOverlay } from 'react-native-screens';
 
 import { useBrowserBack } from '@/hooks/useBrowserExits';
 import { ThemeScope } from '@/theme/ThemeScope';
@@ -8,25 +8,20 @@ import { ThemeScope } from '@/theme/ThemeScope';
 import { Appear } from './Appear';
 import { useSingleTap } from './useSingleTap';
 
-const HANDOVER_MS = 80;
-let openCount = 0;
-
-/** iOS drops a modal that is presented while another is going, so the second waits a moment. */
-function useTurn() {
-  const [waiting, setWaiting] = useState(() => Platform.OS === 'ios' && openCount > 0);
-
-  useEffect(() => {
-    openCount += 1;
-    return () => (openCount -= 1);
-  }, []);
-
-  useEffect(() => {
-    if (!waiting) return undefined;
-    const timer = setTimeout(() => setWaiting(false), HANDOVER_MS);
-    return () => clearTimeout(timer);
-  }, [waiting]);
-
-  return !waiting;
+/** iOS drops a modal or a picker that is presented while another is going, so none is used there. */
+function TopLayer({ label, onClose, children }) {
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
 }
 
 /** Dims the page behind a sheet or the drawer. A tap outside, Back and Escape all close it. */
@@ -35,15 +30,7 @@ export function Overlay({ label, onClose, children }) {
   useBrowserBack(onClose);
 
   return (
-    <Modal
-      visible={useTurn()}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={label}
-      onRequestClose={onClose}
-    >
+    <TopLayer label={label} onClose={onClose}>
       <GestureHandlerRootView onAccessibilityEscape={onClose}>
         <ThemeScope>
           <Appear fromY={0} style={StyleSheet.absoluteFill}>
@@ -57,6 +44,6 @@ export function Overlay({ label, onClose, children }) {
           {children}
         </ThemeScope>
       </GestureHandlerRootView>
-    </Modal>
+    </TopLayer>
   );
 }

@@ -1,67 +1,92 @@
-import { View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { createContext, use, useRef } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
+import { layout, motion } from '@/theme/tokens';
 
-import { Appear } from './Appear';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { ScrollArea } from './ScrollArea';
 import { Text } from './Text';
 
-const DISMISS_DISTANCE = 90;
-const STAGE = { flex: 1, justifyContent: 'flex-end', alignItems: 'center' };
-const PANEL = { width: '100%', maxWidth: 560, flexShrink: 1 };
+const HANDLE_HEIGHT = 56;
+const ANIMATION = { duration: motion.quick };
+const CONTENT = { gap: layout.gap, padding: layout.margin, paddingTop: 4 };
+
+// Otherwise a screen reader meets the whole sheet as one slider.
+const NOT_A_CONTROL = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
+const Ground = () => (
+  <View className="absolute inset-0 -bottom-24 rounded-t-sheet border border-line bg-background" />
+);
+
+const CloseContext = createContext(null);
+
+/** The strip that the sheet is dragged by. The title lies under it, so that it is read first. */
+function Handle() {
+  return (
+    <View className="items-end pt-2" style={{ height: HANDLE_HEIGHT }}>
+      <View className="h-1 w-10 self-center rounded-full bg-line" />
+      <IconButton
+        icon="close"
+        label="Close"
+        variant="plain"
+        className="mr-2"
+        onPress={use(CloseContext)}
+      />
+    </View>
+  );
+}
 
 function Panel({ title, tall, top, footer, scrollKey, onClose, children }) {
+  const sheet = useRef(null);
   const insets = useSafeAreaInsets();
+  const keyboard = useKeyboardHeight();
   // The keyboard covers the home bar, and leaves a small phone no room to spare.
-  const [above, below] = useKeyboardHeight() > 0 ? [8, 0] : [48, insets.bottom];
-  const dragged = useSharedValue(0);
-  const follow = useAnimatedStyle(() => ({ transform: [{ translateY: dragged.get() }] }));
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY(8)
-    .onUpdate(({ translationY }) => dragged.set(Math.max(0, translationY)))
-    .onEnd(({ translationY }) =>
-      translationY > DISMISS_DISTANCE ? onClose() : dragged.set(withTiming(0)),
-    );
-  const size = { ...PANEL, flexGrow: tall ? 1 : 0 };
+  const [above, below] = keyboard > 0 ? [8, 0] : [48, insets.bottom];
+  const room = useWindowDimensions().height - insets.top - above - HANDLE_HEIGHT - keyboard;
+
+  function afterDraggedAway() {
+    // The owner decides: it may only step back, and keep the sheet.
+    sheet.current?.expand();
+    onClose();
+  }
 
   return (
-    <Appear fromY={80} style={{ ...size, marginTop: insets.top + above }}>
-      <Animated.View style={[size, follow]}>
-        <View
-          className="shrink grow rounded-t-sheet border border-b-0 border-line bg-background"
-          style={{ paddingBottom: below }}
-        >
-          <GestureDetector gesture={drag}>
-            <View collapsable={false} className="pl-4 pr-2 pt-2">
-              <View className="h-1 w-10 self-center rounded-full bg-line" />
-              <View className="flex-row items-center gap-2">
-                <Text variant="subtitle" role="heading" aria-level={2} className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon="close" label="Close" variant="plain" onPress={onClose} />
-              </View>
-            </View>
-          </GestureDetector>
+    <View pointerEvents="box-none" className="w-full max-w-[560px] flex-1 self-center">
+      <BottomSheet
+        {...NOT_A_CONTROL}
+        ref={sheet}
+        detached
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        bottomInset={keyboard}
+        animationConfigs={ANIMATION}
+        backgroundComponent={Ground}
+        handleComponent={Handle}
+        onClose={afterDraggedAway}
+      >
+        <BottomSheetView style={{ [tall ? 'height' : 'maxHeight']: room, paddingBottom: below }}>
+          <View className="-mt-11 min-h-11 justify-center pl-4 pr-14">
+            <Text variant="subtitle" role="heading" aria-level={2}>
+              {title}
+            </Text>
+          </View>
           {top && <View className="px-4 pb-2">{top}</View>}
           <ScrollArea
             key={scrollKey}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
-            contentContainerClassName="gap-3 px-4 pb-4 pt-1"
+            contentContainerStyle={CONTENT}
           >
             {children}
           </ScrollArea>
           {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
-        </View>
-      </Animated.View>
-    </Appear>
+        </BottomSheetView>
+      </BottomSheet>
+    </View>
   );
 }
 
@@ -73,9 +98,9 @@ export function Sheet({ visible = true, ...panel }) {
   if (!visible) return null;
   return (
     <Overlay label={panel.title} onClose={panel.onClose}>
-      <KeyboardAvoidingView behavior="padding" pointerEvents="box-none" style={STAGE}>
+      <CloseContext value={panel.onClose}>
         <Panel {...panel} />
-      </KeyboardAvoidingView>
+      </CloseContext>
     </Overlay>
   );
 }
