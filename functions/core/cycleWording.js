@@ -59,7 +59,7 @@ export const CYCLE_FIGURES = {
             `${w.date(run.date)} set the closing high, ${w.money(highUsd)}, which restarts this run at day 0.`,
           ]
         : [
-            `It is ${w.days(run.days)} since the price hit its high of ${w.money(highUsd)}.`,
+            `It is ${w.days(run.days)} since the record close of ${w.money(highUsd)}.`,
             `${w.days(run.days)} after its record close, the price is ${w.moved(run.returnPct)}${w.against(run)}.`,
             `Day ${w.number(run.days)} from the closing high of ${w.date(run.date)} reads ${w.fine(run.returnPct)}${w.against(run)}.`,
           ],
@@ -77,8 +77,8 @@ export const CYCLE_FIGURES = {
     reading: (percent, w) => w.fine(percent),
     says: (percent, { highUsd, places: { drawdown } }, w) => [
       percent === 0
-        ? 'The price is at its all-time high.'
-        : `The price is ${w.gap(percent)} its all-time high of ${w.money(highUsd)}.`,
+        ? 'The price is at a record high.'
+        : `The price is ${w.gap(percent)} its record close of ${w.money(highUsd)}.`,
       `Against its record close of ${w.money(highUsd)} the price stands at ${w.signed(percent)}, and it was further down on ${w.share(drawdown.percentile)} of days since ${w.year(drawdown.since)}.`,
       `The close-to-close drawdown is ${w.fine(percent)}; ${w.share(drawdown.percentile)} of days were deeper, and the deepest was ${w.fine(drawdown.low)}.`,
     ],

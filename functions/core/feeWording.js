@@ -27,8 +27,11 @@ const CANNOT_TELL = {
   ],
 };
 
+/** A source that gives whole numbers reports a low rate as 0. */
 export const feeRateText = (rate, format) =>
-  `${format.number(rate, { maxDecimals: rate < 1 ? 2 : rate < 10 ? 1 : 0 })} sat/vB`;
+  rate === 0
+    ? 'under 1 sat/vB'
+    : `${format.number(rate, { maxDecimals: rate < 1 ? 2 : rate < 10 ? 1 : 0 })} sat/vB`;
 
 /** What a usual payment costs at a rate: in the user's money, or in sats while there is no price. */
 export function paymentCostText(rate, { format, money, priceUsd }) {
@@ -39,8 +42,7 @@ export function paymentCostText(rate, { format, money, priceUsd }) {
 function nowSentences({ goingRate, month }, write) {
   const { format } = write;
   const [rate, cost] = [feeRateText(goingRate, format), paymentCostText(goingRate, write)];
-  const usual =
-    month && (month.usualRate ? feeRateText(month.usualRate, format) : 'under 1 sat/vB');
+  const usual = month && feeRateText(month.usualRate, format);
   const dearer = month && format.percent(month.dearerPct, { decimals: 0 });
   return [
     `${month ? `${VERDICTS[month.verdict].plainly}: a` : 'A'} usual payment costs about ${cost}, whatever amount you send.`,

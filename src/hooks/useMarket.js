@@ -3,6 +3,7 @@ import {
   assetSchema,
   assetsSchema,
   candlesSchema,
+  cycleSchema,
   etfSchema,
   eventsSchema,
   feesSchema,
@@ -33,6 +34,7 @@ export const useQuote = hookFor('quote', quoteSchema, LIVE);
 export const useOnChain = hookFor('onchain', onChainSchema, EACH_MINUTE);
 export const useFees = hookFor('fees', feesSchema, EACH_MINUTE);
 export const useHalving = hookFor('halving', halvingSchema, EACH_MINUTE);
+export const useCycle = hookFor('cycle', cycleSchema, EVERY_FEW_MINUTES);
 export const useSentiment = hookFor('sentiment', sentimentSchema, EVERY_FEW_MINUTES);
 export const useEtf = hookFor('etf', etfSchema, HOURLY);
 export const useRates = hookFor('rates', ratesSchema, HOURLY);

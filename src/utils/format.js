@@ -15,6 +15,7 @@ const DATE_STYLES = {
   weekdayInitial: { weekday: 'narrow' },
   weekdayAndDay: { ...DAY, weekday: 'short' },
   month: { month: 'long', year: 'numeric' },
+  monthName: { month: 'short' },
   shortMonth: { month: 'short', year: 'numeric' },
   year: { year: 'numeric' },
   time: TIME,

@@ -7,14 +7,13 @@ import { Text } from '@/components/ui';
 import { useSettings } from '@/hooks/useSettings';
 import { format } from '@/utils/format';
 
-import { currencyName, returnText } from './returnText';
+import { currencyName, multipleText, returnText } from './returnText';
 
 // Past a tenfold rise, a plain axis would flatten every other line.
 const LOG_FROM_PCT = 900;
 // Lines are drawn as growth, 1 at the start, because a log axis cannot hold 0% or less.
 const START_LINE = [{ value: 1 }];
 const growthText = (growth) => returnText((growth - 1) * 100, { short: true });
-const multipleText = (growth) => `${format.compact(growth)}×`;
 
 function chartOf({ start, end, lines }) {
   const log = lines.some(({ values }) => values.some((percent) => percent > LOG_FROM_PCT));

@@ -1,14 +1,17 @@
+import { View } from 'react-native';
+
 import { AskAbout } from '@/components/assistant/AskAbout';
 import { Header, MarketNotices, Screen } from '@/components/shell';
+import { Icon, Text } from '@/components/ui';
 import { useRefreshShown } from '@/hooks/useRefreshShown';
 
 import { LearnMore } from './LearnMore';
 
 /** A page under Markets. The first of its `asks` is also the header's action. */
-export function DetailScreen({ title, asks, topicId, children }) {
+export function DetailScreen({ title, backTo = '/markets', asks, topicId, children }) {
   const refresh = useRefreshShown();
   const header = (
-    <Header market title={title} backTo="/markets">
+    <Header market title={title} backTo={backTo}>
       <AskAbout variant="icon" {...asks[0]} title="Ask the assistant" />
     </Header>
   );
@@ -18,5 +21,20 @@ export function DetailScreen({ title, asks, topicId, children }) {
       {children}
       <LearnMore asks={asks} topicId={topicId} />
     </Screen>
+  );
+}
+
+/** The limits of the figure above it. */
+export function CannotTell({ children }) {
+  return (
+    <View accessible className="gap-1 rounded-control bg-tint p-3">
+      <View className="flex-row items-center gap-1.5">
+        <Icon name="eye-off" size={14} />
+        <Text variant="eyebrow" tone="brand" className="shrink">
+          What it can’t tell you
+        </Text>
+      </View>
+      <Text variant="detail">{children}</Text>
+    </View>
   );
 }

@@ -3,10 +3,19 @@ import { View } from 'react-native';
 
 import { AsOf, Card, Icon, Row, RowGroup, Text } from '@/components/ui';
 import { Tile } from '@/components/ui/Tile';
-import { useHalving, useOnChain, useQuote, useSentiment } from '@/hooks/useMarket';
+import {
+  useCycle,
+  useFees,
+  useHalving,
+  useOnChain,
+  useQuote,
+  useSentiment,
+} from '@/hooks/useMarket';
+import { format } from '@/utils/format';
 
+import { rateText } from './fees/pictures';
 import { HalvingCountdown } from './HalvingCountdown';
-import { hashRateText } from './onchain/hashRateText';
+import { hashRateText } from './returnText';
 
 function FigureTile({ href, title, resource, value, ...icon }) {
   return (
@@ -16,10 +25,13 @@ function FigureTile({ href, title, resource, value, ...icon }) {
   );
 }
 
-/** The way to the sentiment and on-chain screens, each with its leading figure. */
+/** The way to the screens under Markets, each with its leading figure. */
 export function MarketTiles() {
   const sentiment = useSentiment();
   const onChain = useOnChain();
+  const cycle = useCycle();
+  const fees = useFees();
+  const sinceHalving = cycle.data?.sinceHalving;
   const hashRate = onChain.data?.hashRateEhs;
 
   return (
@@ -38,6 +50,21 @@ export function MarketTiles() {
         title="On-chain"
         resource={onChain}
         value={hashRate && hashRateText(hashRate)}
+      />
+      <FigureTile
+        href="/cycles"
+        icon="sync"
+        title="Cycles"
+        resource={cycle}
+        value={sinceHalving && `Day ${format.number(sinceHalving.days)}`}
+      />
+      <FigureTile
+        href="/fees"
+        icon="flash"
+        tone="gold"
+        title="Fees"
+        resource={fees}
+        value={fees.data && rateText(fees.data.goingRate)}
       />
     </View>
   );

@@ -14,3 +14,8 @@ export function returnTone(percent) {
 }
 
 export const currencyName = (currency) => (currency === 'USD' ? 'US dollars' : currency);
+
+export const multipleText = (growth) => `${format.compact(growth)}×`;
+
+export const hashRateText = (exahashes) =>
+  `${format.number(exahashes, { maxDecimals: exahashes < 10 ? 2 : 0 })} EH/s`;

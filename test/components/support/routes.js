@@ -49,6 +49,22 @@ export const ROUTES = {
     shows: 'Start the test',
     failed: failing('this course'),
   },
+  'cycles/index': {
+    shows: 'Where we are',
+    chart: /days after each halving/,
+    failed: failing('the cycle figures'),
+  },
+  'cycles/[id]': {
+    url: '/cycles/mvrv',
+    shows: /^The average coin is worth/,
+    chart: /^History since 2015/,
+    failed: failing('the cycle figures'),
+  },
+  fees: {
+    shows: 'Pick your wait',
+    chart: /^Fees over the last month/,
+    failed: failing('the fees'),
+  },
   etf: { shows: /^IBIT · /, chart: /^Daily net flows/, failed: failing('the ETF figures') },
   'finished/[courseId]': {
     url: '/finished/bitcoin-basics',

@@ -59,7 +59,7 @@ test('a short history at its high has no long averages, and says only what it kn
   );
   assert.deepEqual(said, [
     'The price has just ended a day at a new high of $2.00.',
-    'The price is at its all-time high.',
+    'The price is at a record high.',
   ]);
 });
 

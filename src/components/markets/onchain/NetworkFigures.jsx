@@ -1,13 +1,14 @@
 import { TYPICAL_PAYMENT_VBYTES, typicalFeeSats } from '@satlight/core/fees';
 import { issuedAt } from '@satlight/core/halving';
 import { MAX_SUPPLY_BTC, satsToBtc } from '@satlight/core/money';
+import { router } from 'expo-router';
 
-import { Stat, StatRow } from '@/components/ui';
+import { Button, Stat, StatRow } from '@/components/ui';
 import { useQuote } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
 import { format } from '@/utils/format';
 
-import { hashRateText } from './hashRateText';
+import { hashRateText } from '../returnText';
 import { HistoryCard } from './HistoryCard';
 import { MetricCard } from './MetricCard';
 
@@ -26,6 +27,12 @@ function FeeCard({ rate, ...card }) {
         <Stat label="A typical payment costs" value={money.fromUsd(satsToBtc(sats) * priceUsd)} />
         <Stat label="In bitcoin" value={format.sats(sats)} />
       </StatRow>
+      <Button
+        title="Is now a cheap time?"
+        variant="quiet"
+        size="small"
+        onPress={() => router.navigate('/fees')}
+      />
     </MetricCard>
   );
 }
