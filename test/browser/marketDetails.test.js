@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { useBackend } from '../support/backend.js';
 import { FAILED_REQUESTS, openApp } from '../support/browser.js';
+import { savedDashboards } from '../support/dashboardPage.js';
 import { touchscreenOf } from '../support/touch.js';
 
 const backend = await useBackend();
@@ -168,6 +169,33 @@ test('the ETF detail calls estimates estimates, credits them, and reads out a to
   await page.getByText('-500 BTC', { exact: true }).waitFor();
   await page.getByText('-€28M').waitFor();
   await page.getByText('Mar 5, 2026').waitFor();
+});
+
+test('the fee and cycle widgets lead to their screens, an alert and the Paywall', async (t) => {
+  await backend.controls.setPrice(70_000);
+  await backend.controls.setFee(50);
+  await backend.controls.setBlockHeight(1_049_990);
+  await Promise.all(['fees', 'halving'].map(refreshFeed));
+  const page = await openApp(t, {
+    state: { dashboards: savedDashboards({ Overview: ['halving S', 'fees S', 'cycle M'] }) },
+  });
+  const press = (name) => page.getByRole('button', { name }).click();
+  await sees(page, /^minutes · /);
+
+  await press('Fees, open');
+  for (const text of ['A costly time to move coins', '$4.90', '130 blocks waiting'])
+    await sees(page, text);
+  await press('Tell me when fees are low');
+  await sees(page, 'The going rate is 50 sat/vB');
+  await page.goBack();
+  await page.goBack();
+
+  await press('Cycle, open');
+  await sees(page, /^Day [\d,]+ after each halving/);
+  await press(/^Mayer multiple/i);
+  await sees(page, (await backend.get('cycle')).body.mayerMultiple.toFixed(2));
+  await press('Unlock the history');
+  await page.waitForURL('**/paywall?reason=cycleHistory');
 });
 
 test('on a phone whose clock is fast, figures are live until their sources fail', async (t) => {

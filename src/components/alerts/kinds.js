@@ -43,7 +43,7 @@ export const ALERT_KINDS = {
   fee: {
     title: 'Low fees',
     icon: 'speedometer',
-    screen: '/on-chain',
+    screen: '/fees',
     label: 'Fee rate',
     unfinished: 'Fees are low',
     unit: 'sat/vB',
