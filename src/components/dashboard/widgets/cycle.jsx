@@ -13,6 +13,8 @@ import { ResourceCard } from '../frame/ResourceCard';
 
 const FULL_FIGURES = ['drawdown', 'peaks', 'average200w', 'mayer', 'mvrv'];
 
+const closeText = ({ date }) => `Close of ${format.date(date, 'day')}`;
+
 const dayText = ({ sinceHalving }) =>
   sinceHalving && `Day ${format.number(sinceHalving.days)} after the halving`;
 
@@ -43,7 +45,7 @@ function Small({ data, explain }) {
       </View>
       <View className="gap-1">
         <PlaceInHistory short id="drawdown" cycle={data} />
-        <Text variant="caption">Close of {format.date(data.date, 'day')}</Text>
+        <Text variant="caption">{closeText(data)}</Text>
       </View>
     </View>
   );
@@ -65,12 +67,13 @@ function Full({ explain }) {
 function CycleWidget({ size }) {
   const resource = useExplainedCycle();
   const Design = { S: Small, M: Medium, Full }[size];
+  const noteOf = size === 'Full' ? closeText : dayText;
   return (
     <ResourceCard
       of={resource}
       what="the cycle figures"
       title="Cycle"
-      note={<Text variant="caption">{resource.data && dayText(resource.data)}</Text>}
+      note={<Text variant="caption">{resource.data && noteOf(resource.data)}</Text>}
     >
       {() => <Design {...resource} />}
     </ResourceCard>

@@ -68,7 +68,7 @@ function Full({ data, words, costAt }) {
       {delayed && <AsOf part={delayed} />}
       {data.blocks && <NextBlocks blocks={data.blocks.items} />}
       {data.month && (
-        <View className="min-h-28 grow">
+        <View className="min-h-36 grow">
           <MonthChart fees={data} />
         </View>
       )}

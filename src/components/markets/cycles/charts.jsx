@@ -1,12 +1,13 @@
 import { percentChange } from '@satlight/core/quote';
 import { lastDateOf } from '@satlight/core/series';
 import { shiftDate } from '@satlight/core/time';
-import { max, range } from 'd3-array';
+import { extent, max, range } from 'd3-array';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { dateLabels, DotMark, Legend, LineChart, SERIES_TONES } from '@/components/charts';
 import { Text } from '@/components/ui';
+import { useTheme } from '@/theme/useTheme';
 import { format } from '@/utils/format';
 
 import { multipleText, returnText } from '../returnText';
@@ -25,7 +26,10 @@ function overlayOf(runs) {
   const shown = runs.slice(-RUN_TONES.length);
   const years = Math.ceil(max(shown, ({ values }) => values.length) / YEAR_DAYS);
   const days = range(years * YEAR_DAYS);
+  const [low, high] = extent(shown.flatMap(({ values }) => values));
   return {
+    // Reaching up to a power of ten gives a log axis round labels.
+    logDomain: [low, 10 ** Math.ceil(Math.log10(high))],
     xLabels: range(years + 1).map((year) => (year ? `${year} yr` : 'Day 0')),
     series: shown.map(({ start, values }, place) => ({
       year: start.slice(0, 4),
@@ -45,18 +49,37 @@ function Readout({ title, note }) {
   );
 }
 
+/** Each run's return on a day, the newest first. Equal columns keep still under a moving finger. */
+function RunLegend({ series, day }) {
+  const { colors } = useTheme();
+  return (
+    <View className="flex-row flex-wrap gap-y-1">
+      {[...series].reverse().map(({ year, values, tone }) => (
+        <View key={tone} accessible className="min-w-[25%] pr-1">
+          <View className="flex-row items-center gap-1.5">
+            <View className="h-2 w-2 rounded-full" style={{ backgroundColor: colors[tone] }} />
+            <Text variant="caption">{year}</Text>
+          </View>
+          <Text variant="detail" weight="bold" tone="ink" figure>
+            {growthText(values[day])}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 /**
  * Each cycle from its own first day, a `halving` or a `peak`. The present one stops at its last
  * close. With no `height` it fills its parent, and `bare` leaves out the axes.
  */
 export function OverlayChart({ runs, from, height, interactive, bare }) {
   const [scrubbed, setScrubbed] = useState(null);
-  const { series, xLabels } = useMemo(() => overlayOf(runs), [runs]);
+  const { series, xLabels, logDomain } = useMemo(() => overlayOf(runs), [runs]);
   const today = runs.at(-1).values.length - 1;
   const day = scrubbed ?? today;
   const log = from === 'halving';
-  const titlesOn = (when) =>
-    series.map(({ year, values }) => `${year} ${growthText(values[when])}`);
+  const results = series.map(({ year, values }) => `${year} ${growthText(values[today])}`);
 
   return (
     <View className={height ? 'gap-2' : 'flex-1 gap-2'}>
@@ -64,21 +87,18 @@ export function OverlayChart({ runs, from, height, interactive, bare }) {
         <Readout title={`Day ${format.number(day)} after each ${from}`} note={log && 'log scale'} />
       )}
       <LineChart
-        label={`The price ${today} days after each ${from}: ${titlesOn(today).join(', ')}`}
+        label={`The price ${today} days after each ${from}: ${results.join(', ')}`}
         {...(!bare && { xLabels, formatValue: log ? multipleText : growthText })}
         height={height}
         series={series}
         log={log}
+        domain={log ? logDomain : undefined}
         activeIndex={day}
         onScrub={interactive ? setScrubbed : undefined}
       >
         {({ x, y }) => <DotMark x={x(today)} y={y(series.at(-1).values[today])} />}
       </LineChart>
-      <Legend
-        items={titlesOn(day)
-          .map((title, at) => ({ title, tone: series[at].tone }))
-          .reverse()}
-      />
+      <RunLegend series={series} day={day} />
     </View>
   );
 }

@@ -8,37 +8,28 @@ export const usesRealisedPrice = (id) => CYCLE_FIGURES[id].place === 'mvrv';
 
 export const askAboutFigure = (id, question) => ({ about: { kind: 'cycle', id }, question });
 
-// What lies at the low end and at the high end of each history, and what it is made of.
-const SCALES = {
-  drawdown: { ends: ['Deepest', 'At the high'], than: ['Deeper', 'Shallower'] },
-  average200w: { ends: ['Furthest below', 'Furthest above'] },
-  months: { ends: ['Worst', 'Best'], unit: 'months' },
+const PRICE_AGAINST_IT = { than: ['Price is lower against it', 'Price is higher against it'] };
+const RANK_WORDS = {
+  drawdown: { than: ['Deeper', 'Shallower'] },
+  average200w: PRICE_AGAINST_IT,
+  realised: PRICE_AGAINST_IT,
+  months: { than: ['Worse', 'Better'], unit: 'months' },
 };
 
 /** Today's place among all the figure's past values, from the lowest to the highest. */
 export function PlaceInHistory({ id, cycle, short }) {
-  const name = CYCLE_FIGURES[id].place;
-  const place = cycle.places[name];
+  const place = cycle.places[CYCLE_FIGURES[id].place];
   if (!place) return null;
 
-  const {
-    ends = ['Lowest', 'Highest'],
-    than = ['Lower', 'Higher'],
-    unit = 'days',
-  } = SCALES[id === 'realised' ? 'average200w' : id] ?? {};
+  const { than = ['Lower', 'Higher'], unit = 'days' } = RANK_WORDS[id] ?? {};
   const isHigh = place.percentile >= 50;
   const share = format.percent(Math.floor(isHigh ? place.percentile : 100 - place.percentile), {
     decimals: 0,
   });
-  const since = `since ${place.since.slice(0, 4)}`;
+  const rank = `${than[isHigh ? 1 : 0]} than ${share} of ${unit} since ${place.since.slice(0, 4)}`;
 
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${than[+isHigh]} than ${share} of ${unit} ${since}`}
-      className="gap-1"
-    >
+    <View accessible role="img" aria-label={rank} className="gap-1">
       <View className="h-4 justify-center">
         <View className="flex-row gap-[3px]">
           {[0, 1, 2, 3].map((quarter) => (
@@ -52,16 +43,7 @@ export function PlaceInHistory({ id, cycle, short }) {
           />
         </View>
       </View>
-      {!short && (
-        <View className="flex-row justify-between gap-2">
-          <Text variant="caption" className="shrink">
-            {ends[0]} {since}
-          </Text>
-          <Text variant="caption" className="shrink text-right">
-            {ends[1]}
-          </Text>
-        </View>
-      )}
+      {!short && <Text variant="caption">{rank}</Text>}
     </View>
   );
 }

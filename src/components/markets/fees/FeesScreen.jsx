@@ -127,8 +127,7 @@ function LastMonth({ fees }) {
       </StatRow>
       <MonthChart fees={fees} height={150} activeIndex={day} onScrub={setDay} />
       <Text variant="detail">
-        Fees were higher than now for {format.percent(dearerPct, { decimals: 0 })} of the month. The
-        line is each day’s middle rate.
+        Fees were higher than now for {format.percent(dearerPct, { decimals: 0 })} of the month.
       </Text>
     </>
   );

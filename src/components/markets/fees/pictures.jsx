@@ -1,5 +1,7 @@
 import { feeRateText } from '@satlight/core/feeWording';
+import { BLOCK_MS } from '@satlight/core/halving';
 import { lastDateOf } from '@satlight/core/series';
+import { MINUTE_MS } from '@satlight/core/time';
 import { range, sum } from 'd3-array';
 import { useMemo } from 'react';
 import { View } from 'react-native';
@@ -13,7 +15,7 @@ import { countOf, format } from '@/utils/format';
 const BLOCKS_SHOWN = 4;
 const CELLS_ACROSS = 5;
 const CELL = 10;
-const BLOCK_MINUTES = 10;
+const BLOCK_MINUTES = BLOCK_MS / MINUTE_MS;
 
 const VERDICT_BADGES = {
   cheap: { title: 'Cheap', tone: 'up', icon: 'arrow-down' },
@@ -84,24 +86,26 @@ export function NextBlocks({ blocks }) {
   );
 }
 
-/** Each day's middle rate, under a line at the going one. */
 export function MonthChart({ fees: { goingRate, month }, ...chart }) {
   const { daily, usualRate } = month;
   const marks = useMemo(
     () => ({
-      series: [{ values: daily.values, area: true, endDot: true }],
-      guides: [{ value: goingRate, label: 'Now' }],
+      series: [{ values: daily.values, area: true }],
+      guides: [{ value: goingRate }],
       domain: [0, Math.max(goingRate, ...daily.values)],
       xLabels: dateLabels(daily.start, lastDateOf(daily)),
     }),
     [daily, goingRate],
   );
   return (
-    <LineChart
-      label={`Fees over the last month: usually ${rateText(usualRate)}, and now ${rateText(goingRate)}`}
-      formatValue={axisText}
-      {...marks}
-      {...chart}
-    />
+    <View className="grow gap-1">
+      <LineChart
+        label={`Fees over the last month: usually ${rateText(usualRate)}, and now ${rateText(goingRate)}`}
+        formatValue={axisText}
+        {...marks}
+        {...chart}
+      />
+      <Text variant="caption">Each day’s middle rate in sat/vB. Now is dashed.</Text>
+    </View>
   );
 }
