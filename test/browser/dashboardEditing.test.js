@@ -26,6 +26,12 @@ test('a free user’s seventh widget opens the Paywall', async (t) => {
     await app.press('New dashboard');
     await refused(/^The free plan has 1 dashboard/);
   });
+
+  await t.test('and a purchase adds the widget that led there', async () => {
+    await app.add('price');
+    await app.press(/^Subscribe for/);
+    await app.holds([...Array(6).fill('halving'), 'price']);
+  });
 });
 
 test('a free dashboard', async (t) => {

@@ -25,7 +25,7 @@ test('a wipe takes queued writes, rows that it has never heard of, exports and s
   const exported = new File(Paths.cache, 'satlight-backup.json');
   exported.create();
   const siteData = new Directory(Paths.document.parentDirectory, 'app_webview');
-  siteData.create();
+  siteData.create({ intermediates: true });
   store.dispatch(settingsChanged({ currency: 'JPY' }));
 
   await store.dispatch(wipeDevice());

@@ -18,7 +18,7 @@ import { indexed, levelsOf, standing, statusOf } from './watchlist.js';
 
 const CHECKS_STOPPED_MS = 3 * MINUTE_MS;
 
-/** Holds every `watches` in use, the time of the last check, and the figures that it left `unread`. */
+/** Holds the `watches` in use, the time of the last check, and the figures that it left `unread`. */
 export const checksRef = () => db().doc('alertChecks/latest');
 
 export const readChecks = async () => ({

@@ -21,11 +21,6 @@ import { ALERT_KINDS } from './kinds';
 
 const PRICE_STEPS = [-10, -5, 5, 10];
 
-const KIND_CHOICES = Object.entries(ALERT_KINDS).map(([value, { title, icon }]) => ({
-  value,
-  title,
-  icon,
-}));
 const BAND_CHOICES = SENTIMENT_BANDS.map(({ label }) => ({ value: label, title: label }));
 const RESTS = [
   { value: null, title: 'Once' },
@@ -34,16 +29,17 @@ const RESTS = [
   { value: 168, title: 'Weekly' },
 ];
 
-function ChipChoice({ label, options, value: chosen, onChange }) {
+function KindChoice({ chosen, onChange }) {
   return (
-    <ChipRow role="radiogroup" aria-label={label}>
-      {options.map(({ value, ...chip }) => (
+    <ChipRow role="radiogroup" aria-label="What to watch">
+      {Object.entries(ALERT_KINDS).map(([kind, { title, icon }]) => (
         <Chip
-          key={value}
-          {...chip}
+          key={kind}
+          title={title}
+          icon={icon}
           role="radio"
-          selected={value === chosen}
-          onPress={() => onChange(value)}
+          selected={kind === chosen}
+          onPress={() => onChange(kind)}
         />
       ))}
     </ChipRow>
@@ -122,12 +118,7 @@ export function AlertFormScreen({ params }) {
           </Text>
         )}
       </Card>
-      <ChipChoice
-        label="What to watch"
-        options={KIND_CHOICES}
-        value={draft.kind}
-        onChange={form.setKind}
-      />
+      <KindChoice chosen={draft.kind} onChange={form.setKind} />
       {about && <Text variant="detail">{about}</Text>}
       {label && (
         <Field
@@ -152,7 +143,7 @@ export function AlertFormScreen({ params }) {
       )}
       {draft.kind === 'sentiment' && (
         <Labelled label="Mood">
-          <ChipChoice
+          <Segmented
             label="Mood"
             options={BAND_CHOICES}
             value={draft.band}
@@ -170,7 +161,7 @@ export function AlertFormScreen({ params }) {
         />
       )}
       {form.isMetAlready && (
-        <Banner icon="flash" message="That is already so, and this would fire at once." />
+        <Banner icon="flash" message="That’s already true, so it would fire at once." />
       )}
       <Labelled label="How often">
         <Segmented
@@ -182,7 +173,7 @@ export function AlertFormScreen({ params }) {
         />
         <Text variant="detail">
           {draft.restHours
-            ? `${describeRepeat(draft)}, whenever it is so.`
+            ? `${describeRepeat(draft)}, for as long as it’s true.`
             : 'It fires one time, and then makes room for another.'}
         </Text>
       </Labelled>

@@ -19,7 +19,7 @@ const BLANKS = {
   price: { field: 'price', text: '' },
   move: { field: 'percent', text: '5', direction: 'either' },
   high: {},
-  fee: { field: 'satVb', text: '2' },
+  fee: { field: 'satVb', text: '1' },
   sentiment: { band: 'Blastoff' },
   rsi: { field: 'rsi', text: '70' },
 };
