@@ -1,5 +1,6 @@
 import { describeFiring } from '@satlight/core/alerts';
 import { useMutation } from '@tanstack/react-query';
+import { usePathname } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -41,7 +42,8 @@ function messageFor([newest, ...others]) {
 export function usePushMessage() {
   const on = useSelector(selectPushOn);
   const [message, setMessage] = useState(null);
-  useAlertArrivals((entries) => setMessage(messageFor(entries)));
+  const isInInbox = usePathname() === '/alerts';
+  useAlertArrivals((entries) => isInInbox || setMessage(messageFor(entries)));
 
   useEffect(() => {
     if (!on) return undefined;

@@ -33,7 +33,7 @@ function PushRow() {
     <SwitchRow
       icon="notifications"
       title="Notifications"
-      detail="Get your alerts while the app is closed"
+      detail="For your alerts"
       on={on}
       onChange={setOn}
     />
