@@ -26,6 +26,8 @@ export const setReminders = (group, reminders) =>
         await Notifications.cancelScheduledNotificationAsync(identifier);
       }
     }
+    // A backup can bring reminders to a phone that has not been asked yet.
+    if (reminders.length === 0 || !(await allowReminders())) return;
     for (const { at, title, body, screen } of reminders) {
       if (at <= Date.now()) continue;
       await Notifications.scheduleNotificationAsync({
