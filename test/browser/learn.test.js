@@ -198,7 +198,9 @@ test('a lesson is not left by a double tap, nor by asking about it offline', asy
   await goBack(page);
   await button(page, /(Start|Resume) lesson 1/).dblclick({ delay: 50 });
 
+  await see(page, 'Recap');
   await page.context().setOffline(true);
+  await page.waitForFunction(() => !navigator.onLine);
   await button(page, /^Ask about this$/).click();
   await see(page, 'You’re offline. Reconnect to ask about this.');
   assert.ok(page.url().endsWith(basics[0].id));

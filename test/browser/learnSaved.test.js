@@ -66,7 +66,7 @@ test('an opened course works with no server: live figures, pictures, the quiz an
   await page.getByRole('textbox', { name: 'Fee rate' }).fill('lots');
   await see(page, 'Enter a number from 0 to 5,000.');
   await page.getByRole('textbox', { name: 'Fee rate' }).fill('4');
-  await press(page, 'Raise: Fee rate');
+  await press(page, 'Raise: Fee rate in sat/vB');
   await see(page, /^700 sats$/);
 
   await goBack(page);
