@@ -46,7 +46,7 @@ test('importing trades', async (t) => {
     async () => {
       await choose(csv('04/05/2025,Sell,0.502,900'));
       await app.press(/^Day first/);
-      await app.press(/^Keep \$900/);
+      await page.getByRole('checkbox', { name: /^Keep \$900/ }).click();
       await app.sees(/0\.5 BTC more leaves than you held, first on May 4, 2025/);
       await app.press('Add an opening buy');
       await app.fill({ 'Price per BTC, in USD': '300' });
@@ -77,22 +77,23 @@ test('a spreadsheet of the user’s own leads to the year’s gains', async (t) 
   const app = portfolioOn(page);
   const choose = (row) => app.upload(/^Choose a/, `Wann;Was;Menge;Kurs;Abzug\n${row}`);
 
-  await choose('05.03.2024;Kauf;0,5;0;4,5');
+  await choose('05.03.2024;Kauf;0,5;10;4,5');
   await app.press(/^Abzug/);
   await app.choose('Fee');
   await app.press('Continue');
-  await app.button('Answer 1 question first').waitFor();
+  await app.button('Answer 2 questions first').waitFor();
   await app.press('No, EUR');
+  await page.getByRole('checkbox', { name: /^Keep €10/ }).click();
   await app.press('Import 1 transaction');
-  await app.seesStat('Cost basis', '€4.50');
+  await app.seesStat('Cost basis', '€9.50');
 
   await app.press('Import');
   await choose('06.03.2024;Verkauf;0,5;100;0,5');
   await app.press('No, EUR');
-  await app.press(/^Keep €100/);
+  await page.getByRole('checkbox', { name: /^Keep €100/ }).click();
   await app.press('Import 1 transaction');
   await app.press(/^Gains/);
-  await app.seesStat('Realised in 2024', '+€45.00');
+  await app.seesStat('Realised in 2024', '+€40.00');
   await app.press('See Premium');
   await page.waitForURL('**/paywall?reason=gainsReport');
 });

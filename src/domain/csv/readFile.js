@@ -189,7 +189,7 @@ function readRows(text, header, { nowMs, newId, places: knownPlaces = [], ...ans
       quotedPrice: figures.quotedPrice,
       feeLeftOut: figures.feeLeftOut,
       noteCut: note.length > MAX_NOTE_LENGTH,
-      namesNoCurrency: !named[index] && figures.price > 0,
+      namesNoCurrency: !named[index] && (figures.price > 0 || figures.fee > 0),
     });
   });
 

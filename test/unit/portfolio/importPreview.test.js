@@ -351,5 +351,6 @@ test('a currency is read wherever it is named, and otherwise is dollars that the
     [currencyOf('Price', 5), currencyOf('Price', '$5', { currency: 'CAD' })],
     ['USD?', 'CAD?'],
   );
+  assert.equal(currencyOf('Price,Fee', '0,5'), 'USD?');
   assert.throws(() => currencyOf('Price', '5 kr'), { ask: 'currency' });
 });
