@@ -1,15 +1,21 @@
 import { CONTENT_DIR } from '../../functions/src/content/files.js';
 import { readHolders } from '../../functions/src/holders/readHolders.js';
 import { readEtfFile, readEventsFile, readNewsFile } from '../../functions/src/market/content.js';
+import { checkAssistant } from '../content/assistantChecks.js';
 import { checkCourses } from '../content/courseChecks.js';
 import { readEach } from '../content/readEach.js';
 import { checkTopics } from '../content/topicChecks.js';
 
 const FILE_READERS = [readEventsFile, readNewsFile, readEtfFile, readHolders];
 
+function checkAnswers() {
+  const faults = checkTopics(CONTENT_DIR);
+  return faults.length > 0 ? faults : checkAssistant(CONTENT_DIR);
+}
+
 const checkAll = () => [
   ...checkCourses(CONTENT_DIR, { shipped: true }),
-  ...checkTopics(CONTENT_DIR),
+  ...checkAnswers(),
   ...readEach(FILE_READERS, (read) => read(CONTENT_DIR)).faults,
 ];
 

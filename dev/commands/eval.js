@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { startTestBackend } from '../../test/support/testBackend.js';
+import { startScratchBackend } from '../emulators/scratchBackend.js';
 import { tally } from '../eval/grade.js';
 import { readQuestions } from '../eval/questions.js';
 import { runQuestions } from '../eval/runQuestions.js';
@@ -33,7 +33,7 @@ export async function run(args) {
     `Asking ${questions.length} questions of the ${env.MODEL_URL ? 'model' : 'built-in'} engine…`,
   );
   if (!values.data) console.log('Past prices are simulated, so questions about them need --data.');
-  const backend = await startTestBackend({
+  const backend = await startScratchBackend({
     env,
     dataDir: values.data && fromUsersFolder(values.data),
   });

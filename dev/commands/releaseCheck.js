@@ -4,6 +4,7 @@ import { runServerAlone } from '../release/runServerAlone.js';
 import { serverLeaks } from '../release/serverLeaks.js';
 import { FUNCTIONS_DIR, workPath } from '../setup/paths.js';
 import { SetupError } from '../setup/setupError.js';
+import { ensureTrained } from './train.js';
 
 const PLATFORMS = ['android', 'ios', 'web'];
 
@@ -13,6 +14,7 @@ function requireNone(what, leaks) {
 }
 
 export async function run() {
+  await ensureTrained();
   requireNone('The server', serverLeaks(FUNCTIONS_DIR));
   await runServerAlone(FUNCTIONS_DIR);
   console.log('The server installs and runs from its own folder alone.');

@@ -3,7 +3,7 @@ import { SCREENS } from '@satlight/core/schemas/assistant';
 import { lexer, walkTokens } from 'marked';
 import path from 'node:path';
 
-import { FIGURE_IDS } from '../../functions/src/assistant/figures/index.js';
+import { FIGURE_IDS } from '../../functions/src/assistant/skills/figure.js';
 import { countWords, plainText, WORD_LIMITS } from '../../functions/src/content/prose.js';
 import { asksOf, readTopic, statementsOf, topicFiles } from '../../functions/src/content/topics.js';
 import {
@@ -20,7 +20,7 @@ const ANSWER_WORD_LIMITS = { beginner: 45, intermediate: 55, advanced: 70 };
 const SIMPLER_WORDS = { least: 25, most: 50 };
 const HIGHEST_MEDIAN_GRADE = 7;
 
-const within = (place, faults) => faults.filter(Boolean).map((fault) => `${place} ${fault}`);
+export const within = (place, faults) => faults.filter(Boolean).map((fault) => `${place} ${fault}`);
 
 export const hasOneWording = ({ say }) => new Set(Object.values(say)).size === 1;
 
@@ -57,13 +57,22 @@ function wordingFaults(topic) {
   ];
 }
 
+export const linkTargets = (contentDir) =>
+  new Set([
+    ...topicFiles(contentDir).map((file) => `topic:${path.basename(file, '.md')}`),
+    ...SCREENS.map((screen) => `screen:${screen}`),
+  ]);
+
+export const markdownFaults = (texts, links) =>
+  walkTokens(lexer(texts.join('\n\n')), ({ type, href }) => {
+    if (type === 'link' && !links.has(href)) return `broken link: ${href}`;
+    if (['image', 'html', 'table', 'heading'].includes(type))
+      return `an answer cannot show Markdown’s ${type}`;
+  });
+
 function referenceFaults(topic, links) {
   return [
-    ...walkTokens(lexer(statementsOf(topic).join('\n\n')), ({ type, href }) => {
-      if (type === 'link' && !links.has(href)) return `broken link: ${href}`;
-      if (['image', 'html', 'table', 'heading'].includes(type))
-        return `an answer cannot show Markdown’s ${type}`;
-    }),
+    ...markdownFaults(statementsOf(topic), links),
     ...topic.related.map(
       (id) => !links.has(`topic:${id}`) && `there is no related topic called ${id}`,
     ),
@@ -91,10 +100,7 @@ export function checkTopics(contentDir) {
   const files = topicFiles(contentDir);
   const { read: topics, faults } = readEach(files, readTopic);
   const dir = path.relative(process.cwd(), path.join(contentDir, 'topics'));
-  const links = new Set([
-    ...files.map((file) => `topic:${path.basename(file, '.md')}`),
-    ...SCREENS.map((screen) => `screen:${screen}`),
-  ]);
+  const links = linkTargets(contentDir);
 
   const seenAsks = new Map();
   for (const topic of topics) {

@@ -1,3 +1,4 @@
+import { ensureTrained } from '../commands/train.js';
 import { LOOPBACK } from '../setup/ports.js';
 import { startSimulator } from '../simulator/startSimulator.js';
 import { createAlertChecks } from './alertChecks.js';
@@ -15,6 +16,7 @@ export const BACKEND_PORT_NAMES = [...EMULATORS, 'simulator'];
 export async function startBackend({ dataSpace, webOrigins, dataDir, env, ...options }) {
   const { ports, savedDataDir, log, publicHost = LOOPBACK, only = EMULATORS } = options;
   const alertChecks = createAlertChecks(options, () => functionProcess(backend));
+  await ensureTrained();
   const simulator = await startSimulator({
     port: ports.simulator,
     feeds: dataSpace === 'demo' && { feedCache: createFeedCache(options), dataDir, publicHost },

@@ -11,13 +11,13 @@ export async function ask(
   backend,
   { token },
   thread,
-  { level = 'beginner', context, headers } = {},
+  { level = 'beginner', headers, ...fields } = {},
 ) {
   const messages = typeof thread === 'string' ? [newMessage(thread)] : thread;
   const reply = await backend.request('POST', 'assistant', {
     token,
     headers,
-    body: { level, messages, context },
+    body: { level, messages, ...fields },
   });
   if (reply.status !== 200) return { status: reply.status, error: reply.body.error };
 

@@ -13,6 +13,7 @@ const questionSchema = z.object({
   level: z.enum(LEVELS),
   question: z.string(),
   history: z.array(z.string()).default([]),
+  context: z.looseObject({}).optional(),
   must: patterns,
   mustNot: patterns,
   needs: z.array(z.enum(Object.keys(NEEDS))).default([]),

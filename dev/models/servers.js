@@ -12,6 +12,15 @@ const THOUGHT = 'Private reasoning.';
 const opening = (content) => frame({ role: 'assistant', content });
 const text = (pieces, extra) => pieces.map((content) => frame({ content }, null, extra));
 
+/** The frames of a reply that calls a tool. */
+export const calling = (name, args) => [
+  frame({
+    tool_calls: [{ index: 0, id: name, function: { name, arguments: JSON.stringify(args) } }],
+  }),
+  frame({}, 'tool_calls'),
+  DONE,
+];
+
 /**
  * How each kind of server streams: the frames of a good answer in the given pieces, and the frames
  * that end one that fails after its 200.

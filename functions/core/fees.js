@@ -5,6 +5,10 @@ import { median } from './quote.js';
 /** One input and two outputs, in native SegWit. */
 export const TYPICAL_PAYMENT_VBYTES = 140;
 
+/** Each further native SegWit input takes 68 vB, and each output 31. */
+export const paymentVbytes = (inputs = 1, outputs = 2) =>
+  TYPICAL_PAYMENT_VBYTES + 68 * (inputs - 1) + 31 * (outputs - 2);
+
 export const networkFeeSats = (vbytes, satsPerVbyte) =>
   Big(vbytes).times(satsPerVbyte).round(0, Big.roundUp).toNumber();
 

@@ -3,7 +3,7 @@ import { DELETION_MARK, finishDeletion } from '@/services/identity';
 import { queryClient } from '@/services/queryClient';
 import { savedReplies } from '@/services/savedReplies';
 import { storageArea } from '@/services/storage';
-import { stopAnswer } from '@/store/receiveAnswer';
+import { stopAnswer } from '@/workflows/conversation';
 import { dataErased } from '@/store/savedSlice';
 import { saveNow } from '@/store/saving';
 

@@ -102,6 +102,7 @@ test('an answer on its way', async (t) => {
     for (const [reason, fail] of Object.entries(failures)) {
       await chat.retry.click();
       const reply = await server.next();
+      assert.deepEqual(reply.request.lost, [reply.request.messages.at(-1).id]);
       await reply.start();
       await fail(reply);
       await chat.retry.getByText(reason).waitFor();

@@ -3,6 +3,7 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import pLimit from 'p-limit';
 
+import { ensureTrained } from '../../dev/commands/train.js';
 import { chooseFrom } from '../../dev/setup/chooseFrom.js';
 import { ROOT_DIR } from '../../dev/setup/paths.js';
 import { printError } from '../../dev/setup/setupError.js';
@@ -88,6 +89,8 @@ export async function run(args) {
   const stages = chooseFrom(Object.keys(STAGES), args, 'stage');
   // Compilers and linters make so much garbage that Node's small nursery costs a tenth of their time.
   process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
+  // Done here once, or every part would do it at the same time.
+  await ensureTrained();
   console.log(`Running ${stages.join(', ')}. Each part prints its results when it ends.`);
   const results = (await Promise.all(stages.map(runStage))).flat();
   if (isShuttingDown()) return 1;

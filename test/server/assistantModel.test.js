@@ -15,6 +15,8 @@ const backend = await useBackend({
     MODEL_API_KEY: 'sk-private',
     ASSISTANT_DAILY_PER_ADDRESS: '2',
     ASSISTANT_DAILY_TOTAL: '4',
+    ASSISTANT_MINUTE_PER_ACCOUNT: '8',
+    ASSISTANT_MINUTE_PER_ADDRESS: '10',
   },
 });
 
@@ -79,7 +81,32 @@ test('a scam is named even when the model fails to name it', async () => {
     await subscriber(),
     'a man on telegram says he can double my bitcoin',
   );
-  assert.match(text, /This looks like a scam/);
+  assert.match(text, /^Open your wallet and tap Send\.\n\n.*scam/s);
+});
+
+test('a scam report gets the built-in warning, free, when the model fails', async () => {
+  model.play({ status: 401, body: {} });
+  const { text, done } = await ask(
+    backend,
+    await subscriber(),
+    'support wants my 12 words to fix my wallet',
+  );
+  assert.match(text, /scam/);
+  assert.deepEqual([done.engine, done.remaining], ['builtin', 100]);
+});
+
+test('questions are limited by the minute for an account and an address, free ones too', async () => {
+  model.play(saying('Hello.'));
+  const [question, headers] = [[newMessage('hello')], { 'X-Forwarded-For': '192.0.2.77' }];
+  const codes = [];
+  for (const [user, times] of [
+    [await subscriber(), 9],
+    [await subscriber(), 3],
+  ]) {
+    for (let sent = 0; sent < times; sent++)
+      codes.push((await ask(backend, user, question, { headers })).error?.code ?? '');
+  }
+  assert.equal(codes.join(), ',,,,,,,,too_fast,,,too_fast');
 });
 
 test("free users' model calls are capped by address and in total, failed ones too", async () => {

@@ -83,3 +83,32 @@ test('messages return at local midnight, and a change of time zone brings no ext
   await setTime('16:01');
   assert.equal((await from('Asia/Bangkok')).remaining, 8);
 });
+
+test('a choice that was offered, and an amount that was asked for, come free', async () => {
+  const user = await backend.newUser();
+  const { done } = await ask(backend, user, 'it went funny after the thing with the wallet');
+  for (const choice of done.choices) {
+    const chosen = (await ask(backend, user, choice)).done;
+    assert.deepEqual([chosen.understood, chosen.remaining, chosen.alternatives], [choice, 9, []]);
+  }
+
+  const question = newMessage('What rise would undo a fall?');
+  const { reading } = (await ask(backend, user, [question])).done;
+  const thread = [question, { ...newMessage('Which fall?', 'assistant'), reading }];
+  const first = await ask(backend, user, [...thread, newMessage('75%')]);
+  assert.match(first.text, /300%/);
+  assert.equal(first.done.remaining, 8);
+  assert.equal((await ask(backend, user, [...thread, newMessage('50%')])).done.remaining, 7);
+  assert.equal((await ask(backend, user, 'What did I miss?')).done.remaining, 7);
+});
+
+test('an answer that never arrived is given back once, three times a day', async () => {
+  const user = await backend.newUser();
+  const questions = Array.from({ length: 6 }, () => newMessage('hello'));
+  const left = [];
+  for (const [at, question] of questions.entries()) {
+    const lost = questions.slice(0, at).map(({ id }) => id);
+    left.push((await ask(backend, user, [question], { lost })).done.remaining);
+  }
+  assert.deepEqual(left, [9, 9, 9, 9, 8, 7]);
+});

@@ -143,7 +143,7 @@ rewrites:
   '50': fifty
 
 # Words that stemming would confuse with others, as "news" with "new".
-unstemmed: news, settings, lately, cons, dating, influencer, security, scammed, futures, options, shares, custody, ordinals, satoshis, fidelity, university, liquidity, community, general, generation, animal, customer, customs, accounting, positive, useful, us, has, his, was, does, this, its
+unstemmed: aed, news, settings, lately, cons, dating, influencer, security, scammed, futures, options, shares, custody, ordinals, satoshis, fidelity, university, liquidity, community, general, generation, animal, customer, customs, accounting, positive, useful, us, has, his, was, does, this, its
 
 # Words that say nothing about the subject.
 fillers: >-
@@ -164,9 +164,6 @@ fillers: >-
   briefly, in short, in a sentence, in 2 sentences, in one line, short version, summarise, summarize, tldr,
   normal english, normal words, for dummies, remind me, btw, wait so, oops, finally,
   why does it matter, why does that matter, why is it important, why is that important, why should i care
-
-# Words that say what sort of answer is wanted, which helps to choose within a topic.
-questionWords: when, who, why, where, how many, how long, work, happen, matter, important, people, think, way, possible, true, ever, still, now, want, need, story
 
 # Each line is one idea. Any of its phrases finds all the others.
 synonyms:

@@ -56,16 +56,46 @@ const questionSchema = z.object({
     .max(MAX_QUESTION_CHARACTERS, 'A question can be at most 2,000 characters.'),
 });
 
+export const currencySchema = z.string().regex(/^[A-Z]{3}$/, 'Use a three-letter currency code.');
+
+/** A skill's name and arguments. The phone draws it, and fills in whatever is private. */
+export const cardSchema = z.object({
+  skill: shortId,
+  args: z.looseObject({}),
+  currency: currencySchema.optional(),
+});
+
+/** How the server read a question. The phone sends it back, so that a follow-up has its thread. */
+export const readingSchema = cardSchema.extend({
+  level: levelSchema.optional(),
+  topicId: shortId.optional(),
+  subject: shortId.optional(),
+  date: z.iso.date().optional(),
+  others: z.array(cardSchema).max(3).optional(),
+});
+
 const answerSchema = z.object({
   id: shortId,
   role: z.literal('assistant'),
   text: z.string().max(MAX_ANSWER_CHARACTERS),
+  reading: readingSchema.optional().catch(undefined),
 });
 
 /** What the screen that opened the assistant was showing: ids only, never free text. */
 const aboutSchema = z.object({
-  kind: z.enum(['topic', 'lesson', 'course', 'chart', 'compare', 'event', 'story', 'holder']),
-  id: shortId.regex(/^\S+$/, 'An id has no spaces.'),
+  kind: z.enum([
+    'topic',
+    'lesson',
+    'course',
+    'chart',
+    'compare',
+    'event',
+    'story',
+    'holder',
+    'cycle',
+    'fees',
+  ]),
+  id: shortId.regex(/^\S+$/, 'An id has no spaces.').optional(),
   interval: z.enum(INTERVALS).optional(),
   range: z.enum(RANGES).optional(),
 });
@@ -78,14 +108,19 @@ export const assistantRequestSchema = z.object({
     .refine((messages) => messages.at(-1)?.role === 'user', 'A thread must end with a question.'),
   context: z
     .object({
-      currency: z
+      currency: currencySchema.default('USD'),
+      locale: z
         .string()
-        .regex(/^[A-Z]{3}$/, 'Use a three-letter currency code.')
-        .default('USD'),
+        .regex(/^[a-z]{2,3}(-[A-Z][a-z]{3})?(-[A-Z]{2}|-\d{3})?$/)
+        .catch('en-US'),
       timeZone: z.string().max(64).default('UTC'),
       about: aboutSchema.optional(),
     })
     .prefault({}),
+  /** Asks for plainer words than the Beginner level's. */
+  simpler: z.boolean().default(false),
+  /** The ids of earlier questions whose answers never reached the user. */
+  lost: z.array(shortId).max(MAX_THREAD_MESSAGES).default([]),
 });
 
 const lessonLinkSchema = z.object({
@@ -134,6 +169,14 @@ export const streamLineSchema = z.discriminatedUnion('type', [
     followUps: z.array(z.string()),
     // The portfolio never leaves the phone, so the phone draws this card from its own ledger.
     portfolioCard: z.boolean(),
+    cards: z.array(cardSchema).default([]),
+    reading: readingSchema.optional(),
+    /** The question that was answered, and the next likeliest: as `choices` if it was in doubt. */
+    understood: z.string().optional(),
+    alternatives: z.array(z.string()).optional(),
+    choices: z.array(z.string()).optional(),
+    /** Set when the built-in engine stood in for a model that failed. */
+    engine: z.literal('builtin').optional(),
   }),
   z.object({ type: z.literal('error'), code: z.string(), message: z.string() }),
 ]);

@@ -3,34 +3,19 @@ import * as logger from 'firebase-functions/logger';
 import { now } from '../clock.js';
 import { ApiError } from '../http/errors.js';
 import * as marketReaders from '../market/index.js';
-import { compose } from './compose.js';
-import { extrasFor } from './extras.js';
-import { gather } from './gather.js';
+import { answerBuiltIn, answerWithModel, readRequest, settingOf } from './engines.js';
+import { limitRate, takeModelCall } from './limits.js';
 import { snapshotOf } from './marketView.js';
-import { engineName, modelSettings } from './model/settings.js';
-import { takeModelCall } from './model/spendingCaps.js';
-import { writeWithModel } from './model/writeWithModel.js';
+import { engineName, modelSettings } from './settings.js';
 import { takeMessage } from './quota.js';
-import { findTopic } from '../content/topics.js';
+
+const FREE_SKILLS = ['brief', 'quizMe', 'nextLesson', 'mistakes'];
 
 const FAILED = {
   type: 'error',
   code: 'answer_failed',
   message: 'The answer could not be finished. It has not been counted, so try again.',
 };
-
-/** Each engine sends its text, and resolves to any further stories that it cited. */
-const WRITERS = {
-  model: (...args) => writeWithModel(modelSettings(), ...args),
-  builtin({ level }, { drafts, market }, send) {
-    const text = compose(drafts, [...market.caveats], level);
-    for (const paragraph of text.split(/(?<=\n\n)/)) send(paragraph);
-    return [];
-  },
-};
-
-const isAboutAScam = ({ readings }) =>
-  readings.some(({ topicId, doubt }) => !doubt && findTopic(topicId)?.category === 'scams');
 
 async function limitReached({ caller, address }, usage) {
   if (!usage.granted) {
@@ -43,36 +28,57 @@ async function limitReached({ caller, address }, usage) {
   }
 }
 
+/** What the built-in engine offers free after this reading, and whether it supplies an amount asked for. */
+const offersOf = ({ previous, reading }) => ({
+  choices: reading.others?.map(({ question }) => question),
+  asksForAmount: Boolean(reading.missing),
+  givesAmount: reading.skill === previous?.skill,
+});
+
 /**
  * Answers a request through `send`, one line of the reply at a time. A refusal is thrown before
  * the first line. Whatever fails, the message is given back before the caller hears of it.
  */
 export async function answer(request, from, send) {
-  const snapshot = snapshotOf(marketReaders);
-  const [usage, quote] = await Promise.all([
-    takeMessage(from.caller, request.messages.at(-1), request.context.timeZone),
-    snapshot('quote'),
-  ]);
+  await limitRate(from);
+  const setting = settingOf(request, snapshotOf(marketReaders), now());
+  const quoted = setting.snapshot('quote');
+  const read = await readRequest(request, setting);
+  // The brief and a quiz are drawn by the phone, so they take no message and need no model.
+  const isFree = !read.reading.isInDoubt && FREE_SKILLS.includes(read.reading.skill);
+  const usage = await takeMessage(from.caller, request, {
+    isFree,
+    ...(engineName() === 'builtin' && offersOf(read)),
+  });
+  const writing = [request, read, setting, (text) => send({ type: 'text', text })];
+  // Help with a scam is given past a limit, and when a model fails, by the engine that costs nothing.
+  const isAboutAScam = read.reading.kind === 'scam';
 
   let engine;
   try {
-    // Past a limit, help with a scam is still given, by the engine that costs nothing.
-    const refusal = await limitReached(from, usage);
-    let gathered = refusal && (await gather(request, snapshot, now()));
-    if (refusal && !isAboutAScam(gathered)) throw refusal;
+    const refusal = !isFree && (await limitReached(from, usage));
+    if (refusal && !isAboutAScam) throw refusal;
+    engine = refusal || isFree ? 'builtin' : engineName();
+    // A free answer offers no further choices, or one message would buy them without end.
+    if (!usage.mayOffer) read.reading.others &&= [];
 
-    engine = refusal ? 'builtin' : engineName();
-    send({ type: 'start', dataAsOf: quote?.at ?? null, engine });
-    gathered ??= await gather(request, snapshot, now());
-    const cited = await WRITERS[engine](request, gathered, (text) => send({ type: 'text', text }));
-    const { remaining, resetAt } = usage;
-    send({ type: 'done', remaining, resetAt, ...extrasFor(gathered, cited) });
+    send({ type: 'start', dataAsOf: (await quoted)?.at ?? null, engine });
+    const extras = await (engine === 'model'
+      ? answerWithModel(modelSettings(), ...writing)
+      : answerBuiltIn(...writing));
+    send({ type: 'done', remaining: usage.remaining, resetAt: usage.resetAt, ...extras });
   } catch (error) {
-    await usage.refund();
+    const remaining = await usage.refund();
     if (!engine) throw error;
-    // A parser's message would quote the model's text, which can repeat the question.
-    const reason = error instanceof SyntaxError ? 'unreadable frame' : error.stack;
-    logger.warn('An answer failed', { engine, reason });
-    send(FAILED);
+    logger.warn('An answer failed', { engine, reason: error.stack });
+    if (engine === 'builtin' || !isAboutAScam) return send(FAILED);
+    send({ type: 'text', text: '\n\n' });
+    send({
+      type: 'done',
+      remaining,
+      resetAt: usage.resetAt,
+      engine: 'builtin',
+      ...(await answerBuiltIn(...writing)),
+    });
   }
 }

@@ -1,5 +1,5 @@
-import { lessonsForTopic } from '../courses/catalog.js';
 import { findTopic } from '../content/topics.js';
+import { lessonsForTopic } from '../courses/catalog.js';
 
 const MOST_CARDS = 3;
 const MOST_FOLLOW_UPS = 3;
@@ -11,41 +11,35 @@ const storySource = ({ id, title, source, url }) => ({ kind: 'story', id, title,
 
 const uniqueBy = (items, keyOf) => [...new Map(items.map((item) => [keyOf(item), item])).values()];
 
-/** One more question on the same topic, then the related topics. */
-function questionsAround({ topicId, answer }, isFresh) {
-  const topic = findTopic(topicId);
-  if (!topic) return [];
-  const others = topic.answers.filter(({ say }) => say !== answer?.say).map(({ asks }) => asks[0]);
-  return [others.find(isFresh), ...topic.related.map((id) => findTopic(id)?.asks[0])];
-}
-
-function followUpsFor(reading, drafts, questions) {
-  const asked = new Set(questions.map((text) => text.toLowerCase()));
+/** The result's own suggestions, one more question on its topic, and then the related topics. */
+function followUpsOf({ followUps = [], topicId, say } = {}, messages) {
+  const asked = new Set(messages.map(({ text }) => text.slice(0, LONGEST_CHIP).toLowerCase()));
   const isFresh = (text) => text?.length <= LONGEST_CHIP && !asked.has(text.toLowerCase());
-  const { followUps, spareFollowUps } = reading.kind.content.file();
-  const candidates = [
-    ...drafts.flatMap((draft) => draft.followUps ?? []),
-    ...followUps,
-    ...questionsAround(reading, isFresh),
-    ...spareFollowUps,
-  ];
+  const { answers = [], related = [] } = findTopic(topicId) ?? {};
+  const sibling = answers
+    .filter((answer) => answer.say !== say)
+    .map(({ asks }) => asks[0])
+    .find(isFresh);
+  const candidates = [...followUps, sibling, ...related.map((id) => findTopic(id)?.asks[0])];
   return [...new Set(candidates.filter(isFresh))].slice(0, MOST_FOLLOW_UPS);
 }
 
-/** What the app draws around an answer, whichever engine wrote it. */
-export function extrasFor({ readings, drafts, questions }, citedStories) {
-  const all = (name) => drafts.flatMap((draft) => draft[name] ?? []).filter(Boolean);
-  const [lesson] = [
-    ...all('lessons'),
-    ...readings.flatMap(({ topicId }) => lessonsForTopic(topicId)),
-  ];
+/** What the app draws around an answer, from the results of the skills that either engine ran. */
+export function extrasOf(results, messages) {
+  const all = (name) => results.flatMap((result) => result[name] ?? []);
+  const [lesson] = [...all('lesson'), ...all('topicId').flatMap(lessonsForTopic)];
+  const cards = uniqueBy(all('card'), JSON.stringify);
   return {
     sources: [
-      ...uniqueBy([...all('stories'), ...citedStories], ({ id }) => id).map(storySource),
+      ...uniqueBy(all('stories'), ({ id }) => id).map(storySource),
       ...(lesson ? [{ kind: 'lesson', ...lessonLink(lesson) }] : []),
     ],
-    figures: uniqueBy(all('cards'), ({ label }) => label).slice(0, MOST_CARDS),
-    followUps: followUpsFor(readings.at(-1), drafts, questions),
-    portfolioCard: drafts.some(({ portfolioCard }) => portfolioCard),
+    figures: uniqueBy(all('figures'), ({ label }) => label).slice(0, MOST_CARDS),
+    cards: cards.filter(({ skill }) => skill !== 'portfolio').slice(0, MOST_CARDS),
+    portfolioCard: cards.some(({ skill }) => skill === 'portfolio'),
+    followUps: followUpsOf(
+      results.findLast(({ topicId }) => topicId),
+      messages,
+    ),
   };
 }

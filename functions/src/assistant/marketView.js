@@ -1,10 +1,13 @@
+import { followQuote } from '@satlight/core/liveCandles';
 import { fromUsd, latestRate, rateOn } from '@satlight/core/money';
 import { QUOTE_STALE_MS } from '@satlight/core/quote';
-import { DAY_MS, HOUR_MS } from '@satlight/core/time';
+import { printAmount } from '@satlight/core/sumCards';
+import { DAY_MS, HOUR_MS, utcDate } from '@satlight/core/time';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import pTimeout from 'p-timeout';
 
 import { oncePerKey } from '../cache/derive.js';
-import { format, inWords, moneyText, timeName } from './wording.js';
+import { atEachLevel, format, timeName } from './wording.js';
 
 /** A feed can hang for longer than the app waits. Once one fails, the next reads get less time. */
 const PATIENCE_MS = { atFirst: 4000, afterAFailure: 1000 };
@@ -16,6 +19,8 @@ const FEEDS = {
   onChain: { reader: 'getOnChain', name: 'on-chain data' },
   halving: { reader: 'getHalving', name: 'block height', staleMs: HOUR_MS },
   etf: { reader: 'getEtf', name: 'ETF data', staleMs: 4 * DAY_MS },
+  cycle: { reader: 'getCycle', name: 'cycle data', staleMs: 2 * DAY_MS },
+  fees: { reader: 'getFees', name: 'fee data', staleMs: HOUR_MS },
   asset: { reader: 'getAsset', name: 'price history', staleMs: 4 * DAY_MS },
   headlines: { reader: 'getHeadlines', name: 'news' },
   story: { reader: 'getStory', name: 'story' },
@@ -31,9 +36,9 @@ export class MissingFigure extends Error {
   }
 }
 
-/** For `catch`: a missing figure becomes `{ text }` that says so. Any other error is thrown on. */
+/** For `catch`: a missing figure becomes a result that says so. Any other error is thrown on. */
 export function sayIfMissing(error) {
-  if (error instanceof MissingFigure) return { text: error.message };
+  if (error instanceof MissingFigure) return { say: atEachLevel(() => error.message) };
   throw error;
 }
 
@@ -53,23 +58,43 @@ export function snapshotOf(readers) {
   );
 }
 
+/** The candle with the highest ('h') or lowest ('l') price, or with the highest or lowest `price`. */
+export const extremeOf = (candles, side, price = side) =>
+  candles.reduce((best, candle) =>
+    candle[price] > best[price] === (side === 'h') ? candle : best,
+  );
+
+/** How many of one currency another buys, or NaN without a rate. */
+export async function exchangeRate(snapshot, from, to) {
+  const rates = await snapshot('rates');
+  return (latestRate(rates, to) ?? NaN) / (latestRate(rates, from) ?? NaN);
+}
+
+const MAGNITUDES = { K: 'thousand', M: 'million', B: 'billion', T: 'trillion' };
+
 /**
  * The market as one answer sees it, in the user's currency. `caveats` gathers a sentence for each
  * stale or unconverted figure that was used, so that no kind of answer can forget to say so.
  */
-export async function viewMarket(snapshot, wantedCurrency, nowMs) {
+export async function viewMarket({ snapshot, nowMs }, wantedCurrency) {
   const caveats = new Set();
 
   function checkAge(name, at, staleMs) {
     if (nowMs - Date.parse(at) > staleMs) {
-      caveats.add(`The ${name} is stale: it dates from ${timeName(at)} UTC.`);
+      caveats.add(
+        `The ${name} is ${formatDistanceStrict(at, nowMs)} old, from ${timeName(at)} UTC.`,
+      );
     }
   }
 
   async function read(feed, ...args) {
     const record = await snapshot(feed, ...args);
     if (!record) throw new MissingFigure(FEEDS[feed].name);
-    checkAge(FEEDS[feed].name, record.at, FEEDS[feed].staleMs);
+    checkAge(
+      FEEDS[feed].name,
+      record.at,
+      record.refreshFailed ? QUOTE_STALE_MS : FEEDS[feed].staleMs,
+    );
     return record;
   }
 
@@ -81,12 +106,9 @@ export async function viewMarket(snapshot, wantedCurrency, nowMs) {
     return fromUsd(usd, latestRate(rates, currency));
   }
 
-  /** A past amount converts at the rate of its own date. */
-  async function convertOn(date, usd) {
+  async function pastRates() {
     const history = currency === 'USD' ? undefined : await read('rateHistory', currency);
-    const amount = fromUsd(usd, rateOn(history, currency, date));
-    if (amount === null) throw new MissingFigure(FEEDS.rateHistory.name);
-    return amount;
+    return (date) => rateOn(history, currency, date) ?? history.values[0];
   }
 
   const printer = (print) => (amount, options) => {
@@ -101,11 +123,45 @@ export async function viewMarket(snapshot, wantedCurrency, nowMs) {
     currency,
     caveats,
     read,
-    checkAge,
     convert,
-    convertOn,
+    pastRates,
     price: async () => convert((await read('quote')).priceUsd),
-    money: printer((amount, options) => moneyText(amount, currency, options)),
-    largeMoney: printer((amount) => inWords(format.compact(amount, { currency }))),
+    money: printer((value, options) =>
+      options
+        ? format.money(value, currency, options)
+        : printAmount({ unit: 'money', value }, format, currency),
+    ),
+    /** "$1.42 trillion", which also reads well aloud. */
+    largeMoney: printer((amount) =>
+      format.compact(amount, { currency }).replace(/[KMBT]$/, (letter) => ` ${MAGNITUDES[letter]}`),
+    ),
+
+    requireRate() {
+      if (currency !== wantedCurrency) throw new MissingFigure(FEEDS.rates.name);
+    },
+
+    /** The candles as the chart has them, with the open one closing at the live price. */
+    chart: async (interval, range) =>
+      followQuote(
+        ...(await Promise.all([read('candles', interval, range), unlessMissing(read('quote'))])),
+      ),
+
+    /** A past price converts at the rate of its own date. */
+    async inCurrency(candles) {
+      if (currency === 'USD') return candles;
+      const rateOf = await pastRates();
+      return candles.map(({ t, o, h, l, c }) => {
+        const rate = rateOf(utcDate(t));
+        return { t, o: o * rate, h: h * rate, l: l * rate, c: c * rate };
+      });
+    },
+
+    /** The on-chain parts come from different sources, so each can be missing or stale by itself. */
+    async onChain(part, name, staleMs = HOUR_MS) {
+      const record = await read('onChain');
+      if (record[part] === null) throw new MissingFigure(name);
+      checkAge(name, record.times[part], staleMs);
+      return record;
+    },
   };
 }

@@ -14,7 +14,8 @@ export class ContentError extends Error {
   }
 }
 
-const readText = (file) => new TextDecoder().decode(readFileSync(file)).replaceAll('\r\n', '\n');
+export const readText = (file) =>
+  new TextDecoder().decode(readFileSync(file)).replaceAll('\r\n', '\n');
 
 /** Parses YAML that came from `file` and checks it against a zod schema. */
 export function parseYaml(file, text, schema) {

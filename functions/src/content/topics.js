@@ -31,41 +31,67 @@ const topicSchema = z.strictObject({
   scam: z.boolean().default(false),
 });
 
+const situationSchema = z.strictObject({
+  question: wording,
+  topic: wording.optional(),
+  scam: z.boolean().default(false),
+  declines: z.boolean().default(false),
+  simpler: wording.optional(),
+});
+
 const LEVEL_SECTIONS = /^## Beginner\n(.+)\n## Intermediate\n(.+)\n## Advanced\n(.+)$/s;
 
 const idOf = (file) => path.basename(file, '.md');
 
-export function readTopic(file) {
-  const { body, ...fields } = readMarkdown(file, topicSchema);
-  const sections = body.match(LEVEL_SECTIONS)?.slice(1);
-  if (!sections?.every((section) => section.trim())) {
-    throw new ContentError(file, 'it needs ## Beginner, ## Intermediate and ## Advanced, in order');
+/** A folder of answers, each a file with front matter and a passage for every level. */
+function shelf(folder, schema) {
+  function read(file) {
+    const { body, ...fields } = readMarkdown(file, schema);
+    const sections = body.match(LEVEL_SECTIONS)?.slice(1);
+    if (!sections?.every((section) => section.trim())) {
+      throw new ContentError(
+        file,
+        'it needs ## Beginner, ## Intermediate and ## Advanced, in order',
+      );
+    }
+    return { id: idOf(file), ...fields, passages: byLevel((at) => sections[at].trim()) };
   }
-  const passages = byLevel((at) => sections[at].trim());
-  return { id: idOf(file), ...fields, passages };
+
+  const files = (contentDir) =>
+    readdirSync(path.join(contentDir, folder))
+      .filter((name) => name.endsWith('.md'))
+      .map((name) => path.join(contentDir, folder, name));
+
+  let listed;
+  const entries = () =>
+    (listed ??= new Map(files(CONTENT_DIR).map((file) => [idOf(file), { file }])));
+
+  /** Reads only that file. The id may be a user's: it is looked up, never made into a path. */
+  function find(id) {
+    const entry = entries().get(id);
+    return entry && (entry.answer ??= read(entry.file));
+  }
+
+  return {
+    read,
+    files,
+    find,
+    all: () => new Map([...entries().keys()].map((id) => [id, find(id)])),
+  };
 }
 
-export function topicFiles(contentDir) {
-  const dir = path.join(contentDir, 'topics');
-  return readdirSync(dir)
-    .filter((name) => name.endsWith('.md'))
-    .map((name) => path.join(dir, name));
-}
+export const {
+  read: readTopic,
+  files: topicFiles,
+  find: findTopic,
+  all: allTopics,
+} = shelf('topics', topicSchema);
 
-let shelf;
+/** Practical answers, which say what is going on and what to do. */
+export const situations = shelf('situations', situationSchema);
 
-/** Each topic's file by its id, with the topic itself once it has been read. */
-const entries = () =>
-  (shelf ??= new Map(topicFiles(CONTENT_DIR).map((file) => [idOf(file), { file }])));
-
-/** Reads only that topic's file. The id may be a user's: it is looked up, never made into a path. */
-export function findTopic(id) {
-  const entry = entries().get(id);
-  return entry && (entry.topic ??= readTopic(entry.file));
-}
-
-/** Every topic, by id. */
-export const allTopics = () => new Map([...entries().keys()].map((id) => [id, findTopic(id)]));
+/** Set replies, such as a greeting or the refusal to forecast. */
+export const replies = shelf('replies', situationSchema);
 
 export const namesOf = ({ title, aliases }) => [title, ...aliases];
 
@@ -79,5 +105,3 @@ export const statementsOf = ({ definition, simpler, answers, passages }) =>
     definition,
     simpler,
   ].filter(Boolean);
-
-export const textsOf = (topic) => [namesOf, asksOf, statementsOf].flatMap((list) => list(topic));

@@ -4,7 +4,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 
 import { limitsFor } from '../accounts/entitlements.js';
-import { engineName } from '../assistant/model/settings.js';
+import { engineName } from '../assistant/settings.js';
 import { sendPublicReply } from '../cache/recentReplies.js';
 import { checked } from '../http/input.js';
 import { sendJson } from '../http/reply.js';

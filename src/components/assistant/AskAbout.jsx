@@ -1,5 +1,5 @@
 import { Button, Chip, IconButton, Row } from '@/components/ui';
-import { useAskAbout } from '@/hooks/assistant/useAskAbout';
+import { useAskAbout } from '@/hooks/assistant/useAsk';
 
 const VARIANTS = {
   chip: (props) => <Chip accent className="self-start" {...props} />,

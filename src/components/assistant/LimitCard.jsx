@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Button, Card, Icon, Text } from '@/components/ui';
-import { useAllowance } from '@/hooks/assistant/useAllowance';
+import { useAllowance } from '@/hooks/assistant/useAsk';
 
 export function LimitCard() {
   const { limit, isFree, explainLimit } = useAllowance();
@@ -20,7 +20,7 @@ export function LimitCard() {
         </View>
       </View>
       {isFree && (
-        <Button title="Get more with Premium" variant="onFeature" onPress={explainLimit} />
+        <Button title="Get more with Premium" variant="onFeature" onPress={() => explainLimit()} />
       )}
     </Card>
   );

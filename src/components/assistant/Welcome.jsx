@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 
 import { Appear, Banner, Button, Logo, Text } from '@/components/ui';
-import { useAllowance } from '@/hooks/assistant/useAllowance';
+import { useAllowance } from '@/hooks/assistant/useAsk';
 import { useStatus } from '@/hooks/useStatus';
 
 import { AlwaysOpen } from './AlwaysOpen';

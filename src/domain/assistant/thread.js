@@ -27,15 +27,20 @@ export function threadUpTo(messages, question) {
     return answer ? [asked, answer] : [];
   });
 
-  return trimThread([...exchanges, question]).map(({ id, role, text }) => ({
+  return trimThread([...exchanges, question]).map(({ id, role, text, reading }) => ({
     id,
     role,
     text: text.slice(0, MAX_ANSWER_CHARACTERS),
+    ...(reading && id === exchanges.at(-1).id && { reading }),
   }));
 }
 
-/** The levels at which an answer can be given again, for as long as that is free. */
+/** The ways in which an answer can be given again, for as long as that is free. */
 export function otherLevels(question, answer) {
   if (!isDelivered(answer) || question.sends > FREE_REPEATS) return {};
-  return { simpler: stepLevel(answer.level, -1), deeper: stepLevel(answer.level, 1) };
+  const [lower, higher] = [-1, 1].map((step) => stepLevel(answer.level, step));
+  // A card has no plainer words to give.
+  const plainest = !answer.simpler &&
+    !answer.cards?.length && { level: answer.level, simpler: true };
+  return { simpler: lower ? { level: lower } : plainest, deeper: higher && { level: higher } };
 }

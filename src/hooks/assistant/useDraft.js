@@ -13,9 +13,9 @@ const tooLong = (excess) =>
  * The question being typed. It is held only in memory, as it may hold a secret; `submit()` then
  * sets `secret` and sends nothing.
  */
-export function useDraft() {
-  const { ask } = useAsk();
+export function useDraft(messages) {
   const [text, setText] = useState('');
+  const { ask } = useAsk(() => setText(''));
   const [secret, setSecret] = useState(null);
   const question = text.trim();
   const excess = question.length - MAX_QUESTION_CHARACTERS;
@@ -33,7 +33,10 @@ export function useDraft() {
   }
 
   function submit() {
-    const found = findSecret(question);
+    const found = findSecret(
+      question,
+      messages.filter(({ role }) => role === 'user').map((earlier) => earlier.text),
+    );
     if (found) setSecret(found);
     else send();
   }

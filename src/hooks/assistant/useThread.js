@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import { stopAnswer } from '@/store/receiveAnswer';
-import { selectMessages, threadReplaced } from '@/store/slices/chat';
+import { cardCorrected, selectMessages, threadReplaced } from '@/store/slices/chat';
+import { stopAnswer } from '@/workflows/conversation';
+import { liveText } from '@/workflows/liveText';
 
 /** The thread. After `startNew()`, `undoNew()` brings the old one back until a question is asked. */
 export function useThread() {
@@ -23,4 +24,12 @@ export function useThread() {
     startNew,
     undoNew: previous && (() => dispatch(threadReplaced(previous))),
   };
+}
+
+export const useLiveText = (answerId) =>
+  useSyncExternalStore(liveText.subscribe, () => liveText.read(answerId));
+
+export function useCorrectCard(answerId, index) {
+  const dispatch = useDispatch();
+  return (args) => dispatch(cardCorrected({ answerId, index, args }));
 }

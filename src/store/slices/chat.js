@@ -1,8 +1,14 @@
 import { LEVELS } from '@satlight/core/levels';
-import { figureSchema, sourceSchema } from '@satlight/core/schemas/assistant';
+import {
+  cardSchema,
+  figureSchema,
+  MAX_THREAD_MESSAGES,
+  readingSchema,
+  sourceSchema,
+} from '@satlight/core/schemas/assistant';
 import { z } from 'zod';
 
-import { questionOf, trimThread } from '@/domain/assistant/thread';
+import { isDelivered, questionOf, trimThread } from '@/domain/assistant/thread';
 
 import { createSavedSlice } from '../savedSlice';
 
@@ -33,6 +39,12 @@ const answerSchema = messageSchema.extend({
   figures: z.array(figureSchema).optional(),
   followUps: z.array(z.string()).optional(),
   portfolioCard: z.boolean().optional(),
+  cards: z.array(cardSchema.extend({ corrected: z.boolean().optional() })).optional(),
+  reading: readingSchema.optional(),
+  understood: z.string().optional(),
+  alternatives: z.array(z.string()).optional(),
+  choices: z.array(z.string()).optional(),
+  simpler: z.boolean().optional(),
   problem: z.string().optional(),
   reported: z.boolean().optional(),
 });
@@ -51,8 +63,10 @@ export const chatSlice = createSavedSlice({
       .nullable()
       .default(null),
     reportCount: z.number().default(0),
+    // The questions whose answers never arrived, which the next request asks the server to give back.
+    lost: z.array(z.string()).default([]),
   }),
-  initialState: { messages: [], usage: null, reportCount: 0 },
+  initialState: { messages: [], usage: null, reportCount: 0, lost: [] },
   reducers: {
     questionAsked(state, { payload: question }) {
       state.messages.push(question);
@@ -67,15 +81,24 @@ export const chatSlice = createSavedSlice({
       const index = indexOf(state, answer.id);
       if (index < 0) state.messages.push(answer);
       else state.messages[index] = answer;
-      // Counted now, as the app may close before the answer ends.
-      questionOf(state.messages, answer).sends += 1;
+      // Lost until it ends, as the app may close before then.
+      state.lost = [...new Set([...state.lost, answer.questionId])].slice(-MAX_THREAD_MESSAGES);
     },
-    answerEnded(state, { payload: { answer, counted } }) {
+    answerEnded(state, { payload: { answer, settled } }) {
       const index = indexOf(state, answer.id);
       if (index < 0) return;
       state.messages[index] = answer;
-      if (!counted) questionOf(state.messages, answer).sends -= 1;
+      if (isDelivered(answer)) questionOf(state.messages, answer).sends += 1;
+      state.lost = state.lost.filter((id) =>
+        id === answer.questionId ? !isDelivered(answer) : !settled.includes(id),
+      );
       state.messages = trimThread(state.messages);
+    },
+    /** A follow-up then starts from the corrected figures too. */
+    cardCorrected(state, { payload: { answerId, index, args } }) {
+      const { cards, reading } = state.messages[indexOf(state, answerId)];
+      Object.assign(cards[index], { args, corrected: true });
+      if (reading?.skill === cards[index].skill) reading.args = args;
     },
     answerReported(state, { payload: id }) {
       const answer = state.messages[indexOf(state, id)];
@@ -91,6 +114,7 @@ export const chatSlice = createSavedSlice({
   },
   selectors: {
     selectMessages: (state) => state.messages,
+    selectLost: (state) => state.lost,
     selectUsage: (state) => state.usage,
     selectReportCount: (state) => state.reportCount,
   },
@@ -101,8 +125,9 @@ export const {
   questionWithdrawn,
   answerBegan,
   answerEnded,
+  cardCorrected,
   answerReported,
   usageChanged,
   threadReplaced,
 } = chatSlice.actions;
-export const { selectMessages, selectUsage, selectReportCount } = chatSlice.selectors;
+export const { selectMessages, selectLost, selectUsage, selectReportCount } = chatSlice.selectors;

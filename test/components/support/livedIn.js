@@ -8,7 +8,7 @@ import { WIDGET_TYPES } from '@/components/dashboard/widgets';
 import { SIZES } from '@/domain/dashboards/records';
 import { NO_PROGRESS } from '@/domain/learn/progress';
 import { request } from '@/services/http';
-import { askQuestion } from '@/store/conversation';
+import { askQuestion } from '@/workflows/conversation';
 import { openStore } from '@/store/openStore';
 import { dataRestored } from '@/store/savedSlice';
 import { saveNow } from '@/store/saving';

@@ -1,13 +1,15 @@
-import { nextHalving } from '@satlight/core/halving';
+import { nextHalving, PAST_HALVINGS } from '@satlight/core/halving';
 import { INTERVAL_MS, selectRange } from '@satlight/core/candles';
+import { assistantRequestSchema } from '@satlight/core/schemas/assistant';
 import { toDailySeries } from '@satlight/core/series';
 import { utcDate } from '@satlight/core/time';
 
-import { compose } from '../../../functions/src/assistant/compose.js';
-import { extrasFor } from '../../../functions/src/assistant/extras.js';
-import { gather } from '../../../functions/src/assistant/gather.js';
+import { ensureTrained } from '../../../dev/commands/train.js';
+import { answerBuiltIn, readRequest, settingOf } from '../../../functions/src/assistant/engines.js';
 import { snapshotOf } from '../../../functions/src/assistant/marketView.js';
 import { plainText } from '../../../functions/src/content/prose.js';
+
+await ensureTrained();
 
 const at = '2027-03-01T00:00:00.000Z';
 const NOW_MS = Date.parse(at);
@@ -52,15 +54,19 @@ export const storyTitled = (title) => ({
   tags: [],
 });
 
+export const dead = () => Promise.reject(new Error('The feed is down.'));
+
 const READERS = {
+  getCycle: dead,
+  getFees: dead,
   getQuote: () => QUOTE,
   getCandles: (interval, range) => ({
     ...selectRange(candles(interval), interval, range),
     interval,
     at,
   }),
-  getAsset: (id) => ({ id, ...ASSETS[id], at }),
-  getHalving: () => ({ ...nextHalving(990_000, NOW_MS), at }),
+  getAsset: (id) => (ASSETS[id] ? { id, ...ASSETS[id], at } : dead()),
+  getHalving: () => ({ ...nextHalving(990_000, NOW_MS), past: PAST_HALVINGS, at }),
   getOnChain: () => ({
     hashRateEhs: 1012.4,
     activeAddresses: 612_345,
@@ -94,20 +100,37 @@ const READERS = {
   getRateHistory: (currency) => ({ currency, ...series({ '2015-01-01': 0.8, '2027-01-01': 0.9 }) }),
 };
 
-export const dead = () => Promise.reject(new Error('The feed is down.'));
 export const ALL_DEAD = Object.fromEntries(Object.keys(READERS).map((name) => [name, dead]));
 
-/** The built-in engine's answer to a question, or to the last of a list, on a market that never moves. */
-export async function answerTo(questions, { level = 'intermediate', readers, ...context } = {}) {
-  const messages = [questions].flat().map((text) => ({ role: 'user', text }));
-  const request = { level, messages, context: { currency: 'USD', ...context } };
-  const gathered = await gather(request, snapshotOf({ ...READERS, ...readers }), NOW_MS);
-  const markdown = compose(gathered.drafts, [...gathered.market.caveats], level);
-  return {
-    gathered,
-    markdown,
-    text: plainText(markdown),
-    kinds: gathered.readings.map(({ kind }) => kind.content.name),
-    ...extrasFor(gathered, []),
-  };
+/** A thread's request as the server checks and reads it, on a market that never moves. */
+export async function readThread(
+  messages,
+  { level = 'intermediate', readers, simpler, ...context } = {},
+) {
+  const request = assistantRequestSchema.parse(
+    JSON.parse(JSON.stringify({ level, messages, context, simpler })),
+  );
+  const setting = settingOf(request, snapshotOf({ ...READERS, ...readers }), NOW_MS);
+  return [request, await readRequest(request, setting), setting];
+}
+
+/** The built-in engine's answer to a question, or to the last of a list. `about` goes with the first. */
+export async function answerTo(questions, { about, ...options } = {}) {
+  const messages = [];
+  let answer;
+  for (const text of [questions].flat()) {
+    messages.push({ id: 'q', role: 'user', text });
+    const thread = await readThread(messages, { ...options, about: answer ? undefined : about });
+    let markdown = '';
+    const done = await answerBuiltIn(...thread, (piece) => (markdown += piece));
+    answer = {
+      ...done,
+      key: thread[1].reading.key,
+      kind: thread[1].reading.kind,
+      markdown,
+      text: plainText(markdown),
+    };
+    messages.push({ id: 'a', role: 'assistant', text: markdown, reading: done.reading });
+  }
+  return answer;
 }

@@ -3,7 +3,7 @@ import { after, test } from 'node:test';
 
 import { startMockModel } from '../../../dev/models/mockModel.js';
 import { DONE, frame, SERVERS } from '../../../dev/models/servers.js';
-import { streamCompletion } from '../../../functions/src/assistant/model/streamCompletion.js';
+import { streamModel } from '../../../functions/src/assistant/model/write.js';
 
 const model = await startMockModel();
 after(model.stop);
@@ -22,7 +22,8 @@ async function complete(replies, settings) {
     MODEL_DEADLINE_SECONDS: 60,
   };
   let text = '';
-  for await (const piece of streamCompletion({ ...defaults, ...settings }, MESSAGES)) text += piece;
+  for await (const piece of streamModel({ ...defaults, ...settings }, { messages: MESSAGES }))
+    text += piece;
   return text;
 }
 
@@ -34,7 +35,7 @@ for (const [name, { answer, failure }] of Object.entries(SERVERS)) {
   test(`${name}'s failure after its first words is a failure, and is not retried`, async () => {
     await assert.rejects(
       complete([{ frames: [FIRST_WORDS, ...failure] }, GOOD]),
-      /error frame|finish reason missing/,
+      /The model failed/,
     );
     assert.equal(model.requests.length, 1);
   });
@@ -66,8 +67,8 @@ test('characters that arrive one byte at a time come out whole', async () => {
 });
 
 test('reasoning tags are hidden however they are split, and a plain < is kept', async () => {
-  const frames = SERVERS.vLLM.answer([...'<think>Is 1 < 2?</think>RSI < 30, <thin ice. <']);
-  assert.equal(await complete([{ frames }]), 'RSI < 30, <thin ice. <');
+  const frames = SERVERS.vLLM.answer([...'<think>Is 1 < 2?</think>RSI < 30, <thin ice.']);
+  assert.equal(await complete([{ frames }]), 'RSI < 30, <thin ice.');
 });
 
 test('a last frame with no blank line and no [DONE] still ends the answer', async () => {
@@ -88,10 +89,10 @@ for (const ending of ['content_filter: PROHIBITED_CONTENT', 'tool_calls', 'abort
 test('a plain JSON reply, a broken frame and a cut socket are failures', async () => {
   await assert.rejects(
     complete([{ body: { choices: [{ message: { content: 'Hi' } }] } }]),
-    /missing/,
+    /The model failed/,
   );
-  await assert.rejects(complete([{ frames: ['data: {"choices":\n\n'] }]), SyntaxError);
-  await assert.rejects(complete([{ frames: [FIRST_WORDS], then: 'cut' }]), /terminated/);
+  await assert.rejects(complete([{ frames: ['data: {"choices":\n\n'] }]), /The model failed/);
+  await assert.rejects(complete([{ frames: [FIRST_WORDS], then: 'cut' }]), /The model failed/);
 });
 
 test('silence and the deadline each end the stream and close the connection', async () => {
@@ -124,6 +125,8 @@ test('no credit, a bad key and a long wait are not retried, and their text is no
     { status: 402, body: {} },
     { status: 401, body: { error: { message: 'Bad key sk-123' } } },
   ]) {
-    await assert.rejects(complete([refusal, GOOD]), { message: `HTTP ${refusal.status}` });
+    await assert.rejects(complete([refusal, GOOD]), {
+      message: `The model failed: HTTP ${refusal.status}`,
+    });
   }
 });

@@ -21,6 +21,12 @@ const WAYS_TO_TYPE = {
   'as a numbered list': (words) => words.map((word, at) => `${at + 1}. ${word}`).join('\n'),
   'numbered without spaces': (words) => words.map((word, at) => `${at + 1}${word}`).join(''),
   'with labels': (words) => words.map((word, at) => `word ${at + 1} is "${word}"`).join(' and '),
+  'in two halves': (words) =>
+    `the first six words are ${words.slice(0, 6).join(' ')} and the last six are ${words.slice(6).join(' ')}`,
+  'in three rows': (words) =>
+    [0, 4, 8]
+      .map((at) => `on one row of my card it says ${words.slice(at, at + 4).join(' ')}`)
+      .join('. '),
   'without spaces': (words) => words.join(''),
   'as four-letter stems': (words) => words.map((word) => word.slice(0, 4)).join('-'),
   'in the wrong order': (words) => words.reverse().join(' '),
@@ -45,6 +51,15 @@ test('catches 24 words, and phrases in other languages', () => {
   }
 });
 
+test('catches a phrase that an earlier message began, and no innocent message after it', () => {
+  for (let seed = 0; seed < 100; seed++) {
+    const words = phrase(seed).split(' ');
+    const earlier = [`my phrase starts ${words.slice(0, 6).join(' ')}, is that ok?`];
+    assert.equal(findSecret(`and the rest is ${words.slice(6).join(' ')}`, earlier), 'phrase');
+    assert.equal(findSecret('How do I keep my recovery phrase safe?', earlier), null);
+  }
+});
+
 const HEX = hash('sha256', 'an example');
 
 test('catches private keys, even with a character missing', () => {
@@ -61,8 +76,14 @@ test('catches private keys, even with a character missing', () => {
 });
 
 test('asks about hex that could be a key or a transaction id', () => {
-  assert.equal(findSecret(HEX), 'possibleKey');
-  assert.equal(findSecret(`The transaction failed with key ${HEX}`), 'possibleKey');
+  for (const text of [
+    HEX,
+    `Why is transaction ${HEX} still pending?`,
+    `https://mempool.space/tx/${HEX}`,
+  ]) {
+    assert.equal(findSecret(text), 'possibleKey', text);
+  }
+  assert.equal(findSecret(`The transaction failed with key ${HEX}`), 'key');
 });
 
 test('lets ordinary sentences and public ids through', () => {
@@ -72,9 +93,7 @@ test('lets ordinary sentences and public ids through', () => {
     'price market trade profit risk asset wealth',
     'Can you please explain how people safely store large amounts over many years without losing access?',
     'hardware wallet versus paper wallet versus exchange account security comparison please',
-    `Why is transaction ${HEX} still pending?`,
-    `https://mempool.space/tx/${HEX}`,
-    '000000000019d6689c085ae165831e934ff763ae46a2a6c172b3f1b60a8ce26f',
+    'my husband told me never trust online exchange because people often lose money over time',
     'Who owns 1A1zP1eP5QGefi2DMPTfTL5SLmv7DivfNa or bc1qar0srrr7xfkvy5l643lydnw9re59gtzzwf5mdq?',
   ]) {
     assert.equal(findSecret(text), null, text);

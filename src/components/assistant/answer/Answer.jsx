@@ -9,13 +9,15 @@ import { Card } from '@/components/ui';
 import { isDelivered } from '@/domain/assistant/thread';
 import { lessonRoute } from '@/domain/reading/links';
 import { closeUnfinished } from '@/domain/reading/unfinished';
-import { useLiveText } from '@/hooks/assistant/useLiveText';
+import { useLiveText } from '@/hooks/assistant/useThread';
 import { useOpenStory } from '@/hooks/news/useOpenStory';
 
+import { AnswerCard } from './AnswerCard';
 import { AnswerFooter } from './AnswerFooter';
 import { FigureCard } from './FigureCard';
 import { RetryRow } from './RetryRow';
 import { TypingDots } from './TypingDots';
+import { OtherReadings, Understood } from './Understood';
 
 const TAIL = { borderBottomLeftRadius: 6 };
 
@@ -45,7 +47,7 @@ function Source({ source, onOpenStory }) {
 }
 
 export const Answer = memo(function Answer({ answer }) {
-  const { status, text, figures = [], sources = [], portfolioCard } = answer;
+  const { status, text, figures = [], cards = [], sources = [], portfolioCard } = answer;
   const openStory = useOpenStory();
   const unlinked = sources.filter(({ id }) => !text.includes(`(story:${id})`));
   const Ending = isDelivered(answer) ? AnswerFooter : RetryRow;
@@ -59,11 +61,16 @@ export const Answer = memo(function Answer({ answer }) {
       className="gap-3"
       style={TAIL}
     >
+      <Understood answer={answer} />
       <AnswerText answer={answer} onOpenStory={openStory} />
       {figures.map((figure, index) => (
         <FigureCard key={index} {...figure} />
       ))}
+      {cards.map((card, index) => (
+        <AnswerCard key={index} answerId={answer.id} index={index} card={card} />
+      ))}
       {portfolioCard && <PortfolioCard />}
+      <OtherReadings title="Or did you mean" questions={answer.choices} />
       {unlinked.length > 0 && (
         <View className="-mb-3 -mt-2">
           {unlinked.map((source, index) => (

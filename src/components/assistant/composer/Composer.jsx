@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
 import { FieldError, IconButton, Text } from '@/components/ui';
-import { useAllowance } from '@/hooks/assistant/useAllowance';
+import { useAllowance } from '@/hooks/assistant/useAsk';
 import { useDraft } from '@/hooks/assistant/useDraft';
 import { useOnline } from '@/hooks/useOnline';
 import { haptics } from '@/utils/haptics';
@@ -28,7 +28,7 @@ function SmallPrint() {
 }
 
 export function Composer({ thread: { messages, answering, stop, startNew } }) {
-  const draft = useDraft();
+  const draft = useDraft(messages);
   const online = useOnline();
   const ready = online && draft.canSend && !answering;
 

@@ -2,8 +2,7 @@ import { View } from 'react-native';
 
 import { Appear, Chip, ChipRow } from '@/components/ui';
 import { otherLevels, questionOf } from '@/domain/assistant/thread';
-import { useAllowance } from '@/hooks/assistant/useAllowance';
-import { useAsk } from '@/hooks/assistant/useAsk';
+import { useAllowance, useAsk } from '@/hooks/assistant/useAsk';
 import { useOnline } from '@/hooks/useOnline';
 
 import { AlwaysOpen } from '../AlwaysOpen';
@@ -11,26 +10,26 @@ import { LimitCard } from '../LimitCard';
 
 /** What can follow the last answer. */
 export function NextSteps({ messages }) {
-  const { ask, answerAt } = useAsk();
+  const { ask, answerAgain } = useAsk();
   const { left } = useAllowance();
   const offline = !useOnline();
   const answer = messages.at(-1);
   if (answer.role === 'user' || answer.status === 'streaming') return null;
 
   const { simpler, deeper } = otherLevels(questionOf(messages, answer), answer);
-  const followUps = left > 0 ? (answer.followUps ?? []) : [];
+  const followUps = left > 0 && !answer.choices?.length ? (answer.followUps ?? []) : [];
   const chips = [
     simpler && {
       title: 'Simpler',
       icon: 'leaf',
       accent: true,
-      onPress: () => answerAt(answer, simpler),
+      onPress: () => answerAgain(answer, simpler),
     },
     deeper && {
       title: 'Go deeper',
       icon: 'telescope',
       accent: true,
-      onPress: () => answerAt(answer, deeper),
+      onPress: () => answerAgain(answer, deeper),
     },
     ...followUps.map((title) => ({ title, onPress: () => ask(title) })),
   ];

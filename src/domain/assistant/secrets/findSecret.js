@@ -7,22 +7,23 @@ const KEY_SHAPES = [
   /\b6P[a-zA-Z\d]{56}\b/, // encrypted with BIP-38
 ];
 
-const HEX_32_BYTES = /(?:[\da-f]{2}[\s:-]?){32,}/gi;
-const BLOCK_HASH = /^0{8}/;
+const HEX_32_BYTES = /(?:[\da-f]{2}[\s:-]?){32,}/i;
 const CALLED_SECRET = /\b(keys?|priv\w*|secret|seed|entropy|pk|sk)\b/i;
-const CALLED_PUBLIC = /\b(transactions?|tx\w*|hash|block|payment|transfer|(un)?confirm\w*)\b/i;
+const EARLIER_MESSAGES = 3;
 
 /**
- * What must not leave the phone: 'phrase' or 'key', or null. A key in hex looks the same as a
- * transaction id, so the words around it decide; with none to go by it is 'possibleKey'.
+ * What must not leave the phone: 'phrase' or 'key', or null. A phrase may have begun in the
+ * `earlier` messages. A key in hex looks the same as a transaction id, and people mistake one for
+ * the other, so unless it is called a key it is 'possibleKey'.
  */
-export function findSecret(text) {
-  if (hasRecoveryPhrase(text)) return 'phrase';
+export function findSecret(text, earlier = []) {
+  const before = earlier.slice(-EARLIER_MESSAGES).join('\n');
+  if (
+    hasRecoveryPhrase(text) ||
+    (hasRecoveryPhrase(`${before}\n${text}`) && !hasRecoveryPhrase(before))
+  )
+    return 'phrase';
   if (KEY_SHAPES.some((shape) => shape.test(text))) return 'key';
-
-  const hex = text.match(HEX_32_BYTES);
-  if (!hex) return null;
-  const calledPublic = CALLED_PUBLIC.test(text);
-  if (CALLED_SECRET.test(text)) return calledPublic ? 'possibleKey' : 'key';
-  return calledPublic || hex.every((digits) => BLOCK_HASH.test(digits)) ? null : 'possibleKey';
+  if (!HEX_32_BYTES.test(text)) return null;
+  return CALLED_SECRET.test(text) ? 'key' : 'possibleKey';
 }

@@ -10,12 +10,14 @@ const LEAST_EXACT = 7;
 // Ordinary words are often one letter from a listed one, so a slip counts for less.
 const MISTYPED_WEIGHT = 0.6;
 const LONGEST_WORD = 8;
+// Sentences seldom have this many listed words in a row.
+const SHORTEST_PIECE = 4;
 
 const wordSet = (text) => new Set(text.split(' '));
 
 // What people put between the words as they list them.
 const FILLERS = wordSet(
-  'and is word number no first third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth',
+  'and is word number no then next last half six first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth',
 );
 
 // Sentences are full of these, and a random phrase has hardly any.
@@ -25,6 +27,13 @@ const GRAMMAR = wordSet(
     'must my not now of off on one only or other our out over should so some still than that the ' +
     'their them then there they this to too until use very was we were what when where which who why ' +
     'while will with would you your',
+);
+
+// Listed words that are also common in talk about money. Chance seldom puts four in one phrase.
+const EVERYDAY = wordSet(
+  'account address ask cash change check coin cost day exchange fee first keep key know last make ' +
+    'market move need never next number often online own payment people phone phrase price real ' +
+    'risk say seed sell six someone tell time trade trust two want way word work',
 );
 
 const SEPARATORS = /(?:\d+(?:st|nd|rd|th)\b|[^a-z\u1100-\u11ff\u3040-\u9fff])+/;
@@ -37,9 +46,13 @@ const runsOf = (words) =>
 function looksLikePhrase(run) {
   const exact = run.filter(isListed);
   if (exact.length < LEAST_EXACT) return false;
-  if (validateMnemonic(run.join(' '), wordlist)) return true;
-  const grammar = new Set(run.filter((word) => GRAMMAR.has(word)));
-  if (grammar.size > (exact.length === PHRASE_WORDS ? 4 : 2)) return false;
+  const [grammar, everyday] = [GRAMMAR, EVERYDAY].map(
+    (list) => new Set(run.filter((word) => list.has(word))).size,
+  );
+  if (grammar + everyday <= PHRASE_WORDS / 2 && validateMnemonic(run.join(' '), wordlist))
+    return true;
+  const allowed = exact.length === PHRASE_WORDS ? 4 : 2;
+  if (grammar > allowed || grammar + everyday > allowed + 1) return false;
   const mistyped = run.filter((word) => !isListed(word) && !GRAMMAR.has(word) && isMistyped(word));
   return exact.length + mistyped.length * MISTYPED_WEIGHT >= TELLING_WORDS;
 }
@@ -57,12 +70,28 @@ function longestChain(letters) {
   return Math.max(...endingAt);
 }
 
-/** Whether the text holds most of a BIP-39 phrase: numbered, shortened, run together or mistyped. */
+/** The stretches of listed words, joined, without whatever was said between them. */
+function piecesIn(words) {
+  const stretches = words
+    .map((word) => (isEnglishWord(word) ? word : '\n'))
+    .join(' ')
+    .split('\n');
+  const isUnusual = (word) => !GRAMMAR.has(word) && !EVERYDAY.has(word);
+  return stretches
+    .map((stretch) => stretch.split(' ').filter(Boolean))
+    .filter(
+      (piece) =>
+        piece.length >= SHORTEST_PIECE && piece.filter(isUnusual).length >= piece.length / 2,
+    )
+    .flat();
+}
+
+/** Whether the text holds most of a BIP-39 phrase: numbered, in pieces, run together or mistyped. */
 export function hasRecoveryPhrase(text) {
   const words = folded(text).split(SEPARATORS).filter(Boolean);
   const listed = words.filter((word) => !FILLERS.has(word));
   return (
-    [...runsOf(words), ...runsOf(listed)].some(looksLikePhrase) ||
+    [words, listed, piecesIn(words), piecesIn(listed)].flatMap(runsOf).some(looksLikePhrase) ||
     words.some((letters) => longestChain(letters) >= TELLING_WORDS)
   );
 }

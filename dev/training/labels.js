@@ -1,0 +1,77 @@
+import { plainText, sentencesOf } from '../../functions/src/content/prose.js';
+import { allTopics, namesOf, replies, situations } from '../../functions/src/content/topics.js';
+import { WORDING_FILES, wordingsOf } from '../../functions/src/content/wordings.js';
+
+const AGAIN = ['simpler', 'deeper', 'changed', 'wrong'];
+
+const plain = (texts) => Object.values(texts).filter(Boolean).map(plainText);
+
+function topicLabels(topic) {
+  const { id, asks, answers, passages, definition, simpler } = topic;
+  const shared = {
+    skill: 'topic',
+    topicId: id,
+    kind: topic.category === 'scams' ? 'scam' : undefined,
+  };
+  return [
+    {
+      ...shared,
+      key: `topic:${id}`,
+      args: { id },
+      asks: [...asks, ...namesOf(topic).flatMap((name) => [name, `what is ${name}`])],
+      texts: plain({ ...passages, definition, simpler }).flatMap(sentencesOf),
+    },
+    ...answers.map((one, answer) => ({
+      ...shared,
+      key: `topic:${id} | ${one.asks[0]}`,
+      args: { id, answer },
+      asks: one.asks,
+      texts: plain(one.say),
+    })),
+  ];
+}
+
+const writtenLabel =
+  (skill) =>
+  ({ id, question, topic, scam, declines, passages, simpler }) => ({
+    key: `${skill}:${id}`,
+    skill,
+    args: { id },
+    topicId: topic,
+    kind: (scam && 'scam') || (declines && 'decline') || undefined,
+    asks: [question],
+    texts: skill === 'situation' ? plain({ ...passages, simpler }) : [],
+  });
+
+const skillLabel = (skill, id, question, topicId) => ({
+  key: id ? `${skill}:${id}` : skill,
+  skill,
+  args: id ? { id } : {},
+  topicId,
+  asks: [question],
+  texts: [],
+});
+
+/** A wording's `question` stands for its skill or its figure, and its `questions` for its skill's ids. */
+const skillLabels = (file) =>
+  Object.entries(wordingsOf(file)).flatMap(([name, { question, questions, topic }]) => {
+    if (!question) return Object.entries(questions).map(([id, text]) => skillLabel(name, id, text));
+    return file === 'figure'
+      ? skillLabel(file, name, question, topic)
+      : skillLabel(name, undefined, question, topic);
+  });
+
+/** All that the router can choose: each with the `asks` and the `texts` that it learns from besides the examples. */
+export const allLabels = () => [
+  ...[...allTopics().values()].flatMap(topicLabels),
+  ...[...situations.all().values()].map(writtenLabel('situation')),
+  ...[...replies.all().values()].map(writtenLabel('reply')),
+  ...WORDING_FILES.flatMap(skillLabels),
+  ...AGAIN.map((id) => ({
+    key: `again:${id}`,
+    skill: 'again',
+    args: { id },
+    asks: [],
+    texts: [id],
+  })),
+];

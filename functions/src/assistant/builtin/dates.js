@@ -1,0 +1,115 @@
+import { DAY_MS, shiftDate, utcDate } from '@satlight/core/time';
+
+import { namedIn } from '../words.js';
+
+const YEAR = /(?<![$€£¥₹\d.,/-])\b20(?:09|[1-4]\d)\b(?![.,/-]\d)/g;
+const NAMED_SPAN =
+  /\b(?:this|past|last|on the|for the|over the) (week|month|quarter|year|decade)\b/;
+const SPAN_YEARS = { week: 1 / 52, month: 1 / 12, quarter: 1 / 4, year: 1, decade: 10 };
+const MONTH = String.raw`\b(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\b`;
+/** Chrono also reads "now", "at 10" and "sat", and is slow, so it gets only what surrounds these. */
+const DATE_WORDS = new RegExp(
+  String.raw`${MONTH}|\b(?:ago|yesterday|last [a-z]+day)\b|\b\d{1,4}[/.-]\d{1,2}[/.-]\d{2}`,
+  'g',
+);
+const NEARBY = 24;
+
+const oneDay = (date) => ({ from: date, to: date });
+const wholeYear = (year) => ({ from: `${year}-01-01`, to: `${year}-12-31` });
+
+async function calendarDates({ text }, { today, locale }) {
+  const places = [...text.matchAll(DATE_WORDS)].map(({ index }) => index);
+  if (places.length === 0) return [];
+  const offset = text.lastIndexOf(' ', places[0] - NEARBY) + 1;
+  const excerpt = text.slice(offset, places[0] + 3 * NEARBY);
+  const chrono = await import('chrono-node/en');
+  // Noon in the server's own zone, so that chrono's "yesterday" is the same on any machine.
+  const results = (locale.endsWith('US') ? chrono.casual : chrono.GB).parse(
+    excerpt,
+    new Date(`${today}T12:00`),
+  );
+
+  return results
+    .filter((result) => result.text.search(DATE_WORDS) >= 0)
+    .flatMap((result) =>
+      [result.start, result.end].filter(Boolean).map((found) => {
+        const [year, month, day] = ['year', 'month', 'day'].map((part) => found.get(part));
+        const isAhead =
+          !found.isCertain('year') && Date.UTC(year, month - 1, day) > Date.parse(today);
+        const dateOf = (...monthAndDay) =>
+          utcDate(Math.max(0, Date.UTC(year - Number(isAhead), ...monthAndDay) || 0));
+        const period =
+          found.isCertain('day') || result.text.endsWith('ago')
+            ? oneDay(dateOf(month - 1, day))
+            : { from: dateOf(month - 1, 1), to: dateOf(month, 0) };
+        return {
+          ...period,
+          start: offset + result.index,
+          end: offset + result.index + result.text.length,
+        };
+      }),
+    );
+}
+
+const overlaps = (one, other) => one.start < other.end && other.start < one.end;
+
+function years({ text, amounts }) {
+  return [...text.matchAll(YEAR)].slice(0, 4).flatMap(({ 0: year, index: start }) => {
+    const place = { start, end: start + year.length };
+    const before = text.slice(Math.max(0, start - NEARBY), start);
+    const hasUnit = amounts.some((amount) => amount.unit && overlaps(amount, place));
+    if (hasUnit && !/\b(in|since|of) $/.test(before)) return [];
+    const edge = before.match(/\b(start|beginning|end) of $/)?.[1];
+    const whole = wholeYear(year);
+    return { ...(edge ? oneDay(edge === 'end' ? whole.to : whole.from) : whole), ...place };
+  });
+}
+
+/** A time that runs up to today, or last year. */
+function span({ text, amounts }, today) {
+  const year = Number(today.slice(0, 4));
+  if (/\b(ytd|year to date|this year|(start|beginning) of the year)\b/.test(text))
+    return { from: `${year}-01-01`, to: today };
+  if (/(?<!the |time )\blast year\b/.test(text)) return wholeYear(year - 1);
+  const length =
+    SPAN_YEARS[text.match(NAMED_SPAN)?.[1]] ??
+    Math.max(...amounts.map(({ unit, value }) => (unit === 'years' ? value : 0)), 0);
+  const days = Math.floor(length * 365.25);
+  return days > 1
+    ? { from: utcDate(Math.max(0, Date.parse(today) - (days - 1) * DAY_MS)), to: today }
+    : undefined;
+}
+
+/** A crash's low, or a rally's high, comes some time after the event that it is named for. */
+const aftermathDays = (text) => (/\b(after|following)\b/.test(text) ? 600 : 60);
+
+/** The days that a message names as `{ from, to }`, and its `amounts` without those that are dates. */
+export async function periodIn(message, setting, wantsExtreme) {
+  const { text, stems } = message;
+  const dates = await calendarDates(message, setting);
+  const written = [
+    ...dates,
+    ...years(message).filter((year) => !dates.some((date) => overlaps(year, date))),
+  ];
+  const amounts = message.amounts.filter(
+    (amount) => !written.some((date) => overlaps(amount, date)),
+  );
+
+  const [landmark] = namedIn('landmarks', stems);
+  const isLandmark =
+    landmark && written.every(({ from, to }) => from <= landmark && landmark <= to);
+  const periods = isLandmark
+    ? [{ from: landmark, to: shiftDate(landmark, wantsExtreme ? aftermathDays(text) : 0) }]
+    : written;
+  if (periods.length === 0) return { ...span(message, setting.today), amounts };
+
+  const days = periods.flatMap(({ from, to }) => [from, to]).sort();
+  const isOpen =
+    periods.length === 1 &&
+    /\b(since|from|start(ed|ing)|began|until now|to (now|today))\b/.test(text);
+  return {
+    from: days[0],
+    to: isOpen || days.at(-1) > setting.today ? setting.today : days.at(-1),
+    amounts,
+  };
+}

@@ -1,0 +1,88 @@
+import { utcDate } from '@satlight/core/time';
+
+import { readingInTopic, understand } from './builtin/understand.js';
+import { write } from './builtin/write.js';
+import { extrasOf } from './extras.js';
+import { checkReading, readingOfShown, toKeep } from './reading.js';
+import { runSkill } from './skills/index.js';
+
+const NAMES_A_SCAM = /scam|fraud|phishing|malware|stolen|thie[fv]/i;
+const REREAD_QUESTIONS = 2;
+
+/** What both engines need to know of a request, besides its messages. */
+export const settingOf = ({ level, context: { currency, locale } }, snapshot, nowMs) => ({
+  level,
+  currency,
+  locale,
+  snapshot,
+  nowMs,
+  today: utcDate(nowMs),
+  mark: (0.5).toLocaleString(locale).includes(',') ? ',' : '.',
+});
+
+/** The reading that came back on the last answer. A caller that keeps none has its last questions read. */
+async function previousReading(messages, setting) {
+  const earlier = messages.slice(0, -1);
+  let previous = checkReading(earlier.findLast(({ role }) => role === 'assistant')?.reading);
+  if (previous) return previous;
+  for (const { text } of earlier.filter(({ role }) => role === 'user').slice(-REREAD_QUESTIONS)) {
+    const reading = await understand(text.slice(0, 200), previous, setting);
+    previous = toKeep(reading, reading);
+  }
+  return previous;
+}
+
+/** Reads a request once: the `previous` reading, what was `shown`, and the question's own `reading`. */
+export async function readRequest({ messages, context, simpler }, setting) {
+  const { text } = messages.at(-1);
+  const shown = readingOfShown(context.about);
+  const previous = shown ?? (await previousReading(messages, setting));
+  let reading = await understand(text, previous, setting);
+  // The app words these questions itself, often around a title that is about something else.
+  if (shown && reading.key !== 'again:changed')
+    reading = (shown.skill === 'topic' && readingInTopic(text, shown.args.id)) || shown;
+  return {
+    previous,
+    shown,
+    reading: simpler ? { ...reading, again: 'simpler', level: 'beginner' } : reading,
+  };
+}
+
+/** Each engine sends an answer's text, and resolves to the fields of its `done` line. */
+export async function answerBuiltIn({ level, messages }, { reading }, setting, send) {
+  const written = await write(reading, level, setting);
+  for (const paragraph of written.text.split(/(?<=\n\n)/)) send(paragraph);
+  return {
+    ...extrasOf([written.result], messages),
+    reading: toKeep(reading, written.result, written.level),
+    understood: reading.question,
+    [reading.isInDoubt ? 'choices' : 'alternatives']: reading.others?.map(
+      ({ question }) => question,
+    ),
+  };
+}
+
+export async function answerWithModel(
+  settings,
+  request,
+  { previous, shown, reading },
+  setting,
+  send,
+) {
+  // The client takes a third of a second to load, which a server with no model need not spend.
+  const { writeWithModel } = await import('./model/write.js');
+  const looked = shown ?? (previous?.others ? undefined : previous);
+  const thread = { previous, shown: looked && (await runSkill(looked, setting)) };
+  const { text, results } = await writeWithModel(settings, request, thread, setting, send);
+
+  // The model never hears the router's view. It only adds the cards and lesson of a plain question.
+  const isPlain =
+    !reading.isInDoubt &&
+    (['topic', 'situation', 'figure'].includes(reading.skill) || reading.kind);
+  const routed = isPlain && (await write(reading, request.level, setting));
+  if (routed && reading.kind === 'scam' && !NAMES_A_SCAM.test(text)) send(`\n\n${routed.text}`);
+  return {
+    ...extrasOf([routed?.result, ...results].filter(Boolean), request.messages),
+    reading: looked && toKeep(looked, thread.shown, request.level),
+  };
+}

@@ -1,0 +1,45 @@
+import { currencySchema } from '@satlight/core/schemas/assistant';
+import { tool, zodSchema } from 'ai';
+import { z } from 'zod';
+
+import { paragraphs } from '../../content/prose.js';
+import { nearestAnswers } from '../builtin/understand.js';
+import { fitToLevel } from '../builtin/write.js';
+import { runSkill, SKILLS } from '../skills/index.js';
+
+const NEAREST_ANSWERS = 4;
+
+/** The written answers nearest to a text, each under its question. */
+export async function passagesNear(text, previous, { level, ...setting }) {
+  const passages = nearestAnswers(text, previous, NEAREST_ANSWERS).map(async (reading) => {
+    const { say } = await runSkill(reading, setting);
+    return `### ${reading.question} (topic:${reading.topicId})\n${say[level]}`;
+  });
+  return paragraphs(...(await Promise.all(passages)));
+}
+
+const currency = currencySchema.optional().describe("If not the user's own");
+
+const asTool = ({ name, description, args, isWritten }) =>
+  tool({
+    description,
+    inputSchema: zodSchema(isWritten ? args : args.extend({ currency })),
+    async execute({ currency: code, ...given }, { experimental_context: { setting, results } }) {
+      const result = await runSkill({ skill: name, args: given, currency: code }, setting);
+      results.push(result);
+      return { answer: fitToLevel(result, setting.level), facts: result.facts };
+    },
+  });
+
+/** Each call takes `{ setting, results }` as its context, and adds its result to `results`. */
+export const TOOLS = {
+  search: tool({
+    description: "Finds passages in Satlight's own material.",
+    inputSchema: zodSchema(z.object({ query: z.string().max(300) })),
+    execute: ({ query }, { experimental_context: { setting } }) =>
+      passagesNear(query, undefined, setting),
+  }),
+  ...Object.fromEntries(
+    SKILLS.filter(({ description }) => description).map((skill) => [skill.name, asTool(skill)]),
+  ),
+};

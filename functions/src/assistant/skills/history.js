@@ -1,0 +1,161 @@
+import { HISTORY_START } from '@satlight/core/candles';
+import { btcToSats } from '@satlight/core/money';
+import { percentChange } from '@satlight/core/quote';
+import { inputsSchema, SUMS } from '@satlight/core/sumCards';
+import { shiftDate, utcDate } from '@satlight/core/time';
+import { z } from 'zod';
+
+import { capitalise } from '../../content/prose.js';
+import { extremeOf, MissingFigure, unlessMissing } from '../marketView.js';
+import { aboveOrBelow, dayName, format, monthName, worded } from '../wording.js';
+import { sumSkills } from './sums.js';
+
+export const PERIOD = {
+  from: z.iso.date().optional().describe('The first day, or the only one'),
+  to: z.iso.date().optional().describe('The last day'),
+};
+const EXTREME = { extreme: z.enum(['high', 'low']).optional() };
+
+/** "on 12 March 2020", "in March 2020", "in 2020" or "from … to …". */
+function periodName({ from, to = from }) {
+  if (from === to) return `on ${dayName(from)}`;
+  const isWhole = (length, opening) =>
+    from.slice(0, length) === to.slice(0, length) &&
+    [from, shiftDate(to, 1)].every((date) => date.endsWith(opening));
+  if (isWhole(4, '-01-01')) return `in ${from.slice(0, 4)}`;
+  return isWhole(7, '-01') ? `in ${monthName(from)}` : `from ${dayName(from)} to ${dayName(to)}`;
+}
+
+/** Where some candles opened and closed, with their low and high. */
+export function summaryOf(candles, market) {
+  const [low, high] = [extremeOf(candles, 'l'), extremeOf(candles, 'h')];
+  return {
+    open: market.money(candles[0].o),
+    close: market.money(candles.at(-1).c),
+    low: market.money(low.l),
+    lowDate: dayName(low.t),
+    high: market.money(high.h),
+    highDate: dayName(high.t),
+  };
+}
+
+export const beforeHistory = () =>
+  worded('history.beforeHistory', { start: dayName(HISTORY_START) });
+
+/** A skill that works on a period's daily candles, each at the exchange rate of its own day. */
+function overPeriod({ inputs = {}, options, missing, answer, ...skill }) {
+  const lacking = (args) => (args.from || args.extreme ? missing?.(args) : 'from');
+  return {
+    ...skill,
+    inputs,
+    args: inputsSchema(inputs).extend({ ...PERIOD, ...options }),
+    missing: lacking,
+    async run(args, market) {
+      if (lacking(args))
+        return worded('sums.ask', { what: inputs[lacking(args)]?.label ?? 'The date' });
+      const period = args.from ? args : { from: HISTORY_START, to: utcDate(market.nowMs) };
+      const [first, last] = [period.from, period.to ?? period.from].map(Date.parse);
+      const { items } = await market.read('candles', '1d', 'ALL');
+      if (first > items.at(-1).t) throw new MissingFigure('price for that date');
+      const candles = await market.inCurrency(items.filter(({ t }) => t >= first && t <= last));
+      if (candles.length === 0) return beforeHistory();
+      return answer(
+        {
+          ...args,
+          when: periodName({ from: utcDate(candles[0].t), to: utcDate(candles.at(-1).t) }),
+        },
+        candles,
+        market,
+      );
+    },
+  };
+}
+
+export const pastPrice = overPeriod({
+  name: 'pastPrice',
+  description: 'The price on a past day, or over a period with its high and low.',
+  options: EXTREME,
+  async answer({ extreme, when }, candles, market) {
+    const side = extreme?.[0];
+    const then = side ? extremeOf(candles, side)[side] : candles.at(-1).c;
+    const now = await unlessMissing(market.price());
+    const byClose = side && extremeOf(candles, side, 'c');
+    return worded('history.pastPrice', {
+      ...summaryOf(candles, market),
+      when,
+      When: capitalise(when),
+      then: market.money(then),
+      isDay: !side && candles.length === 1,
+      isPeriod: !side && candles.length > 1,
+      ...(side && {
+        extreme,
+        date: dayName(extremeOf(candles, side).t),
+        close: market.money(byClose.c),
+        closeDate: dayName(byClose.t),
+      }),
+      ...(now && { now: market.money(now), gap: aboveOrBelow(percentChange(then, now)) }),
+    });
+  },
+});
+
+/** A past purchase is the profit sum with the price looked up, so it has that sum's card. */
+async function sincePurchase(name, trade, facts, market) {
+  const profit = sumSkills.find((skill) => skill.name === 'profit');
+  const result = await profit.run({ trades: [{ type: 'buy', ...trade }] }, market);
+  return result.facts.outcome
+    ? { ...worded(`history.${name}`, { ...result.facts, ...facts }), card: result.card }
+    : result;
+}
+
+const { btc, money } = SUMS.convert.inputs;
+
+export const pastPurchase = overPeriod({
+  name: 'pastPurchase',
+  description: 'What one purchase on a past day, or at the average of a period, is worth now.',
+  inputs: { btc, money },
+  options: EXTREME,
+  answer({ extreme, when, to, ...size }, candles, market) {
+    const side = extreme?.[0];
+    // A period that runs up to today is how long the coins were held, not when they were bought.
+    const days = side
+      ? [extremeOf(candles, side)]
+      : candles.slice(0, to >= utcDate(market.nowMs) ? 1 : undefined);
+    const price = days.reduce((sum, candle) => sum + candle[side ?? 'c'], 0) / days.length;
+    const which =
+      days.length > 1
+        ? `the average close ${when}`
+        : `the ${extreme ?? 'close'} on ${dayName(days[0].t)}`;
+    return sincePurchase(
+      'pastPurchase',
+      { btc: size.btc, money: size.money, price: Number(price.toFixed(2)) },
+      { which },
+      market,
+    );
+  },
+});
+
+const dayOfMonth = ({ t }) => new Date(t).getUTCDate();
+const BUY_DAYS = {
+  day: () => true,
+  week: (_candle, at) => at % 7 === 0,
+  month: (candle, at, [first]) =>
+    at === 0 || dayOfMonth(candle) === Math.min(28, dayOfMonth(first)),
+};
+
+export const pastRegularBuying = overPeriod({
+  name: 'pastRegularBuying',
+  description: 'What regular buys between two past days are worth now.',
+  inputs: { amount: SUMS.regularBuying.inputs.amount, every: SUMS.regularBuying.inputs.every },
+  missing: ({ amount }) => (amount ? undefined : 'amount'),
+  answer({ amount, every, when }, candles, market) {
+    const days = candles.filter(BUY_DAYS[every]);
+    const bought = days.reduce((sum, { c }) => sum + btcToSats(amount / c), 0);
+    const facts = { when, every, amount: market.money(amount), buys: format.number(days.length) };
+    return sincePurchase(
+      'pastRegularBuying',
+      { btc: bought / btcToSats(1), money: amount * days.length },
+      facts,
+      market,
+    );
+  },
+});

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, Chip, ChipRow, Text } from '@/components/ui';
+import { useAsk } from '@/hooks/assistant/useAsk';
+import { useOnline } from '@/hooks/useOnline';
+
+/** Other questions that a message may have meant. Asking one takes no message. */
+export function OtherReadings({ title, questions = [] }) {
+  const { ask } = useAsk();
+  const offline = !useOnline();
+  if (questions.length === 0) return null;
+
+  return (
+    <View role="group" aria-label={title}>
+      <Text variant="caption" weight="bold">
+        {title} · free
+      </Text>
+      <ChipRow>
+        {questions.map((question) => (
+          <Chip
+            key={question}
+            accent
+            title={question}
+            disabled={offline}
+            onPress={() => ask(question)}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+/** The question that an answer is to. An answer in doubt says so in its own words instead. */
+export function Understood({ answer: { understood, alternatives } }) {
+  const [open, setOpen] = useState(false);
+  if (!understood || !alternatives?.length) return null;
+
+  return (
+    <View className="-mt-2 gap-1 border-b border-line pb-1">
+      <View className="min-h-11 flex-row items-center gap-2">
+        <Text variant="detail" weight="bold" className="flex-1 py-1">
+          {understood}
+        </Text>
+        <Button
+          title="Not what I meant"
+          variant="link"
+          size="small"
+          aria-expanded={open}
+          className="-mr-2 max-w-[50%]"
+          onPress={() => setOpen(!open)}
+        />
+      </View>
+      {open && <OtherReadings title="Did you mean" questions={alternatives} />}
+    </View>
+  );
+}
