@@ -50,7 +50,7 @@ test('importing trades', async (t) => {
       await app.sees(/0\.5 BTC more leaves than you held, first on May 4, 2025/);
       await app.press('Add an opening buy');
       await app.fill({ 'Price per BTC, in USD': '300' });
-      await app.button('Add it and import').evaluate((add) => [add.click(), add.click()]);
+      await app.button('Add it and import').dblclick();
       await app.seesStat('Realised', '+$300.60');
       await app.press('Undo');
       await app.sees('0.002 BTC');

@@ -126,7 +126,8 @@ function roleByCells(cells) {
   if (most(isMoney)) return 'currency';
   if (most((cell) => /\D/.test(cell) && looksLikeDate(cell))) return 'date';
   if (most(looksLikeTime)) return 'time';
-  return most((cell) => ['buy', 'sell'].includes(meaningOf(cell))) ? 'kind' : undefined;
+  const namesTrades = cells.some((cell) => ['buy', 'sell'].includes(meaningOf(cell)));
+  return namesTrades && most(meaningOf) ? 'kind' : undefined;
 }
 
 /** How plainly a column holds the coins. Beside a plainer one, a bare Amount is the money. */

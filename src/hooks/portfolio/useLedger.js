@@ -62,7 +62,10 @@ export function useLedgerChange() {
   return async (change, { message, undoable }) => {
     const { refusal, saved, undo } = await dispatch(changeLedger(change));
     const action = undoable && { title: 'Undo', onPress: () => takeBack(undo) };
-    if (saved) showToast({ message, action });
+    // A repeat changes nothing, and its empty Undo must not replace the first one's.
+    const isRepeat =
+      undoable && saved && undo.put.length + undo.remove.length === 0 && change.remove;
+    if (saved && !isRepeat) showToast({ message, action });
     return refusal;
   };
 }

@@ -186,6 +186,10 @@ const FILES = {
     ['Type,Buy,Cur.,Sell,Cur.,Fee,Cur.,Date', 'Trade,0.01,BTC,400,EUR,1,EUR,15.01.2024 10:00'],
     ['2024-01-15 buy 1000000 at 40000 EUR fee 1', 0],
   ],
+  'a column of types is known by its words, moves among them': [
+    ['Date,Was,BTC,Price', '2024-03-05,Kauf,1,100', '2024-03-06,Auszahlung,1,'],
+    ['2024-03-05 buy 100000000 at 100 USD fee 0', '2024-03-06 withdrawal 100000000', 0],
+  ],
   'a title can name the currency': [
     ['All amounts in EUR', 'Date,BTC,Price', '2024-01-15,0.01,39000'],
     ['2024-01-15 buy 1000000 at 39000 EUR fee 0', 0],
