@@ -69,7 +69,7 @@ export function matchLots(events, { method, perPlace }) {
     const place = keyOf(event.place);
     if (flow > 0)
       put(storeAt(place), { rank, acquired, sats, cost, unitCost: Number(cost) / sats });
-    else if (flow < 0) outgoing.push({ ...event, parts: takeAt(place, sats) });
+    else if (flow < 0) outgoing.push({ parts: takeAt(place, sats), ...event });
     else if (perPlace) for (const lot of takeAt(place, sats)) put(storeAt(event.toPlace), lot);
   });
 
