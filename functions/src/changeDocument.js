@@ -1,4 +1,5 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
 
 import { ApiError } from './http/errors.js';
 
@@ -13,14 +14,7 @@ const LOST_RACE = [
 /** Whether a write was refused because its document changed after it was read. */
 export const isLostRace = (error) => LOST_RACE.includes(error.code);
 
-/**
- * Reads a document and writes it back only if nobody else did in between. It is as exact as a
- * transaction, but takes no lock, so requests that arrive together do not wait seconds for one.
- *
- * `decide(data)` gets the fields (undefined if there is no document) and returns
- * `{ write, result }`: the fields to change, if any, and what to resolve with. It may run again.
- */
-export async function changeDocument(ref, decide, commit = (batch) => batch.commit()) {
+async function changeUnlessRaced(ref, decide, commit) {
   for (let tries = 0; tries < MAX_TRIES; tries++) {
     const snapshot = await ref.get();
     const { write, result } = decide(snapshot.data());
@@ -36,4 +30,25 @@ export async function changeDocument(ref, decide, commit = (batch) => batch.comm
     }
   }
   throw new ApiError(429, 'busy', 'Satlight is busy. Try again in a moment.');
+}
+
+/** Changes to one document take turns within a process, or each would undo the others' tries. */
+const queues = new Map();
+
+/**
+ * Reads a document and writes it back only if nobody else did in between. It is as exact as a
+ * transaction, but takes no lock, so requests that arrive together do not wait seconds for one.
+ *
+ * `decide(data)` gets the fields (undefined if there is no document) and returns
+ * `{ write, result }`: the fields to change, if any, and what to resolve with. It may run again.
+ */
+export async function changeDocument(ref, decide, commit = (batch) => batch.commit()) {
+  const queue = queues.get(ref.path) ?? { inTurn: pLimit(1), waiting: 0 };
+  queues.set(ref.path, queue);
+  queue.waiting += 1;
+  try {
+    return await queue.inTurn(changeUnlessRaced, ref, decide, commit);
+  } finally {
+    if (--queue.waiting === 0) queues.delete(ref.path);
+  }
 }

@@ -16,6 +16,8 @@ export const SCREENS = [
   'compare',
   'sentiment',
   'onchain',
+  'cycles',
+  'fees',
   'etf',
   'news',
   'holdings',

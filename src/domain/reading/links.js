@@ -5,6 +5,8 @@ const SCREEN_ROUTES = new Map([
   ['compare', { href: '/compare' }],
   ['sentiment', { href: '/sentiment' }],
   ['onchain', { href: '/on-chain' }],
+  ['cycles', { href: '/cycles' }],
+  ['fees', { href: '/fees' }],
   ['etf', { href: '/etf' }],
   ['news', { href: '/news' }],
   ['holdings', { href: '/holdings' }],

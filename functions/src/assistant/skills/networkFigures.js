@@ -66,7 +66,7 @@ export const NETWORK_FIGURES = {
         (rate >= BUSY_FROM_SAT_VB && 'busy') ||
         (rate <= QUIET_UP_TO_SAT_VB && 'quiet') ||
         'neither quiet nor crowded',
-      card: card('Median fee', value),
+      card: card('Median fee', value, [], 'fees'),
     };
   },
 
