@@ -31,7 +31,7 @@ function statusOf({ data, error }, outdated) {
  * - `freshMs`: how long a reply is used without asking again. `pollMs`: how often to ask.
  * - `oldAfterMs`: the age of the reply's own `at` past which it counts as saved.
  * - `tier`: for a reply that premium changes. Only a subscriber's request carries an identity.
- * - `read`: takes the place of `request`.
+ * - `read`: takes the place of `request`. `save: false` keeps the reply off the device.
  */
 export function resourceQuery(
   path,
@@ -42,6 +42,7 @@ export function resourceQuery(
     oldAfterMs,
     tier,
     read = tier === 'premium' ? subscriberRequest : request,
+    save = true,
     enabled,
   },
 ) {
@@ -50,7 +51,7 @@ export function resourceQuery(
     queryKey: [key],
     async queryFn({ signal }) {
       const payload = await read(path, { schema, signal });
-      savedReplies.write(key, payload);
+      if (save) savedReplies.write(key, payload);
       return payload;
     },
     initialData: () => savedReplies.read(key, schema),

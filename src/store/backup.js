@@ -7,13 +7,24 @@ import { dashboardsSlice } from './slices/dashboards';
 import { ledgerSlice } from './slices/ledger';
 import { plansSlice } from './slices/plans';
 import { progressSlice } from './slices/progress';
+import { savedStoriesSlice } from './slices/savedStories';
 import { settingsSlice } from './slices/settings';
 import { nothingSince } from './slices/sinceBackup';
 
 const VERSION = 1;
 
+// Files from 1.0 lack these, and restoring one leaves them as they are.
+const LATER_SLICES = [savedStoriesSlice];
+
 // The entitlement is not among them, so no file can grant premium.
-const SLICES = [ledgerSlice, plansSlice, dashboardsSlice, progressSlice, settingsSlice];
+const SLICES = [
+  ledgerSlice,
+  plansSlice,
+  dashboardsSlice,
+  progressSlice,
+  settingsSlice,
+  ...LATER_SLICES,
+];
 
 const fileSchema = z.object({
   format: z.literal(BACKUP_FORMAT),
@@ -55,7 +66,11 @@ export function readBackup(text, state) {
       return { problem: 'This backup was made with demo data, whose prices are invented.' };
     }
 
-    const states = mapSlices(({ name, unpack }) => unpack(parts[name].data, parts[name].version));
+    const states = mapSlices((slice) => {
+      const part = parts[slice.name];
+      if (!part && LATER_SLICES.includes(slice)) return state[slice.name];
+      return slice.unpack(part.data, part.version);
+    });
     states.settings = { ...states.settings, userId: state.settings.userId, onboarded: true };
     return { createdAt, states: { ...states, ...recordOfBackup(states, createdAt) } };
   } catch {

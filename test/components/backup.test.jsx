@@ -7,13 +7,16 @@ import { dataErased, dataRestored } from '@/store/savedSlice';
 import { saveNow } from '@/store/saving';
 import { changeLedger } from '@/store/slices/ledger';
 import { changePlans } from '@/store/slices/plans';
+import { storySaved } from '@/store/slices/savedStories';
 import { settingsChanged } from '@/store/slices/settings';
 
+import { someStories } from '../support/newsPage';
 import { buy, dailyPlan, manyTrades, sell } from '../support/trades';
 
 const CREATED_AT = '2025-06-02T10:00:00.000Z';
 const PLAN = dailyPlan(25, '2025-03-01');
 const TRADES = [buy(0.5, 60_000, { dcaPlanId: PLAN.id, note: '=Ünïcode ₿' }), sell(0.1, 70_000)];
+const [STORY, OTHER_STORY] = someStories(2);
 
 let store;
 let backup;
@@ -23,6 +26,7 @@ beforeEach(async () => {
   ({ store } = await openStore());
   await store.dispatch(changePlans(() => [PLAN]));
   store.dispatch(settingsChanged({ currency: 'EUR', userId: 'first-account' }));
+  store.dispatch(storySaved(STORY));
   await store.dispatch(changeLedger({ put: TRADES }));
   backup = JSON.parse(writeBackup(store.getState(), CREATED_AT));
   store.dispatch(dataErased());
@@ -32,13 +36,14 @@ afterEach(() => store.dispatch(saveNow()));
 
 const read = () => readBackup(JSON.stringify(backup), store.getState());
 
-test('a backup holds five parts and no account, and brings them back', () => {
+test('a backup holds six parts and no account, and brings them back', () => {
   expect(Object.keys(backup.parts)).toEqual([
     'ledger',
     'plans',
     'dashboards',
     'progress',
     'settings',
+    'savedStories',
   ]);
   expect(JSON.stringify(backup)).not.toContain('first-account');
 
@@ -46,8 +51,15 @@ test('a backup holds five parts and no account, and brings them back', () => {
   expect(store.getState()).toMatchObject({
     ledger: { transactions: TRADES },
     plans: { items: [PLAN] },
+    savedStories: { items: [STORY] },
     settings: { currency: 'EUR', lastBackupAt: CREATED_AT },
   });
+});
+
+test('a backup from before stories could be saved leaves the saved ones alone', () => {
+  delete backup.parts.savedStories;
+  store.dispatch(storySaved(OTHER_STORY));
+  expect(read().states.savedStories.items).toEqual([OTHER_STORY]);
 });
 
 test('an edited backup grants neither premium nor an account', () => {

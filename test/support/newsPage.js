@@ -1,5 +1,12 @@
 import { isoTime, MINUTE_MS } from '@satlight/core/time';
 
+const LINE = 'Machines race to add the next page of payments, and the winner earns new coins.';
+const MINING = {
+  id: 'mining',
+  title: 'Mining',
+  background: { beginner: LINE, intermediate: LINE, advanced: LINE },
+};
+
 export const someStories = (count) =>
   Array.from({ length: count }, (_, index) => ({
     id: `story-${index}`,
@@ -10,6 +17,8 @@ export const someStories = (count) =>
     publishedAt: isoTime(Date.now() - (index + 90) * MINUTE_MS),
     tags: ['Mining'],
     pinned: false,
+    also: [],
+    terms: [MINING],
   }));
 
 /** Answers a page's requests for news from `stories`, which the caller may go on changing. */

@@ -13,21 +13,26 @@ export const OUTLETS = [
 ];
 
 const STORY_EVERY_MS = 95 * MINUTE_MS;
+const FOLLOWED_AFTER_MS = 25 * MINUTE_MS;
 
-const bySection = Object.entries(HEADLINES).map(([section, titles]) =>
-  titles.map((title) => ({ section, title })),
+const bySection = Object.entries(HEADLINES).map(([section, events]) =>
+  events.map((wordings) => ({ section, titles: [wordings].flat() })),
 );
+const EVENTS = transpose(bySection).flat();
 
 /** The stories take turns by section and by outlet, and the whole round repeats without end. */
-const ROUND = transpose(bySection)
-  .flat()
-  .map((story, index) => ({
-    ...story,
-    id: `${index + 1}`,
-    outlet: OUTLETS[index % OUTLETS.length],
-    offsetMs: index * STORY_EVERY_MS + Math.round(20 * seededNormal('story', index)()) * MINUTE_MS,
+const ROUND = EVENTS.flatMap(({ section, titles }, index) => {
+  const brokeMs =
+    index * STORY_EVERY_MS + Math.round(20 * seededNormal('story', index)()) * MINUTE_MS;
+  return titles.map((title, turn) => ({
+    section,
+    title,
+    id: turn === 0 ? `${index + 1}` : `${index + 1}-${turn}`,
+    outlet: OUTLETS[(index + turn) % OUTLETS.length],
+    offsetMs: brokeMs + turn * FOLLOWED_AFTER_MS,
   }));
-const ROUND_MS = ROUND.length * STORY_EVERY_MS;
+});
+const ROUND_MS = EVENTS.length * STORY_EVERY_MS;
 
 export function createNewsroom(clock, publicHost) {
   let added = [];

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { INTERVALS, RANGES } from '../candles.js';
 import { PAST_HALVINGS } from '../halving.js';
+import { LEVELS } from '../levels.js';
 
 export const NEWS_TAGS = ['ETF', 'Legislation', 'Institutional', 'Markets', 'Mining', 'Technology'];
 export const EVENT_KINDS = [
@@ -132,6 +133,20 @@ export const storySchema = z.object({
 
 /** Pinned stories, then the newest first. `nextCursor` asks for the next page, if there is one. */
 export const newsSchema = listOf(storySchema).extend({ nextCursor: z.string().nullable() });
+
+const term = z.object({
+  id: z.string(),
+  title: z.string(),
+  background: z.record(z.enum(LEVELS), z.string()),
+});
+
+/** One event. `also` holds the other outlets' stories, and `terms` the topics in its headline. */
+export const storyCardSchema = storySchema.extend({
+  also: z.array(storySchema),
+  terms: z.array(term),
+});
+
+export const storyCardsSchema = newsSchema.extend({ items: z.array(storyCardSchema) });
 
 /** Units of each currency for one dollar. `olderDates` dates those kept from an earlier day. */
 export const ratesSchema = z.object({

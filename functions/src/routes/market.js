@@ -1,4 +1,5 @@
 import { INTERVALS, isAllowedPair, RANGES } from '@satlight/core/candles';
+import { MAX_SEARCH_LENGTH } from '@satlight/core/news';
 import { NEWS_TAGS } from '@satlight/core/schemas/market';
 import { Router } from 'express';
 import { z } from 'zod';
@@ -19,6 +20,8 @@ const candlesQuery = z
   );
 
 const newsQuery = z.object({
+  view: z.enum(['stories', 'cards', 'top']).optional(),
+  q: z.string().max(MAX_SEARCH_LENGTH).optional(),
   tags: commaList.pipe(z.array(z.enum(NEWS_TAGS))).optional(),
   cursor: z
     .string()

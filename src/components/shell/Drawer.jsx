@@ -32,6 +32,7 @@ function UnreadAlerts() {
 }
 
 const LINKS = [
+  { href: '/brief', icon: 'sunny', title: 'Your brief', detail: 'Since you last looked' },
   {
     href: '/alerts',
     icon: 'notifications',

@@ -8,8 +8,10 @@ import { newsSlice } from './news';
 import { plansSlice } from './plans';
 import { portfolioSlice } from './portfolio';
 import { progressSlice } from './progress';
+import { savedStoriesSlice } from './savedStories';
 import { settingsSlice } from './settings';
 import { sinceBackupSlice } from './sinceBackup';
+import { visitsSlice } from './visits';
 
 /** Everything that the device keeps. A slice listed here is loaded, saved and erased with the rest. */
 export const savedSlices = [
@@ -25,4 +27,6 @@ export const savedSlices = [
   portfolioSlice,
   sinceBackupSlice,
   newsSlice,
+  savedStoriesSlice,
+  visitsSlice,
 ];

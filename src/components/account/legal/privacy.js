@@ -11,14 +11,14 @@ export const PRIVACY = {
       icon: 'phone-portrait',
       heading: 'What stays on this device',
       paragraphs: [
-        'Your transactions, daily plans, dashboards, course progress and the files that you import are never uploaded, even when you sign in. A backup or an export goes only where you send it.',
+        'Your transactions, daily plans, dashboards, course progress, saved stories and the files that you import are never uploaded, even when you sign in. A backup or an export goes only where you send it.',
       ],
     },
     {
       icon: 'stats-chart',
       heading: 'When you read prices, news and lessons',
       paragraphs: [
-        'Satlight’s server runs on Google’s Firebase. Like any server, it sees and logs your network address and what you ask for, such as a course or a currency’s rates. With Premium, a request for a course or a holder also carries your account’s id.',
+        'Satlight’s server runs on Google’s Firebase. Like any server, it sees and logs your network address and what you ask for, such as a course, a news search or a currency’s rates. With Premium, a request for a course or a holder also carries your account’s id.',
         'A story opens its publisher’s own website, which sees your visit. In the phone app, each story starts with no cookies.',
       ],
     },

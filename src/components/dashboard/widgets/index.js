@@ -1,3 +1,4 @@
+import { brief } from './brief';
 import { comparison } from './comparison';
 import { cycle } from './cycle';
 import { etf } from './etf';
@@ -20,6 +21,7 @@ export const WIDGET_TYPES = [
   portfolio,
   learn,
   comparison,
+  brief,
   fees,
   cycle,
 ];

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { StoryRow } from '@/components/news/StoryRow';
 import { TagFilter } from '@/components/news/TagFilter';
 import { ChipRow, RowGroup, SectionTitle, Text } from '@/components/ui';
+import { leadFirst } from '@/domain/news/frontPage';
 import { useNews } from '@/hooks/news/useNews';
 
 import { Notice } from '../frame/parts';
@@ -13,10 +14,10 @@ import { ResourceCard } from '../frame/ResourceCard';
 import { useCell, useTwoPanes } from '../frame/useCell';
 
 // A story of two lines, with its share of the card's title and padding.
-const STORY_HEIGHT = 98;
+const STORY_HEIGHT = 104;
 
 function Small({ stories: [story] }) {
-  return <StoryRow story={story} lines={3} maxTags={0} className="grow justify-between" />;
+  return <StoryRow story={story} unmarked lines={3} badges={[]} className="grow justify-between" />;
 }
 
 function Medium({ stories }) {
@@ -49,7 +50,7 @@ function NewsWidget({ size, config: { tags } }) {
 
   return (
     <ResourceCard
-      of={useNews(tags)}
+      of={useNews({ tags })}
       what="the news"
       title={choice ? `News · ${choice}` : 'News'}
       note={
@@ -60,7 +61,7 @@ function NewsWidget({ size, config: { tags } }) {
     >
       {({ items }) =>
         items.length > 0 ? (
-          <Design stories={items} />
+          <Design stories={leadFirst(items)} />
         ) : (
           <Notice icon="newspaper" message="No stories yet" />
         )
@@ -83,7 +84,7 @@ function NewsSettings({ config, onConfigure }) {
 export const news = {
   id: 'news',
   title: 'News feed',
-  detail: 'Newest stories, by tag',
+  detail: 'Top and newest stories, by tag',
   icon: 'newspaper',
   firstSize: 'M',
   configSchema: z.object({ tags: z.array(z.enum(NEWS_TAGS)).catch([]) }),

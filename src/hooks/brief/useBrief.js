@@ -1,0 +1,47 @@
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+
+import { briefOf, endOf } from '@/domain/brief/changes';
+import { candlesFor, startOf } from '@/domain/brief/span';
+import { wordBrief } from '@/domain/brief/wording';
+import { selectVisits } from '@/store/slices/visits';
+import { format } from '@/utils/format';
+
+import { useTopStories } from '../news/useNews';
+import { useServerClock } from '../useClock';
+import { useAsset, useCandles, useEtf, useFees, useQuote, useSentiment } from '../useMarket';
+import { useMoney } from '../useMoney';
+import { useSettings } from '../useSettings';
+
+/** Whether there is an earlier visit for the brief to start from. */
+export function useHasVisited() {
+  const visits = useSelector(selectVisits);
+  return useServerClock((now) => startOf('visit', visits, now).period === 'visit');
+}
+
+/** The brief as a resource. The phone works it out from replies that are the same for everyone. */
+export function useBrief(period = 'visit') {
+  const visits = useSelector(selectVisits);
+  const { level } = useSettings();
+  const { rate, fromUsd: money } = useMoney();
+  const pair = useServerClock((now) => candlesFor(now - startOf(period, visits, now).at).join());
+
+  const resource = useCandles(...pair.split(','));
+  const candles = resource.data;
+  const quote = useQuote().data;
+  const closes = useAsset('bitcoin').data;
+  const sentiment = useSentiment().data;
+  const etf = useEtf().data;
+  const fees = useFees().data;
+  const news = useTopStories().data;
+
+  const data = useMemo(() => {
+    if (!candles) return undefined;
+    const end = endOf(candles, quote);
+    const start = startOf(period, visits, end.at);
+    const brief = briefOf({ candles, closes, sentiment, etf, fees, news }, { start, end, rate });
+    return { ...brief, ...wordBrief(brief, level, { format, money }) };
+  }, [candles, quote, closes, sentiment, etf, fees, news, period, visits, level, rate, money]);
+
+  return { ...resource, data };
+}
