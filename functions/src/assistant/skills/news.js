@@ -2,10 +2,10 @@ import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { z } from 'zod';
 
 import { bullets, escapeMarkdown, paragraphs } from '../../content/prose.js';
-import { findTopic } from '../../content/topics.js';
+import { termsIn } from '../../content/terms.js';
 import { MissingFigure, unlessMissing } from '../marketView.js';
 import { atEachLevel, dayName, worded } from '../wording.js';
-import { namedIn, stemsOf } from '../words.js';
+import { stemsOf } from '../words.js';
 import { readFigures } from './figure.js';
 import { pastPrice } from './history.js';
 import { definitionsOf } from './written.js';
@@ -25,13 +25,6 @@ function citation({ id, title, source, publishedAt }, nowMs) {
 }
 
 const listOfStories = (stories, nowMs) => bullets(stories.map((one) => citation(one, nowMs)));
-
-/** The topics that a headline names, apart from Bitcoin itself. */
-const termsIn = (title) =>
-  namedIn('topics', stemsOf(title))
-    .filter((id) => id !== 'bitcoin')
-    .slice(0, 3)
-    .map(findTopic);
 
 export const news = {
   name: 'news',

@@ -1,12 +1,17 @@
 import { SUMS } from '@satlight/core/sumCards';
 
 import { AlertCard } from '@/components/alerts/AlertCard';
+import { BriefCard } from '@/components/brief/BriefCard';
 import { TUTOR_CARDS } from '@/components/learn/tutor';
 import { useCorrectCard } from '@/hooks/assistant/useThread';
 
 import { SumCard } from './SumCard';
 
-const FILLED_IN_HERE = { ...TUTOR_CARDS, alert: (alert) => <AlertCard alert={alert} /> };
+const FILLED_IN_HERE = {
+  ...TUTOR_CARDS,
+  brief: BriefCard,
+  alert: (alert) => <AlertCard alert={alert} />,
+};
 
 /** Draws a skill's name and arguments. A card from a newer server that this app lacks is left out. */
 export function AnswerCard({ answerId, index, card }) {
