@@ -74,6 +74,16 @@ test('a first fetch whose lease is taken as it saves is made again, not refused'
   assert.equal((await controls.requests()).frankfurter.length, 2);
 });
 
+test('a lease that Firestore grants after the request gave up still fetches the feed', async (t) => {
+  const { getAll } = db();
+  let resume;
+  const paused = new Promise((resolve) => (resume = resolve));
+  BREAKERS.reads(t, (...refs) => paused.then(() => getAll.apply(db(), refs)));
+  assert.equal((await get('rates')).status, 503);
+  resume();
+  assert.equal((await get('rates')).status, 200);
+});
+
 test('what cannot be answered without Firestore is a 503, and the rest still works', async (t) => {
   const headers = { Authorization: `Bearer ${(await newUser({ premium: true })).token}` };
   const [holder] = (await get('holders')).body.items;

@@ -39,6 +39,8 @@ export async function startTestBackend(options) {
     webOrigins: [appUrl],
     ...options,
   });
+  // On a busy machine the server's first call to Firestore can outlast a request.
+  await backend.get('status');
   return {
     ...backend,
     appUrl,

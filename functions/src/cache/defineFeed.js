@@ -14,7 +14,8 @@ import { trackSources } from './sourceHealth.js';
 const LEASE_POLL_MS = 200;
 // How long a request waits for a refresh. The app gives up after 10 seconds.
 const LONGEST_WAIT_MS = 8500;
-const REFRESH_WAIT = { withCopyMs: LONGEST_WAIT_MS, withNoneMs: 20_000 };
+const FIRST_FETCH = { withNoneMs: 20_000 };
+const REFRESH_WAIT = { ...FIRST_FETCH, withCopyMs: LONGEST_WAIT_MS };
 
 /**
  * What a refresh knows of the last one: the `saved` value and its `ageMs`. Once a day `recheck` asks
@@ -50,7 +51,7 @@ export function defineFeed({ key, periodMs, pageOf, refresh }) {
   /** Catches up with Firestore, once for all who ask together. True for the one that must refresh. */
   function catchUp(entry) {
     if (entry.opening) return entry.opening.then(() => false);
-    entry.opening = limitWait(entry, store.open(entry.record?.pages))
+    entry.opening = limitWait(entry, store.open(entry.record?.pages), FIRST_FETCH)
       .then(({ won, record }) => {
         remember(entry, record);
         return won;
@@ -74,8 +75,11 @@ export function defineFeed({ key, periodMs, pageOf, refresh }) {
     if (renewed) remember(entry, renewed);
   }
 
-  async function update(entry) {
-    if (await catchUp(entry)) await limitWait(entry, renew(entry), REFRESH_WAIT);
+  /** A request gives up on a slow Firestore, but a lease that comes late is still put to use. */
+  function update(entry) {
+    const caughtUp = catchUp(entry);
+    const renewed = caughtUp.then((won) => won && limitWait(entry, renew(entry), REFRESH_WAIT));
+    return Promise.all([limitWait(entry, caughtUp), renewed]);
   }
 
   return async function read(waitedMs = 0) {

@@ -7,7 +7,6 @@ import { outage } from '../http/errors.js';
 import { defineSettings } from '../settings.js';
 
 const OUTAGE_RETRY_MS = 10_000;
-const READ_WAIT = { withCopyMs: 4000, withNoneMs: 8000 };
 
 const settings = defineSettings({ FEED_MEMORY_SECONDS: z.coerce.number().min(0).default(60) });
 
@@ -28,7 +27,7 @@ export function trust(entry, dueAt = Infinity) {
 export const isTrusted = (entry, time) => time >= entry.trustedFrom && time < entry.trustedUntil;
 
 /** Firestore's client waits minutes for an answer. With a copy to serve, it gets the least time. */
-export const limitWait = (entry, work, { withCopyMs, withNoneMs } = READ_WAIT) =>
+export const limitWait = (entry, work, { withCopyMs = 4000, withNoneMs = 8000 } = {}) =>
   pTimeout(work, { milliseconds: entry.saved ? withCopyMs : withNoneMs });
 
 /** The entry for a key, after `update(entry)` if it is due. If that fails, the last copy stands. */
