@@ -165,7 +165,9 @@ for (const [timezoneId, locale, typed, cost, day] of [
     await page.clock.setSystemTime('2025-03-02T12:00Z');
     await page.reload();
     await rows.nth(1).waitFor();
-    await app.pointAtChart({ x: 5, y: 50 });
+    // A pointer enters the chart, and then moves to the first day.
+    await app.pointAtChart();
+    await app.pointAtChart({ x: 7, y: 60 });
     await app.sees(day);
     await app.sees(/^Cost \D*41.532.76/);
     assert.deepEqual(
