@@ -1,13 +1,16 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager, QueryClient } from '@tanstack/react-query';
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 
 // NetInfo would otherwise poll an outside address to learn whether the internet is reachable.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-onlineManager.setEventListener((setOnline) =>
-  NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
-);
+// In a browser NetInfo can miss the online and offline events, which React Query hears by itself.
+if (Platform.OS !== 'web') {
+  onlineManager.setEventListener((setOnline) =>
+    NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
+  );
+}
 
 focusManager.setEventListener((setFocused) => {
   const subscription = AppState.addEventListener('change', (state) =>
