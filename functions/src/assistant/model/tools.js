@@ -1,5 +1,5 @@
 import { currencySchema } from '@satlight/core/schemas/assistant';
-import { tool, zodSchema } from 'ai';
+import { jsonSchema, tool, zodSchema } from 'ai';
 import { z } from 'zod';
 
 import { paragraphs } from '../../content/prose.js';
@@ -18,12 +18,20 @@ export async function passagesNear(text, previous, { level, ...setting }) {
   return paragraphs(...(await Promise.all(passages)));
 }
 
+/** These would double the size of every request, and the arguments are checked against them anyway. */
+const UNSAID = ['$schema', 'pattern', 'minimum', 'maximum', 'maxLength', 'maxItems'];
+
+function briefSchema(schema) {
+  const brief = JSON.stringify(z.toJSONSchema(schema, { io: 'input' }), (key, value) => (UNSAID.includes(key) ? undefined : value));
+  return jsonSchema(JSON.parse(brief), { validate: zodSchema(schema).validate });
+}
+
 const currency = currencySchema.optional().describe("If not the user's own");
 
 const asTool = ({ name, description, args, isWritten }) =>
   tool({
     description,
-    inputSchema: zodSchema(isWritten ? args : args.extend({ currency })),
+    inputSchema: briefSchema(isWritten ? args : args.extend({ currency })),
     async execute({ currency: code, ...given }, { experimental_context: { setting, results } }) {
       const result = await runSkill({ skill: name, args: given, currency: code }, setting);
       results.push(result);
@@ -35,7 +43,7 @@ const asTool = ({ name, description, args, isWritten }) =>
 export const TOOLS = {
   search: tool({
     description: "Finds passages in Satlight's own material.",
-    inputSchema: zodSchema(z.object({ query: z.string().max(300) })),
+    inputSchema: briefSchema(z.object({ query: z.string().max(300) })),
     execute: ({ query }, { experimental_context: { setting } }) =>
       passagesNear(query, undefined, setting),
   }),
