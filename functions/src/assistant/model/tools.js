@@ -22,7 +22,9 @@ export async function passagesNear(text, previous, { level, ...setting }) {
 const UNSAID = ['$schema', 'pattern', 'minimum', 'maximum', 'maxLength', 'maxItems'];
 
 function briefSchema(schema) {
-  const brief = JSON.stringify(z.toJSONSchema(schema, { io: 'input' }), (key, value) => (UNSAID.includes(key) ? undefined : value));
+  const brief = JSON.stringify(z.toJSONSchema(schema, { io: 'input' }), (key, value) =>
+    UNSAID.includes(key) ? undefined : value,
+  );
   return jsonSchema(JSON.parse(brief), { validate: zodSchema(schema).validate });
 }
 
