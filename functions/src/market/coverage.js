@@ -71,17 +71,17 @@ function wordsIn(title) {
 }
 
 /**
- * The words that no outlet writes in lower case. Where Every Word Has A Capital, only the first,
- * the headline's subject, is taken for one.
+ * The words that can be names: those with a capital in mid-sentence, and first words that no outlet
+ * writes in lower case. Where Every Word Has A Capital, the rest prove nothing.
  */
 function namesAmong(headlines) {
   const common = new Set(headlines.flat().flatMap(({ stem, capital }) => (capital ? [] : stem)));
-  const candidates = headlines.flatMap((words) =>
-    words.every(({ capital }) => capital) ? words.slice(0, 1) : words,
+  const names = headlines.flatMap((words) =>
+    (words.every(({ capital }) => capital) ? words.slice(0, 1) : words).filter(
+      ({ stem, capital }, at) => capital && !IDEAS.has(stem) && (at > 0 || !common.has(stem)),
+    ),
   );
-  return new Set(
-    candidates.map(({ stem }) => stem).filter((stem) => !common.has(stem) && !IDEAS.has(stem)),
-  );
+  return new Set(names.map(({ stem }) => stem));
 }
 
 function readReports(stories) {
@@ -94,7 +94,7 @@ function readReports(stories) {
       story,
       ideas,
       figures,
-      names: ideas.filter((idea) => names.has(idea)),
+      names: headlines[at].flatMap(({ stem, capital }) => (capital && names.has(stem) ? stem : [])),
       size: ideas.length + FIGURE_WEIGHT * figures.length,
       time: Date.parse(story.publishedAt),
     };

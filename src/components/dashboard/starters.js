@@ -13,7 +13,14 @@ export const STARTERS = [
     title: 'Holder',
     detail: 'Your portfolio, with the price and the long view',
     icon: 'wallet',
-    widgets: [medium('price'), medium('portfolio'), small('halving'), small('etf'), medium('news')],
+    widgets: [
+      medium('price'),
+      medium('brief'),
+      medium('portfolio'),
+      small('halving'),
+      small('etf'),
+      medium('news'),
+    ],
   },
   {
     title: 'Trader',
@@ -21,6 +28,7 @@ export const STARTERS = [
     icon: 'trending-up',
     widgets: [
       medium('price'),
+      medium('brief'),
       medium('sentiment'),
       medium('etf'),
       { ...medium('news'), config: { tags: ['Markets'] } },

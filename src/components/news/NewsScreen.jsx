@@ -126,7 +126,7 @@ export function NewsScreen({ initialTags }) {
         }
         notices={
           <>
-            <OfflineNotice message="You’re offline. Showing saved stories." />
+            <OfflineNotice message="You’re offline. These are the stories from earlier." />
             {searching && (
               <SearchField
                 autoFocus

@@ -80,6 +80,12 @@ test('headlines that differ on who, which way or how much stay apart', () => {
   );
 });
 
+test('a name that is also an everyday word still tells two buyers apart', () => {
+  const archive = ['A new strategy for savers', 'Lenders question Strategy again'];
+  const buys = ['Strategy Buys $50M in Bitcoin', 'Metaplanet Buys $51M in Bitcoin'];
+  assert.equal(groupCount([...archive, ...buys]), 4);
+});
+
 test('on a busy day of like stories, most pairs are found and none is wrong', () => {
   // Invented and model-labelled too, with a blank line between events.
   const events = readFileSync(new URL('busyDay.txt', import.meta.url), 'utf8')
