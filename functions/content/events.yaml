@@ -65,7 +65,7 @@
   kind: policy
   label: China bars its banks from Bitcoin
   story: China tells its banks not to handle Bitcoin. The notice comes a day after that cycle's
-    highest close, about $1,135.
+    highest close, about $1,130.
 
 - id: mt-gox
   date: 2014-02-28
@@ -114,7 +114,7 @@
   date: 2017-12-17
   kind: market
   label: 2017 cycle high, near $19,800
-  story: The 2017 rally peaks near $19,800 during the day. Over the next year the daily close falls 84%.
+  story: The 2017 rally peaks near $19,800 during the day. Over the next year the daily close falls 83%.
 
 - id: cme-futures
   date: 2017-12-18
@@ -134,7 +134,7 @@
   date: 2018-12-15
   kind: market
   label: 2018 cycle low, near $3,200
-  story: A year after its peak, the price closes near $3,200. That is 84% below the highest close of
+  story: A year after its peak, the price closes near $3,200. That is 83% below the highest close of
     2017.
 
 - id: covid-crash
