@@ -7,12 +7,10 @@ import { periodOf } from '@/domain/account/plans';
 import { useBillingPlans } from '@/hooks/account/useOffers';
 
 import { SmallPrint } from '../SmallPrint';
+import { Benefits } from './Benefits';
 import { PlanChoices, priceText } from './PlanChoices';
 import { PremiumCard } from './PremiumCard';
-import { TierTable } from './TierTable';
-import { LIMITS, OUTCOMES } from './wording';
-
-const PITCH = 'More answers, more dashboards and every course.';
+import { leadFor, OUTCOMES } from './wording';
 
 function Checkout({ plan, purchase: { notice, outcome, running, buy } }) {
   return (
@@ -59,9 +57,10 @@ export function Offer({ reason, purchase }) {
       notices={<OfflineNotice message="You’re offline. Reconnect to subscribe or restore." />}
       footer={<Checkout plan={chosen} purchase={purchase} />}
     >
-      <PremiumCard message={LIMITS.find(({ key }) => key === reason)?.met ?? PITCH} />
-      <TierTable reason={reason} />
-      <PlanChoices plans={plans} chosen={chosen} onChoose={setChosenId} />
+      <PremiumCard message={leadFor(reason)} />
+      <Benefits reason={reason}>
+        <PlanChoices plans={plans} chosen={chosen} onChoose={setChosenId} />
+      </Benefits>
     </Screen>
   );
 }

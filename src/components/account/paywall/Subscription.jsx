@@ -4,8 +4,8 @@ import { format } from '@/utils/format';
 
 import { AccountRow } from '../settings/AccountRow';
 import { SmallPrint } from '../SmallPrint';
+import { Benefits } from './Benefits';
 import { PremiumCard } from './PremiumCard';
-import { TierTable } from './TierTable';
 
 export function Subscription({ expiresAt, manage, notice }) {
   const paidUntil = expiresAt ? `, and paid up to ${format.date(expiresAt)}` : '';
@@ -13,7 +13,7 @@ export function Subscription({ expiresAt, manage, notice }) {
   return (
     <Screen header={<Header leading="close" pageTitle="Premium" />}>
       <PremiumCard message={`Your subscription is active${paidUntil}.`} />
-      <TierTable />
+      <Benefits />
       <RowGroup>
         <Row
           icon="card"

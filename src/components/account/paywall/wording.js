@@ -2,7 +2,7 @@ import { TIERS } from '@satlight/core/tiers';
 
 const { free, premium } = TIERS;
 
-/** For each limit of the tiers table, its row's `title` and what to say to a user who met it. */
+/** For a key of the tiers table, its row's `title` and what to say to a user who met it. */
 export const LIMITS = [
   {
     key: 'messagesPerDay',
@@ -34,27 +34,45 @@ export const LIMITS = [
     title: 'Comparison widget',
     met: 'The comparison widget is part of Premium.',
   },
-  {
-    key: 'advancedCourses',
-    title: 'Advanced courses',
-    met: 'Advanced courses are part of Premium. Beginner and intermediate ones are free.',
-  },
+];
+
+/** As LIMITS, for what needs a `detail` to say what it is. */
+export const FEATURES = [
   {
     key: 'cycleHistory',
+    icon: 'sync',
     title: 'Cycle histories',
+    detail: 'Falls from the high, the 200-week average, MVRV and monthly returns',
     met: 'Cycle histories are part of Premium. Today’s readings and the halving chart are free.',
   },
   {
-    key: 'holderHistory',
-    title: 'Holdings history',
-    met: 'Holdings history is part of Premium. It shows how each holder’s bitcoin has changed.',
-  },
-  {
     key: 'gainsReport',
+    icon: 'receipt',
     title: 'Itemised gains report',
+    detail: 'The cost and gain of every sale, with a CSV file for your accountant',
     met: 'The year’s totals are free. Premium lists each disposal and lot, and exports them.',
   },
+  {
+    key: 'advancedCourses',
+    icon: 'school',
+    title: 'Advanced courses',
+    detail: 'On-chain analytics, mining and the inside of the protocol',
+    met: 'Advanced courses are part of Premium. Beginner and intermediate ones are free.',
+  },
+  {
+    key: 'holderHistory',
+    icon: 'earth',
+    title: 'Holdings history',
+    detail: 'Dated balances and their sources, from Strategy to the United States',
+    met: 'Holdings history is part of Premium. Each holder’s latest balance is free.',
+  },
 ];
+
+const PITCH = `The history behind the figures, every course, ${premium.alerts} alerts and ${premium.messagesPerDay} messages a day.`;
+
+/** The Paywall's first words. `reason` is the key of what the user just tried, if anything. */
+export const leadFor = (reason) =>
+  [...LIMITS, ...FEATURES].find(({ key }) => key === reason)?.met ?? PITCH;
 
 /** What to say when a purchase or a restore ends short of premium. A cancel needs no words. */
 export const OUTCOMES = {

@@ -1,11 +1,12 @@
 import { TIERS } from '@satlight/core/tiers';
 import { clsx } from 'clsx';
+import { sort } from 'd3-array';
 import { View } from 'react-native';
 
-import { Card, Icon, Text } from '@/components/ui';
+import { Card, Icon, IconBox, Text } from '@/components/ui';
 import { format } from '@/utils/format';
 
-import { LIMITS } from './wording';
+import { FEATURES, LIMITS } from './wording';
 
 const WORDS = { true: 'Included', false: 'Not included', Infinity: 'Unlimited' };
 
@@ -37,8 +38,9 @@ function Line({ title, free, premium, className, ...props }) {
   );
 }
 
-/** Free beside Premium, with the limit that the user met picked out. */
-export function TierTable({ reason }) {
+const ledBy = (reason, rows) => sort(rows, ({ key }) => key !== reason);
+
+function TierTable({ reason }) {
   return (
     <Card flush className="p-2">
       <Line
@@ -51,7 +53,7 @@ export function TierTable({ reason }) {
         }
       />
       <View role="list">
-        {LIMITS.map(({ key, title }) => (
+        {ledBy(reason, LIMITS).map(({ key, title }) => (
           <Line
             key={key}
             accessible
@@ -65,5 +67,47 @@ export function TierTable({ reason }) {
         ))}
       </View>
     </Card>
+  );
+}
+
+function FeatureList({ reason }) {
+  return (
+    <Card flush role="list" aria-label="Only in Premium" className="p-2">
+      {ledBy(reason, FEATURES).map(({ key, icon, title, detail }) => (
+        <View
+          key={key}
+          accessible
+          role="listitem"
+          className={clsx(
+            'flex-row items-center gap-3 rounded-xl px-2 py-1.5',
+            key === reason && 'bg-tint',
+          )}
+        >
+          <IconBox icon={icon} tone="gold" />
+          <View className="flex-1">
+            <Text variant="detail" weight="bold" tone="ink">
+              {title}
+            </Text>
+            <Text variant="detail">{detail}</Text>
+          </View>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+/**
+ * What Premium holds, in two cards. The first leads with what the user just tried. Children go
+ * between the two, which keeps the plans on the first screen.
+ */
+export function Benefits({ reason, children }) {
+  const metLimit = LIMITS.some(({ key }) => key === reason);
+  const [First, Second] = metLimit ? [TierTable, FeatureList] : [FeatureList, TierTable];
+  return (
+    <>
+      <First reason={reason} />
+      {children}
+      <Second />
+    </>
   );
 }
