@@ -29,7 +29,12 @@ const items = [
   }),
   holder('north-korea', 'North Korea', 3000, COUNTRY),
   holder('nexon', 'Nexon', 2000, { ticker: '3659.T' }),
-  holder('canaan', 'Canaan', 500, { region: 'Europe', logoUrl: null }),
+  holder('canaan', 'Canaan', 500, {
+    region: 'Europe',
+    logoUrl: null,
+    hasHistory: true,
+    unchanged: true,
+  }),
   holder('finland', 'Finland', 90, { ...COUNTRY, region: 'Europe', lastChangeDate: '2024-07-12' }),
 ];
 
@@ -88,6 +93,14 @@ test('Holdings for a free user', async (t) => {
     assert.deepEqual(await names(), ['Nexon']);
     await press('link', 'Nexon');
     await page.getByText('Tracked since Oct 1, 2026').waitFor();
+    assert.equal(await page.getByText('Premium').count(), 0);
+    await press('button', 'Back');
+  });
+
+  await t.test('a holding that never moved says so, with no lock', async () => {
+    await page.getByLabel('Country, company or ticker').fill('Canaan Inc.');
+    await press('link', 'Canaan');
+    await page.getByText('No change is known').waitFor();
     assert.equal(await page.getByText('Premium').count(), 0);
     await press('button', 'Back');
   });

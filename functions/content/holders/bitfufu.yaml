@@ -3,6 +3,7 @@ name: BitFuFu
 ticker: FUFU
 region: Asia
 sector: Mining
+origin: BitFuFu is a Singapore company that mines bitcoin and rents mining power to customers. Its holding was built up from that business.
 balances:
   - { date: 2025-08-15, btc: 1784, basis: observed, source: Bitbo }
   - { date: 2025-09-09, btc: 1899, basis: observed, source: Bitbo }

@@ -3,6 +3,7 @@ name: Canaan
 ticker: CAN
 region: North America
 sector: Mining
+origin: Canaan makes the Avalon mining machines and runs some of them itself. Its holding includes the coins that they have mined.
 balances:
   - { date: 2025-08-15, btc: 1511, basis: observed, source: Bitbo }
   - { date: 2025-09-10, btc: 1547, basis: observed, source: Bitbo }

@@ -3,6 +3,7 @@ name: CleanSpark
 ticker: CLSK
 region: North America
 sector: Mining
+origin: CleanSpark mines bitcoin at sites across the United States. Its holding is made of mined coins that it has not sold.
 balances:
   - { date: 2025-08-15, btc: 12703, basis: observed, source: Bitbo }
   - { date: 2025-09-08, btc: 12827, basis: observed, source: Bitbo }

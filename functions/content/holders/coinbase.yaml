@@ -4,6 +4,7 @@ ticker: COIN
 region: North America
 sector: Financial services
 logo: coinbase
+origin: The exchange buys bitcoin with its own money as an investment. These coins are separate from the far larger amount that it keeps for customers.
 balances:
   - { date: 2025-08-15, btc: 11776, basis: observed, source: Bitbo }
   - { date: 2025-11-01, btc: 14458, basis: observed, source: Bitbo }

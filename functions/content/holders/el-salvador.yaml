@@ -3,6 +3,7 @@ name: El Salvador
 region: Latin America and Caribbean
 sector: Government
 logo: sv
+origin: The government began buying in September 2021, when it made bitcoin legal tender. In November 2022 its president announced that it would buy one coin a day.
 note: Figures before 2024 add up the purchases that were announced, and may miss small ones.
 balances:
   - { date: 2021-09-06, btc: 400, traded: 400, basis: summed, source: btc-treasuries.com }

@@ -3,7 +3,7 @@ name: Germany
 region: Europe
 sector: Government
 logo: de
-note: These were seized coins, which the state of Saxony sold between 19 June and 12 July 2024.
+origin: A suspect in the case of the film piracy site Movie2k handed about 50,000 BTC to police in January 2024. The state of Saxony sold them all between 19 June and 12 July of that year.
 balances:
   - {
       date: 2024-06-18,

@@ -4,6 +4,7 @@ aliases: [Bitfarms]
 ticker: KEEL
 region: North America
 sector: Mining
+origin: The company, formerly Bitfarms, began mining in Quebec in 2017. Its holding is mostly mined coins that it has not sold.
 balances:
   - { date: 2025-08-15, btc: 1166, basis: observed, source: Bitbo }
   - { date: 2025-08-19, btc: 1402, basis: observed, source: Bitbo }

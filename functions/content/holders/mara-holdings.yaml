@@ -4,6 +4,7 @@ aliases: [MARA, Marathon Digital]
 ticker: MARA
 region: North America
 sector: Mining
+origin: MARA, formerly Marathon Digital, mines bitcoin and has kept much of what it mined. It has also bought coins, many of them in 2024 with money from convertible bonds.
 balances:
   - { date: 2023-12-31, btc: 15126, basis: reported, source: DAT Tracker }
   - { date: 2024-03-31, btc: 17320, basis: reported, source: DAT Tracker }

@@ -3,6 +3,7 @@ name: Metaplanet
 ticker: 3350.T
 region: Asia
 sector: Bitcoin treasury
+origin: This Japanese hotel operator began buying bitcoin in April 2024. It has raised the money mainly by selling shares and bonds.
 balances:
   - { date: 2024-04-23, btc: 97.85, basis: reported, source: DAT Tracker }
   - { date: 2024-05-09, btc: 117.72, basis: reported, source: DAT Tracker }

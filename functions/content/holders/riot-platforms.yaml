@@ -4,6 +4,7 @@ aliases: [Riot]
 ticker: RIOT
 region: North America
 sector: Mining
+origin: Riot mines bitcoin, mainly in Texas, and has kept part of what it mined. It also bought coins in December 2024 with money from convertible bonds.
 balances:
   - { date: 2025-08-15, btc: 19287, basis: observed, source: Bitbo }
   - { date: 2025-09-09, btc: 19309, basis: observed, source: Bitbo }

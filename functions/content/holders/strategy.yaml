@@ -5,6 +5,7 @@ ticker: MSTR
 region: North America
 sector: Bitcoin treasury
 logo: microstrategy
+origin: The software company, then called MicroStrategy, began buying with its spare cash in August 2020. It has paid for most of its coins since by selling shares and convertible bonds.
 note: A few of its purchases are missing from the record, so the trades add up to less than the balance.
 balances:
   - { date: 2020-08-11, btc: 21454, traded: 21454, basis: reported, source: Bitbo }

@@ -3,6 +3,7 @@ name: Strive
 ticker: ASST
 region: North America
 sector: Bitcoin treasury
+origin: This asset manager went public through a merger in 2025 and bought bitcoin with money raised from investors. It gained more by taking over Semler Scientific, which had coins of its own.
 balances:
   - { date: 2026-01-19, btc: 12797.9, basis: observed, source: Bitbo }
   - { date: 2026-04-29, btc: 14557, basis: observed, source: Bitbo }

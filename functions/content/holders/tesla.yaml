@@ -4,6 +4,7 @@ ticker: TSLA
 region: North America
 sector: Technology and industry
 logo: tesla
+origin: The car maker bought $1.5 billion of bitcoin in early 2021. It sold a tenth soon afterwards, and about three quarters of the rest in 2022.
 note: Figures up to 2022 are press estimates. The later figure is higher, though no purchase was announced.
 balances:
   - {

@@ -43,6 +43,7 @@ export const holderOutlineSchema = z.object({
   ticker: text.nullable().default(null),
   region: z.enum(REGIONS),
   sector: z.enum(SECTORS),
+  origin: text.nullable().default(null),
   note: text.nullable().default(null),
   logoUrl: z.string().nullable(),
   ...balanceSchema.pick({ btc: true, basis: true, source: true }).shape,
@@ -50,6 +51,7 @@ export const holderOutlineSchema = z.object({
   lastChangeDate: date.nullable(),
   trackedSince: date,
   hasHistory: z.boolean(),
+  unchanged: z.boolean().default(false),
 });
 
 /** Largest first. */

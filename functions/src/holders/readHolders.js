@@ -19,6 +19,7 @@ const holderFile = holderOutlineSchema
     ticker: true,
     region: true,
     sector: true,
+    origin: true,
     note: true,
   })
   .extend({
@@ -64,6 +65,7 @@ function readHolder(file) {
     lastChangeDate: lastChangeDateOf(history),
     trackedSince: history[0].date,
     hasHistory: history.length > 1,
+    unchanged: history.every((balance) => balance.btc === btc),
     history,
   };
 }

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { CONTENT_DIR } from '../../../functions/src/content/files.js';
 import { readHolders } from '../../../functions/src/holders/readHolders.js';
+import { chooseHolders } from '../../../src/domain/holdings/lists.js';
 import { folderWith } from '../../support/folderWith.js';
 import { needsReference, readReferenceCsv } from '../../support/reference.js';
 
@@ -14,6 +15,18 @@ const balance = (date, btc, fields) => ({
   ...fields,
 });
 const BUY = balance('2025-01-02', 10, { traded: 10 });
+
+const holders = readHolders(CONTENT_DIR);
+const holderOf = (id) => holders.find((holder) => holder.id === id);
+
+// CoinGecko's listing was old for these, or counted a subsidiary.
+const CORRECTED = {
+  bhutan: [3954, '2026-04-11'],
+  'north-korea': [8358, '2025-05-31'],
+  'united-arab-emirates': [6333, '2025-08-25'],
+  'hut-8': [10_278, '2025-09-10'],
+  'american-bitcoin': [8002, '2026-10-16'],
+};
 
 function read(fields) {
   const holder = {
@@ -58,13 +71,50 @@ test('a fault in a holder’s file is named', () => {
   for (const [fields, message] of faults) assert.throws(() => read(fields), message);
 });
 
+test('a file needs no origin, and every holder has one of two sentences', () => {
+  assert.equal(read().origin, null);
+  for (const { id, origin } of holders) assert.equal(origin.split(/\. /).length, 2, id);
+});
+
+test('a holding is unchanged only if every figure is the same', () => {
+  const unchanged = (btc) =>
+    read({ balances: [BUY, balance('2025-03-01', btc), balance('2025-06-01', 10)] }).unchanged;
+  assert.deepEqual([10, 11].map(unchanged), [true, false]);
+});
+
+test('a doubtful listing gives way to the last dated figure', () => {
+  for (const [id, figure] of Object.entries(CORRECTED)) {
+    assert.deepEqual([holderOf(id).btc, holderOf(id).asOf], figure);
+  }
+});
+
+test('a search finds a holder however its name is typed', () => {
+  const found = (search) => chooseHolders(holders, { search }).map(({ id }) => id);
+  const searches = {
+    'united-states': ['U.S.', 'us', 'U.S.A', 'the U.S. government', 'United States of America'],
+    'united-kingdom': ['U.K.', 'UK government'],
+    strategy: ['$MSTR', 'micro strategy', 'Micro-Strategy Inc.', 'NASDAQ:MSTR', 'ＭＳＴＲ'],
+    'el-salvador': ['El Salvadór', 'elsalvador', 'salvador'],
+    'north-korea': ['Korea, North', 'N. Korea'],
+    'hut-8': ['hut8', 'Hut 8 Corp'],
+    metaplanet: ['meta planet', 'planet', '3350'],
+    spacex: ['Space X'],
+    tesla: ['Tesla, Inc.', 'tesla’s'],
+    'trump-media-technology-group': ['trump media and technology'],
+  };
+  for (const [id, typed] of Object.entries(searches)) {
+    for (const search of typed) assert.deepEqual(found(search), [id], search);
+  }
+  assert.equal(found('$COIN')[0], 'coinbase');
+  assert.deepEqual(found('Atlantis'), []);
+  assert.equal(found(' $').length, holders.length);
+});
+
 test('every balance and trade agrees with the reference data', needsReference, () => {
-  const holders = readHolders(CONTENT_DIR);
-  const balanceOf = (id, day) =>
-    holders.find((holder) => holder.id === id).history.find(({ date }) => date === day);
+  const balanceOf = (id, day) => holderOf(id).history.find(({ date }) => date === day);
 
   for (const row of readReferenceCsv('data', 'holders.csv')) {
-    assert.equal(balanceOf(row.id, row.as_of).btc, Number(row.btc));
+    if (!CORRECTED[row.id]) assert.equal(balanceOf(row.id, row.as_of).btc, Number(row.btc));
   }
   for (const row of readReferenceCsv('data', 'holder-history.csv')) {
     const { btc, traded = 0, basis } = balanceOf(row.id, row.date);

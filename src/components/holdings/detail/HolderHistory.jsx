@@ -32,8 +32,25 @@ function Offer({ trackedSince }) {
   );
 }
 
+function NothingToChart({ title, detail }) {
+  return (
+    <TitledCard order={2} title="History">
+      <Row icon="time" title={title} detail={detail} className="-my-3" />
+    </TitledCard>
+  );
+}
+
 function KnownHistory({ holder }) {
   const record = useHolderHistory(holder.id);
+  // A flat line is not worth paying for.
+  if (record.locked && holder.unchanged) {
+    return (
+      <NothingToChart
+        title="No change is known"
+        detail={`Every figure since ${format.date(holder.trackedSince)} has been the same.`}
+      />
+    );
+  }
   if (record.locked) return <Offer trackedSince={holder.trackedSince} />;
 
   return (
@@ -51,13 +68,9 @@ function KnownHistory({ holder }) {
 export function HolderHistory({ holder }) {
   if (holder.hasHistory) return <KnownHistory holder={holder} />;
   return (
-    <TitledCard order={1} title="History">
-      <Row
-        icon="time"
-        title={`Tracked since ${format.date(holder.trackedSince)}`}
-        detail="There is one figure so far, so nothing to chart yet."
-        className="-my-3"
-      />
-    </TitledCard>
+    <NothingToChart
+      title="No history is known"
+      detail={`Tracked since ${format.date(holder.trackedSince)}. With one figure, there is nothing to chart.`}
+    />
   );
 }

@@ -15,18 +15,17 @@ const CAUTIONS = {
   company: 'A tracker can be weeks behind the company’s own filings.',
 };
 
-function Provenance({ holder: { kind, basis, source, asOf, note } }) {
-  const remarks = [note, basis === 'observed' && CAUTIONS[kind]].filter(Boolean).join(' ');
+function Provenance({ holder: { kind, basis, source, asOf } }) {
   return (
     <TitledCard order={3} title="Where the figure comes from">
       <Text variant="detail" weight="bold" tone="ink">
         {BASES[basis]}: {source}, {format.date(asOf)}
       </Text>
-      {remarks ? (
+      {basis === 'observed' && (
         <Text variant="detail" className="-mt-2">
-          {remarks}
+          {CAUTIONS[kind]}
         </Text>
-      ) : null}
+      )}
     </TitledCard>
   );
 }
@@ -54,6 +53,11 @@ export function HolderScreen({ id }) {
         holder && (
           <>
             <HolderSummary holder={holder} rank={rankOf(holder, holders)} />
+            {holder.origin && (
+              <TitledCard order={1} title="How it came by its coins">
+                <Text>{holder.origin}</Text>
+              </TitledCard>
+            )}
             <HolderHistory holder={holder} />
             <Provenance holder={holder} />
           </>

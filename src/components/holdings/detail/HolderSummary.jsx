@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Appear, Card, Divider, Stat, StatRow, Text } from '@/components/ui';
+import { Appear, Card, Divider, Icon, Stat, StatRow, Text } from '@/components/ui';
 import { useWorth } from '@/hooks/holdings/useWorth';
 import { format } from '@/utils/format';
 
@@ -9,7 +9,7 @@ import { shareText } from '../wording';
 import { exactBtc } from './balanceText';
 
 export function HolderSummary({ holder, rank }) {
-  const { kind, ticker, region, sector, btc, asOf, lastChangeDate } = holder;
+  const { kind, ticker, region, sector, btc, asOf, lastChangeDate, note } = holder;
   const worthOf = useWorth();
 
   return (
@@ -29,6 +29,14 @@ export function HolderSummary({ holder, rank }) {
             {lastChangeDate && ` · Changed ${format.date(lastChangeDate)}`}
           </Text>
         </View>
+        {note && (
+          <View className="flex-row gap-2 rounded-control bg-tint p-3">
+            <Icon name="information-circle" size={18} />
+            <Text variant="detail" tone="ink" className="flex-1">
+              {note}
+            </Text>
+          </View>
+        )}
         <Divider />
         <StatRow>
           <Stat label="Value" value={worthOf(btc)} />
