@@ -156,6 +156,8 @@ test('a subscriber’s dashboards', async (t) => {
     await app.sees('Give the dashboard a name.');
     await app.fill({ Name: 'x'.repeat(31) });
     await app.sees('Use 30 characters or fewer.');
+    await app.fill({ Name: 'overview ' });
+    await app.sees('You already have a dashboard with this name.');
     await app.fill({ Name: 'Mornings' });
     await app.press('Create');
     await app.press('Add your first widget');

@@ -60,3 +60,33 @@ test('on a small Japanese phone', async (t) => {
     }
   });
 });
+
+test('the converter fits a small phone, and takes an amount from its sums or its keypad', async (t) => {
+  const quote = { priceUsd: 70_000, change24hPct: 0, sources: ['Kraken'] };
+  const page = await openApp(t, {
+    viewport: { width: 320, height: 640 },
+    reducedMotion: 'reduce',
+    state: {
+      dashboards: savedDashboards({ Overview: ['converter S', 'converter M', 'converter Full'] }),
+    },
+    beforeLoad: (opened) =>
+      opened.route('**/api/quote', (route) =>
+        route.fulfill({ json: { ...quote, at: new Date().toISOString() } }),
+      ),
+  });
+  const app = dashboardOn(page);
+  await app.choose('$100');
+  await app.sees('142,857 sats');
+
+  await app.button('Convert, open').first().click();
+  const sheet = dashboardOn(page.getByRole('dialog'));
+  await sheet.choose(/^BTC/);
+  for (const key of ['Decimal point', '0', '0', '5']) await sheet.press(key);
+  await sheet.sees('500,000');
+  await sheet.button('Close').last().click();
+  await app.sees('0.005 BTC =');
+  await app.sees('$350');
+
+  await enlargeText(page, 1.5);
+  assert.deepEqual(await overflows(page), []);
+});

@@ -1,4 +1,4 @@
-import { MAX_WIDGETS } from './records.js';
+import { freeName, MAX_WIDGETS } from './records.js';
 
 // Each change leaves a state that can be saved. One that no longer applies, such as a late Undo,
 // does nothing.
@@ -31,7 +31,12 @@ const onWidgets = (change) => (state, details) => ({
 export const CHANGES = {
   dashboardAdded: (state, { dashboard, place }) => ({
     chosenId: dashboard.id,
-    items: inserted(state.items, dashboard, place),
+    // Its name may have gone to another dashboard between a deletion and its Undo.
+    items: inserted(
+      state.items,
+      { ...dashboard, name: freeName(dashboard.name, state.items) },
+      place,
+    ),
   }),
   dashboardChosen: (state, { id }) => (has(state.items, id) ? { ...state, chosenId: id } : state),
   dashboardRenamed: (state, { id, name }) => ({

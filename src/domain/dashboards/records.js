@@ -14,6 +14,28 @@ export const nameSchema = z
     message: `Use ${MAX_NAME_LENGTH} characters or fewer.`,
   });
 
+const plainName = (name) => name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
+
+/** Capitals and spacing do not tell two names apart. Saved records are not held to this. */
+export const isNameTaken = (name, dashboards) =>
+  dashboards.some((dashboard) => plainName(dashboard.name) === plainName(name));
+
+/** A name for a dashboard beside the `others`. It may always keep its `own`. */
+export const newNameSchema = (others, own) =>
+  nameSchema.refine((name) => name === own || !isNameTaken(name, others), {
+    message: 'You already have a dashboard with this name.',
+  });
+
+/** The name, with a number after it if it is taken. */
+export function freeName(name, dashboards) {
+  let candidate = name;
+  for (let number = 2; isNameTaken(candidate, dashboards); number++) {
+    const ending = ` ${number}`;
+    candidate = [...name].slice(0, MAX_NAME_LENGTH - ending.length).join('') + ending;
+  }
+  return candidate;
+}
+
 const id = z.string().min(1).max(64);
 
 const dashboardSchema = z.object({

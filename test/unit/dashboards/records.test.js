@@ -3,7 +3,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { CHANGES, firstState } from '../../../src/domain/dashboards/changes.js';
-import { nameSchema, recordsSchema, toRecords } from '../../../src/domain/dashboards/records.js';
+import {
+  nameSchema,
+  newNameSchema,
+  recordsSchema,
+  toRecords,
+} from '../../../src/domain/dashboards/records.js';
 import { savedDashboards, TWENTY_WIDGETS } from '../../support/dashboardPage.js';
 
 const CREATED_AT = '2025-01-01T00:00:00.000Z';
@@ -68,6 +73,28 @@ test('putting back a removed widget or a deleted dashboard restores the state', 
   assert.equal(deleted.chosenId, 'Two');
   assert.equal(CHANGES.dashboardDeleted(deleted, { id: 'Two' }), deleted, 'the last one stays');
   assert.deepEqual(CHANGES.dashboardAdded(deleted, { dashboard, place: 0 }), state);
+});
+
+test('a name that another dashboard has is refused, however it is spaced or capitalised', () => {
+  const others = [{ name: 'My stack' }];
+  const allowed = (name) => newNameSchema(others).safeParse(name).success;
+  assert.deepEqual(['My stack', ' my  STACK ', 'My stack 2'].map(allowed), [false, false, true]);
+});
+
+test('dashboards saved with one name still open, and may keep it', () => {
+  const records = someRecords();
+  records.items[1].name = 'One';
+  const [first, second] = recordsSchema.parse(records).items;
+  assert.equal(newNameSchema([first], second.name).parse('One'), 'One');
+});
+
+test('Undo numbers a dashboard whose name has since been taken', () => {
+  const undone = (name) => {
+    const state = recordsSchema.parse(savedDashboards({ [name]: [] }));
+    return CHANGES.dashboardAdded(state, { dashboard: { id: 'back', name } }).items[1].name;
+  };
+  assert.equal(undone('One'), 'One 2');
+  assert.equal(undone('x'.repeat(30)), `${'x'.repeat(28)} 2`);
 });
 
 test('a full dashboard takes no more, even by Undo', () => {

@@ -3,11 +3,10 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { Button, Field } from '@/components/ui';
-import { nameSchema } from '@/domain/dashboards/records';
+import { newNameSchema } from '@/domain/dashboards/records';
 
-const resolver = zodResolver(z.object({ name: nameSchema }));
-
-export function NameForm({ name = '', submitTitle, onSubmit }) {
+export function NameForm({ name = '', others, submitTitle, onSubmit }) {
+  const resolver = zodResolver(z.object({ name: newNameSchema(others, name) }));
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { name } });
   const { field, fieldState } = useController({ control, name: 'name' });
   const submit = handleSubmit((values) => onSubmit(values.name));

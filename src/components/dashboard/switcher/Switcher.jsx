@@ -62,7 +62,9 @@ function Reordering({ dashboards: { all, move }, goTo }) {
 }
 
 function Creating({ dashboards, closeAnd }) {
-  return <NameForm submitTitle="Create" onSubmit={closeAnd(dashboards.create)} />;
+  return (
+    <NameForm others={dashboards.all} submitTitle="Create" onSubmit={closeAnd(dashboards.create)} />
+  );
 }
 
 function Renaming({
@@ -78,7 +80,12 @@ function Renaming({
 
   return (
     <>
-      <NameForm name={name} submitTitle="Save" onSubmit={save} />
+      <NameForm
+        name={name}
+        others={all.filter((other) => other.id !== id)}
+        submitTitle="Save"
+        onSubmit={save}
+      />
       {all.length > 1 && (
         <Button title="Delete dashboard" variant="danger" onPress={closeAnd(() => remove(id))} />
       )}

@@ -1,5 +1,6 @@
 import { brief } from './brief';
 import { comparison } from './comparison';
+import { converter } from './converter';
 import { cycle } from './cycle';
 import { etf } from './etf';
 import { fees } from './fees';
@@ -11,19 +12,13 @@ import { price } from './price';
 import { sentiment } from './sentiment';
 import { unknown } from './unknown';
 
-/** Every type of widget, in the picker's order. docs/dashboards.md says how to add one. */
-export const WIDGET_TYPES = [
-  price,
-  sentiment,
-  halving,
-  etf,
-  news,
-  portfolio,
-  learn,
-  comparison,
-  brief,
-  fees,
-  cycle,
-];
+/** Every type of widget, as the picker lists them. docs/dashboards.md says how to add one. */
+export const WIDGET_GROUPS = {
+  Everyday: [price, brief, portfolio, converter, news, learn],
+  Market: [sentiment, cycle, etf, comparison],
+  Network: [fees, halving],
+};
+
+export const WIDGET_TYPES = Object.values(WIDGET_GROUPS).flat();
 
 export const typeOf = (widget) => WIDGET_TYPES.find(({ id }) => id === widget.type) ?? unknown;
