@@ -1,12 +1,10 @@
-import { RANGE_DAYS } from '@satlight/core/candles';
-import { percentChange } from '@satlight/core/quote';
-import { lastDateOf, trailingMeans } from '@satlight/core/series';
 import { shiftDate } from '@satlight/core/time';
 import { useMemo, useState } from 'react';
 
 import { dateLabels, Legend, LineChart, RangePicker } from '@/components/charts';
 import { shortNumber } from '@/components/charts/candles/figures';
 import { ChangeBadge } from '@/components/ui';
+import { weeklyTrend } from '@/domain/chart/weeklyTrend';
 import { format } from '@/utils/format';
 
 import { returnText } from '../returnText';
@@ -19,25 +17,16 @@ const LEGEND = [
   { title: '7-day average', tone: 'brand' },
 ];
 
-// Daily figures swing by a tenth on chance alone, so the trend and the change use a week's average.
-const WEEK_DAYS = 7;
-
-function recentPart(history, range) {
-  const days = Math.min(RANGE_DAYS[range], history.values.length - WEEK_DAYS);
-  const [daily, averages] = [history.values, trailingMeans(history.values, WEEK_DAYS)].map(
-    (values) => values.slice(-days - 1),
-  );
-  const end = lastDateOf(history);
-  const start = shiftDate(end, 1 - daily.length);
+function chartOf(history, range) {
+  const trend = weeklyTrend(history, range);
+  if (!trend) return null;
   return {
-    start,
-    daily,
+    ...trend,
     series: [
-      { values: daily, tone: 'brandLine', width: 1 },
-      { values: averages, endDot: true },
+      { values: trend.daily, tone: 'brandLine', width: 1 },
+      { values: trend.averages, endDot: true },
     ],
-    xLabels: dateLabels(start, end),
-    change: percentChange(averages[0], averages.at(-1)),
+    xLabels: dateLabels(trend.start, trend.end),
   };
 }
 
@@ -45,10 +34,7 @@ function recentPart(history, range) {
 export function HistoryCard({ latest, history, write, ...card }) {
   const [range, setRange] = useState('1Y');
   const [index, setIndex] = useState(null);
-  const shown = useMemo(
-    () => history?.values.length > WEEK_DAYS && recentPart(history, range),
-    [history, range],
-  );
+  const shown = useMemo(() => history && chartOf(history, range), [history, range]);
   if (!shown) return <MetricCard {...card} figure={latest && write(latest)} />;
 
   const { start, daily, series, xLabels, change } = shown;
