@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { useBackend } from '../support/backend.js';
 import { openApp } from '../support/browser.js';
-import { dashboardOn, everyType, savedDashboards } from '../support/dashboardPage.js';
+import { basicTypes, dashboardOn, savedDashboards } from '../support/dashboardPage.js';
 import { restart, savedSlice } from '../support/savedState.js';
 import { touchscreenOf } from '../support/touch.js';
 
@@ -128,7 +128,7 @@ test('a subscriber’s dashboards', async (t) => {
     user,
     premium: true,
     state: {
-      dashboards: savedDashboards({ Overview: [...everyType('S').reverse(), 'weather S'] }),
+      dashboards: savedDashboards({ Overview: [...basicTypes('S').reverse(), 'weather S'] }),
     },
   });
   const app = dashboardOn(page);

@@ -10,6 +10,7 @@ import {
   listScreens,
   LIVED_IN,
   screenLoaded,
+  WITH_SMALL_WIDGETS,
   WITHOUT_WIDGETS,
 } from '../support/screens.js';
 import { warmUp } from '../support/testBackend.js';
@@ -57,5 +58,8 @@ const others = screens.filter(({ freshInstall, path }) => !freshInstall && path 
 test('on a fresh install', (t) => walk(t, beforeOnboarding, { state: { settings: null } }));
 
 test('with every widget', (t) => walk(t, dashboard, { state: LIVED_IN, premium: true }));
+
+test('with every small widget', (t) =>
+  walk(t, dashboard, { state: WITH_SMALL_WIDGETS, premium: true }));
 
 test('for a subscriber', (t) => walk(t, others, { state: WITHOUT_WIDGETS, premium: true }));

@@ -9,13 +9,20 @@ export const WIDGET_TITLES = {
   news: 'News feed',
   portfolio: 'Portfolio value',
   comparison: 'Comparison',
+  learn: 'Learning',
+  fees: 'Network fees',
+  cycle: 'Market cycle',
 };
 
-const TYPES = Object.keys(WIDGET_TITLES);
+// A set that does not grow, for what counts widgets or is compared between releases.
+const BASIC_TYPES = ['price', 'sentiment', 'halving', 'etf', 'news', 'portfolio', 'comparison'];
 
-export const everyType = (size) => TYPES.map((type) => `${type} ${size}`);
+const sized = (types) => (size) => types.map((type) => `${type} ${size}`);
 
-export const TWENTY_WIDGETS = ['M', 'S', 'Full'].flatMap(everyType).slice(0, 20);
+export const everyType = sized(Object.keys(WIDGET_TITLES));
+export const basicTypes = sized(BASIC_TYPES);
+
+export const TWENTY_WIDGETS = ['M', 'S', 'Full'].flatMap(basicTypes).slice(0, 20);
 
 /** The saved row for `{ Overview: ['price M', 'news S'] }`. A dashboard's name is also its id. */
 export function savedDashboards(layouts, chosenId = Object.keys(layouts)[0]) {

@@ -13,11 +13,13 @@ const DEEPEST_STACK = 3;
 
 const daysAgo = (days) => utcDate(Date.now() - days * DAY_MS);
 
+const everyWidgetAt = (size) => savedDashboards({ Overview: ['price Full', ...everyType(size)] });
+
 /** A subscriber's saved slices, with which each screen shows what the route list says. */
 export const LIVED_IN = {
   chart: { overlays: ['ema20', 'ema50', 'rsi', 'macd', 'events'] },
   chat: savedThread(2),
-  dashboards: savedDashboards({ Overview: ['price Full', ...['M', 'S'].flatMap(everyType)] }),
+  dashboards: everyWidgetAt('M'),
   plans: {
     items: [{ id: 'plan', dailyUsd: 10, startDate: daysAgo(20), endDate: null, pauses: [] }],
   },
@@ -28,6 +30,8 @@ export const LIVED_IN = {
   ),
   ...havingTaken(lessonsIn('bitcoin-basics'), { right: 4, at: daysAgo(30) }),
 };
+
+export const WITH_SMALL_WIDGETS = { ...LIVED_IN, dashboards: everyWidgetAt('S') };
 
 /** For a walk through many screens, most of which lead back to the dashboard. */
 export const WITHOUT_WIDGETS = { ...LIVED_IN, dashboards: null };
