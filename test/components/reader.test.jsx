@@ -1,6 +1,7 @@
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { BackHandler, Share, View } from 'react-native';
 
+import { newsPath } from '@/hooks/news/useNews';
 import { request } from '@/services/http';
 import { openStore } from '@/store/openStore';
 import { saveNow } from '@/store/saving';
@@ -32,7 +33,7 @@ const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 
 async function open(initialUrl) {
   request.mockImplementation(async (path) => {
-    if (path !== 'news?tags=') throw Object.assign(new Error('Not found'), { status: 404 });
+    if (path !== newsPath({})) throw Object.assign(new Error('Not found'), { status: 404 });
     return { items: [story], nextCursor: null, at: new Date().toISOString() };
   });
   const { store } = await openStore();
