@@ -2,7 +2,16 @@ import { ema, macd, rsi } from './indicators.js';
 import { DAY_MS, HOUR_MS } from './time.js';
 
 export const INTERVAL_MS = { '1h': HOUR_MS, '4h': 4 * HOUR_MS, '1d': DAY_MS, '1w': 7 * DAY_MS };
-export const RANGE_DAYS = { '1D': 1, '1W': 7, '1M': 30, '1Y': 365, ALL: Infinity };
+export const RANGE_DAYS = {
+  '1D': 1,
+  '1W': 7,
+  '1M': 30,
+  '3M': 90,
+  '6M': 180,
+  '1Y': 365,
+  '5Y': 1826,
+  ALL: Infinity,
+};
 export const INTERVALS = Object.keys(INTERVAL_MS);
 export const RANGES = Object.keys(RANGE_DAYS);
 
@@ -13,23 +22,30 @@ export const HISTORY_START = '2011-08-18';
 export const WARM_UP_CANDLES = 1000;
 
 /** The fewest candles that a range must hold for each overlay to be offered. */
-export const OVERLAY_MIN_CANDLES = { ema20: 20, ema50: 50, rsi: 15, macd: 34 };
+export const OVERLAY_MIN_CANDLES = { ema20: 20, ema50: 50, rsi: 15, macd: 34, bands: 20 };
 
 const FEW_CANDLES = 10;
+const MOST_CANDLES = 9000;
 const A_MONDAY_MS = Date.parse('1970-01-05');
 
 /** How many of the newest candles a range holds: Infinity for ALL. */
 export const candleCount = (interval, range) =>
   Math.ceil((RANGE_DAYS[range] * DAY_MS) / INTERVAL_MS[interval]);
 
-/** A chart holds up to 9,000 candles, which only the whole history in hours would pass. */
+/** A chart holds up to 9,000 candles, which only several years in hours would pass. */
 export const isAllowedPair = (interval, range) =>
-  range !== 'ALL' || INTERVAL_MS[interval] >= DAY_MS;
+  INTERVAL_MS[interval] >= DAY_MS || candleCount(interval, range) <= MOST_CANDLES;
 
-/** The interval to offer when a pair gives under ten candles, otherwise undefined. */
-export function finerInterval(interval, range) {
-  const fills = (candidate) => candleCount(candidate, range) >= FEW_CANDLES;
-  return fills(interval) ? undefined : INTERVALS.filter(fills).at(-1);
+/**
+ * The interval to offer when a pair gives under `fewest` candles: the longest that gives enough, or
+ * else the shortest. It is undefined if the pair has enough, or if there is none shorter.
+ */
+export function finerInterval(interval, range, fewest = FEW_CANDLES) {
+  const fills = (candidate) => candleCount(candidate, range) >= fewest;
+  const finer = INTERVALS.slice(0, INTERVALS.indexOf(interval)).filter((candidate) =>
+    isAllowedPair(candidate, range),
+  );
+  return fills(interval) ? undefined : (finer.filter(fills).at(-1) ?? finer[0]);
 }
 
 /** The candles that a range's change, high and low are read from, whichever the chart shows. */
@@ -63,15 +79,18 @@ export function selectRange(candles, interval, range) {
   };
 }
 
-/** Every indicator for a range, each with one value for each of its `items`. */
-export function indicatorsFor({ items, warmUp }) {
+/**
+ * Every indicator for a range, each with one value for each of its `items`. With the `states` that
+ * an earlier call filled, they carry on from that call's last candle.
+ */
+export function indicatorsFor({ items, warmUp }, states = {}) {
   const closes = warmUp.concat(items.map(({ c }) => c));
   const inRange = (series) => series.slice(warmUp.length);
-  const { macd: line, signal, histogram } = macd(closes);
+  const { macd: line, signal, histogram } = macd(closes, (states.macd ??= {}));
   return {
-    ema20: inRange(ema(closes, 20)),
-    ema50: inRange(ema(closes, 50)),
-    rsi: inRange(rsi(closes, 14)),
+    ema20: inRange(ema(closes, 20, (states.ema20 ??= {}))),
+    ema50: inRange(ema(closes, 50, (states.ema50 ??= {}))),
+    rsi: inRange(rsi(closes, 14, (states.rsi ??= {}))),
     macd: inRange(line),
     signal: inRange(signal),
     histogram: inRange(histogram),

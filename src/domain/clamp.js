@@ -1,1 +1,4 @@
-export const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
+export function clamp(value, least, most) {
+  'worklet';
+  return Math.min(Math.max(value, least), most);
+}

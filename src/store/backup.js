@@ -4,6 +4,7 @@ import { BACKUP_FORMAT, DAMAGED, TOO_NEW } from '@/domain/saved/backupFile';
 import { backend } from '@/services/backend';
 
 import { dashboardsSlice } from './slices/dashboards';
+import { drawingsSlice } from './slices/drawings';
 import { ledgerSlice } from './slices/ledger';
 import { plansSlice } from './slices/plans';
 import { progressSlice } from './slices/progress';
@@ -14,7 +15,7 @@ import { nothingSince } from './slices/sinceBackup';
 const VERSION = 1;
 
 // Files from 1.0 lack these, and restoring one leaves them as they are.
-const LATER_SLICES = [savedStoriesSlice];
+const LATER_SLICES = [savedStoriesSlice, drawingsSlice];
 
 // The entitlement is not among them, so no file can grant premium.
 const SLICES = [

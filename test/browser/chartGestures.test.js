@@ -103,23 +103,36 @@ test('the chart on a desktop', async (t) => {
   const { mouse, keyboard } = page;
   const all = await chart.view();
 
-  await t.test('the wheel zooms where the mouse points, and a drag pans', async () => {
-    await mouse.move(1190, y, { steps: 2 });
-    await chart.crosshair.waitFor();
-    const zoomed = await chart.viewAfter(() => mouse.wheel(0, -300));
-    assert.deepEqual([zoomed.count, zoomed.to], [15, all.to]);
+  await t.test(
+    'the wheel zooms where the mouse points, and a drag slides what is drawn',
+    async () => {
+      await mouse.move(1190, y, { steps: 2 });
+      await chart.crosshair.waitFor();
+      const zoomed = await chart.viewAfter(() => mouse.wheel(0, -300));
+      assert.deepEqual([zoomed.count, zoomed.to], [15, all.to]);
 
-    await mouse.move(100, y);
-    await mouse.down();
-    const panned = await chart.viewAfter(() => mouse.move(600, y, { steps: 5 }));
-    await mouse.up();
-    assert.ok(panned.count === 15 && panned.to < all.to);
+      await mouse.move(100, y);
+      await mouse.down();
+      const drawing = await page.getByTestId('candles').locator('svg').first().elementHandle();
+      const { x } = await drawing.boundingBox();
+      await mouse.move(130, y, { steps: 5 });
+      await page.waitForFunction(
+        ([svg, before]) => svg.isConnected && svg.getBoundingClientRect().x > before + 10,
+        [drawing, x],
+      );
 
-    await mouse.dblclick(600, y);
-    await chart.shows('30 daily');
-    await mouse.move(600, 20);
-    await chart.crosshair.waitFor({ state: 'detached' });
-  });
+      const panned = await chart.viewAfter(async () => {
+        await mouse.move(600, y, { steps: 5 });
+        await mouse.up();
+      });
+      assert.ok(panned.count === 15 && panned.to < all.to);
+
+      await mouse.dblclick(600, y);
+      await chart.shows('30 daily');
+      await mouse.move(600, 20);
+      await chart.crosshair.waitFor({ state: 'detached' });
+    },
+  );
 
   await t.test('keys zoom, pan and step through the candles', async () => {
     const after = (key) => chart.viewAfter(() => keyboard.press(key));

@@ -8,6 +8,7 @@ import { useBackend } from '../support/backend.js';
 import { FAILED_REQUESTS, openApp } from '../support/browser.js';
 import { chartOn } from '../support/chartPage.js';
 import { restart } from '../support/savedState.js';
+import { buy, ledgerOf } from '../support/trades.js';
 
 const backend = await useBackend();
 await backend.controls.setPrice(70_000, -2.5);
@@ -24,9 +25,15 @@ test('RSI shows a panel between 0 and 100, and its toggle is hidden on too few c
   const rsi = Number(await rsiOn(page));
   assert.ok(rsi > 0 && rsi < 100);
 
+  await chart.toggle('MACD').click();
+  await page.getByText(/^Signal /).waitFor();
+  const chip = await chart.toggle('Events').boundingBox();
+  assert.ok(chip.y + chip.height <= (await page.getByRole('tablist').boundingBox()).y);
+
   await chart.radio('1D').click();
   await chart.shows('[12] daily');
   assert.equal(await chart.toggle('RSI').count(), 0);
+  await page.getByText('too few for EMA 20, EMA 50, RSI or MACD').waitFor();
 
   await page.getByRole('button', { name: 'Show hourly candles' }).click();
   await chart.shows('2[45] hourly');
@@ -129,17 +136,74 @@ test('the Markets tab in Los Angeles', async (t) => {
   });
 });
 
-test('in euros, an old candle has its own day’s rate and the last has today’s', async (t) => {
-  const page = await openApp(t, { path: '/markets', state: { settings: { currency: 'EUR' } } });
+test('the chart and its tools in euros', async (t) => {
+  const page = await openApp(t, {
+    path: '/markets',
+    state: {
+      settings: { currency: 'EUR' },
+      ledger: ledgerOf(buy(1, 61_234, { currency: 'EUR' })),
+      drawings: { items: [{ id: 'a', kind: 'level', currency: 'USD', price: 75_000 }] },
+    },
+  });
   const chart = chartOn(page);
-  const paths = ['candles?interval=1d&range=1Y', 'rates/EUR', 'rates', 'quote'];
-  const [{ items }, history, { rates }, quote] = await Promise.all(
+  const button = (name) => page.getByRole('button', { name });
+  const drawn = (text) => page.getByTestId('candles').getByText(text).waitFor();
+  const paths = ['candles?interval=1d&range=1Y', 'rates/EUR', 'rates', 'quote', 'cycle'];
+  const [{ items }, history, { rates }, quote, cycle] = await Promise.all(
     paths.map(async (path) => (await backend.get(path)).body),
   );
 
-  await chart
-    .plot(new RegExp(`to €${whole(quote.priceUsd * rates.EUR)}$`))
-    .hover({ position: { x: 0, y: 120 } });
-  const [{ t: time, c }] = items;
-  await chart.readout.getByText(`C ${whole(c * rateOn(history, 'EUR', utcDate(time)))}`).waitFor();
+  await t.test('an old candle has its own day’s rate and the last has today’s', async () => {
+    await chart
+      .plot(new RegExp(`to €${whole(quote.priceUsd * rates.EUR)}$`))
+      .hover({ position: { x: 0, y: 120 } });
+    const [{ t: time, c }] = items;
+    await chart.readout
+      .getByText(`C ${whole(c * rateOn(history, 'EUR', utcDate(time)))}`)
+      .waitFor();
+  });
+
+  await t.test('a dollar level converts, beside the average cost and any average', async () => {
+    await button('Chart tools').click();
+    await chart.toggle('200-week').click();
+    await page.getByRole('switch', { name: 'My trades' }).click();
+    await button('Other average').click();
+    await page.getByLabel('Length').fill('111');
+    await button('Add average').click();
+    await button('Close').click();
+
+    await chart.readout.getByText(`200-week ${whole(cycle.average200w * rates.EUR)}`).waitFor();
+    await chart.readout.getByText(/^SMA 111 \d/).waitFor();
+    await drawn(whole(75_000 * rates.EUR));
+    await drawn('61,234');
+  });
+
+  await t.test('hiding amounts takes the average cost off the chart', async () => {
+    await page.getByRole('tab', { name: 'Portfolio' }).click();
+    await button('Hide amounts').click();
+    await page.getByRole('tab', { name: 'Markets' }).click();
+    await chart.shows('365 daily');
+    await page.getByText('61,234').first().waitFor({ state: 'detached' });
+  });
+
+  await t.test('two taps draw a trend line, and one proposes an alert', async () => {
+    await button('Chart tools').click();
+    await button('Draw a trend line').click();
+    await chart.plot().click({ position: { x: 40, y: 200 } });
+    await chart.plot().click({ position: { x: 200, y: 120 } });
+    await button('Save line').click();
+    await button('Chart tools').click();
+    await button(/^Delete €[\d,]+ to €/).waitFor();
+
+    await button('Pick a price').click();
+    await chart.plot().click({ position: { x: 100, y: 150 } });
+    const picked = await page
+      .locator('[aria-live]')
+      .getByText(/^€[\d,]+$/)
+      .textContent();
+    await button('Set alert').click();
+    await page.waitForURL(
+      new RegExp(`/alerts/new.*price=${picked.replace(/\D/g, '')}&currency=EUR`),
+    );
+  });
 });

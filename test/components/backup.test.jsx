@@ -5,6 +5,7 @@ import { readBackup, writeBackup } from '@/store/backup';
 import { openStore } from '@/store/openStore';
 import { dataErased, dataRestored } from '@/store/savedSlice';
 import { saveNow } from '@/store/saving';
+import { drawingSaved } from '@/store/slices/drawings';
 import { changeLedger } from '@/store/slices/ledger';
 import { changePlans } from '@/store/slices/plans';
 import { storySaved } from '@/store/slices/savedStories';
@@ -13,6 +14,7 @@ import { settingsChanged } from '@/store/slices/settings';
 import { someStories } from '../support/newsPage';
 import { buy, dailyPlan, manyTrades, sell } from '../support/trades';
 
+const LEVEL = { id: 'level', kind: 'level', currency: 'EUR', price: 60_000 };
 const CREATED_AT = '2025-06-02T10:00:00.000Z';
 const PLAN = dailyPlan(25, '2025-03-01');
 const TRADES = [buy(0.5, 60_000, { dcaPlanId: PLAN.id, note: '=Ünïcode ₿' }), sell(0.1, 70_000)];
@@ -27,6 +29,7 @@ beforeEach(async () => {
   await store.dispatch(changePlans(() => [PLAN]));
   store.dispatch(settingsChanged({ currency: 'EUR', userId: 'first-account' }));
   store.dispatch(storySaved(STORY));
+  store.dispatch(drawingSaved(LEVEL));
   await store.dispatch(changeLedger({ put: TRADES }));
   backup = JSON.parse(writeBackup(store.getState(), CREATED_AT));
   store.dispatch(dataErased());
@@ -36,7 +39,7 @@ afterEach(() => store.dispatch(saveNow()));
 
 const read = () => readBackup(JSON.stringify(backup), store.getState());
 
-test('a backup holds six parts and no account, and brings them back', () => {
+test('a backup holds seven parts and no account, and brings them back', () => {
   expect(Object.keys(backup.parts)).toEqual([
     'ledger',
     'plans',
@@ -44,6 +47,7 @@ test('a backup holds six parts and no account, and brings them back', () => {
     'progress',
     'settings',
     'savedStories',
+    'drawings',
   ]);
   expect(JSON.stringify(backup)).not.toContain('first-account');
 
@@ -52,6 +56,7 @@ test('a backup holds six parts and no account, and brings them back', () => {
     ledger: { transactions: TRADES },
     plans: { items: [PLAN] },
     savedStories: { items: [STORY] },
+    drawings: { items: [LEVEL] },
     settings: { currency: 'EUR', lastBackupAt: CREATED_AT },
   });
 });

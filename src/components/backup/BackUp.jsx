@@ -11,7 +11,7 @@ const CONTENTS = [
     icon: 'checkmark-circle',
     tone: 'up',
     lead: 'In the file:',
-    text: 'your portfolio, plans, dashboards, course progress, saved stories and settings.',
+    text: 'your portfolio, plans, dashboards, chart lines, course progress, saved stories and settings.',
   },
   {
     icon: 'remove-circle',

@@ -48,7 +48,7 @@ export function RestoreSheet({ file, onClose, onRestored = onClose }) {
   return (
     <ConfirmSheet
       title="Restore this backup?"
-      message="It replaces this device’s portfolio, plans, dashboards, course progress, saved stories and settings. Nothing is merged."
+      message="It replaces this device’s portfolio, plans, dashboards, chart lines, course progress, saved stories and settings. Nothing is merged."
       confirmTitle="Restore"
       loading={busy}
       onConfirm={restore}

@@ -6,7 +6,10 @@ const NAMES = {
   '1D': 'one day',
   '1W': 'one week',
   '1M': 'one month',
+  '3M': 'three months',
+  '6M': 'six months',
   '1Y': 'one year',
+  '5Y': 'five years',
   ALL: 'all time',
 };
 

@@ -56,6 +56,15 @@ export function AreaMark({ values, x, y, bottom, tone = 'brand' }) {
   );
 }
 
+/** A wash between two series. */
+export function BandMark({ lows, highs, x, y, tone = 'brand' }) {
+  const { colors } = useTheme();
+  const path = along(area(), x)
+    .y0((low) => y(low))
+    .y1((_, index) => y(highs[index]));
+  return <Path d={path(lows) ?? ''} fill={colors[tone]} fillOpacity={0.09} />;
+}
+
 export function DotMark({ x, y, tone = 'brand' }) {
   const { colors } = useTheme();
   return Number.isFinite(y) ? <Circle cx={x} cy={y} r={4} fill={colors[tone]} /> : null;

@@ -1,6 +1,9 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { Header, MarketNotices, Screen } from '@/components/shell';
+import { useBottomClearance } from '@/components/shell/tabs';
 import { Chip, IconButton } from '@/components/ui';
 import { usePriceChart } from '@/hooks/markets/usePriceChart';
 import { useCramped } from '@/hooks/useCramped';
@@ -36,6 +39,12 @@ function CompareButton() {
 export function MarketsScreen() {
   const priceChart = usePriceChart();
   const refresh = useRefreshShown();
+  const [pageHeight, setPageHeight] = useState(0);
+  // The chart takes what the first screenful has left, so its controls stay above the tab bar.
+  const minHeight = Math.max(0, pageHeight - useBottomClearance());
+  // A hidden screen measures as nothing.
+  const measure = ({ nativeEvent: { layout } }) =>
+    layout.height > 0 && setPageHeight(layout.height);
 
   const header = (
     <Header market title="Markets">
@@ -44,9 +53,11 @@ export function MarketsScreen() {
   );
 
   return (
-    <Screen wide header={header} notices={<MarketNotices />} onRefresh={refresh}>
-      <LivePrice />
-      <ChartCard priceChart={priceChart} />
+    <Screen wide header={header} notices={<MarketNotices />} onRefresh={refresh} onLayout={measure}>
+      <View className="gap-2" style={{ minHeight }}>
+        <LivePrice />
+        <ChartCard priceChart={priceChart} />
+      </View>
       <MarketTiles />
       <RangeCard range={priceChart.choices.range} />
       <HalvingLink />

@@ -72,7 +72,7 @@ export function TabBar({ state, navigation }) {
       style={{ bottom, maxWidth: layout.tabBarWidth + 2 * layout.margin }}
     >
       <View
-        className="overflow-hidden rounded-full border border-line"
+        className="overflow-hidden rounded-full border border-glassLine"
         style={{ height: layout.tabBarHeight, boxShadow: shadows.floating }}
       >
         <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill} />

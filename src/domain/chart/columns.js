@@ -1,7 +1,7 @@
 const WIDEST_BAR = 25;
 
 /**
- * The candles on screen, at most one to a pixel. Those that share a pixel become one, with the true
+ * The candles of a time scale, at most one to a pixel. Those that share a pixel become one, with the true
  * high and low. `index` is the last candle in a column, whose close and indicators it shows.
  */
 export function columnsOf(candles, { first, last, x: pixelOf }) {
@@ -38,7 +38,7 @@ export function barsPath(columns, fromOf, toOf) {
   for (const column of columns) {
     const from = Math.round(fromOf(column));
     const to = Math.round(toOf(column));
-    path += `M${column.x}.5 ${from}v${to - from || -1}`;
+    path += `M${column.x + 0.5} ${from}v${to - from || -1}`;
   }
   return path;
 }

@@ -8,7 +8,7 @@ export const leastHeight = (names) => SHORTEST_PRICE + names.length * SHORTEST_P
 
 /** Stacks the price and the named indicator panels in `height`, each as `{ top, bottom }`. */
 export function stackPanels(height, names) {
-  const each = Math.round(clamp(height * 0.22, SHORTEST_PANEL, 140));
+  const each = Math.round(clamp(height * 0.2, SHORTEST_PANEL, 140));
   const priceHeight = height - each * names.length;
   const below = names.map((name, place) => {
     const top = priceHeight + place * each;

@@ -2,6 +2,7 @@ import { accountSlice } from './account';
 import { chartSlice } from './chart';
 import { chatSlice } from './chat';
 import { dashboardsSlice } from './dashboards';
+import { drawingsSlice } from './drawings';
 import { entitlementSlice } from './entitlement';
 import { ledgerSlice } from './ledger';
 import { newsSlice } from './news';
@@ -20,6 +21,7 @@ export const savedSlices = [
   entitlementSlice,
   dashboardsSlice,
   chartSlice,
+  drawingsSlice,
   chatSlice,
   progressSlice,
   ledgerSlice,

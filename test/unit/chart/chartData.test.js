@@ -2,9 +2,12 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { indicatorsFor, selectRange } from '@satlight/core/candles';
+import { ema } from '@satlight/core/indicators';
 import { followQuote } from '@satlight/core/liveCandles';
+import { mean, range } from 'd3-array';
 
-import { candleRates, chartData } from '../../../src/domain/chart/chartData.js';
+import { candleRates, prepareChart } from '../../../src/domain/chart/chartData.js';
+import { assertClose } from '../../support/assertClose.js';
 import { someCandles } from '../../support/someCandles.js';
 
 const NOON = '2024-04-09T12:00:00.000Z';
@@ -64,11 +67,10 @@ test('each candle takes the rate of its own date or the last before it, never a 
 test('past candles convert at their own rates, the live one at the latest, and RSI not at all', () => {
   const quote = quoteOf(1000);
   const pastRates = candleRates(REPLY.items, EUROS, 'EUR');
-  const { currency, candles, indicators } = chartData(REPLY, quote, {
-    currency: 'EUR',
-    rate: 0.9,
-    pastRates,
-  });
+  const { currency, candles, indicators } = prepareChart(REPLY, { currency: 'EUR', pastRates })(
+    followQuote(REPLY, quote),
+    0.9,
+  );
   const inDollars = indicatorsFor(followQuote(REPLY, quote));
 
   assert.deepEqual(
@@ -81,10 +83,41 @@ test('past candles convert at their own rates, the live one at the latest, and R
 });
 
 test('without past rates the chart stays in dollars and says so', () => {
-  const { currency, candles } = chartData(REPLY, quoteOf(1000), {
-    currency: 'JPY',
-    rate: 150,
-    pastRates: null,
-  });
+  const { currency, candles } = prepareChart(REPLY, { currency: 'JPY', pastRates: null })(
+    followQuote(REPLY, quoteOf(1000)),
+    150,
+  );
   assert.deepEqual([currency, candles.at(-1).c], ['USD', 1000]);
+});
+
+test('each tick works out only the open candle, and gives what a whole pass would', () => {
+  const chartAt = prepareChart(LATE_REPLY, { overlays: ['ema9', 'sma30', 'bands'] });
+  for (const quote of [quoteOf(5000, LATE_REPLY.at), quoteOf(700, LATE_REPLY.at), AFTER_MIDNIGHT]) {
+    const live = followQuote(LATE_REPLY, quote);
+    const closes = [...live.warmUp, ...live.items.map(({ c }) => c)];
+    const closedAreGone = { items: live.items.map((candle, at) => (at < 6 ? null : candle)) };
+    const { candles, indicators } = chartAt(closedAreGone);
+    const { ema9, sma30, bandLow, bandMiddle, bandHigh, ...usual } = indicators;
+
+    assert.deepEqual(candles, live.items);
+    assert.deepEqual(usual, indicatorsFor(live));
+    assert.equal(ema9.at(-1), ema(closes, 9).at(-1));
+    assertClose(sma30.at(-1), mean(closes.slice(-30)), 1e-6);
+    const middle = mean(closes.slice(-20));
+    const deviation = Math.sqrt(mean(closes.slice(-20), (close) => (close - middle) ** 2));
+    assertClose(bandMiddle.at(-1), middle, 1e-6);
+    assertClose(bandLow.at(-1), middle - 2 * deviation, 1e-6);
+    assertClose(bandHigh.at(-1), middle + 2 * deviation, 1e-6);
+  }
+});
+
+test('the 200-week average is the mean of 1,400 closed days, at any interval', () => {
+  // The closes are 1, 2, 3 and so on. The last, 1,501, is today's and is still open.
+  const dailyCloses = { start: '2020-03-01', values: range(1, 1502), at: NOON };
+  const averageOn = (reply) =>
+    prepareChart(reply, { overlays: ['sma200w'], dailyCloses })().indicators.sma200w;
+  const hours = { interval: '1h', warmUp: [], items: someCandles(3, '1h', '2024-04-08T22:00Z') };
+
+  assert.deepEqual(averageOn(REPLY).slice(-3), [799.5, 800.5, 800.5]);
+  assert.deepEqual(averageOn(hours), [799.5, 800.5, 800.5]);
 });

@@ -57,7 +57,7 @@ test('a body widens with the room and leaves a gap beside it', () => {
 test('bars go in one path, and a flat one is still a pixel high', () => {
   const columns = [
     { x: 0, o: 40.2, c: 9.6 },
-    { x: 7, o: 20, c: 20.1 },
+    { x: -7, o: 20, c: 20.1 },
   ];
   assert.equal(
     barsPath(
@@ -65,6 +65,6 @@ test('bars go in one path, and a flat one is still a pixel high', () => {
       ({ o }) => o,
       ({ c }) => c,
     ),
-    'M0.5 40v-30M7.5 20v-1',
+    'M0.5 40v-30M-6.5 20v-1',
   );
 });

@@ -9,12 +9,7 @@ import { timeScale, WHOLE_VIEW } from '../../../src/domain/chart/view.js';
 import { someCandles } from '../../support/someCandles.js';
 
 const ticksOf = (count, interval, start, width = 280) =>
-  timeTicks(
-    someCandles(count, interval, start),
-    interval,
-    timeScale(WHOLE_VIEW, count, width),
-    width,
-  );
+  timeTicks(someCandles(count, interval, start), interval, timeScale(WHOLE_VIEW, count, width));
 
 const labels = (...chart) =>
   ticksOf(...chart).map(({ time, style }) => `${style} ${isoTime(time).slice(0, 13)}`);

@@ -59,8 +59,8 @@ test('after any zooms and pans, exactly the candles that fall on the plot are sh
 test('panels share the height and leave the price most of it', () => {
   assert.deepEqual(stackPanels(400, []), { price: { top: 0, bottom: 400 } });
   assert.deepEqual(stackPanels(400, ['rsi', 'macd']), {
-    price: { top: 0, bottom: 224 },
-    rsi: { top: 224, bottom: 312 },
-    macd: { top: 312, bottom: 400 },
+    price: { top: 0, bottom: 240 },
+    rsi: { top: 240, bottom: 320 },
+    macd: { top: 320, bottom: 400 },
   });
 });

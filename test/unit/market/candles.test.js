@@ -43,8 +43,22 @@ test('only pairs of over 9,000 candles are refused', () => {
       (range) => `${interval} ${range}`,
     ),
   );
-  assert.deepEqual(refused, ['1h ALL', '4h ALL']);
+  assert.deepEqual(refused, ['1h 5Y', '1h ALL', '4h 5Y', '4h ALL']);
   assert.equal(candleCount('1h', '1Y'), 8760);
+});
+
+test('a hidden indicator is offered the longest interval that shows it, or else the shortest', () => {
+  const offers = [
+    ['1d', '1M'],
+    ['1d', '1W'],
+    ['1d', '1D'],
+    ['1h', '1D'],
+    ['1w', '6M'],
+  ];
+  assert.deepEqual(
+    offers.map((pair) => finerInterval(...pair, 50)),
+    ['4h', '1h', '1h', undefined, '1d'],
+  );
 });
 
 test('a pair with under ten candles has a finer interval to offer', () => {

@@ -59,3 +59,23 @@ test("RSI and EMA reproduce StockCharts' worked examples", needsReference, () =>
     rows.forEach((row, index) => assertClose(series[index], parseFloat(row[column]), 1e-5, column));
   }
 });
+
+test('an indicator carries on from any close with exactly the values of one pass', () => {
+  const closes = rising(60).map((close) => close + 9 * Math.sin(close));
+  const indicators = [
+    (part, state) => ema(part, 20, state),
+    (part, state) => rsi(part, 14, state),
+    (part, state) => macd(part, state).macd,
+    (part, state) => macd(part, state).histogram,
+  ];
+  for (const compute of indicators) {
+    for (const stop of closes.keys()) {
+      const state = {};
+      const parts = [closes.slice(0, stop), closes.slice(stop)];
+      assert.deepEqual(
+        parts.flatMap((part) => compute(part, state)),
+        compute(closes),
+      );
+    }
+  }
+});

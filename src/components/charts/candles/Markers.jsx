@@ -10,13 +10,16 @@ import { useTheme } from '@/theme/useTheme';
 import { format } from '@/utils/format';
 
 import { RuleMark } from '../marks';
-import { MARKER_ROW } from './plot';
+import { AtTime, TimeRow } from './moving';
 
 const DOT_LIFT = 7;
+// How far a marker may stand past the plot's left edge.
+const OVERHANG = 8;
 
 /** A dot over each event's candle, a stem up to each marker, and a line through each halving. */
-export function EventMarks({ plot: { markers, columns, time, y, panels } }) {
+export function EventMarks({ plot: { markers, columns, time, panes } }) {
   const { colors } = useTheme();
+  const { y, outline } = panes.price;
   const events = markers.flatMap((marker) => marker.events);
   const dotOf = ({ index }) => [
     time.x(index) + 0.5,
@@ -29,8 +32,8 @@ export function EventMarks({ plot: { markers, columns, time, y, panels } }) {
         <RuleMark
           key={place}
           dashed
-          from={[x + 0.5, MARKER_ROW]}
-          to={isHalving(lead) ? [x + 0.5, panels.price.bottom] : dotOf(lead)}
+          from={[x + 0.5, outline.top]}
+          to={isHalving(lead) ? [x + 0.5, outline.bottom] : dotOf(lead)}
           tone={isHalving(lead) ? 'goldFill' : 'brandLine'}
         />
       ))}
@@ -71,21 +74,31 @@ const Pill = memo(function Pill({ icon, title, tone = 'brand' }) {
   );
 });
 
-export const MarkerButtons = memo(function MarkerButtons({ markers, onOpen }) {
-  return markers.map((marker, place) => {
+export const MarkerButtons = memo(function MarkerButtons({ plot: { markers, plotWidth }, onOpen }) {
+  const buttons = markers.map((marker, place) => {
     const { x, lead, events } = marker;
     const others = events.filter((event) => event !== lead);
     const { width, ...pill } = lookOf(marker, markers);
     return (
-      <Touchable
-        key={place}
-        label={labelOf(lead, others)}
-        className="absolute h-11 items-center pt-1"
-        style={{ width, left: Math.max(x - width / 2, -10) }}
-        onPress={() => onOpen([lead, ...others])}
-      >
-        <Pill {...pill} />
-      </Touchable>
+      <AtTime key={place} x={x} style={{ width, left: Math.max(x - width / 2 + OVERHANG, 0) }}>
+        <Touchable
+          label={labelOf(lead, others)}
+          className="h-11 items-center"
+          onPress={() => onOpen([lead, ...others])}
+        >
+          <Pill {...pill} />
+        </Touchable>
+      </AtTime>
     );
   });
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute h-11 overflow-hidden"
+      style={{ left: -OVERHANG, width: OVERHANG + plotWidth + HALVING_WIDTH / 2 }}
+    >
+      <TimeRow>{buttons}</TimeRow>
+    </View>
+  );
 });

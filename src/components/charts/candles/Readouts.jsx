@@ -1,4 +1,5 @@
 import { percentChange } from '@satlight/core/quote';
+import { groups } from 'd3-array';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -6,69 +7,112 @@ import { Text } from '@/components/ui';
 import { format } from '@/utils/format';
 
 import { priceText, volumeText } from './figures';
-import { AVERAGES } from './plot';
+import { averagesIn } from './plot';
+import { Pointed, usePointed } from './pointer';
 
 const toneOf = (change) => (change < 0 ? 'down' : 'up');
 
-// Larger text would wrap as the figures change, and move the chart under the finger.
-function Reading({ title, tone, maxFontSizeMultiplier = 1.2, children }) {
-  const text = { variant: 'caption', maxFontSizeMultiplier };
+/** A figure of the candle at the crosshair. `text` and `toneAt` are given that candle's index. */
+function Reading({ title, text, tone, toneAt = () => tone, maxFontSizeMultiplier = 1.2 }) {
+  // A figure that wrapped as it changed would move the chart under the finger.
+  const type = { variant: 'caption', maxFontSizeMultiplier };
   return (
-    <Text {...text}>
+    <Text {...type} numberOfLines={1} className="shrink">
       {title && `${title} `}
-      <Text weight="bold" tone={tone} figure {...text}>
-        {children}
+      <Text weight="bold" tone={usePointed(toneAt)} figure {...type}>
+        <Pointed text={text} />
       </Text>
     </Text>
   );
 }
 
-/** One candle's figures, and the averages that are drawn over it. */
-export const CandleReadout = memo(function CandleReadout({ chart, overlays, index }) {
-  const { o, h, l, c, v } = chart.candles[index];
-  const tone = toneOf(c - o);
+function lineReadings({ candles, indicators }, overlays, cost) {
+  const priceOf = (name) => (index) => priceText(indicators[name][index]);
+  return [
+    { title: 'V', text: (index) => volumeText(candles[index].v) },
+    ...averagesIn(overlays).map(({ name, title, tone }) => ({
+      title,
+      // The line's gold is too pale for text.
+      tone: tone === 'goldFill' ? 'gold' : tone,
+      text: priceOf(name),
+    })),
+    overlays.bands && {
+      title: 'Bands',
+      tone: 'brand',
+      text: (index) => `${priceOf('bandLow')(index)}–${priceOf('bandHigh')(index)}`,
+    },
+    cost && { title: 'Your average cost', tone: 'gold', text: () => priceText(cost) },
+  ].filter(Boolean);
+}
+
+const LINE = 'flex-row gap-x-1.5 max-[639px]:w-full';
+
+/** One candle's figures, and those of the lines that are drawn over it. */
+export const CandleReadout = memo(function CandleReadout({ chart, overlays, cost }) {
+  const { candles } = chart;
+  const changeAt = (index) => percentChange(candles[index].o, candles[index].c);
+  const toneAt = (index) => toneOf(changeAt(index));
+  // Three readings fit the first line, since the volume's is short, and two each of the rest.
+  const lines = groups(lineReadings(chart, overlays, cost), (_, place) =>
+    Math.floor(Math.max(0, place - 1) / 2),
+  );
 
   return (
-    <View accessible testID="readout" className="flex-row flex-wrap gap-x-2">
-      <View className="flex-row flex-wrap gap-x-1.5 max-[639px]:w-full">
-        {Object.entries({ O: o, H: h, L: l, C: c }).map(([title, price]) => (
-          <Reading key={title} title={title} tone={tone}>
-            {priceText(price)}
-          </Reading>
+    <View
+      accessible
+      testID="readout"
+      className="flex-row flex-wrap gap-x-2 web:will-change-transform"
+    >
+      <View className={LINE}>
+        {['o', 'h', 'l', 'c'].map((part) => (
+          <Reading
+            key={part}
+            title={part.toUpperCase()}
+            toneAt={toneAt}
+            text={(index) => priceText(candles[index][part])}
+          />
         ))}
         <View className="hidden min-[360px]:flex">
-          <Reading tone={tone}>{format.percent(percentChange(o, c), { signed: true })}</Reading>
+          <Reading
+            toneAt={toneAt}
+            text={(index) => format.percent(changeAt(index), { signed: true })}
+          />
         </View>
       </View>
-      <Reading title="V">{volumeText(v)}</Reading>
-      {AVERAGES.filter(({ name }) => overlays[name]).map(({ name, title, textTone }) => (
-        <Reading key={name} title={title} tone={textTone}>
-          {priceText(chart.indicators[name][index])}
-        </Reading>
+      {lines.map(([line, readings]) => (
+        <View key={line} className={LINE}>
+          {readings.map((reading) => (
+            <Reading key={reading.title} {...reading} />
+          ))}
+        </View>
       ))}
     </View>
   );
 });
 
-const signed = (value) => priceText(value, { signed: true });
+const signed = (series) => (index) => priceText(series[index], { signed: true });
 
 const PANEL_READINGS = {
-  rsi: ({ rsi }, index) => [
-    { title: 'RSI 14', tone: 'brand', children: format.number(rsi[index], { decimals: 1 }) },
+  rsi: ({ rsi }) => [
+    { title: 'RSI 14', tone: 'brand', text: (index) => format.number(rsi[index], { decimals: 1 }) },
   ],
-  macd: ({ macd, signal, histogram }, index) => [
-    { title: 'MACD', tone: 'sky', children: signed(macd[index]) },
-    { title: 'Signal', tone: 'rose', children: signed(signal[index]) },
-    { title: 'Hist', tone: toneOf(histogram[index]), children: signed(histogram[index]) },
+  macd: ({ macd, signal, histogram }) => [
+    { title: 'MACD', tone: 'sky', text: signed(macd) },
+    { title: 'Signal', tone: 'rose', text: signed(signal) },
+    { title: 'Hist', toneAt: (index) => toneOf(histogram[index]), text: signed(histogram) },
   ],
 };
 
 /** The title of an indicator's panel, with its values at one candle. */
-export const PanelReadout = memo(function PanelReadout({ name, top, chart, index }) {
+export const PanelReadout = memo(function PanelReadout({ name, top, chart }) {
   return (
-    <View accessible className="pointer-events-none absolute flex-row gap-2 pt-1" style={{ top }}>
-      {PANEL_READINGS[name](chart.indicators, index).map((reading, place) => (
-        <Reading key={place} {...reading} maxFontSizeMultiplier={1} />
+    <View
+      accessible
+      className="pointer-events-none absolute w-full flex-row gap-2 pt-1 web:will-change-transform"
+      style={{ top }}
+    >
+      {PANEL_READINGS[name](chart.indicators).map((reading) => (
+        <Reading key={reading.title} {...reading} maxFontSizeMultiplier={1} />
       ))}
     </View>
   );

@@ -24,6 +24,9 @@ export const shortNumber = (value) =>
 export const volumeText = (btc) =>
   `${btc < 100 ? format.number(btc, { maxDecimals: 2 }) : shortNumber(btc)} BTC`;
 
+export const tradeText = ({ type, sats, price }) =>
+  `${type === 'buy' ? 'Bought' : 'Sold'} ${format.btc(sats)} at ${priceText(price)}`;
+
 export const candleTime = (time, interval) =>
   INTERVAL_MS[interval] < DAY_MS
     ? `${format.date(time, 'fullAndTime', { utc: true })} UTC`

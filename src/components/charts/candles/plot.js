@@ -3,64 +3,128 @@ import { PixelRatio } from 'react-native';
 
 import { barWidth, columnsOf } from '@/domain/chart/columns';
 import { groupMarkers } from '@/domain/chart/markers';
+import { averageOf, overlayTitle, ownAverages } from '@/domain/chart/overlays';
 import { stackPanels } from '@/domain/chart/panels';
 import { timeScale } from '@/domain/chart/view';
+import { clamp } from '@/domain/clamp';
 
 import { X_AXIS_HEIGHT } from '../axes';
 import { valueScale } from '../scales';
 
-export const AVERAGES = [
-  { name: 'ema20', title: 'EMA 20', tone: 'goldFill', textTone: 'gold' },
-  { name: 'ema50', title: 'EMA 50', tone: 'sky', textTone: 'sky' },
-];
 export const AXIS_WIDTH = 54;
-export const MARKER_ROW = 24;
-export const TITLE_ROW = 22;
+export const MARKER_ROW = 20;
+export const TAG_HEIGHT = 18;
+export const RSI_BAND = [30, 70];
 
-const VOLUME_SHARE = 0.14;
+const TITLE_ROW = 22;
+const VOLUME_SHARE = 0.13;
+// How far past each side of the screen the chart is drawn, ready for a pan.
+const MARGIN = 280;
+
+const CHIP_TONES = { ema20: 'goldFill', ema50: 'sky' };
+const OWN_TONES = ['rose', 'ink', 'brand', 'soft'];
 
 export const panelsIn = (overlays) => ['rsi', 'macd'].filter((name) => overlays[name]);
 
+/** The averages that are on, each as `{ name, title, tone }`. */
+export function averagesIn(overlays) {
+  const names = Object.keys(overlays).filter(averageOf);
+  const own = ownAverages(names);
+  return [...Object.keys(CHIP_TONES), ...own]
+    .filter((name) => overlays[name])
+    .map((name) => ({
+      name,
+      title: overlayTitle(name),
+      tone: CHIP_TONES[name] ?? OWN_TONES[own.indexOf(name) % OWN_TONES.length],
+    }));
+}
+
+/**
+ * A `panel` whose scale, `y`, fits what is on screen of some `series` between `floor` and `ceiling`.
+ * Its `outline` is all that `fitTo` needs to fit it again for another view.
+ */
+function paneOf({ xs, onScreen }, panel, [floor, ceiling], series, log) {
+  const lows = xs.map((_, at) => min(series, (values) => values[at]));
+  const highs = xs.map((_, at) => max(series, (values) => values[at]));
+  const domain = [min(onScreen(lows)), max(onScreen(highs))];
+  const y = valueScale(domain, { log }).range([floor, ceiling]);
+  const [tops, bottoms] = [highs.map(y), lows.map(y)];
+  // What lies off screen may be far above or below, and a phone keeps each drawing as a bitmap.
+  const spare = (panel.bottom - panel.top) / 2;
+  const top = Math.floor(clamp(min(tops), panel.top - spare, panel.top));
+  const bottom = Math.ceil(clamp(max(bottoms), panel.bottom, panel.bottom + spare));
+  return { ...panel, y, outline: { xs, tops, bottoms, ceiling, floor, top, bottom } };
+}
+
 /** Where everything goes when a view of the chart is drawn at a size. */
-export function plotOf({ chart, overlays, log, events }, view, { width, height }) {
+export function plotOf({ chart, overlays, log, events, own }, view, { width, height }) {
   const plotWidth = Math.floor(width - AXIS_WIDTH);
   const bottom = Math.floor(height - X_AXIS_HEIGHT);
   const time = timeScale(view, chart.candles.length, plotWidth);
-  const columns = columnsOf(chart.candles, time);
-  const panels = stackPanels(bottom, panelsIn(overlays));
+  const stage = timeScale(view, chart.candles.length, plotWidth, MARGIN);
+  const columns = columnsOf(chart.candles, stage);
+  const { price, rsi, macd } = stackPanels(bottom, panelsIn(overlays));
 
+  const field = (name) => columns.map((column) => column[name]);
   const valuesOf = (name) => columns.map(({ index }) => chart.indicators[name][index]);
-  const averages = AVERAGES.filter(({ name }) => overlays[name]).map(({ name, tone }) => ({
-    tone,
-    values: valuesOf(name),
-  }));
-  const prices = [
-    min(columns, ({ l }) => l),
-    max(columns, ({ h }) => h),
-    ...averages.flatMap(({ values }) => extent(values)),
+  const level = (value) => columns.map(() => value);
+  const xs = field('x');
+  const onScreen = (values) => values.filter((_, at) => xs[at] >= 0 && xs[at] < plotWidth);
+  const pane = (...parts) => paneOf({ xs, onScreen }, ...parts);
+  const lowerPane = (panel, series) =>
+    pane(panel, [panel.bottom - 6, panel.top + TITLE_ROW], series);
+
+  const averages = averagesIn(overlays).map((line) => ({ ...line, values: valuesOf(line.name) }));
+  const candleEnds = [field('l'), field('h')];
+  const [low, high] = extent(candleEnds.flatMap(onScreen));
+  // In a wild market the lower band falls below zero, where a log scale has no place for it.
+  const bands =
+    overlays.bands &&
+    ['bandLow', 'bandMiddle', 'bandHigh'].map((name) =>
+      valuesOf(name).map((value) => (value > 0 ? value : NaN)),
+    );
+  // A line that is far from the candles would flatten them, so it is left off the scale.
+  const isNear = (value) => value > low - (high - low) && value < high + (high - low);
+  const nearLines = [
+    ...averages.map(({ values }) => values).filter((values) => onScreen(values).some(isNear)),
+    ...(bands || []),
+    ...extent([own.cost, ...own.levels.map((drawn) => drawn.price)].filter(isNear)).map(level),
   ];
-  const volumeTop = panels.price.bottom * (1 - VOLUME_SHARE);
+  const volume = { top: Math.round(price.bottom * (1 - VOLUME_SHARE)), bottom: price.bottom };
 
   return {
     chart,
+    own,
     width,
     height,
     plotWidth,
     bottom,
     time,
+    stage,
+    span: { drawn: view, width: plotWidth, left: stage.left, right: stage.right },
     columns,
-    panels,
     averages,
+    bands,
     valuesOf,
     barWidth: barWidth(time.pitch),
     // Lines this dense blot when thick, and one device pixel is also three times cheaper to paint.
     lineWidth: time.pitch < 0.25 ? 1 / PixelRatio.get() : 1.5,
     markers: groupMarkers(events, time),
-    x: (place) => columns[place].x + 0.5,
-    y: valueScale(extent(prices), { log }).range([volumeTop - 4, MARKER_ROW + 10]),
-    volumeY: valueScale([0, max(columns, ({ v }) => v) || 1]).range([
-      panels.price.bottom,
-      volumeTop,
-    ]),
+    x: (place) => xs[place] + 0.5,
+    panes: {
+      price: pane(price, [volume.top - 4, MARKER_ROW + 10], [...candleEnds, ...nearLines], log),
+      volume: pane(volume, [volume.bottom, volume.top], [level(0), level(1), field('v')]),
+      rsi: rsi && lowerPane(rsi, [...RSI_BAND.map(level), valuesOf('rsi')]),
+      macd: macd && lowerPane(macd, [level(0), ...['macd', 'signal', 'histogram'].map(valuesOf)]),
+    },
   };
+}
+
+/** The candle and price at a pointer: its own height if that is over the prices, or else the close. */
+export function spotAt({ chart, time, panes }, { x, y }) {
+  const index = time.indexAt(x);
+  const { t, c } = chart.candles[index];
+  const pointed = y > TAG_HEIGHT / 2 && y < panes.price.bottom && panes.price.y.invert(y);
+  // A pixel is worth no more digits than these.
+  return { index, t, price: pointed > 0 ? Number(pointed.toPrecision(4)) : c };
 }

@@ -1,30 +1,43 @@
 import { useMemo, useState } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { panned, WHOLE_VIEW, zoomed } from '@/domain/chart/view';
 
-/**
- * What the user has done to a chart: its `view`, and the crosshair's `pointer`, `{ x, y? }` or
- * null. `controls` change them, in pixels. Another interval or range starts whole again.
- */
-export function useChartControls({ interval, range, candles: { length } }, plotWidth) {
-  const [view, setView] = useState(WHOLE_VIEW);
-  const [pointer, point] = useState(null);
+import { createPointer } from './pointer';
 
-  const [shown, setShown] = useState(interval + range);
-  if (shown !== interval + range) {
-    setShown(interval + range);
-    setView(WHOLE_VIEW);
-  }
+/**
+ * What the user has done to a chart of `count` candles. The `controls` work in pixels. `pan` and
+ * `zoom` change only the `live` view, on the UI thread, and `redraw` makes that the `drawn` one.
+ */
+export function useChartControls(count, plotWidth) {
+  const [drawn, setDrawn] = useState(WHOLE_VIEW);
+  const [pointer] = useState(createPointer);
+  const live = useSharedValue(WHOLE_VIEW);
 
   const controls = useMemo(
     () => ({
-      point,
-      pan: (pixels) => setView((current) => panned(current, pixels / plotWidth)),
-      zoom: (factor, x) => setView((current) => zoomed(current, factor, x / plotWidth, length)),
-      reset: () => setView(WHOLE_VIEW),
+      point: pointer.set,
+      pan: (pixels) => {
+        'worklet';
+        live.set(panned(live.get(), pixels / plotWidth));
+      },
+      zoom: (factor, x) => {
+        'worklet';
+        live.set(zoomed(live.get(), factor, x / plotWidth, count));
+      },
+      redraw: () => {
+        'worklet';
+        scheduleOnRN(setDrawn, live.get());
+      },
+      reset: () => {
+        'worklet';
+        live.set(WHOLE_VIEW);
+        scheduleOnRN(setDrawn, WHOLE_VIEW);
+      },
     }),
-    [plotWidth, length],
+    [pointer, live, plotWidth, count],
   );
 
-  return { view, pointer, controls, isZoomed: view !== WHOLE_VIEW };
+  return { drawn, live, pointer, controls };
 }

@@ -1,4 +1,5 @@
 import { brief } from './brief';
+import { candles } from './candles';
 import { comparison } from './comparison';
 import { converter } from './converter';
 import { cycle } from './cycle';

@@ -1,57 +1,48 @@
 import { router } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 
-import { Card, ChipRow, IconButton } from '@/components/ui';
-import { clamp } from '@/domain/clamp';
+import { Card, Divider, IconButton } from '@/components/ui';
+import { useCramped } from '@/hooks/useCramped';
 
-import {
-  ChartRangePicker,
-  FinerOffer,
-  IntervalPicker,
-  LogToggle,
-  OverlayChips,
-} from './ChartControls';
+import { ChartRangePicker, IntervalPicker, LogToggle, OverlayChips } from './ChartControls';
+import { ChartTools } from './ChartTools';
 import { PriceChart } from './PriceChart';
 
-// From this width every control fits over the chart, where it shows without scrolling.
-const ONE_TOOLBAR_FROM = 1100;
+// From this width every control fits over the chart.
+const ONE_TOOLBAR_FROM = 1180;
+const SHORTEST_CHART = 256;
 
+/** The chart with its controls. It grows to fill its parent. */
 export function ChartCard({ priceChart }) {
   const { choices } = priceChart;
-  const { width, height } = useWindowDimensions();
-  const oneToolbar = width >= ONE_TOOLBAR_FROM;
-  const overlayChips = (
-    <ChipRow className="-my-1 shrink">
-      <OverlayChips priceChart={priceChart} />
-    </ChipRow>
-  );
+  const oneToolbar = useWindowDimensions().width >= ONE_TOOLBAR_FROM;
+  const cramped = useCramped();
 
   return (
     <>
-      <Card flush className="gap-2 p-3">
-        <View className="flex-row items-center">
-          <View className="flex-1 flex-row items-center gap-3 pr-1">
-            <IntervalPicker choices={choices} className="w-[210px] shrink" />
-            {oneToolbar && <ChartRangePicker choices={choices} className="w-72" />}
-            {oneToolbar && overlayChips}
+      <Card flush className="grow">
+        <View className="grow gap-1.5 p-2 pb-1">
+          <View className="-mr-1 flex-row items-center">
+            <View className="flex-1 flex-row items-center gap-3">
+              <IntervalPicker choices={choices} className="w-[200px] shrink" />
+              {oneToolbar && <ChartRangePicker choices={choices} />}
+              {oneToolbar && <OverlayChips priceChart={priceChart} />}
+            </View>
+            {!cramped && <LogToggle choices={choices} />}
+            <ChartTools priceChart={priceChart} />
+            <IconButton
+              icon="expand"
+              label="Full screen"
+              variant="plain"
+              onPress={() => router.navigate('/chart')}
+            />
           </View>
-          <LogToggle choices={choices} />
-          <IconButton
-            icon="expand"
-            label="Full screen"
-            variant="plain"
-            className="-mr-2"
-            onPress={() => router.navigate('/chart')}
-          />
+          <PriceChart priceChart={priceChart} minHeight={SHORTEST_CHART} />
         </View>
-        <PriceChart
-          priceChart={priceChart}
-          height={Math.round(clamp(Math.min(width, height) * 0.45, 250, 460))}
-        />
-        <FinerOffer choices={choices} />
+        {!oneToolbar && <Divider />}
         {!oneToolbar && <ChartRangePicker choices={choices} />}
       </Card>
-      {!oneToolbar && overlayChips}
+      {!oneToolbar && <OverlayChips priceChart={priceChart} />}
     </>
   );
 }

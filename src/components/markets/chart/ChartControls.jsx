@@ -1,18 +1,11 @@
-import { finerInterval, INTERVALS, isAllowedPair } from '@satlight/core/candles';
+import { INTERVALS, isAllowedPair } from '@satlight/core/candles';
 import { clsx } from 'clsx';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { RangePicker } from '@/components/charts';
 import { INTERVAL_NAMES } from '@/components/charts/candles/figures';
-import { Button, Chip, Segmented, Text, Touchable } from '@/components/ui';
-
-const OVERLAY_TITLES = {
-  ema20: 'EMA 20',
-  ema50: 'EMA 50',
-  rsi: 'RSI',
-  macd: 'MACD',
-  events: 'Events',
-};
+import { Chip, Segmented, Text, Touchable } from '@/components/ui';
+import { CHIP_OVERLAYS, overlayTitle } from '@/domain/chart/overlays';
 
 export function IntervalPicker({ choices: { interval, range, change }, className }) {
   const options = INTERVALS.map((value) => ({
@@ -32,13 +25,30 @@ export function IntervalPicker({ choices: { interval, range, change }, className
   );
 }
 
-export function ChartRangePicker({ choices: { range, change }, className }) {
+/** A row that just fits across most phones. On a narrower one it scrolls, and costs no height. */
+function Strip({ children }) {
   return (
-    <RangePicker
-      value={range}
-      className={className}
-      onChange={(value) => change({ range: value })}
-    />
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={{ flexGrow: 0, flexShrink: 0 }}
+      contentContainerClassName="grow gap-1"
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function ChartRangePicker({ choices: { range, change } }) {
+  return (
+    <Strip>
+      <RangePicker
+        flat
+        value={range}
+        className="grow"
+        onChange={(value) => change({ range: value })}
+      />
+    </Strip>
   );
 }
 
@@ -66,29 +76,17 @@ export function LogToggle({ choices: { log, change } }) {
 }
 
 /** A chip for each overlay that the range has enough candles for. */
-export function OverlayChips({ priceChart: { choices, overlays, offers } }) {
-  return Object.entries(OVERLAY_TITLES)
-    .filter(([name]) => offers(name))
-    .map(([name, title]) => (
-      <Chip
-        key={name}
-        title={title}
-        selected={Boolean(overlays[name])}
-        onPress={() => choices.toggleOverlay(name)}
-      />
-    ));
-}
-
-export function FinerOffer({ choices: { interval, range, change } }) {
-  const finer = finerInterval(interval, range);
-  if (!finer) return null;
+export function OverlayChips({ priceChart: { choices, overlays, hidden } }) {
   return (
-    <Button
-      title={`Show ${INTERVAL_NAMES[finer]} candles for more detail`}
-      icon="search"
-      variant="link"
-      size="small"
-      onPress={() => change({ interval: finer })}
-    />
+    <Strip>
+      {CHIP_OVERLAYS.filter((name) => !hidden.includes(name)).map((name) => (
+        <Chip
+          key={name}
+          title={overlayTitle(name)}
+          selected={Boolean(overlays[name])}
+          onPress={() => choices.toggleOverlay(name)}
+        />
+      ))}
+    </Strip>
   );
 }

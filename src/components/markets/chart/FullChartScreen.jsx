@@ -1,19 +1,15 @@
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Header, MarketNotices, Screen } from '@/components/shell';
 import { usePriceChart } from '@/hooks/markets/usePriceChart';
+import { useCramped } from '@/hooks/useCramped';
 import { useQuote } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
 import { format } from '@/utils/format';
 
 import { QuoteChange } from '../QuoteParts';
-import {
-  ChartRangePicker,
-  FinerOffer,
-  IntervalPicker,
-  LogToggle,
-  OverlayChips,
-} from './ChartControls';
+import { ChartRangePicker, IntervalPicker, LogToggle, OverlayChips } from './ChartControls';
+import { ChartTools } from './ChartTools';
 import { PriceChart } from './PriceChart';
 
 // From this width the controls share two rows, which leaves a turned phone room for the chart.
@@ -31,6 +27,7 @@ export function FullChartScreen() {
   const quote = useQuote();
   const money = useMoney();
   const wide = useWindowDimensions().width >= SIDE_BY_SIDE_FROM;
+  const cramped = useCramped();
 
   const header = (
     <Header
@@ -42,29 +39,22 @@ export function FullChartScreen() {
     >
       {wide && quote.data && <QuoteChange quote={quote.data} />}
       {wide && <IntervalPicker choices={choices} className="w-52" />}
-      <LogToggle choices={choices} />
+      {!cramped && <LogToggle choices={choices} />}
+      <ChartTools priceChart={priceChart} />
     </Header>
   );
 
   const footer = wide ? (
     <ScrollView horizontal contentContainerClassName="grow items-center gap-2">
-      <ChartRangePicker choices={choices} className="mr-auto w-72" />
-      <FinerOffer choices={choices} />
+      <ChartRangePicker choices={choices} />
+      <View className="grow" />
       <OverlayChips priceChart={priceChart} />
     </ScrollView>
   ) : (
     <>
-      <FinerOffer choices={choices} />
       <IntervalPicker choices={choices} />
       <ChartRangePicker choices={choices} />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        className="-mx-4"
-        contentContainerClassName="gap-2 px-4"
-      >
-        <OverlayChips priceChart={priceChart} />
-      </ScrollView>
+      <OverlayChips priceChart={priceChart} />
     </>
   );
 
