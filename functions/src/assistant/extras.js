@@ -38,7 +38,7 @@ export function extrasOf(results, messages) {
     cards: cards.filter(({ skill }) => skill !== 'portfolio').slice(0, MOST_CARDS),
     portfolioCard: cards.some(({ skill }) => skill === 'portfolio'),
     followUps: followUpsOf(
-      results.findLast(({ topicId }) => topicId),
+      results.findLast(({ topicId, followUps }) => topicId ?? followUps),
       messages,
     ),
   };

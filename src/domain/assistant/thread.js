@@ -37,9 +37,11 @@ export function threadUpTo(messages, question) {
 
 /** The ways in which an answer can be given again, for as long as that is free. */
 export function otherLevels(question, answer) {
-  if (!isDelivered(answer) || question.sends > FREE_REPEATS) return {};
+  // A quiz, the brief or an alert is the same card at every level.
+  const isOnlyACard = answer.cards?.some(({ currency }) => !currency);
+  if (!isDelivered(answer) || isOnlyACard || question.sends > FREE_REPEATS) return {};
   const [lower, higher] = [-1, 1].map((step) => stepLevel(answer.level, step));
-  // A card has no plainer words to give.
+  // A sum has no plainer words to give.
   const plainest = !answer.simpler &&
     !answer.cards?.length && { level: answer.level, simpler: true };
   return { simpler: lower ? { level: lower } : plainest, deeper: higher && { level: higher } };

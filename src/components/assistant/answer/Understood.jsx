@@ -47,7 +47,7 @@ export function Understood({ answer: { understood, alternatives } }) {
           variant="link"
           size="small"
           aria-expanded={open}
-          className="-mr-2 max-w-[50%]"
+          className="max-w-[50%]"
           onPress={() => setOpen(!open)}
         />
       </View>
