@@ -97,6 +97,7 @@ const trading = {
       totalPct: (100 * total) / toAmount(spent),
       spent: toAmount(spent),
       breakEven,
+      ...(held.sats > 0 && feePct > 0 && { withExitFee: breakEven / (1 - feePct / 100) }),
       ...(held.sats > 0 && { held: satsToBtc(held.sats), value }),
       ...(isPartlySold && {
         realised: toAmount(realised),
@@ -109,6 +110,7 @@ const trading = {
     totalPct: change('On the money put in'),
     spent: money('Put in'),
     breakEven: money('Break-even price'),
+    withExitFee: money('With the fee for selling'),
     realised: gain('From sales'),
     unrealised: gain('On paper'),
     held: btc('Still held'),

@@ -48,9 +48,9 @@ profit:
 breakEven:
   question: What is my break-even price?
   topic: cost-basis
-  beginner: You break even at **{{breakEven}}** a coin. That is your average cost, as you put in {{spent}}. {{#value}}At {{price}}, your {{held}} is worth {{value}}. That is a {{outcome}}.{{/value}}
-  intermediate: The [average cost](topic:cost-basis), and so the break-even price, is **{{breakEven}}**, on {{spent}} spent. {{#value}}With bitcoin at {{price}}, {{held}} comes to {{value}}, a {{outcome}} ({{totalPct}}).{{/value}}
-  advanced: Break-even = cost ÷ size = **{{breakEven}}**, a size-weighted [average](topic:cost-basis) over an outlay of {{spent}}. {{#value}}Marking {{held}} at {{price}} gives a {{outcome}}.{{/value}} A fee on the way out raises it.
+  beginner: You break even at **{{breakEven}}** a coin. That is your average cost, as you put in {{spent}}. {{#withExitFee}}To cover the fee when you sell, you need **{{withExitFee}}**.{{/withExitFee}} {{#value}}At {{price}}, your {{held}} is worth {{value}}. That is a {{outcome}}.{{/value}}
+  intermediate: The [average cost](topic:cost-basis), and so the break-even price, is **{{breakEven}}**, on {{spent}} spent. {{#withExitFee}}A sale's own fee lifts that to **{{withExitFee}}**.{{/withExitFee}} {{#value}}With bitcoin at {{price}}, {{held}} comes to {{value}}, a {{outcome}} ({{totalPct}}).{{/value}}
+  advanced: Break-even = cost ÷ size = **{{breakEven}}**, a size-weighted [average](topic:cost-basis) over an outlay of {{spent}}. {{#value}}Marking {{held}} at {{price}} gives a {{outcome}}.{{/value}} A fee on the way out raises it{{#withExitFee}} to **{{withExitFee}}**{{/withExitFee}}.
 
 shortProfit:
   question: What is my gain or loss on a short?

@@ -3,7 +3,7 @@ import { chancesOf, classify, softmax, trained } from '../trained.js';
 // Fitted on test/questions/routing.jsonl, which the classifier does not learn from.
 export const FITTED = {
   /** Scales the scores so that a chance of 0.7 is right seven times in ten. */
-  sharpness: 55,
+  sharpness: 48,
   /** Set replies cover so many wordings that none of them stands out. */
   replies: 1.15,
   /** The say of a second classifier, which knows only scams, what is declined, and the rest. */

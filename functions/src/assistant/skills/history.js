@@ -42,8 +42,11 @@ export function summaryOf(candles, market) {
 export const beforeHistory = () =>
   worded('history.beforeHistory', { start: dayName(HISTORY_START) });
 
-/** A skill that works on a period's daily candles, each at the exchange rate of its own day. */
-function overPeriod({ inputs = {}, options, missing, answer, ...skill }) {
+/**
+ * A skill that works on a period's daily candles, each at the exchange rate of its own day.
+ * With no last day, the period is one day unless the skill `runsOn` to today.
+ */
+function overPeriod({ inputs = {}, options, missing, runsOn, answer, ...skill }) {
   const lacking = (args) => (args.from || args.extreme ? missing?.(args) : 'from');
   return {
     ...skill,
@@ -53,8 +56,8 @@ function overPeriod({ inputs = {}, options, missing, answer, ...skill }) {
     async run(args, market) {
       if (lacking(args))
         return worded('sums.ask', { what: inputs[lacking(args)]?.label ?? 'The date' });
-      const period = args.from ? args : { from: HISTORY_START, to: utcDate(market.nowMs) };
-      const [first, last] = [period.from, period.to ?? period.from].map(Date.parse);
+      const first = Date.parse(args.from ?? HISTORY_START);
+      const last = Date.parse(args.to) || (runsOn || !args.from ? market.nowMs : first);
       const { items } = await market.read('candles', '1d', 'ALL');
       if (first > items.at(-1).t) throw new MissingFigure('price for that date');
       const candles = await market.inCurrency(items.filter(({ t }) => t >= first && t <= last));
@@ -146,6 +149,7 @@ export const pastRegularBuying = overPeriod({
   name: 'pastRegularBuying',
   description: 'What regular buys between two past days are worth now.',
   inputs: { amount: SUMS.regularBuying.inputs.amount, every: SUMS.regularBuying.inputs.every },
+  runsOn: true,
   missing: ({ amount }) => (amount ? undefined : 'amount'),
   answer({ amount, every, when }, candles, market) {
     const days = candles.filter(BUY_DAYS[every]);
