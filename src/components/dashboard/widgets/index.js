@@ -16,7 +16,7 @@ import { unknown } from './unknown';
 /** Every type of widget, as the picker lists them. docs/dashboards.md says how to add one. */
 export const WIDGET_GROUPS = {
   Everyday: [price, brief, portfolio, converter, news, learn],
-  Market: [sentiment, cycle, etf, comparison],
+  Market: [candles, sentiment, cycle, etf, comparison],
   Network: [fees, halving],
 };
 
