@@ -1,5 +1,8 @@
 import express from 'express';
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { request } from 'node:http';
+import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
 
 import { serve } from '../../dev/setup/ports.js';
@@ -18,13 +21,14 @@ const { url } = await serve(express().use(express.json(), app));
 
 const never = () => new Promise(() => {});
 
+// Not fetch, whose own time-outs would go off with the mocked timers.
 async function call(path, { token = 'none', body }) {
-  const response = await fetch(`${url}/${path}`, {
+  const sent = request(`${url}/${path}`, {
     method: body ? 'POST' : 'GET',
     headers: { Authorization: `Bearer ${token}`, 'Content-Type': 'application/json' },
-    body: JSON.stringify(body),
   });
-  return { status: response.status, body: await response.json() };
+  const [response] = await once(sent.end(JSON.stringify(body)), 'response');
+  return { status: response.statusCode, body: await json(response) };
 }
 
 /** The reply to `send(hang)` once `ms` have passed since the server called `hang`. */

@@ -17,9 +17,6 @@ export async function newDevice({ onProblem = console.error, ...contextOptions }
   context.setDefaultTimeout(WAIT_LIMIT_MS);
   context.setDefaultNavigationTimeout(BUNDLING_LIMIT_MS);
 
-  // Going offline does not change this in the headless shell. Without it, NetInfo hears the window.
-  await context.addInitScript(() => delete Navigator.prototype.connection);
-
   context.on('weberror', (event) => onProblem(event.error().stack || event.error().message));
   context.on('console', (message) => {
     if (message.type() === 'error') onProblem(`${message.text()} (${message.location().url})`);

@@ -12,7 +12,7 @@ const AMOUNT_WORDS = 6;
 // Fitted with the figures in rank.js.
 export const LEAST = {
   /** Below this chance of being right, an answer shows its doubt. */
-  sure: 0.75,
+  sure: 0.79,
   /** A scam alarm or a refusal needs this much, over all the readings of its kind. */
   scam: 0.2,
   decline: 0.27,
