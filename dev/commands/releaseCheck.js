@@ -1,7 +1,6 @@
 import { exportApp } from '../expo/exportApp.js';
 import { findLeaks } from '../release/findLeaks.js';
-import { runServerAlone } from '../release/runServerAlone.js';
-import { serverLeaks } from '../release/serverLeaks.js';
+import { runServerAlone, serverLeaks } from '../release/serverChecks.js';
 import { FUNCTIONS_DIR, workPath } from '../setup/paths.js';
 import { SetupError } from '../setup/setupError.js';
 import { ensureTrained } from './train.js';

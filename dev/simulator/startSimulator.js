@@ -1,11 +1,16 @@
 import cors from 'cors';
 import express from 'express';
 
-import { FAKES } from '../fakes/index.js';
+import { createOutbox } from '../fakes/outbox.js';
+import { createPushService } from '../fakes/pushService.js';
+import { createStore } from '../fakes/store.js';
 import { serve } from '../setup/ports.js';
 import { createClock } from './clock.js';
 import { controlRoutes } from './controls/routes.js';
 import { createSimulatedFeeds } from './feeds.js';
+
+/** The stand-ins for outside services that the local server hosts. */
+const FAKES = [createStore, createOutbox, createPushService];
 
 /**
  * Starts the local server that stands in for the outside world. Each of its parts may bring

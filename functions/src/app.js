@@ -1,11 +1,25 @@
+import { DEVICE_HEADER } from '@satlight/core/schemas/account';
+import { SERVER_TIME_HEADER } from '@satlight/core/time';
+import cors from 'cors';
 import express from 'express';
 
 import { loadAdapters } from './adapters.js';
 import { sendRecentReply } from './cache/recentReplies.js';
-import { allowWebOrigins } from './http/cors.js';
 import { notFound, outage, sendError } from './http/errors.js';
 import { limitBodySize } from './http/input.js';
 import { ROUTERS } from './routes/index.js';
+import { commaList, defineSettings } from './settings.js';
+
+const settings = defineSettings({ WEB_ORIGINS: commaList.default([]) });
+
+const allowWebOrigins = cors((_req, reply) =>
+  reply(null, {
+    origin: settings().WEB_ORIGINS,
+    allowedHeaders: ['Authorization', 'Content-Type', DEVICE_HEADER],
+    exposedHeaders: SERVER_TIME_HEADER,
+    maxAge: 7200,
+  }),
+);
 
 const REPLY_WITHIN_MS = 9000;
 

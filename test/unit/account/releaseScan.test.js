@@ -4,7 +4,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { findLeaks } from '../../../dev/release/findLeaks.js';
-import { serverLeaks } from '../../../dev/release/serverLeaks.js';
+import { serverLeaks } from '../../../dev/release/serverChecks.js';
 import { FUNCTIONS_DIR, ROOT_DIR } from '../../../dev/setup/paths.js';
 import { folderWith } from '../../support/folderWith.js';
 
