@@ -26,7 +26,7 @@ const CHARACTER_WIDTH = 28;
 const PERIODS = { '1W': 'past week', '1M': 'past month', '1Y': 'past year', ALL: 'all time' };
 const RANGES = Object.keys(PERIODS).map((value) => ({ value, title: value }));
 
-/** The holdings and their value: now, or on the day under the crosshair. */
+/** The user’s coins and their value: now, or on the day under the crosshair. */
 function Headline({ figures, date, quote, long }) {
   const { btc, money } = useAmounts();
 

@@ -24,7 +24,7 @@ export function pastPoints(position, { closes, rateOf, today, dayCount }) {
 }
 
 /** Drops an empty first day, such as the eve of the first trade, whose zero would squash a chart. */
-export const fromFirstHolding = (points) =>
+export const fromFirstCoins = (points) =>
   points.length > 2 && points[0].sats === 0 ? points.slice(1) : points;
 
 export const pointNow = (position, today, price) => ({

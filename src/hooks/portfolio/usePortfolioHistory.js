@@ -1,7 +1,7 @@
 import { RANGE_DAYS } from '@satlight/core/candles';
 import { useMemo } from 'react';
 
-import { fromFirstHolding, pastPoints, pointNow } from '@/domain/ledger/history';
+import { fromFirstCoins, pastPoints, pointNow } from '@/domain/ledger/history';
 import { useToday } from '@/hooks/useClock';
 import { useAsset } from '@/hooks/useMarket';
 
@@ -20,7 +20,7 @@ export function usePortfolioHistory({ position, rateOf, price }, range) {
   const history = useMemo(() => {
     const now = pointNow(position, today, price);
     return {
-      points: fromFirstHolding(price === null ? past : [...past, now]),
+      points: fromFirstCoins(price === null ? past : [...past, now]),
       gain: past.length > 0 && now.profit !== null ? now.gain - past[0].gain : null,
     };
   }, [past, position, today, price]);

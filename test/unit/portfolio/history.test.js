@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { fromFirstHolding, pastPoints, pointNow } from '../../../src/domain/ledger/history.js';
+import { fromFirstCoins, pastPoints, pointNow } from '../../../src/domain/ledger/history.js';
 import { replay } from '../../../src/domain/ledger/replay.js';
 import { allAtOnce, flowsOf, gainsIn } from '../../../src/domain/ledger/whatIf.js';
 import { buy, sell, transactionOf } from '../../support/trades.js';
@@ -40,7 +40,7 @@ test('the history runs from the eve of the first trade to the live price', () =>
 
 test('a chart leaves out the empty eve, unless the first trade was today', () => {
   const drawn = (date) =>
-    fromFirstHolding(chart([buy(1, 100, { date })], [100], 130)).map(({ value }) => value);
+    fromFirstCoins(chart([buy(1, 100, { date })], [100], 130)).map(({ value }) => value);
   assert.deepEqual(drawn('2025-03-04'), [100, 130]);
   assert.deepEqual(drawn(today), [0, 130]);
 });
