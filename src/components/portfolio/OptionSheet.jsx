@@ -1,7 +1,7 @@
 import { RadioMark, Row, RowGroup, Sheet } from '@/components/ui';
 
 /** One of a list. Each option has a `value`, and a Row's props. */
-export function OptionList({ label, options, value: chosen, onChange }) {
+function OptionList({ label, options, value: chosen, onChange }) {
   return (
     <RowGroup role="radiogroup" aria-label={label}>
       {options.map(({ value, ...row }, index) => (

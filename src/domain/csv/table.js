@@ -20,7 +20,7 @@ export const tidy = (text) =>
     .replace(/([a-z])\.$|^(s?fr|kr)\./i, '$1$2')
     .trim();
 
-export const columnName = (cell) =>
+const columnName = (cell) =>
   tidy(cell)
     .replace(/([a-z])([A-Z][a-z])/g, '$1 $2')
     .toLowerCase()

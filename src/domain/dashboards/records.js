@@ -17,7 +17,7 @@ export const nameSchema = z
 const plainName = (name) => name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
 
 /** Capitals and spacing do not tell two names apart. Saved records are not held to this. */
-export const isNameTaken = (name, dashboards) =>
+const isNameTaken = (name, dashboards) =>
   dashboards.some((dashboard) => plainName(dashboard.name) === plainName(name));
 
 /** A name for a dashboard beside the `others`. It may always keep its `own`. */

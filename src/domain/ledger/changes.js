@@ -2,11 +2,11 @@ import { findShortfall, inLedgerOrder } from './order.js';
 import { placesInUse } from './places.js';
 import { MAX_TRANSACTIONS, packTransaction } from './transaction.js';
 
-export const MAX_STORED_BYTES = 4_500_000;
+const MAX_STORED_BYTES = 4_500_000;
 
 export const EMPTY_LEDGER = { transactions: [], places: [] };
 
-export const storedBytes = (transactions) =>
+const storedBytes = (transactions) =>
   new TextEncoder().encode(JSON.stringify(transactions.map(packTransaction))).length;
 
 /** Why ordered transactions cannot be the ledger: 'tooMany', 'tooLarge' or 'shortfall'. Else null. */
