@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import * as Speech from 'expo-speech';
 import { useCallback, useState } from 'react';
 
-import { plainText } from '@/domain/reading/plainText';
+import { plainText } from '@/domain/reading/markdownText';
 
 // There is one voice, so starting a reading ends whichever has it.
 let endCurrentReading;

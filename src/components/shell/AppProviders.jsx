@@ -3,6 +3,7 @@ import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
@@ -16,7 +17,7 @@ import { ThemeScope } from '@/theme/ThemeScope';
 import { useTheme } from '@/theme/useTheme';
 
 import { CrashBoundary } from './CrashBoundary';
-import { NoServer } from './NoServer';
+import { MessagePage } from './MessagePage';
 import { StoreGate } from './StoreGate';
 import { ToastHost } from './ToastHost';
 
@@ -44,6 +45,20 @@ function ChosenTheme({ children }) {
       <SystemBars />
       {children}
     </ThemeScope>
+  );
+}
+
+function NoServer() {
+  useEffect(() => {
+    SplashScreen.hide();
+  }, []);
+
+  return (
+    <MessagePage
+      icon="server"
+      title="This build has no server"
+      message="Set EXPO_PUBLIC_API_URL to your server’s address, then build Satlight again."
+    />
   );
 }
 

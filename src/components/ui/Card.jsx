@@ -3,7 +3,9 @@ import { View } from 'react-native';
 
 import { useTheme } from '@/theme/useTheme';
 
+import { Appear } from './Appear';
 import { GradientFill } from './GradientFill';
+import { SectionTitle } from './SectionTitle';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -29,5 +31,17 @@ export function Card({ variant = 'plain', flush, className, style, children, ...
       {variant === 'feature' && <GradientFill name="feature" />}
       {children}
     </Box>
+  );
+}
+
+/** One of a page's cards, which fade in by `order`. */
+export function TitledCard({ title, note, order, children }) {
+  return (
+    <Appear order={order}>
+      <Card className="gap-3">
+        <SectionTitle title={title} note={note} />
+        {children}
+      </Card>
+    </Appear>
   );
 }

@@ -5,7 +5,7 @@ import { format } from '@/utils/format';
 import { Badge } from './Badge';
 import { Button } from './Button';
 import { Card } from './Card';
-import { IconBox } from './IconBox';
+import { IconBox } from './Icon';
 import { RowsSkeleton } from './Skeleton';
 import { Text } from './Text';
 

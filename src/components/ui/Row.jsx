@@ -5,8 +5,7 @@ import { View } from 'react-native';
 import { useCramped } from '@/hooks/useCramped';
 
 import { Card } from './Card';
-import { Icon } from './Icon';
-import { IconBox } from './IconBox';
+import { Icon, IconBox } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Card } from './Card';
-import { IconBox } from './IconBox';
+import { IconBox } from './Icon';
 import { Text } from './Text';
 
 /** A link the size of half a row, or a whole one if its words need it. Children go under its detail. */

@@ -3,7 +3,7 @@ import { greatest } from 'd3-array';
 import { lexer } from 'marked';
 import MiniSearch from 'minisearch';
 
-import { plainText } from '../reading/plainText.js';
+import { plainText } from '../reading/markdownText.js';
 
 const MOST_RESULTS = 40;
 const EXACT_TITLE_BOOST = 10;

@@ -4,8 +4,7 @@ import { test } from 'node:test';
 
 import { createLineParser } from '../../../src/domain/assistant/jsonLines.js';
 import { linkTarget } from '../../../src/domain/reading/links.js';
-import { plainText } from '../../../src/domain/reading/plainText.js';
-import { closeUnfinished } from '../../../src/domain/reading/unfinished.js';
+import { closeUnfinished, plainText } from '../../../src/domain/reading/markdownText.js';
 
 test('lines that arrive one byte at a time are read whole', () => {
   const parse = createLineParser();

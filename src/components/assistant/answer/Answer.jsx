@@ -8,7 +8,7 @@ import { SourceLink } from '@/components/reading/SourceLink';
 import { Card } from '@/components/ui';
 import { isDelivered } from '@/domain/assistant/thread';
 import { lessonRoute } from '@/domain/reading/links';
-import { closeUnfinished } from '@/domain/reading/unfinished';
+import { closeUnfinished } from '@/domain/reading/markdownText';
 import { useLiveText } from '@/hooks/assistant/useThread';
 import { useOpenStory } from '@/hooks/news/useOpenStory';
 

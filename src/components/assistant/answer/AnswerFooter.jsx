@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { IconButton, Text } from '@/components/ui';
-import { plainText } from '@/domain/reading/plainText';
+import { plainText } from '@/domain/reading/markdownText';
 import { useToday } from '@/hooks/useClock';
 import { useReadAloud } from '@/hooks/useReadAloud';
 import { format } from '@/utils/format';

@@ -1,10 +1,22 @@
+import { union } from 'd3-array';
 import { View } from 'react-native';
 
 import { Sparkline } from '@/components/charts';
 import { openRoute } from '@/components/reading/openRoute';
 import { Card, Icon, Text } from '@/components/ui';
 import { screenRoute } from '@/domain/reading/links';
-import { useShowOnChart } from '@/hooks/assistant/useShowOnChart';
+import { useChartChoices } from '@/hooks/markets/useChartChoices';
+
+const OVERLAYS = { rsi: ['rsi'], macd: ['macd'], ema: ['ema20', 'ema50'] };
+
+/** Returns `showOnChart(figure)`, which sets the Markets chart up to show that indicator. */
+function useShowOnChart() {
+  const { overlays, change } = useChartChoices();
+
+  return ({ kind, chart }) => {
+    if (OVERLAYS[kind]) change({ ...chart, overlays: [...union(overlays, OVERLAYS[kind])] });
+  };
+}
 
 const TRENDS = { 1: 'Up', 0: 'Flat', '-1': 'Down' };
 

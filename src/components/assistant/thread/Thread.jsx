@@ -2,10 +2,11 @@ import { Chat, defaultTheme } from '@flyerhq/react-native-chat-ui';
 import { memo, useContext, useRef } from 'react';
 import { View } from 'react-native';
 
+import { GradientFill, Text } from '@/components/ui';
+
 import { Answer } from '../answer/Answer';
 import { AnchorContext, AnchoredScroll } from './AnchoredScroll';
 import { NextSteps } from './NextSteps';
-import { Question } from './Question';
 
 const USER = { id: 'user' };
 const THEME = { ...defaultTheme, colors: { ...defaultTheme.colors, background: 'transparent' } };
@@ -16,6 +17,17 @@ const toChatMessage = (record) => ({
   author: { id: record.role },
   metadata: record,
 });
+
+function Question({ text }) {
+  return (
+    <View className="overflow-hidden rounded-[21px] rounded-br-md bg-brand px-4 py-2.5">
+      <GradientFill />
+      <Text selectable tone="onBrand">
+        {text}
+      </Text>
+    </View>
+  );
+}
 
 // Chat UI's bubble is three quarters wide and is one button, which would hide an answer's links
 // from a screen reader. So an answer fills its cell instead.

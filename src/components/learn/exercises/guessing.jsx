@@ -9,7 +9,7 @@ import { format } from '@/utils/format';
 
 import { feel, Options, useAnnouncement, Verdict } from '../answering';
 import { BarsDiagram } from '../diagrams/BarsDiagram';
-import { Diagram } from '../diagrams/Diagram';
+import { Diagram } from '../diagrams/figures';
 import { valueWriter } from '../diagrams/Plot';
 import { Slider } from '../Slider';
 

@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { Markdown } from '@/components/reading/Markdown';
 import { blocksAround } from '@/domain/learn/search';
 
-import { Diagram } from '../diagrams/Diagram';
-import { Picture } from '../diagrams/Picture';
+import { Diagram, Picture } from '../diagrams/figures';
 import { Exercise } from '../exercises/Exercise';
 import { LiveBlock } from '../live/LiveBlock';
 import { Sandbox } from '../sandboxes/Sandbox';

@@ -10,7 +10,7 @@ import { format } from '@/utils/format';
 
 import { BarsDiagram } from '../diagrams/BarsDiagram';
 import { LineDiagram } from '../diagrams/LineDiagram';
-import { TimelineDiagram } from '../diagrams/TimelineDiagram';
+import { TimelineDiagram } from '../diagrams/sequences';
 import { ChainData } from './network';
 import { LiveData, PastPrices, Reading } from './parts';
 

@@ -12,8 +12,7 @@ import { resumePath } from '../routes';
 import { Tally } from '../Tally';
 import { actionFor, wholePercent } from '../wording';
 import { ActivityCalendar } from './ActivityCalendar';
-import { AnotherLook } from './AnotherLook';
-import { FinishedCourses } from './FinishedCourses';
+import { AnotherLook, FinishedCourses } from './listCards';
 import { WeekSummary } from './WeekSummary';
 
 const SKELETON = ['h-20', 'h-48', 'h-44'].map((size) => <Skeleton key={size} className={size} />);

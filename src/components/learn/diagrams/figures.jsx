@@ -1,16 +1,28 @@
+import { Image } from 'expo-image';
+import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui';
+import { Card, Text } from '@/components/ui';
+import { radii } from '@/theme/tokens';
 
 import { BarsDiagram } from './BarsDiagram';
 import { CandlesDiagram } from './CandlesDiagram';
-import { Caption } from './Caption';
 import { ComparisonDiagram } from './ComparisonDiagram';
-import { FlowDiagram } from './FlowDiagram';
 import { LineDiagram } from './LineDiagram';
+import { FlowDiagram, TimelineDiagram } from './sequences';
 import { SplitDiagram } from './SplitDiagram';
-import { TimelineDiagram } from './TimelineDiagram';
 import { TransactionDiagram } from './TransactionDiagram';
+
+const LONGEST_CENTRED = 70;
+
+/** A short caption sits centred under its figure. A long one reads better from the left. */
+function Caption({ children }) {
+  return (
+    <Text variant="detail" className={children.length <= LONGEST_CENTRED && 'text-center'}>
+      {children}
+    </Text>
+  );
+}
 
 const KINDS = {
   flow: FlowDiagram,
@@ -42,6 +54,27 @@ export function Diagram({ kind, caption, nested, ...data }) {
   ) : (
     <Card variant={gridded ? 'plain' : 'tint'} role="figure" className="gap-3">
       {content}
+    </Card>
+  );
+}
+
+const FRAME = { width: '100%', maxWidth: 420, alignSelf: 'center', borderRadius: radii.control };
+
+export function Picture({ uri, caption }) {
+  const [aspectRatio, setAspectRatio] = useState(3 / 2);
+
+  return (
+    <Card variant="tint" role="figure" className="gap-3">
+      <Image
+        source={uri}
+        cachePolicy="none"
+        loading="eager"
+        accessibilityLabel={caption}
+        contentFit="contain"
+        style={{ ...FRAME, aspectRatio }}
+        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
+      />
+      <Caption>{caption}</Caption>
     </Card>
   );
 }

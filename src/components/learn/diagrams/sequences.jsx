@@ -4,7 +4,18 @@ import { View } from 'react-native';
 
 import { Icon, Text } from '@/components/ui';
 
-import { RailStop } from './RailStop';
+/** One stop in a downward sequence: its marker, the line on to the next, and its text. */
+function RailStop({ marker, last, children }) {
+  return (
+    <View accessible className="flex-row gap-3">
+      <View className="items-center">
+        {marker}
+        {!last && <View className="min-h-4 w-0.5 grow bg-brandLine" />}
+      </View>
+      <View className={clsx('flex-1', !last && 'pb-3')}>{children}</View>
+    </View>
+  );
+}
 
 const MOST_SIDE_BY_SIDE = 3;
 
@@ -64,4 +75,32 @@ function Down({ steps }) {
 export function FlowDiagram({ steps }) {
   const fitsAcross = steps.length <= MOST_SIDE_BY_SIDE && steps.every(({ note }) => !note);
   return fitsAcross ? <Across steps={steps} /> : <Down steps={steps} />;
+}
+
+function Dot({ last }) {
+  return (
+    <View className="h-[18px] w-[18px] items-center justify-center rounded-full bg-card">
+      <View className={clsx('h-2.5 w-2.5 rounded-full', last ? 'bg-goldFill' : 'bg-brand')} />
+    </View>
+  );
+}
+
+export function TimelineDiagram({ events }) {
+  return (
+    <View>
+      {events.map(({ when, label }, index) => {
+        const last = index === events.length - 1;
+        return (
+          <RailStop key={index} marker={<Dot last={last} />} last={last}>
+            <Text variant="detail" weight="heavy" tone="brand">
+              {when}
+            </Text>
+            <Text variant="detail" tone="ink">
+              {label}
+            </Text>
+          </RailStop>
+        );
+      })}
+    </View>
+  );
 }
