@@ -8,7 +8,8 @@ import { findTopic, topicFiles } from './topics.js';
 
 const MOST_TERMS = 3;
 const LONGEST_NAME_WORDS = 5;
-const NAME_FIELDS = /^(?:title|aliases):.*(?:\n[ -] .*)*/gm;
+const NAME_FIELDS = /(?<=^(?:title|aliases):).*(?:\n[ -] .*)*/gm;
+const NAME = /"[^"]*"|'[^']*'|\w[^,\]\n]*/g;
 
 // In a headline these mostly have their everyday sense, or are in nearly every one.
 const NOT_TERMS = `allocation, backup, bitcoin, btc, catalyst, channel, commission, consensus, dust,
@@ -36,12 +37,12 @@ const wordsOf = (text) =>
       .match(/[\p{L}\p{N}]+/gu) ?? []
   ).map((word) => word.replace(/ies$/, 'y').replace(/(?<!future|option)s$/, ''));
 
-/** Parses only the lines that name each topic, so that a first request for news stays quick. */
+/** Picks out each topic's names as text. Parsing every file would hold up the first news by seconds. */
 function readNames() {
   const { explained } = parse(readFileSync(path.join(CONTENT_DIR, 'jargon.yaml'), 'utf8'));
   const named = topicFiles(CONTENT_DIR).map((file) => {
-    const { title, aliases = [] } = parse(readFileSync(file, 'utf8').match(NAME_FIELDS).join('\n'));
-    return [path.basename(file, '.md'), [title, ...aliases]];
+    const fields = readFileSync(file, 'utf8').match(NAME_FIELDS).join('\n');
+    return [path.basename(file, '.md'), fields.match(NAME)];
   });
   const idsByName = new Map(
     [...Object.entries(explained).reverse(), ...named, ...Object.entries(HEADLINE_NAMES)]

@@ -22,15 +22,10 @@ export function SourceMark({ source, onFeature }) {
   return (
     <View
       aria-hidden
-      className="h-6 w-6 items-center justify-center rounded-lg"
+      className="min-h-6 min-w-6 items-center justify-center rounded-lg px-0.5"
       style={{ backgroundColor: colors[onFeature ? 'onFeatureSoft' : tone] }}
     >
-      <Text
-        variant="caption"
-        weight="heavy"
-        tone={onFeature ? 'featureInk' : 'onBrand'}
-        allowFontScaling={false}
-      >
+      <Text variant="caption" weight="heavy" tone={onFeature ? 'featureInk' : 'onBrand'}>
         {initialsOf(source)}
       </Text>
     </View>

@@ -25,7 +25,7 @@ function Small({ brief }) {
   const more = others.length + stories.length + useOwnRows(brief).length;
   return (
     <View className="grow justify-between gap-2">
-      <Text variant="subtitle">{lead.title}</Text>
+      <Text weight="bold">{lead.title}</Text>
       <View className="flex-row flex-wrap items-center justify-between gap-1">
         {lead.unusual ? <UnusualBadge change={lead} /> : <MoveBadge size="small" move={move} />}
         {more > 0 && <Text variant="caption">{more} more</Text>}
