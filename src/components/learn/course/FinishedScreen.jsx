@@ -10,12 +10,12 @@ import { countOf, format } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
 
 import { Measure } from '../diagrams/Measure';
-import { FeatureStats } from '../FeatureStats';
+import { FeatureStats } from '../featureParts';
 import { LevelOffer } from '../LevelOffer';
 import { Actions } from '../quiz/Outcome';
 import { coursePath } from '../routes';
 import { wholePercent } from '../wording';
-import { Medal } from './Medal';
+import { Medal, MedalTitle } from './Medal';
 import { Unavailable } from './Unavailable';
 
 const summaryOf = ({ title, lessons, average }) =>
@@ -31,20 +31,7 @@ function Award({ course: { icon, title, lastPassedAt, lessons, average } }) {
   return (
     <Card variant="feature" className="items-center gap-4">
       <Medal icon={icon} />
-      <View className="gap-1">
-        <Text variant="eyebrow" tone="onFeatureSoft" className="text-center">
-          Finished {format.date(lastPassedAt)}
-        </Text>
-        <Text
-          variant="heading"
-          tone="onFeature"
-          role="heading"
-          aria-level={2}
-          className="text-center"
-        >
-          {title}
-        </Text>
-      </View>
+      <MedalTitle eyebrow={`Finished ${format.date(lastPassedAt)}`} title={title} />
       <FeatureStats
         stats={[
           [lessons.length, 'passed'],

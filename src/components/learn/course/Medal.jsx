@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, G, Rect, Svg } from 'react-native-svg';
 
-import { Icon, useEased } from '@/components/ui';
+import { Icon, Text, useEased } from '@/components/ui';
 import { useTheme } from '@/theme/useTheme';
 
 const RAY_ANGLES = Array.from({ length: 12 }, (_, index) => index * 30);
@@ -39,6 +39,26 @@ export function Medal({ icon }) {
       <View className="h-[88px] w-[88px] items-center justify-center rounded-full bg-featureGold">
         <Icon name={icon} size={42} tone="featureInk" filled />
       </View>
+    </View>
+  );
+}
+
+/** The words under a medal. */
+export function MedalTitle({ eyebrow, title }) {
+  return (
+    <View className="gap-1">
+      <Text variant="eyebrow" tone="onFeatureSoft" className="text-center">
+        {eyebrow}
+      </Text>
+      <Text
+        variant="heading"
+        tone="onFeature"
+        role="heading"
+        aria-level={2}
+        className="text-center"
+      >
+        {title}
+      </Text>
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { View } from 'react-native';
 
-import { Button, Card, ProgressRing, Text } from '@/components/ui';
+import { Button, Card } from '@/components/ui';
 import { countOf } from '@/utils/format';
 
+import { FeatureProgress } from '../featureParts';
 import { resumePath } from '../routes';
 import { actionFor, remainderOf } from '../wording';
 
@@ -26,26 +26,13 @@ const allDone = ({ finished, passed, percent }) => ({
 });
 
 export function ContinueCard({ standing }) {
-  const { eyebrow, title, detail, ring, action, path } = standing.next
+  const { action, path, ...progress } = standing.next
     ? lessonOffer(standing.next)
     : allDone(standing);
 
   return (
     <Card variant="feature" className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1 gap-1">
-          <Text variant="eyebrow" tone="onFeatureSoft">
-            {eyebrow}
-          </Text>
-          <Text variant="title" tone="onFeature" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          <Text variant="detail" tone="onFeatureSoft">
-            {detail}
-          </Text>
-        </View>
-        <ProgressRing onFeature size={72} {...ring} />
-      </View>
+      <FeatureProgress {...progress} />
       <Button variant="onFeature" {...action} onPress={() => router.navigate(path)} />
     </Card>
   );

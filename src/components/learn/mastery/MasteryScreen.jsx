@@ -26,7 +26,7 @@ import { useToday } from '@/hooks/useClock';
 import { useCramped } from '@/hooks/useCramped';
 import { countOf } from '@/utils/format';
 
-import { FeatureStats } from '../FeatureStats';
+import { FeatureStats } from '../featureParts';
 import { coursePath, lessonPath, subjectReviewPath } from '../routes';
 import { MASTERY, Orbit } from './Orbit';
 

@@ -7,7 +7,7 @@ import { useActivity } from '@/hooks/learn/useActivity';
 import { useStanding } from '@/hooks/learn/useStanding';
 import { format } from '@/utils/format';
 
-import { FeatureStats } from '../FeatureStats';
+import { FeatureStats } from '../featureParts';
 import { resumePath } from '../routes';
 import { Tally } from '../Tally';
 import { actionFor, wholePercent } from '../wording';

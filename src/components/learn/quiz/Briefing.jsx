@@ -1,6 +1,6 @@
-import { Appear, Card, Row, RowGroup, Text } from '@/components/ui';
+import { Appear, Card, Row, RowGroup } from '@/components/ui';
 
-import { Medal } from '../course/Medal';
+import { Medal, MedalTitle } from '../course/Medal';
 
 /** What comes before or after a test: a medal with a title, then `facts`, each a Row's props. */
 export function Briefing({ icon, eyebrow, title, facts }) {
@@ -8,18 +8,7 @@ export function Briefing({ icon, eyebrow, title, facts }) {
     <>
       <Card variant="feature" className="items-center gap-1">
         <Medal icon={icon} />
-        <Text variant="eyebrow" tone="onFeatureSoft">
-          {eyebrow}
-        </Text>
-        <Text
-          variant="heading"
-          tone="onFeature"
-          role="heading"
-          aria-level={2}
-          className="text-center"
-        >
-          {title}
-        </Text>
+        <MedalTitle eyebrow={eyebrow} title={title} />
       </Card>
       <Appear order={1}>
         <RowGroup>

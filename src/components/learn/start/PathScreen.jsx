@@ -12,7 +12,6 @@ import {
   Choice,
   GradientFill,
   Icon,
-  ProgressRing,
   Resource,
   Row,
   RowGroup,
@@ -23,6 +22,7 @@ import {
 import { usePathChoice, useTasks } from '@/hooks/learn/useProgress';
 import { useStanding } from '@/hooks/learn/useStanding';
 
+import { FeatureProgress } from '../featureParts';
 import { describeStep, PATH_DETAILS, START_QUESTION } from './paths';
 
 const MARKS = {
@@ -68,19 +68,15 @@ function Trail({ path: { id, steps, done, next, percent }, onOpen }) {
 
   return (
     <>
-      <Card variant="feature" className="flex-row items-center gap-3">
-        <View className="flex-1 gap-1">
-          <Text variant="eyebrow" tone="onFeatureSoft">
-            {answer}
-          </Text>
-          <Text variant="title" tone="onFeature" role="heading" aria-level={2}>
-            {title}
-          </Text>
-          <Text variant="detail" tone="onFeatureSoft">
-            {next ? `${done} of ${steps.length} done, in any order` : 'You’ve finished this path.'}
-          </Text>
-        </View>
-        <ProgressRing onFeature size={72} label="Path progress" percent={percent} />
+      <Card variant="feature">
+        <FeatureProgress
+          eyebrow={answer}
+          title={title}
+          detail={
+            next ? `${done} of ${steps.length} done, in any order` : 'You’ve finished this path.'
+          }
+          ring={{ label: 'Path progress', percent }}
+        />
       </Card>
       <Card flush className="px-4 py-1">
         {steps.map((step, at) => (
