@@ -19,7 +19,7 @@ import { filesUnder, MARKED, readExamples } from './examples.js';
 import { allLabels } from './labels.js';
 import { compileVocabulary } from './vocabulary.js';
 
-export const ROUTER = { repeats: 0.35, evenness: 0.7, groupShare: 0.7 };
+const ROUTER = { repeats: 0.35, evenness: 0.7, groupShare: 0.7 };
 /** A word in this share of the requests for news says nothing about which news. */
 const NEWS_WORD_SHARE = 0.008;
 
@@ -97,7 +97,7 @@ function newsWordsIn(examples, { ideas }, { topics }) {
 }
 
 /** Reads the content into what the classifiers learn from. A fault in it is thrown as a ContentError. */
-export function readMaterial() {
+function readMaterial() {
   const labels = allLabels();
   const byKey = new Map(labels.map((label) => [label.key, label]));
   const listed = filesUnder(inContent('examples')).flatMap(readExamples);
@@ -130,7 +130,7 @@ export function readMaterial() {
   return { labels, byKey, vocabulary, names, read, examples, routed };
 }
 
-export const groupOf = ({ skill, topicId, kind, key }) =>
+const groupOf = ({ skill, topicId, kind, key }) =>
   kind === 'decline'
     ? key.split('-')[0]
     : (['topic', 'situation', 'figure'].includes(skill) && topicId) || key;
@@ -177,7 +177,8 @@ export function train() {
     leaning: fitClassifier(table, {
       passes: 2,
       rate: 1,
-      labelOf: ({ label, after }) => label && (after ? 'leans' : 'stands'),
+      labelOf: ({ label, after }) =>
+        label && (after || label.key === 'again:changed' ? 'leans' : 'stands'),
     }),
     roles: fitRoles(examples, read),
     sentences: fitSentences(labels, vocabulary),

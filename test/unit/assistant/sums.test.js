@@ -66,6 +66,14 @@ const SUMS_ASKED = [
   [['how many sats is $20', 'and 30?'], '60,000 sats'],
   [['what is 0.4 btc worth at 90k', 'and at 150?'], '$60,000'],
   [['what is 0.4 btc worth', 'and in euros?'], '€18,000'],
+  [
+    [
+      'I bought 1 BTC at $20,000 and sold at $30,000. What is my profit?',
+      'What if I sold at $60,000?',
+    ],
+    '$40,000',
+  ],
+  [['liquidation price of a 10x long at $60,000', 'What about 4x?'], '$45,000'],
   [['What rise would undo a fall?', '75%'], '300%'],
 ];
 

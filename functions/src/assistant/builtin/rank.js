@@ -44,7 +44,10 @@ export function rank({ features, stems }, previous, count = 24) {
         args.id &&
         args.id === previous.args.id &&
         args.answer === previous.args.answer;
-      const isOnSubject = topicId === previous.subject || topicId === previous.topicId;
+      const isOnSubject =
+        skill === 'again'
+          ? args.id === 'changed' && !previous.args.id
+          : topicId === previous.subject || topicId === previous.topicId;
       scores[at] +=
         leans *
         (FITTED.subjectWords * pull[at] +

@@ -6,6 +6,7 @@ import { readMessage } from './message.js';
 import { rank } from './rank.js';
 
 const OFFERED = 3;
+const CHANGED = { key: 'again:changed', skill: 'again', args: { id: 'changed' } };
 /** A message this short is first tried as the amount that the last answer asked for. */
 const AMOUNT_WORDS = 6;
 
@@ -40,6 +41,12 @@ function withSafetyWeighed(readings, text) {
 
 /** A label as a reading that can be run, or undefined if the message gives it nothing to work on. */
 async function complete(label, message, previous, setting) {
+  // "What if I sold at 60k?" is read as the same sum, and keeps the rest of its figures.
+  const isSameSum = message.leans && label.key === previous?.skill;
+  const changed =
+    isSameSum && (await complete({ ...label, ...CHANGED }, message, previous, setting));
+  if (changed) return { ...changed, key: label.key };
+
   const isAgain = label.skill === 'again';
   if (isAgain && !previous) return undefined;
   if (isAgain && label.args.id === 'wrong')
@@ -81,9 +88,10 @@ async function complete(label, message, previous, setting) {
  * question that the assistant itself offers always gets its own answer.
  */
 export async function understand(typed, previous, setting) {
-  const message = readMessage(typed, setting);
-  const { readings, leans } = rank(message, previous);
+  const read = readMessage(typed, setting);
+  const { readings, leans } = rank(read, previous);
   const listed = trained().questions.get(tokensOf(typed).join(' '));
+  const message = { ...read, leans: !listed && leans > 0.5 };
   const chosen =
     listed &&
     previous?.others?.find(
@@ -98,8 +106,7 @@ export async function understand(typed, previous, setting) {
   const ranked = listed
     ? [{ ...listed, sureness: 1 }, ...readings.filter(({ key }) => key !== listed.key)]
     : withSafetyWeighed(readings, message.text);
-  if (isAwaited)
-    ranked.unshift({ key: 'again:changed', skill: 'again', args: { id: 'changed' }, sureness: 1 });
+  if (isAwaited) ranked.unshift({ ...CHANGED, sureness: 1 });
 
   const found = chosen
     ? [{ ...ranked.shift(), ...chosen, missing: findSkill(chosen.skill).missing?.(chosen.args) }]
@@ -112,7 +119,7 @@ export async function understand(typed, previous, setting) {
   }
 
   const [best, ...others] = found;
-  const staysOnSubject = best.again || !best.topicId || (!listed && leans > 0.5);
+  const staysOnSubject = best.again || !best.topicId || message.leans;
   return {
     ...best,
     others,

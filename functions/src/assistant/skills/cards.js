@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { format, worded } from '../wording.js';
 
 const CARDS = {
-  portfolio: ["Shows the user's own holdings and their profit or loss."],
+  portfolio: ["Shows the user's own coins and their profit or loss."],
   brief: ['Shows what changed since the user last looked.'],
   nextLesson: ['Shows which lesson the user should take next.'],
   mistakes: ['Shows the quiz questions that the user got wrong.'],
