@@ -13,8 +13,8 @@ import { startTestBackend } from '../support/testBackend.js';
 import { ensureWebBuild } from '../support/webBuild.js';
 import { runCheck, runJest, runTestFile, testFilesIn } from './runTests.js';
 
-// One more than the cores, since tests spend much of their time waiting. Memory sets the upper bound.
-const workers = pLimit(Math.min(availableParallelism() + 1, 6));
+// One more than the cores, since tests spend much of their time waiting. Past four, the emulators they share are the limit.
+const workers = pLimit(Math.min(availableParallelism() + 1, 4));
 const onWorker = (job) => workers(() => (isShuttingDown() ? [] : job()));
 
 const idleBackends = [];
