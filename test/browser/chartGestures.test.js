@@ -4,11 +4,12 @@ import { test } from 'node:test';
 import { useBackend } from '../support/backend.js';
 import { openApp } from '../support/browser.js';
 import { candleRedraws } from '../support/candleRedraws.js';
-import { chartOn } from '../support/chartPage.js';
+import { chartOn, historyFetched } from '../support/chartPage.js';
 import { touchscreenOf } from '../support/touch.js';
 
 const backend = await useBackend();
 await backend.controls.setPrice(70_000);
+await historyFetched(backend);
 
 const whole = (value) => Math.round(value).toLocaleString('en-US');
 const dayOf = ({ t }) =>

@@ -6,12 +6,13 @@ import { utcDate } from '@satlight/core/time';
 
 import { useBackend } from '../support/backend.js';
 import { FAILED_REQUESTS, openApp } from '../support/browser.js';
-import { chartOn } from '../support/chartPage.js';
+import { chartOn, historyFetched } from '../support/chartPage.js';
 import { restart } from '../support/savedState.js';
 import { buy, ledgerOf } from '../support/trades.js';
 
 const backend = await useBackend();
 await backend.controls.setPrice(70_000, -2.5);
+await historyFetched(backend);
 
 const whole = (value) => Math.round(value).toLocaleString('en-US');
 

@@ -34,3 +34,9 @@ export function chartOn(page) {
     shows: (candles) => plot(new RegExp(`^Bitcoin, ${candles} candles? `)).waitFor(),
   };
 }
+
+/** A new server first fetches the whole history, which on a busy machine outlasts a request. */
+export async function historyFetched(backend, tries = 10) {
+  const { status } = await backend.get('candles');
+  if (status !== 200 && tries > 1) await historyFetched(backend, tries - 1);
+}
