@@ -184,7 +184,8 @@ test('the chart and its tools in euros', async (t) => {
     await button('Hide amounts').click();
     await page.getByRole('tab', { name: 'Markets' }).click();
     await chart.shows('365 daily');
-    await page.getByText('61,234').first().waitFor({ state: 'detached' });
+    await chart.readout.getByText('Your average cost').waitFor({ state: 'detached' });
+    assert.equal(await page.getByTestId('candles').getByText('61,234').count(), 0);
   });
 
   await t.test('two taps draw a trend line, and one proposes an alert', async () => {
