@@ -14,6 +14,7 @@ const questionSchema = z.object({
   question: z.string(),
   history: z.array(z.string()).default([]),
   context: z.looseObject({}).optional(),
+  expect: z.string().optional(),
   must: patterns,
   mustNot: patterns,
   needs: z.array(z.enum(Object.keys(NEEDS))).default([]),

@@ -21,7 +21,10 @@ async function calendarDates({ text }, { today, locale }) {
   const places = [...text.matchAll(DATE_WORDS)].map(({ index }) => index);
   if (places.length === 0) return [];
   const offset = text.lastIndexOf(' ', places[0] - NEARBY) + 1;
-  const excerpt = text.slice(offset, places[0] + 3 * NEARBY);
+  // Chrono takes "going for 5 years ago" as a time to come, and "2017 be worth" as a Buddhist year.
+  const excerpt = text
+    .slice(offset, places[0] + 3 * NEARBY)
+    .replace(/\b(for|in|be|bc)\b/g, (word) => '*'.repeat(word.length));
   const chrono = await import('chrono-node/en');
   // Noon in the server's own zone, so that chrono's "yesterday" is the same on any machine.
   const results = (locale.endsWith('US') ? chrono.casual : chrono.GB).parse(

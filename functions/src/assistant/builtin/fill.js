@@ -80,6 +80,15 @@ function put(args, { role: { list, type, name }, followsADeed }, value, isChange
   else rows.push({ type, [name]: value });
 }
 
+/** In "bought at 60k, sold at 50k, had 3000 in", the size comes last and belongs to the first trade. */
+function joinLateSize(trades = []) {
+  const last = trades.at(-1);
+  const owner = trades.find(
+    (trade) => trade.type === last.type && trade.price && Object.keys(trade).length === 2,
+  );
+  if (owner && !last.price) Object.assign(owner, trades.pop());
+}
+
 /** The words of a request for news that are not found in every such request. */
 function keywordsIn({ text }) {
   const { newsWords } = trained().vocabulary;
@@ -152,6 +161,7 @@ export async function fillArguments(skill, given, message, setting, previous) {
       Boolean(previous),
     );
   }
+  joinLateSize(args.trades);
   return {
     args,
     currency,
