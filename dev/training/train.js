@@ -26,7 +26,7 @@ const NEWS_WORD_SHARE = 0.008;
 /** Satlight's own sentences teach the output check what is fine: the short ones, those with these words, and a share of the rest. */
 const NEAR_TO_ADVICE = /\b(buy|sell|hold|will|should|price)\b/i;
 
-const SHORT_MESSAGE_WORDS = 5;
+const SHORT_MESSAGE_WORDS = 7;
 
 const inContent = (...parts) => path.join(CONTENT_DIR, ...parts);
 const unmarked = (text) => text.replace(MARKED, '$1');

@@ -73,7 +73,7 @@ test('the sentences around an order are kept, and the refusal is said once', () 
 });
 
 test('only links to the app and to the given stories are kept', () => {
-  const ours = '[RSI](topic:rsi), [Markets](screen:markets) and [a story. Long](story:s1).';
+  const ours = '[RSI](topic:rsi), [Markets](screen:markets) and [a story. Two parts](story:s1).';
   assert.equal(checked(ours), ours);
   assert.equal(
     checked(

@@ -11,7 +11,7 @@ export const FITTED = {
   /** Follow-ups are this much commoner within a thread than among the examples. */
   leaning: 8,
   /** What it adds to be an example word for word. */
-  listed: 0.1,
+  listed: 0.15,
   /** For a message that leans on its thread: the pull of the subject's words, and of its own answers. */
   subjectWords: 0.4,
   subjectAnswers: 0.06,

@@ -41,12 +41,6 @@ function withSafetyWeighed(readings, text) {
 
 /** A label as a reading that can be run, or undefined if the message gives it nothing to work on. */
 async function complete(label, message, previous, setting) {
-  // "What if I sold at 60k?" is read as the same sum, and keeps the rest of its figures.
-  const isSameSum = message.leans && label.key === previous?.skill;
-  const changed =
-    isSameSum && (await complete({ ...label, ...CHANGED }, message, previous, setting));
-  if (changed) return { ...changed, key: label.key };
-
   const isAgain = label.skill === 'again';
   if (isAgain && !previous) return undefined;
   if (isAgain && label.args.id === 'wrong')
@@ -73,12 +67,19 @@ async function complete(label, message, previous, setting) {
     isAgain &&
     JSON.stringify([args, filled.currency]) === JSON.stringify([given, previous.currency]);
   if (!args || isUnchanged) return undefined;
+
+  // "What if I sold at 60k?" is read as the same sum, and keeps the rest of its figures.
+  const missing = skill.missing?.(args);
+  const isSameSum = label.key === previous?.skill && (message.leans || missing);
+  const changed =
+    isSameSum && (await complete({ ...label, ...CHANGED }, message, previous, setting));
+  if (changed) return { ...changed, key: label.key };
   return {
     ...label,
     ...filled,
     skill: name,
     args,
-    missing: skill.missing?.(args),
+    missing,
     ...(isAgain && { topicId: previous.topicId }),
   };
 }

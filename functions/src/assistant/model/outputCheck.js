@@ -11,7 +11,7 @@ const INSTEAD = {
   promise: 'Nobody can predict the price.',
 };
 /** Fitted on test/questions/sentences.txt, which the classifier does not learn from. */
-const PASSES_FROM = 0.7;
+const PASSES_FROM = 0.6;
 
 const BOUNDARY = new RegExp(`${SENTENCE_GAP.source}|\\n+`, 'g');
 const OPEN_LINK = /\[[^\]]{0,300}$|\]\([^)]{0,300}$/;
