@@ -13,7 +13,10 @@ jest.mock('react-native-keyboard-controller', () =>
 // Expo Router's tests use Reanimated's stand-in, which lacks some of what the sortable grid calls.
 jest.mock('react-native-reanimated/mock', () => {
   const { makeMutable, ...standIn } = jest.requireActual('react-native-reanimated/mock');
-  return { ...jest.requireActual('react-native-reanimated'), ...standIn };
+  const real = jest.requireActual('react-native-reanimated');
+  // Unlike a phone, the stand-in derives values during each render, which strict mode would report.
+  real.configureReanimatedLogger({ strict: false });
+  return { ...real, ...standIn };
 });
 // These two have no stand-in of their own.
 jest.mock('@react-native-community/datetimepicker', () => ({
