@@ -4,7 +4,7 @@ import { newsSchema } from '@satlight/core/schemas/market';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { readdirSync } from 'node:fs';
 import { format } from 'node:util';
-import { Appearance, DeviceEventEmitter, Platform } from 'react-native';
+import { Appearance, DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 
 import { server } from './support/realServer';
 
@@ -53,6 +53,14 @@ function expectSound(text) {
   expect(nativeFaults(nativeViews())).toEqual([]);
 }
 
+/** A chart's label is on its drawing, or on a surface for touches that lies over it. */
+function drawingOf(labelled) {
+  if (StyleSheet.flatten(labelled.props.style)?.position !== 'absolute') return labelled;
+  let frame = labelled.parent;
+  while (typeof frame.type !== 'string') frame = frame.parent;
+  return frame;
+}
+
 test('every route is listed', () => {
   expect(Object.keys(ROUTES).sort()).toEqual(routeFiles.sort());
 });
@@ -71,7 +79,7 @@ describe.each(Object.entries(ROUTES))('%s', (file, route) => {
     expect(screen.queryAllByText(/^Couldn’t load/)).toHaveLength(0);
     expect(screen.queryAllByLabelText(/^Loading (?!the story)/)).toHaveLength(0);
     if (!chart) return;
-    const [drawing] = screen.getAllByLabelText(chart);
+    const drawing = drawingOf(screen.getAllByLabelText(chart)[0]);
     const marks = ['RNSVGPath', 'RNSVGRect'].flatMap((type) => drawing.findAllByType(type));
     expect(marks.length).toBeGreaterThan(1);
   });

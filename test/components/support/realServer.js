@@ -6,7 +6,8 @@ import { EventEmitter, once } from 'node:events';
 // An odd size, so that chunks end in the middle of lines and characters.
 const CHUNK_BYTES = 7;
 
-const replies = new EventEmitter();
+// Each request in flight listens for an error, and a full dashboard makes dozens.
+const replies = new EventEmitter().setMaxListeners(Infinity);
 let child;
 
 export const server = { reachable: true, requestCount: 0, pending: new Set() };
