@@ -1,5 +1,5 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
-import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
 
 import { ApiError } from './http/errors.js';
 
@@ -33,7 +33,9 @@ async function changeUnlessRaced(ref, decide, commit) {
 }
 
 /** Changes to one document take turns within a process, or each would undo the others' tries. */
-const queues = new Map();
+const lastTurns = new Map();
+/** A call that hangs must not hold up the ones behind it. */
+const LONGEST_TURN_MS = 1000;
 
 /**
  * Reads a document and writes it back only if nobody else did in between. It is as exact as a
@@ -42,13 +44,13 @@ const queues = new Map();
  * `decide(data)` gets the fields (undefined if there is no document) and returns
  * `{ write, result }`: the fields to change, if any, and what to resolve with. It may run again.
  */
-export async function changeDocument(ref, decide, commit = (batch) => batch.commit()) {
-  const queue = queues.get(ref.path) ?? { inTurn: pLimit(1), waiting: 0 };
-  queues.set(ref.path, queue);
-  queue.waiting += 1;
-  try {
-    return await queue.inTurn(changeUnlessRaced, ref, decide, commit);
-  } finally {
-    if (--queue.waiting === 0) queues.delete(ref.path);
-  }
+export function changeDocument(ref, decide, commit = (batch) => batch.commit()) {
+  const earlier = lastTurns.get(ref.path) ?? Promise.resolve();
+  const change = earlier.then(() => changeUnlessRaced(ref, decide, commit));
+  const turn = earlier
+    .then(() => pTimeout(change, { milliseconds: LONGEST_TURN_MS }))
+    .catch(() => {})
+    .then(() => lastTurns.get(ref.path) === turn && lastTurns.delete(ref.path));
+  lastTurns.set(ref.path, turn);
+  return change;
 }

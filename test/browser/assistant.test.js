@@ -48,7 +48,7 @@ test('the Assistant screen', async (t) => {
     const sheet = page.getByRole('dialog', { name: /Relative Strength Index/ });
     await sheet.getByText('Beginner', { exact: true }).waitFor();
     await sheet.getByRole('button', { name: 'Ask about this' }).click();
-    await chat.seesLeft(7);
+    await chat.answers.nth(3).getByText('built-in engine').waitFor();
     assert.deepEqual(sent.at(-1).context, {
       currency: 'USD',
       locale: 'en-US',

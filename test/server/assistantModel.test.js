@@ -24,10 +24,15 @@ const saying = (...pieces) => ({ frames: SERVERS['llama.cpp'].answer(pieces) });
 const subscriber = () => backend.newUser({ premium: true });
 
 test("a model's answer is checked, and comes with the same cards as the built-in engine's", async () => {
-  model.play(saying('\nRSI is low. You should b', 'uy now! See [this](https://a.example).'));
+  model.play(
+    saying('\nRSI is low. You should b', 'uy now! [This page](https://a.example) explains it.'),
+  );
   const { lines, text, done } = await ask(backend, await subscriber(), 'rsi right now');
   assert.equal(lines[0].engine, 'model');
-  assert.equal(text, "RSI is low. I can't tell you what to buy or sell, or when. See this.");
+  assert.equal(
+    text,
+    "RSI is low. I can't tell you what to buy or sell, or when. This page explains it.",
+  );
   assert.equal(done.figures[0].kind, 'rsi');
   assert.deepEqual(
     model.requests[0].body.messages.map(({ role }) => role),
