@@ -6,7 +6,9 @@ import { AppState, Platform } from 'react-native';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 // In a browser NetInfo can miss the online and offline events, which React Query hears by itself.
-if (Platform.OS !== 'web') {
+if (Platform.OS === 'web') {
+  onlineManager.setOnline(navigator.onLine);
+} else {
   onlineManager.setEventListener((setOnline) =>
     NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
