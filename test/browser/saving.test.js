@@ -13,7 +13,8 @@ const NOT_SAVED = /^Your latest changes aren’t saved/;
 
 /** Two touches near a control's right end. They are dated 200 ms apart, however long `between` takes. */
 async function doubleTap(control, between) {
-  await control.tap({ trial: true });
+  // A trial touch here would make the browser count the first tap as a second.
+  await control.hover();
   const { x, y, width, height } = await control.boundingBox();
   const finger = { x: x + width - 20, y: y + height / 2 };
   const session = await control.page().context().newCDPSession(control.page());

@@ -16,7 +16,7 @@ export async function doMainJob(page, setPrice) {
   const openings = () =>
     Promise.all(
       ['Beginner', 'Advanced'].map(
-        async (level) => (await answerAt(level).innerText()).split('\n')[0],
+        async (level) => (await answerAt(level).innerText()).match(/^.*RSI.*\d.*/m)[0],
       ),
     );
 

@@ -5,7 +5,10 @@
 export function derive(compute) {
   let last;
   return (...inputs) => {
-    if (!last || inputs.some((input, index) => input !== last.inputs[index])) {
+    if (
+      last?.inputs.length !== inputs.length ||
+      inputs.some((input, index) => input !== last.inputs[index])
+    ) {
       last = { inputs, result: compute(...inputs) };
     }
     return last.result;

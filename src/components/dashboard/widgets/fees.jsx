@@ -40,7 +40,7 @@ function Medium({ data, words, costAt }) {
             className="flex-1 items-center justify-center rounded-control bg-tint py-3"
           >
             <Text variant="caption">{wait}</Text>
-            <Figure upTo="title" share={0.28}>
+            <Figure upTo="subtitle" share={0.28}>
               {costAt(data.tiers[id])}
             </Figure>
             <Text variant="caption" className="text-center" figure>
