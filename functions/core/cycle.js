@@ -83,12 +83,10 @@ function monthlyReturns({ start, values }) {
   const lastCloses = [
     ...new Map(values.map((close, day) => [shiftDate(start, day).slice(0, 7), close])),
   ];
-  return lastCloses
-    .slice(1)
-    .map(([month, close], before) => ({
-      month,
-      returnPct: percentChange(lastCloses[before][1], close),
-    }));
+  return lastCloses.slice(1).map(([month, close], before) => ({
+    month,
+    returnPct: percentChange(lastCloses[before][1], close),
+  }));
 }
 
 /** For each length, how buying at every day's close and selling that much later turned out. */

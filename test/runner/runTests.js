@@ -6,7 +6,7 @@ import { ROOT_DIR } from '../../dev/setup/paths.js';
 import { onShutdown } from '../../dev/setup/shutdown.js';
 import { makeTempDir } from '../../dev/setup/tempDir.js';
 
-const LIMIT_MS = 20 * 60_000;
+const LIMIT_MS = 30 * 60_000;
 const REPORTER = new URL('reporter.js', import.meta.url);
 const NODE_TOTALS = /^ℹ (tests|suites|pass|fail|cancelled|skipped|todo|duration_ms) .*\n?/gm;
 

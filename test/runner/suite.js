@@ -13,8 +13,9 @@ import { startTestBackend } from '../support/testBackend.js';
 import { ensureWebBuild } from '../support/webBuild.js';
 import { runCheck, runJest, runTestFile, testFilesIn } from './runTests.js';
 
-// One more than the cores, since tests spend much of their time waiting. Past four, the emulators they share are the limit.
-const workers = pLimit(Math.min(availableParallelism() + 1, 4));
+// One more than the cores, since tests spend much of their time waiting. With more than three, a
+// backend that is starting can miss the server's own time limits.
+const workers = pLimit(Math.min(availableParallelism() + 1, 3));
 const onWorker = (job) => workers(() => (isShuttingDown() ? [] : job()));
 
 const idleBackends = [];

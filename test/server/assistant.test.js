@@ -10,12 +10,12 @@ const backend = await useBackend();
 await backend.controls.freeze();
 
 test('an answer streams from start to done, quoting the figures that the endpoints serve', async () => {
-  const { lines, text, done } = await ask(backend, await backend.newUser(), 'rsi right now', {
-    level: 'advanced',
-  });
   const [quote, candles] = await Promise.all(
     ['quote', 'candles?interval=1d&range=1Y'].map((path) => backend.get(path)),
   );
+  const { lines, text, done } = await ask(backend, await backend.newUser(), 'rsi right now', {
+    level: 'advanced',
+  });
   const rsi = indicatorsFor(candles.body).rsi.at(-1).toFixed(1);
 
   assert.match(lines.map(({ type }) => type).join(), /^start(,text)+,done$/);

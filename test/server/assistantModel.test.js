@@ -24,6 +24,8 @@ const saying = (...pieces) => ({ frames: SERVERS['llama.cpp'].answer(pieces) });
 const subscriber = () => backend.newUser({ premium: true });
 
 test("a model's answer is checked, and comes with the same cards as the built-in engine's", async () => {
+  // An answer does not wait for the first fetch of the whole price history.
+  for (const path of ['quote', 'candles']) await backend.get(path);
   model.play(
     saying('\nRSI is low. You should b', 'uy now! [This page](https://a.example) explains it.'),
   );
