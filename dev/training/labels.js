@@ -6,6 +6,14 @@ const AGAIN = ['simpler', 'deeper', 'changed', 'wrong'];
 
 const plain = (texts) => Object.values(texts).filter(Boolean).map(plainText);
 
+/** The plainest ways to ask about any topic, which editors then need not list. */
+const plainAsksOf = (topic) => [
+  ...namesOf(topic).flatMap((name) => [name, `what is ${name}`]),
+  ...['what is a … for', 'how does … work', 'explain …', 'can you explain … in simple terms'].map(
+    (frame) => frame.replace('…', topic.title),
+  ),
+];
+
 function topicLabels(topic) {
   const { id, asks, answers, passages, definition, simpler } = topic;
   const shared = {
@@ -18,7 +26,7 @@ function topicLabels(topic) {
       ...shared,
       key: `topic:${id}`,
       args: { id },
-      asks: [...asks, ...namesOf(topic).flatMap((name) => [name, `what is ${name}`])],
+      asks: [...asks, ...plainAsksOf(topic)],
       texts: plain({ ...passages, definition, simpler }).flatMap(sentencesOf),
     },
     ...answers.map((one, answer) => ({
