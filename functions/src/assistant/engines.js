@@ -69,7 +69,7 @@ export async function answerWithModel(
   setting,
   send,
 ) {
-  // The client takes a third of a second to load, which a server with no model need not spend.
+  // Loaded here, so that a server with no model never spends time on the client.
   const { writeWithModel } = await import('./model/write.js');
   const looked = shown ?? (previous?.others ? undefined : previous);
   const thread = { previous, shown: looked && (await runSkill(looked, setting)) };

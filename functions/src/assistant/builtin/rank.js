@@ -1,8 +1,8 @@
 import { chancesOf, classify, softmax, trained } from '../trained.js';
 
 // Fitted on test/questions/routing.jsonl, which the classifier does not learn from.
-export const FITTED = {
-  /** Scales the scores so that a chance of 0.7 is right seven times in ten. */
+const FITTED = {
+  /** Scales the scores before they become chances. The higher it is, the less is doubted. */
   sharpness: 48,
   /** Set replies cover so many wordings that none of them stands out. */
   replies: 1.15,

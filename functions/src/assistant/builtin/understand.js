@@ -11,7 +11,7 @@ const CHANGED = { key: 'again:changed', skill: 'again', args: { id: 'changed' } 
 const AMOUNT_WORDS = 6;
 
 // Fitted with the figures in rank.js.
-export const LEAST = {
+const LEAST = {
   /** Below this chance of being right, an answer shows its doubt. */
   sure: 0.79,
   /** A scam alarm or a refusal needs this much, over all the readings of its kind. */
