@@ -16,7 +16,7 @@ import { AxisTag, AxisText, BarsMark, CandleMarks, Dashes, VolumeMarks } from '.
 import { AXIS_WIDTH, RSI_BAND, TAG_HEIGHT } from './plot';
 
 const TICK_SPACING = 56;
-const TIME_WIDTH = 80;
+const TIME_WIDTH = 64;
 // About half a date, which may stand under the price axis.
 const TIME_OVERHANG = 24;
 
@@ -124,7 +124,7 @@ function MacdPane({ plot }) {
 function TimeAxis({ plot: { chart, stage, plotWidth, bottom } }) {
   const size = { width: TIME_WIDTH, height: TAG_HEIGHT };
   const width = plotWidth + TIME_OVERHANG;
-  const isCutOff = ({ x }) => [0, width].some((edge) => Math.abs(x - edge) < TIME_OVERHANG);
+  const isCutOff = ({ x }) => [0, width].some((edge) => Math.abs(x - edge) < TIME_WIDTH / 2);
   const ticks = timeTicks(chart.candles, chart.interval, stage).filter((tick) => !isCutOff(tick));
 
   return (
