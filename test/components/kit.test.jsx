@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, SheetGuard } from '@/components/ui/Sheet';
 
 jest.mock('@expo/vector-icons/Ionicons', () => () => null);
 
@@ -22,6 +22,28 @@ test('a sheet that replaces another shows at once, and closes by its button or a
 
   fireEvent.press(screen.getByRole('button', { name: 'Close' }));
   act(() => librarySheet().onClose());
+  expect(onClose).toHaveBeenCalledTimes(2);
+});
+
+test('a sheet with unsaved typing asks before it closes', () => {
+  const onClose = jest.fn();
+  const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+  const sheet = (unsaved) => (
+    <Sheet title="Name" onClose={onClose}>
+      <SheetGuard unsaved={unsaved} />
+    </Sheet>
+  );
+  render(sheet(true), { wrapper });
+
+  press('Close');
+  press('Keep editing');
+  act(() => librarySheet().onClose());
+  expect(onClose).not.toHaveBeenCalled();
+  press('Discard');
+  expect(onClose).toHaveBeenCalledTimes(1);
+
+  screen.rerender(sheet(false));
+  press('Close');
   expect(onClose).toHaveBeenCalledTimes(2);
 });
 

@@ -1,8 +1,19 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Button, Card, Field, Icon, Row, RowGroup, Sheet, SwitchRow, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Field,
+  Icon,
+  Row,
+  RowGroup,
+  Sheet,
+  SheetGuard,
+  SwitchRow,
+  Text,
+} from '@/components/ui';
 import { useBackupForm, useBackupStanding } from '@/hooks/useBackup';
 import { countOf } from '@/utils/format';
 
@@ -41,6 +52,7 @@ export function PassphraseField({ control, name, ...props }) {
 function BackupSheet({ onClose }) {
   const { control, status, save } = useBackupForm(onClose);
   const { value: locked, onChange: setLocked } = useController({ control, name: 'locked' }).field;
+  const passphrase = useWatch({ control, name: 'passphrase' });
   const locking = status === 'locking';
   const field = { control, autoComplete: 'new-password', readOnly: locking };
 
@@ -85,6 +97,7 @@ function BackupSheet({ onClose }) {
         <>
           <PassphraseField {...field} autoFocus name="passphrase" label="Passphrase" />
           <PassphraseField {...field} name="again" label="Type it again" onSubmitEditing={save} />
+          <SheetGuard unsaved={passphrase !== ''} />
         </>
       )}
     </Sheet>

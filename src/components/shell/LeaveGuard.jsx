@@ -2,7 +2,7 @@ import { useIsFocused, useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useState } from 'react';
 
-import { ConfirmSheet } from '@/components/ui';
+import { DiscardSheet } from '@/components/ui';
 import { useBrowserBack, useCloseWarning } from '@/hooks/useBrowserExits';
 import { goBack } from '@/utils/navigation';
 
@@ -20,16 +20,5 @@ export function LeaveGuard({ unsaved }) {
     navigation.dispatch(heldAction);
   };
 
-  return (
-    <ConfirmSheet
-      danger
-      visible={heldAction !== null}
-      title="Discard your changes?"
-      message="What you entered here hasn’t been saved."
-      confirmTitle="Discard"
-      cancelTitle="Keep editing"
-      onConfirm={leave}
-      onClose={stay}
-    />
-  );
+  return <DiscardSheet visible={heldAction !== null} onConfirm={leave} onClose={stay} />;
 }

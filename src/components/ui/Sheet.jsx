@@ -1,11 +1,13 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import { createContext, use, useRef } from 'react';
+import { createContext, use, useEffect, useId, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCloseWarning } from '@/hooks/useBrowserExits';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { layout, motion } from '@/theme/tokens';
 
+import { Button } from './Button';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { ScrollArea } from './ScrollArea';
@@ -22,7 +24,7 @@ const Ground = () => (
   <View className="absolute inset-0 -bottom-24 rounded-t-sheet border border-line bg-background" />
 );
 
-const CloseContext = createContext(null);
+const SheetContext = createContext(null);
 
 /** The strip that the sheet is dragged by. The title lies under it, so that it is read first. */
 function Handle() {
@@ -34,7 +36,7 @@ function Handle() {
         label="Close"
         variant="plain"
         className="mr-2"
-        onPress={use(CloseContext)}
+        onPress={use(SheetContext).close}
       />
     </View>
   );
@@ -90,17 +92,84 @@ function Panel({ title, tall, top, footer, scrollKey, onClose, children }) {
   );
 }
 
+function OpenSheet({ onClose, ...panel }) {
+  const [guards] = useState(() => new Set());
+  const [asking, setAsking] = useState(false);
+  const close = () => (guards.size > 0 ? setAsking(true) : onClose());
+  const stay = () => setAsking(false);
+
+  function discard() {
+    stay();
+    onClose();
+  }
+
+  return (
+    <Overlay label={panel.title} onClose={close}>
+      <SheetContext value={{ close, guards }}>
+        <Panel {...panel} onClose={close} />
+      </SheetContext>
+      <DiscardSheet visible={asking} onConfirm={discard} onClose={stay} />
+    </Overlay>
+  );
+}
+
 /**
  * A bottom sheet whose children scroll between `top` and `footer`. A `tall` one keeps its height
  * as a search shortens its list. A new `scrollKey` returns it to the top.
  */
-export function Sheet({ visible = true, ...panel }) {
-  if (!visible) return null;
+export const Sheet = ({ visible = true, ...sheet }) => (visible ? <OpenSheet {...sheet} /> : null);
+
+/** While a form in a sheet has `unsaved` typing, every way of closing that sheet asks first. */
+export function SheetGuard({ unsaved }) {
+  const { guards } = use(SheetContext);
+  const id = useId();
+  useCloseWarning(unsaved);
+
+  useEffect(() => {
+    if (unsaved) guards.add(id);
+    return () => guards.delete(id);
+  }, [guards, id, unsaved]);
+  return null;
+}
+
+export function ConfirmSheet({
+  message,
+  confirmTitle,
+  cancelTitle = 'Cancel',
+  danger,
+  loading,
+  onConfirm,
+  children,
+  ...sheet
+}) {
   return (
-    <Overlay label={panel.title} onClose={panel.onClose}>
-      <CloseContext value={panel.onClose}>
-        <Panel {...panel} />
-      </CloseContext>
-    </Overlay>
+    <Sheet
+      {...sheet}
+      footer={
+        <>
+          <Button
+            title={confirmTitle}
+            variant={danger ? 'danger' : 'primary'}
+            loading={loading}
+            onPress={onConfirm}
+          />
+          <Button title={cancelTitle} variant="quiet" onPress={sheet.onClose} />
+        </>
+      }
+    >
+      <Text tone="soft">{message}</Text>
+      {children}
+    </Sheet>
   );
 }
+
+export const DiscardSheet = (props) => (
+  <ConfirmSheet
+    danger
+    title="Discard your changes?"
+    message="What you entered here hasn’t been saved."
+    confirmTitle="Discard"
+    cancelTitle="Keep editing"
+    {...props}
+  />
+);

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Field } from '@/components/ui';
+import { Button, Field, SheetGuard } from '@/components/ui';
 import { newNameSchema } from '@/domain/dashboards/records';
 
 export function NameForm({ name = '', others, submitTitle, onSubmit }) {
@@ -23,6 +23,7 @@ export function NameForm({ name = '', others, submitTitle, onSubmit }) {
         onSubmitEditing={submit}
       />
       <Button title={submitTitle} onPress={submit} />
+      <SheetGuard unsaved={fieldState.isDirty} />
     </>
   );
 }

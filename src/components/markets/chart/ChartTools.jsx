@@ -13,6 +13,7 @@ import {
   SectionTitle,
   Segmented,
   Sheet,
+  SheetGuard,
   SwitchRow,
   Text,
 } from '@/components/ui';
@@ -47,15 +48,18 @@ function AddField({ action, read, onAdd, ...field }) {
   }
 
   return (
-    <Field
-      {...field}
-      value={text}
-      error={error}
-      maxLength={24}
-      trailing={<Button title="Add" label={action} variant="quiet" size="small" onPress={add} />}
-      onChangeText={(typed) => setEntry({ text: typed })}
-      onSubmitEditing={add}
-    />
+    <>
+      <Field
+        {...field}
+        value={text}
+        error={error}
+        maxLength={24}
+        trailing={<Button title="Add" label={action} variant="quiet" size="small" onPress={add} />}
+        onChangeText={(typed) => setEntry({ text: typed })}
+        onSubmitEditing={add}
+      />
+      <SheetGuard unsaved={text !== ''} />
+    </>
   );
 }
 

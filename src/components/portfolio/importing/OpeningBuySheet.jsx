@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { Button, Sheet, Text } from '@/components/ui';
+import { Button, Sheet, SheetGuard, Text } from '@/components/ui';
 import { openingBuy } from '@/domain/csv/preview';
 import { tradeFormSchema, tradeFormValues } from '@/domain/ledger/tradeForm';
 import { format } from '@/utils/format';
@@ -16,7 +16,7 @@ export function OpeningBuySheet({ preview, busy, onConfirm, onClose }) {
   const proposed = openingBuy(preview);
   const [id] = useState(newId);
   const latestDay = preview.refusal.date;
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(
       tradeFormSchema({
         mark: DECIMAL_MARK,
@@ -50,6 +50,7 @@ export function OpeningBuySheet({ preview, busy, onConfirm, onClose }) {
         inputMode="decimal"
       />
       <DateField control={control} name="date" label="Date" max={latestDay} />
+      <SheetGuard unsaved={formState.isDirty} />
     </Sheet>
   );
 }

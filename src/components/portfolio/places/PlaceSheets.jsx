@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button, Field, RowGroup, Sheet, SwitchRow, Text } from '@/components/ui';
+import { Button, Field, RowGroup, Sheet, SheetGuard, SwitchRow, Text } from '@/components/ui';
 import { knownName, likelyKind } from '@/domain/ledger/places';
 import { MAX_NAME_LENGTH } from '@/domain/ledger/transaction';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
@@ -64,6 +64,7 @@ export function PlaceForm({ place, onSave, onClose, children }) {
           />
         </RowGroup>
       )}
+      <SheetGuard unsaved={text !== (place?.name ?? '') || chosenKind !== place?.kind} />
     </Sheet>
   );
 }

@@ -1,7 +1,16 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Banner, Button, Card, ConfirmSheet, Sheet, SwitchRow, Text } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Card,
+  ConfirmSheet,
+  Sheet,
+  SheetGuard,
+  SwitchRow,
+  Text,
+} from '@/components/ui';
 import { isPaused } from '@/domain/plan/plan';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { usePlanForm } from '@/hooks/portfolio/usePlanForm';
@@ -59,6 +68,7 @@ function NewAmountSheet({ startDate, earliestStart, onClose }) {
         A new amount starts a new plan. This one runs until then, and stays under past plans.
       </Text>
       <PlanFields {...fields} />
+      <SheetGuard unsaved={fields.values.amount !== ''} />
     </Sheet>
   );
 }
