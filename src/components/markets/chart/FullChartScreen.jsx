@@ -1,6 +1,7 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Header, MarketNotices, Screen } from '@/components/shell';
+import { AsOf } from '@/components/ui';
 import { usePriceChart } from '@/hooks/markets/usePriceChart';
 import { useCramped } from '@/hooks/useCramped';
 import { useQuote } from '@/hooks/useMarket';
@@ -15,8 +16,9 @@ import { PriceChart } from './PriceChart';
 // From this width the controls share two rows, which leaves a turned phone room for the chart.
 const SIDE_BY_SIDE_FROM = 560;
 
-function subtitleFor({ data, status, asOf }, wide) {
-  if (status === 'saved') return `as of ${format.moment(asOf)}`;
+function subtitleFor(quote, wide) {
+  const { data, status } = quote;
+  if (status === 'saved') return <AsOf plain resource={quote} />;
   if (!data || wide) return undefined;
   return `${format.percent(data.change24hPct, { signed: true })} 24h`;
 }
