@@ -1,15 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { isoTime } from '@satlight/core/time';
+import { candleStart, INTERVAL_MS } from '@satlight/core/candles';
+import { DAY_MS, isoTime } from '@satlight/core/time';
 import { pairs } from 'd3-array';
 
-import { timeTicks } from '../../../src/domain/chart/timeTicks.js';
+import { LABEL_WIDTH, timeTicks } from '../../../src/domain/chart/timeTicks.js';
 import { timeScale, WHOLE_VIEW } from '../../../src/domain/chart/view.js';
 import { someCandles } from '../../support/someCandles.js';
 
+const OVERHANG = 24;
+
 const ticksOf = (count, interval, start, width = 280) =>
-  timeTicks(someCandles(count, interval, start), interval, timeScale(WHOLE_VIEW, count, width));
+  timeTicks(
+    someCandles(count, interval, start),
+    interval,
+    timeScale(WHOLE_VIEW, count, width),
+    width + OVERHANG,
+  );
 
 const labels = (...chart) =>
   ticksOf(...chart).map(({ time, style }) => `${style} ${isoTime(time).slice(0, 13)}`);
@@ -48,6 +56,33 @@ test('every chart has labels, and none overlap', () => {
         assert.ok(
           ticks.length > 0 && pairs(ticks).every(([a, b]) => b.x - a.x >= 56),
           `${count} of ${interval} in ${width}`,
+        );
+      }
+    }
+  }
+});
+
+test('on any date and at any width, there are labels and the row’s edges cut none', () => {
+  const charts = [
+    ['1h', 24],
+    ['4h', 42],
+    ['1d', 30],
+    ['1d', 365],
+    ['1w', 261],
+  ];
+  for (let day = 0; day < 366; day++) {
+    for (const [interval, count] of charts) {
+      const end = candleStart(Date.UTC(2028, 0, 1, day % 24) + day * DAY_MS, interval);
+      const candles = Array.from({ length: count }, (_, index) => ({
+        t: end - (count - 1 - index) * INTERVAL_MS[interval],
+      }));
+      for (const width of [208, 234, 278, 760]) {
+        const time = timeScale(WHOLE_VIEW, count, width);
+        const ticks = timeTicks(candles, interval, time, width + OVERHANG);
+        const isInside = ({ x }) => x >= LABEL_WIDTH / 2 && x + LABEL_WIDTH / 2 <= width + OVERHANG;
+        assert.ok(
+          ticks.length > 0 && ticks.every(isInside),
+          `${count} of ${interval} in ${width}, day ${day}`,
         );
       }
     }

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Rect } from 'react-native-svg';
 
-import { timeTicks } from '@/domain/chart/timeTicks';
+import { LABEL_WIDTH, timeTicks } from '@/domain/chart/timeTicks';
 import { useTheme } from '@/theme/useTheme';
 import { format } from '@/utils/format';
 
@@ -16,7 +16,6 @@ import { AxisTag, AxisText, BarsMark, CandleMarks, Dashes, VolumeMarks } from '.
 import { AXIS_WIDTH, RSI_BAND, TAG_HEIGHT } from './plot';
 
 const TICK_SPACING = 56;
-const TIME_WIDTH = 64;
 // About half a date, which may stand under the price axis.
 const TIME_OVERHANG = 24;
 
@@ -122,10 +121,9 @@ function MacdPane({ plot }) {
 }
 
 function TimeAxis({ plot: { chart, stage, plotWidth, bottom } }) {
-  const size = { width: TIME_WIDTH, height: TAG_HEIGHT };
+  const size = { width: LABEL_WIDTH, height: TAG_HEIGHT };
   const width = plotWidth + TIME_OVERHANG;
-  const isCutOff = ({ x }) => [0, width].some((edge) => Math.abs(x - edge) < TIME_WIDTH / 2);
-  const ticks = timeTicks(chart.candles, chart.interval, stage).filter((tick) => !isCutOff(tick));
+  const ticks = timeTicks(chart.candles, chart.interval, stage, width);
 
   return (
     <View
@@ -134,7 +132,7 @@ function TimeAxis({ plot: { chart, stage, plotWidth, bottom } }) {
     >
       <TimeRow>
         {ticks.map(({ time, x, style }) => (
-          <AtTime key={time} x={x} style={{ ...size, left: x - TIME_WIDTH / 2 }}>
+          <AtTime key={time} x={x} style={{ ...size, left: x - LABEL_WIDTH / 2 }}>
             <AxisText style={{ ...size, textAlign: 'center' }}>
               {format.date(time, style, { utc: true })}
             </AxisText>

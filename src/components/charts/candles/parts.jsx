@@ -55,7 +55,7 @@ export function AxisText({ tone = 'soft', weight = 'medium', style, children }) 
   };
   return (
     <Text
-      allowFontScaling={false}
+      maxFontSizeMultiplier={1}
       style={{ position: 'absolute', color: colors[tone], ...type, ...style }}
     >
       {children}
