@@ -35,10 +35,15 @@ const IDEAS = new Map(
     'move transfer shift send',
     'halt pause suspend freeze',
     'resume restart reopen',
+    'allow let permit',
+    'plan propose consider weigh eye mull',
+    'disclose reveal',
+    'ban prohibit outlaw',
     'record ath high peak',
     'bill law legislation',
     'firm company',
     'etf fund',
+    'adviser advisor',
   ].flatMap((words) => stemsOf(words).map((stem) => [stem, words.split(' ')[0]])),
 );
 
@@ -51,6 +56,24 @@ const OUTCOMES = [
   ['halt', 'resume'],
 ];
 
+/** A name and its other spellings, which would pass for someone else's. */
+const SPELLINGS = Object.entries({
+  Brazil: 'Brazilian',
+  Canada: 'Canadian',
+  China: 'Chinese',
+  Fed: 'Federal Reserve',
+  France: 'French',
+  Germany: 'German',
+  India: 'Indian',
+  Japan: 'Japanese',
+  Korea: 'Korean',
+  Russia: 'Russian',
+  Swiss: 'Switzerland',
+  UK: 'Britain|British|United Kingdom',
+  Ukraine: 'Ukrainian',
+  hashrate: 'hash rate',
+}).map(([name, others]) => [new RegExp(`\\b(?:${others})\\b`, 'gi'), name]);
+
 const FIGURE = /([$€£])?\b(\d[\d,]*(?:\.\d+)?)(?:\s?(k|m|b|t)(?:n|r?illion)?\b)?(%)?/gi;
 const MAGNITUDES = { k: 1e3, m: 1e6, b: 1e9, t: 1e12 };
 
@@ -61,10 +84,9 @@ const figuresIn = (title) =>
   }));
 
 function wordsIn(title) {
-  const text = title
+  const text = SPELLINGS.reduce((words, [others, name]) => words.replace(others, name), title)
     .replace(FIGURE, ' ')
-    .replace(/['’]s\b|\.|all-time/gi, '')
-    .replace(/hash rate/gi, 'hashrate');
+    .replace(/['’]s\b|\.|all-time/gi, '');
   return (text.match(/\p{L}{2,}/gu) ?? [])
     .map((word) => ({ stem: stemmer(word), capital: /^\p{Lu}/u.test(word) }))
     .filter(({ stem }) => !EMPTY_WORDS.has(stem));

@@ -44,6 +44,7 @@ const SAME = [
     'Mt. Gox Moves $950M in Bitcoin to New Wallet',
     'Mt. Gox transfers $953 million of BTC ahead of deadline',
   ],
+  ['UK Weighs Sale of Seized Bitcoin', 'British government considers selling seized bitcoin'],
   ['Bitcoin mining difficulty hits all-time high', 'Bitcoin Mining Difficulty Climbs to a Record'],
   [
     'SEC Delays Decision on Bitwise Bitcoin ETF Options',
@@ -62,6 +63,7 @@ const NEAR_MISSES = [
     'Bitcoin rises above $90K as traders await the Fed',
     'Bitcoin falls below $90K as traders await the Fed',
   ],
+  ['Indian lawmakers weigh Bitcoin reserve bill', 'Indiana lawmakers weigh Bitcoin reserve bill'],
   ['SEC approves options on Bitcoin ETFs', 'SEC delays options on Bitcoin ETFs'],
   ['Bitcoin mining difficulty hits a record', 'Bitcoin mining stocks slide on tariff fears'],
 ];
@@ -100,7 +102,7 @@ test('on a busy day of like stories, most pairs are found and none is wrong', ()
   const pairs = groupByEvent(stories).flatMap((group) =>
     group.flatMap((one, at) => group.slice(0, at).map((other) => one.event === other.event)),
   );
-  assert.ok(pairs.length >= 18);
+  assert.ok(pairs.length >= 20);
   assert.ok(pairs.every(Boolean));
 });
 
