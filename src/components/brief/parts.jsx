@@ -118,7 +118,7 @@ export function Unchecked({ brief: { unchecked } }) {
   if (unchecked.length === 0) return null;
   return (
     <Text variant="caption" weight="bold" tone="gold">
-      Not checked yet: {unchecked.map((name) => FEED_NAMES[name]).join(', ')}.
+      Not checked: {unchecked.map((name) => FEED_NAMES[name]).join(', ')}.
     </Text>
   );
 }

@@ -32,13 +32,23 @@ function amongEarlier(value, earlier) {
 /** The brief ends at the quote, unless that and the candles were fetched at different times. */
 export function endOf(candles, quote) {
   const last = lookAt({ at: candles.at, priceUsd: candles.items.at(-1).c });
-  return quote && Math.abs(Date.parse(quote.at) - last.at) < IN_STEP_MS ? lookAt(quote) : last;
+  const inStep = quote && Math.abs(Date.parse(quote.at) - last.at) < IN_STEP_MS;
+  return inStep ? { ...lookAt(quote), change24hPct: quote.change24hPct } : last;
 }
 
-function moveOf({ items, warmUp, interval }, start, end) {
+/** A day starts where the ticker's 24-hour change does, so that the two agree. */
+const startPrice = (start, { priceUsd, change24hPct }) =>
+  start.period === 'day' && change24hPct !== undefined
+    ? priceUsd / (1 + change24hPct / 100)
+    : start.priceUsd;
+
+/** `drift(time)` scales a past dollar price, so that today's rate gives what it cost at that time. */
+function moveOf({ items, warmUp, interval }, start, end, drift) {
   const stepMs = INTERVAL_MS[interval];
   const within = items.filter(({ t }) => t + stepMs / 2 > start.at);
-  const [from, to] = [start.priceUsd ?? within[0]?.o ?? end.priceUsd, end.priceUsd];
+  const dollarsThen = startPrice(start, end) ?? within[0]?.o ?? end.priceUsd;
+  const [from, to] = [dollarsThen * drift(start.at), end.priceUsd];
+  const prices = (part) => within.map((candle) => candle[part] * drift(candle.t));
   const pct = percentChange(from, to);
 
   const closes = [...warmUp, ...items.slice(0, items.length - within.length).map(({ c }) => c)];
@@ -46,13 +56,14 @@ function moveOf({ items, warmUp, interval }, start, end) {
   const earlier = closes.slice(steps).map((close, at) => percentChange(closes[at], close));
   return {
     kind: 'move',
+    dollarsThen,
     from,
     to,
     pct,
     up: pct > 0,
-    low: min([from, to, ...within.map(({ l }) => l)]),
-    high: max([from, to, ...within.map(({ h }) => h)]),
-    path: [from, ...within.slice(0, -1).map(({ c }) => c), to],
+    low: min([from, to, ...prices('l')]),
+    high: max([from, to, ...prices('h')]),
+    path: [from, ...prices('c').slice(0, -1), to],
     pastDays: Math.round((closes.length * stepMs) / DAY_MS),
     ...(earlier.length > steps ? amongEarlier(pct, earlier) : { usual: null, weight: SMALL }),
   };
@@ -69,7 +80,7 @@ function roundLevel({ from, to, up }, rate) {
 }
 
 /** The record close and the long averages that the price is now on the other side of. */
-function historicLevels(closes, { from, to }, start, end) {
+function historicLevels(closes, { dollarsThen: from, to }, start, end) {
   const before = ({ at }) => closes.values.slice(0, daysBetween(closes.start, utcDate(at)));
   const [then, now] = [before(start), before(end)];
   const record = max(then);
@@ -85,9 +96,12 @@ function historicLevels(closes, { from, to }, start, end) {
   ];
 }
 
+// What a feed gives when its history does not reach back to the start.
+const OUT_OF_REACH = Symbol('out of reach');
+
 function moodChange({ score, history }, start) {
   const from = history.find(({ date }) => date === utcDate(start.at - DAY_MS))?.score;
-  if (from === undefined) return null;
+  if (from === undefined) return OUT_OF_REACH;
   const [was, band, points] = [bandOf(from), bandOf(score), Math.abs(score - from)];
   if (was === band && points < LEAST_MOOD_POINTS) return null;
   const weight = points >= UNUSUAL_MOOD_POINTS ? UNUSUAL : (was === band ? 30 : 50) + points;
@@ -98,7 +112,8 @@ function moodChange({ score, history }, start) {
 function etfChange({ flows }, start) {
   const days = flows.filter(({ date }) => Date.parse(date) + DAY_MS > start.at).length;
   const amounts = flows.map(({ netFlowBtc }) => netFlowBtc);
-  if (days === 0 || amounts.length < 3 * days) return null;
+  if (days === 0) return null;
+  if (amounts.length < 3 * days) return OUT_OF_REACH;
 
   const btc = sum(amounts.slice(-days));
   const earlier = amounts.slice(days - 1, -days).map((_, at) => sum(amounts.slice(at, at + days)));
@@ -108,7 +123,7 @@ function etfChange({ flows }, start) {
 
 function feeChange({ goingRate: to, month }, start) {
   const from = month && valueOn(month.daily, utcDate(start.at));
-  if (from === null) return null;
+  if (from === null) return OUT_OF_REACH;
   // Below 2 sat/vB, even a doubling is a few cents.
   const factor = factorBetween(Math.max(2, from), Math.max(2, to));
   if (factor < LEAST_FEE_FACTOR) return null;
@@ -120,10 +135,11 @@ function feeChange({ goingRate: to, month }, start) {
 /**
  * What happened between `start` and `end`: the price's `move`, the `changes` worth telling with
  * the most unusual first, and the most covered `stories`. Only the candles are needed. `unchecked`
- * names the other feeds that are missing or too old to speak for the present.
+ * names the other feeds that are missing, old or too short. `rate` is the display currency's, and
+ * `rateAt(time)` what it was before.
  */
-export function briefOf({ candles, news, ...feeds }, { start, end, rate }) {
-  const move = moveOf(candles, start, end);
+export function briefOf({ candles, news, ...feeds }, { start, end, rate, rateAt = () => rate }) {
+  const move = moveOf(candles, start, end, (time) => rateAt(time) / rate);
   const moved = Math.abs(move.pct) >= LEAST_MOVE_PCT;
   const readers = {
     closes: [DAY_MS, (closes) => moved && historicLevels(closes, move, start, end)],
@@ -134,8 +150,10 @@ export function briefOf({ candles, news, ...feeds }, { start, end, rate }) {
   const found = moved ? [move, roundLevel(move, rate)] : [];
   const unchecked = news ? [] : ['news'];
   for (const [name, [lastsMs, read]] of Object.entries(readers)) {
-    if (end.at - Date.parse(feeds[name]?.at) < lastsMs) found.push(read(feeds[name], start));
-    else unchecked.push(name);
+    const isRecent = end.at - Date.parse(feeds[name]?.at) < lastsMs;
+    const change = isRecent ? read(feeds[name], start) : OUT_OF_REACH;
+    if (change === OUT_OF_REACH) unchecked.push(name);
+    else found.push(change);
   }
 
   const published = news?.items.filter(({ publishedAt }) => Date.parse(publishedAt) > start.at);

@@ -65,18 +65,19 @@ const WORDINGS = {
     ],
   }),
 
-  record: ({ usd }, { price, distance }) => ({
+  // The record is the dollar's: another currency may have had its own on another day.
+  record: ({ usd }, { dollars, distance }) => ({
     beginner: [
       'Bitcoin passed its old record',
-      `Until now, no day had ended above ${price(usd)}. Prices can fall fast after a record too.`,
+      `Until now, no day had ended above ${dollars(usd)}. Prices can fall fast after a record too.`,
     ],
     intermediate: [
       'It broke its record daily close',
-      `The highest close before this was ${price(usd)}.`,
+      `The highest close before this was ${dollars(usd)}.`,
     ],
     advanced: [
       'Through the prior ATH close',
-      `Spot is ${distance(usd)} that close, ${price(usd)}.`,
+      `Spot is ${distance(usd)} that close, ${dollars(usd)}.`,
     ],
   }),
 
@@ -154,6 +155,7 @@ export function wordBrief({ changes, move, start, end }, level, { format, money 
     money,
     priceUsd: move.to,
     price: (usd) => money(usd, { decimals: 0 }),
+    dollars: (usd) => format.money(usd, 'USD', { decimals: 0 }),
     length: lengthText(end.at - start.at),
     distance: (usd) =>
       `${format.percent(Math.abs(percentChange(usd, move.to)))} ${move.to > usd ? 'above' : 'below'}`,

@@ -1,3 +1,5 @@
+import { rateOn } from '@satlight/core/money';
+import { utcDate } from '@satlight/core/time';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
@@ -9,7 +11,15 @@ import { format } from '@/utils/format';
 
 import { useTopStories } from '../news/useNews';
 import { useServerClock } from '../useClock';
-import { useAsset, useCandles, useEtf, useFees, useQuote, useSentiment } from '../useMarket';
+import {
+  useAsset,
+  useCandles,
+  useEtf,
+  useFees,
+  useQuote,
+  useRateHistory,
+  useSentiment,
+} from '../useMarket';
 import { useMoney } from '../useMoney';
 import { useSettings } from '../useSettings';
 
@@ -23,7 +33,9 @@ export function useHasVisited() {
 export function useBrief(period = 'visit') {
   const visits = useSelector(selectVisits);
   const { level } = useSettings();
-  const { rate, fromUsd: money } = useMoney();
+  const { currency, rate, fromUsd: money } = useMoney();
+  const pastRates = useRateHistory(currency);
+  const history = pastRates.data;
   const pair = useServerClock((now) => candlesFor(now - startOf(period, visits, now).at).join());
 
   const resource = useCandles(...pair.split(','));
@@ -39,9 +51,30 @@ export function useBrief(period = 'visit') {
     if (!candles) return undefined;
     const end = endOf(candles, quote);
     const start = startOf(period, visits, end.at);
-    const brief = briefOf({ candles, closes, sentiment, etf, fees, news }, { start, end, rate });
+    // Rates are set once a day, so a day's brief has only one.
+    const atOneRate = currency === 'USD' || start.period === 'day';
+    if (!atOneRate && !history) return undefined;
+    const rateAt = (time) =>
+      atOneRate ? rate : (rateOn(history, currency, utcDate(time)) ?? history.values[0]);
+    const feeds = { candles, closes, sentiment, etf, fees, news };
+    const brief = briefOf(feeds, { start, end, rate, rateAt });
     return { ...brief, ...wordBrief(brief, level, { format, money }) };
-  }, [candles, quote, closes, sentiment, etf, fees, news, period, visits, level, rate, money]);
+  }, [
+    candles,
+    quote,
+    closes,
+    sentiment,
+    etf,
+    fees,
+    news,
+    period,
+    visits,
+    level,
+    currency,
+    history,
+    rate,
+    money,
+  ]);
 
-  return { ...resource, data };
+  return { ...(candles && !data ? pastRates : resource), data };
 }

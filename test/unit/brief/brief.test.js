@@ -93,6 +93,30 @@ test('old candles are never joined to a new price', () => {
   assert.deepEqual(endOf(candles, quoteAfter(DAY_MS)), { at: NOW, priceUsd: 61_000 });
 });
 
+test('a day’s move is the ticker’s 24-hour change', () => {
+  const end = endOf(candles, { at, priceUsd: 66_000, change24hPct: 10 });
+  const { move } = briefOf(CALM, { start: startOf('day', {}, NOW), end, rate: 1 });
+  assert.deepEqual([move.from, move.pct].map(Math.round), [60_000, 10]);
+});
+
+test('in another currency, a past price has the rate of its own day', () => {
+  const start = { period: 'visit', at: NOW - DAY_MS, priceUsd: 61_000 };
+  const rateAt = (time) => (time < NOW - 12 * HOUR_MS ? 0.8 : 0.88);
+  const closes = closesOf(90_000, 60_000);
+  const span = { start, end: { at: NOW, priceUsd: 61_000 }, rate: 0.88, rateAt };
+  const brief = briefOf({ ...CALM, closes }, span);
+  const { from, low, pct } = brief.move;
+  assert.deepEqual([from * 0.88, low * 0.88, pct].map(Math.round), [48_800, 48_400, 10]);
+  // The dollar price stayed above its average.
+  assert.deepEqual(kindsIn(brief), ['move', 'round']);
+  const position = replay(
+    [buy(1, 20_000, { date: daysAgo(100), currency: 'EUR' })],
+    'EUR',
+    () => 1,
+  );
+  assert.equal(Math.round(ownChange(position, brief, 0.88)), 4880);
+});
+
 test('what did not move is left out', () => {
   const brief = briefAt(61_050);
   assert.deepEqual([brief.changes, brief.unchecked], [[], []]);
@@ -149,6 +173,11 @@ test('a missing or old feed is named, and never told as news', () => {
   const fees = { ...feesOf(3, 40, 'dear'), at: isoTime(NOW - 2 * HOUR_MS) };
   const { changes, unchecked } = briefAt(61_000, { fees, news: undefined, etf: undefined });
   assert.deepEqual([changes, unchecked], [[], ['news', 'etf', 'fees']]);
+});
+
+test('a feed whose history starts after the visit is named too', () => {
+  const span = { start: { at: NOW - 40 * DAY_MS }, end: { at: NOW, priceUsd: 61_000 }, rate: 1 };
+  assert.deepEqual(briefOf(CALM, span).unchecked, ['sentiment', 'etf', 'fees']);
 });
 
 test('the stories are the three most covered since the start', () => {
