@@ -5,20 +5,27 @@ import { percentChange } from './quote.js';
 
 function wordsFor({ format, money, date }) {
   const share = (percent) => format.percent(Math.abs(percent), { decimals: 0 });
-  const signed = (percent) => format.percent(percent, { decimals: 0, signed: true });
+  // Rounded to a whole percent, a small change would read "up 0%".
+  const decimalsFor = (percent) => (percent !== 0 && Math.abs(percent) < 1 ? 1 : 0);
+  const size = (percent) => format.percent(Math.abs(percent), { decimals: decimalsFor(percent) });
+  const signed = (percent) =>
+    format.percent(percent, { decimals: decimalsFor(percent), signed: true });
   const year = (day) => day.slice(0, 4);
   return {
     money,
     date,
+    // A record is the dollar's: another currency may have had its own on another day.
+    dollars: (usd) => format.money(usd, 'USD'),
     share,
+    size,
     signed,
     year,
     number: format.number,
     fine: (percent) => format.percent(percent, { signed: true }),
     ratio: (value) => format.number(value, { decimals: 2 }),
     days: (count) => `${format.number(count)} ${count === 1 ? 'day' : 'days'}`,
-    gap: (percent) => `${share(percent)} ${percent < 0 ? 'below' : 'above'}`,
-    moved: (percent) => `${percent < 0 ? 'down' : 'up'} ${share(percent)}`,
+    gap: (percent) => `${size(percent)} ${percent < 0 ? 'below' : 'above'}`,
+    moved: (percent) => `${percent < 0 ? 'down' : 'up'} ${size(percent)}`,
     rank: ({ percentile, since }) =>
       `${percentile < 50 ? 'lower' : 'higher'} than on ${share(Math.floor(Math.max(percentile, 100 - percentile)))} of days since ${year(since)}`,
     against: ({ earlier }) =>
@@ -54,12 +61,12 @@ export const CYCLE_FIGURES = {
     says: (run, { highUsd }, w) =>
       run.days === 0
         ? [
-            `The price has just ended a day at a new high of ${w.money(highUsd)}.`,
-            `The last close, ${w.money(highUsd)}, was a record, so there is no fall to compare yet.`,
-            `${w.date(run.date)} set the closing high, ${w.money(highUsd)}, which restarts this run at day 0.`,
+            `The price has just ended a day at a new high of ${w.dollars(highUsd)}.`,
+            `The last close, ${w.dollars(highUsd)}, was a record, so there is no fall to compare yet.`,
+            `${w.date(run.date)} set the closing high, ${w.dollars(highUsd)}, which restarts this run at day 0.`,
           ]
         : [
-            `It is ${w.days(run.days)} since the record close of ${w.money(highUsd)}.`,
+            `It is ${w.days(run.days)} since the record close of ${w.dollars(highUsd)}.`,
             `${w.days(run.days)} after its record close, the price is ${w.moved(run.returnPct)}${w.against(run)}.`,
             `Day ${w.number(run.days)} from the closing high of ${w.date(run.date)} reads ${w.fine(run.returnPct)}${w.against(run)}.`,
           ],
@@ -78,8 +85,8 @@ export const CYCLE_FIGURES = {
     says: (percent, { highUsd, places: { drawdown } }, w) => [
       percent === 0
         ? 'The price is at a record high.'
-        : `The price is ${w.gap(percent)} its record close of ${w.money(highUsd)}.`,
-      `Against its record close of ${w.money(highUsd)} the price stands at ${w.signed(percent)}, and it was further down on ${w.share(drawdown.percentile)} of days since ${w.year(drawdown.since)}.`,
+        : `The price is ${w.gap(percent)} its record close of ${w.dollars(highUsd)}.`,
+      `Against its record close of ${w.dollars(highUsd)} the price stands at ${w.signed(percent)}, and it was further down on ${w.share(drawdown.percentile)} of days since ${w.year(drawdown.since)}.`,
       `The close-to-close drawdown is ${w.fine(percent)}; ${w.share(drawdown.percentile)} of days were deeper, and the deepest was ${w.fine(drawdown.low)}.`,
     ],
     cannotTell: [
@@ -146,7 +153,7 @@ export const CYCLE_FIGURES = {
     value: ({ mvrv }) => mvrv,
     reading: (ratio, w) => w.ratio(ratio),
     says: (ratio, { places: { mvrv } }, w) => [
-      `The average coin is worth ${w.share(percentChange(1, ratio))} ${ratio < 1 ? 'less' : 'more'} than when it last moved.`,
+      `The average coin is worth ${w.size(percentChange(1, ratio))} ${ratio < 1 ? 'less' : 'more'} than when it last moved.`,
       `All coins together are worth ${w.ratio(ratio)} times their value when they last moved, ${w.rank(mvrv)}.`,
       `Market value over realised value is ${w.ratio(ratio)}, at percentile ${w.number(mvrv.percentile)} of a range from ${w.ratio(mvrv.low)} to ${w.ratio(mvrv.high)}.`,
     ],
@@ -175,7 +182,7 @@ export const CYCLE_FIGURES = {
   },
   holding: {
     title: 'Holding periods',
-    topicId: 'hodl',
+    topicId: 'volatility',
     value: ({ heldAYear }) => heldAYear,
     reading: ({ profitPct }, w) => w.share(profitPct),
     says: ({ profitPct, worstPct, medianPct, periods }, { since }, w) => [

@@ -61,6 +61,15 @@ describe('replaying real history', needsReference, () => {
     for (const { id, score } of components) assertClose(score, Number(rows.at(-1)[id]), 1e-4, id);
   });
 
+  test("MVRV is the day's real close over the source's realised price for that same day", async () => {
+    const series = `${backend.simulatorUrl}/bitview.space/api/series/realized_price/day1`;
+    const { data } = await (await fetch(`${series}?start=2026-11-13`)).json();
+    const { c } = readReferenceCsv('data', 'btc-usd-1d.csv').find(({ t }) => t === '2026-11-13');
+    const { date, mvrv } = await read('cycle');
+    assert.equal(date, '2026-11-13');
+    assertClose(mvrv, c / data[0], 1e-10);
+  });
+
   test("oil's close below zero is served, and a weekend has Friday's rate", async () => {
     assert.equal(valueOn(await read('assets/oil'), '2020-04-20'), -36.98);
     const friday = readReferenceCsv('data', 'fx-ecb-1d.csv').find(

@@ -63,6 +63,15 @@ test('a short history at its high has no long averages, and says only what it kn
   ]);
 });
 
+test('a small change is not rounded to nothing, and a record stays in dollars', () => {
+  const { readings } = cycleOf({ start: TODAY, values: [1000, 997] }, [], undefined);
+  const inEuros = { ...WRITE, money: (usd) => format.money(usd * 0.9, 'EUR') };
+  assert.equal(
+    explainCycle('drawdown', readings, 'beginner', inEuros).sentence,
+    'The price is 0.3% below its record close of $1,000.',
+  );
+});
+
 test('every figure is explained at three levels that differ', () => {
   const { readings } = cycleOf(CLOSES, PAST_HALVINGS, realisedUpTo(TODAY));
   for (const [id, { title }] of Object.entries(CYCLE_FIGURES)) {

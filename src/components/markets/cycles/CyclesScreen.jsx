@@ -13,6 +13,7 @@ import {
   TitledCard,
 } from '@/components/ui';
 import { useCycleHistory, useExplainedCycle } from '@/hooks/markets/useAnalytics';
+import { useMoney } from '@/hooks/useMoney';
 import { countOf, format } from '@/utils/format';
 
 import { CannotTell, DetailScreen } from '../DetailScreen';
@@ -105,6 +106,7 @@ function FigureCard({ id, cycle }) {
 export function CyclesScreen() {
   const cycle = useExplainedCycle();
   const overlay = useCycleHistory(FREE_CYCLE_HISTORY);
+  const { currency } = useMoney();
   return (
     <DetailScreen title="Cycles" asks={ASKS} topicId="market-cycles">
       <Resource of={cycle} what="the cycle figures" skeleton={SKELETON}>
@@ -119,6 +121,7 @@ export function CyclesScreen() {
             ))}
             <Text variant="caption" className="px-1">
               All figures come from daily closes in US dollars, so they change once a day.
+              {currency !== 'USD' && ` Amounts in ${currency} are at today’s rate.`}
             </Text>
             {data.realisedPrice && <RealisedPriceCredit />}
           </>

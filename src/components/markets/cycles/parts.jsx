@@ -8,7 +8,7 @@ export const usesRealisedPrice = (id) => CYCLE_FIGURES[id].place === 'mvrv';
 
 export const askAboutFigure = (id, question) => ({ about: { kind: 'cycle', id }, question });
 
-const PRICE_AGAINST_IT = { than: ['Price is lower against it', 'Price is higher against it'] };
+const PRICE_AGAINST_IT = { than: ['Price against it: lower', 'Price against it: higher'] };
 const RANK_WORDS = {
   drawdown: { than: ['Deeper', 'Shallower'] },
   average200w: PRICE_AGAINST_IT,
