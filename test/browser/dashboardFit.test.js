@@ -24,7 +24,8 @@ test('on a small Japanese phone', async (t) => {
       ledger: ledgerOf(buy(1.234, 40_000)),
       dashboards: savedDashboards({
         Small: everyType('S'),
-        Large: ['M', 'Full'].flatMap(everyType),
+        Medium: everyType('M'),
+        Large: everyType('Full'),
       }),
     },
   });
@@ -43,6 +44,7 @@ test('on a small Japanese phone', async (t) => {
 
   await t.test('M and Full widgets hold 150% text', async () => {
     assert.deepEqual(await overflowsWithLargeText('Large'), []);
+    assert.deepEqual(await overflowsWithLargeText('Medium'), []);
   });
 
   await t.test('S widgets hold 150% text, with each amount on one line', async () => {

@@ -114,6 +114,15 @@ test.each(['All S', 'All M'])('the dashboard “%s” draws its widgets', async 
   expectSound(/% 24h$/);
 });
 
+test('a new dashboard draws its empty state', async () => {
+  await open('/');
+  await press(/^All Full/);
+  await press('New dashboard');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Fresh');
+  await press('Create');
+  expectSound('Make this screen yours');
+});
+
 test('every kind of live figure is drawn in a lesson', async () => {
   const examples = new Map();
   for (const { id } of (await request('courses', { schema: coursesSchema })).items) {

@@ -12,6 +12,9 @@ export const WIDGET_TITLES = {
   learn: 'Learning',
   fees: 'Network fees',
   cycle: 'Market cycle',
+  brief: 'Your brief',
+  converter: 'Sats converter',
+  candles: 'Candles',
 };
 
 // A set that does not grow, for what counts widgets or is compared between releases.

@@ -1,26 +1,66 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
 import { MarketNotices, Screen } from '@/components/shell';
 import { Button } from '@/components/ui';
-import { cellsOf } from '@/domain/dashboards/cells';
+import { cellsOf } from '@/domain/dashboards/locks';
 import { useDashboards } from '@/hooks/dashboard/useDashboards';
-import { useEditMode } from '@/hooks/dashboard/useEditMode';
 import { useWidgetActions } from '@/hooks/dashboard/useWidgetActions';
+import { useBackButton } from '@/hooks/useBackButton';
 import { useRefreshShown } from '@/hooks/useRefreshShown';
 import { useTier } from '@/hooks/useTier';
+import { haptics } from '@/utils/haptics';
 
 import { EditGrid } from './editing/EditGrid';
 import { WidgetOptions } from './editing/WidgetOptions';
 import { WidgetPicker } from './editing/WidgetPicker';
 import { EmptyDashboard } from './EmptyDashboard';
-import { Grid } from './Grid';
+import { Grid, useGrid } from './Grid';
 import { DashboardHeader, EditHeader } from './headers';
-import { Switcher } from './switcher/Switcher';
-import { useGrid } from './useGrid';
-import { useScrollToAdded } from './useScrollToAdded';
+import { Switcher } from './Switcher';
 import { typeOf } from './widgets';
+
+/** Edit mode, which also ends on Android's back button and when it is no longer `possible`. */
+function useEditMode(possible) {
+  const [editing, setEditing] = useState(false);
+  const finish = () => setEditing(false);
+  if (editing && !possible) finish();
+  useBackButton(editing && finish);
+
+  function edit() {
+    haptics.tap();
+    setEditing(true);
+  }
+
+  return { editing, edit, finish };
+}
+
+/**
+ * After `onAdded()`, scrolls to the new widget at the page's end. The page may grow only once that
+ * has been measured, so `scrollProps` follow it there, unless the user has moved on.
+ */
+function useScrollToAdded(scroller, widgets, editing) {
+  const phase = useRef('idle');
+  const stop = () => (phase.current = 'idle');
+
+  useEffect(() => {
+    phase.current = phase.current === 'added' ? 'following' : 'idle';
+    if (phase.current === 'following') scroller.current.scrollToEnd();
+  }, [scroller, widgets, editing]);
+
+  return {
+    onAdded: () => (phase.current = 'added'),
+    scrollProps: {
+      onScrollBeginDrag: stop,
+      onContentSizeChange() {
+        if (phase.current !== 'following') return;
+        stop();
+        scroller.current.scrollToEnd();
+      },
+    },
+  };
+}
 
 function Dashboard({ dashboard, onSwitch }) {
   const { limits } = useTier();

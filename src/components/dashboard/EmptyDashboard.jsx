@@ -18,7 +18,6 @@ export function EmptyDashboard({ onAdd, onLayoutChosen }) {
 
   return (
     <>
-      {' '}
       <EmptyState
         icon="grid"
         title="Make this screen yours"

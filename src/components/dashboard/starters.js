@@ -24,13 +24,14 @@ export const STARTERS = [
   },
   {
     title: 'Trader',
-    detail: 'Price, sentiment, ETF flows and market news',
+    detail: 'Candles, sentiment, ETF flows and market news',
     icon: 'trending-up',
     widgets: [
       medium('price'),
       medium('brief'),
-      medium('sentiment'),
-      medium('etf'),
+      medium('candles'),
+      small('sentiment'),
+      small('etf'),
       { ...medium('news'), config: { tags: ['Markets'] } },
     ],
   },

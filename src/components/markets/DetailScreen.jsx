@@ -1,11 +1,27 @@
 import { View } from 'react-native';
 
 import { AskAbout } from '@/components/assistant/AskAbout';
+import { LessonLink } from '@/components/learn/LessonLink';
 import { Header, MarketNotices, Screen } from '@/components/shell';
-import { Icon, Text } from '@/components/ui';
+import { Card, ChipRow, Icon, SectionTitle, Text } from '@/components/ui';
 import { useRefreshShown } from '@/hooks/useRefreshShown';
 
-import { LearnMore } from './LearnMore';
+/** The way from a market screen to the assistant and to its lesson. `asks` are AskAbout's props. */
+export function LearnMore({ asks, topicId }) {
+  return (
+    <Card flush className="gap-2 px-4 pb-2 pt-4">
+      <SectionTitle title="Make sense of it" />
+      <View>
+        <ChipRow>
+          {asks.map((ask) => (
+            <AskAbout key={ask.question} {...ask} />
+          ))}
+        </ChipRow>
+        <LessonLink topicId={topicId} />
+      </View>
+    </Card>
+  );
+}
 
 /** A page under Markets. The first of its `asks` is also the header's action. */
 export function DetailScreen({ title, backTo = '/markets', asks, topicId, children }) {

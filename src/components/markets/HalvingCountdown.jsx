@@ -1,8 +1,22 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@satlight/core/time';
 import { View } from 'react-native';
 
 import { ProgressBar, Text } from '@/components/ui';
-import { useTimeLeft } from '@/hooks/markets/useTimeLeft';
+import { useServerClock } from '@/hooks/useClock';
 import { countOf, format } from '@/utils/format';
+
+/** The whole days, hours and minutes until a time, counting down. */
+export function useTimeLeft(time) {
+  const minutes = useServerClock((now) =>
+    Math.max(0, Math.floor((Date.parse(time) - now) / MINUTE_MS)),
+  );
+  const leftMs = minutes * MINUTE_MS;
+  return {
+    days: Math.floor(leftMs / DAY_MS),
+    hours: Math.floor((leftMs % DAY_MS) / HOUR_MS),
+    minutes: (leftMs % HOUR_MS) / MINUTE_MS,
+  };
+}
 
 const unitFor = (count, unit) => (count === 1 ? unit : `${unit}s`);
 

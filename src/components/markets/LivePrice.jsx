@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
 import { Badge, Resource, Skeleton, Text } from '@/components/ui';
-import { useTimeLeft } from '@/hooks/markets/useTimeLeft';
+import { useTimeLeft } from '@/components/markets/HalvingCountdown';
+import { useCramped } from '@/hooks/useCramped';
 import { useHalving, useQuote } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
 import { countOf } from '@/utils/format';
@@ -30,6 +31,7 @@ function HalvingBadge({ estDate }) {
 export function LivePrice() {
   const quote = useQuote();
   const halving = useHalving().data;
+  const cramped = useCramped();
   const price = useMoney().fromUsd(quote.data?.priceUsd);
 
   return (
@@ -49,7 +51,7 @@ export function LivePrice() {
           </View>
           <View className="flex-row flex-wrap items-center justify-between gap-1">
             <QuoteStatus resource={quote} />
-            {halving && <HalvingBadge estDate={halving.estDate} />}
+            {halving && !cramped && <HalvingBadge estDate={halving.estDate} />}
           </View>
         </View>
       )}

@@ -11,9 +11,12 @@ import { useRefreshShown } from '@/hooks/useRefreshShown';
 
 import { ChartCard } from './chart/ChartCard';
 import { RangeCard } from './chart/RangeCard';
-import { LearnMore } from './LearnMore';
+import { LearnMore } from './DetailScreen';
 import { LivePrice } from './LivePrice';
 import { HalvingLink, MarketTiles, MoreLinks } from './MarketLinks';
+
+// Enough of the first tiles shows to say that the page goes on, unless a panel needs the room.
+const TILES_PEEK = 64;
 
 /** A question about the chart, and one for each indicator on it. */
 function asksFor({ choices: { interval, range }, overlays: { ema20, ema50, rsi, macd } }) {
@@ -41,7 +44,9 @@ export function MarketsScreen() {
   const refresh = useRefreshShown();
   const [pageHeight, setPageHeight] = useState(0);
   // The chart takes what the first screenful has left, so its controls stay above the tab bar.
-  const minHeight = Math.max(0, pageHeight - useBottomClearance());
+  const { rsi, macd } = priceChart.overlays;
+  const peek = rsi || macd ? 0 : TILES_PEEK;
+  const minHeight = Math.max(0, pageHeight - useBottomClearance() - peek);
   // A hidden screen measures as nothing.
   const measure = ({ nativeEvent: { layout } }) =>
     layout.height > 0 && setPageHeight(layout.height);

@@ -2,7 +2,10 @@ import { holderSchema, holdersSchema } from '@satlight/core/schemas/holders';
 import { HOUR_MS } from '@satlight/core/time';
 
 import { serverUrl } from '@/services/http';
+import { format } from '@/utils/format';
 
+import { useQuote } from '../useMarket';
+import { useMoney } from '../useMoney';
 import { useResource } from '../useResource';
 import { useTier } from '../useTier';
 
@@ -20,3 +23,10 @@ export function useHolderHistory(id) {
 }
 
 export const logoAddress = ({ logoUrl }) => logoUrl && serverUrl(logoUrl);
+
+/** Returns `worthOf(btc)`: "$60.2B" in the display currency, or a dash until there is a price. */
+export function useWorth() {
+  const priceUsd = useQuote().data?.priceUsd;
+  const { currency, rate } = useMoney();
+  return (btc) => format.compact(btc * priceUsd * rate, { currency });
+}

@@ -3,9 +3,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { STARTERS } from '../../../src/components/dashboard/starters.js';
-import { cellsOf } from '../../../src/domain/dashboards/cells.js';
 import { widgetWidths } from '../../../src/domain/dashboards/grid.js';
-import { dashboardLock, shownDashboard } from '../../../src/domain/dashboards/locks.js';
+import { cellsOf, dashboardLock, shownDashboard } from '../../../src/domain/dashboards/locks.js';
 
 const { free, premium } = TIERS;
 const TYPES = { price: { featureSizes: ['S', 'M'] }, comparison: { needs: 'comparisonWidget' } };

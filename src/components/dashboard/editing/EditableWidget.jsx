@@ -1,3 +1,5 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useItemContext } from 'react-native-sortables';
@@ -8,8 +10,28 @@ import { useTheme } from '@/theme/useTheme';
 
 import { Widget } from '../frame/Widget';
 import { movesFrom } from '../moves';
-import { Cropped } from './Cropped';
-import { SizePicker } from './SizePicker';
+import { SizePicker } from './WidgetOptions';
+
+const FADE = { position: 'absolute', left: 0, right: 0, bottom: 0, height: 36 };
+
+/** Shows its children as a picture of a set height, which fades out where they run past it. */
+function Cropped({ height, children }) {
+  const { card } = useTheme().colors;
+  const [contentHeight, setContentHeight] = useState(0);
+
+  return (
+    <View aria-hidden inert className="overflow-hidden" style={{ height }}>
+      <View
+        className="absolute w-full"
+        style={{ minHeight: height }}
+        onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+      >
+        {children}
+      </View>
+      {contentHeight > height + 1 && <LinearGradient colors={[`${card}00`, card]} style={FADE} />}
+    </View>
+  );
+}
 
 export const HOLD_MS = 200;
 // Even heights keep rows steady in a drag, and a whole screen would be too big to carry.

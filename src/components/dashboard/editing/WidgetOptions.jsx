@@ -1,9 +1,30 @@
 import { View } from 'react-native';
 
-import { Button, SectionTitle, Sheet, Text } from '@/components/ui';
+import { Button, SectionTitle, Segmented, Sheet, Text } from '@/components/ui';
+import { SIZES } from '@/domain/dashboards/records';
+import { haptics } from '@/utils/haptics';
 
 import { movesFrom } from '../moves';
-import { SizePicker } from './SizePicker';
+
+const OPTIONS = SIZES.map((value) => ({ value, title: value }));
+
+export function SizePicker({ cell: { widget, type }, actions, className }) {
+  function resize(size) {
+    haptics.tap();
+    actions.resize(widget.id, size);
+  }
+
+  return (
+    <Segmented
+      even
+      label={`${type.title} size`}
+      options={OPTIONS}
+      value={widget.size}
+      className={className}
+      onChange={resize}
+    />
+  );
+}
 
 /** One widget's own settings, its size and its place. Each change applies at once. */
 export function WidgetOptions({ cell, count, actions, onClose }) {

@@ -3,8 +3,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { Button, PremiumBadge } from '@/components/ui';
 import { openPaywall } from '@/utils/navigation';
 
-import { Notice } from './parts';
-import { CellContext } from './useCell';
+import { CellContext, Notice } from './parts';
 import { WidgetCard } from './WidgetCard';
 
 // A card's padding and border, on both sides.

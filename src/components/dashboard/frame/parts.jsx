@@ -1,11 +1,31 @@
 import { clsx } from 'clsx';
+import { sum } from 'd3-array';
+import { createContext, useContext } from 'react';
 import { View } from 'react-native';
 
 import { IconBox, Text } from '@/components/ui';
-import { figureWidth } from '@/domain/dashboards/figureWidth';
 import { typeScale } from '@/theme/tokens';
 
-import { useCell, useTwoPanes } from './useCell';
+export const CellContext = createContext(null);
+
+/** The place that a widget is drawn in. `innerWidth` is the room inside its card. */
+export const useCell = () => useContext(CellContext);
+
+const TWO_PANES_FROM = 620;
+
+export const useTwoPanes = () => useCell().innerWidth >= TWO_PANES_FROM;
+
+// Measured in the app's heavy tabular type.
+const DIGIT = 0.63;
+const OTHERS = [
+  [/[\s.,’]/, 0.32],
+  [/[MW%₩\u3000-\uffef]/, 1],
+  [/[A-Z€•]/, 0.72],
+];
+
+/** About how wide a figure is drawn, in multiples of its font size. */
+const figureWidth = (text) =>
+  sum(text, (character) => OTHERS.find(([kind]) => kind.test(character))?.[1] ?? DIGIT);
 
 const FIGURE_VARIANTS = ['display', 'heading', 'title', 'subtitle', 'body', 'detail'];
 const [SMALLEST_WHOLE_FIGURE] = typeScale.subtitle;

@@ -16,7 +16,7 @@ import { Text } from '@/components/ui';
 import { useBrief } from '@/hooks/brief/useBrief';
 
 import { Panes } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
+import { ResourceCard } from '../frame/WidgetCard';
 
 const MEDIUM_LINES = 3;
 

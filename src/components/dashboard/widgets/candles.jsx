@@ -23,7 +23,7 @@ import { format } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
 
 import { Figure, Panes, Reading, Readings } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
+import { ResourceCard } from '../frame/WidgetCard';
 
 // Each range has the interval that gives it a few dozen candles.
 const INTERVALS = { '1D': '1h', '1W': '4h', '1M': '1d', '1Y': '1w' };
@@ -86,7 +86,7 @@ function Small({ chart }) {
       <View className="min-h-16 grow">
         <CandleStrip chart={chart} newest={SMALL_CANDLES} />
       </View>
-      <Reading {...changeOf('Two weeks', chart.candles.slice(-SMALL_CANDLES))} />
+      <Reading {...changeOf(`${SMALL_CANDLES} days`, chart.candles.slice(-SMALL_CANDLES))} />
     </>
   );
 }

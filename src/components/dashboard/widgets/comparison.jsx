@@ -17,7 +17,7 @@ import { useAssets } from '@/hooks/useMarket';
 import { countOf } from '@/utils/format';
 
 import { Figure, Reading } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
+import { ResourceCard } from '../frame/WidgetCard';
 
 const MOST_ASSETS = TIERS.premium.comparisonAssets;
 

@@ -10,9 +10,8 @@ import { format } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
 import { DECIMAL_MARK } from '@/utils/portfolioText';
 
-import { Figure } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
-import { useTwoPanes } from '../frame/useCell';
+import { Figure, useTwoPanes } from '../frame/parts';
+import { ResourceCard } from '../frame/WidgetCard';
 
 const KEY_ROWS = [[...'123'], [...'456'], [...'789'], ['.', '0', 'delete']];
 const KEY_LABELS = { '.': 'Decimal point', delete: 'Delete the last digit' };

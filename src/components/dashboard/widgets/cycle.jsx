@@ -9,7 +9,7 @@ import { useCycleHistory, useExplainedCycle } from '@/hooks/markets/useAnalytics
 import { format } from '@/utils/format';
 
 import { Figure, Panes, Readings } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
+import { ResourceCard } from '../frame/WidgetCard';
 
 const FULL_FIGURES = ['drawdown', 'peaks', 'average200w', 'mayer', 'mvrv'];
 

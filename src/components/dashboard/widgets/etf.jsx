@@ -1,17 +1,15 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { FlowBars } from '@/components/markets/etf/FlowBars';
-import { flowText, flowTone } from '@/components/markets/etf/flowText';
-import { FundRow } from '@/components/markets/etf/FundsCard';
 import { btcText } from '@/components/holdings/wording';
+import { FlowBars, flowText, flowTone } from '@/components/markets/etf/FlowBars';
+import { FundRow } from '@/components/markets/etf/FundsCard';
 import { RowGroup, SectionTitle, Text } from '@/components/ui';
 import { useEtf } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 
-import { Figure, Panes } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
-import { useCell, useTwoPanes } from '../frame/useCell';
+import { Figure, Panes, useCell, useTwoPanes } from '../frame/parts';
+import { ResourceCard } from '../frame/WidgetCard';
 
 // The room for one day's bar and the gap after it.
 const BAR_STEP = 14;

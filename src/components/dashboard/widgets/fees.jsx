@@ -7,7 +7,7 @@ import { AsOf, Text } from '@/components/ui';
 import { useExplainedFees } from '@/hooks/markets/useAnalytics';
 
 import { Figure, Panes, Readings } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
+import { ResourceCard } from '../frame/WidgetCard';
 
 const SHORT_WAITS = { fastest: '10 min', halfHour: '30 min', economy: 'No hurry' };
 

@@ -12,7 +12,7 @@ import { useHalving } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 
 import { Panes, Readings } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
+import { ResourceCard } from '../frame/WidgetCard';
 
 const ERAS_SHOWN = 5;
 

@@ -13,8 +13,7 @@ import { countOf } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
 
 import { Figure, Panes, Readings } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
-import { WidgetCard } from '../frame/WidgetCard';
+import { ResourceCard, WidgetCard } from '../frame/WidgetCard';
 
 const ALL_PASSED = 'Every open lesson is passed';
 

@@ -9,9 +9,8 @@ import { ChipRow, RowGroup, SectionTitle, Text } from '@/components/ui';
 import { leadFirst } from '@/domain/news/frontPage';
 import { useNews } from '@/hooks/news/useNews';
 
-import { Notice } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
-import { useCell, useTwoPanes } from '../frame/useCell';
+import { Notice, useCell, useTwoPanes } from '../frame/parts';
+import { ResourceCard } from '../frame/WidgetCard';
 
 // A story of two lines, with its share of the card's title and padding.
 const STORY_HEIGHT = 104;

@@ -13,8 +13,7 @@ import { openTab } from '@/utils/navigation';
 import { toneOf } from '@/utils/tone';
 
 import { Figure, Notice, Panes, Readings } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
-import { WidgetCard } from '../frame/WidgetCard';
+import { ResourceCard, WidgetCard } from '../frame/WidgetCard';
 
 const RANGES = ['1W', '1M', '1Y', 'ALL'];
 

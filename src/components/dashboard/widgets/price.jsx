@@ -14,9 +14,8 @@ import { useMoney } from '@/hooks/useMoney';
 import { format } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
 
-import { Figure, Panes, Readings } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
-import { useCell } from '../frame/useCell';
+import { Figure, Panes, Readings, useCell } from '../frame/parts';
+import { ResourceCard } from '../frame/WidgetCard';
 
 const DATE_STYLES = { '1D': 'time', '1W': 'day', '1M': 'day', '1Y': 'shortMonth' };
 

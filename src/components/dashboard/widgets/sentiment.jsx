@@ -8,9 +8,8 @@ import { ProgressBar, Text } from '@/components/ui';
 import { useSentiment } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 
-import { Panes, Reading } from '../frame/parts';
-import { ResourceCard } from '../frame/ResourceCard';
-import { useTwoPanes } from '../frame/useCell';
+import { Panes, Reading, useTwoPanes } from '../frame/parts';
+import { ResourceCard } from '../frame/WidgetCard';
 
 const EARLIER = { 'Day ago': 1, 'Week ago': 7 };
 

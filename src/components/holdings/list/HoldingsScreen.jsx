@@ -12,7 +12,7 @@ import {
   Text,
 } from '@/components/ui';
 import { chooseHolders, totalsBy } from '@/domain/holdings/lists';
-import { useWorth } from '@/hooks/holdings/useWorth';
+import { useWorth } from '@/hooks/holdings/useHolders';
 
 import { HoldingsPage } from '../HoldingsPage';
 import { TotalCard } from '../TotalCard';

@@ -1,5 +1,4 @@
-import { FlowBars } from '@/components/markets/etf/FlowBars';
-import { flowText, flowTone } from '@/components/markets/etf/flowText';
+import { FlowBars, flowText, flowTone } from '@/components/markets/etf/FlowBars';
 import { QuoteChange, QuoteStatus } from '@/components/markets/QuoteParts';
 import { SentimentGauge } from '@/components/markets/SentimentGauge';
 import { useEtf, useQuote, useSentiment } from '@/hooks/useMarket';

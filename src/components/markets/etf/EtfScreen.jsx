@@ -9,7 +9,7 @@ import {
   Text,
   TitledCard,
 } from '@/components/ui';
-import { useWorth } from '@/hooks/holdings/useWorth';
+import { useWorth } from '@/hooks/holdings/useHolders';
 import { useEtf, useQuote } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 

@@ -2,8 +2,11 @@ import { sum } from 'd3-array';
 
 import { BarChart } from '@/components/charts';
 import { countOf, format } from '@/utils/format';
+import { toneOf } from '@/utils/tone';
 
-import { flowText } from './flowText';
+export const flowText = (btc) => `${format.number(btc, { signed: true })} BTC`;
+
+export const flowTone = (btc) => toneOf(Math.round(btc));
 
 /** The net flow of the last trading `days`. `dated` labels the ends. Other props go to the chart. */
 export function FlowBars({ flows, days = flows.length, dated, ...chart }) {

@@ -10,8 +10,7 @@ import { useRateHistory } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
 import { countOf, format } from '@/utils/format';
 
-import { FlowBars } from './FlowBars';
-import { flowText, flowTone } from './flowText';
+import { FlowBars, flowText, flowTone } from './FlowBars';
 
 const SPANS = [10, 30, 90].map((days) => ({ value: days, title: `${days} days` }));
 const FADED = 0.3;

@@ -4,7 +4,7 @@ import { btcText } from '@/components/holdings/wording';
 import { Row, RowGroup, Text, TitledCard } from '@/components/ui';
 import { format } from '@/utils/format';
 
-import { flowText, flowTone } from './flowText';
+import { flowText, flowTone } from './FlowBars';
 
 export function FundRow({ fund: { ticker, issuer, feePct, btc, netFlowBtc }, flowDate }) {
   return (

@@ -21,10 +21,10 @@ function FeeCard({ rate, ...card }) {
       {...card}
       title="Median fee"
       figure={rate === null ? null : `${format.number(rate, { maxDecimals: 2 })} sat/vB`}
-      meaning={`The going price of room in a block. A typical payment takes ${TYPICAL_PAYMENT_VBYTES} vB, whatever amount it sends.`}
+      meaning={`What room cost in the latest blocks. A usual payment takes ${TYPICAL_PAYMENT_VBYTES} vB, whatever amount it sends.`}
     >
       <StatRow>
-        <Stat label="A typical payment costs" value={money.fromUsd(satsToBtc(sats) * priceUsd)} />
+        <Stat label="A usual payment cost" value={money.fromUsd(satsToBtc(sats) * priceUsd)} />
         <Stat label="In bitcoin" value={format.sats(sats)} />
       </StatRow>
       <Button

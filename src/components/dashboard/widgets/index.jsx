@@ -1,3 +1,5 @@
+import { Notice } from '../frame/parts';
+import { WidgetCard } from '../frame/WidgetCard';
 import { brief } from './brief';
 import { candles } from './candles';
 import { comparison } from './comparison';
@@ -11,7 +13,18 @@ import { news } from './news';
 import { portfolio } from './portfolio';
 import { price } from './price';
 import { sentiment } from './sentiment';
-import { unknown } from './unknown';
+
+/** Stands in for a type that a newer release saved, so that it can still be moved or removed. */
+const unknown = {
+  title: 'Unknown widget',
+  icon: 'help-circle',
+  open() {},
+  Content: () => (
+    <WidgetCard title={unknown.title}>
+      <Notice icon={unknown.icon} message="Update Satlight to see this widget." />
+    </WidgetCard>
+  ),
+};
 
 /** Every type of widget, as the picker lists them. docs/dashboards.md says how to add one. */
 export const WIDGET_GROUPS = {

@@ -1,10 +1,87 @@
-import { Button, RowGroup, Sheet, Text } from '@/components/ui';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useController, useForm } from 'react-hook-form';
+import { View } from 'react-native';
+import { z } from 'zod';
+
+import {
+  Button,
+  Field,
+  IconButton,
+  PremiumBadge,
+  RadioMark,
+  Row,
+  RowGroup,
+  Sheet,
+  SheetGuard,
+  Text,
+} from '@/components/ui';
+import { newNameSchema } from '@/domain/dashboards/records';
 import { useDashboards } from '@/hooks/dashboard/useDashboards';
+import { countOf } from '@/utils/format';
 import { openPaywall } from '@/utils/navigation';
 
-import { movesFrom } from '../moves';
-import { NameForm } from './NameForm';
-import { DashboardRow, ReorderRow } from './rows';
+import { movesFrom } from './moves';
+
+function NameForm({ name = '', others, submitTitle, onSubmit }) {
+  const resolver = zodResolver(z.object({ name: newNameSchema(others, name) }));
+  const { control, handleSubmit } = useForm({ resolver, defaultValues: { name } });
+  const { field, fieldState } = useController({ control, name: 'name' });
+  const submit = handleSubmit((values) => onSubmit(values.name));
+
+  return (
+    <>
+      <Field
+        autoFocus
+        label="Name"
+        returnKeyType="done"
+        value={field.value}
+        error={fieldState.error?.message}
+        onChangeText={field.onChange}
+        onSubmitEditing={submit}
+      />
+      <Button title={submitTitle} onPress={submit} />
+      <SheetGuard unsaved={fieldState.isDirty} />
+    </>
+  );
+}
+
+const wordsFor = ({ name, widgets }) => ({
+  title: name,
+  detail: countOf(widgets.length, 'widget'),
+});
+
+function DashboardRow({ dashboard, shown, lock, onChoose, onUnlock, onRename }) {
+  return (
+    <View className="-mr-2 flex-row items-center">
+      <Row
+        {...wordsFor(dashboard)}
+        role="radio"
+        aria-checked={shown}
+        leading={<RadioMark selected={shown} />}
+        trailing={Boolean(lock) && <PremiumBadge />}
+        className="flex-1"
+        onPress={() => (lock ? onUnlock(lock) : onChoose(dashboard.id))}
+      />
+      <IconButton
+        icon="create"
+        label={`Edit ${dashboard.name}`}
+        variant="plain"
+        onPress={onRename}
+      />
+    </View>
+  );
+}
+
+function ReorderRow({ dashboard, moves }) {
+  return (
+    <Row
+      {...wordsFor(dashboard)}
+      trailing={moves.map(({ title, ...move }) => (
+        <IconButton key={title} {...move} label={`${title}: ${dashboard.name}`} />
+      ))}
+    />
+  );
+}
 
 function Choosing({ dashboards: { all, shown, lockAt, choose }, goTo, closeAnd }) {
   const newLock = lockAt(all.length);
