@@ -13,9 +13,6 @@ const config = getDefaultConfig(__dirname);
 const cached = process.env.SATLIGHT_BUILD === 'dev' ? { ...settings, inlined: [] } : settings;
 config.cacheVersion = createHash('sha256').update(JSON.stringify(cached)).digest('hex');
 
-// Shortening names gives nearly all of the saving in size, for a small part of the minifier's time.
-if (process.env.SATLIGHT_BUILD === 'test') config.transformer.minifierConfig.compress = false;
-
 // The server's own packages would put a second copy of zod in the bundle.
 const folderPattern = (folder) =>
   new RegExp(`^${path.join(__dirname, folder).replace(/\W/g, '\\$&')}`);
