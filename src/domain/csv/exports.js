@@ -1,5 +1,6 @@
 import { SATS_PER_BTC } from '@satlight/core/money';
 import Big from 'big.js';
+import { range } from 'd3-array';
 import Papa from 'papaparse';
 
 export const TYPE_TITLES = {
@@ -22,11 +23,21 @@ const NEEDS_APOSTROPHE = /^[=+\-@\t\r']/;
 // Without it, Excel reads UTF-8 notes in the computer's old code page.
 const BYTE_ORDER_MARK = '\uFEFF';
 
+const LINE_END = '\r\n';
+const ROWS_AT_ONCE = 200;
+
+// Papa adds to its text cell by cell, and each piece stays in memory until the text is joined.
+const linesOf = (rows) =>
+  [Papa.unparse(rows, { escapeFormulae: NEEDS_APOSTROPHE }), ''].join(LINE_END);
+
 /** `columns` gives, under each title, the function that makes that cell of an item. */
 function csvOf(items, columns) {
   const cells = Object.values(columns);
-  const rows = [Object.keys(columns), ...items.map((item) => cells.map((cell) => cell(item)))];
-  return `${BYTE_ORDER_MARK}${Papa.unparse(rows, { escapeFormulae: NEEDS_APOSTROPHE })}\r\n`;
+  const rowOf = (item) => cells.map((cell) => cell(item));
+  const batches = range(0, items.length, ROWS_AT_ONCE).map((first) =>
+    linesOf(items.slice(first, first + ROWS_AT_ONCE).map(rowOf)),
+  );
+  return [BYTE_ORDER_MARK, linesOf([Object.keys(columns)]), ...batches].join('');
 }
 
 const btc = (sats) => Big(sats).div(SATS_PER_BTC).toFixed(8);

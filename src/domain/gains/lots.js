@@ -23,6 +23,7 @@ export function split(whole, sats) {
 
 function put(store, lot) {
   store.lots.push(lot);
+  store.arrivals.push(lot);
   store.sats += lot.sats;
   store.cost += lot.cost;
 }
@@ -42,6 +43,18 @@ function take(store, sats, method) {
   return parts;
 }
 
+/** A store's lots with coins left. Emptying its queue instead would sort them all by the method. */
+function lotsLeft(store, method, place) {
+  const lots = store.arrivals.filter(({ sats }) => sats > 0).sort(oldestFirst);
+  return lots.map(({ rank, acquired, sats, cost }) => ({
+    rank,
+    acquired,
+    sats,
+    cost: method === 'average' ? split(store, sats) : cost,
+    place,
+  }));
+}
+
 /**
  * Matches each outgoing event with the lots that it uses up, over all places or `perPlace`. Gives
  * the `outgoing` events with their `parts`, each `{ acquired, sats, cost }`, and the `lots` left.
@@ -51,7 +64,12 @@ export function matchLots(events, { method, perPlace }) {
   const keyOf = (place) => (perPlace ? place : null);
   function storeAt(place) {
     if (!stores.has(place))
-      stores.set(place, { lots: new TinyQueue([], NEXT_LOT[method]), sats: 0, cost: 0n });
+      stores.set(place, {
+        lots: new TinyQueue([], NEXT_LOT[method]),
+        arrivals: [],
+        sats: 0,
+        cost: 0n,
+      });
     return stores.get(place);
   }
 
@@ -73,8 +91,6 @@ export function matchLots(events, { method, perPlace }) {
     else if (perPlace) for (const lot of takeAt(place, sats)) put(storeAt(event.toPlace), lot);
   });
 
-  const lots = [...stores].flatMap(([place, store]) =>
-    take(store, store.sats, method).map((lot) => Object.assign(lot, { place })),
-  );
+  const lots = [...stores].flatMap(([place, store]) => lotsLeft(store, method, place));
   return { outgoing, lots: lots.sort(oldestFirst) };
 }
