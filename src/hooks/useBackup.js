@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getRandomBytes } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 
@@ -36,11 +36,23 @@ export function useBackupStanding() {
   };
 }
 
+/** How far a passphrase's key has come, as whole `percent`, so that a long wait shows movement. */
+function useKeyProgress() {
+  const [percent, setPercent] = useState(0);
+  return { percent, onProgress: (share) => setPercent(Math.floor(share * 100)) };
+}
+
 /** The form that makes a backup. `status` is 'editing', 'locking' or 'saving'. */
 export function useBackupForm(onSaved) {
   const { dispatch, getState } = useStore();
   const offer = useFileOffer();
   const [status, setStatus] = useState('editing');
+  const { percent, onProgress } = useKeyProgress();
+  const isOpen = useRef(true);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => (isOpen.current = false);
+  }, []);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(passphraseSchema),
     defaultValues: { locked: false, passphrase: '', again: '' },
@@ -51,14 +63,15 @@ export function useBackupForm(onSaved) {
     let text = writeBackup(getState(), createdAt);
     if (locked) {
       setStatus('locking');
-      text = await lockBackup(text, passphrase, getRandomBytes);
+      text = await lockBackup(text, passphrase, getRandomBytes, onProgress);
+      if (!isOpen.current) return;
     }
     setStatus('saving');
     if (!(await offer('backup', 'json', text))) return setStatus('editing');
     dispatch(dataRestored(recordOfBackup(getState(), createdAt)));
     onSaved();
   }
-  return { control, status, save: handleSubmit(save) };
+  return { control, status, percent, save: () => handleSubmit(save)() };
 }
 
 /** `file` is what `choose` last picked, until `forget`. */
@@ -77,10 +90,11 @@ export function useRestore(file, onRestored) {
   const check = ({ text, problem }) => (problem ? { problem } : readBackup(text, getState()));
   const [backup, setBackup] = useState(() => (isLocked(file.text) ? null : check(file)));
   const [restoring, setRestoring] = useState(false);
+  const { percent, onProgress } = useKeyProgress();
   const form = useForm({ defaultValues: { passphrase: '' } });
 
   async function unlock({ passphrase }) {
-    const unlocked = await unlockBackup(file.text, passphrase);
+    const unlocked = await unlockBackup(file.text, passphrase, onProgress);
     if (unlocked.wrongPassphrase) form.setError('passphrase', { message: WRONG_PASSPHRASE });
     else setBackup(check(unlocked));
   }
@@ -102,6 +116,7 @@ export function useRestore(file, onRestored) {
     backup,
     current: getState(),
     busy: form.formState.isSubmitting || restoring,
+    percent,
     control: form.control,
     unlock: form.handleSubmit(unlock),
     restore,

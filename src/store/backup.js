@@ -7,6 +7,7 @@ import { dashboardsSlice } from './slices/dashboards';
 import { drawingsSlice } from './slices/drawings';
 import { ledgerSlice } from './slices/ledger';
 import { plansSlice } from './slices/plans';
+import { portfolioSlice } from './slices/portfolio';
 import { progressSlice } from './slices/progress';
 import { savedStoriesSlice } from './slices/savedStories';
 import { settingsSlice } from './slices/settings';
@@ -15,7 +16,7 @@ import { nothingSince } from './slices/sinceBackup';
 const VERSION = 1;
 
 // Files from 1.0 lack these, and restoring one leaves them as they are.
-const LATER_SLICES = [savedStoriesSlice, drawingsSlice];
+const LATER_SLICES = [savedStoriesSlice, drawingsSlice, portfolioSlice];
 
 // The entitlement is not among them, so no file can grant premium.
 const SLICES = [

@@ -8,6 +8,7 @@ import { saveNow } from '@/store/saving';
 import { drawingSaved } from '@/store/slices/drawings';
 import { changeLedger } from '@/store/slices/ledger';
 import { changePlans } from '@/store/slices/plans';
+import { gainsChosen } from '@/store/slices/portfolio';
 import { storySaved } from '@/store/slices/savedStories';
 import { settingsChanged } from '@/store/slices/settings';
 
@@ -30,6 +31,7 @@ beforeEach(async () => {
   store.dispatch(settingsChanged({ currency: 'EUR', userId: 'first-account' }));
   store.dispatch(storySaved(STORY));
   store.dispatch(drawingSaved(LEVEL));
+  store.dispatch(gainsChosen({ method: 'fifo' }));
   await store.dispatch(changeLedger({ put: TRADES }));
   backup = JSON.parse(writeBackup(store.getState(), CREATED_AT));
   store.dispatch(dataErased());
@@ -39,7 +41,7 @@ afterEach(() => store.dispatch(saveNow()));
 
 const read = () => readBackup(JSON.stringify(backup), store.getState());
 
-test('a backup holds seven parts and no account, and brings them back', () => {
+test('a backup holds eight parts and no account, and brings them back', () => {
   expect(Object.keys(backup.parts)).toEqual([
     'ledger',
     'plans',
@@ -48,6 +50,7 @@ test('a backup holds seven parts and no account, and brings them back', () => {
     'settings',
     'savedStories',
     'drawings',
+    'portfolio',
   ]);
   expect(JSON.stringify(backup)).not.toContain('first-account');
 
@@ -57,6 +60,7 @@ test('a backup holds seven parts and no account, and brings them back', () => {
     plans: { items: [PLAN] },
     savedStories: { items: [STORY] },
     drawings: { items: [LEVEL] },
+    portfolio: { gains: { method: 'fifo' } },
     settings: { currency: 'EUR', lastBackupAt: CREATED_AT },
   });
 });

@@ -15,7 +15,7 @@ import {
   Text,
 } from '@/components/ui';
 import { useBackupForm, useBackupStanding } from '@/hooks/useBackup';
-import { countOf } from '@/utils/format';
+import { countOf, format } from '@/utils/format';
 
 const CONTENTS = [
   {
@@ -50,7 +50,7 @@ export function PassphraseField({ control, name, ...props }) {
 }
 
 function BackupSheet({ onClose }) {
-  const { control, status, save } = useBackupForm(onClose);
+  const { control, status, percent, save } = useBackupForm(onClose);
   const { value: locked, onChange: setLocked } = useController({ control, name: 'locked' }).field;
   const passphrase = useWatch({ control, name: 'passphrase' });
   const locking = status === 'locking';
@@ -61,7 +61,11 @@ function BackupSheet({ onClose }) {
       visible={status !== 'saving'}
       title="Back up to a file"
       footer={
-        <Button title={locking ? 'Locking…' : 'Save backup'} loading={locking} onPress={save} />
+        <Button
+          title={locking ? `Locking… ${format.percent(percent, { decimals: 0 })}` : 'Save backup'}
+          loading={locking}
+          onPress={save}
+        />
       }
       onClose={onClose}
     >

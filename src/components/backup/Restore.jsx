@@ -13,13 +13,19 @@ const contentsOf = ({ ledger, plans, dashboards }) =>
 
 /** Takes a picked `file` through its passphrase and a last question, or says what is wrong with it. */
 export function RestoreSheet({ file, onClose, onRestored = onClose }) {
-  const { backup, current, busy, control, unlock, restore } = useRestore(file, onRestored);
+  const { backup, current, busy, percent, control, unlock, restore } = useRestore(file, onRestored);
 
   if (!backup) {
     return (
       <Sheet
         title="This backup is locked"
-        footer={<Button title={busy ? 'Unlocking…' : 'Unlock'} loading={busy} onPress={unlock} />}
+        footer={
+          <Button
+            title={busy ? `Unlocking… ${format.percent(percent, { decimals: 0 })}` : 'Unlock'}
+            loading={busy}
+            onPress={unlock}
+          />
+        }
         onClose={onClose}
       >
         <Text tone="soft">Enter the passphrase that you chose when you saved it.</Text>

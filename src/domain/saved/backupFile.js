@@ -44,16 +44,23 @@ const lockedSchema = z.object({
   sealed: z.string().transform(fromBase64),
 });
 
-async function cipherFor(passphrase, { cost, salt, nonce }) {
+async function cipherFor(passphrase, { cost, salt, nonce }, onProgress) {
   // Keyboards differ in how they compose an accent, and some add a space after a word.
   const typed = strToU8(passphrase.trim().normalize('NFKC'));
-  const key = await scryptAsync(typed, salt, { N: 2 ** cost, r: 8, p: 1, asyncTick: 100 });
+  const key = await scryptAsync(typed, salt, {
+    N: 2 ** cost,
+    r: 8,
+    p: 1,
+    asyncTick: 50,
+    onProgress,
+  });
   return xchacha20poly1305(key, nonce);
 }
 
-export async function lockBackup(text, passphrase, randomBytes) {
+/** Locking and unlocking take seconds on a phone, and tell `onProgress` the share that is done. */
+export async function lockBackup(text, passphrase, randomBytes, onProgress) {
   const [salt, nonce] = [randomBytes(16), randomBytes(24)];
-  const cipher = await cipherFor(passphrase, { cost: COST, salt, nonce });
+  const cipher = await cipherFor(passphrase, { cost: COST, salt, nonce }, onProgress);
   return JSON.stringify({
     format: LOCKED_FORMAT,
     version: 1,
@@ -65,13 +72,13 @@ export async function lockBackup(text, passphrase, randomBytes) {
 }
 
 /** Gives the backup's `{ text }`, a `{ problem }` with the file, or `{ wrongPassphrase: true }`. */
-export async function unlockBackup(lockedText, passphrase) {
+export async function unlockBackup(lockedText, passphrase, onProgress) {
   let cipher;
   try {
     const file = JSON.parse(lockedText.trim());
     if (file.version > 1) return { problem: TOO_NEW };
     const { sealed, ...lock } = lockedSchema.parse(file);
-    cipher = await cipherFor(passphrase, lock);
+    cipher = await cipherFor(passphrase, lock, onProgress);
     return { text: strFromU8(cipher.decrypt(sealed)) };
   } catch {
     return cipher ? { wrongPassphrase: true } : { problem: DAMAGED };
