@@ -114,7 +114,7 @@ test('keeping a portfolio', async (t) => {
     await app.fill({ Name: 'Trezor' });
     await app.press('Save place');
     await app.save({ Amount: '0.015' });
-    await app.sees('50% in your own custody');
+    await app.sees('50% in wallets');
     await app.press('Search and filter');
     await app.fill({ 'Search transactions': 'trez' });
     await app.sees('1 transaction');

@@ -84,6 +84,11 @@ test('a spreadsheet of the user’s own leads to the year’s gains', async (t) 
   await app.button('Answer 2 questions first').waitFor();
   await app.press('No, EUR');
   await page.getByRole('checkbox', { name: /^Keep €10/ }).click();
+  // Choosing a place reads the file again, and the answer stands.
+  await app.press('Place, No place');
+  await app.fill({ Name: 'Bison' });
+  await app.press('Save place');
+  await app.button('Place, Bison').waitFor();
   await app.press('Import 1 transaction');
   await app.seesStat('Cost basis', '€9.50');
 

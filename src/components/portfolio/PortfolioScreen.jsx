@@ -4,14 +4,24 @@ import { View } from 'react-native';
 import { BackupReminder } from '@/components/backup/BackUp';
 import { RestoreButton } from '@/components/backup/Restore';
 import { Header, ListScreen, OfflineNotice } from '@/components/shell';
-import { Appear, Button, EmptyState, IconButton, SectionTitle, Text, Tile } from '@/components/ui';
+import {
+  Appear,
+  Button,
+  Card,
+  EmptyState,
+  Icon,
+  IconButton,
+  SectionTitle,
+  Text,
+} from '@/components/ui';
 import { ledgerCsv } from '@/domain/csv/exports';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { useCustody, useLedger } from '@/hooks/portfolio/useLedger';
 import { usePortfolio } from '@/hooks/portfolio/usePortfolio';
 import { useCramped } from '@/hooks/useCramped';
 import { useFileOffer } from '@/hooks/useFileOffer';
-import { countOf, format } from '@/utils/format';
+import { useRefreshShown } from '@/hooks/useRefreshShown';
+import { format } from '@/utils/format';
 
 import { PlanLink } from './plan/PlanLink';
 import { RateNotice } from './RateNotice';
@@ -56,15 +66,36 @@ const ListItem = memo(function ListItem({ item: { month, sats, transaction, firs
 
 const renderItem = ({ item }) => <ListItem item={item} />;
 
-function PlacesTile({ count }) {
-  const { ownPct } = useCustody();
+function Report({ icon, title, detail, onPress }) {
   return (
-    <Tile
-      icon="key"
-      title={countOf(count, 'place')}
-      detail={`${format.percent(ownPct ?? 0, { decimals: 0 })} in your own custody`}
-      onPress={openPlaces}
-    />
+    <Card flush className="grow basis-20 items-center px-1 py-3" onPress={onPress}>
+      <Icon name={icon} size={22} tone="brand" />
+      <Text weight="bold" className="pt-1">
+        {title}
+      </Text>
+      <Text variant="caption" className="text-center">
+        {detail}
+      </Text>
+    </Card>
+  );
+}
+
+/** The reports share one row, so that the transactions stay near the top. */
+function Reports() {
+  const { ledger, ownPct } = useCustody();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <Report icon="receipt" title="Gains" detail="By tax year" onPress={openGains} />
+      <Report icon="git-compare" title="What if" detail="Gold, stocks" onPress={openWhatIf} />
+      {ledger.places.length > 0 && (
+        <Report
+          icon="key"
+          title="Places"
+          detail={`${format.percent(ownPct ?? 0, { decimals: 0 })} in wallets`}
+          onPress={openPlaces}
+        />
+      )}
+    </View>
   );
 }
 
@@ -82,11 +113,7 @@ function Overview({ portfolio, list }) {
           <PlanLink />
         </Appear>
         <Appear order={2}>
-          <View className="flex-row flex-wrap gap-3">
-            <Tile icon="receipt" title="Gains" detail="By tax year" onPress={openGains} />
-            <Tile icon="git-compare" title="What if" detail="Gold, stocks" onPress={openWhatIf} />
-            {ledger.places.length > 0 && <PlacesTile count={ledger.places.length} />}
-          </View>
+          <Reports />
         </Appear>
       </View>
       <View className="pt-1">
@@ -147,6 +174,7 @@ export function PortfolioScreen() {
   const portfolio = usePortfolio();
   const list = useFilteredList(portfolio.transactions);
   const { hidden, toggle } = useAmounts();
+  const refresh = useRefreshShown();
   const filled = !portfolio.isEmpty;
 
   return (
@@ -171,7 +199,7 @@ export function PortfolioScreen() {
           </>
         )
       }
-      onRefresh={portfolio.quote.refresh}
+      onRefresh={refresh}
       data={list.items}
       windowSize={7}
       renderItem={renderItem}

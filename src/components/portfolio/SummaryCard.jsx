@@ -13,7 +13,8 @@ import {
   Text,
 } from '@/components/ui';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
-import { usePortfolioHistory } from '@/hooks/portfolio/usePortfolioHistory';
+import { usePortfolioHistory } from '@/hooks/portfolio/usePortfolio';
+import { useRefreshShown } from '@/hooks/useRefreshShown';
 import { format } from '@/utils/format';
 import { toneOf } from '@/utils/tone';
 
@@ -81,6 +82,7 @@ export function SummaryCard({ portfolio }) {
   const [range, setRange] = useState('ALL');
   const [scrubbed, setScrubbed] = useState(null);
   const { closes, points, gain } = usePortfolioHistory(portfolio, range);
+  const refresh = useRefreshShown();
   const point = points[scrubbed];
   const { width, fontScale } = useWindowDimensions();
 
@@ -94,8 +96,8 @@ export function SummaryCard({ portfolio }) {
       />
       <Resource
         bare
-        ownAsOf
-        of={quote.data ? closes : quote}
+        ownAsOf={quote.status === 'saved'}
+        of={{ ...(quote.data ? closes : quote), refresh }}
         what={quote.data ? 'past prices' : 'the price'}
         skeleton={<Skeleton style={{ height: CHART_HEIGHT }} />}
       >

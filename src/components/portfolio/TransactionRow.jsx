@@ -64,6 +64,8 @@ function factsOf({ type, date, price, currency, label, place, toPlace, feeSats }
     .join(' · ');
 }
 
+const shortened = (note) => note.replace(/^(.{200}).+/su, '$1…');
+
 /** A transaction as it was entered, in its own currency. */
 export function TransactionRow({ transaction, dateStyle, ...row }) {
   const { type, sats, currency, note } = transaction;
@@ -75,7 +77,7 @@ export function TransactionRow({ transaction, dateStyle, ...row }) {
     <CoinRow
       type={type}
       sats={sats}
-      detail={note && !hidden ? `${facts}\n${note}` : facts}
+      detail={note && !hidden ? `${facts}\n${shortened(note)}` : facts}
       figure={amount !== null && money(amount, currency)}
       {...row}
     />

@@ -1,3 +1,4 @@
+import { extent } from 'd3-array';
 import { useMemo } from 'react';
 
 import { dateLabels, Legend, LineChart } from '@/components/charts';
@@ -17,6 +18,17 @@ export function useMoneyAxes(from, to, currency) {
   );
 }
 
+// A narrower scale would draw a few cents as a crash, and repeat its labels.
+const LEAST_MARGIN = 0.04;
+
+function domainOf(series) {
+  const [low, high] = extent(series.flatMap(({ values }) => extent(values)));
+  const middle = (low + high) / 2;
+  return middle > 0
+    ? extent([low, high, middle * (1 - LEAST_MARGIN), middle * (1 + LEAST_MARGIN)])
+    : undefined;
+}
+
 /** Value against cost. `points` are a position's figures by date; other props go to the line chart. */
 export function ValueChart({ points, withAxes, ...chart }) {
   const axes = useMoneyAxes(withAxes && points[0]?.date, points.at(-1)?.date, points[0]?.currency);
@@ -27,7 +39,8 @@ export function ValueChart({ points, withAxes, ...chart }) {
     ],
     [points],
   );
-  return <LineChart series={series} {...axes} {...chart} />;
+  const domain = useMemo(() => domainOf(series), [series]);
+  return <LineChart series={series} domain={domain} {...axes} {...chart} />;
 }
 
 export function ValueLegend() {

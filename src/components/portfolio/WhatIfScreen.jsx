@@ -11,6 +11,7 @@ import {
   Resource,
   Row,
   RowGroup,
+  RowsSkeleton,
   SectionTitle,
   Skeleton,
   Text,
@@ -19,6 +20,7 @@ import { putInBy } from '@/domain/ledger/whatIf';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { usePortfolio } from '@/hooks/portfolio/usePortfolio';
 import { useWhatIf } from '@/hooks/portfolio/useReports';
+import { useRefreshShown } from '@/hooks/useRefreshShown';
 import { useTheme } from '@/theme/useTheme';
 import { format } from '@/utils/format';
 import { toneOf } from '@/utils/tone';
@@ -36,12 +38,22 @@ const LINES = [
   { id: 'atOnce', title: 'All at once', detail: 'In bitcoin, on your first day' },
 ].map((line, index) => ({ ...line, tone: SERIES_TONES[index] }));
 
+const SKELETON = (
+  <>
+    <Card>
+      <Skeleton style={{ height: CHART_HEIGHT }} />
+    </Card>
+    <RowsSkeleton />
+  </>
+);
+
 const WHY_MISSING = { loading: 'Loading its prices…', failed: 'Couldn’t load its prices' };
 
-function Outcome({ line: { title, detail, tone }, gain, putIn, currency, prices }) {
+function Outcome({ line: { title, detail, tone }, gain, putIn, currency, prices, isOlder }) {
   const { colors } = useTheme();
   const { whole } = useAmounts();
   const isKnown = Number.isFinite(gain);
+  const asOf = isOlder ? `\nPrices as of ${format.moment(prices.asOf)}` : '';
   const retry = prices.status === 'failed' && (
     <Button title="Retry" variant="quiet" size="small" onPress={prices.refresh} />
   );
@@ -50,7 +62,11 @@ function Outcome({ line: { title, detail, tone }, gain, putIn, currency, prices 
     <Row
       leading={<View className="h-3 w-3 rounded-full" style={{ backgroundColor: colors[tone] }} />}
       title={title}
-      detail={isKnown ? detail : (WHY_MISSING[prices.status] ?? 'Prices don’t go back that far')}
+      detail={
+        isKnown
+          ? `${detail}${asOf}`
+          : (WHY_MISSING[prices.status] ?? 'Prices don’t go back that far')
+      }
       trailing={
         isKnown ? (
           <View className="items-end">
@@ -109,6 +125,7 @@ function Comparison({ portfolio }) {
         {firstDay < today ? (
           <Resource
             bare
+            ownAsOf={portfolio.quote.status === 'saved'}
             of={prices.yours}
             what="past prices"
             skeleton={<Skeleton style={{ height: CHART_HEIGHT }} />}
@@ -139,6 +156,7 @@ function Comparison({ portfolio }) {
             }
             currency={currency}
             prices={prices[line.id]}
+            isOlder={prices[line.id].status === 'saved' && prices.yours.status !== 'saved'}
           />
         ))}
       </RowGroup>
@@ -152,6 +170,7 @@ function Comparison({ portfolio }) {
 
 export function WhatIfScreen() {
   const portfolio = usePortfolio();
+  const refresh = useRefreshShown();
   return (
     <Screen
       header={<Header title="What if" backTo="/portfolio" market />}
@@ -171,7 +190,7 @@ export function WhatIfScreen() {
           <Button title="Add your first buy" icon="add" onPress={addTransaction} />
         </EmptyState>
       ) : (
-        <Resource of={portfolio.quote} what="the price">
+        <Resource of={{ ...portfolio.quote, refresh }} what="the price" skeleton={SKELETON}>
           {() =>
             portfolio.figures.gain === null ? (
               <Text tone="soft">The comparison shows once every price and rate is known.</Text>

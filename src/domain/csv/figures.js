@@ -21,7 +21,7 @@ const filled = (cells) => [cells].flat().filter((text) => !isBlank(text));
 
 /** A draft's fees, summed by what they were paid in. `usual` is that of a fee that names nothing. */
 function feesOf({ fees, against }, currency, usual, read) {
-  const totals = { money: ZERO, btc: ZERO, other: ZERO };
+  const totals = { money: ZERO, btc: ZERO, others: [] };
   for (const { amount, asset } of fees.filter((fee) => !isBlank(fee.amount))) {
     const code = unitOf(amount) || (isBlank(asset) ? usual : assetCode(asset));
     const size = read('fee', amount).abs();
@@ -30,7 +30,7 @@ function feesOf({ fees, against }, currency, usual, read) {
       totals.money = totals.money.plus(size);
     else if (isBitcoinUnit(code)) totals.btc = totals.btc.plus(size.times(BTC_IN[code]));
     // One in a swap's other coin changes neither the BTC nor what it was worth.
-    else if (code !== against) totals.other = totals.other.plus(size);
+    else if (code !== against && size.gt(0)) totals.others.push(`${size.toFixed()} ${code}`);
   }
   return totals;
 }
@@ -48,7 +48,7 @@ function exchanged({ draft, layout, kind, way, written, fees, read }) {
   if (money.length === 0 && isBlank(draft.price) && !needsPrice) {
     const feeSats = way === 'out' ? toSats(fees.btc) : 0;
     const sats = toSats(afterFee(traded, fees.btc)) - feeSats;
-    return { sats, feeSats, price: null, fee: 0, feeLeftOut: fees.money.gt(0) };
+    return { sats, feeSats, price: null, fee: 0 };
   }
 
   if ([draft.price, draft.value, draft.total].every((cell) => cell === undefined))
@@ -97,7 +97,6 @@ function moved({ draft, layout, way, written, fees, read }) {
     feeSats,
     price: price ? toMoney(price.abs()) : null,
     fee: 0,
-    feeLeftOut: fees.money.gt(0),
   };
 }
 
@@ -126,8 +125,12 @@ export function figuresOf(draft, { layout, decimalMark, usualUnit, currency }) {
   // A bare fee on a service's withdrawal is in the coin. In a spreadsheet it is money, as on trades.
   const feeUnit = draft.feeUnit ?? (isExchange || layout.handmade ? currency : unit);
   const fees = feesOf(draft, currency, feeUnit, read);
+  if (layout.kind === 'wallet' && !isExchange && fees.money.gt(0))
+    throw problemAt(draft.line, 'the network fee is not in BTC or sats');
   const row = { draft, layout, kind, way, written: signed.abs(), fees, read };
   const figures = Object.assign({}, kind, isExchange ? exchanged(row) : moved(row));
-  figures.feeLeftOut ||= fees.other.gt(0);
+  const inMoney =
+    figures.fee === 0 && toMoney(fees.money) > 0 ? [`${fees.money.toFixed()} ${currency}`] : [];
+  figures.feeLeftOut = [...inMoney, ...fees.others].join(', ');
   return figures.sats > 0 ? figures : undefined;
 }

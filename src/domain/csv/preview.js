@@ -5,7 +5,7 @@ import { sum } from 'd3-array';
 
 import { applyChange, changeBetween } from '../ledger/changes.js';
 import { placesInUse } from '../ledger/places.js';
-import { closeOn } from '../ledger/rates.js';
+import { closeOn, needsOwnPrice } from '../ledger/rates.js';
 import { settledIn } from '../ledger/replay.js';
 import { hasPrice, satsChange, UNSAID } from '../ledger/transaction.js';
 import { findTwins, merged } from './duplicates.js';
@@ -25,10 +25,19 @@ function closeIfFar({ date, price, currency }, { closes, rateOf }) {
   return isFar ? Number(around[0].toFixed(2)) : undefined;
 }
 
-/** The rows to ask about: with a `marketPrice` far from their own, or a `quotedPrice` that disagrees. */
+/**
+ * The rows to ask about: with a `marketPrice` far from their own, a `quotedPrice` that disagrees,
+ * or no price from a time before the `firstClose`.
+ */
 export function doubtsAbout({ rows, layout }, market) {
   if (layout.own) return [];
+  const { closes, rateOf } = market;
   return rows.flatMap(({ transaction, line, quotedPrice }) => {
+    if (needsOwnPrice(transaction, closes)) {
+      const price = closeOn(closes, closes.start, transaction.currency, rateOf);
+      const firstClose = { date: closes.start, price: price && Number(price.toFixed(2)) };
+      return [{ transaction, line, firstClose }];
+    }
     const marketPrice = hasPrice(transaction) ? closeIfFar(transaction, market) : undefined;
     return (marketPrice ?? quotedPrice) ? [{ transaction, line, quotedPrice, marketPrice }] : [];
   });

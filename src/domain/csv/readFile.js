@@ -7,7 +7,6 @@ import {
   flowOf,
   isSwap,
   MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
   transactionSchema,
   UNSAID,
 } from '../ledger/transaction.js';
@@ -89,6 +88,10 @@ function checkDay(date, draft, latestDay) {
   if (date > latestDay) throw problemAt(draft.line, `the date ${date} is in the future`);
 }
 
+/** No price is known for a fee in a third asset, so the note keeps it for the user to value. */
+const noteOf = (note, { feeLeftOut }) =>
+  [note.trim(), feeLeftOut && `Fee not counted: ${feeLeftOut}`].filter(Boolean).join(' · ');
+
 const momentOf = ({ transaction: { date, time } }) => `${date} ${time ?? ''}`;
 
 /** Rows of one moment keep the file's order, turned round if the file runs newest first. */
@@ -118,8 +121,7 @@ function settleWithdrawalFees(transactions) {
 
 /** What the user should know about a file that was read. */
 function noticesAbout(found, { layout, columns }, { serialDates, brokenText }) {
-  const linesWith = (flag) => found.filter((each) => each[flag]).map(({ line }) => line);
-  const about = (lines, notice) => lines.length > 0 && `${linesText(lines)}: ${notice}`;
+  const uncounted = found.filter(({ feeLeftOut }) => feeLeftOut).map(({ line }) => line);
   return [
     serialDates &&
       'The dates are a spreadsheet’s day numbers, such as 45356. Check that they read right.',
@@ -127,11 +129,8 @@ function noticesAbout(found, { layout, columns }, { serialDates, brokenText }) {
       !columns.has('fee') &&
       'The file has no column of fees, so none are counted.',
     brokenText && `Some notes have characters that can’t be read. ${HOW_TO_SAVE}`,
-    about(
-      linesWith('feeLeftOut'),
-      'a fee is left out, since it was paid in another asset, such as BNB, or in money on a move.',
-    ),
-    about(linesWith('noteCut'), `the note will be cut to ${MAX_NOTE_LENGTH} characters.`),
+    uncounted.length > 0 &&
+      `${linesText(uncounted)}: a fee is left out, since it was paid in another asset, such as BNB, or in money on a move. The transaction’s note will name it.`,
   ].filter(Boolean);
 }
 
@@ -170,7 +169,7 @@ function readRows(text, header, { nowMs, newId, places: knownPlaces = [], ...ans
       { id: newId(), currency },
       UNSAID,
       {
-        note: note.slice(0, MAX_NOTE_LENGTH).trim(),
+        note: noteOf(note, figures),
         label: (isSwap(figures) && against?.slice(0, MAX_NAME_LENGTH)) || null,
       },
       moment,
@@ -188,7 +187,6 @@ function readRows(text, header, { nowMs, newId, places: knownPlaces = [], ...ans
       line,
       quotedPrice: figures.quotedPrice,
       feeLeftOut: figures.feeLeftOut,
-      noteCut: note.length > MAX_NOTE_LENGTH,
       namesNoCurrency: !named[index] && (figures.price > 0 || figures.fee > 0),
     });
   });

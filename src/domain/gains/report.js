@@ -35,7 +35,7 @@ function eventsOf(transactions, currency, rateOf) {
  */
 export function matchGains(transactions, { currency, rateOf, ...choices }) {
   const events = eventsOf(transactions, currency, rateOf);
-  const waiting = events.filter(({ money }) => money === null).length;
+  const waiting = new Set(events.filter(({ money }) => money === null).map(({ id }) => id)).size;
   if (waiting > 0) return { waiting };
   return {
     waiting,

@@ -23,9 +23,19 @@ export function pastPoints(position, { closes, rateOf, today, dayCount }) {
   return points;
 }
 
-/** Drops an empty first day, such as the eve of the first trade, whose zero would squash a chart. */
-export const fromFirstCoins = (points) =>
-  points.length > 2 && points[0].sats === 0 ? points.slice(1) : points;
+/**
+ * Drops an empty first day, such as the eve of the first trade, whose zero would look like a great
+ * gain. A chart of one day starts from what its coins cost instead.
+ */
+export function fromFirstCoins(points) {
+  if (points.length < 2 || points[0].sats > 0) return points;
+  const [, first, second] = points;
+  if (second) return points.slice(1);
+  return [
+    first.cost === null ? first : { ...first, value: first.cost, profit: 0, profitPct: 0 },
+    first,
+  ];
+}
 
 export const pointNow = (position, today, price) => ({
   date: today,

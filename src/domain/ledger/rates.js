@@ -2,6 +2,7 @@ import { fromUsd, latestRate, rateOn } from '@satlight/core/money';
 import { valueOn } from '@satlight/core/series';
 
 import { replay } from './replay.js';
+import { hasPrice } from './transaction.js';
 
 const AFTER_EVERY_RATE = '9999-12-31';
 
@@ -23,16 +24,21 @@ export function closeOn(closes, date, currency, rateOf) {
   return usd ? fromUsd(usd, rateOf(currency, date)) : null;
 }
 
-/** Gives each transaction with no price that day's close, or 0 before there were any closes. */
+/** Whether a transaction has no price and is older than the closes, so that only the user can give one. */
+export const needsOwnPrice = (transaction, closes) =>
+  transaction.price === null && hasPrice(transaction) && transaction.date < closes?.start;
+
+/**
+ * Gives each transaction with no price that day's close. A move has no price that the user could
+ * give, so the network fee of one that is older than the closes takes the first.
+ */
 export function withMarketPrices(transactions, closes, rateOf) {
   if (!closes || transactions.every(({ price }) => price !== null)) return transactions;
   return transactions.map((transaction) => {
     const { price, date, currency } = transaction;
-    if (price !== null) return transaction;
-    return {
-      ...transaction,
-      price: date < closes.start ? 0 : closeOn(closes, date, currency, rateOf),
-    };
+    if (price !== null || needsOwnPrice(transaction, closes)) return transaction;
+    const day = date < closes.start ? closes.start : date;
+    return { ...transaction, price: closeOn(closes, day, currency, rateOf) };
   });
 }
 

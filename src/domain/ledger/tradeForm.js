@@ -1,3 +1,4 @@
+import { HISTORY_START } from '@satlight/core/candles';
 import { MONEY_DECIMALS } from '@satlight/core/exact';
 import { SATS_PER_BTC } from '@satlight/core/money';
 import { parseTyped, toTyped } from '@satlight/core/numbers';
@@ -6,9 +7,10 @@ import { z } from 'zod';
 
 import {
   FIRST_DAY,
+  hasPrice,
+  isTrade,
   MAX_MONEY,
   MAX_NAME_LENGTH,
-  MAX_NOTE_LENGTH,
   MAX_SATS,
   moneyOf,
   transactionSchema,
@@ -120,6 +122,10 @@ export function tradeFormValues(transaction, mark) {
   };
 }
 
+/** Only a trade needs a price typed. Anything else is worth the close of its day, if that had one. */
+export const takesClose = ({ type, date }, original) =>
+  date >= HISTORY_START && (!isTrade({ type }) || original?.price === null);
+
 /**
  * Turns the form's fields into a transaction's. `mark` is the locale's decimal mark. A field that
  * the type does not show is blank, or as the `original` had it if that was of the same type.
@@ -135,8 +141,7 @@ export function tradeFormSchema({
     const kept = original?.type === values.type ? tradeFormValues(original, mark) : BLANK_FIELDS;
     const hidden = Object.keys(BLANK_FIELDS).filter((field) => !shown.includes(field));
     const fields = { ...values, ...Object.fromEntries(hidden.map((key) => [key, kept[key]])) };
-    // Only a trade needs a price typed. Anything else is worth the close of its day.
-    const mayLackPrice = !['buy', 'sell'].includes(values.type) || original?.price === null;
+    const mayLackPrice = !hasPrice(values) || takesClose(values, original);
     return { ...fields, price: mayLackPrice && fields.price.trim() === '' ? null : fields.price };
   }
 
@@ -153,10 +158,7 @@ export function tradeFormSchema({
       reason: z.string().nullable(),
       coin: z.string().trim().max(MAX_NAME_LENGTH, 'Enter its short name, such as ETH.'),
       date: dayField.refine((date) => date <= latestDay, tooLate),
-      note: z
-        .string()
-        .trim()
-        .max(MAX_NOTE_LENGTH, `Keep the note to ${MAX_NOTE_LENGTH} characters.`),
+      note: z.string().trim(),
     })
     // A file can move coins between two accounts of one place.
     .refine(

@@ -3,7 +3,6 @@ import { MAX_SUPPLY_BTC, SATS_PER_BTC } from '@satlight/core/money';
 import { z } from 'zod';
 
 export const MAX_TRANSACTIONS = 15_000;
-export const MAX_NOTE_LENGTH = 200;
 export const MAX_NAME_LENGTH = 30;
 export const MAX_REFS = 4;
 export const MAX_SATS = MAX_SUPPLY_BTC * SATS_PER_BTC;
@@ -67,7 +66,7 @@ export const transactionSchema = z.object({
   fee: money,
   currency: z.string().regex(/^[A-Z]{3}$/),
   dcaPlanId: z.string().nullable(),
-  note: z.string().max(MAX_NOTE_LENGTH),
+  note: z.string(),
   time: timeOfDay,
   // Where the coins arrive or leave from. A transfer has a `toPlace` too.
   place: nameSchema.nullable(),

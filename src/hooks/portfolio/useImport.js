@@ -13,12 +13,11 @@ import { countOf } from '@/utils/format';
 import { newId } from '@/utils/newId';
 import { refusalText } from '@/utils/portfolioText';
 
-import { useFinish } from './useFinish';
-import { useLedger, useLedgerChange, useRateLookup } from './useLedger';
+import { useFinish, useLedger, useLedgerChange, useRateLookup } from './useLedger';
 
 function examine(text, options) {
   try {
-    return { reading: readFile(text, { nowMs: Date.now(), newId, ...options }) };
+    return { reading: readFile(text, { nowMs: Date.now(), ...options }) };
   } catch (error) {
     if (!(error instanceof ImportProblem)) throw error;
     return { problem: error };
@@ -35,11 +34,15 @@ export function useImport() {
   const [step, setStep] = useState({});
   const [busy, setBusy] = useState(false);
 
-  function read(file, answers) {
-    const { reading, problem } = examine(file.text, { places, remembered, ...answers });
+  /** Given an earlier step's `key` and `ids`, the rows keep their ids and the preview its choices. */
+  function read(file, answers, { key = newId(), ids = [] } = {}) {
+    let row = 0;
+    const rowId = () => (ids[row++] ??= newId());
+    const options = { places, remembered, newId: rowId, ...answers };
+    const { reading, problem } = examine(file.text, options);
     const { mapping } = reading ?? problem;
     const isMapping = Boolean(mapping) && (!mapping.isCertain || problem?.needsMapping);
-    setStep({ key: newId(), file, answers, reading, problem, mapping, isMapping });
+    setStep({ key, ids, file, answers, reading, problem, mapping, isMapping });
   }
 
   return {
@@ -59,6 +62,7 @@ export function useImport() {
         ...more,
         words: { ...step.answers.words, ...more.words },
       }),
+    choosePlace: (place) => read(step.file, { ...step.answers, place }, step),
     mapColumns: (roles) => read(step.file, { roles }),
     startAgain: () => setStep({}),
     openMapper: () => setStep({ ...step, isMapping: true }),
@@ -116,7 +120,7 @@ export function useImportPreview({ reading, answers, mapping }) {
   async function confirm(openingBuy) {
     setConfirmedOn(ledger);
     const put = [...(openingBuy ? [openingBuy] : []), ...preview.change.put];
-    const message = `Imported ${countOf(changes, 'transaction')}`;
+    const message = `${preview.additions.length > 0 ? 'Imported' : 'Updated'} ${countOf(changes, 'transaction')}`;
     const refusal = await change({ ...preview.change, put }, { message, undoable: true });
     if (refusal) {
       setConfirmedOn(null);

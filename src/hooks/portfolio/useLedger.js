@@ -1,11 +1,13 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { custodyOf } from '@/domain/ledger/places';
-import { rateLookup, withMarketPrices } from '@/domain/ledger/rates';
+import { needsOwnPrice, rateLookup, withMarketPrices } from '@/domain/ledger/rates';
 import { useAsset, useRateHistories, useRates } from '@/hooks/useMarket';
 import { useToast } from '@/hooks/useToast';
 import { changeLedger, selectLedger } from '@/store/slices/ledger';
+import { haptics } from '@/utils/haptics';
+import { goBack } from '@/utils/navigation';
 import { refusalText } from '@/utils/portfolioText';
 
 /** The `transactions`, in ledger order, and the `places` that they name. */
@@ -33,7 +35,10 @@ export function useRateLookup(currency, transactions) {
   return { rateOf, loading: loading || (needed && latest.status === 'loading') };
 }
 
-/** The transactions with their missing prices filled in, and the rates to show them in a currency. */
+/**
+ * The transactions with their missing prices filled in, and the rates to show them in a currency.
+ * Those that stay `unpriced` are older than the market's `closes`, which are given if any is used.
+ */
 export function useValuedLedger(currency) {
   const { transactions: stored } = useLedger();
   const { rateOf, loading } = useRateLookup(currency, stored);
@@ -43,7 +48,17 @@ export function useValuedLedger(currency) {
     () => withMarketPrices(stored, closes.data, rateOf),
     [stored, closes.data, rateOf],
   );
-  return { transactions, rateOf, loading: loading || (lacksPrices && closes.status === 'loading') };
+  const unpriced = useMemo(
+    () => stored.filter((each) => needsOwnPrice(each, closes.data)),
+    [stored, closes.data],
+  );
+  return {
+    transactions,
+    unpriced,
+    rateOf,
+    closes: lacksPrices ? closes : undefined,
+    loading: loading || (lacksPrices && closes.status === 'loading'),
+  };
 }
 
 /**
@@ -68,4 +83,17 @@ export function useLedgerChange() {
     if (saved && !isRepeat) showToast({ message, action });
     return refusal;
   };
+}
+
+/** `finish()` leaves a screen whose work is saved, once its guard against leaving has seen that. */
+export function useFinish() {
+  const [finished, setFinished] = useState(false);
+
+  useEffect(() => {
+    if (!finished) return;
+    haptics.success();
+    goBack('/portfolio');
+  }, [finished]);
+
+  return { finished, finish: () => setFinished(true) };
 }

@@ -1,9 +1,12 @@
+import { RANGE_DAYS } from '@satlight/core/candles';
 import { fromUsd } from '@satlight/core/money';
 import { useMemo } from 'react';
 
+import { fromFirstCoins, pastPoints, pointNow } from '@/domain/ledger/history';
 import { positionIn } from '@/domain/ledger/rates';
 import { figuresAt } from '@/domain/ledger/replay';
-import { useQuote } from '@/hooks/useMarket';
+import { useToday } from '@/hooks/useClock';
+import { useAsset, useQuote } from '@/hooks/useMarket';
 import { useSettings } from '@/hooks/useSettings';
 
 import { useAmounts } from './useAmounts';
@@ -15,7 +18,7 @@ import { useValuedLedger } from './useLedger';
  */
 export function usePortfolio() {
   const { currency: wanted } = useSettings();
-  const { transactions, rateOf, loading } = useValuedLedger(wanted);
+  const { transactions, unpriced, rateOf, loading } = useValuedLedger(wanted);
   const quote = useQuote({ enabled: transactions.length > 0 });
   const amounts = useAmounts();
 
@@ -38,6 +41,7 @@ export function usePortfolio() {
     figures,
     missingRate: !loading && figures.currency !== wanted ? wanted : null,
     waiting: loading ? 0 : waiting,
+    unpriced,
     text: {
       btc: amounts.btc(figures.sats),
       value: money(figures.value),
@@ -47,4 +51,26 @@ export function usePortfolio() {
       realised: money(figures.realised, { signed: true }),
     },
   };
+}
+
+/** A range's daily `points` of value and cost, its `gain` if known, and the `closes` behind them. */
+export function usePortfolioHistory({ position, rateOf, price }, range) {
+  const closes = useAsset('bitcoin');
+  const today = useToday();
+
+  const past = useMemo(
+    () =>
+      closes.data
+        ? pastPoints(position, { closes: closes.data, rateOf, today, dayCount: RANGE_DAYS[range] })
+        : [],
+    [position, closes.data, rateOf, today, range],
+  );
+  const history = useMemo(() => {
+    const now = pointNow(position, today, price);
+    return {
+      points: fromFirstCoins(price === null ? past : [...past, now]),
+      gain: past.length > 0 && now.profit !== null ? now.gain - past[0].gain : null,
+    };
+  }, [past, position, today, price]);
+  return { closes, ...history };
 }

@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { lotsHeld, matchGains, reportFor, taxYearsBetween } from '@/domain/gains/report';
 import { pastPoints } from '@/domain/ledger/history';
 import { closeOn } from '@/domain/ledger/rates';
+import { satsChange } from '@/domain/ledger/transaction';
 import { allAtOnce, flowsOf, gainsIn } from '@/domain/ledger/whatIf';
 import { useToday } from '@/hooks/useClock';
 import { useAsset } from '@/hooks/useMarket';
@@ -24,7 +25,7 @@ export function useGains() {
   const own = useSettings().currency;
   const { method, perPlace, yearStart } = saved;
   const currency = saved.currency ?? own;
-  const { transactions, rateOf, loading } = useValuedLedger(currency);
+  const { transactions, unpriced, closes, rateOf, loading } = useValuedLedger(currency);
   const today = useToday();
   const [chosenYear, chooseYear] = useState(null);
 
@@ -37,9 +38,10 @@ export function useGains() {
     [transactions, method, perPlace, currency, rateOf],
   );
   // It opens on the latest year that has something to report.
+  const lastLeft = transactions.findLast((each) => satsChange(each) < 0)?.date;
   const year =
     years.find((each) => each.year === chosenYear) ??
-    years.find(({ from }) => from <= matched.outgoing?.at(-1)?.date) ??
+    years.find(({ from }) => from <= lastLeft) ??
     years[0];
   const known = useMemo(() => {
     if (matched.waiting > 0) return {};
@@ -55,6 +57,8 @@ export function useGains() {
     isEmpty: transactions.length === 0,
     loading,
     waiting: matched.waiting,
+    unpriced,
+    closes,
     years,
     year,
     chooseYear,

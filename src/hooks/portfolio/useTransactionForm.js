@@ -11,8 +11,7 @@ import { haptics } from '@/utils/haptics';
 import { newId } from '@/utils/newId';
 import { DECIMAL_MARK, refusalText } from '@/utils/portfolioText';
 
-import { useFinish } from './useFinish';
-import { useLedger, useLedgerChange } from './useLedger';
+import { useFinish, useLedger, useLedgerChange } from './useLedger';
 import { usePrefill } from './usePrefill';
 
 /** The form that edits `original` or adds a transaction of a `type`, perhaps `plan`'s buy for a `date`. */

@@ -38,11 +38,11 @@ test('the history runs from the eve of the first trade to the live price', () =>
   );
 });
 
-test('a chart leaves out the empty eve, unless the first trade was today', () => {
+test('a chart leaves out the empty eve, and on the first day starts from the cost', () => {
   const drawn = (date) =>
     fromFirstCoins(chart([buy(1, 100, { date })], [100], 130)).map(({ value }) => value);
   assert.deepEqual(drawn('2025-03-04'), [100, 130]);
-  assert.deepEqual(drawn(today), [0, 130]);
+  assert.deepEqual(drawn(today), [100, 130]);
 });
 
 test('money put in is not gain, and money taken out is not loss', () => {

@@ -253,14 +253,29 @@ test('a price far from the market, or from its own total, is a question, but 0 a
 });
 
 test('the reading says what is skipped or left out, and why', () => {
-  const { skips, notices } = read(
+  const { rows, skips, notices } = read(
     sheet(`2024-03-05,Buy,1,1,0.1 BNB,${'a'.repeat(201)}`, '2024-03-07,Deposit', 'Total,,1'),
   );
   assert.deepEqual(skips, [
     { label: 'Cash and other assets', count: 1, lines: [3] },
     { label: 'Headings and totals', count: 1, lines: [4] },
   ]);
-  assert.match(notices.join('\n'), /^Line 2: a fee is left out.*\nLine 2: the note will be cut/);
+  assert.match(notices.join('\n'), /^Line 2: a fee is left out[^\n]*$/);
+  assert.equal(rows[0].transaction.note, `${'a'.repeat(201)} · Fee not counted: 0.1 BNB`);
+});
+
+test('a row with no price from before the first close is a question', () => {
+  const market = { closes: { start: '2011-08-18', values: [11] }, rateOf: () => 1 };
+  const doubts = doubtsAbout(read(sheet('2011-06-08,Mining,50', '2011-08-18,Mining,50')), market);
+  assert.deepEqual(
+    doubts.map(({ line, firstClose }) => [line, firstClose]),
+    [[2, { date: '2011-08-18', price: 11 }]],
+  );
+});
+
+test('a wallet’s fee that is written as money is refused', () => {
+  const file = ['Date (UTC),Label,Value,Balance,Fee,Txid', '2024-12-05 10:00:00,,-9000,0,$2000,aa'];
+  assert.throws(() => read(file), /line 2, the network fee is not in BTC or sats/);
 });
 
 test('an opening buy covers the deepest shortfall, not only the first', () => {

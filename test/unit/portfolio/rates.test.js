@@ -81,11 +81,22 @@ test('a trade older than every rate leaves the portfolio in its currency', () =>
 });
 
 test('coins received with no price cost their value on the day, once that is known', () => {
-  const received = ['2010-01-01', '2025-03-01'].map((date) =>
+  const received = ['2025-03-01', '2025-03-01'].map((date) =>
     transactionOf('receive', 1, null, { date, currency: 'EUR' }),
   );
   const closes = { start: '2025-03-01', values: [1000] };
   assert.deepEqual(shown('EUR', received, 1000, LATEST, [EURO]), ['EUR', null, 1800, null, 2]);
   const priced = withMarketPrices(received, closes, rateLookup(LATEST, [EURO]));
-  assert.deepEqual(shown('EUR', priced, 1000, LATEST, [EURO]), ['EUR', 800, 1800, 1000, 0]);
+  assert.deepEqual(shown('EUR', priced, 1000, LATEST, [EURO]), ['EUR', 1600, 1800, 200, 0]);
+});
+
+test('what is older than the closes waits for the user’s price, and a network fee takes the first', () => {
+  const early = ['receive', 'spend', 'fee'].map((type) =>
+    transactionOf(type, 1, null, { date: '2011-06-08' }),
+  );
+  const priced = withMarketPrices(early, { start: '2011-08-18', values: [11, 12] }, () => 1);
+  assert.deepEqual(
+    priced.map(({ price }) => price),
+    [null, null, 11],
+  );
 });

@@ -67,7 +67,6 @@ test('each fault is reported at its own field', () => {
     ['date', '2025-03-02', /future/],
     ['date', '2008-12-31', /2009/],
     ['date', '', /Choose a date/],
-    ['note', 'a'.repeat(201), /200 characters/],
   ]) {
     const [issue] = submit({ [field]: value }).error.issues;
     assert.deepEqual(issue.path, [field]);
@@ -86,9 +85,12 @@ test('a transfer needs somewhere to go, and drops the fields that it does not sh
   assert.deepEqual([price, fee, feeSats], [null, 0, 1200]);
 });
 
-test('coins received need no price', () => {
+test('coins received need no price, unless they are older than the market’s', () => {
   const { price, label } = submit({ type: 'receive', reason: 'mining', price: '' }).data;
   assert.deepEqual([price, label], [null, 'mining']);
+  const early = { date: '2011-06-08', price: '' };
+  assert.deepEqual(submit({ ...early, type: 'receive' }).error.issues[0].path, ['price']);
+  assert.equal(submit({ ...early, type: 'transfer', toPlace: 'Paper' }).data.price, null);
 });
 
 test('an imported move stays open to matching until the user reads it another way', () => {

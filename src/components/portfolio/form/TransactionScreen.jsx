@@ -4,18 +4,15 @@ import { View } from 'react-native';
 
 import { Header, LeaveGuard, NotFound, Screen } from '@/components/shell';
 import { Banner, Button, Card, IconButton, Text } from '@/components/ui';
-import { dayField, FIELDS_OF, typedTotal } from '@/domain/ledger/tradeForm';
-import { isTrade } from '@/domain/ledger/transaction';
+import { dayField, FIELDS_OF, takesClose, typedTotal } from '@/domain/ledger/tradeForm';
 import { useLedger } from '@/hooks/portfolio/useLedger';
 import { usePlans } from '@/hooks/portfolio/usePlans';
 import { useTransactionForm } from '@/hooks/portfolio/useTransactionForm';
 import { DECIMAL_MARK, exactMoney } from '@/utils/portfolioText';
 
-import { RecordOnlyNote } from '../RecordOnlyNote';
-import { AmountField } from './AmountField';
 import { PlaceField, PlanSwitch, ReasonField, TypeField } from './choiceFields';
-import { DateField, TextField, TimeField } from './fields';
-import { PriceField } from './PriceField';
+import { DateField, RecordOnlyNote, TextField, TimeField } from './fields';
+import { AmountField, PriceField } from './figureFields';
 
 const TOTALS = { buy: 'You pay', sell: 'You receive' };
 const HALF = 'grow basis-36';
@@ -84,7 +81,7 @@ function Fields({
   onType,
   onPlace,
 }) {
-  const type = useWatch({ control, name: 'type' });
+  const [type, date] = useWatch({ control, name: ['type', 'date'] });
   const has = (field) => FIELDS_OF[type].includes(field);
   const fee = { control, placeholder: '0', className: 'grow-[3] basis-24' };
 
@@ -124,9 +121,7 @@ function Fields({
         <PriceField
           control={control}
           source={priceSource}
-          placeholder={
-            !isTrade({ type }) || original?.price === null ? 'That day’s close' : undefined
-          }
+          placeholder={takesClose({ type, date }, original) ? 'That day’s close' : undefined}
           onType={typedIn}
         />
       )}

@@ -111,3 +111,11 @@ export function TimeField({ label = 'Time', value, optional, onChange, className
     </ChosenField>
   );
 }
+
+export function RecordOnlyNote() {
+  return (
+    <Text variant="caption" className="text-center">
+      Satlight only keeps a record, on this device. It never buys or sells.
+    </Text>
+  );
+}

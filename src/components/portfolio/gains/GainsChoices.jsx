@@ -4,6 +4,7 @@ import { CurrencySheet } from '@/components/preferences/CurrencySheet';
 import { Chip, ChipRow } from '@/components/ui';
 import { YEAR_STARTS } from '@/domain/gains/report';
 import { useLedger } from '@/hooks/portfolio/useLedger';
+import { useSettings } from '@/hooks/useSettings';
 import { format } from '@/utils/format';
 
 import { OptionSheet } from '../OptionSheet';
@@ -43,10 +44,12 @@ export const methodText = ({ method, perPlace }) =>
 
 export const spanText = ({ from, to }) => `${format.date(from)} to ${format.date(to)}`;
 
-/** A chip for each of the report's choices, and the sheet that it opens. */
+/** A chip for each of the report's choices, and its sheet. Those left as `usual` wait behind More. */
 export function GainsChoices({ years, year, chooseYear, choices, choose }) {
   const { places } = useLedger();
+  const own = useSettings().currency;
   const [open, setOpen] = useState(null);
+  const [showsAll, setShowsAll] = useState(false);
   const close = () => setOpen(null);
 
   const sheets = [
@@ -68,12 +71,13 @@ export function GainsChoices({ years, year, chooseYear, choices, choose }) {
       value: choices.method,
       onChange: (method) => choose({ method, ...(method === 'uk' && UK) }),
     },
-    { title: 'Currency', shown: choices.currency },
+    { title: 'Currency', shown: choices.currency, usual: choices.currency === own },
     {
       title: 'Year starts',
       shown: `From ${dayText(choices.yearStart)}`,
       options: YEAR_STARTS.map((value) => ({ value, title: dayText(value), detail: WHERE[value] })),
       value: choices.yearStart,
+      usual: choices.yearStart === YEAR_STARTS[0],
       onChange: (yearStart) => choose({ yearStart }),
     },
     places.length > 0 &&
@@ -82,14 +86,16 @@ export function GainsChoices({ years, year, chooseYear, choices, choose }) {
         shown: titleIn(SCOPES, choices.perPlace),
         options: SCOPES,
         value: choices.perPlace,
+        usual: !choices.perPlace,
         onChange: (perPlace) => choose({ perPlace }),
       },
   ].filter(Boolean);
-  const { shown: _shown, ...sheet } = sheets.find(({ title }) => title === open) ?? {};
+  const chips = sheets.filter(({ usual }) => showsAll || !usual);
+  const { shown, usual, ...sheet } = sheets.find(({ title }) => title === open) ?? {};
 
   return (
     <ChipRow>
-      {sheets.map(({ title, shown }, index) => (
+      {chips.map(({ title, shown }, index) => (
         <Chip
           key={title}
           title={shown}
@@ -99,6 +105,9 @@ export function GainsChoices({ years, year, chooseYear, choices, choose }) {
           onPress={() => setOpen(title)}
         />
       ))}
+      {chips.length < sheets.length && (
+        <Chip title="More" label="More choices" onPress={() => setShowsAll(true)} />
+      )}
       {sheet.options && <OptionSheet {...sheet} onClose={close} />}
       <CurrencySheet
         visible={open === 'Currency'}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Header, ListScreen, OfflineNotice, Screen } from '@/components/shell';
 import {
+  AsOf,
   Banner,
   Button,
   Card,
@@ -12,6 +13,7 @@ import {
   RowsSkeleton,
   SectionTitle,
   Segmented,
+  Skeleton,
   Stat,
   StatRow,
   Text,
@@ -26,6 +28,7 @@ import { countOf } from '@/utils/format';
 import { openPaywall } from '@/utils/navigation';
 import { toneOf } from '@/utils/tone';
 
+import { PriceWanted } from '../RateNotice';
 import { addTransaction } from '../routes';
 import { CardPart } from '../TransactionRow';
 import { GainsChoices, methodText, spanText } from './GainsChoices';
@@ -35,9 +38,11 @@ const HEADER = <Header title="Gains" backTo="/portfolio" />;
 
 function Line({ title, value, tone }) {
   return (
-    <View accessible className="flex-row flex-wrap items-center justify-between gap-x-3">
-      <Text variant="detail">{title}</Text>
-      <Text weight="bold" tone={tone} figure>
+    <View accessible className="flex-row items-center gap-3">
+      <Text variant="detail" className="flex-1">
+        {title}
+      </Text>
+      <Text weight="bold" tone={tone} figure className="max-w-[60%] text-right">
         {value}
       </Text>
     </View>
@@ -97,15 +102,17 @@ function Totals({ year, report: { totals, disposals, gifts }, held, choices }) {
   );
 }
 
-function Waiting({ waiting, loading }) {
+function Waiting({ waiting, unpriced, loading }) {
   const refresh = useRefreshShown();
   if (loading) {
     return (
-      <View accessible role="progressbar" aria-label="Loading past prices">
-        <RowsSkeleton />
+      <View accessible role="progressbar" aria-label="Loading past prices" className="gap-3">
+        <Skeleton className="h-[104px]" />
+        <RowsSkeleton count={2} />
       </View>
     );
   }
+  if (unpriced.length > 0) return <PriceWanted unpriced={unpriced} />;
   return (
     <EmptyState
       icon="cloud-offline"
@@ -177,12 +184,19 @@ export function GainsScreen() {
       ListHeaderComponent={
         <View className="gap-3 pb-3">
           <GainsChoices {...gains} />
+          {gains.closes && <AsOf resource={gains.closes} prefix="Past prices" />}
           {report ? <Totals {...gains} /> : <Waiting {...gains} />}
           {report?.provisional && (
             <Banner
               icon="time"
               message="Provisional: a buy within 30 days of a sale will change that sale’s gain."
             />
+          )}
+          {report?.disposals.some(({ type }) => type === 'fee') && (
+            <Text variant="caption">
+              A network fee counts here as a sale at that day’s price. Your portfolio counts it as a
+              cost, so the two differ by its value.
+            </Text>
           )}
           <Text variant="caption">
             This is not tax advice. It adds up your own records, and applies no allowances, rates or

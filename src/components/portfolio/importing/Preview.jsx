@@ -63,7 +63,7 @@ function BeforeAndAfter({ standing: { currency, before, after }, refusal }) {
 }
 
 /** The file, what becomes of its rows, and the choices about it as a whole. */
-function FileCard({ step: { file, reading, mapping, answer, openMapper }, preview }) {
+function FileCard({ step: { file, reading, mapping, choosePlace, openMapper }, preview }) {
   const [choosingPlace, setChoosingPlace] = useState(false);
   const place = reading.place?.name ?? null;
   return (
@@ -94,7 +94,7 @@ function FileCard({ step: { file, reading, mapping, answer, openMapper }, previe
         <PlacePicker
           title="Where is this bitcoin kept?"
           value={place}
-          onChange={(chosen) => answer({ place: chosen })}
+          onChange={choosePlace}
           onClose={() => setChoosingPlace(false)}
         />
       )}
@@ -173,7 +173,7 @@ export function Preview({ header, step }) {
     if (refusal?.kind === 'shortfall')
       return { title: 'Add an opening buy', onPress: () => setOpening(true) };
     return {
-      title: `Import ${countOf(changes, 'transaction')}`,
+      title: `${preview.additions.length > 0 ? 'Import' : 'Update'} ${countOf(changes, 'transaction')}`,
       disabled: Boolean(refusal),
       onPress: () => confirm(),
     };

@@ -54,16 +54,19 @@ function Section({ title, note, hint, action, items, children: draw }) {
   );
 }
 
-function Doubt({ doubt: { transaction, line, quotedPrice, marketPrice }, answer, onAnswer }) {
+function Doubt({ doubt, answer, onAnswer }) {
+  const { transaction, line, quotedPrice, marketPrice, firstClose } = doubt;
+  const own = transaction.price ?? 0;
   const price = (amount) => format.price(amount, transaction.currency);
   const reasons = [
     quotedPrice &&
       `its total gives ${price(transaction.price)} a BTC, but its price says ${price(quotedPrice)}`,
     marketPrice && `Bitcoin was near ${price(marketPrice)} that day`,
+    firstClose && `it has no price, and ours begin on ${format.date(firstClose.date)}`,
   ];
   const options = [
-    { title: `Keep ${price(transaction.price)}`, value: transaction.price },
-    ...[...new Set([quotedPrice, marketPrice])]
+    { title: `${firstClose ? 'Use' : 'Keep'} ${price(own)}`, value: own },
+    ...[...new Set([quotedPrice, marketPrice, firstClose?.price])]
       .filter(Boolean)
       .map((value) => ({ title: `Use ${price(value)}`, value })),
     { title: 'Leave out', value: null },
@@ -90,10 +93,14 @@ function Doubt({ doubt: { transaction, line, quotedPrice, marketPrice }, answer,
 }
 
 export function Doubts({ doubts, unanswered, choices, choose }) {
+  // Rows with no price are answered together only once the others have been.
+  const priced = unanswered.filter(({ firstClose }) => !firstClose);
+  const [alike, title] =
+    priced.length > 0 ? [priced, 'Keep them all'] : [unanswered, 'Use 0 for all'];
   const keepAll = () =>
     choose(
       'prices',
-      Object.fromEntries(unanswered.map(({ transaction: { id, price } }) => [id, price])),
+      Object.fromEntries(alike.map(({ transaction: { id, price } }) => [id, price ?? 0])),
     );
   return (
     <Section
@@ -102,7 +109,7 @@ export function Doubts({ doubts, unanswered, choices, choose }) {
         doubts.length > FIRST_SHOWN &&
         'If many are off, the coin, the unit or the currency may be read wrongly.'
       }
-      action={unanswered.length > 1 && { title: 'Keep them all', onPress: keepAll }}
+      action={alike.length > 1 && { title, onPress: keepAll }}
       items={doubts}
     >
       {(doubt) => (

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { Header, Screen } from '@/components/shell';
 import {
-  AsOf,
   Banner,
   Button,
   Card,
   EmptyState,
   ProgressRing,
+  Resource,
   Row,
   RowGroup,
   Text,
@@ -82,7 +82,9 @@ function Balances({ custody }) {
           />
         ))}
       </RowGroup>
-      <AsOf resource={quote} />
+      <Resource of={quote} what="the price" skeleton={null}>
+        {() => null}
+      </Resource>
       <Text variant="caption">
         Bitcoin is in your own custody when you hold its keys. At an exchange or in an app, the
         company holds them for you.

@@ -7,13 +7,12 @@ import { useToday } from '@/hooks/useClock';
 import { CAN_REMIND } from '@/hooks/useReminders';
 import { RHYTHMS } from '@/utils/portfolioText';
 
-import { RecordOnlyNote } from '../RecordOnlyNote';
+import { RecordOnlyNote } from '../form/fields';
 import { PastPlans } from './PastPlans';
 import { NextPlan, PlanControls, PlanReminder } from './PlanControls';
 import { PlanFields } from './PlanFields';
 import { LookBack, Projection } from './PlanOutlook';
-import { PlanHero, PlanProgress } from './PlanProgress';
-import { UncountedBuys } from './UncountedBuys';
+import { PlanHero, PlanProgress, UncountedBuys } from './PlanProgress';
 
 const headerFor = (every) => ({
   title: `${RHYTHMS[every]} plan`,
