@@ -13,6 +13,12 @@ const config = getDefaultConfig(__dirname);
 const cached = process.env.SATLIGHT_BUILD === 'dev' ? { ...settings, inlined: [] } : settings;
 config.cacheVersion = createHash('sha256').update(JSON.stringify(cached)).digest('hex');
 
+// A module runs when it is first used, so the launch pays only for the first screen. One that must
+// run earlier is imported for its effect in app/_layout.jsx.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 // The server's own packages would put a second copy of zod in the bundle.
 const folderPattern = (folder) =>
   new RegExp(`^${path.join(__dirname, folder).replace(/\W/g, '\\$&')}`);

@@ -1,3 +1,4 @@
+import '@/hooks/useBrowserExits';
 import '@/theme/global.css';
 
 import * as SplashScreen from 'expo-splash-screen';

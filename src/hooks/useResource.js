@@ -50,6 +50,8 @@ export function resourceQuery(
   return {
     queryKey: [key],
     async queryFn({ signal }) {
+      // Otherwise a quick failure could show in place of the saved reply.
+      await savedReplies.loadRest();
       const payload = await read(path, { schema, signal });
       if (save) savedReplies.write(key, payload);
       return payload;

@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { useEffect, useReducer, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 
@@ -14,6 +15,12 @@ const load = () =>
     ([opened]) => ({ status: 'ready', queryClient, ...opened }),
     (error) => ({ status: 'failed', damagedPart: error.sliceName }),
   );
+
+/** Has the first screen's queries look again for their `initialData`, now that it has been read. */
+const showSavedReplies = () =>
+  notifyManager.batch(() => {
+    for (const query of queryClient.getQueryCache().getAll()) query.setOptions(query.options);
+  });
 
 /** Opens what the device holds. `status` is 'loading', 'ready', 'failed' or 'elsewhere'. */
 export function useSavedData() {
@@ -51,6 +58,10 @@ export function useSavedData() {
       release();
     };
   }, [attempt]);
+
+  useEffect(() => {
+    if (data.store) savedReplies.loadRest().then(showSavedReplies);
+  }, [data.store]);
 
   // A cache that cannot be listed is no reason to trouble the user.
   useEffect(() => void clearOldExports().catch(() => {}), []);

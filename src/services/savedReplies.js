@@ -1,10 +1,11 @@
-import { sum } from 'd3-array';
+import { sum, zip } from 'd3-array';
 
 import { packPage, unpackPage } from '@/domain/saved/pages';
 
 import { storageArea } from './storage';
 
 const MAX_CHARACTERS = 2_000_000;
+const FOR_THE_PRICE = ['quote', 'rates'];
 const DROP_FIRST = /^candles\?interval=\dh/;
 const DROP_LAST = /^(courses|glossary|rates|assets\/bitcoin)/;
 const PROSE = /^(courses|glossary)/;
@@ -15,8 +16,9 @@ const PACKED = /^\d+~/;
 
 const area = storageArea('cache');
 
-// Rows stay as text until a screen asks for one, so a full cache does not slow the launch.
+// Rows stay as text until a screen asks for one.
 let rows = new Map();
+let loadingRest;
 
 const worth = (key) => (DROP_LAST.test(key) ? 2 : DROP_FIRST.test(key) ? 0 : 1);
 
@@ -46,11 +48,23 @@ function makeRoom() {
   return Promise.all(changes);
 }
 
+async function readRestInto(loaded) {
+  // A turn later, the first screen has been drawn.
+  await new Promise((resolve) => setTimeout(resolve));
+  for (const [key, row] of await area.readAll().catch(() => [])) loaded.set(key, row);
+}
+
 /** The server's last reply to each query. All of it can be fetched again, so faults are quiet. */
 export const savedReplies = {
+  /** Reads only the rows that show a price, so that a full cache does not slow the launch. */
   async load() {
-    rows = new Map(await area.readAll().catch(() => []));
+    const found = await Promise.all(FOR_THE_PRICE.map(area.read)).catch(() => []);
+    rows = new Map(zip(FOR_THE_PRICE, found).filter(([, row]) => row));
+    loadingRest = undefined;
   },
+
+  /** Resolves once `read` knows every row. */
+  loadRest: () => (loadingRest ??= readRestInto(rows)),
 
   /** The saved reply, or undefined if there is none that still fits the schema. */
   read(key, schema) {
@@ -64,6 +78,7 @@ export const savedReplies = {
   fetchedAt: (key) => parseInt(rows.get(key), 10),
 
   async write(key, payload) {
+    await savedReplies.loadRest();
     rows.set(key, `${Date.now()} ${JSON.stringify(payload)}`);
     try {
       await makeRoom();
@@ -74,7 +89,9 @@ export const savedReplies = {
   },
 
   clear() {
-    rows.clear();
+    // A read that is under way fills the old map.
+    rows = new Map();
+    loadingRest = Promise.resolve();
     return area.clear();
   },
 };

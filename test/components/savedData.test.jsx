@@ -221,7 +221,7 @@ describe('cached replies', () => {
     expect(kept(keys)).toEqual(['rates/EUR', 'news']);
 
     await savedReplies.write(keys[3], 'x'.repeat(800_000));
-    await savedReplies.load();
+    await savedReplies.load().then(savedReplies.loadRest);
     expect(kept(keys)).toEqual(['rates/EUR', 'rates/GBP']);
   });
 
@@ -229,8 +229,22 @@ describe('cached replies', () => {
     const text = 'A learner’s lesson. '.repeat(40_000);
     const keys = ['courses/one', 'news', 'courses/two', 'courses/three'];
     for (const key of keys) await savedReplies.write(key, text);
-    await savedReplies.load();
+    await savedReplies.load().then(savedReplies.loadRest);
     expect(keys.filter((key) => savedReplies.read(key, z.string()) === text)).toEqual(keys);
+  });
+
+  test('a launch waits only for the price, and what is deleted meanwhile stays deleted', async () => {
+    const keys = ['quote', 'rates', 'news'];
+    for (const key of keys) await savedReplies.write(key, 'saved');
+    await savedReplies.load();
+    expect(kept(keys)).toEqual(['quote', 'rates']);
+    await savedReplies.loadRest();
+    expect(kept(keys)).toEqual(keys);
+
+    await savedReplies.load();
+    AsyncStorage.multiGet.mockResolvedValueOnce([['satlight:live:cache:news', '1 "saved"']]);
+    await Promise.all([savedReplies.loadRest(), savedReplies.clear()]);
+    expect(kept(keys)).toEqual([]);
   });
 
   test('a reply that no longer fits its schema is ignored', async () => {
