@@ -88,6 +88,14 @@ test('the chart under a finger', async (t) => {
     await chart.shows('30 daily');
   });
 
+  await t.test('while a price is being picked, a touch chooses it', async () => {
+    await page.getByRole('button', { name: 'Chart tools' }).click();
+    await page.getByRole('button', { name: 'Pick a price' }).click();
+    await chart.plot().tap({ position: { x: 100, y: 120 } });
+    await page.getByRole('button', { name: 'Save level' }).waitFor();
+    await page.getByRole('button', { name: 'Cancel' }).click();
+  });
+
   await t.test('a drag upwards still scrolls the page', async () => {
     await touch.press([150, y + 60]);
     await touch.moveTo([150, y - 140]);

@@ -5,7 +5,7 @@ import { Path } from 'react-native-svg';
 import { CandleChart } from '@/components/charts/candles/CandleChart';
 import { candleTime, priceText, volumeText } from '@/components/charts/candles/figures';
 import { prepareChart } from '@/domain/chart/chartData';
-import { fitTo, slideTo } from '@/domain/chart/motion';
+import { crossingAt, motionTo } from '@/domain/chart/motion';
 
 import { someCandles } from '../support/someCandles';
 
@@ -72,11 +72,10 @@ test('a phone draws 5,500 candles in a few paths, and a marker opens its event',
   const onUiThread = screen
     .UNSAFE_getByType(GestureDetector)
     .props.gesture.toGestureArray()
-    .filter(({ config }) => !config.runOnJS)
     .flatMap(({ handlers }) => Object.values(handlers).filter((one) => typeof one === 'function'));
-  // Under Jest `scheduleOnRN` is a plain function. It is what hands `setDrawn` back to React.
-  expect(new Set([...onUiThread, slideTo, fitTo].flatMap(plainFunctionsIn))).toEqual(
-    new Set(['scheduleOnRN', 'setDrawn']),
+  // Under Jest `scheduleOnRN` is a plain function. It is what hands the two setters to React.
+  expect(new Set([...onUiThread, motionTo, crossingAt].flatMap(plainFunctionsIn))).toEqual(
+    new Set(['scheduleOnRN', 'setDrawn', 'setPointer']),
   );
 
   fireEvent.press(screen.getByRole('button', { name: 'Fourth halving, Apr 20, 2024' }));

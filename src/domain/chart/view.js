@@ -37,28 +37,41 @@ export function layOut({ start, end }, width) {
   return { fullWidth, shift: end === 1 ? fullWidth - width : Math.round(start * fullWidth) };
 }
 
+/** The middle of a candle on a time scale, in pixels. */
+export function middleOf({ fullWidth, shift, count }, index) {
+  'worklet';
+  return ((index + 0.5) * fullWidth) / count - shift;
+}
+
+/** The candle of a time scale that is nearest to a pixel. */
+export function indexAt({ fullWidth, shift, count, first, last }, pixel) {
+  'worklet';
+  return clamp(Math.floor(((pixel + shift) * count) / fullWidth), first, last);
+}
+
 /**
- * Lays a view over `width` pixels, and over a `margin` on each side as far as the range goes: from
+ * Lays a view over `width` pixels, and over a margin on each side as far as the range goes: from
  * `left` to `right`. `first` and `last` are the outermost candles whose middles lie there. `pitch`
  * is the room for one candle, and `x` gives the pixel column of a candle.
  */
-export function timeScale(view, count, width, margin = 0) {
+export function timeScale(view, count, width, [before, after] = [0, 0]) {
   const { fullWidth, shift } = layOut(view, width);
-  const left = -Math.min(margin, shift);
-  const right = clamp(fullWidth - shift, width, width + margin);
-  const middleOf = (index) => ((index + 0.5) * fullWidth) / count - shift;
-  const placeAt = (pixel) => ((pixel + shift) * count) / fullWidth;
-  const first = Math.max(0, Math.ceil(placeAt(left) - 0.5));
-  const last = Math.min(count, Math.ceil(placeAt(right) - 0.5)) - 1;
+  const left = -Math.min(before, shift);
+  const right = clamp(fullWidth - shift, width, width + after);
+  const firstFrom = (pixel) => Math.ceil(((pixel + shift) * count) / fullWidth - 0.5);
+  const first = Math.max(0, firstFrom(left));
+  const last = Math.min(count, firstFrom(right)) - 1;
+  const layout = { fullWidth, shift, count, first, last };
 
   return {
+    layout,
     pitch: fullWidth / count,
     left,
     right,
     first,
     last,
-    middleOf,
-    x: (index) => Math.floor(middleOf(index)),
-    indexAt: (pixel) => clamp(Math.floor(placeAt(pixel)), first, last),
+    middleOf: (index) => middleOf(layout, index),
+    x: (index) => Math.floor(middleOf(layout, index)),
+    indexAt: (pixel) => indexAt(layout, pixel),
   };
 }

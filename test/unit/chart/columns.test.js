@@ -1,9 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { max, min } from 'd3-array';
+import { max, min, range } from 'd3-array';
+import { scaleLinear } from 'd3-scale';
 
-import { barsPath, barWidth, columnsOf } from '../../../src/domain/chart/columns.js';
+import {
+  barsPath,
+  barWidth,
+  columnsOf,
+  envelopeOf,
+  linePath,
+} from '../../../src/domain/chart/columns.js';
 import { panned, timeScale, WHOLE_VIEW } from '../../../src/domain/chart/view.js';
 import { someCandles } from '../../support/someCandles.js';
 
@@ -64,7 +71,41 @@ test('bars go in one path, and a flat one is still a pixel high', () => {
       columns,
       ({ o }) => o,
       ({ c }) => c,
+      3,
     ),
-    'M0.5 40v-30M-6.5 20v-1',
+    'M-1 40h3v-30h-3M-8 20h3v-1h-3',
   );
+});
+
+test('the envelope of some series passes over their gaps', () => {
+  const { lows, highs } = envelopeOf([
+    [1, 5, 3],
+    [NaN, 2, 4],
+  ]);
+  assert.deepEqual(
+    [[...lows], [...highs]],
+    [
+      [1, 2, 3],
+      [1, 5, 4],
+    ],
+  );
+});
+
+test('a line keeps its corners and its gaps, and drops the points between', () => {
+  const heights = [undefined, 0, 1, 2, 9, 2, NaN, 4, 4, 4];
+  assert.equal(linePath(range(10), heights), 'M1.5 0L3.5 2L4.5 9L5.5 2M7.5 4L9.5 4');
+});
+
+test('a smooth line needs few corners to pass every point within a quarter of a pixel', () => {
+  const heights = range(300).map((x) => 100 * Math.sin(x / 30));
+  const corners = linePath(range(300), heights)
+    .slice(1)
+    .split('L')
+    .map((corner) => corner.split(' ').map(Number));
+  const drawnAt = scaleLinear(
+    corners.map(([x]) => x - 0.5),
+    corners.map(([, y]) => y),
+  );
+  assert.ok(corners.length < 75);
+  assert.ok(heights.every((height, x) => Math.abs(drawnAt(x) - height) <= 0.25));
 });

@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Badge, Touchable } from '@/components/ui';
@@ -13,7 +13,7 @@ import { chartSummary } from './figures';
 import { MarkerButtons } from './Markers';
 import { Stage } from './moving';
 import { AXIS_WIDTH, panelsIn, plotOf, spotAt } from './plot';
-import { PointerContext } from './pointer';
+import { indexUnder, PointerScope } from './pointer';
 import { CandleReadout, PanelReadout } from './Readouts';
 import { PickSurface, TouchSurface } from './TouchSurface';
 import { useChartControls } from './useChartControls';
@@ -33,30 +33,29 @@ const ResetZoom = memo(function ResetZoom({ above, onPress }) {
   );
 });
 
-function Chart({
-  chart,
-  overlays,
-  log,
-  events,
-  own = NOTHING_OWN,
-  size,
-  onSize,
-  onOpenEvents,
-  onPick,
-}) {
+/** The size of the view that takes `ref` and `onLayout`, known before its first frame is shown. */
+function useSize() {
+  const ref = useRef(null);
+  const [size, setSize] = useState(null);
+  function measured(width, height) {
+    // A hidden screen measures as nothing.
+    if (!(width > AXIS_WIDTH)) return;
+    setSize((old) => (old?.width === width && old.height === height ? old : { width, height }));
+  }
+  useLayoutEffect(() => measured(ref.current.offsetWidth, ref.current.offsetHeight), []);
+  const onLayout = ({ nativeEvent: { layout } }) =>
+    measured(Math.round(layout.width), Math.round(layout.height));
+  return { ref, size, onLayout };
+}
+
+function Chart({ chart, overlays, log, events, own = NOTHING_OWN, onOpenEvents, onPick }) {
+  const { ref, size, onLayout } = useSize();
   const count = chart.candles.length;
-  const { drawn, live, pointer, controls } = useChartControls(count, size?.width - AXIS_WIDTH);
+  const { drawn, live, aim, pointer, controls } = useChartControls(count, size?.width - AXIS_WIDTH);
   const placed = useMemo(() => placeEvents(events, chart.candles, chart.interval), [events, chart]);
   const plot = useMemo(
     () => size && plotOf({ chart, overlays, log, events: placed, own }, drawn, size),
     [chart, overlays, log, placed, own, drawn, size],
-  );
-  const pointing = useMemo(
-    () => ({
-      pointer,
-      pointedIndex: () => (plot && pointer.get() ? plot.time.indexAt(pointer.get().x) : count - 1),
-    }),
-    [pointer, plot, count],
   );
 
   function pick() {
@@ -65,15 +64,19 @@ function Chart({
     onPick({ t, price });
     pointer.set(null);
   }
-  const desktopInput = useDesktopInput({ ...pointing, controls, plot, live, pick: onPick && pick });
-  // A hidden screen measures as nothing.
-  const measure = ({ nativeEvent: { layout } }) => layout.width > AXIS_WIDTH && onSize(layout);
+  const desktopInput = useDesktopInput(ref, {
+    controls,
+    plot,
+    live,
+    pointedIndex: () => indexUnder(pointer, plot.time, count),
+    pick: onPick && pick,
+  });
   const minHeight = leastHeight(panelsIn(overlays)) + X_AXIS_HEIGHT;
 
   return (
-    <PointerContext value={pointing}>
+    <PointerScope pointer={pointer} time={plot?.time} count={count}>
       <CandleReadout chart={chart} overlays={overlays} cost={own.cost} />
-      <View style={{ flex: 1, minHeight }} onLayout={measure} {...desktopInput}>
+      <View ref={ref} style={{ flex: 1, minHeight }} onLayout={onLayout} {...desktopInput}>
         {plot && (
           <>
             <View
@@ -90,25 +93,25 @@ function Chart({
               )}
             </View>
             <Stage
-              key={`${drawn.start} ${drawn.end}`}
-              span={plot.span}
+              key={`${drawn.view.start} ${drawn.view.end} ${panelsIn(overlays)}`}
+              plot={plot}
               live={live}
               redraw={controls.redraw}
             >
               <Drawing plot={plot} />
-              <MarkerButtons plot={plot} onOpen={onOpenEvents} />
+              {plot.markers.length > 0 && <MarkerButtons plot={plot} onOpen={onOpenEvents} />}
             </Stage>
             {panelsIn(overlays).map((name) => (
               <PanelReadout key={name} name={name} top={plot.panes[name].top} chart={chart} />
             ))}
-            {isZoomed(drawn) && (
+            {isZoomed(drawn.view) && (
               <ResetZoom above={plot.panes.price.bottom} onPress={controls.reset} />
             )}
-            <Crosshair plot={plot} />
+            <Crosshair plot={plot} aim={aim} />
           </>
         )}
       </View>
-    </PointerContext>
+    </PointerScope>
   );
 }
 
@@ -121,12 +124,11 @@ function Chart({
  * - With `onPick({ t, price })`, a touch chooses a spot in place of reading or moving the chart.
  */
 export function CandleChart({ minHeight, ...props }) {
-  const [size, setSize] = useState(null);
   const { interval, range } = props.chart;
   return (
     <View className="grow gap-1" style={{ minHeight }}>
       {/* Another interval or range starts whole again. */}
-      <Chart key={interval + range} {...props} size={size} onSize={setSize} />
+      <Chart key={interval + range} {...props} />
     </View>
   );
 }

@@ -1,46 +1,55 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Rect } from 'react-native-svg';
 
 import { LABEL_WIDTH, timeTicks } from '@/domain/chart/timeTicks';
 import { useTheme } from '@/theme/useTheme';
 import { format } from '@/utils/format';
 
-import { BandMark, LineMark, RuleMark } from '../marks';
+import { BandMark } from '../marks';
 import { valueTicks } from '../scales';
 import { priceText } from './figures';
 import { EventMarks } from './Markers';
-import { AtTime, Pane, PaneRow, TimeRow } from './moving';
+import { AtValue, clip, Sheet, TimeRow, useAtTime } from './moving';
 import { TradeMarks, TrendMark } from './OwnMarks';
-import { AxisTag, AxisText, BarsMark, CandleMarks, Dashes, VolumeMarks } from './parts';
+import { AxisTag, AxisText, BarsMark, CandleMarks, CurveMark, Dashes, VolumeMarks } from './parts';
 import { AXIS_WIDTH, RSI_BAND, TAG_HEIGHT } from './plot';
 
 const TICK_SPACING = 56;
 // About half a date, which may stand under the price axis.
 const TIME_OVERHANG = 24;
 
-/** A pane with a grid line at each of its `ticks`, and their values on the axis. */
-function GridPane({ plot, pane, ticks, tickText = format.number, rows, children }) {
-  const { left, right } = plot.span;
-  const heightOf = (tick) => Math.round(pane.y(tick)) + 0.5;
-  const labels = ticks.map((tick) => (
-    <PaneRow key={tick} y={pane.y(tick)} width={AXIS_WIDTH}>
-      <AxisText style={{ right: 0 }}>{tickText(tick)}</AxisText>
-    </PaneRow>
-  ));
+const styles = StyleSheet.create({
+  gridLine: { left: 0, right: AXIS_WIDTH, borderTopWidth: 1 },
+  tick: { right: -AXIS_WIDTH, top: -1 - TAG_HEIGHT / 2, width: AXIS_WIDTH, textAlign: 'right' },
+  tagged: { width: '100%' },
+  date: { width: LABEL_WIDTH, height: TAG_HEIGHT, textAlign: 'center' },
+});
 
+/** A pane with a grid line at each of its `ticks`, their values on the axis, and more such `rows`. */
+function GridPane({ plot, pane, ticks, tickText = format.number, rows, children }) {
+  const { colors } = useTheme();
+  const gridLine = [styles.gridLine, { borderTopColor: colors.line }];
   return (
-    <Pane plot={plot} pane={pane} rows={[labels, rows]}>
-      {ticks.map((tick) => (
-        <RuleMark key={tick} from={[left, heightOf(tick)]} to={[right, heightOf(tick)]} />
-      ))}
-      {children}
-    </Pane>
+    <>
+      <View style={[clip, { top: pane.top, width: plot.width, height: pane.bottom - pane.top }]}>
+        {ticks.map((tick) => (
+          <AtValue key={tick} pane={pane} value={tick} style={gridLine}>
+            <AxisText style={styles.tick}>{tickText(tick)}</AxisText>
+          </AtValue>
+        ))}
+        {rows}
+      </View>
+      <Sheet plot={plot} pane={pane}>
+        {children}
+      </Sheet>
+    </>
   );
 }
 
 function PricePane({ plot }) {
-  const { x, columns, averages, bands, own, barWidth, lineWidth } = plot;
+  const { xs, columns, averages, bands, own, barWidth, lineWidth } = plot;
   const { y, top, bottom, outline } = plot.panes.price;
   const tagged = [
     ...own.levels.map(({ price }) => ({ price, tone: 'soft' })),
@@ -56,25 +65,25 @@ function PricePane({ plot }) {
       ticks={valueTicks(y, Math.max(2, Math.floor((bottom - top) / TICK_SPACING)))}
       tickText={(tick) => isClear(tick) && priceText(tick, { round: true })}
       rows={tagged.map(({ price, tone }, place) => (
-        <PaneRow key={place} y={y(price)}>
-          <Dashes top={TAG_HEIGHT / 2} width={plot.plotWidth} tone={tone} />
+        <AtValue key={place} pane={plot.panes.price} value={price} style={styles.tagged}>
+          <Dashes width={plot.plotWidth} tone={tone} />
           <AxisTag tone={tone}>{priceText(price)}</AxisTag>
-        </PaneRow>
+        </AtValue>
       ))}
     >
-      {bands && <BandMark lows={bands[0]} highs={bands[2]} x={x} y={y} />}
+      {bands && <BandMark lows={bands[0]} highs={bands[2]} x={(at) => xs[at] + 0.5} y={y} />}
       {(bands || []).map((values, place) => (
-        <LineMark
+        <CurveMark
+          plot={plot}
           key={place}
           values={values}
-          x={x}
           y={y}
           tone="brandLine"
           width={Math.min(1, lineWidth)}
         />
       ))}
       {averages.map(({ name, values, tone }) => (
-        <LineMark key={name} values={values} tone={tone} x={x} y={y} width={lineWidth} />
+        <CurveMark plot={plot} key={name} values={values} tone={tone} y={y} />
       ))}
       <CandleMarks columns={columns} y={y} width={barWidth} />
       {plot.markers.length > 0 && <EventMarks plot={plot} />}
@@ -94,13 +103,13 @@ function RsiPane({ plot }) {
   return (
     <GridPane plot={plot} pane={plot.panes.rsi} ticks={RSI_BAND}>
       <Rect x={left} y={high} width={right - left} height={low - high} fill={colors.tint} />
-      <LineMark values={plot.valuesOf('rsi')} x={plot.x} y={y} width={plot.lineWidth} />
+      <CurveMark plot={plot} values={plot.valuesOf('rsi')} y={y} />
     </GridPane>
   );
 }
 
 function MacdPane({ plot }) {
-  const { chart, columns, x, barWidth, lineWidth } = plot;
+  const { chart, columns, barWidth } = plot;
   const [line, signal, histogram] = ['macd', 'signal', 'histogram'].map(plot.valuesOf);
   const { y } = plot.panes.macd;
   const bars = {
@@ -114,29 +123,27 @@ function MacdPane({ plot }) {
     <GridPane plot={plot} pane={plot.panes.macd} ticks={[0]}>
       <BarsMark {...bars} tone="up" columns={columns.filter((_, at) => histogram[at] >= 0)} />
       <BarsMark {...bars} tone="down" columns={columns.filter((_, at) => histogram[at] < 0)} />
-      <LineMark values={signal} x={x} y={y} tone="rose" width={lineWidth} />
-      <LineMark values={line} x={x} y={y} tone="sky" width={lineWidth} />
+      <CurveMark plot={plot} values={signal} y={y} tone="rose" />
+      <CurveMark plot={plot} values={line} y={y} tone="sky" />
     </GridPane>
   );
 }
 
-function TimeAxis({ plot: { chart, stage, plotWidth, bottom } }) {
-  const size = { width: LABEL_WIDTH, height: TAG_HEIGHT };
-  const width = plotWidth + TIME_OVERHANG;
-  const ticks = timeTicks(chart.candles, chart.interval, stage, width);
-
+function DateLabel({ time, x, style }) {
   return (
-    <View
-      className="absolute overflow-hidden"
-      style={{ top: bottom + 2, width, height: TAG_HEIGHT }}
-    >
+    <AxisText as={Animated.Text} style={[styles.date, { left: x - LABEL_WIDTH / 2 }, useAtTime(x)]}>
+      {format.date(time, style, { utc: true })}
+    </AxisText>
+  );
+}
+
+function TimeAxis({ plot: { chart, stage, plotWidth, bottom } }) {
+  const width = plotWidth + TIME_OVERHANG;
+  return (
+    <View style={[clip, { top: bottom + 2, width, height: TAG_HEIGHT }]}>
       <TimeRow>
-        {ticks.map(({ time, x, style }) => (
-          <AtTime key={time} x={x} style={{ ...size, left: x - LABEL_WIDTH / 2 }}>
-            <AxisText style={{ ...size, textAlign: 'center' }}>
-              {format.date(time, style, { utc: true })}
-            </AxisText>
-          </AtTime>
+        {timeTicks(chart.candles, chart.interval, stage, width).map((tick) => (
+          <DateLabel key={tick.time} {...tick} />
         ))}
       </TimeRow>
     </View>
@@ -148,12 +155,12 @@ export const Drawing = memo(function Drawing({ plot }) {
   const { chart, panes, columns, barWidth, bottom } = plot;
   return (
     <View aria-hidden testID="candles" className="pointer-events-none absolute inset-0">
-      <AxisText weight="bold" style={{ right: 0 }}>
+      <AxisText bold style={{ right: 0 }}>
         {chart.currency}
       </AxisText>
-      <Pane plot={plot} pane={panes.volume}>
+      <Sheet plot={plot} pane={panes.volume}>
         <VolumeMarks columns={columns} y={panes.volume.y} width={barWidth} />
-      </Pane>
+      </Sheet>
       <PricePane plot={plot} />
       {panes.rsi && <RsiPane plot={plot} />}
       {panes.macd && <MacdPane plot={plot} />}

@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { memo } from 'react';
 import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
 import { Icon, Text, Touchable } from '@/components/ui';
@@ -10,7 +11,7 @@ import { useTheme } from '@/theme/useTheme';
 import { format } from '@/utils/format';
 
 import { RuleMark } from '../marks';
-import { AtTime, TimeRow } from './moving';
+import { TimeRow, useAtTime } from './moving';
 
 const DOT_LIFT = 7;
 // How far a marker may stand past the plot's left edge.
@@ -73,6 +74,13 @@ const Pill = memo(function Pill({ icon, title, tone = 'brand' }) {
     </View>
   );
 });
+
+function AtTime({ x, style, children }) {
+  const follow = useAtTime(x);
+  return (
+    <Animated.View style={[{ position: 'absolute', ...style }, follow]}>{children}</Animated.View>
+  );
+}
 
 export const MarkerButtons = memo(function MarkerButtons({ plot: { markers, plotWidth }, onOpen }) {
   const buttons = markers.map((marker, place) => {

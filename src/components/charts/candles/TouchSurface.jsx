@@ -2,6 +2,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { sidewaysPan } from '../Scrubber';
 
@@ -25,14 +26,16 @@ export const TouchSurface = memo(function TouchSurface({ controls }) {
   // Its touches are measured from the chart's edge in both.
   const centre = useSharedValue(0);
 
-  // The crosshair's figures can be written only on the JavaScript thread.
+  const follow = ({ x }) => {
+    'worklet';
+    point({ x });
+  };
+  const release = () => {
+    'worklet';
+    point(null);
+  };
   const oneFinger = (gesture) =>
-    gesture
-      .maxPointers(1)
-      .runOnJS(true)
-      .onStart(({ x }) => point({ x }))
-      .onUpdate(({ x }) => point({ x }))
-      .onEnd(() => point(null));
+    gesture.maxPointers(1).onStart(follow).onUpdate(follow).onEnd(release);
 
   const gesture = Gesture.Simultaneous(
     Gesture.Race(
@@ -65,12 +68,17 @@ export const TouchSurface = memo(function TouchSurface({ controls }) {
 
 /** While the user draws, a finger moves the crosshair freely, and picks the spot where it lifts. */
 export function PickSurface({ controls: { point }, onPick }) {
-  const follow = ({ x, y }) => point({ x, y });
+  const follow = ({ x, y }) => {
+    'worklet';
+    point({ x, y });
+  };
   const gesture = Gesture.Pan()
-    .runOnJS(true)
     .minDistance(0)
     .onBegin(follow)
     .onUpdate(follow)
-    .onFinalize(onPick);
+    .onFinalize(() => {
+      'worklet';
+      scheduleOnRN(onPick);
+    });
   return <Surface gesture={gesture} touchAction="none" />;
 }

@@ -1,5 +1,5 @@
 import { createContext, use, useMemo } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedReaction,
   useAnimatedStyle,
@@ -7,122 +7,106 @@ import Animated, {
 } from 'react-native-reanimated';
 import { Svg } from 'react-native-svg';
 
-import { fitTo, slideTo } from '@/domain/chart/motion';
-
-import { TAG_HEIGHT } from './plot';
+import { motionTo } from '@/domain/chart/motion';
 
 // The parts that carry a finished drawing along with a gesture, on the UI thread.
 
-/** A browser moves a layer of its own without painting it again, as a phone does any view. */
-export const LAYER = {
-  position: 'absolute',
-  ...Platform.select({ web: { willChange: 'transform' } }),
-};
+const styles = StyleSheet.create({
+  // A browser moves a layer of its own without painting it again, as a phone does any view.
+  layer: { position: 'absolute', ...Platform.select({ web: { willChange: 'transform' } }) },
+  clip: { position: 'absolute', overflow: 'hidden' },
+  wholeRow: { width: '100%', height: '100%' },
+});
 
-const SlideContext = createContext(null);
-const FitContext = createContext(null);
+export const { layer, clip } = styles;
 
-/** Splits a move into plain numbers, which wake their followers only when they change. */
-function useMove(move, redraw) {
-  const scale = useDerivedValue(() => move.get().scale, [move]);
-  const offset = useDerivedValue(() => move.get().offset, [move]);
+const StageContext = createContext(null);
+
+/**
+ * Makes what is inside follow the `live` view. Key it by the drawn view and the panes: a new drawing
+ * then comes with its own transforms, where an updated one would show for a frame under the old ones.
+ */
+export function Stage({ plot: { span, outlines }, live, redraw, children }) {
+  const motion = useDerivedValue(
+    () => motionTo(live.get(), span, outlines),
+    [live, span, outlines],
+  );
+  // A plain number wakes its followers only when it changes, which in a pan it does not.
+  const widening = useDerivedValue(() => motion.get().slide.scale, [motion]);
   useAnimatedReaction(
-    () => move.get().isSpent,
+    () => motion.get().isSpent,
     (isSpent, wasSpent) => {
       if (isSpent && !wasSpent) redraw();
     },
-    [move, redraw],
+    [motion, redraw],
   );
-  return useMemo(() => ({ move, scale, offset, redraw }), [move, scale, offset, redraw]);
+  const stage = useMemo(() => ({ motion, widening, outlines }), [motion, widening, outlines]);
+  return <StageContext value={stage}>{children}</StageContext>;
 }
 
-/**
- * Makes what is inside follow the `live` view. Key it by the drawn view: a new drawing then comes
- * with its own transforms, where an updated one would show for a frame under the old ones.
- */
-export function Stage({ span, live, redraw, children }) {
-  const slide = useDerivedValue(() => slideTo(live.get(), span), [live, span]);
-  return <SlideContext value={useMove(slide, redraw)}>{children}</SlideContext>;
-}
-
-/** A panel whose SVG children slide and stretch to fit the view. Its `rows` are each a `PaneRow`. */
-export function Pane({ plot: { width, plotWidth, span }, pane, rows, children }) {
-  const { outline } = pane;
-  const { move: slide, redraw } = use(SlideContext);
-  const fit = useDerivedValue(() => fitTo(slide.get(), outline), [slide, outline]);
-
-  const sheet = { width: span.right - span.left, height: outline.bottom - outline.top };
+/** The SVG of a pane, which slides and stretches to fit the view. */
+export function Sheet({ plot: { plotWidth, span }, pane: { top, bottom, outline }, children }) {
+  const { motion, outlines } = use(StageContext);
+  const place = outlines.indexOf(outline);
+  const size = { width: span.right - span.left, height: outline.bottom - outline.top };
   // A view is scaled about its middle.
-  const middleX = span.left + sheet.width / 2;
-  const middleY = outline.top + sheet.height / 2;
+  const middleX = span.left + size.width / 2;
+  const middleY = outline.top + size.height / 2;
   const follow = useAnimatedStyle(() => {
-    const across = slide.get();
-    const down = fit.get();
+    const { slide, fits } = motion.get();
+    const fit = fits[place];
     return {
       transform: [
-        { translateX: middleX * (across.scale - 1) + across.offset },
-        { translateY: middleY * (down.scale - 1) + down.offset },
-        { scaleX: across.scale },
-        { scaleY: down.scale },
+        { translateX: middleX * (slide.scale - 1) + slide.offset },
+        { translateY: middleY * (fit.scale - 1) + fit.offset },
+        { scaleX: slide.scale },
+        { scaleY: fit.scale },
       ],
     };
-  }, [slide, fit, middleX, middleY]);
+  }, [motion, place, middleX, middleY]);
 
-  const clip = { position: 'absolute', overflow: 'hidden', height: pane.bottom - pane.top };
   return (
-    <View style={{ ...clip, top: pane.top, width }}>
-      <FitContext value={useMove(fit, redraw)}>
-        <View style={{ top: -pane.top }}>{rows}</View>
-      </FitContext>
-      <View style={{ ...clip, width: plotWidth }}>
-        <Animated.View
-          style={[{ ...LAYER, ...sheet, left: span.left, top: outline.top - pane.top }, follow]}
-        >
-          <Svg {...sheet} viewBox={`${span.left} ${outline.top} ${sheet.width} ${sheet.height}`}>
-            {children}
-          </Svg>
-        </Animated.View>
-      </View>
+    <View style={[clip, { top, width: plotWidth, height: bottom - top }]}>
+      <Animated.View style={[layer, { ...size, left: span.left, top: outline.top - top }, follow]}>
+        <Svg {...size} viewBox={`${span.left} ${outline.top} ${size.width} ${size.height}`}>
+          {children}
+        </Svg>
+      </Animated.View>
     </View>
   );
 }
 
-/** A strip at a pane's right, or across it, that stays at the value drawn at `y`, and is never stretched. */
-export function PaneRow({ y, width = '100%', children }) {
-  const { scale, offset } = use(FitContext);
-  const follow = useAnimatedStyle(
-    () => ({ transform: [{ translateY: Math.round(y * (scale.get() - 1) + offset.get()) }] }),
-    [y, scale, offset],
-  );
-  const place = { width, right: 0, top: Math.round(y) - TAG_HEIGHT / 2, height: TAG_HEIGHT };
-  return <Animated.View style={[{ ...LAYER, ...place }, follow]}>{children}</Animated.View>;
+/** A box whose top stays at a `value` of a pane, and which is never stretched. */
+export function AtValue({ pane: { top, y, outline }, value, style, children }) {
+  const { motion, outlines } = use(StageContext);
+  const place = outlines.indexOf(outline);
+  const height = y(value);
+  const follow = useAnimatedStyle(() => {
+    const { scale, offset } = motion.get().fits[place];
+    return { transform: [{ translateY: Math.round(height * scale + offset) - top }] };
+  }, [motion, place, height, top]);
+  return <Animated.View style={[layer, style, follow]}>{children}</Animated.View>;
 }
 
-/** A row that slides with the view. Its children are each an `AtTime`. */
+/** A row that slides with the view. Its children each keep to a time with `useAtTime`. */
 export function TimeRow({ children }) {
-  const { offset } = use(SlideContext);
+  const { motion } = use(StageContext);
   const follow = useAnimatedStyle(
-    () => ({ transform: [{ translateX: Math.round(offset.get()) }] }),
-    [offset],
+    () => ({ transform: [{ translateX: Math.round(motion.get().slide.offset) }] }),
+    [motion],
   );
   return (
-    <Animated.View
-      pointerEvents="box-none"
-      style={[{ ...LAYER, width: '100%', height: '100%' }, follow]}
-    >
+    <Animated.View pointerEvents="box-none" style={[layer, styles.wholeRow, follow]}>
       {children}
     </Animated.View>
   );
 }
 
-/** A box that a zoom keeps with the time drawn at `x`, and never stretches. */
-export function AtTime({ x, style, children }) {
-  const { scale } = use(SlideContext);
-  const follow = useAnimatedStyle(
-    () => ({ transform: [{ translateX: Math.round(x * (scale.get() - 1)) }] }),
-    [x, scale],
-  );
-  return (
-    <Animated.View style={[{ position: 'absolute', ...style }, follow]}>{children}</Animated.View>
+/** The style with which a zoom keeps a box at the time drawn at `x`, and never stretches it. */
+export function useAtTime(x) {
+  const { widening } = use(StageContext);
+  return useAnimatedStyle(
+    () => ({ transform: [{ translateX: Math.round(x * (widening.get() - 1)) }] }),
+    [x, widening],
   );
 }

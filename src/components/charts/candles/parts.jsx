@@ -1,25 +1,46 @@
 import { Fragment } from 'react';
-import { Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { Path, Svg } from 'react-native-svg';
 
-import { barsPath } from '@/domain/chart/columns';
+import { barsPath, linePath } from '@/domain/chart/columns';
 import { fonts, typeScale } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 import { RuleMark } from '../marks';
 import { AXIS_WIDTH, TAG_HEIGHT } from './plot';
 
-/** An upright bar for each column, all in one path. `from` and `to` give a column's two ends. */
+/**
+ * An upright bar for each column, all in one path, which is quicker to fill than to stroke.
+ * `from` and `to` give a column's two ends.
+ */
 export function BarsMark({ columns, from, to, width, tone, opacity }) {
   const { colors } = useTheme();
   return (
     <Path
-      d={barsPath(columns, from, to)}
-      fill="none"
+      d={barsPath(columns, from, to, width)}
+      fill={colors[tone]}
+      fillOpacity={opacity}
       shapeRendering="crispEdges"
+    />
+  );
+}
+
+/** A line with one of its `values` at each of a plot's columns. */
+export function CurveMark({
+  plot: { xs, lineWidth },
+  values,
+  y,
+  tone = 'brand',
+  width = lineWidth,
+}) {
+  const { colors } = useTheme();
+  return (
+    <Path
+      d={linePath(xs, values.map(y))}
+      fill="none"
       stroke={colors[tone]}
       strokeWidth={width}
-      strokeOpacity={opacity}
+      strokeLinejoin="bevel"
     />
   );
 }
@@ -45,54 +66,55 @@ export function VolumeMarks({ columns, y, width }) {
   return sidesOf(columns).map((side) => <BarsMark key={side.tone} {...side} {...bars} />);
 }
 
-/** A word or figure on an axis, which has no room to grow with the text size. */
-export function AxisText({ tone = 'soft', weight = 'medium', style, children }) {
-  const { colors } = useTheme();
-  const type = {
-    fontFamily: fonts[weight],
+const styles = StyleSheet.create({
+  text: {
+    position: 'absolute',
+    fontFamily: fonts.medium,
     fontSize: typeScale.caption[0],
     lineHeight: TAG_HEIGHT,
-  };
+  },
+  bold: { fontFamily: fonts.bold },
+  tag: { borderRadius: 6, textAlign: 'center' },
+  onAxis: { right: 0, top: -TAG_HEIGHT / 2, width: AXIS_WIDTH - 2 },
+});
+
+/** A word or figure on an axis, which has no room to grow with the text size. */
+export function AxisText({ as: Type = Text, tone = 'soft', bold, style, children }) {
+  const { colors } = useTheme();
   return (
-    <Text
+    <Type
       maxFontSizeMultiplier={1}
-      style={{ position: 'absolute', color: colors[tone], ...type, ...style }}
+      style={[styles.text, bold && styles.bold, { color: colors[tone] }, style]}
     >
       {children}
-    </Text>
+    </Type>
   );
 }
 
 /** A filled label. */
 export function Tag({ tone, style, children }) {
   const { colors } = useTheme();
-  const fill = { backgroundColor: colors[tone], borderRadius: 6, textAlign: 'center' };
   return (
-    <AxisText tone="card" weight="bold" style={{ ...fill, ...style }}>
+    <AxisText tone="card" bold style={[styles.tag, { backgroundColor: colors[tone] }, style]}>
       {children}
     </AxisText>
   );
 }
 
-export const AxisTag = (tag) => <Tag style={{ right: 0, width: AXIS_WIDTH - 2 }} {...tag} />;
+/** A tag on the price axis, level with the top of its parent. */
+export const AxisTag = (tag) => <Tag style={styles.onAxis} {...tag} />;
 
 /** A dashed line, across if it has a `width` and down if it has a `height`. */
-export function Dashes({ width = 1, height = 1, top, tone }) {
-  const [from, to] =
-    width > 1
-      ? [
-          [0, 0.5],
-          [width, 0.5],
-        ]
-      : [
-          [0.5, 0],
-          [0.5, height],
-        ];
+export function Dashes({ width = 1, height = 1, tone }) {
+  const isAcross = width > 1;
   return (
-    <View style={{ position: 'absolute', top }}>
-      <Svg width={width} height={height}>
-        <RuleMark dashed from={from} to={to} tone={tone} />
-      </Svg>
-    </View>
+    <Svg width={width} height={height}>
+      <RuleMark
+        dashed
+        from={isAcross ? [0, 0.5] : [0.5, 0]}
+        to={isAcross ? [width, 0.5] : [0.5, height]}
+        tone={tone}
+      />
+    </Svg>
   );
 }

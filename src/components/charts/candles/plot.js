@@ -1,7 +1,7 @@
-import { extent, max, min } from 'd3-array';
+import { bisectLeft, extent, max, min } from 'd3-array';
 import { PixelRatio } from 'react-native';
 
-import { barWidth, columnsOf } from '@/domain/chart/columns';
+import { barWidth, columnsOf, envelopeOf } from '@/domain/chart/columns';
 import { groupMarkers } from '@/domain/chart/markers';
 import { averageOf, overlayTitle, ownAverages } from '@/domain/chart/overlays';
 import { stackPanels } from '@/domain/chart/panels';
@@ -18,8 +18,6 @@ export const RSI_BAND = [30, 70];
 
 const TITLE_ROW = 22;
 const VOLUME_SHARE = 0.13;
-// How far past each side of the screen the chart is drawn, ready for a pan.
-const MARGIN = 280;
 
 const CHIP_TONES = { ema20: 'goldFill', ema50: 'sky' };
 const OWN_TONES = ['rose', 'ink', 'brand', 'soft'];
@@ -44,10 +42,11 @@ export function averagesIn(overlays) {
  * Its `outline` is all that `fitTo` needs to fit it again for another view.
  */
 function paneOf({ xs, onScreen }, panel, [floor, ceiling], series, log) {
-  const lows = xs.map((_, at) => min(series, (values) => values[at]));
-  const highs = xs.map((_, at) => max(series, (values) => values[at]));
-  const domain = [min(onScreen(lows)), max(onScreen(highs))];
-  const y = valueScale(domain, { log }).range([floor, ceiling]);
+  const { lows, highs } = envelopeOf(series);
+  const y = valueScale([min(onScreen(lows)), max(onScreen(highs))], { log }).range([
+    floor,
+    ceiling,
+  ]);
   const [tops, bottoms] = [highs.map(y), lows.map(y)];
   // What lies off screen may be far above or below, and a phone keeps each drawing as a bitmap.
   const spare = (panel.bottom - panel.top) / 2;
@@ -57,26 +56,30 @@ function paneOf({ xs, onScreen }, panel, [floor, ceiling], series, log) {
 }
 
 /** Where everything goes when a view of the chart is drawn at a size. */
-export function plotOf({ chart, overlays, log, events, own }, view, { width, height }) {
+export function plotOf(
+  { chart, overlays, log, events, own },
+  { view, margins },
+  { width, height },
+) {
   const plotWidth = Math.floor(width - AXIS_WIDTH);
   const bottom = Math.floor(height - X_AXIS_HEIGHT);
   const time = timeScale(view, chart.candles.length, plotWidth);
-  const stage = timeScale(view, chart.candles.length, plotWidth, MARGIN);
+  const stage = timeScale(view, chart.candles.length, plotWidth, margins);
   const columns = columnsOf(chart.candles, stage);
   const { price, rsi, macd } = stackPanels(bottom, panelsIn(overlays));
 
   const field = (name) => columns.map((column) => column[name]);
   const valuesOf = (name) => columns.map(({ index }) => chart.indicators[name][index]);
   const level = (value) => columns.map(() => value);
-  const xs = field('x');
-  const onScreen = (values) => values.filter((_, at) => xs[at] >= 0 && xs[at] < plotWidth);
+  const xs = new Float64Array(field('x'));
+  const onScreen = (values) => values.slice(bisectLeft(xs, 0), bisectLeft(xs, plotWidth));
   const pane = (...parts) => paneOf({ xs, onScreen }, ...parts);
   const lowerPane = (panel, series) =>
     pane(panel, [panel.bottom - 6, panel.top + TITLE_ROW], series);
 
   const averages = averagesIn(overlays).map((line) => ({ ...line, values: valuesOf(line.name) }));
   const candleEnds = [field('l'), field('h')];
-  const [low, high] = extent(candleEnds.flatMap(onScreen));
+  const [low, high] = [min(onScreen(candleEnds[0])), max(onScreen(candleEnds[1]))];
   // In a wild market the lower band falls below zero, where a log scale has no place for it.
   const bands =
     overlays.bands &&
@@ -91,6 +94,14 @@ export function plotOf({ chart, overlays, log, events, own }, view, { width, hei
     ...extent([own.cost, ...own.levels.map((drawn) => drawn.price)].filter(isNear)).map(level),
   ];
   const volume = { top: Math.round(price.bottom * (1 - VOLUME_SHARE)), bottom: price.bottom };
+  const panes = {
+    price: pane(price, [volume.top - 4, MARKER_ROW + 10], [...candleEnds, ...nearLines], log),
+    volume: pane(volume, [volume.bottom, volume.top], [level(0), level(1), field('v')]),
+    ...(rsi && { rsi: lowerPane(rsi, [...RSI_BAND.map(level), valuesOf('rsi')]) }),
+    ...(macd && {
+      macd: lowerPane(macd, [level(0), ...['macd', 'signal', 'histogram'].map(valuesOf)]),
+    }),
+  };
 
   return {
     chart,
@@ -110,21 +121,26 @@ export function plotOf({ chart, overlays, log, events, own }, view, { width, hei
     // Lines this dense blot when thick, and one device pixel is also three times cheaper to paint.
     lineWidth: time.pitch < 0.25 ? 1 / PixelRatio.get() : 1.5,
     markers: groupMarkers(events, time),
-    x: (place) => xs[place] + 0.5,
-    panes: {
-      price: pane(price, [volume.top - 4, MARKER_ROW + 10], [...candleEnds, ...nearLines], log),
-      volume: pane(volume, [volume.bottom, volume.top], [level(0), level(1), field('v')]),
-      rsi: rsi && lowerPane(rsi, [...RSI_BAND.map(level), valuesOf('rsi')]),
-      macd: macd && lowerPane(macd, [level(0), ...['macd', 'signal', 'histogram'].map(valuesOf)]),
-    },
+    xs,
+    panes,
+    outlines: Object.values(panes).map(({ outline }) => outline),
   };
 }
 
+/** The heights between which a pointer stands for a price. A linear scale may run below zero. */
+const pricedHeights = ({ y, bottom }) => ({ top: TAG_HEIGHT / 2, bottom: min([bottom, y(0)]) });
+
+/** All that `crossingAt` needs of a plot. */
+export function sightOf({ chart, time: { layout, first, last }, panes: { price } }) {
+  const closes = chart.candles.slice(first, last + 1).map(({ c }) => price.y(c));
+  return { layout, closes: new Float64Array(closes), ...pricedHeights(price) };
+}
+
 /** The candle and price at a pointer: its own height if that is over the prices, or else the close. */
-export function spotAt({ chart, time, panes }, { x, y }) {
+export function spotAt({ chart, time, panes: { price } }, { x, y }) {
   const index = time.indexAt(x);
   const { t, c } = chart.candles[index];
-  const pointed = y > TAG_HEIGHT / 2 && y < panes.price.bottom && panes.price.y.invert(y);
+  const { top, bottom } = pricedHeights(price);
   // A pixel is worth no more digits than these.
-  return { index, t, price: pointed > 0 ? Number(pointed.toPrecision(4)) : c };
+  return { index, t, price: y > top && y < bottom ? Number(price.y.invert(y).toPrecision(4)) : c };
 }

@@ -1,23 +1,38 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useReducer, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { marginsFor } from '@/domain/chart/motion';
 import { panned, WHOLE_VIEW, zoomed } from '@/domain/chart/view';
 
 import { createPointer } from './pointer';
 
+const AT_FIRST = { view: WHOLE_VIEW, margins: [0, 0] };
+
+const drawnNext = (drawn, view) =>
+  view.start === drawn.view.start && view.end === drawn.view.end
+    ? drawn
+    : { view, margins: marginsFor(view, drawn.view) };
+
 /**
  * What the user has done to a chart of `count` candles. The `controls` work in pixels. `pan` and
  * `zoom` change only the `live` view, on the UI thread, and `redraw` makes that the `drawn` one.
+ * `point` moves the crosshair's `aim` there too, and the `pointer` that its figures follow.
  */
 export function useChartControls(count, plotWidth) {
-  const [drawn, setDrawn] = useState(WHOLE_VIEW);
+  const [drawn, setDrawn] = useReducer(drawnNext, AT_FIRST);
   const [pointer] = useState(createPointer);
+  const { set: setPointer } = pointer;
   const live = useSharedValue(WHOLE_VIEW);
+  const aim = useSharedValue({ x: 0 });
 
   const controls = useMemo(
     () => ({
-      point: pointer.set,
+      point: (place) => {
+        'worklet';
+        if (place) aim.set(place);
+        scheduleOnRN(setPointer, place);
+      },
       pan: (pixels) => {
         'worklet';
         live.set(panned(live.get(), pixels / plotWidth));
@@ -36,8 +51,8 @@ export function useChartControls(count, plotWidth) {
         scheduleOnRN(setDrawn, WHOLE_VIEW);
       },
     }),
-    [pointer, live, plotWidth, count],
+    [setPointer, live, aim, plotWidth, count],
   );
 
-  return { drawn, live, pointer, controls };
+  return { drawn, live, aim, pointer, controls };
 }

@@ -10,10 +10,9 @@ const PINCH_PIXELS_TO_DOUBLE = 70;
 // A wheel never says that it has stopped.
 const WHEEL_REST_MS = 200;
 
-/** The props that let a view take the mouse, its wheel and the keys. */
-export function useDesktopInput({ controls, plot, live, pointedIndex, pick }) {
+/** The props that let the view at `ref` take the mouse, its wheel and the keys. */
+export function useDesktopInput(ref, { controls, plot, live, pointedIndex, pick }) {
   const { point, pan, zoom, redraw, reset } = controls;
-  const ref = useRef(null);
   const wheelRest = useRef(null);
   const draggedFrom = useRef(null);
   const release = () => point(null);
@@ -66,7 +65,7 @@ export function useDesktopInput({ controls, plot, live, pointedIndex, pick }) {
     }
     ref.current.addEventListener('dblclick', () => reset(), options);
     return () => listening.abort();
-  }, [reset]);
+  }, [ref, reset]);
 
   function onKeyDown(event) {
     if (!plot || event.ctrlKey || event.metaKey || event.altKey) return;
@@ -97,7 +96,6 @@ export function useDesktopInput({ controls, plot, live, pointedIndex, pick }) {
   }
 
   return {
-    ref,
     onKeyDown,
     onBlur: release,
     onPointerLeave: ({ pointerType }) => pointerType === 'mouse' && release(),
