@@ -1,11 +1,13 @@
+import { utcDate } from '@satlight/core/time';
 import escapeHtml from 'escape-html';
 import { Router } from 'express';
 
 import { storyPath } from '../news/storyPages.js';
 
+// The date makes a story that comes round again a new one to the server, which goes by links.
 const toItem = (origin, story) => `<item>
   <title>${escapeHtml(story.title)}</title>
-  <link>${origin}${storyPath(story)}?utm_source=rss</link>
+  <link>${origin}${storyPath(story)}?on=${utcDate(story.publishedAt)}&amp;utm_source=rss</link>
   <guid isPermaLink="false">${story.id}</guid>
   <pubDate>${new Date(story.publishedAt).toUTCString()}</pubDate>
   <category>Bitcoin</category>

@@ -67,3 +67,11 @@ test('a headline with markup stays text, in the feed and on the page that it ope
   assert.equal(title, 'Bitcoin &lt;b&gt;&amp; you&lt;/b&gt;');
   assert.ok((await (await fetch(link)).text()).includes(`<h1>${title}</h1>`));
 });
+
+test('a day later, an outlet has stories at links that it has not used', async () => {
+  const links = async () =>
+    (await text('www.coindesk.com/arc/outboundfeeds/rss')).match(/<link>.*<\/link>/g);
+  const before = await links();
+  await controls.advanceClock('1d');
+  assert.ok((await links()).some((link) => !before.includes(link)));
+});
