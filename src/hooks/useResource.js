@@ -90,6 +90,7 @@ export function useResource(path, { keepPrevious, ...options }) {
     error,
     asOf,
     old,
+    refreshFailed: data?.refreshFailed,
     status: statusOf(query, old || !online),
     isPrevious: query.isPlaceholderData,
     refresh: () => query.refetch(),

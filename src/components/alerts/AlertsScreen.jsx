@@ -95,7 +95,7 @@ function Inbox({ entries, unreadCount }) {
               key={entry.id}
               icon={icon}
               title={title}
-              detail={`${body} · ${format.moment(entry.firedAt)}`}
+              detail={`${body}\n${format.moment(entry.firedAt)}`}
               trailing={place < unreadCount ? <Badge title="New" /> : undefined}
               onPress={() => openPath(screen)}
             />

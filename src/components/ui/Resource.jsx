@@ -24,7 +24,7 @@ export function AsOf({ resource, part = resource.data, prefix, plain }) {
       </Text>
     );
   }
-  const reason = prefix ?? (part?.refreshFailed ? 'Delayed' : 'Saved');
+  const reason = prefix ?? (resource?.refreshFailed || part?.refreshFailed ? 'Delayed' : 'Saved');
   return <Badge tone="gold" icon="time" title={`${reason} · ${time}`} className="self-start" />;
 }
 

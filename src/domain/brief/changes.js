@@ -148,10 +148,10 @@ export function briefOf({ candles, news, ...feeds }, { start, end, rate, rateAt 
     fees: [HOUR_MS, feeChange],
   };
   const found = moved ? [move, roundLevel(move, rate)] : [];
-  const unchecked = news ? [] : ['news'];
+  const isRecent = (feed, lastsMs) => end.at - Date.parse(feed?.at) < lastsMs;
+  const unchecked = isRecent(news, HOUR_MS) ? [] : ['news'];
   for (const [name, [lastsMs, read]] of Object.entries(readers)) {
-    const isRecent = end.at - Date.parse(feeds[name]?.at) < lastsMs;
-    const change = isRecent ? read(feeds[name], start) : OUT_OF_REACH;
+    const change = isRecent(feeds[name], lastsMs) ? read(feeds[name], start) : OUT_OF_REACH;
     if (change === OUT_OF_REACH) unchecked.push(name);
     else found.push(change);
   }

@@ -54,7 +54,7 @@ const CALM = {
   sentiment: sentimentOf(50, 52),
   etf: etfOf(100),
   fees: feesOf(1, 2),
-  news: { items: [] },
+  news: { at, items: [] },
 };
 
 const briefAt = (priceUsd, feeds, rate = 1) =>
@@ -171,7 +171,8 @@ test('a record close and a long average are levels too', () => {
 
 test('a missing or old feed is named, and never told as news', () => {
   const fees = { ...feesOf(3, 40, 'dear'), at: isoTime(NOW - 2 * HOUR_MS) };
-  const { changes, unchecked } = briefAt(61_000, { fees, news: undefined, etf: undefined });
+  const news = { at: fees.at, items: [] };
+  const { changes, unchecked } = briefAt(61_000, { fees, news, etf: undefined });
   assert.deepEqual([changes, unchecked], [[], ['news', 'etf', 'fees']]);
 });
 

@@ -66,7 +66,7 @@ export function FlowsCard({ etf: { flows, estimated } }) {
       )}
       <StatRow>
         <Stat
-          label={`Over ${countOf(shown.length, 'trading day')}`}
+          label={countOf(shown.length, 'trading day')}
           value={flowText(net)}
           tone={flowTone(net)}
         />
