@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { FORMAT_TAG, FORMATS } from '../../functions/src/assistant/wording.js';
 import { tokensOf } from '../../functions/src/assistant/words.js';
 import { WORD_LIMITS } from '../../functions/src/content/prose.js';
 import { replies, situations } from '../../functions/src/content/topics.js';
@@ -12,7 +13,7 @@ import { linkTargets, markdownFaults, within } from './topicChecks.js';
 
 /** A template with every optional part shown, and a number for each fact. */
 const filledIn = (template) =>
-  template.replace(/\{\{[#^/][\w.]+\}\}/g, ' ').replace(/\{\{[\w.]+\}\}/g, '10');
+  template.replace(/\{\{[#^/][\w.]+\}\}/g, ' ').replace(/\{\{[\w.| ]+\}\}/g, '10');
 
 function answerFaults({ topic, passages, simpler }, links, wordLimits) {
   return [
@@ -25,13 +26,17 @@ function answerFaults({ topic, passages, simpler }, links, wordLimits) {
 
 function wordingFaults(file, links) {
   return Object.entries(readWordings(file)).flatMap(
-    ([name, { topic, beginner, intermediate, advanced }]) => {
+    ([name, { topic, card, beginner, intermediate, advanced }]) => {
       const passages = {
         beginner: filledIn(beginner),
         intermediate: filledIn(intermediate),
         advanced: filledIn(advanced),
       };
-      return within(name, answerFaults({ topic, passages }, links));
+      const tags = JSON.stringify([card, beginner, intermediate, advanced]).matchAll(FORMAT_TAG);
+      return within(name, [
+        ...[...tags].map(([, , how]) => !FORMATS[how] && `there is no format called ${how}`),
+        ...answerFaults({ topic, passages }, links),
+      ]);
     },
   );
 }

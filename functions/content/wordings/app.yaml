@@ -11,7 +11,7 @@ holders:
   topic: whales
   alone: true
   beginner: |-
-    {{^kind}}The most is thought to belong to [Satoshi](topic:satoshi-nakamoto), who made Bitcoin. It may be about 1.1 million BTC, but no one is sure. Of the firms and states on our list, {{/kind}}**{{subject}}** has the most, with {{amount}} as of {{date}}. Next come:
+    {{^kind}}The most is thought to belong to [Satoshi](topic:satoshi-nakamoto), who made Bitcoin. It may be about 1.1 million BTC, but no one is sure. Of the firms and states on our list, {{/kind}}**{{subject}}** has the most, with {{amount}} as of {{asOf | day}}. Next come:
 
     {{#others}}
     - {{name}}: {{amount}}
@@ -19,7 +19,7 @@ holders:
 
     [Holdings](screen:holdings) has the full list.
   intermediate: |-
-    {{^kind}}[Satoshi Nakamoto](topic:satoshi-nakamoto) is believed to be the largest holder, with some 1.1 million BTC, while [ETFs](topic:spot-etf) and exchanges keep large sums for clients. Among companies and countries, {{/kind}}**{{subject}}** leads, reporting {{amount}} on {{date}}, ahead of:
+    {{^kind}}[Satoshi Nakamoto](topic:satoshi-nakamoto) is believed to be the largest holder, with some 1.1 million BTC, while [ETFs](topic:spot-etf) and exchanges keep large sums for clients. Among companies and countries, {{/kind}}**{{subject}}** leads, reporting {{amount}} on {{asOf | day}}, ahead of:
 
     {{#others}}
     - {{name}}: {{amount}}
@@ -27,7 +27,7 @@ holders:
 
     Such figures come from filings and public trackers. See [Holdings](screen:holdings) for the rest.
   advanced: |-
-    {{^kind}}Patterns in early blocks attribute roughly 1.1 million BTC to [Satoshi](topic:satoshi-nakamoto), without proof. Leaving out that and custodians such as ETFs, {{/kind}}**{{subject}}** ranks first at {{amount}} ({{date}}, {{share}} of terminal supply), then:
+    {{^kind}}Patterns in early blocks attribute roughly 1.1 million BTC to [Satoshi](topic:satoshi-nakamoto), without proof. Leaving out that and custodians such as ETFs, {{/kind}}**{{subject}}** ranks first at {{amount}} ({{asOf | day}}, {{btc | exactOfSupply}} of terminal supply), then:
 
     {{#others}}
     - {{name}}: {{amount}}
@@ -39,9 +39,9 @@ holder:
   topic: corporate-treasuries
   alone: true
   followUps: [Who holds the most bitcoin?]
-  beginner: '{{subject}} held **{{amount}}** as of {{date}}. {{#worth}}That is now worth {{worth}}.{{/worth}} [Holdings](screen:holdings) has the full list.'
-  intermediate: 'On {{date}}, {{name}} had **{{amount}}**, or {{share}} of the 21 million{{#worth}}, which comes to {{worth}} at the latest price{{/worth}}. Such figures come from filings and public trackers. See [Holdings](screen:holdings) for others.'
-  advanced: '{{name}}: **{{amount}}** ({{date}}), {{share}} of terminal supply{{#worth}}, {{worth}} at spot{{/worth}}. Disclosures lag, and may not show pledged or lent coins. [Holdings](screen:holdings) gives the source.'
+  beginner: '{{subject}} held **{{amount}}** as of {{asOf | day}}. {{#worth}}That is now worth {{worth | largeMoney}}.{{/worth}} [Holdings](screen:holdings) has the full list.'
+  intermediate: 'On {{asOf | day}}, {{name}} had **{{amount}}**, or {{btc | exactOfSupply}} of the 21 million{{#worth}}, which comes to {{worth | largeMoney}} at the latest price{{/worth}}. Such figures come from filings and public trackers. See [Holdings](screen:holdings) for others.'
+  advanced: '{{name}}: **{{amount}}** ({{asOf | day}}), {{btc | exactOfSupply}} of terminal supply{{#worth}}, {{worth | largeMoney}} at spot{{/worth}}. Disclosures lag, and may not show pledged or lent coins. [Holdings](screen:holdings) gives the source.'
 
 course:
   alone: true

@@ -2,24 +2,24 @@
 
 beforeHistory:
   topic: price-milestones
-  beginner: I don't have a price for that date. My prices start on {{start}}.
-  intermediate: That is before {{start}}, where Satlight's daily history begins, so I don't have a price.
-  advanced: No candle covers that date, as the series opens on {{start}}.
+  beginner: I don't have a price for that date. My prices start on {{start | day}}.
+  intermediate: That is before {{start | day}}, where Satlight's daily history begins, so I don't have a price.
+  advanced: No candle covers that date, as the series opens on {{start | day}}.
 
 pastPrice:
   question: What was the price on a past date?
   topic: price-milestones
   alone: true
   beginner: |-
-    {{#isDay}}Bitcoin ended the day at **{{close}}** {{when}}. It moved between {{low}} and {{high}}.{{/isDay}}{{#isPeriod}}{{When}} bitcoin went from **{{open}}** to **{{close}}**. Its low was {{low}}, and its high was {{high}}.{{/isPeriod}}{{#extreme}}The {{extreme}} {{when}} was **{{then}}**, on {{date}}.{{/extreme}} {{#now}}The latest price is {{now}}. That is {{gap}} {{then}}.{{/now}}
+    {{#isDay}}Bitcoin ended the day at **{{close | money}}** {{when}}. It moved between {{low | money}} and {{high | money}}.{{/isDay}}{{#isPeriod}}{{when | capital}} bitcoin went from **{{open | money}}** to **{{close | money}}**. Its low was {{low | money}}, and its high was {{high | money}}.{{/isPeriod}}{{#extreme}}The {{extreme}} {{when}} was **{{then | money}}**, on {{date | day}}.{{/extreme}} {{#now}}The latest price is {{now | money}}. That is {{gap | gap}} {{then | money}}.{{/now}}
 
     Bitcoin trades all day and night. A day here ends at midnight, world time.
   intermediate: |-
-    {{#isDay}}Bitcoin closed at **{{close}}** {{when}}, after trading from {{low}} to {{high}}.{{/isDay}}{{#isPeriod}}{{When}} it opened at **{{open}}** and closed at **{{close}}**, with a low of {{low}} on {{lowDate}} and a high of {{high}} on {{highDate}}.{{/isPeriod}}{{#extreme}}{{When}} the {{extreme}} was **{{then}}**, reached during {{date}}. By daily closes it was {{close}}, on {{closeDate}}.{{/extreme}} {{#now}}At {{now}}, the price stands {{gap}} {{then}}.{{/now}}
+    {{#isDay}}Bitcoin closed at **{{close | money}}** {{when}}, after trading from {{low | money}} to {{high | money}}.{{/isDay}}{{#isPeriod}}{{when | capital}} it opened at **{{open | money}}** and closed at **{{close | money}}**, with a low of {{low | money}} on {{lowDate | day}} and a high of {{high | money}} on {{highDate | day}}.{{/isPeriod}}{{#extreme}}{{when | capital}} the {{extreme}} was **{{then | money}}**, reached during {{date | day}}. By daily closes it was {{close | money}}, on {{closeDate | day}}.{{/extreme}} {{#now}}At {{now | money}}, the price stands {{gap | gap}} {{then | money}}.{{/now}}
 
     Closes are taken at midnight UTC on one exchange, so other sources can differ a little.
   advanced: |-
-    {{#isDay}}The daily candle {{when}} closed at **{{close}}** (open {{open}}, low {{low}}, high {{high}}).{{/isDay}}{{#isPeriod}}{{When}}: open **{{open}}**, close **{{close}}**, low {{low}} ({{lowDate}}), high {{high}} ({{highDate}}).{{/isPeriod}}{{#extreme}}The intraday {{extreme}} {{when}} printed at **{{then}}** ({{date}}); the closing {{extreme}} at {{close}} ({{closeDate}}).{{/extreme}} {{#now}}Spot of {{now}} is {{gap}} {{then}}.{{/now}}
+    {{#isDay}}The daily candle {{when}} closed at **{{close | money}}** (open {{open | money}}, low {{low | money}}, high {{high | money}}).{{/isDay}}{{#isPeriod}}{{when | capital}}: open **{{open | money}}**, close **{{close | money}}**, low {{low | money}} ({{lowDate | day}}), high {{high | money}} ({{highDate | day}}).{{/isPeriod}}{{#extreme}}The intraday {{extreme}} {{when}} printed at **{{then | money}}** ({{date | day}}); the closing {{extreme}} at {{close | money}} ({{closeDate | day}}).{{/extreme}} {{#now}}Spot of {{now | money}} is {{gap | gap}} {{then | money}}.{{/now}}
 
     These are UTC candles from one exchange, and extremes differ by venue.
 
@@ -45,15 +45,15 @@ pastRegularBuying:
   topic: dollar-cost-averaging
   alone: true
   beginner: |-
-    That would now be worth **{{value}}**. It is a {{outcome}} ({{totalPct}}). You would have put in {{spent}}, as {{amount}} a {{every}} {{when}}. That bought {{held}}.
+    That would now be worth **{{value}}**. It is a {{outcome}} ({{totalPct}}). You would have put in {{spent}}, as {{amount | money}} a {{every}} {{when}}. That bought {{held}}.
 
     This leaves out fees. The past does not tell you what comes next.
   intermediate: |-
-    {{amount}} each {{every}} {{when}} comes to **{{value}}** at {{price}}, a {{outcome}}, or {{totalPct}}. {{buys}} buys cost {{spent}} and gathered {{held}}, at an average of {{breakEven}}.
+    {{amount | money}} each {{every}} {{when}} comes to **{{value}}** at {{price}}, a {{outcome}}, or {{totalPct}}. {{buys | number}} buys cost {{spent}} and gathered {{held}}, at an average of {{breakEven}}.
 
     That is [dollar-cost averaging](topic:dollar-cost-averaging) at daily closes, without fees. Its past results are no forecast.
   advanced: |-
-    {{buys}} fills of {{amount}} at the close, {{when}}, accumulate {{held}} for {{spent}} (harmonic mean {{breakEven}}). Marked at {{price}} that is **{{value}}**: {{totalPct}}, a {{outcome}}.
+    {{buys | number}} fills of {{amount | money}} at the close, {{when}}, accumulate {{held}} for {{spent}} (harmonic mean {{breakEven}}). Marked at {{price}} that is **{{value}}**: {{totalPct}}, a {{outcome}}.
 
     The return is on total outlay and is not time-weighted. It ignores fees and depends on the window.
 
@@ -62,30 +62,30 @@ returns:
   topic: bitcoin-price
   alone: true
   beginner: |-
-    {{#best}}{{best}} did best.{{/best}} This is from {{start}} to {{end}}. {{#lines}}{{Name}} went **{{move}}**, from {{first}} to {{last}}. {{/lines}}
+    {{#best}}{{best | capital}} did best.{{/best}} This is from {{start | day}} to {{end | day}}. {{#lines}}{{name | capital}} went **{{returnPct | move}}**, from {{first | money}} to {{last | money}}. {{/lines}}
 
     Pick other dates and the result can flip. The past does not tell you what comes next.
   intermediate: |-
-    {{#best}}{{best}} came out ahead.{{/best}} Between {{start}} and {{end}}: {{#lines}}{{name}} is **{{move}}** at {{last}}, having started at {{first}}, with a worst fall of {{worstFall}}; {{/lines}}all in {{currency}}.
+    {{#best}}{{best | capital}} came out ahead.{{/best}} Between {{start | day}} and {{end | day}}: {{#lines}}{{name}} is **{{returnPct | move}}** at {{last | money}}, having started at {{first | money}}, with a worst fall of {{worstFall | percent}}; {{/lines}}all in {{currency}}.
 
     The result depends heavily on the start date, so try other ranges in [Compare](screen:compare). Read each return beside its worst [fall](topic:drawdown).
   advanced: |-
-    {{#best}}{{best}} outperformed.{{/best}} {{currency}} price returns, {{start}} to {{end}}: {{#lines}}{{name}} **{{move}}** ({{first}} → {{last}}, maximum drawdown {{worstFall}}); {{/lines}}no dividends.
+    {{#best}}{{best | capital}} outperformed.{{/best}} {{currency}} price returns, {{start | day}} to {{end | day}}: {{#lines}}{{name}} **{{returnPct | move}}** ({{first | money}} → {{last | money}}, maximum drawdown {{worstFall | percent}}); {{/lines}}no dividends.
 
     They use daily closes with closed days carried forward, are not risk-adjusted, and are sensitive to the start date. [Compare](screen:compare) plots other ranges.
 
 chart:
   topic: candlesticks
-  beginner: The price is **{{move}}** on this chart. It went from {{open}} to {{close}} since {{start}}. Its low was **{{low}}**, and its high was **{{high}}**.
-  intermediate: Since {{start}} bitcoin is **{{move}}**, opening at {{open}} and now at {{close}}. The low of **{{low}}** came on {{lowDate}}, and the high of **{{high}}** on {{highDate}}.
-  advanced: "The range from {{start}} is **{{move}}**: base {{open}}, last {{close}}, low **{{low}}** ({{lowDate}}), high **{{high}}** ({{highDate}}), on one venue's candles."
+  beginner: The price is **{{change | move}}** on this chart. It went from {{open | money}} to {{close | money}} since {{start | day}}. Its low was **{{low | money}}**, and its high was **{{high | money}}**.
+  intermediate: Since {{start | day}} bitcoin is **{{change | move}}**, opening at {{open | money}} and now at {{close | money}}. The low of **{{low | money}}** came on {{lowDate | day}}, and the high of **{{high | money}}** on {{highDate | day}}.
+  advanced: "The range from {{start | day}} is **{{change | move}}**: base {{open | money}}, last {{close | money}}, low **{{low | money}}** ({{lowDate | day}}), high **{{high | money}}** ({{highDate | day}}), on one venue's candles."
 
 pastHalving:
   question: When was the last halving?
   topic: halving-history
-  beginner: '[Halving](topic:halving) number {{number}} was on **{{date}}**. It cut the new coins in each [block](topic:block) from {{before}} to {{after}} BTC. That was block {{height}}.'
-  intermediate: On **{{date}}**, {{days}} days ago, [halving](topic:halving) {{number}} took the subsidy from {{before}} down to {{after}} BTC at block {{height}}.
-  advanced: Height {{height}} ended subsidy era {{number}} on **{{date}}** (UTC), {{days}} days back, leaving {{after}} BTC a block in place of {{before}}.
+  beginner: '[Halving](topic:halving) number {{number}} was on **{{date | day}}**. It cut the new coins in each [block](topic:block) from {{before | exact}} to {{after | exact}} BTC. That was block {{height | number}}.'
+  intermediate: On **{{date | day}}**, {{days | number}} days ago, [halving](topic:halving) {{number}} took the subsidy from {{before | exact}} down to {{after | exact}} BTC at block {{height | number}}.
+  advanced: Height {{height | number}} ended subsidy era {{number}} on **{{date | day}}** (UTC), {{days | number}} days back, leaving {{after | exact}} BTC a block in place of {{before | exact}}.
 
 # This follows the readings.
 cycle:

@@ -58,6 +58,6 @@ story:
     {{terms}}
 
 event:
-  beginner: '**{{date}}.** {{story}} {{#close}}One bitcoin cost {{close}} at the end of that day.{{/close}}'
-  intermediate: '**{{date}}.** {{story}} {{#close}}Bitcoin closed at {{close}} on the day.{{/close}}'
-  advanced: '**{{date}}.** {{story}} {{#close}}The UTC daily candle has a close of {{close}}.{{/close}}'
+  beginner: '**{{date | day}}.** {{story}} {{#close}}One bitcoin cost {{close | money}} at the end of that day.{{/close}}'
+  intermediate: '**{{date | day}}.** {{story}} {{#close}}Bitcoin closed at {{close | money}} on the day.{{/close}}'
+  advanced: '**{{date | day}}.** {{story}} {{#close}}The UTC daily candle has a close of {{close | money}}.{{/close}}'

@@ -1,13 +1,12 @@
 import { followQuote } from '@satlight/core/liveCandles';
 import { fromUsd, latestRate, rateOn } from '@satlight/core/money';
 import { QUOTE_STALE_MS } from '@satlight/core/quote';
-import { printAmount } from '@satlight/core/sumCards';
 import { DAY_MS, HOUR_MS, utcDate } from '@satlight/core/time';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import pTimeout from 'p-timeout';
 
 import { oncePerKey } from '../cache/derive.js';
-import { atEachLevel, format, timeName } from './wording.js';
+import { atEachLevel, FORMATS } from './wording.js';
 
 /** A feed can hang for longer than the app waits. Once one fails, the next reads get less time. */
 const PATIENCE_MS = { atFirst: 4000, afterAFailure: 1000 };
@@ -70,8 +69,6 @@ export async function exchangeRate(snapshot, from, to) {
   return (latestRate(rates, to) ?? NaN) / (latestRate(rates, from) ?? NaN);
 }
 
-const MAGNITUDES = { K: 'thousand', M: 'million', B: 'billion', T: 'trillion' };
-
 /**
  * The market as one answer sees it, in the user's currency. `caveats` gathers a sentence for each
  * stale or unconverted figure that was used, so that no kind of answer can forget to say so.
@@ -80,21 +77,16 @@ export async function viewMarket({ snapshot, nowMs }, wantedCurrency) {
   const caveats = new Set();
 
   function checkAge(name, at, staleMs) {
-    if (nowMs - Date.parse(at) > staleMs) {
-      caveats.add(
-        `The ${name} is ${formatDistanceStrict(at, nowMs)} old, from ${timeName(at)} UTC.`,
-      );
-    }
+    if (!(nowMs - Date.parse(at) > staleMs)) return;
+    const age = formatDistanceStrict(at, nowMs);
+    caveats.add(`The ${name} is ${age} old, from ${FORMATS.time(at)} UTC.`);
   }
 
   async function read(feed, ...args) {
+    const { name, staleMs } = FEEDS[feed];
     const record = await snapshot(feed, ...args);
-    if (!record) throw new MissingFigure(FEEDS[feed].name);
-    checkAge(
-      FEEDS[feed].name,
-      record.at,
-      record.refreshFailed ? QUOTE_STALE_MS : FEEDS[feed].staleMs,
-    );
+    if (!record) throw new MissingFigure(name);
+    checkAge(name, record.at, record.refreshFailed ? QUOTE_STALE_MS : staleMs);
     return record;
   }
 
@@ -111,13 +103,6 @@ export async function viewMarket({ snapshot, nowMs }, wantedCurrency) {
     return (date) => rateOn(history, currency, date) ?? history.values[0];
   }
 
-  const printer = (print) => (amount, options) => {
-    if (currency !== wantedCurrency) {
-      caveats.add(`The ${wantedCurrency} rate is unavailable, so amounts are in US dollars.`);
-    }
-    return print(amount, options);
-  };
-
   return {
     nowMs,
     currency,
@@ -126,15 +111,13 @@ export async function viewMarket({ snapshot, nowMs }, wantedCurrency) {
     convert,
     pastRates,
     price: async () => convert((await read('quote')).priceUsd),
-    money: printer((value, options) =>
-      options
-        ? format.money(value, currency, options)
-        : printAmount({ unit: 'money', value }, format, currency),
-    ),
-    /** "$1.42 trillion", which also reads well aloud. */
-    largeMoney: printer((amount) =>
-      format.compact(amount, { currency }).replace(/[KMBT]$/, (letter) => ` ${MAGNITUDES[letter]}`),
-    ),
+
+    printedCurrency() {
+      if (currency !== wantedCurrency) {
+        caveats.add(`The ${wantedCurrency} rate is unavailable, so amounts are in US dollars.`);
+      }
+      return currency;
+    },
 
     requireRate() {
       if (currency !== wantedCurrency) throw new MissingFigure(FEEDS.rates.name);

@@ -1,4 +1,5 @@
 import { LEVELS } from '@satlight/core/levels';
+import { SCREENS } from '@satlight/core/schemas/assistant';
 import path from 'node:path';
 import { z } from 'zod';
 
@@ -13,6 +14,7 @@ const wordingsSchema = z.record(
     questions: z.record(z.string(), text).default({}),
     topic: text.optional(),
     alone: z.boolean().default(false),
+    card: z.strictObject({ label: text, value: text, screen: z.enum(SCREENS) }).optional(),
     followUps: z.array(text).default([]),
     ...Object.fromEntries(LEVELS.map((level) => [level, text])),
   }),

@@ -2,9 +2,15 @@ import assert from 'node:assert/strict';
 import { lexer, walkTokens } from 'marked';
 import { test } from 'node:test';
 
+import { wordingsOf } from '../../../functions/src/content/wordings.js';
 import { ALL_DEAD, answerTo, dead, QUOTE, storyTitled } from './fixedMarket.js';
 
 const textOf = async (...args) => (await answerTo(...args)).text;
+
+test('a figure’s card names a screen that the app of release 1.0 has too', () => {
+  const screens = Object.values(wordingsOf('figure')).flatMap(({ card }) => card?.screen ?? []);
+  assert.deepEqual(new Set(screens), new Set(['markets', 'sentiment', 'onchain', 'etf']));
+});
 
 test('the price is rounded for a beginner and exact for an advanced user', async () => {
   assert.match(

@@ -8,7 +8,7 @@ import { bullets, paragraphs, paragraphsOf, WORD_LIMITS } from '../../content/pr
 import { fitToLevel } from '../builtin/write.js';
 import { unlessMissing, viewMarket } from '../marketView.js';
 import { readFigures } from '../skills/figure.js';
-import { timeName } from '../wording.js';
+import { FORMATS } from '../wording.js';
 import { passagesNear } from './tools.js';
 
 const MAX_HISTORY_CHARACTERS = 12_000;
@@ -59,7 +59,7 @@ export async function briefingFor({ messages, simpler }, { previous, shown }, se
     passagesNear(messages.at(-1).text, previous, setting),
   ]);
   const sections = {
-    [`The market on ${timeName(market.nowMs)} UTC, in ${market.currency}`]: bullets([
+    [`The market on ${FORMATS.time(market.nowMs)} UTC, in ${market.currency}`]: bullets([
       ...market.caveats,
       ...paragraphsOf(figures.say.advanced),
     ]),

@@ -7,26 +7,26 @@ import { z } from 'zod';
 
 import { format, worded } from '../wording.js';
 
-const CARDS = {
-  portfolio: ["Shows the user's own coins and their profit or loss."],
-  brief: ['Shows what changed since the user last looked.'],
-  nextLesson: ['Shows which lesson the user should take next.'],
-  mistakes: ['Shows the quiz questions that the user got wrong.'],
-  quizMe: [
-    'Shows a short quiz, on a topic if one is given by its id.',
-    { topics: z.array(z.string().max(80)).max(2).default([]) },
-  ],
-};
-
-export const cardSkills = Object.entries(CARDS).map(([name, [description, shape = {}]]) => ({
+const phoneCard = (name, description, { isFree = true, shape = {} } = {}) => ({
   name,
   description,
+  isFree,
   args: z.object(shape),
   run: async ({ topics }) => ({
     ...worded(`app.${name}`),
     card: { skill: name, args: { topic: topics?.[0] } },
   }),
-}));
+});
+
+export const cardSkills = [
+  phoneCard('portfolio', "Shows the user's own coins and their profit or loss.", { isFree: false }),
+  phoneCard('brief', 'Shows what changed since the user last looked.'),
+  phoneCard('nextLesson', 'Shows which lesson the user should take next.'),
+  phoneCard('mistakes', 'Shows the quiz questions that the user got wrong.'),
+  phoneCard('quizMe', 'Shows a short quiz, on a topic if one is given by its id.', {
+    shape: { topics: z.array(z.string().max(80)).max(2).default([]) },
+  }),
+];
 
 const inputs = {
   price: { unit: 'money', label: 'The price to watch for' },

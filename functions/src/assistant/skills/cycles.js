@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { paragraphs, sentences } from '../../content/prose.js';
 import { unlessMissing } from '../marketView.js';
-import { atEachLevel, dayName, exactly, format, worded } from '../wording.js';
+import { atEachLevel, format, FORMATS, worded } from '../wording.js';
 
 const PLACES = { first: 0, second: 1, third: 2, fourth: 3, earlier: -2, last: -1 };
 
@@ -17,15 +17,10 @@ export const pastHalving = {
   async run({ halving }, market) {
     const { past } = await market.read('halving');
     const found = past.at(PLACES[halving]);
-    const date = utcDate(found.at);
-    const facts = {
-      number: past.indexOf(found) + 1,
-      date: dayName(date),
-      height: format.number(found.height),
-      days: format.number(daysBetween(date, utcDate(market.nowMs))),
-      before: exactly(subsidyAt(found.height - 1)),
-      after: exactly(subsidyAt(found.height)),
-    };
+    const [date, { height }] = [utcDate(found.at), found];
+    const [before, after] = [subsidyAt(height - 1), subsidyAt(height)];
+    const days = daysBetween(date, utcDate(market.nowMs));
+    const facts = { number: past.indexOf(found) + 1, date, height, days, before, after };
     return { ...worded('history.pastHalving', facts), date };
   },
 };
@@ -33,8 +28,8 @@ export const pastHalving = {
 // The Cycles and Fees screens share their wording with these two.
 const printersOf = (market) => ({
   format,
-  date: dayName,
-  money: (usd, options) => market.money(market.convert(usd), options),
+  date: FORMATS.day,
+  money: (usd) => FORMATS.money(market.convert(usd), market),
 });
 
 const OVERVIEW = ['halvings', 'drawdown', 'mvrv'];

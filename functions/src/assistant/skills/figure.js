@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { paragraphs, paragraphsOf } from '../../content/prose.js';
 import { sayIfMissing } from '../marketView.js';
-import { atEachLevel, figureCard, worded } from '../wording.js';
+import { atEachLevel, sparkline, worded } from '../wording.js';
 import { MARKET_FIGURES } from './marketFigures.js';
 import { NETWORK_FIGURES } from './networkFigures.js';
 
@@ -19,8 +19,10 @@ const GROUPS = {
 };
 
 async function readFigure(id, market, options) {
-  const { card, ...facts } = await FIGURES[id](market, options);
-  return { ...worded(`figure.${id}`, facts), figures: [figureCard({ ...card, kind: id })] };
+  const { series, chart, ...facts } = await FIGURES[id](market, options);
+  const result = worded(`figure.${id}`, facts, market);
+  const card = { ...result.figures[0], kind: id, series: sparkline(series), chart };
+  return { ...result, figures: [card] };
 }
 
 /** Several figures side by side, each with its reading and without its explanation. */

@@ -1,14 +1,15 @@
 import { HISTORY_START } from '@satlight/core/candles';
-import { btcToSats } from '@satlight/core/money';
+import { btcToSats, satsToBtc } from '@satlight/core/money';
 import { percentChange } from '@satlight/core/quote';
 import { inputsSchema, SUMS } from '@satlight/core/sumCards';
 import { shiftDate, utcDate } from '@satlight/core/time';
 import { z } from 'zod';
 
-import { capitalise } from '../../content/prose.js';
 import { extremeOf, MissingFigure, unlessMissing } from '../marketView.js';
-import { aboveOrBelow, dayName, format, monthName, worded } from '../wording.js';
+import { FORMATS, worded } from '../wording.js';
 import { sumSkills } from './sums.js';
+
+const { day: dayName, month: monthName } = FORMATS;
 
 export const PERIOD = {
   from: z.iso.date().optional().describe('The first day, or the only one'),
@@ -17,7 +18,7 @@ export const PERIOD = {
 const EXTREME = { extreme: z.enum(['high', 'low']).optional() };
 
 /** "on 12 March 2020", "in March 2020", "in 2020" or "from … to …". */
-function periodName({ from, to = from }) {
+function periodName(from, to) {
   if (from === to) return `on ${dayName(from)}`;
   const isWhole = (length, opening) =>
     from.slice(0, length) === to.slice(0, length) &&
@@ -27,20 +28,13 @@ function periodName({ from, to = from }) {
 }
 
 /** Where some candles opened and closed, with their low and high. */
-export function summaryOf(candles, market) {
-  const [low, high] = [extremeOf(candles, 'l'), extremeOf(candles, 'h')];
-  return {
-    open: market.money(candles[0].o),
-    close: market.money(candles.at(-1).c),
-    low: market.money(low.l),
-    lowDate: dayName(low.t),
-    high: market.money(high.h),
-    highDate: dayName(high.t),
-  };
+export function summaryOf(candles) {
+  const { l: low, t: lowDate } = extremeOf(candles, 'l');
+  const { h: high, t: highDate } = extremeOf(candles, 'h');
+  return { open: candles[0].o, close: candles.at(-1).c, low, lowDate, high, highDate };
 }
 
-export const beforeHistory = () =>
-  worded('history.beforeHistory', { start: dayName(HISTORY_START) });
+export const beforeHistory = () => worded('history.beforeHistory', { start: HISTORY_START });
 
 /**
  * A skill that works on a period's daily candles, each at the exchange rate of its own day.
@@ -62,14 +56,8 @@ function overPeriod({ inputs = {}, options, missing, runsOn, answer, ...skill })
       if (first > items.at(-1).t) throw new MissingFigure('price for that date');
       const candles = await market.inCurrency(items.filter(({ t }) => t >= first && t <= last));
       if (candles.length === 0) return beforeHistory();
-      return answer(
-        {
-          ...args,
-          when: periodName({ from: utcDate(candles[0].t), to: utcDate(candles.at(-1).t) }),
-        },
-        candles,
-        market,
-      );
+      const when = periodName(utcDate(candles[0].t), utcDate(candles.at(-1).t));
+      return answer({ ...args, when }, candles, market);
     },
   };
 }
@@ -80,24 +68,20 @@ export const pastPrice = overPeriod({
   options: EXTREME,
   async answer({ extreme, when }, candles, market) {
     const side = extreme?.[0];
-    const then = side ? extremeOf(candles, side)[side] : candles.at(-1).c;
-    const now = await unlessMissing(market.price());
+    const peak = side ? extremeOf(candles, side) : candles.at(-1);
     const byClose = side && extremeOf(candles, side, 'c');
-    return worded('history.pastPrice', {
-      ...summaryOf(candles, market),
+    const [then, now] = [peak[side ?? 'c'], await unlessMissing(market.price())];
+    const facts = {
+      ...summaryOf(candles),
+      ...(side
+        ? { extreme, date: peak.t, close: byClose.c, closeDate: byClose.t }
+        : { isDay: candles.length === 1, isPeriod: candles.length > 1 }),
       when,
-      When: capitalise(when),
-      then: market.money(then),
-      isDay: !side && candles.length === 1,
-      isPeriod: !side && candles.length > 1,
-      ...(side && {
-        extreme,
-        date: dayName(extremeOf(candles, side).t),
-        close: market.money(byClose.c),
-        closeDate: dayName(byClose.t),
-      }),
-      ...(now && { now: market.money(now), gap: aboveOrBelow(percentChange(then, now)) }),
-    });
+      then,
+      now,
+      gap: percentChange(then, now),
+    };
+    return worded('history.pastPrice', facts, market);
   },
 });
 
@@ -106,7 +90,7 @@ async function sincePurchase(name, trade, facts, market) {
   const profit = sumSkills.find((skill) => skill.name === 'profit');
   const result = await profit.run({ trades: [{ type: 'buy', ...trade }] }, market);
   return result.facts.outcome
-    ? { ...worded(`history.${name}`, { ...result.facts, ...facts }), card: result.card }
+    ? { ...worded(`history.${name}`, { ...result.facts, ...facts }, market), card: result.card }
     : result;
 }
 
@@ -128,12 +112,8 @@ export const pastPurchase = overPeriod({
       days.length > 1
         ? `the average close ${when}`
         : `the ${extreme ?? 'close'} on ${dayName(days[0].t)}`;
-    return sincePurchase(
-      'pastPurchase',
-      { btc: size.btc, money: size.money, price: Number(price.toFixed(2)) },
-      { which },
-      market,
-    );
+    const trade = { btc: size.btc, money: size.money, price: Number(price.toFixed(2)) };
+    return sincePurchase('pastPurchase', trade, { which }, market);
   },
 });
 
@@ -154,12 +134,8 @@ export const pastRegularBuying = overPeriod({
   answer({ amount, every, when }, candles, market) {
     const days = candles.filter(BUY_DAYS[every]);
     const bought = days.reduce((sum, { c }) => sum + btcToSats(amount / c), 0);
-    const facts = { when, every, amount: market.money(amount), buys: format.number(days.length) };
-    return sincePurchase(
-      'pastRegularBuying',
-      { btc: bought / btcToSats(1), money: amount * days.length },
-      facts,
-      market,
-    );
+    const trade = { btc: satsToBtc(bought), money: amount * days.length };
+    const facts = { when, every, amount, buys: days.length };
+    return sincePurchase('pastRegularBuying', trade, facts, market);
   },
 });

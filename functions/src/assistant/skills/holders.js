@@ -1,9 +1,8 @@
-import { MAX_SUPPLY_BTC } from '@satlight/core/money';
 import { z } from 'zod';
 
 import { findHolder, getHolders } from '../../holders/catalog.js';
 import { unlessMissing } from '../marketView.js';
-import { dayName, format, worded } from '../wording.js';
+import { format, worded } from '../wording.js';
 
 const LISTED_HOLDERS = 5;
 
@@ -11,8 +10,8 @@ const factsOf = ({ name, btc, kind, basis, asOf }) => ({
   name,
   subject: name.startsWith('United ') ? `The ${name}` : name,
   amount: `${kind === 'country' || basis === 'estimate' ? 'an estimated ' : ''}${format.number(btc)} BTC`,
-  date: dayName(asOf),
-  share: format.percent((100 * btc) / MAX_SUPPLY_BTC, { decimals: 2 }),
+  btc,
+  asOf,
 });
 
 /** Answers from the Holdings screen's own list, so that the two agree. */
@@ -27,10 +26,7 @@ export const holders = {
     const holder = findHolder(id);
     if (holder) {
       const price = await unlessMissing(market.price());
-      return worded('app.holder', {
-        ...factsOf(holder),
-        worth: price && market.largeMoney(holder.btc * price),
-      });
+      return worded('app.holder', { ...factsOf(holder), worth: holder.btc * price }, market);
     }
     const [first, ...others] = getHolders()
       .items.filter((one) => !kind || one.kind === kind)

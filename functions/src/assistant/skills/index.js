@@ -14,23 +14,13 @@ import { course, lesson, reply, situation, topic, versus } from './written.js';
  * A skill has a `name`, zod `args` and `run(args, market)`, which resolves to a result with `say`,
  * its text at each level. With a `description` it is also a tool for a model. `inputs` lists the
  * amounts that it takes, `missing(args)` names one that it lacks, and `knows(args)` checks an id.
+ * One that `isFree` takes no message and needs no model.
  */
 export const SKILLS = [
   ...[topic, situation, reply, versus, lesson, course],
-  ...[
-    figure,
-    cycle,
-    fees,
-    chart,
-    returns,
-    pastPrice,
-    pastHalving,
-    news,
-    whyMoved,
-    story,
-    event,
-    holders,
-  ],
+  ...[figure, cycle, fees, holders],
+  ...[chart, returns, pastPrice, pastHalving],
+  ...[news, whyMoved, story, event],
   ...[pastPurchase, pastRegularBuying, ...sumSkills],
   ...[alert, ...cardSkills],
 ];

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { bullets, escapeMarkdown, paragraphs } from '../../content/prose.js';
 import { termsIn } from '../../content/terms.js';
 import { MissingFigure, unlessMissing } from '../marketView.js';
-import { atEachLevel, dayName, worded } from '../wording.js';
+import { atEachLevel, worded } from '../wording.js';
 import { stemsOf } from '../words.js';
 import { readFigures } from './figure.js';
 import { pastPrice } from './history.js';
@@ -91,9 +91,13 @@ export const event = {
     const found = (await market.read('events')).items.find((one) => one.id === id);
     if (!found) throw new MissingFigure('event');
     const price = await unlessMissing(pastPrice.run({ from: found.date }, market));
-    const facts = { date: dayName(found.date), story: found.story, close: price?.facts.close };
+    const facts = {
+      date: found.date,
+      story: found.story,
+      close: Number(price?.facts.close),
+    };
     return {
-      ...worded('news.event', facts),
+      ...worded('news.event', facts, market),
       topicId: termsIn(found.label)[0]?.id,
       date: found.date,
     };

@@ -5,8 +5,7 @@ import { valueOn } from '@satlight/core/series';
 import { daysBetween, shiftDate, utcDate } from '@satlight/core/time';
 import { z } from 'zod';
 
-import { capitalise } from '../../content/prose.js';
-import { dayName, figureCard, format, upOrDown, worded } from '../wording.js';
+import { format, FORMATS, sparkline, worded } from '../wording.js';
 import { beforeHistory, PERIOD, summaryOf } from './history.js';
 
 const TOPICS = {
@@ -18,33 +17,29 @@ const TOPICS = {
   ether: 'ethereum',
 };
 
-const returnCard = (label, percent, series, screen) =>
-  figureCard({
-    kind: 'return',
-    label,
-    value: format.percent(percent, { signed: true }),
-    series,
-    screen,
-  });
+const returnCard = ({ name, returnPct, values }, start, screen) => ({
+  kind: 'return',
+  label: `${name} from ${FORMATS.day(start)}`,
+  value: format.percent(returnPct, { signed: true }),
+  series: sparkline(values),
+  screen,
+});
+
+const inASentence = ({ name, unit }) =>
+  unit === 'index points' ? `the ${name}` : name.replace(/^\w/, (letter) => letter.toLowerCase());
 
 /** A range as Markets measures it, so that the two give the same figures. */
 export const chart = {
   name: 'chart',
   args: z.object({ range: z.enum(RANGES) }),
   async run({ range }, market) {
-    const candles = await market.inCurrency(
-      (await market.chart(measuringInterval(range), range)).items,
-    );
-    const [change, start] = [percentChange(candles[0].o, candles.at(-1).c), dayName(candles[0].t)];
-    const card = returnCard(
-      `Bitcoin from ${start}`,
-      change,
-      candles.map(({ c }) => c),
-      'markets',
-    );
+    const { items } = await market.chart(measuringInterval(range), range);
+    const candles = await market.inCurrency(items);
+    const [change, start] = [percentChange(candles[0].o, candles.at(-1).c), candles[0].t];
+    const line = { name: 'Bitcoin', returnPct: change, values: candles.map(({ c }) => c) };
     return {
-      ...worded('history.chart', { ...summaryOf(candles, market), start, move: upOrDown(change) }),
-      figures: [card],
+      ...worded('history.chart', { ...summaryOf(candles), start, change }, market),
+      figures: [returnCard(line, start, 'markets')],
     };
   },
 };
@@ -67,12 +62,9 @@ export const returns = {
     const range = from
       ? to === today && RANGES.find((one) => RANGE_DAYS[one] === daysBetween(from, to) + 1)
       : asked;
+    const topicId = TOPICS[ids[0]] ?? 'bitcoin-price';
     if (range && ids.length === 0)
-      return {
-        ...(await chart.run({ range }, market)),
-        topicId: 'bitcoin-price',
-        withPassage: false,
-      };
+      return { ...(await chart.run({ range }, market)), topicId, withPassage: false };
 
     const inDollars = await Promise.all(['bitcoin', ...ids].map((id) => market.read('asset', id)));
     const rates = market.currency !== 'USD' && (await market.read('rateHistory', market.currency));
@@ -82,35 +74,13 @@ export const returns = {
       (range ? compareOver(assets, range) : compareBetween(assets, shiftDate(from, -1), to)) ?? {};
     if (!lines) return beforeHistory();
 
-    const facts = lines.map(({ name, returnPct, worstFallPct }, at) => {
-      const [first, last] = [start, end].map((date) => market.money(valueOn(assets[at], date)));
-      const named =
-        assets[at].unit === 'index points'
-          ? `the ${name}`
-          : name.replace(/^\w/, (letter) => letter.toLowerCase());
-      return {
-        name: named,
-        Name: capitalise(named),
-        returnPct,
-        move: upOrDown(returnPct),
-        worstFall: format.percent(-worstFallPct),
-        first,
-        last,
-      };
+    const rows = lines.map(({ returnPct, worstFallPct }, at) => {
+      const [first, last] = [start, end].map((date) => valueOn(assets[at], date));
+      return { name: inASentence(assets[at]), returnPct, worstFall: -worstFallPct, first, last };
     });
-    const best = ids.length > 0 && facts.toSorted((a, b) => b.returnPct - a.returnPct)[0].Name;
-    return {
-      ...worded('history.returns', {
-        lines: facts,
-        best,
-        start: dayName(start),
-        end: dayName(end),
-        currency: market.currency,
-      }),
-      topicId: TOPICS[ids[0]] ?? 'bitcoin-price',
-      figures: lines.map(({ name, returnPct, values }) =>
-        returnCard(`${name} from ${dayName(start)}`, returnPct, values, 'compare'),
-      ),
-    };
+    const best = ids.length > 0 && rows.toSorted((a, b) => b.returnPct - a.returnPct)[0].name;
+    const facts = { lines: rows, best, start, end, currency: market.currency };
+    const figures = lines.map((line) => returnCard(line, start, 'compare'));
+    return { ...worded('history.returns', facts, market), topicId, figures };
   },
 };

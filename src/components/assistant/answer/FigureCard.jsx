@@ -18,6 +18,9 @@ function useShowOnChart() {
   };
 }
 
+// The server names only screens that every release of the app has.
+const CLOSER_SCREENS = { medianFee: 'fees' };
+
 const TRENDS = { 1: 'Up', 0: 'Flat', '-1': 'Down' };
 
 export function FigureCard({ kind, label, value, series, screen, chart }) {
@@ -26,7 +29,7 @@ export function FigureCard({ kind, label, value, series, screen, chart }) {
 
   function open() {
     showOnChart({ kind, chart });
-    openRoute(screenRoute(screen));
+    openRoute(screenRoute(CLOSER_SCREENS[kind] ?? screen));
   }
 
   return (
