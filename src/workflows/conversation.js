@@ -1,6 +1,7 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { getCalendars, getLocales } from 'expo-localization';
 
+import { secretsAmong } from '@/domain/assistant/secrets/findSecret';
 import { isDelivered, questionOf, threadUpTo } from '@/domain/assistant/thread';
 import { withOneMore, withRemaining } from '@/domain/assistant/usage';
 import { streamAnswer } from '@/services/answerStream';
@@ -27,19 +28,28 @@ let stream;
 export const stopAnswer = () => stream?.stop();
 
 /**
- * Streams one answer into `liveText`, stopping any other. Resolves to the finished `answer`, the
- * messages `remaining` if the server said, and the lost answers that it has now `settled`.
+ * Streams one answer into `liveText`, stopping any other. `onCount` hears of the messages that remain
+ * whenever the server says. Resolves to the finished `answer`, whether it was `counted` in that way,
+ * and the lost answers that it has now `settled`.
  */
-async function receiveAnswer(blank, request) {
+async function receiveAnswer(blank, request, onCount) {
   let opening;
+  let counted = false;
   const ended = (fields) => ({
     answer: { ...blank, ...opening, text: liveText.read(blank.id).trim(), ...fields },
     settled: opening ? request.lost : [],
+    counted,
   });
 
+  function count(remaining) {
+    counted = true;
+    onCount(remaining);
+  }
+
   stopAnswer();
-  stream = streamAnswer(request, ({ type, ...line }) => {
+  stream = streamAnswer(request, ({ type, remaining, ...line }) => {
     if (type === 'start') opening = line;
+    if (type !== 'done' && remaining !== undefined) count(remaining);
     if (type === 'text') liveText.append(blank.id, line.text);
   });
 
@@ -48,12 +58,12 @@ async function receiveAnswer(blank, request) {
     if (!done) return ended({ status: 'stopped' });
     if (!ended().answer.text) throw new RequestError(EMPTY);
     const { type, resetAt, remaining, ...extras } = done;
-    return { ...ended({ ...extras, status: 'done' }), remaining };
+    count(remaining);
+    return ended({ ...extras, status: 'done' });
   } catch ({ code, message }) {
-    return {
-      ...ended({ status: 'failed', problem: message }),
-      ...(code === 'daily_limit' && { overLimit: true, remaining: 0 }),
-    };
+    const overLimit = code === 'daily_limit';
+    if (overLimit) count(0);
+    return { ...ended({ status: 'failed', problem: message }), overLimit };
   }
 }
 
@@ -82,16 +92,34 @@ function requestFor(state, answer) {
   };
 }
 
-/** The server's count wins. It sends none with a stopped answer, so the phone counts that one. */
-function usageAfter(state, { answer, remaining }, limit) {
-  const today = lightFormat(Date.now(), 'yyyy-MM-dd');
-  if (remaining !== undefined) return withRemaining(remaining, today, limit);
-  const paidBefore = selectMessages(state).some(
+const today = () => lightFormat(Date.now(), 'yyyy-MM-dd');
+
+/** The server's count wins. It sends none with most stopped answers, so the phone counts those. */
+const isUncounted = (state, { answer, counted }) =>
+  !counted &&
+  isDelivered(answer) &&
+  !selectMessages(state).some(
     (earlier) => earlier.questionId === answer.questionId && isDelivered(earlier),
   );
-  const usage = selectUsage(state);
-  return isDelivered(answer) && !paidBefore ? withOneMore(usage, today) : usage;
-}
+
+/**
+ * Takes out of the saved thread the questions that hold a secret or, with the `draft`, complete one.
+ * Returns their texts. The question `askedId` has passed the same check already.
+ */
+export const withdrawSecrets =
+  ({ draft, askedId }) =>
+  (dispatch, getState) => {
+    // The app words the questions that are `about` a screen.
+    const typed = selectMessages(getState()).filter(
+      ({ id, role, about }) => role === 'user' && !about && id !== askedId,
+    );
+    const texts = secretsAmong(
+      typed.map(({ text }) => text),
+      draft,
+    );
+    for (const { id, text } of typed) if (texts.includes(text)) dispatch(questionWithdrawn(id));
+    return texts;
+  };
 
 /**
  * Answers a question of the thread at `level`, in place of the answer `id` if one is given.
@@ -101,13 +129,19 @@ export const answerQuestion =
   ({ limit, isNew, ...fields }) =>
   async (dispatch, getState) => {
     const blank = newMessage({ ...fields, role: 'assistant', status: 'streaming' });
+    // Release 1.0 let some secrets into the thread, which goes out again with every question.
+    dispatch(withdrawSecrets({ askedId: blank.questionId }));
     const request = requestFor(getState(), blank);
     dispatch(answerBegan(blank));
-    const outcome = await receiveAnswer(blank, request);
+    // The user may delete their data meanwhile.
+    const isStillAsked = () => questionOf(selectMessages(getState()), blank);
+    const outcome = await receiveAnswer(blank, request, (remaining) => {
+      if (isStillAsked()) dispatch(usageChanged(withRemaining(remaining, today(), limit)));
+    });
 
-    // The user may have deleted their data meanwhile.
-    if (questionOf(selectMessages(getState()), blank)) {
-      dispatch(usageChanged(usageAfter(getState(), outcome, limit)));
+    if (isStillAsked()) {
+      if (isUncounted(getState(), outcome))
+        dispatch(usageChanged(withOneMore(selectUsage(getState()), today())));
       dispatch(
         outcome.overLimit && isNew ? questionWithdrawn(blank.questionId) : answerEnded(outcome),
       );

@@ -76,6 +76,20 @@ test('the Assistant screen', async (t) => {
     },
   );
 
+  await t.test('the start of a phrase is erased when its rest is stopped', async () => {
+    await chat.ask('legal winner thank year wave');
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('winner'));
+    await chat.hasSaved('done');
+    const sentBefore = sent.length;
+    await chat.ask('sausage worth useful legal winner');
+    await page.getByText('is now erased from this chat').waitFor();
+    await page.waitForFunction(() => !JSON.stringify(localStorage).includes('winner'));
+    await chat.button('Edit it').click();
+    await chat.button('Send').click();
+    await chat.button('Clear the message').click();
+    assert.equal(sent.length, sentBefore);
+  });
+
   await t.test('an answer loads no picture and links only inside Satlight', async () => {
     const server = await scriptAssistant(page);
     await chat.ask('Where can I look?');

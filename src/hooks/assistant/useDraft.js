@@ -1,8 +1,10 @@
 import { MAX_QUESTION_CHARACTERS } from '@satlight/core/schemas/assistant';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { findSecret } from '@/domain/assistant/secrets/findSecret';
 import { countOf, format } from '@/utils/format';
+import { withdrawSecrets } from '@/workflows/conversation';
 
 import { useAsk } from './useAsk';
 
@@ -17,6 +19,9 @@ export function useDraft(messages) {
   const [text, setText] = useState('');
   const { ask } = useAsk(() => setText(''));
   const [secret, setSecret] = useState(null);
+  const dispatch = useDispatch();
+  // Parts of a phrase that have left the thread, and still make the rest of it a secret.
+  const withdrawn = useRef([]);
   const question = text.trim();
   const excess = question.length - MAX_QUESTION_CHARACTERS;
 
@@ -33,12 +38,11 @@ export function useDraft(messages) {
   }
 
   function submit() {
-    const found = findSecret(
-      question,
-      messages.filter(({ role }) => role === 'user').map((earlier) => earlier.text),
-    );
-    if (found) setSecret(found);
-    else send();
+    const asked = messages.filter(({ role }) => role === 'user').map((earlier) => earlier.text);
+    const found = findSecret(question, asked) ?? findSecret(question, withdrawn.current);
+    if (!found) return send();
+    setSecret(found);
+    withdrawn.current.push(...dispatch(withdrawSecrets({ draft: question })));
   }
 
   return {

@@ -8,7 +8,7 @@ import assert from 'node:assert/strict';
 import { hash } from 'node:crypto';
 import { test } from 'node:test';
 
-import { findSecret } from '../../../src/domain/assistant/secrets/findSecret.js';
+import { findSecret, secretsAmong } from '../../../src/domain/assistant/secrets/findSecret.js';
 
 const phrase = (seed, wordlist = english, bytes = 16) =>
   entropyToMnemonic(hash('sha256', String(seed), 'buffer').subarray(0, bytes), wordlist);
@@ -51,12 +51,25 @@ test('catches 24 words, and phrases in other languages', () => {
   }
 });
 
-test('catches a phrase that an earlier message began, and no innocent message after it', () => {
+test('stops nearly every half of a phrase before it is sent', () => {
+  const halves = Array.from({ length: 200 }, (_, seed) => phrase(seed).split(' ').slice(0, 6));
+  for (const type of [(words) => words.join(' '), WAYS_TO_TYPE['in a sentence']]) {
+    assert.ok(halves.filter((words) => findSecret(type(words)) === 'phrase').length >= 190);
+  }
+});
+
+test('catches a phrase that earlier messages began, and names only those to be erased', () => {
+  const innocent = 'How do I keep my recovery phrase safe?';
   for (let seed = 0; seed < 100; seed++) {
     const words = phrase(seed).split(' ');
-    const earlier = [`my phrase starts ${words.slice(0, 6).join(' ')}, is that ok?`];
-    assert.equal(findSecret(`and the rest is ${words.slice(6).join(' ')}`, earlier), 'phrase');
-    assert.equal(findSecret('How do I keep my recovery phrase safe?', earlier), null);
+    const [first, second, rest] = [0, 4, 8].map(
+      (at) => `${words.slice(at, at + 4).join(' ')}, ok?`,
+    );
+    const earlier = [first, innocent, second];
+    assert.equal(findSecret(rest, earlier), 'restOfPhrase', rest);
+    assert.equal(findSecret(innocent, [first]), null);
+    assert.deepEqual(secretsAmong(earlier, rest), [first, second]);
+    assert.deepEqual(secretsAmong([...earlier, rest]), [first, second, rest]);
   }
 });
 
@@ -90,6 +103,7 @@ test('lets ordinary sentences and public ids through', () => {
   for (const text of [
     'What is a recovery phrase, and should I ever share my private key?',
     'what will happen when you sell more coin before they can ever know',
+    'Error: amount is below dust limit. What is dust?',
     'price market trade profit risk asset wealth',
     'Can you please explain how people safely store large amounts over many years without losing access?',
     'hardware wallet versus paper wallet versus exchange account security comparison please',

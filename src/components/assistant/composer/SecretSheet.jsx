@@ -5,6 +5,11 @@ const WARNINGS = {
     title: 'That looks like a recovery phrase',
     message: 'Whoever has those words can take every coin in the wallet.',
   },
+  restOfPhrase: {
+    title: 'That looks like a recovery phrase',
+    message:
+      'An earlier message held part of it. That one had been sent, and is now erased from this chat. Whoever has all the words can take every coin in the wallet.',
+  },
   key: {
     title: 'That looks like a private key',
     message: 'Whoever has that key can take the coins that it guards.',

@@ -12,6 +12,7 @@ const MISTYPED_WEIGHT = 0.6;
 const LONGEST_WORD = 8;
 // Sentences seldom have this many listed words in a row.
 const SHORTEST_PIECE = 4;
+const HALF_A_PHRASE = 6;
 
 const wordSet = (text) => new Set(text.split(' '));
 
@@ -37,6 +38,10 @@ const EVERYDAY = wordSet(
 );
 
 const SEPARATORS = /(?:\d+(?:st|nd|rd|th)\b|[^a-z\u1100-\u11ff\u3040-\u9fff])+/;
+
+const wordsOf = (text) => folded(text).split(SEPARATORS).filter(Boolean);
+const withoutFillers = (words) => words.filter((word) => !FILLERS.has(word));
+const isUnusual = (word) => !GRAMMAR.has(word) && !EVERYDAY.has(word);
 
 const runsOf = (words) =>
   words.flatMap((_, start) =>
@@ -76,7 +81,6 @@ function piecesIn(words) {
     .map((word) => (isEnglishWord(word) ? word : '\n'))
     .join(' ')
     .split('\n');
-  const isUnusual = (word) => !GRAMMAR.has(word) && !EVERYDAY.has(word);
   return stretches
     .map((stretch) => stretch.split(' ').filter(Boolean))
     .filter(
@@ -86,10 +90,34 @@ function piecesIn(words) {
     .flat();
 }
 
+/** Whether a text has a stretch of listed words, or little besides them. */
+export function couldBePartOfPhrase(text) {
+  const words = wordsOf(text);
+  const listed = withoutFillers(words);
+  const telling = listed.filter((word) => isListed(word) && isUnusual(word));
+  const isBare = words.every(isListed) || telling.length * 2 > listed.length;
+  return isBare || [words, listed].flatMap(piecesIn).length > 0;
+}
+
+const hasSixInARow = (words, leastUnusual) =>
+  words.some((_, start) => {
+    const run = words.slice(start, start + HALF_A_PHRASE);
+    const isListedRun = run.length === HALF_A_PHRASE && run.every(isEnglishWord);
+    return isListedRun && new Set(run.filter(isUnusual)).size >= leastUnusual;
+  });
+
+/** Whether six listed words stand in a row with next to nothing of a sentence among them. */
+export function hasHalfAPhrase(text) {
+  const words = wordsOf(text);
+  return (
+    hasSixInARow(words, HALF_A_PHRASE - 1) || hasSixInARow(withoutFillers(words), HALF_A_PHRASE)
+  );
+}
+
 /** Whether the text holds most of a BIP-39 phrase: numbered, in pieces, run together or mistyped. */
 export function hasRecoveryPhrase(text) {
-  const words = folded(text).split(SEPARATORS).filter(Boolean);
-  const listed = words.filter((word) => !FILLERS.has(word));
+  const words = wordsOf(text);
+  const listed = withoutFillers(words);
   return (
     [words, listed, piecesIn(words), piecesIn(listed)].flatMap(runsOf).some(looksLikePhrase) ||
     words.some((letters) => longestChain(letters) >= TELLING_WORDS)
