@@ -32,9 +32,9 @@ async function readAnswer(body, signal, onLine) {
 
   while (true) {
     for (const line of await withTimeout(nextLines())) {
+      if (!signal.aborted) onLine(line);
       if (line.type === 'error') throw new RequestError(line);
       if (line.type === 'done') return line;
-      if (!signal.aborted) onLine(line);
     }
   }
 }

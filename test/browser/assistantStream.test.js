@@ -109,4 +109,13 @@ test('an answer on its way', async (t) => {
       await chat.seesLeft(5);
     }
   });
+
+  await t.test('counts from its start once the server gives no more back', async () => {
+    await chat.retry.click();
+    const reply = await server.next();
+    await reply.start({ remaining: 4 });
+    await chat.seesLeft(4);
+    await reply.send({ type: 'error', code: 'answer_failed', message: 'Again.', remaining: 5 });
+    await chat.seesLeft(5);
+  });
 });

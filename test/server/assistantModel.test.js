@@ -99,7 +99,7 @@ test('a scam report gets the built-in warning, free, when the model fails', asyn
     'support wants my 12 words to fix my wallet',
   );
   assert.match(text, /scam/);
-  assert.deepEqual([done.engine, done.remaining], ['builtin', 100]);
+  assert.deepEqual([done.engine, done.remaining, done.alternatives], ['builtin', 100, []]);
 });
 
 test('questions are limited by the minute for an account and an address, free ones too', async () => {

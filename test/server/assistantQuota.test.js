@@ -105,10 +105,12 @@ test('a choice that was offered, and an amount that was asked for, come free', a
 test('an answer that never arrived is given back once, three times a day', async () => {
   const user = await backend.newUser();
   const questions = Array.from({ length: 6 }, () => newMessage('hello'));
-  const left = [];
+  const replies = [];
   for (const [at, question] of questions.entries()) {
     const lost = questions.slice(0, at).map(({ id }) => id);
-    left.push((await ask(backend, user, [question], { lost })).done.remaining);
+    replies.push(await ask(backend, user, [question], { lost }));
   }
-  assert.deepEqual(left, [9, 9, 9, 9, 8, 7]);
+  assert.equal(replies.map(({ done }) => done.remaining).join(), '9,9,9,9,8,7');
+  // From the fourth on, the first line says that the message is spent.
+  assert.equal(replies.map(({ lines }) => lines[0].remaining).join(), ',,,9,8,7');
 });

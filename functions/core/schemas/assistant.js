@@ -149,6 +149,7 @@ export const figureSchema = z.object({
   label: z.string(),
   value: z.string(),
   series: z.array(z.number()),
+  // Release 1.0's app fails an answer whose card names a screen that it lacks, such as `fees`.
   screen: z.enum(SCREENS),
   chart: z.object({ interval: z.enum(INTERVALS), range: z.enum(RANGES) }).optional(),
 });
@@ -159,6 +160,8 @@ export const streamLineSchema = z.discriminatedUnion('type', [
     type: z.literal('start'),
     dataAsOf: z.iso.datetime().nullable(),
     engine: z.enum(['builtin', 'model']),
+    /** Set once the day's refunds for lost answers are used up, when the message counts from here. */
+    remaining: z.int().nonnegative().optional(),
   }),
   z.object({ type: z.literal('text'), text: z.string() }),
   z.object({ type: z.literal('ping') }),
@@ -180,7 +183,12 @@ export const streamLineSchema = z.discriminatedUnion('type', [
     /** Set when the built-in engine stood in for a model that failed. */
     engine: z.literal('builtin').optional(),
   }),
-  z.object({ type: z.literal('error'), code: z.string(), message: z.string() }),
+  z.object({
+    type: z.literal('error'),
+    code: z.string(),
+    message: z.string(),
+    remaining: z.int().nonnegative().optional(),
+  }),
 ]);
 
 export const glossaryQuerySchema = z.object({ level: levelSchema.default('beginner') });

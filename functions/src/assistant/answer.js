@@ -6,10 +6,9 @@ import * as marketReaders from '../market/index.js';
 import { answerBuiltIn, answerWithModel, readRequest, settingOf } from './engines.js';
 import { limitRate, takeModelCall } from './limits.js';
 import { snapshotOf } from './marketView.js';
-import { engineName, modelSettings } from './settings.js';
 import { takeMessage } from './quota.js';
-
-const FREE_SKILLS = ['brief', 'quizMe', 'nextLesson', 'mistakes'];
+import { engineName, modelSettings } from './settings.js';
+import { findSkill } from './skills/index.js';
 
 const FAILED = {
   type: 'error',
@@ -44,13 +43,13 @@ export async function answer(request, from, send) {
   const setting = settingOf(request, snapshotOf(marketReaders), now());
   const quoted = setting.snapshot('quote');
   const read = await readRequest(request, setting);
-  // The brief and a quiz are drawn by the phone, so they take no message and need no model.
-  const isFree = !read.reading.isInDoubt && FREE_SKILLS.includes(read.reading.skill);
+  const isFree = !read.reading.isInDoubt && findSkill(read.reading.skill).isFree;
   const usage = await takeMessage(from.caller, request, {
     isFree,
     ...(engineName() === 'builtin' && offersOf(read)),
   });
-  const writing = [request, read, setting, (text) => send({ type: 'text', text })];
+  const sendText = (text) => send({ type: 'text', text });
+  const writing = [request, { ...read, mayOffer: usage.mayOffer }, setting, sendText];
   // Help with a scam is given past a limit, and when a model fails, by the engine that costs nothing.
   const isAboutAScam = read.reading.kind === 'scam';
 
@@ -59,10 +58,9 @@ export async function answer(request, from, send) {
     const refusal = !isFree && (await limitReached(from, usage));
     if (refusal && !isAboutAScam) throw refusal;
     engine = refusal || isFree ? 'builtin' : engineName();
-    // A free answer offers no further choices, or one message would buy them without end.
-    if (!usage.mayOffer) read.reading.others &&= [];
 
-    send({ type: 'start', dataAsOf: (await quoted)?.at ?? null, engine });
+    const remaining = usage.isFinal ? usage.remaining : undefined;
+    send({ type: 'start', dataAsOf: (await quoted)?.at ?? null, engine, remaining });
     const extras = await (engine === 'model'
       ? answerWithModel(modelSettings(), ...writing)
       : answerBuiltIn(...writing));
@@ -71,14 +69,9 @@ export async function answer(request, from, send) {
     const remaining = await usage.refund();
     if (!engine) throw error;
     logger.warn('An answer failed', { engine, reason: error.stack });
-    if (engine === 'builtin' || !isAboutAScam) return send(FAILED);
-    send({ type: 'text', text: '\n\n' });
-    send({
-      type: 'done',
-      remaining,
-      resetAt: usage.resetAt,
-      engine: 'builtin',
-      ...(await answerBuiltIn(...writing)),
-    });
+    if (engine === 'builtin' || !isAboutAScam) return send({ ...FAILED, remaining });
+    sendText('\n\n');
+    const extras = await answerBuiltIn(...writing);
+    send({ type: 'done', remaining, resetAt: usage.resetAt, engine: 'builtin', ...extras });
   }
 }

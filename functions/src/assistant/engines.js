@@ -49,28 +49,25 @@ export async function readRequest({ messages, context, simpler }, setting) {
 }
 
 /** Each engine sends an answer's text, and resolves to the fields of its `done` line. */
-export async function answerBuiltIn({ level, messages }, { reading }, setting, send) {
+export async function answerBuiltIn({ level, messages }, read, setting, send) {
+  const { reading, mayOffer = true } = read;
   const written = await write(reading, level, setting);
   for (const paragraph of written.text.split(/(?<=\n\n)/)) send(paragraph);
+  // The app calls other readings free, so they are named only when they are.
+  const others = mayOffer ? reading.others : [];
   return {
     ...extrasOf([written.result], messages),
-    reading: toKeep(reading, written.result, written.level),
+    reading: toKeep({ ...reading, others }, written.result, written.level),
     understood: reading.question,
-    [reading.isInDoubt ? 'choices' : 'alternatives']: reading.others?.map(
-      ({ question }) => question,
-    ),
+    [reading.isInDoubt ? 'choices' : 'alternatives']: others?.map(({ question }) => question),
   };
 }
 
-export async function answerWithModel(
-  settings,
-  request,
-  { previous, shown, reading },
-  setting,
-  send,
-) {
+export async function answerWithModel(settings, request, read, setting, send) {
+  const { previous, shown, reading } = read;
   // Loaded here, so that a server with no model never spends time on the client.
   const { writeWithModel } = await import('./model/write.js');
+  // Only a reading that came from a screen has no `others`. It stays in view for the whole thread.
   const looked = shown ?? (previous?.others ? undefined : previous);
   const thread = { previous, shown: looked && (await runSkill(looked, setting)) };
   const { text, results } = await writeWithModel(settings, request, thread, setting, send);
@@ -83,6 +80,8 @@ export async function answerWithModel(
   if (routed && reading.kind === 'scam' && !NAMES_A_SCAM.test(text)) send(`\n\n${routed.text}`);
   return {
     ...extrasOf([routed?.result, ...results].filter(Boolean), request.messages),
-    reading: looked && toKeep(looked, thread.shown, request.level),
+    reading: looked
+      ? toKeep(looked, thread.shown, request.level)
+      : toKeep({ ...reading, others: [] }, routed?.result ?? reading, request.level),
   };
 }

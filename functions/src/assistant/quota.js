@@ -61,8 +61,9 @@ const withLostAnswer = (day, messageKey) =>
 
 /**
  * Takes one of the caller's daily messages for a request's question, unless it comes free. Resolves
- * to `{ granted, mayOffer, remaining, resetAt, refund }`. `refund()` gives a granted message back,
- * and resolves to how many then remain.
+ * to `{ granted, mayOffer, isFinal, remaining, resetAt, refund }`. `mayOffer` says that the choices now
+ * come free, and `isFinal` that losing this answer brings no refund. `refund()` gives a granted
+ * message back, and resolves to how many then remain.
  */
 export async function takeMessage(
   { uid, tier, receiptId, limits },
@@ -80,7 +81,11 @@ export async function takeMessage(
     keyOf('amount'),
   ];
 
-  const { granted, key, day } = await changeForAccount(uid, ref, (saved) => {
+  const {
+    granted,
+    day,
+    offered = [],
+  } = await changeForAccount(uid, ref, (saved) => {
     const before = lost
       .map((one) => keyOf('message', one))
       .reduce(withLostAnswer, currentDay(saved, context.timeZone));
@@ -90,9 +95,11 @@ export async function takeMessage(
     const isOffered = isChoice || (givesAmount && before.offers.includes(amountKey));
     const own = isChoice ? choiceKey : keyOf('question', id, text);
     const sends = (before.questions[own] ?? (isOffered ? -SENDS_PER_CHARGE : 0)) + 1;
+    // A free answer offers no further choices, or one message would buy them without end.
+    const offered = sends > 0 ? choices : [];
     const offers = new Set([
       ...before.offers.filter((offer) => offer !== amountKey),
-      ...(sends > 0 ? choices.map((choice) => keyOf('choice', choice)) : []),
+      ...offered.map((choice) => keyOf('choice', choice)),
       ...(asksForAmount ? [amountKey] : []),
     ]);
     const after = {
@@ -103,24 +110,21 @@ export async function takeMessage(
     };
     return chargesOf(after.questions) > Math.max(limits.messagesPerDay, chargesOf(before.questions))
       ? { result: { granted: false, day: before } }
-      : { write: after, result: { granted: true, key: own, day: after } };
+      : { write: after, result: { granted: true, day: after, offered } };
   });
 
-  const refund = async () =>
-    !granted
-      ? 0
-      : changeDocument(ref, (saved) => {
-          if (saved?.resetAt.toMillis() !== day.resetAt.getTime())
-            return { result: remainingIn(day) };
-          const write = withRefund(saved, messageKey);
-          return { write, result: remainingIn(write) };
-        });
+  const giveBack = (saved) => {
+    if (saved?.resetAt.toMillis() !== day.resetAt.getTime()) return { result: remainingIn(day) };
+    const write = withRefund(saved, messageKey);
+    return { write, result: remainingIn(write) };
+  };
 
   return {
     granted,
-    mayOffer: day.questions[key] > 0,
+    mayOffer: offered.length > 0,
+    isFinal: day.lostAnswers >= LOST_ANSWERS_A_DAY,
     remaining: remainingIn(day),
     resetAt: day.resetAt.toISOString(),
-    refund,
+    refund: async () => (granted ? changeDocument(ref, giveBack) : remainingIn(day)),
   };
 }

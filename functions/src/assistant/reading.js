@@ -33,11 +33,6 @@ export function readingOfShown(about) {
 
 /** What the phone keeps of an answer, and sends back with the next question. */
 export function toKeep({ skill, args, currency, subject, others }, { topicId, date }, level) {
-  const kept = others?.map((other) => ({
-    skill: other.skill,
-    args: other.args,
-    currency: other.currency,
-  }));
   return {
     skill,
     args,
@@ -46,6 +41,6 @@ export function toKeep({ skill, args, currency, subject, others }, { topicId, da
     topicId,
     subject: subject ?? topicId,
     date: date ?? args.from,
-    others: kept,
+    others: others?.map(({ skill, args, currency }) => ({ skill, args, currency })),
   };
 }

@@ -116,6 +116,14 @@ test('what "Ask about this" showed stays in the prompt for later questions', asy
   assert.match(system, /looking at.*11 November 2022/s);
 });
 
+test("a model's plain answer has a reading, which does not pass for something on screen", async () => {
+  const { reading } = await askModel('What is the mempool?', [saying('Fine.')]);
+  assert.equal(reading.subject, 'mempool');
+  const thread = [user('What is a halving?'), assistant('Fine.', reading), user('why?')];
+  assert.equal((await readThread(thread))[1].previous.subject, 'mempool');
+  assert.doesNotMatch((await askModel(thread, [saying('So.')])).system, /looking at \(data/);
+});
+
 test('a model is told which figure is missing', async () => {
   const system = await systemMessage('hello', { readers: { getEtf: dead } });
   assert.match(system, /The ETF data is unavailable/);
