@@ -6,7 +6,7 @@ import express from 'express';
 import { loadAdapters } from './adapters.js';
 import { sendRecentReply } from './cache/recentReplies.js';
 import { notFound, outage, sendError } from './http/errors.js';
-import { limitBodySize } from './http/input.js';
+import { limitBodySize } from './http/request.js';
 import { ROUTERS } from './routes/index.js';
 import { commaList, defineSettings } from './settings.js';
 

@@ -1,6 +1,8 @@
+import { DAY_MS } from '@satlight/core/time';
 import { GrpcStatus } from 'firebase-admin/firestore';
 import pTimeout from 'p-timeout';
 
+import { now } from './clock.js';
 import { ApiError } from './http/errors.js';
 
 const MAX_TRIES = 30;
@@ -54,3 +56,11 @@ export function changeDocument(ref, decide, commit = (batch) => batch.commit()) 
   lastTurns.set(ref.path, turn);
   return change;
 }
+
+/** Adds one to a day's count, which then expires by itself. False if it is already at the limit. */
+export const countUpTo = (ref, limit) =>
+  changeDocument(ref, ({ calls = 0 } = {}) =>
+    calls < limit
+      ? { write: { calls: calls + 1, expireAt: new Date(now() + 2 * DAY_MS) }, result: true }
+      : { result: false },
+  );

@@ -56,6 +56,23 @@ test('a code is not spent, however often its token cannot be signed', async (t) 
   assert.equal(refusalOf(await verify()), '400 spent_code');
 });
 
+test('a mail service’s error is logged without the code or the address that it quotes', async (t) => {
+  let code;
+  adapters.mail = {
+    async sendMail({ to, text }) {
+      code = text.slice(0, 6);
+      const error = new Error(`Refused:\n    at ${encodeURIComponent(to)} ${text}`);
+      throw Object.assign(error, { code: 'EENVELOPE', status: 422 });
+    },
+  };
+  const { mock } = t.mock.method(process.stderr, 'write', () => true);
+  const reply = await call('auth/code', { body: { ...ADA, to: 'joan@example.com' } });
+  const logged = mock.calls.map(({ arguments: [line] }) => line).join('');
+  assert.equal(refusalOf(reply), '503 adapter_failed');
+  assert.match(logged, /EENVELOPE.*422.*sendMail/);
+  assert.doesNotMatch(logged, new RegExp(`joan|${code}`));
+});
+
 test('a mail service that hangs is given 7 seconds, and costs the recipient no code', async (t) => {
   const reply = await afterHanging(t, 7000, (hang) => {
     adapters.mail = { sendMail: hang };

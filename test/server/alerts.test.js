@@ -1,6 +1,6 @@
 import { alertsSchema } from '@satlight/core/schemas/alerts';
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { hash, randomUUID } from 'node:crypto';
 import { beforeEach, test } from 'node:test';
 
 import { accountsOn, refusalOf } from '../support/accounts.js';
@@ -88,6 +88,21 @@ test('alerts stay with their device through sign-in and sign-out, and go with it
   assert.equal((await documentsNaming('"price":987654')).length, 1);
   await request('DELETE', 'account', signedOut);
   assert.deepEqual(await documentsNaming('"price":987654'), []);
+});
+
+test('a signed-out device keeps its alerts with a key from before DIGEST_KEY changed', async () => {
+  const user = await userWith([above(876_543)]);
+  const ref = backend.db.doc(`devices/${hash('sha256', user.uid)}`);
+  const saved = (await ref.get()).get('keyDigests');
+  assert.deepEqual(saved, [hash('sha256', (await alertsOf(user)).deviceKey)]);
+
+  const oldKey = `${user.uid}.${hash('sha256', 'signed with the earlier key')}`;
+  await ref.update({ keyDigests: [hash('sha256', oldKey)] });
+  const signedOut = { ...(await newUser()), headers: { 'Device-Key': oldKey } };
+  const { items, deviceKey } = await alertsOf(signedOut);
+  assert.deepEqual([items[0].price, deviceKey], [876_543, oldKey]);
+  await request('DELETE', 'account', signedOut);
+  assert.equal((await ref.get()).exists, false);
 });
 
 test('nothing fires while the feeds fail or the checks have stopped, and the list says so', async () => {

@@ -7,29 +7,45 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { changeDocument } from '../changeDocument.js';
 import { now } from '../clock.js';
 import { db } from '../firebase.js';
-import { commitForAccount, deviceRef, keyedDigest, userRef } from './documents.js';
+import { commitForAccount, deviceRef, keyedDigest, plainDigest, userRef } from './documents.js';
 import { isAnonymous, requireClaims } from './identity.js';
 
-/** What a device keeps, and sends to show that it is the same one under another account. */
-export const deviceKeyOf = (device) => `${device}.${keyedDigest('device', device)}`;
+const newKeyOf = (device) => `${device}.${keyedDigest('device', device)}`;
 
-/** The device that a request comes from: the one that its key names, or else its session's own. */
-export function deviceOf(req, claims) {
+/** Whether a device's document was written by a holder of this key. */
+export const knowsKey = (saved, deviceKey) => saved?.keyDigests?.includes(plainDigest(deviceKey));
+
+/** A key that an earlier DIGEST_KEY signed is still known to its device's document. */
+const isKeyOf = async (device, key) =>
+  // Comparing digests takes a time that says nothing about the right key.
+  plainDigest(key) === plainDigest(newKeyOf(device)) ||
+  knowsKey((await deviceRef(device).get()).data(), key);
+
+/**
+ * The `device` that a request comes from: the one that its key names, or else its session's own. It
+ * keeps the `deviceKey`, and sends it to show that it is the same one under another account.
+ */
+export async function deviceOf(req, claims) {
   const key = req.get(DEVICE_HEADER) ?? '';
   const named = key.slice(0, key.lastIndexOf('.'));
-  // Comparing digests takes a time that says nothing about the right key.
-  if (keyedDigest(key) === keyedDigest(deviceKeyOf(named))) return named;
-  return claims.device ?? (isAnonymous(claims) ? claims.uid : `${claims.uid}-${claims.auth_time}`);
+  if (named && (await isKeyOf(named, key))) return { device: named, deviceKey: key };
+  const device =
+    claims.device ?? (isAnonymous(claims) ? claims.uid : `${claims.uid}-${claims.auth_time}`);
+  return { device, deviceKey: newKeyOf(device) };
 }
 
-/** The claims of a request's token, with the `device` that it comes from. */
+/** The claims of a request's token, with the device that it comes from. */
 export async function requireDevice(req) {
   const claims = await requireClaims(req);
-  return { ...claims, device: deviceOf(req, claims) };
+  return { ...claims, ...(await deviceOf(req, claims)) };
 }
 
 /** The fields that say who last used a device. One that is never heard from again expires. */
-export const usedBy = (uid) => ({ uid, expireAt: new Date(now() + DEVICE_KEPT_DAYS * DAY_MS) });
+export const usedBy = ({ uid, deviceKey }) => ({
+  uid,
+  keyDigests: FieldValue.arrayUnion(plainDigest(deviceKey)),
+  expireAt: new Date(now() + DEVICE_KEPT_DAYS * DAY_MS),
+});
 
 /** Changes a field in each document of a collection that still has one of these values in it. */
 async function replaceAll(collection, field, values, replacement) {
@@ -49,11 +65,12 @@ export const leaveDevices = (uid, heir = null) => replaceAll('devices', 'uid', [
  * Gives a device's push `token`, or null for none, to its present account. The token leaves every
  * other account, such as one that the device signed out of while it was offline.
  */
-export async function setPushToken({ uid, device }, { token, previous }) {
+export async function setPushToken(owner, { token, previous }) {
+  const { uid, device } = owner;
   const ref = deviceRef(device);
   await withdrawTokens(token, previous, (await ref.get()).get('pushToken'));
   const batch = db().batch();
-  batch.set(ref, { ...usedBy(uid), pushToken: token }, { merge: true });
+  batch.set(ref, { ...usedBy(owner), pushToken: token }, { merge: true });
   if (token) batch.set(userRef(uid), { pushToken: token }, { merge: true });
   await commitForAccount(uid, batch);
 }

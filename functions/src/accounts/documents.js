@@ -17,7 +17,7 @@ export const keyedDigest = (...parts) =>
   createHmac('sha256', settings().DIGEST_KEY).update(JSON.stringify(parts)).digest('hex');
 
 // For random ids, which nobody can guess. It holds when the key changes.
-const plainDigest = (id) => hash('sha256', id);
+export const plainDigest = (id) => hash('sha256', id);
 
 const refsIn =
   (collection, toId = String) =>

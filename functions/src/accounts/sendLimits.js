@@ -3,9 +3,8 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { TimeoutError } from 'p-timeout';
 import { z } from 'zod';
 
-import { changeDocument } from '../changeDocument.js';
+import { changeDocument, countUpTo } from '../changeDocument.js';
 import { now } from '../clock.js';
-import { countUpTo } from '../dailyCount.js';
 import { ApiError } from '../http/errors.js';
 import { defineSettings } from '../settings.js';
 import { sendsRef } from './documents.js';

@@ -5,7 +5,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 
-import { usedBy } from '../accounts/devices.js';
+import { knowsKey, usedBy } from '../accounts/devices.js';
 import { changeForAccount, deviceRef } from '../accounts/documents.js';
 import { confirmedStanding } from '../accounts/entitlements.js';
 import { adapters } from '../adapters.js';
@@ -38,13 +38,15 @@ function shown(alert, device, { checkedAt, unread }) {
   return { id, ...alertSchema.parse(alert), createdAt, firedAt, status };
 }
 
-export async function listAlerts({ uid, device }) {
+export async function listAlerts(owner) {
+  const { uid, device, deviceKey } = owner;
   const [limit, checks] = await Promise.all([alertLimitOf(uid), readChecks()]);
   const held = await changeForAccount(uid, deviceRef(device), (saved) => {
     if (!saved?.alerts) return { result: { alerts: [], inbox: [] } };
-    const next = { ...indexed({ ...saved, limit }), ...usedBy(uid) };
+    const next = { ...indexed({ ...saved, limit }), ...usedBy(owner) };
     const isCurrent =
       saved.uid === uid &&
+      knowsKey(saved, deviceKey) &&
       saved.limit === limit &&
       next.expireAt - saved.expireAt.toDate() < DAY_MS;
     return { write: !isCurrent && next, result: next };
@@ -74,7 +76,8 @@ async function newAlert(rule, id) {
 }
 
 /** Adds an alert, or changes the one with this id. The same one sent again changes nothing. */
-export async function saveAlert({ uid, device }, rule, id = randomUUID()) {
+export async function saveAlert(owner, rule, id = randomUUID()) {
+  const { uid, device } = owner;
   const [alert, limit, checks] = await Promise.all([
     newAlert(rule, id),
     alertLimitOf(uid),
@@ -95,7 +98,7 @@ export async function saveAlert({ uid, device }, rule, id = randomUUID()) {
     if (standing(next).length > Math.max(limit, standing(alerts).length)) {
       throw new ApiError(403, 'alert_limit', `Your plan has ${limit} alerts. Remove one first.`);
     }
-    const write = { ...indexed({ alerts: next, inbox, limit }), ...usedBy(uid) };
+    const write = { ...indexed({ alerts: next, inbox, limit }), ...usedBy(owner) };
     return { write, result: shown(alert, write, checks) };
   });
 }

@@ -4,8 +4,8 @@ import RateLimiterMemory from 'rate-limiter-flexible/lib/RateLimiterMemory.js';
 
 import { keyedDigest } from '../accounts/documents.js';
 import { oncePerKey } from '../cache/derive.js';
+import { countUpTo } from '../changeDocument.js';
 import { now } from '../clock.js';
-import { countUpTo } from '../dailyCount.js';
 import { db } from '../firebase.js';
 import { ApiError } from '../http/errors.js';
 import { modelSettings } from './settings.js';

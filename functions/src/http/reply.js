@@ -5,6 +5,8 @@ import { gzipSync } from 'node:zlib';
 import { now } from '../clock.js';
 
 const GZIP_FROM_BYTES = 1024;
+/** The app gives up after 10 seconds without a line. */
+const PING_MS = 4000;
 
 const encodings = new WeakMap();
 
@@ -39,4 +41,27 @@ export function sendJson(req, res, value, { personal = false } = {}) {
   headers['Content-Type'] = 'application/json; charset=utf-8';
   headers['Content-Length'] = body.length;
   return res.writeHead(200, headers).end(body);
+}
+
+/** Runs `write(send)`, where `send` puts one JSON object on a line of the reply, then ends it. */
+export async function streamLines(res, write) {
+  let pings;
+  function send(line) {
+    if (!pings) {
+      res.set({
+        'Content-Type': 'application/x-ndjson; charset=utf-8',
+        'Cache-Control': 'no-store, no-transform',
+      });
+      pings = setInterval(() => send({ type: 'ping' }), PING_MS);
+    }
+    pings.refresh();
+    res.write(`${JSON.stringify(line)}\n`);
+  }
+
+  try {
+    await write(send);
+  } finally {
+    clearInterval(pings);
+  }
+  res.end();
 }

@@ -7,14 +7,13 @@ import {
 import { Router } from 'express';
 
 import { deleteAccount } from '../accounts/deleteAccount.js';
-import { deviceKeyOf, deviceOf, requireDevice, setPushToken } from '../accounts/devices.js';
+import { deviceOf, requireDevice, setPushToken } from '../accounts/devices.js';
 import { standingOf } from '../accounts/entitlements.js';
 import { claimsOf, requireClaims } from '../accounts/identity.js';
 import { handInReceipt, recheckReceipts } from '../accounts/receipts.js';
 import { sendCode, signInChannels, signInToken } from '../accounts/signIn.js';
 import { adapters } from '../adapters.js';
-import { callerAddress } from '../http/callerAddress.js';
-import { checked } from '../http/input.js';
+import { callerAddress, checked } from '../http/request.js';
 
 export const accountRoutes = Router();
 
@@ -50,14 +49,14 @@ accountRoutes.post('/auth/verify', async (req, res) => {
   const recipient = checked(recipientSchema, req.body);
   const { code } = checked(codeSchema, req.body);
   const claims = await claimsOf(req);
-  const previous = claims ? { claims, device: deviceOf(req, claims) } : {};
+  const previous = claims ? { claims, ...(await deviceOf(req, claims)) } : {};
   reply(res, { token: await signInToken(recipient, code, previous) });
 });
 
 accountRoutes.post('/push-token', async (req, res) => {
   const owner = await requireDevice(req);
   await setPushToken(owner, checked(pushTokenSchema, req.body));
-  reply(res, { deviceKey: deviceKeyOf(owner.device) });
+  reply(res, { deviceKey: owner.deviceKey });
 });
 
 accountRoutes.delete('/account', async (req, res) => {

@@ -1,16 +1,16 @@
 import { alertIdSchema, alertSchema } from '@satlight/core/schemas/alerts';
 import { Router } from 'express';
 
-import { deviceKeyOf, requireDevice } from '../accounts/devices.js';
+import { requireDevice } from '../accounts/devices.js';
 import { listAlerts, removeAlert, saveAlert } from '../alerts/alerts.js';
-import { checked } from '../http/input.js';
+import { checked } from '../http/request.js';
 import { sendJson } from '../http/reply.js';
 
 export const alertRoutes = Router();
 
 const forDevice = (handle) => async (req, res) => {
   const owner = await requireDevice(req);
-  const body = { ...(await handle(owner, req)), deviceKey: deviceKeyOf(owner.device) };
+  const body = { ...(await handle(owner, req)), deviceKey: owner.deviceKey };
   sendJson(req, res, body, { personal: true });
 };
 

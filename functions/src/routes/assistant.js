@@ -4,10 +4,8 @@ import { Router } from 'express';
 import { requireCaller } from '../accounts/entitlements.js';
 import { answer } from '../assistant/answer.js';
 import { glossaryAt } from '../assistant/glossary.js';
-import { callerAddress } from '../http/callerAddress.js';
-import { checked } from '../http/input.js';
-import { streamLines } from '../http/lineStream.js';
-import { sendJson } from '../http/reply.js';
+import { callerAddress, checked } from '../http/request.js';
+import { sendJson, streamLines } from '../http/reply.js';
 
 export const assistantRoutes = Router();
 

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { limitsFor } from '../accounts/entitlements.js';
 import { engineName } from '../assistant/settings.js';
 import { sendPublicReply } from '../cache/recentReplies.js';
-import { checked } from '../http/input.js';
+import { checked } from '../http/request.js';
 import { sendJson } from '../http/reply.js';
 import * as market from '../market/index.js';
 import { commaList } from '../settings.js';
