@@ -78,12 +78,12 @@ test('the Assistant screen', async (t) => {
 
   await t.test('the start of a phrase is erased when its rest is stopped', async () => {
     await chat.ask('legal winner thank year wave');
-    await page.waitForFunction(() => JSON.stringify(localStorage).includes('winner'));
+    await page.waitForFunction(() => JSON.stringify(localStorage).includes('legal winner'));
     await chat.hasSaved('done');
     const sentBefore = sent.length;
     await chat.ask('sausage worth useful legal winner');
     await page.getByText('is now erased from this chat').waitFor();
-    await page.waitForFunction(() => !JSON.stringify(localStorage).includes('winner'));
+    await page.waitForFunction(() => !JSON.stringify(localStorage).includes('legal winner'));
     await chat.button('Edit it').click();
     await chat.button('Send').click();
     await chat.button('Clear the message').click();

@@ -118,7 +118,7 @@ hashRate:
   question: What is the hash rate now?
   topic: hash-rate
   card: { label: Hash rate, value: '{{value | number}} EH/s', screen: onchain }
-  beginner: The [hash rate](topic:hash-rate) is about **{{value | number}} EH/s**. That is the power of all [miners](topic:mining) put together. Each unit is a billion billion guesses a second.
+  beginner: The [hash rate](topic:hash-rate) is about **{{value | number}} EH/s**. That is the power of all [miners](topic:mining) put together. Each [EH/s](topic:hash-rate) is a billion billion guesses a second.
   intermediate: Miners are running at a [hash rate](topic:hash-rate) of roughly **{{value | number}} EH/s**. {{#trend}}That is {{trend | move}} in a month.{{/trend}}
   advanced: Difficulty and block times imply a [hash rate](topic:hash-rate) near **{{value | number}} EH/s**. {{#trend}}The daily estimate, which is noisy, is {{trend | move}} on 30 days earlier.{{/trend}}
 
