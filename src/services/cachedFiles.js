@@ -13,8 +13,8 @@ export const clearCachedFiles = () =>
     Image.clearDiskCache(),
   ]);
 
-/** Release 1.0 left a copy of every export and backup in the cache. */
+/** Removes the cards that were shared, and the copy that release 1.0 left of every export and backup. */
 export async function clearOldExports() {
   for (const item of Paths.cache.list())
-    if (/^satlight-.*\.(csv|json)$/.test(item.name)) item.delete();
+    if (/^satlight-.*\.(csv|json|png)$/.test(item.name)) item.delete();
 }

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { SANDBOX_KINDS } from '@satlight/core/schemas/figures';
+import { Paths } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import { getAllScheduledNotificationsAsync } from 'expo-notifications';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
@@ -7,6 +8,7 @@ import { shareAsync } from 'expo-sharing';
 import { AccessibilityInfo, Share } from 'react-native';
 
 import { TUTOR_CARDS } from '@/components/learn/tutor';
+import { clearOldExports } from '@/services/cachedFiles';
 import { request } from '@/services/http';
 import { openStore } from '@/store/openStore';
 import { dataErased } from '@/store/savedSlice';
@@ -16,7 +18,7 @@ import { settingsChanged } from '@/store/slices/settings';
 import { EXERCISES } from '../support/exercises';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('react-native-view-shot', () => ({ captureRef: async () => '/tmp/card.png' }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => btoa('card') }));
 jest.mock('@/services/http', () => ({
   ...jest.requireActual('@/services/http'),
   request: jest.fn(),
@@ -142,7 +144,11 @@ test('a phone draws every kind of block, speaks each exercise’s verdict, marks
   await press('See result');
   await press('Finish the course');
   await press('Share card');
-  expect(shareAsync).toHaveBeenCalledWith('file:///tmp/card.png', { mimeType: 'image/png' });
+  const [card] = Paths.cache.list();
+  expect(card.textSync()).toBe('card');
+  expect(shareAsync).toHaveBeenCalledWith(card.uri, { mimeType: 'image/png' });
+  await clearOldExports();
+  expect(card.exists).toBe(false);
   await press('Share as text');
   expect(share).toHaveBeenCalledWith({
     message: 'I finished “Wallets” on Satlight: 1 lesson, with a quiz average of 100%.\n• Keys',
