@@ -1,5 +1,5 @@
-import { blocksOf, proseOf } from '@satlight/core/lessons';
-import { greatest } from 'd3-array';
+import { blocksOf, lessonsTeaching, proseOf } from '@satlight/core/lessons';
+import { greatest, sort } from 'd3-array';
 import { lexer } from 'marked';
 import MiniSearch from 'minisearch';
 
@@ -21,9 +21,12 @@ const OPTIONS = {
   searchOptions: {
     boost: { title: 4, names: 2, text: 0.25 },
     prefix: (_word, index, words) => index === words.length - 1,
-    fuzzy: (word) => word.length > 4 && 0.2,
   },
 };
+
+const fuzzy = (word) => word.length > 4 && 0.2;
+// Each is tried only if the one before finds nothing, so "mining" does not bring up "mixing".
+const TRIES = [{ combineWith: 'AND' }, { combineWith: 'AND', fuzzy }, { fuzzy }];
 
 const tokenize = MiniSearch.getDefault('tokenize');
 const wordsIn = (text) => tokenize(text.toLowerCase());
@@ -114,8 +117,11 @@ export function createSearch(lessons, terms) {
   function find(words, query) {
     const boostDocument = (id) =>
       entries[id].title.toLowerCase() === query.toLowerCase() ? EXACT_TITLE_BOOST : 1;
-    const withEveryWord = index.search(words, { combineWith: 'AND', boostDocument });
-    const hits = withEveryWord.length > 0 ? withEveryWord : index.search(words);
+    const hits = TRIES.reduce(
+      (found, options) =>
+        found.length > 0 ? found : index.search(words, { ...options, boostDocument }),
+      [],
+    );
     return hits.slice(0, MOST_RESULTS).map(({ id, terms: matched }) => ({
       ...entries[id].result,
       excerpt: excerptOf(entries[id], matched),
@@ -130,6 +136,9 @@ export function createSearch(lessons, terms) {
     const term =
       termsByName.get(nameKey(query)) ??
       (subject && (termsByName.get(nameKey(subject)) ?? results.find((hit) => hit.term)?.term));
-    return term ? [{ term }, ...results.filter((hit) => hit.term !== term)] : results;
+    if (!term) return results;
+    const [teacher] = lessonsTeaching(lessons, term.id);
+    const others = results.filter((hit) => hit.term !== term);
+    return [{ term }, ...sort(others, ({ lesson }) => !teacher || lesson !== teacher)];
   };
 }

@@ -68,6 +68,12 @@ test('a question about a term gets its definition first', () => {
     assert.equal(search(`what is ${title}`)[0].term?.id, id);
 });
 
+test('a term is followed by its lesson, and a rightly spelt word brings no look-alike', () => {
+  const ids = search('what is mining').map(({ term, lesson }) => (term ?? lesson).id);
+  assert.deepEqual(ids.slice(0, 2), ['mining', 'who-adds-the-next-block']);
+  assert.equal(ids.includes('mixing-and-its-limits'), false);
+});
+
 test('a premium lesson’s text is searched only for a subscriber', () => {
   const premiumExcerpts = (limits) =>
     createSearch(lessonsFor(limits), [])('suppose', lessonsFor(limits)).filter(
