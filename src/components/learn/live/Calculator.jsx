@@ -35,6 +35,7 @@ function Stepper({ field: { label, initial, min, max, step }, text, value, onCha
       trailing={
         <View className="flex-row">
           <IconButton
+            repeatable
             variant="plain"
             tone="brand"
             icon="remove-circle"
@@ -42,6 +43,7 @@ function Stepper({ field: { label, initial, min, max, step }, text, value, onCha
             onPress={() => move(-step)}
           />
           <IconButton
+            repeatable
             variant="plain"
             tone="brand"
             icon="add-circle"

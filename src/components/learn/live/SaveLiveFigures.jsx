@@ -3,6 +3,7 @@ import { HOUR_MS } from '@satlight/core/time';
 import {
   useAsset,
   useCandles,
+  useCycle,
   useEtf,
   useHalving,
   useOnChain,
@@ -28,6 +29,7 @@ export function SaveLiveFigures({ course }) {
   useOnChain(once('chain'));
   useHalving(once('halving'));
   useSentiment(once('sentiment'));
+  useCycle(once('cycle'));
   useEtf(once('etf'));
   useCandles('1d', '1Y', once('candles'));
   useAsset(feeds.includes('closes') ? 'bitcoin' : null);

@@ -1,14 +1,16 @@
 import { keptAfterFees, riseToRecover } from '@satlight/core/sums';
 
+import { RealisedPriceCredit } from '@/components/markets/cycles/parts';
 import { LookBack } from '@/components/portfolio/plan/PlanOutlook';
+import { AsOf } from '@/components/ui';
 import { MAX_DAILY_USD, MIN_DAILY_USD } from '@/domain/plan/plan';
-import { useQuote } from '@/hooks/useMarket';
+import { useCycle } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 import { wholeDollars } from '@/utils/portfolioText';
 
 import { BarsDiagram } from '../diagrams/BarsDiagram';
 import { Calculator } from './Calculator';
-import { LiveData, Reading } from './parts';
+import { LiveData, NOT_AVAILABLE, Reading } from './parts';
 
 const STAKE_USD = 10_000;
 const DAILY = {
@@ -21,13 +23,6 @@ const DAILY = {
 const FEE = { label: 'Yearly fee in %', initial: 0.25, min: 0, max: 10, step: 0.25 };
 const YEARS = { label: 'Years held', initial: 10, min: 0, max: 60, step: 5 };
 const FALL = { label: 'Fall in %', initial: 50, min: 0, max: 99, step: 10 };
-const REALISED = {
-  label: 'Suppose realised price is, in dollars',
-  initial: 50_000,
-  min: 1000,
-  max: 1e7,
-  step: 5000,
-};
 const SALE = [
   { label: 'Dollars paid', initial: 1000, step: 100 },
   { label: 'Dollars sold for', initial: 1500, step: 100 },
@@ -100,19 +95,21 @@ export const GainCalculator = () => (
 
 export function Mvrv() {
   return (
-    <LiveData of={useQuote()} what="the price">
-      {({ priceUsd }) => (
-        <Calculator fields={[REALISED]}>
-          {(realised) => (
-            <>
-              <Reading
-                value={format.number(priceUsd / realised, { decimals: 2 })}
-                note={`Holders as a whole would stand at ${format.percent(100 * (priceUsd / realised - 1), { decimals: 0, signed: true })}.`}
-              />
-              <DollarBars amounts={{ 'Price now': priceUsd, 'Realised price': realised }} />
-            </>
-          )}
-        </Calculator>
+    <LiveData
+      of={useCycle()}
+      what="the realised price"
+      empty={({ mvrv }) => mvrv === null && NOT_AVAILABLE}
+    >
+      {({ mvrv, closeUsd, realisedPrice, realisedFeed, refreshFailed }) => (
+        <>
+          {!refreshFailed && <AsOf part={realisedFeed} />}
+          <Reading
+            value={format.number(mvrv, { decimals: 2 })}
+            note={`Holders as a whole stand at ${format.percent(100 * (mvrv - 1), { decimals: 0, signed: true })}.`}
+          />
+          <DollarBars amounts={{ 'Last daily close': closeUsd, 'Realised price': realisedPrice }} />
+          <RealisedPriceCredit />
+        </>
       )}
     </LiveData>
   );

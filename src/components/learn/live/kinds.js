@@ -75,7 +75,7 @@ export const LIVE_KINDS = {
     feeds: [],
     handsOn: true,
   },
-  mvrv: { title: 'MVRV', Body: Mvrv, feeds: ['quote'], handsOn: true },
+  mvrv: { title: 'MVRV', Body: Mvrv, feeds: ['cycle'] },
   'gain-calculator': { title: 'A sale’s gain', Body: GainCalculator, feeds: [], handsOn: true },
   'hash-calculator': { title: 'SHA-256', Body: HashCalculator, feeds: [], handsOn: true },
   'channel-balance': { title: 'A channel', Body: ChannelBalance, feeds: [], handsOn: true },

@@ -3,21 +3,17 @@ import { shiftDate } from '@satlight/core/time';
 
 import { dateLabels } from '@/components/charts';
 import { HalvingCountdown } from '@/components/markets/HalvingCountdown';
-import { Text } from '@/components/ui';
 import { useHalving, useOnChain } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 
 import { LineDiagram } from '../diagrams/LineDiagram';
-import { LiveData, Reading } from './parts';
+import { LiveData, NOT_AVAILABLE, Reading } from './parts';
 
 const HISTORY_DAYS = 90;
 
 /** The on-chain figures come from several sources, so those that a block `needs` may be absent. */
 export function ChainData({ needs, ...props }) {
-  const lacking = (chain) =>
-    needs.some((field) => chain[field] === null) && (
-      <Text>This figure isn’t available just now.</Text>
-    );
+  const lacking = (chain) => needs.some((field) => chain[field] === null) && NOT_AVAILABLE;
   return <LiveData of={useOnChain()} what="the network’s figures" empty={lacking} {...props} />;
 }
 

@@ -5,6 +5,8 @@ import { useAsset } from '@/hooks/useMarket';
 
 const SKELETON = <Skeleton className="h-28" />;
 
+export const NOT_AVAILABLE = <Text>This figure isn’t available just now.</Text>;
+
 export const LiveData = (props) => <Resource bare skeleton={SKELETON} {...props} />;
 
 /** `children(closes)` draws from all of Bitcoin's daily closes. */
