@@ -54,6 +54,11 @@ test('a newcomer takes a path, tries a sandbox, is placed, tests out of a course
   await press(page, /^Staying safe/);
   await press(page, 'Course test');
   await press(page, 'Start the test');
+  await answerDrawn(page, 1);
+  await press(page, 'Close');
+  await press(page, 'Leave');
+  await press(page, 'Course test');
+  await press(page, 'Start the test');
   const missed = (await answerDrawn(page, 10, 8)).slice(8);
   await see(page, 'Test passed');
   await press(page, 'Close');

@@ -73,6 +73,11 @@ test('a slow or refused sign-in shows its error, and the next try works', async 
   await app.sees(/^Enter the number with its country code/);
 
   await app.fill({ 'Phone number': '+44 7700 900123' });
+  await app.press('Back');
+  await app.press('Carry on');
+  await app.choose('Email');
+  await app.choose('Text message');
+  await app.seesValue('Phone number', '+44 7700 900123');
   await app.press('Send code');
   await app.sees('Enter your code');
   const sentCode = () => accountsOn(backend).codeFor('+447700900123');

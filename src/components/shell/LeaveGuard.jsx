@@ -6,8 +6,8 @@ import { DiscardSheet } from '@/components/ui';
 import { useBrowserBack, useCloseWarning } from '@/hooks/useBrowserExits';
 import { goBack } from '@/utils/navigation';
 
-/** While a screen has `unsaved` typing, every way out of it asks first. */
-export function LeaveGuard({ unsaved }) {
+/** While a screen has `unsaved` typing, every way out of it asks first. Other props reword the question. */
+export function LeaveGuard({ unsaved, ...wording }) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState(null);
   usePreventRemove(unsaved, ({ data }) => setHeldAction(data.action));
@@ -20,5 +20,7 @@ export function LeaveGuard({ unsaved }) {
     navigation.dispatch(heldAction);
   };
 
-  return <DiscardSheet visible={heldAction !== null} onConfirm={leave} onClose={stay} />;
+  return (
+    <DiscardSheet {...wording} visible={heldAction !== null} onConfirm={leave} onClose={stay} />
+  );
 }

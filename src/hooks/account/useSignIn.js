@@ -37,6 +37,8 @@ export function useRecipientForm(defaultValues, onSent) {
     defaultValues,
   });
   const { field, fieldState } = useController({ control, name: 'to' });
+  const channel = useController({ control, name: 'channel' }).field.value;
+  const [typed, setTyped] = useState({});
   const sending = useMutation({
     mutationFn: requestCode,
     onSuccess: (_reply, recipient) => onSent(recipient),
@@ -44,8 +46,12 @@ export function useRecipientForm(defaultValues, onSent) {
   });
 
   return {
-    channel: useController({ control, name: 'channel' }).field.value,
-    setChannel: (channel) => reset({ channel, to: '' }),
+    channel,
+    setChannel(next) {
+      const all = { ...typed, [channel]: field.value };
+      setTyped(all);
+      reset({ channel: next, to: all[next] ?? '' });
+    },
     to: field.value,
     setTo: field.onChange,
     error: fieldState.error?.message,

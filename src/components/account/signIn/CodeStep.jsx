@@ -16,6 +16,7 @@ export function CodeStep({ recipient, deleting, onSignedIn, onBack }) {
     <Step
       title="Enter your code"
       message={`We sent it to ${recipient.to}. It works for ${CODE_MINUTES} minutes.`}
+      begun={!deleting}
       onLeave={onBack}
       footer={
         <Button {...(deleting ? DELETE : SIGN_IN)} loading={form.busy} onPress={form.submit} />

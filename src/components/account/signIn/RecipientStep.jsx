@@ -33,6 +33,7 @@ export function RecipientStep({ channels, recipient, onSent }) {
     <Step
       title="Take Premium with you"
       message="There’s no password. We’ll send you a code to type in."
+      begun={form.to !== ''}
       footer={
         <View className="-mb-3">
           <Button title="Send code" loading={form.busy} onPress={form.submit} />

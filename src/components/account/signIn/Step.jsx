@@ -1,10 +1,15 @@
 import { View } from 'react-native';
 
-import { Header, OfflineNotice, Screen } from '@/components/shell';
+import { Header, LeaveGuard, OfflineNotice, Screen } from '@/components/shell';
 import { Logo, Text } from '@/components/ui';
+import { useSettings } from '@/hooks/useSettings';
 
-/** A page of the sign-in. Its heading is short, so that the field stays above the keyboard. */
-export function Step({ title, message, footer, onLeave, children }) {
+/**
+ * A page of the sign-in. Its heading is short, so that the field stays above the keyboard. Once the
+ * user has `begun`, leaving asks first.
+ */
+export function Step({ title, message, footer, onLeave, begun, children }) {
+  const { userId } = useSettings();
   return (
     <Screen
       header={<Header title="Sign in" onLeave={onLeave} />}
@@ -23,6 +28,13 @@ export function Step({ title, message, footer, onLeave, children }) {
         </View>
       )}
       {children}
+      <LeaveGuard
+        unsaved={Boolean(begun) && userId === null}
+        title="Stop signing in?"
+        message="You would have to start again."
+        confirmTitle="Stop"
+        cancelTitle="Carry on"
+      />
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
-import { FixedScreen, Header, useBottomClearance } from '@/components/shell';
+import { FixedScreen, Header, LeaveGuard, useBottomClearance } from '@/components/shell';
 import { Appear, Button, Text } from '@/components/ui';
 
 import { Options } from '../answering';
@@ -10,8 +10,11 @@ import { nextTitleIn, QuizSteps } from './QuizSteps';
 
 const ROOM_ABOVE_ANSWER = 88;
 
-/** The current question of a quiz, a test or a review, and the feedback once it is answered. */
-export function QuestionScreen({ quiz, lesson, eyebrow, reviewed, skippable, backTo }) {
+/**
+ * The current question of a quiz, a test or a review, and the feedback once it is answered. A
+ * sitting is `unsaved` if its answers count only at its end.
+ */
+export function QuestionScreen({ quiz, lesson, eyebrow, reviewed, skippable, unsaved, backTo }) {
   const scroller = useRef(null);
   const rightOption = useRef(null);
   const clearance = useBottomClearance();
@@ -73,6 +76,13 @@ export function QuestionScreen({ quiz, lesson, eyebrow, reviewed, skippable, bac
           />
         )}
       </View>
+      <LeaveGuard
+        unsaved={Boolean(unsaved) && answers.length > 0 && answers.length < questions.length}
+        title="Leave before the end?"
+        message="Your answers so far won’t be marked."
+        confirmTitle="Leave"
+        cancelTitle="Carry on"
+      />
     </FixedScreen>
   );
 }

@@ -23,7 +23,9 @@ function Sitting({ course, header, onRetry }) {
   const test = useCourseTest(course);
   const backTo = coursePath(course.id);
   if (!test.finished)
-    return <QuestionScreen quiz={test} eyebrow={`Test · ${course.title}`} backTo={backTo} />;
+    return (
+      <QuestionScreen unsaved quiz={test} eyebrow={`Test · ${course.title}`} backTo={backTo} />
+    );
 
   const passed = percentRight(test.answers) >= TEST_PASS_MARK;
   const onward = passed

@@ -40,6 +40,7 @@ function Proposal({ level, lesson, levels }) {
   const settings = useSettings();
   const [, setBookmark] = useChoice('lastLessonId');
   const { title, icon, detail } = LEVEL_DETAILS[level];
+  const anyRight = levels.some(({ answers }) => answers.some(({ right }) => right));
 
   function accept() {
     settings.change({ level });
@@ -71,16 +72,18 @@ function Proposal({ level, lesson, levels }) {
           { icon: 'sparkles', title: 'The assistant will match it', detail },
         ]}
       />
-      <TitledCard title="Right answers">
-        {levels.map((group) => (
-          <Tally
-            key={group.level}
-            title={LEVEL_DETAILS[group.level].title}
-            count={group.answers.filter(({ right }) => right).length}
-            of={group.answers.length}
-          />
-        ))}
-      </TitledCard>
+      {anyRight && (
+        <TitledCard title="Right answers">
+          {levels.map((group) => (
+            <Tally
+              key={group.level}
+              title={LEVEL_DETAILS[group.level].title}
+              count={group.answers.filter(({ right }) => right).length}
+              of={group.answers.length}
+            />
+          ))}
+        </TitledCard>
+      )}
     </Screen>
   );
 }
@@ -90,7 +93,7 @@ function Check({ standing, courses }) {
   return check.finished ? (
     <Proposal {...placementResult(standing, check.questions, check.answers)} />
   ) : (
-    <QuestionScreen skippable quiz={check} eyebrow="Find your level" backTo="/learn" />
+    <QuestionScreen skippable unsaved quiz={check} eyebrow="Find your level" backTo="/learn" />
   );
 }
 
