@@ -12,6 +12,7 @@ import { CurrencySheet } from '@/components/preferences/CurrencySheet';
 import { LevelChoices } from '@/components/preferences/LevelChoices';
 import { Screen } from '@/components/shell';
 import { Button, Chip, ChipRow, Logo, SectionTitle, Text, Touchable } from '@/components/ui';
+import { useCramped } from '@/hooks/useCramped';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { useSettings } from '@/hooks/useSettings';
 
@@ -42,6 +43,7 @@ function CurrencyChips({ value, onChange }) {
 }
 
 function SignInLink({ signedIn }) {
+  const cramped = useCramped(380);
   if (signedIn)
     return (
       <Text variant="detail" className="py-3 text-center">
@@ -51,7 +53,7 @@ function SignInLink({ signedIn }) {
   return (
     <Touchable className="min-h-11 justify-center" onPress={() => router.navigate('/sign-in')}>
       <Text variant="detail" className="text-center">
-        No account needed.{' '}
+        {!cramped && 'No account needed. '}
         <Text variant="detail" weight="bold" tone="brand">
           Sign in
         </Text>

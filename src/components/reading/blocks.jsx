@@ -9,6 +9,9 @@ const TYPE = {
   callout: { variant: 'body', tone: 'soft' },
 };
 
+// Spaces that line up a formula's signs in a text file only scatter them in Manrope.
+const PADDING_BEFORE_EQUALS = /(\S) {2,}=/g;
+
 export const SizeContext = createContext('regular');
 
 export function Words(props) {
@@ -33,7 +36,7 @@ export function Formula({ text }) {
   return (
     <View className="items-center rounded-card bg-tint px-3 py-2.5">
       <Text variant="detail" weight="bold" tone="ink" style={{ lineHeight: 21 }}>
-        {text}
+        {text.replace(PADDING_BEFORE_EQUALS, '$1 =')}
       </Text>
     </View>
   );

@@ -20,7 +20,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { useTier } from '@/hooks/useTier';
 
 const WIDTH = 320;
-const PANEL = { flex: 1, width: '80%' };
+const PANEL = { flex: 1, width: '86%' };
 
 function UnreadAlerts() {
   const count = useUnreadCount();
@@ -89,22 +89,22 @@ export function Drawer({ onClose }) {
               {LEVEL_DETAILS[level].title} · {planName}
             </Text>
           </View>
-          <ScrollView contentContainerClassName="py-2 pr-5" contentContainerStyle={{ paddingLeft }}>
+          <ScrollView
+            contentContainerClassName="grow justify-between gap-4 pr-5 pt-2"
+            contentContainerStyle={{ paddingLeft, paddingBottom: insets.bottom + 24 }}
+          >
             <RowGroup bare>
               {links.map(({ href, ...row }) => (
                 <Row key={href} {...row} onPress={() => open(href)} />
               ))}
             </RowGroup>
+            <View className="flex-row items-center gap-2">
+              <Icon name="lock-closed" size={14} tone="soft" />
+              <Text variant="caption" className="flex-1">
+                Your portfolio stays on this device.
+              </Text>
+            </View>
           </ScrollView>
-          <View
-            className="flex-row items-center gap-2 pr-5"
-            style={{ paddingLeft, paddingBottom: insets.bottom + 24 }}
-          >
-            <Icon name="lock-closed" size={14} tone="soft" />
-            <Text variant="caption" className="flex-1">
-              Your portfolio stays on this device.
-            </Text>
-          </View>
         </View>
       </Appear>
     </Overlay>

@@ -25,14 +25,14 @@ function Toast({ message, action, onDone }) {
     <Pressable
       accessible={false}
       tabIndex={-1}
-      className="min-h-12 flex-row items-center gap-3 rounded-control border border-brandLine bg-card px-4"
+      className="min-h-12 flex-row items-center gap-3 rounded-control bg-featureInk pl-4 pr-1.5 py-1.5"
       style={{ boxShadow: shadows.floating }}
       {...dismiss}
     >
-      <Text variant="detail" weight="bold" tone="ink" className="flex-1 py-2">
+      <Text variant="detail" weight="bold" tone="onFeature" className="flex-1 py-2">
         {message}
       </Text>
-      {action && <Button title={action.title} variant="link" size="small" onPress={act} />}
+      {action && <Button title={action.title} variant="onFeature" size="small" onPress={act} />}
     </Pressable>
   );
 }

@@ -13,7 +13,6 @@ export function Subscription({ expiresAt, manage, notice }) {
   return (
     <Screen header={<Header leading="close" pageTitle="Premium" />}>
       <PremiumCard message={`Your subscription is active${paidUntil}.`} />
-      <Benefits />
       <RowGroup>
         <Row
           icon="card"
@@ -25,6 +24,7 @@ export function Subscription({ expiresAt, manage, notice }) {
         />
         <AccountRow />
       </RowGroup>
+      <Benefits />
       <SmallPrint lead={notice ?? 'Renews until you cancel'} pages={['terms', 'privacy']} />
     </Screen>
   );

@@ -39,11 +39,11 @@ export const LIMITS = [
 /** As LIMITS, for what needs a `detail` to say what it is. */
 export const FEATURES = [
   {
-    key: 'cycleHistory',
-    icon: 'sync',
-    title: 'Cycle histories',
-    detail: 'Falls from the high, the 200-week average, MVRV and monthly returns',
-    met: 'Cycle histories are part of Premium. Today’s readings and the halving chart are free.',
+    key: 'advancedCourses',
+    icon: 'school',
+    title: 'Advanced courses',
+    detail: 'On-chain analytics, mining and the inside of the protocol',
+    met: 'Advanced courses are part of Premium. Beginner and intermediate ones are free.',
   },
   {
     key: 'gainsReport',
@@ -53,11 +53,11 @@ export const FEATURES = [
     met: 'The year’s totals are free. Premium lists each disposal and lot, and exports them.',
   },
   {
-    key: 'advancedCourses',
-    icon: 'school',
-    title: 'Advanced courses',
-    detail: 'On-chain analytics, mining and the inside of the protocol',
-    met: 'Advanced courses are part of Premium. Beginner and intermediate ones are free.',
+    key: 'cycleHistory',
+    icon: 'sync',
+    title: 'Cycle histories',
+    detail: 'Falls from the high, the 200-week average, MVRV and monthly returns',
+    met: 'Cycle histories are part of Premium. Today’s readings and the halving chart are free.',
   },
   {
     key: 'holderHistory',
@@ -68,7 +68,7 @@ export const FEATURES = [
   },
 ];
 
-const PITCH = `The history behind the figures, every course, ${premium.alerts} alerts and ${premium.messagesPerDay} messages a day.`;
+const PITCH = `Every course, the history behind the figures, ${premium.alerts} alerts and ${premium.messagesPerDay} messages a day.`;
 
 /** The Paywall's first words. `reason` is the key of what the user just tried, if anything. */
 export const leadFor = (reason) =>

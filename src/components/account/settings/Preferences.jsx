@@ -6,6 +6,7 @@ import { LevelSheet } from '@/components/preferences/LevelChoices';
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { IconBox, Row, RowGroup, Segmented, SwitchRow, Text } from '@/components/ui';
 import { HAS_PUSH, usePushSwitch } from '@/hooks/account/usePush';
+import { useCramped } from '@/hooks/useCramped';
 import { useSettings } from '@/hooks/useSettings';
 
 const THEMES = [
@@ -16,13 +17,20 @@ const THEMES = [
 
 /** Not a Row, because on a narrow screen its control drops to a second line. */
 function ThemeRow(choice) {
+  const cramped = useCramped();
   return (
     <View className="min-h-16 flex-row flex-wrap items-center justify-end gap-3 py-2.5">
       <IconBox icon="moon" />
       <Text weight="bold" className="grow">
         Theme
       </Text>
-      <Segmented snug label="Theme" options={THEMES} {...choice} />
+      <Segmented
+        snug={!cramped}
+        className={cramped && 'w-full'}
+        label="Theme"
+        options={THEMES}
+        {...choice}
+      />
     </View>
   );
 }

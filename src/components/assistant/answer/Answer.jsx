@@ -61,7 +61,6 @@ export const Answer = memo(function Answer({ answer }) {
       className="gap-3"
       style={TAIL}
     >
-      <Understood answer={answer} />
       <AnswerText answer={answer} onOpenStory={openStory} />
       {figures.map((figure, index) => (
         <FigureCard key={index} {...figure} />
@@ -78,6 +77,7 @@ export const Answer = memo(function Answer({ answer }) {
           ))}
         </View>
       )}
+      <Understood answer={answer} />
       {status !== 'streaming' && <Ending answer={answer} />}
     </Card>
   );

@@ -31,23 +31,25 @@ export function OtherReadings({ title, questions = [] }) {
   );
 }
 
-/** The question that an answer is to. An answer in doubt says so in its own words instead. */
+/**
+ * The question that an answer is to. It is known only once the text has arrived, so it goes
+ * beneath, where it moves nothing. An answer in doubt says so in its own words instead.
+ */
 export function Understood({ answer: { understood, alternatives } }) {
   const [open, setOpen] = useState(false);
   if (!understood || !alternatives?.length) return null;
 
   return (
-    <View className="-mt-2 gap-1 border-b border-line pb-1">
-      <View className="min-h-11 flex-row items-center gap-2">
-        <Text variant="detail" weight="bold" className="flex-1 py-1">
-          {understood}
+    <View className="-mb-2 gap-1 border-t border-line pt-1">
+      <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-3">
+        <Text variant="caption" className="min-w-[50%] flex-1 py-1">
+          Read as: {understood}
         </Text>
         <Button
           title="Not what I meant"
           variant="link"
           size="small"
           aria-expanded={open}
-          className="max-w-[50%]"
           onPress={() => setOpen(!open)}
         />
       </View>

@@ -4,7 +4,8 @@ import { ScrollView } from 'react-native';
 import { Appear, IconButton } from '@/components/ui';
 import { useTheme } from '@/theme/useTheme';
 
-const NEAR_END = 24;
+// The button covers words, so it waits until the end is this many screens away.
+const NEAR_END = 0.5;
 const FLOATING = { position: 'absolute', bottom: 8, right: 16 };
 
 // The list puts its newest cell first, which is the order that Tab and screen readers would take.
@@ -74,7 +75,7 @@ export function AnchoredScroll({
         onWheel={release}
         onScroll={(event) => {
           onScroll(event);
-          setAtEnd(event.nativeEvent.contentOffset.y < NEAR_END);
+          setAtEnd(event.nativeEvent.contentOffset.y <= NEAR_END * height.current);
         }}
         onLayout={(event) => {
           onLayout(event);

@@ -34,7 +34,7 @@ function MainAction({ course: { id, locked, next } }) {
 function TestRow({ course: { id, finished, testScore } }) {
   const offer = finished
     ? 'See what has stayed with you'
-    : `Know it already? Pass out of it with ${wholePercent(TEST_PASS_MARK)}`;
+    : `Know it already? ${wholePercent(TEST_PASS_MARK)} passes it all`;
   return (
     <Row
       icon="trophy"

@@ -12,12 +12,13 @@ import {
   SectionTitle,
   Skeleton,
 } from '@/components/ui';
+import { useActivity } from '@/hooks/learn/useActivity';
 import { useStanding } from '@/hooks/learn/useStanding';
 
 import { LevelOffer } from '../LevelOffer';
 import { TodayCard } from '../progress/goal';
 import { START_QUESTION } from '../start/paths';
-import { PathCard, StartCard } from '../start/StartCard';
+import { StartCard } from '../start/StartCard';
 import { ContinueCard } from './ContinueCard';
 import { CourseRow } from './CourseRow';
 import { Shortcuts } from './Shortcuts';
@@ -55,9 +56,9 @@ function renderRow({ item: { key, level, courses, ...row } }) {
   );
 }
 
-/** The learner's path, or the question that starts one. It shrinks for someone who has gone on without. */
+/** The question that starts a path. It shrinks for someone who has gone on without. */
 function PathOffer({ standing: { path, passed } }) {
-  if (path) return <PathCard path={path} />;
+  if (path) return null;
   return passed > 0 ? (
     <RowGroup>
       <Row
@@ -74,6 +75,7 @@ function PathOffer({ standing: { path, passed } }) {
 
 export function LearnScreen() {
   const standing = useStanding();
+  const hasStudied = Object.keys(useActivity().days).length > 0;
 
   return (
     <ListScreen
@@ -97,7 +99,7 @@ export function LearnScreen() {
                 <ContinueCard standing={data} />
                 <LevelOffer standing={data} />
                 <PathOffer standing={data} />
-                <TodayCard />
+                {hasStudied && <TodayCard />}
                 <Shortcuts standing={data} />
               </>
             )}

@@ -59,7 +59,7 @@ function SubjectSheet({ subject, onClose }) {
             <Row
               key={lesson.id}
               title={lesson.title}
-              trailing={<Badge title={title} tone={tone} />}
+              trailing={lesson.mastery === 'new' ? undefined : <Badge title={title} tone={tone} />}
               onPress={() => open(lessonPath(lesson))}
             />
           );

@@ -32,6 +32,13 @@ function Overview({ standing }) {
           ]}
         />
       </Card>
+      {passed === 0 && next && (
+        <Button
+          title={actionFor(next.lesson, 'your first lesson')}
+          icon="play"
+          onPress={() => router.navigate(resumePath(next.lesson))}
+        />
+      )}
       <WeekSummary activity={activity} lessons={standing.lessons} />
       <ActivityCalendar activity={activity} />
       <Card className="gap-3">
@@ -55,13 +62,6 @@ function Overview({ standing }) {
         />
       </RowGroup>
       <FinishedCourses standing={standing} />
-      {passed === 0 && next && (
-        <Button
-          title={actionFor(next.lesson, 'your first lesson')}
-          variant="quiet"
-          onPress={() => router.navigate(resumePath(next.lesson))}
-        />
-      )}
     </>
   );
 }

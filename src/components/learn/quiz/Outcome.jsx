@@ -5,7 +5,10 @@ import { Appear, Button, Card, ProgressRing, RowGroup, SectionTitle, Text } from
 import { Explained } from '../answering';
 import { Medal } from '../course/Medal';
 
-/** The score of a quiz, a test or a review, its children, then each missed question with its answer. */
+/**
+ * The score of a quiz, a test or a review, its children, and each missed question with its answer.
+ * With nothing to `celebrate`, the missed ones come before the children.
+ */
 export function Outcome({ quiz: { questions, answers }, title, message, celebrate, children }) {
   // A question that an editor added after the attempt has no answer.
   const asked = answers.filter(Boolean).length;
@@ -43,7 +46,7 @@ export function Outcome({ quiz: { questions, answers }, title, message, celebrat
           </Text>
         </Card>
       </Appear>
-      {children}
+      {celebrate && children}
       {missed.length > 0 && (
         <>
           <SectionTitle title="What you missed" />
@@ -56,6 +59,7 @@ export function Outcome({ quiz: { questions, answers }, title, message, celebrat
           </RowGroup>
         </>
       )}
+      {!celebrate && children}
     </>
   );
 }

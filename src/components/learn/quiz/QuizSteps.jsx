@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { Text } from '@/components/ui';
 
 function fillOf(answer, isCurrent) {
-  if (answer) return answer.right ? 'bg-up' : 'bg-down';
+  if (answer?.right) return 'bg-up';
+  if (answer) return answer.choice === undefined ? 'bg-goldFill' : 'bg-down';
   return isCurrent ? 'bg-brand' : 'bg-brandLine opacity-40';
 }
 

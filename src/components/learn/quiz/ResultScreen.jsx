@@ -112,7 +112,7 @@ export function ResultScreen({ course, lesson, quiz }) {
       <Outcome quiz={quiz} celebrate={passed} {...wordsFor(quiz.score, lesson.record)}>
         <WhatMoved course={course} lesson={lesson} />
         <TodayCard />
-        {onPath && <PathCard path={path} onPress={carryOn.onPress} />}
+        {onPath && passed && <PathCard path={path} onPress={carryOn.onPress} />}
         {next && passed && !onPath && (
           <RowGroup>
             <Row

@@ -39,5 +39,5 @@ export function describeStep({ lesson, taskId }) {
     };
   }
   if (TASKS[taskId]) return { ...TASKS[taskId], detail: 'In the app' };
-  return { ...SANDBOXES[taskId], detail: 'Sandbox', href: sandboxPath(taskId) };
+  return { ...SANDBOXES[taskId], detail: 'Practice', href: sandboxPath(taskId) };
 }

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import {
   Button,
-  Card,
   ProgressBar,
   Resource,
   Row,
@@ -35,12 +34,12 @@ const openReview = () => router.navigate('/review');
 
 function TutorCard({ title, note, of: resource, children }) {
   return (
-    <Card flush role="group" aria-label={title} className="gap-3 p-3">
+    <View role="group" aria-label={title} className="gap-3 border-t border-line pt-3">
       <SectionTitle title={title} note={note} />
       <Resource bare ownAsOf of={resource} what="your lessons" skeleton={SKELETON}>
         {children}
       </Resource>
-    </Card>
+    </View>
   );
 }
 
