@@ -137,7 +137,7 @@ export function createSearch(lessons, terms) {
       termsByName.get(nameKey(query)) ??
       (subject && (termsByName.get(nameKey(subject)) ?? results.find((hit) => hit.term)?.term));
     if (!term) return results;
-    const [teacher] = lessonsTeaching(lessons, term.id);
+    const [teacher] = subject ? lessonsTeaching(lessons, term.id) : [];
     const others = results.filter((hit) => hit.term !== term);
     return [{ term }, ...sort(others, ({ lesson }) => !teacher || lesson !== teacher)];
   };
