@@ -33,3 +33,5 @@ export function takeErrand() {
  */
 export const openPaywall = (reason, onUnlocked) =>
   openWithErrand({ pathname: '/paywall', params: { reason } }, { onUnlocked });
+
+export const openRoute = ({ href, isTab }) => (isTab ? openTab(href) : router.navigate(href));

@@ -1,13 +1,37 @@
+import { useState } from 'react';
 import { View } from 'react-native';
 
+import { LevelSheet } from '@/components/preferences/LevelChoices';
+import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { FixedScreen, Header, OfflineNotice } from '@/components/shell';
+import { Chip } from '@/components/ui';
 import { useThread } from '@/hooks/assistant/useThread';
+import { useCramped } from '@/hooks/useCramped';
 import { useGlossary } from '@/hooks/useGlossary';
+import { useSettings } from '@/hooks/useSettings';
 
 import { Composer } from './composer/Composer';
-import { LevelChip } from './LevelChip';
 import { Thread } from './thread/Thread';
 import { Welcome } from './Welcome';
+
+function LevelChip() {
+  const { title, icon } = LEVEL_DETAILS[useSettings().level];
+  const [choosing, setChoosing] = useState(false);
+  const icons = !useCramped() && { icon, iconAfter: 'chevron-down' };
+
+  return (
+    <>
+      <Chip
+        accent
+        title={title}
+        label={`Your level: ${title}`}
+        {...icons}
+        onPress={() => setChoosing(true)}
+      />
+      <LevelSheet visible={choosing} onClose={() => setChoosing(false)} />
+    </>
+  );
+}
 
 export function AssistantScreen() {
   const thread = useThread();

@@ -19,7 +19,7 @@ import {
 import { lessonRoute } from '@/domain/reading/links';
 import { useGlossary } from '@/hooks/useGlossary';
 
-import { openRoute } from './openRoute';
+import { openRoute } from '../../utils/navigation';
 import { Prose } from './Prose';
 import { SourceLink } from './SourceLink';
 

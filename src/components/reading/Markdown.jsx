@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { DefinitionSheet } from './DefinitionSheet';
-import { openRoute } from './openRoute';
+import { openRoute } from '../../utils/navigation';
 import { Prose } from './Prose';
 
 /**

@@ -16,8 +16,7 @@ import { HAS_SERVER } from '@/hooks/useStatus';
 import { ThemeScope } from '@/theme/ThemeScope';
 import { useTheme } from '@/theme/useTheme';
 
-import { CrashBoundary } from './CrashBoundary';
-import { MessagePage } from './MessagePage';
+import { CrashBoundary, MessagePage } from './MessagePage';
 import { StoreGate } from './StoreGate';
 import { ToastHost } from './ToastHost';
 

@@ -4,7 +4,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { useTheme } from '@/theme/useTheme';
 import { goBack } from '@/utils/navigation';
 
-import { CrashBoundary } from './CrashBoundary';
+import { CrashBoundary } from './MessagePage';
 
 const OPEN_BEFORE_ONBOARDING = ['onboarding', 'sign-in', 'terms', 'privacy'];
 

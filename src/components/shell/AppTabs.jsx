@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { Platform, View } from 'react-native';
 
-import { CrashBoundary } from './CrashBoundary';
+import { CrashBoundary } from './MessagePage';
 import { TabBar } from './TabBar';
 import { InTabsContext, TABS } from './tabs';
 

@@ -1,7 +1,10 @@
+import { router } from 'expo-router';
+import { ErrorBoundary } from 'react-error-boundary';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmptyState } from '@/components/ui';
+import { Button, EmptyState } from '@/components/ui';
+import { usePageTitle } from '@/hooks/usePageTitle';
 
 import { Backdrop } from './Backdrop';
 
@@ -14,5 +17,37 @@ export function MessagePage(props) {
         <EmptyState {...props} />
       </ScrollView>
     </Backdrop>
+  );
+}
+
+export function CrashBoundary({ onLeave, children }) {
+  return (
+    <ErrorBoundary
+      fallbackRender={({ resetErrorBoundary }) => (
+        <MessagePage
+          icon="construct"
+          title="Something went wrong"
+          message="This screen couldn’t be shown. Your saved data is untouched."
+        >
+          <Button title="Try again" onPress={() => resetErrorBoundary()} />
+          {onLeave && <Button title="Go back" variant="quiet" onPress={() => onLeave()} />}
+        </MessagePage>
+      )}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}
+
+export function NotFound() {
+  usePageTitle('Not found');
+  return (
+    <MessagePage
+      icon="planet"
+      title="Nothing in this orbit"
+      message="That link doesn’t lead to a screen in Satlight."
+    >
+      <Button title="Go to the dashboard" onPress={() => router.dismissTo('/')} />
+    </MessagePage>
   );
 }

@@ -1,8 +1,24 @@
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useEffect } from 'react';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
 
 import { motion } from '@/theme/tokens';
 
-import { useEased } from './useEased';
+/** A shared value that moves from 0 to `target`. Reanimated makes it jump under reduced motion. */
+export function useEased(target, { duration = motion.settle, delay = 0 } = {}) {
+  const value = useSharedValue(0);
+
+  useEffect(() => {
+    value.set(withDelay(delay, withTiming(target, { duration, easing: Easing.out(Easing.cubic) })));
+  }, [value, target, duration, delay]);
+
+  return value;
+}
 
 const LAST_STAGGERED = 4;
 

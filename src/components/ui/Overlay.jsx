@@ -6,7 +6,7 @@ import { useBrowserBack } from '@/hooks/useBrowserExits';
 import { ThemeScope } from '@/theme/ThemeScope';
 
 import { Appear } from './Appear';
-import { useSingleTap } from './useSingleTap';
+import { useSingleTap } from './Touchable';
 
 /** iOS drops a modal or a picker that is presented while another is going, so none is used there. */
 function TopLayer({ label, onClose, children }) {

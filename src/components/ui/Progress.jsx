@@ -9,7 +9,7 @@ import { format } from '@/utils/format';
 
 import { GradientFill } from './GradientFill';
 import { Text } from './Text';
-import { useEased } from './useEased';
+import { useEased } from './Appear';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 const BAR_FILL = { height: '100%', borderRadius: 3, overflow: 'hidden' };

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { motion } from '@/theme/tokens';
 
 import { Row } from './Row';
-import { useEased } from './useEased';
+import { useEased } from './Appear';
 
 const THUMB_TRAVEL = 20;
 

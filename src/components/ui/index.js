@@ -1,4 +1,4 @@
-export { Appear } from './Appear';
+export { Appear, useEased } from './Appear';
 export { Badge, ChangeBadge, PremiumBadge } from './Badge';
 export { Banner } from './Banner';
 export { Button } from './Button';
@@ -24,6 +24,4 @@ export { Stat, StatRow } from './Stat';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';
 export { Tile } from './Tile';
-export { Touchable } from './Touchable';
-export { useEased } from './useEased';
-export { useSingleTap } from './useSingleTap';
+export { Touchable, useSingleTap } from './Touchable';

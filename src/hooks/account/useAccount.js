@@ -1,9 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useToast } from '@/hooks/useToast';
-import { signOut } from '@/workflows/session';
 import { selectAccount } from '@/store/slices/account';
+import { openWithErrand } from '@/utils/navigation';
+import { deleteAccount, wipeDevice } from '@/workflows/deleteData';
+import { signOut } from '@/workflows/session';
 
 /** `signedInAs` is the user's email address or phone number, or null. */
 export function useAccount() {
@@ -20,4 +23,34 @@ export function useAccount() {
     signOut: () => mutate(),
     signingOut: isPending,
   };
+}
+
+const DELETED = 'Your data has been deleted.';
+const NOT_WIPED = 'Some data couldn’t be erased from this device. Delete it again from Settings.';
+const ACCOUNT_WAITS =
+  'This device is wiped. Your account will be deleted once Satlight can connect.';
+
+/**
+ * `signedOutOf` lists the addresses whose accounts this device has used and can no longer reach.
+ * After `deleteData()` the user is asked to sign in to each, so that it can be deleted too.
+ */
+export function useDeleteData() {
+  const dispatch = useDispatch();
+  const showToast = useToast();
+  const account = useSelector(selectAccount);
+  const signedOutOf = account.signedOutOf.filter((address) => address !== account.signedInAs);
+
+  async function deleteData(toDelete = signedOutOf) {
+    // A toast's Undo still holds whatever it would bring back.
+    showToast(null);
+    const wiping = dispatch(wipeDevice());
+    if (router.canDismiss()) router.dismissAll();
+
+    const [wipe] = await Promise.allSettled([wiping]);
+    const [deletion] = await Promise.allSettled([dispatch(deleteAccount())]);
+    const problem = (wipe.reason && NOT_WIPED) || (deletion.reason && ACCOUNT_WAITS);
+    if (toDelete.length > 0) openWithErrand('/sign-in', { toDelete });
+    if (problem || toDelete.length === 0) showToast({ message: problem || DELETED });
+  }
+  return { signedOutOf, deleteData };
 }

@@ -1,8 +1,10 @@
 import { cachedTierOf } from '@satlight/core/tiers';
 import { useMutation } from '@tanstack/react-query';
+import { openURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
-import { useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
+import { useTier } from '@/hooks/useTier';
 import { useToast } from '@/hooks/useToast';
 import { billing } from '@/services/billing';
 import { selectEntitlement } from '@/store/slices/entitlement';
@@ -42,5 +44,20 @@ export function usePurchase() {
     outcome: data,
     buy: (planId) => run('buy', buyPlan(planId), 'Welcome to Premium'),
     restore: billing && (() => run('restore', restorePurchase(), 'Premium restored')),
+  };
+}
+
+/** `manage` opens the store's own page, and is absent if the build names none. */
+export function useSubscription() {
+  const showToast = useToast();
+  const manage = () =>
+    openURL(billing.manageUrl).catch(() =>
+      showToast({ message: 'The store didn’t open. Look under Subscriptions in its own app.' }),
+    );
+
+  return {
+    isActive: useTier().tier === 'premium',
+    expiresAt: useSelector(selectEntitlement).expiresAt,
+    manage: billing?.manageUrl ? manage : undefined,
   };
 }

@@ -12,7 +12,7 @@ import { haptics } from '@/utils/haptics';
 import { goBack, takeErrand } from '@/utils/navigation';
 import { signIn } from '@/workflows/session';
 
-import { useDeleteData } from './useDeleteData';
+import { useDeleteData } from './useAccount';
 
 const RESEND_AFTER_SECONDS = 30;
 

@@ -1,9 +1,17 @@
+import { useMutation } from '@tanstack/react-query';
 import { useState, useSyncExternalStore } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useDispatch, useSelector, useStore } from 'react-redux';
 
-import { cardCorrected, selectMessages, threadReplaced } from '@/store/slices/chat';
-import { stopAnswer } from '@/workflows/conversation';
-import { liveText } from '@/workflows/liveText';
+import { questionOf } from '@/domain/assistant/thread';
+import { saveReport } from '@/services/reports';
+import {
+  answerReported,
+  cardCorrected,
+  selectMessages,
+  selectReportCount,
+  threadReplaced,
+} from '@/store/slices/chat';
+import { liveText, stopAnswer } from '@/workflows/conversation';
 
 /** The thread. After `startNew()`, `undoNew()` brings the old one back until a question is asked. */
 export function useThread() {
@@ -32,4 +40,20 @@ export const useLiveText = (answerId) =>
 export function useCorrectCard(answerId, index) {
   const dispatch = useDispatch();
   return (args) => dispatch(cardCorrected({ answerId, index, args }));
+}
+
+/** `send(reason)` saves an answer and its question on the server, for the operator to read. */
+export function useReport(answer, onSent) {
+  const { getState, dispatch } = useStore();
+  const { mutate, isPending, isError } = useMutation({
+    mutationFn(reason) {
+      const question = questionOf(selectMessages(getState()), answer);
+      return saveReport(selectReportCount(getState()), { question, answer, reason });
+    },
+    onSuccess() {
+      dispatch(answerReported(answer.id));
+      onSent();
+    },
+  });
+  return { send: mutate, sending: isPending, failed: isError };
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Banner, Card, ConfirmSheet, Icon, Row, Text } from '@/components/ui';
-import { useDeleteData } from '@/hooks/account/useDeleteData';
+import { useDeleteData } from '@/hooks/account/useAccount';
 import { useTier } from '@/hooks/useTier';
 
 const WHAT_GOES = [

@@ -1,23 +1,67 @@
+import { SUMS } from '@satlight/core/sumCards';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { AlertCard } from '@/components/alerts/AlertCard';
+import { BriefCard } from '@/components/brief/BriefCard';
+import { TUTOR_CARDS } from '@/components/learn/tutor';
 import { PortfolioCard } from '@/components/portfolio/PortfolioCard';
 import { Markdown } from '@/components/reading/Markdown';
-import { openRoute } from '@/components/reading/openRoute';
+import { openRoute } from '@/utils/navigation';
 import { SourceLink } from '@/components/reading/SourceLink';
-import { Card } from '@/components/ui';
+import { Card, Row } from '@/components/ui';
 import { isDelivered } from '@/domain/assistant/thread';
 import { lessonRoute } from '@/domain/reading/links';
 import { closeUnfinished } from '@/domain/reading/markdownText';
-import { useLiveText } from '@/hooks/assistant/useThread';
+import { useAsk } from '@/hooks/assistant/useAsk';
+import { useCorrectCard, useLiveText } from '@/hooks/assistant/useThread';
 import { useOpenStory } from '@/hooks/news/useOpenStory';
+import { useOnline } from '@/hooks/useOnline';
 
-import { AnswerCard } from './AnswerCard';
 import { AnswerFooter } from './AnswerFooter';
 import { FigureCard } from './FigureCard';
-import { RetryRow } from './RetryRow';
+import { SumCard } from './SumCard';
 import { TypingDots } from './TypingDots';
 import { OtherReadings, Understood } from './Understood';
+
+const FILLED_IN_HERE = {
+  ...TUTOR_CARDS,
+  brief: BriefCard,
+  alert: (alert) => <AlertCard alert={alert} />,
+};
+
+/** Draws a skill's name and arguments. A card from a newer server that this app lacks is left out. */
+function AnswerCard({ answerId, index, card }) {
+  const correct = useCorrectCard(answerId, index);
+  const [sum, Card] = [SUMS[card.skill], FILLED_IN_HERE[card.skill]];
+  if (sum) return <SumCard sum={sum} card={card} onCorrect={correct} />;
+  return Card ? <Card {...card.args} /> : null;
+}
+
+/** Stands in for an answer that failed, or was stopped before its first word. */
+function RetryRow({ answer }) {
+  const { retry } = useAsk();
+  const look =
+    answer.status === 'failed'
+      ? {
+          title: 'failed – retry',
+          detail: answer.problem ?? 'The answer was cut off.',
+          tone: 'down',
+        }
+      : { title: 'Stopped', detail: 'Tap to ask again.' };
+
+  return (
+    <Row
+      {...look}
+      icon="refresh"
+      titleTone={look.tone}
+      trailing={false}
+      disabled={!useOnline()}
+      className="-my-3"
+      onPress={() => retry(answer)}
+    />
+  );
+}
 
 const TAIL = { borderBottomLeftRadius: 6 };
 

@@ -2,7 +2,7 @@ import { union } from 'd3-array';
 import { View } from 'react-native';
 
 import { Sparkline } from '@/components/charts';
-import { openRoute } from '@/components/reading/openRoute';
+import { openRoute } from '@/utils/navigation';
 import { Card, Icon, Text } from '@/components/ui';
 import { screenRoute } from '@/domain/reading/links';
 import { useChartChoices } from '@/hooks/markets/useChartChoices';

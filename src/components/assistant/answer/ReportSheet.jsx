@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { ConfirmSheet, FieldError, RadioMark, Row, RowGroup } from '@/components/ui';
 import { REPORT_KEPT_DAYS, REPORT_REASONS } from '@/domain/assistant/reports';
-import { useReport } from '@/hooks/assistant/useReport';
+import { useReport } from '@/hooks/assistant/useThread';
 import { useToast } from '@/hooks/useToast';
 
 export function ReportSheet({ answer, onClose }) {

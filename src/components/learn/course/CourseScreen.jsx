@@ -1,19 +1,90 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { AskAbout } from '@/components/assistant/AskAbout';
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { Header, Screen } from '@/components/shell';
-import { Appear, AsOf, Button, RetryCard, Row, RowGroup } from '@/components/ui';
+import {
+  Appear,
+  AsOf,
+  Button,
+  ConfirmSheet,
+  Icon,
+  PremiumBadge,
+  ProgressRing,
+  RetryCard,
+  Row,
+  RowGroup,
+  Text,
+} from '@/components/ui';
 import { TEST_PASS_MARK } from '@/domain/learn/progress';
+import { PASS_MARK } from '@/domain/learn/quiz';
 import { useCourseStanding } from '@/hooks/learn/useStanding';
+import { countOf } from '@/utils/format';
 
 import { SaveLiveFigures } from '../live/SaveLiveFigures';
 import { finishedPath, resumePath, testPath } from '../routes';
 import { actionFor, wholePercent } from '../wording';
-import { CourseIntro } from './CourseIntro';
 import { LessonRow } from './LessonRow';
-import { ResetCourse } from './ResetCourse';
 import { Unavailable, UnlockButton } from './Unavailable';
+
+function Fact({ icon, title }) {
+  return (
+    <View className="flex-row items-center gap-1.5 rounded-full border border-line bg-card px-3 py-1.5">
+      <Icon name={icon} size={15} tone="soft" />
+      <Text variant="detail" weight="bold">
+        {title}
+      </Text>
+    </View>
+  );
+}
+
+function CourseIntro({ course: { title, summary, percent, lessons, minutes, locked } }) {
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 items-start gap-1">
+          {locked && <PremiumBadge />}
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          <Text variant="detail">{summary}</Text>
+        </View>
+        <ProgressRing label="Course progress" percent={percent} />
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Fact icon="book" title={countOf(lessons.length, 'lesson')} />
+        <Fact icon="time" title={`${minutes} min`} />
+        <Fact icon="ribbon" title={`Pass at ${wholePercent(PASS_MARK)}`} />
+      </View>
+    </>
+  );
+}
+
+function ResetCourse({ title, onReset }) {
+  const [confirming, setConfirming] = useState(false);
+
+  return (
+    <>
+      <Button
+        title="Reset this course"
+        variant="link"
+        size="small"
+        onPress={() => setConfirming(true)}
+      />
+      <ConfirmSheet
+        danger
+        visible={confirming}
+        title={`Reset ${title}?`}
+        message="This clears its passes, scores and review questions, and can’t be undone. Your streak and your other courses stay as they are."
+        confirmTitle="Reset course"
+        onConfirm={onReset}
+        onClose={() => setConfirming(false)}
+      />
+    </>
+  );
+}
 
 function MainAction({ course: { id, locked, next } }) {
   if (locked) return <UnlockButton />;

@@ -1,28 +1,83 @@
+import { clsx } from 'clsx';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { Header, ListScreen, OfflineNotice } from '@/components/shell';
 import {
+  Divider,
+  Icon,
   IconButton,
+  PremiumBadge,
+  ProgressBar,
   Resource,
   Row,
   RowGroup,
   RowsSkeleton,
   SectionTitle,
   Skeleton,
+  Text,
+  Touchable,
 } from '@/components/ui';
 import { useActivity } from '@/hooks/learn/useActivity';
 import { useStanding } from '@/hooks/learn/useStanding';
+import { countOf } from '@/utils/format';
 
 import { LevelOffer } from '../LevelOffer';
 import { TodayCard } from '../progress/goal';
+import { coursePath } from '../routes';
 import { START_QUESTION } from '../start/paths';
 import { StartCard } from '../start/StartCard';
+import { wholePercent } from '../wording';
 import { ContinueCard } from './ContinueCard';
-import { CourseRow } from './CourseRow';
 import { Shortcuts } from './Shortcuts';
-import { StreakButton } from './StreakButton';
+
+/** The flame fills in once today counts. */
+function StreakButton() {
+  const { streak, days, today } = useActivity();
+  if (streak === 0) return null;
+
+  return (
+    <Touchable
+      label={`Streak: ${countOf(streak, 'day')}`}
+      className="min-h-11 flex-row items-center gap-1.5 rounded-full border border-line bg-card px-3"
+      onPress={() => router.navigate('/progress')}
+    >
+      <Icon name="flame" size={16} tone="gold" filled={today in days} />
+      <Text variant="detail" weight="bold" tone="gold">
+        {countOf(streak, 'day')}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** One slice of its level's card. The list draws rows one by one, so each has its part of the border. */
+function CourseRow({ course, first, last }) {
+  const { id, title, icon, lessons, minutes, percent, average, finished, locked } = course;
+  const extent = finished ? `quiz average ${wholePercent(average)}` : `${minutes} min`;
+
+  return (
+    <View
+      className={clsx(
+        'border-x border-line bg-card px-4 pb-3',
+        first && 'rounded-t-card border-t',
+        last && 'rounded-b-card border-b',
+      )}
+    >
+      {!first && <Divider />}
+      <Row
+        icon={finished ? 'checkmark-done' : icon}
+        tone={finished ? 'up' : locked ? 'gold' : 'brand'}
+        title={title}
+        detail={`${countOf(lessons.length, 'lesson')} · ${extent}`}
+        value={locked ? undefined : wholePercent(percent)}
+        trailing={locked && <PremiumBadge />}
+        onPress={() => router.navigate(coursePath(id))}
+      />
+      <ProgressBar label={title} percent={percent} />
+    </View>
+  );
+}
 
 const SKELETON = (
   <>

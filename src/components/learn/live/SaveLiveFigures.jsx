@@ -13,7 +13,7 @@ import {
 import { useMoney } from '@/hooks/useMoney';
 
 import { SANDBOXES } from '../sandboxes/kinds';
-import { LIVE_KINDS } from './kinds';
+import { LIVE_KINDS } from './LiveBlock';
 
 /** Fetches what a course's blocks read, and the exchange rate, so that they work offline unseen. It draws nothing. */
 export function SaveLiveFigures({ course }) {

@@ -1,7 +1,9 @@
+import { drawdowns } from '@satlight/core/comparison';
 import { HALVING_INTERVAL } from '@satlight/core/halving';
 import { percentChange } from '@satlight/core/quote';
 import { lastDateOf, trailingMeans, valueOn } from '@satlight/core/series';
 import { shiftDate, utcDate } from '@satlight/core/time';
+import { maxIndex, min, range } from 'd3-array';
 
 import { dateLabels } from '@/components/charts';
 import { deepFalls, feeSharePct, meansOfEach, peakAfter } from '@/domain/learn/history';
@@ -148,3 +150,33 @@ export const FeeShare = () => (
     }}
   </ChainData>
 );
+
+const DAYS_PER_POINT = 45;
+
+function Falls({ closes }) {
+  const { start, values } = closes;
+  const falls = drawdowns(values);
+  const deepest = range(0, falls.length, DAYS_PER_POINT).map((day) =>
+    min(falls.slice(day, day + DAYS_PER_POINT)),
+  );
+  const peak = maxIndex(values);
+
+  return (
+    <>
+      <Reading
+        value={format.percent(falls.at(-1))}
+        note={`Highest close: ${format.money(values[peak], 'USD')} on ${format.date(shiftDate(start, peak))}`}
+      />
+      <LineDiagram
+        suffix="%"
+        guides={[{ value: 0, label: 'Highest close so far' }]}
+        series={[
+          { name: `Lowest in each ${DAYS_PER_POINT} days`, values: [...deepest, falls.at(-1)] },
+        ]}
+        labels={dateLabels(start, lastDateOf(closes))}
+      />
+    </>
+  );
+}
+
+export const Drawdown = () => <PastPrices>{(closes) => <Falls closes={closes} />}</PastPrices>;

@@ -7,8 +7,7 @@ import { useCandles } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
 import { format } from '@/utils/format';
 
-import { CandlesDiagram } from '../diagrams/CandlesDiagram';
-import { Column } from '../diagrams/Column';
+import { CandlesDiagram, Column } from '../diagrams/CandlesDiagram';
 import { LineDiagram } from '../diagrams/LineDiagram';
 import { LiveData, Reading } from './parts';
 

@@ -1,8 +1,22 @@
+import { shiftDate } from '@satlight/core/time';
 import { router } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
 
 import { LEVEL_DETAILS } from '@/components/preferences/levels';
 import { Header, Screen } from '@/components/shell';
-import { Button, Card, Resource, Row, RowGroup, SectionTitle, Skeleton } from '@/components/ui';
+import {
+  Button,
+  Card,
+  Divider,
+  Resource,
+  Row,
+  RowGroup,
+  SectionTitle,
+  Skeleton,
+  Text,
+} from '@/components/ui';
+import { passesIn, weekOf } from '@/domain/learn/activity';
 import { useActivity } from '@/hooks/learn/useActivity';
 import { useStanding } from '@/hooks/learn/useStanding';
 import { format } from '@/utils/format';
@@ -12,8 +26,46 @@ import { resumePath } from '../routes';
 import { Tally } from '../Tally';
 import { actionFor, wholePercent } from '../wording';
 import { ActivityCalendar } from './ActivityCalendar';
+import { GoalSheet, STREAK_RULE } from './goal';
 import { AnotherLook, FinishedCourses } from './listCards';
-import { WeekSummary } from './WeekSummary';
+import { goalLine, WeekStrip } from './week';
+
+function WeekSummary({ activity, lessons }) {
+  const [editing, setEditing] = useState(false);
+  const lastWeek = weekOf(activity, shiftDate(activity.today, -7), activity.goal);
+  const figures = {
+    Steps: ({ steps }) => steps,
+    'Goals met': ({ goalsMet }) => goalsMet,
+    Lessons: (week) => passesIn(week, lessons),
+  };
+
+  return (
+    <Card className="gap-3">
+      <SectionTitle title="This week" note={goalLine(activity)} />
+      <WeekStrip activity={activity} />
+      <View className="flex-row gap-2">
+        {Object.entries(figures).map(([label, countIn]) => (
+          <View key={label} accessible className="flex-1">
+            <Text variant="detail" weight="bold">
+              {label}
+            </Text>
+            <Text variant="title">{format.number(countIn(activity.week))}</Text>
+            <Text variant="caption">{format.number(countIn(lastWeek))} last week</Text>
+          </View>
+        ))}
+      </View>
+      <Divider />
+      <Text variant="detail">{STREAK_RULE}</Text>
+      <Button
+        title="Set your daily goal"
+        variant="quiet"
+        size="small"
+        onPress={() => setEditing(true)}
+      />
+      {editing && <GoalSheet onClose={() => setEditing(false)} />}
+    </Card>
+  );
+}
 
 const SKELETON = ['h-20', 'h-48', 'h-44'].map((size) => <Skeleton key={size} className={size} />);
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useLayoutEffect } from 'react';
 
-import { useQuiz } from '@/hooks/learn/useQuiz';
+import { useQuiz } from '@/hooks/learn/useSitting';
 
 import { coursePath } from '../routes';
 import { QuestionScreen } from './QuestionScreen';

@@ -1,21 +1,52 @@
+import { isLocked } from '@satlight/core/lessons';
+import { router } from 'expo-router';
 import { useDeferredValue, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 
 import { DefinitionSheet } from '@/components/reading/DefinitionSheet';
 import { Header, ListScreen } from '@/components/shell';
 import {
+  Badge,
   Button,
   Divider,
   EmptyState,
+  PremiumBadge,
   Resource,
+  Row,
   RowsSkeleton,
   SearchField,
   SectionTitle,
 } from '@/components/ui';
+import { passageKey } from '@/domain/learn/search';
 import { useSearch } from '@/hooks/learn/useSearch';
+import { useTier } from '@/hooks/useTier';
 import { countOf } from '@/utils/format';
 
-import { LessonResult, TermResult } from './results';
+import { lessonPath } from '../routes';
+
+function LessonResult({ lesson, excerpt }) {
+  const { limits } = useTier();
+  return (
+    <Row
+      icon="school"
+      title={lesson.title}
+      detail={excerpt ?? lesson.summary}
+      trailing={isLocked(lesson, limits) ? <PremiumBadge /> : <Badge title="Lesson" />}
+      onPress={() =>
+        router.navigate({
+          pathname: lessonPath(lesson),
+          params: excerpt && { find: passageKey(excerpt) },
+        })
+      }
+    />
+  );
+}
+
+function TermResult({ term, onPress }) {
+  return (
+    <Row icon="text" tone="gold" title={term.title} detail={term.definition} onPress={onPress} />
+  );
+}
 
 function NoResults({ texts: { status }, onClear }) {
   if (status === 'loading') return <RowsSkeleton />;

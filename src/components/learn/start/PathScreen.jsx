@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { openRoute } from '@/components/reading/openRoute';
+import { openRoute } from '@/utils/navigation';
 import { Header, Screen } from '@/components/shell';
 import {
   Badge,
