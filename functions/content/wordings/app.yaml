@@ -63,8 +63,8 @@ portfolio:
   topic: satlight-portfolio
   alone: true
   beginner: I can't see what you hold. Your [portfolio](screen:portfolio) stays on your phone, which fills in the card below. Your gain or loss is what your coins are worth now, less what you paid.
-  intermediate: I can't see your holdings, because your [portfolio](screen:portfolio) never leaves the device. Its card shows unrealised [profit or loss](topic:profit-and-loss), which is today's value less the remaining [cost basis](topic:cost-basis), fees included.
-  advanced: The [ledger](screen:portfolio) is local, so I can't see it and the card is computed on the phone. Unrealised P/L = holdings × price − remaining [cost basis](topic:cost-basis), by average cost with fees. Realised P/L is kept apart.
+  intermediate: I can't see your coins, because your [portfolio](screen:portfolio) never leaves the device. Its card shows unrealised [profit or loss](topic:profit-and-loss), which is today's value less the remaining [cost basis](topic:cost-basis), fees included.
+  advanced: The [ledger](screen:portfolio) is local, so I can't see it and the card is computed on the phone. Unrealised P/L = balance × price − remaining [cost basis](topic:cost-basis), by average cost with fees. Realised P/L is kept apart.
 
 nextLesson:
   question: What should I learn next?
