@@ -47,6 +47,8 @@ const platformTests = allTests.filter((file) =>
 
 const project = ({ watchPlugins, ...preset }, tests) => ({
   ...preset,
+  // Under one id, the two platforms share a cache of compiled files.
+  id: 'satlight',
   testMatch: tests.map((file) => `<rootDir>/test/components/${file}`),
   roots: ['<rootDir>/test/components'],
   resolver: 'react-native-worklets/jest/resolver.js',
@@ -73,6 +75,6 @@ export default {
   globalSetup: '<rootDir>/test/components/support/compileStyles.cjs',
   // A file's first test also waits for the app to be compiled, and for a backend.
   testTimeout: 300_000,
-  // One for each preset's walk through every route. On two cores Jest would use only one.
-  maxWorkers: 2,
+  // A second worker would compile the same files at the same time.
+  maxWorkers: 1,
 };

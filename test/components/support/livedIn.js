@@ -24,12 +24,11 @@ import { buy, dailyPlan, sell } from '../../support/trades';
 
 const daysAgo = (days) => utcDate(Date.now() - days * DAY_MS);
 
-/** A dashboard of every widget at one size. */
-const dashboardOf = (size) => ({
-  id: size,
-  name: `All ${size}`,
+const dashboardOf = (name, size, types = WIDGET_TYPES) => ({
+  id: name,
+  name,
   createdAt: new Date().toISOString(),
-  widgets: WIDGET_TYPES.map(({ id }) => ({ id: id + size, type: id, size, config: {} })),
+  widgets: types.map(({ id }) => ({ id: id + name, type: id, size, config: {} })),
 });
 
 async function firstCoursePassed() {
@@ -41,6 +40,10 @@ async function firstCoursePassed() {
 /** The saved rows of a subscriber with widgets, trades, a plan, a finished course and an answer. */
 export async function livedInRows() {
   const { store } = await openStore();
+  const dashboards = [
+    dashboardOf('One widget', 'S', [{ id: 'price' }]),
+    ...SIZES.map((size) => dashboardOf(`All ${size}`, size)),
+  ];
   const plan = dailyPlan(10, daysAgo(20));
   const trades = [
     buy(0.5, 40_000, { id: 'first', date: daysAgo(400), currency: 'EUR' }),
@@ -52,7 +55,7 @@ export async function livedInRows() {
     settingsChanged({ onboarded: true }),
     entitlementChecked({ premium: true, lastChecked: new Date().toISOString() }),
     chartChanged({ overlays: ['ema20', 'ema50', 'rsi', 'macd', 'events'] }),
-    ...SIZES.map((size) => dashboardActions.dashboardAdded({ dashboard: dashboardOf(size) })),
+    ...dashboards.map((dashboard) => dashboardActions.dashboardAdded({ dashboard })),
     plansChanged([plan]),
     changeLedger({ put: trades }),
     dataRestored({ progress: await firstCoursePassed() }),

@@ -1,6 +1,11 @@
 // Each native library's own stand-in for the parts that need a device.
 import 'react-native-gesture-handler/jestSetup';
 
+// React reads the clock and takes a stack trace for each element. The preset's clock records every
+// call, and Jest's traces are 100 frames deep, which together cost more than the rendering.
+performance.now = Date.now;
+Error.stackTraceLimit = 10;
+
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );

@@ -11,6 +11,7 @@ const FOR_PLUGINS =
 const MAKES_WORKLETS = /worklet|react-native-reanimated/;
 // With no UI thread, these two call their own worklets as plain functions.
 const RUNS_WORKLETS = /node_modules.react-native-(reanimated|worklets)\b/;
+const NAMES_PLATFORM = /EXPO_OS|APP_MANIFEST/;
 
 const SELF = hash('sha1', readFileSync(__filename) + version);
 const LOADERS = { '.ts': 'ts', '.tsx': 'tsx' };
@@ -20,7 +21,7 @@ const needsBabel = (source, file) =>
   FOR_PLUGINS.test(source) ||
   (MAKES_WORKLETS.test(source) && !RUNS_WORKLETS.test(file));
 
-exports.createTransformer = ({ caller }) => {
+function compilerFor(caller) {
   // Without the engine, Babel would rewrite classes and much else that Hermes runs as it is.
   const babel = createTransformer({ caller: { ...caller, engine: 'hermes' } });
 
@@ -38,11 +39,21 @@ exports.createTransformer = ({ caller }) => {
   return {
     getCacheKey: (source, file, options) =>
       needsBabel(source, file)
-        ? babel.getCacheKey(source, file, options)
+        ? babel.getCacheKey(source, file, { ...options, configString: SELF })
         : hash('sha1', [SELF, caller.platform, file, source].join()),
     process: (source, file, options) =>
       needsBabel(source, file)
         ? babel.process(source, file, options)
         : { code: withEsbuild(source, file).code },
+  };
+}
+
+exports.createTransformer = ({ caller }) => {
+  // Nearly every file comes out the same for both platforms, and so is compiled only once.
+  const [own, common] = [caller, { ...caller, platform: 'android' }].map(compilerFor);
+  const choose = (source) => (NAMES_PLATFORM.test(source) ? own : common);
+  return {
+    getCacheKey: (source, ...rest) => choose(source).getCacheKey(source, ...rest),
+    process: (source, ...rest) => choose(source).process(source, ...rest),
   };
 };
