@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 
-import { assistantOn } from './assistantPage.js';
-import { dashboardOn } from './dashboardPage.js';
-import { answerAll, goBack, lessonsIn, press, seePercent } from './learnPage.js';
-import { restart } from './savedState.js';
+import { assistantOn } from '../support/assistantPage.js';
+import { dashboardOn } from '../support/dashboardPage.js';
+import { answerAll, goBack, lessonsIn, press, seePercent } from '../support/learnPage.js';
+import { restart } from '../support/savedState.js';
 
 const QUESTION = 'What is RSI, and is it high?';
 
