@@ -19,6 +19,7 @@ async function openMonth(t, options) {
   const page = await openApp(t, {
     path: '/markets',
     state: { chart: { range: '1M' } },
+    reducedMotion: 'no-preference',
     ...options,
   });
   const chart = chartOn(page);

@@ -35,7 +35,11 @@ test('a free user’s seventh widget opens the Paywall', async (t) => {
 });
 
 test('a free dashboard', async (t) => {
-  const page = await openApp(t, { hasTouch: true, state: { settings: { currency: 'EUR' } } });
+  const page = await openApp(t, {
+    hasTouch: true,
+    reducedMotion: 'no-preference',
+    state: { settings: { currency: 'EUR' } },
+  });
   const app = dashboardOn(page);
   const finger = await touchscreenOf(page);
   const boxOf = (type) => app.widget(type).boundingBox();

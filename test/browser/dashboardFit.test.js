@@ -18,7 +18,6 @@ test('on a small Japanese phone', async (t) => {
     premium: true,
     locale: 'ja-JP',
     viewport: { width: 320, height: 640 },
-    reducedMotion: 'reduce',
     state: {
       settings: { currency: 'JPY' },
       ledger: ledgerOf(buy(1.234, 40_000)),
@@ -67,7 +66,6 @@ test('the converter fits a small phone, and takes an amount from its sums or its
   const quote = { priceUsd: 70_000, change24hPct: 0, sources: ['Kraken'] };
   const page = await openApp(t, {
     viewport: { width: 320, height: 640 },
-    reducedMotion: 'reduce',
     state: {
       dashboards: savedDashboards({ Overview: ['converter S', 'converter M', 'converter Full'] }),
     },

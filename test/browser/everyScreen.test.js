@@ -36,7 +36,7 @@ async function faultsOn(page) {
 }
 
 async function walk(t, stops, device) {
-  const page = await openApp(t, { path: stops[0].path, reducedMotion: 'reduce', ...device });
+  const page = await openApp(t, { path: stops[0].path, ...device });
   const usualSize = page.viewportSize();
 
   for (const screen of stops) {

@@ -26,7 +26,7 @@ test('Space works checkboxes, radios and tabs, and the title follows the screen'
 });
 
 test('a sheet closes in each of its ways, and Enter follows a link once', async (t) => {
-  const page = await openApp(t, { path: '/settings' });
+  const page = await openApp(t, { path: '/settings', reducedMotion: 'no-preference' });
   const sheet = page.getByRole('dialog');
   const close = sheet.getByRole('button', { name: 'Close' });
 

@@ -18,8 +18,7 @@ import { premiumTextIn, wholeLessons } from '../support/lessons.js';
 import { restart, savedSlice } from '../support/savedState.js';
 
 const basics = lessonsIn('bitcoin-basics');
-const open = (t, path, state, options) =>
-  openApp(t, { path, state, reducedMotion: 'reduce', ...options });
+const open = (t, path, state, options) => openApp(t, { path, state, ...options });
 
 test('passing every quiz at 60% shows 100%, and an advanced course stays locked', async (t) => {
   const otherBeginnerLessons = wholeLessons.filter(

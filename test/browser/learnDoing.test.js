@@ -14,7 +14,7 @@ import {
 } from '../support/learnPage.js';
 
 test('a newcomer takes a path, tries a sandbox, is placed, tests out of a course and mends what is weak', async (t) => {
-  const page = await openApp(t, { reducedMotion: 'reduce', allowErrors: [FAILED_REQUESTS] });
+  const page = await openApp(t, { allowErrors: [FAILED_REQUESTS] });
   await press(page, 'I’m curious');
   await press(page, 'Mine a block');
   await page.getByRole('radio', { name: '1 zero' }).click();

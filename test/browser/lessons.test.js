@@ -54,7 +54,6 @@ test('every lesson draws at 320 wide with no broken picture, raw markup, overflo
   const page = await openApp(t, {
     path: '/learn',
     premium: true,
-    reducedMotion: 'reduce',
     viewport: { width: 320, height: 640 },
   });
 

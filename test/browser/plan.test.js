@@ -20,7 +20,6 @@ const openInNewYork = (t, time, state) =>
     path: '/plan',
     state,
     timezoneId: 'America/New_York',
-    reducedMotion: 'reduce',
     beforeLoad: (opening) => opening.clock.setSystemTime(time),
   });
 

@@ -16,8 +16,7 @@ await backend.controls.setPrice(70_000);
 const PRICE = 'Price per BTC';
 const savedTrades = async (page) => (await savedSlice(page, 'ledger')).transactions;
 
-const open = (t, options) =>
-  openApp(t, { path: '/portfolio', reducedMotion: 'reduce', ...options });
+const open = (t, options) => openApp(t, { path: '/portfolio', ...options });
 const boughtToday = () => ledgerOf(buy(0.01, 60_000, { fee: 5, date: utcDate(Date.now()) }));
 
 test('a buy of 0.01 BTC at $60,000 with a $5 fee costs $605, and gains $95 at $70,000', async (t) => {

@@ -12,7 +12,7 @@ await useBackend();
 const csv = (...rows) => ['Date,Type,BTC,Price', ...rows].join('\r\n');
 
 test('importing trades', async (t) => {
-  const page = await openApp(t, { path: '/import', reducedMotion: 'reduce' });
+  const page = await openApp(t, { path: '/import' });
   const app = portfolioOn(page);
   const choose = (content) => app.upload(/^Choose a/, content);
 
@@ -72,7 +72,6 @@ test('a spreadsheet of the user’s own leads to the year’s gains', async (t) 
   const page = await openApp(t, {
     path: '/import',
     state: { settings: { currency: 'EUR' } },
-    reducedMotion: 'reduce',
   });
   const app = portfolioOn(page);
   const choose = (row) => app.upload(/^Choose a/, `Wann;Was;Menge;Kurs;Abzug\n${row}`);

@@ -1,10 +1,18 @@
-import { questionsOf } from '@satlight/core/lessons';
+import { lessonsOf, questionsOf } from '@satlight/core/lessons';
+import path from 'node:path';
 
+import { oncePerKey } from '../../functions/src/cache/derive.js';
+import { CONTENT_DIR } from '../../functions/src/content/files.js';
+import { readCourseFile } from '../../functions/src/courses/readCourses.js';
+import { readLesson } from '../../functions/src/courses/readLesson.js';
 import { NO_PROGRESS } from '../../src/domain/learn/progress.js';
 import { takeQuiz } from './learner.js';
-import { wholeLessons } from './lessons.js';
 
-export const lessonsIn = (id) => wholeLessons.filter(({ courseId }) => courseId === id);
+/** One course's lessons. Reading every course takes seconds, which most tests need not spend. */
+export const lessonsIn = oncePerKey((id) => {
+  const course = readCourseFile(path.join(CONTENT_DIR, 'courses', id, 'course.md'));
+  return lessonsOf([{ ...course, lessons: course.lessonFiles.map(readLesson) }]);
+});
 
 /** The saved state of a device on which these lessons' quizzes were taken. */
 export const havingTaken = (lessons, options) => ({
@@ -37,6 +45,7 @@ export async function answerAll(page, questions, right = questions.length) {
 
 /** The same for `count` questions that were drawn, which it returns. */
 export async function answerDrawn(page, count, right = count) {
+  const { wholeLessons } = await import('./lessons.js');
   const asked = [];
   while (asked.length < count) {
     await see(page, new RegExp(`^${asked.length + 1} of \\d+$`));

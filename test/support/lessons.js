@@ -1,13 +1,14 @@
-import { lessonsOf, proseOf, questionsOf } from '@satlight/core/lessons';
+import { proseOf, questionsOf } from '@satlight/core/lessons';
 
 import { plainText } from '../../functions/src/content/prose.js';
 import { CONTENT_DIR } from '../../functions/src/content/files.js';
 import { readCourses } from '../../functions/src/courses/readCourses.js';
+import { lessonsIn } from './learnPage.js';
 
 // Shorter pieces are plain statements of fact, which a free topic may make in the same words.
 const SHORTEST_TELLING = 60;
 
-export const wholeLessons = lessonsOf(readCourses(CONTENT_DIR));
+export const wholeLessons = readCourses(CONTENT_DIR, () => null).flatMap(({ id }) => lessonsIn(id));
 
 const pieces = wholeLessons
   .filter(({ premium }) => premium)
