@@ -112,6 +112,8 @@ export default defineConfig([
   {
     files: ['*.{js,cjs}', '{bench,config,dev,functions,test}/**/*.{js,cjs}'],
     languageOptions: { globals: globals.node },
+    // Node itself refuses a name that a package lacks, so no package's types need parsing for it.
+    settings: { 'import/ignore': ['node_modules'] },
     // Node code has no React hooks, and reads its environment at run time.
     rules: {
       'react-hooks/rules-of-hooks': 'off',

@@ -9,7 +9,7 @@ import { ROOT_DIR } from '../../dev/setup/paths.js';
 import { printError } from '../../dev/setup/setupError.js';
 import { isShuttingDown, shutDown } from '../../dev/setup/shutdown.js';
 import { launchChromium } from '../support/chromium.js';
-import { startTestBackend } from '../support/testBackend.js';
+import { emulatorsOf, startTestBackend } from '../support/testBackend.js';
 import { ensureWebBuild } from '../support/webBuild.js';
 import { runCheck, runJest, runTestFile, testFilesIn } from './runTests.js';
 
@@ -19,13 +19,15 @@ const workers = pLimit(Math.min(availableParallelism() + 1, 3));
 const onWorker = (job) => workers(() => (isShuttingDown() ? [] : job()));
 
 const idleBackends = [];
+const spareEmulators = [];
 let firstBackend;
 
 /** Starts a backend with its own project id and simulator. The first one runs Firestore for all. */
 async function startBackend(options) {
   if (!firstBackend) return (firstBackend = startTestBackend(options));
   const { firestore } = (await firstBackend).ports;
-  return startTestBackend({ ...options, running: { ports: { firestore } } });
+  const running = spareEmulators.pop() ?? { ports: { firestore } };
+  return startTestBackend({ ...options, running });
 }
 
 const lend = ({ location }) => ({ SATLIGHT_TEST_BACKEND: JSON.stringify(location) });
@@ -44,7 +46,10 @@ const check =
   (name) =>
     onWorker(() => runCheck(name, command));
 
-const sizeOf = (file) => statSync(path.join(ROOT_DIR, file)).size;
+// These walk through every screen or lesson. The length of any other file tells how long it runs.
+const WALKS = /everyScreen|lessons/;
+const lengthOf = (file) =>
+  WALKS.test(file) ? Number.MAX_SAFE_INTEGER : statSync(path.join(ROOT_DIR, file)).size;
 
 let webBuild;
 
@@ -54,7 +59,7 @@ const STAGES = {
     webBuild = onWorker(ensureWebBuild);
     // If a browser has to be installed, that happens here, where its progress shows.
     await Promise.all([webBuild, launchChromium().then((browser) => browser.close())]);
-    const longestFirst = testFilesIn('browser').sort((a, b) => sizeOf(b) - sizeOf(a));
+    const longestFirst = testFilesIn('browser').sort((a, b) => lengthOf(b) - lengthOf(a));
     return runEach(longestFirst, (file) => withBackend((env) => runTestFile(file, env)));
   },
   components: () => onWorker(() => withBackend(runJest)),
@@ -66,7 +71,8 @@ const STAGES = {
       for (const file of testFilesIn('server')) {
         if (!isShuttingDown()) results.push(...(await runTestFile(file, lend(backend))));
       }
-      idleBackends.push(backend);
+      // The tests that follow are served sooner by one process than by that emulator's four.
+      spareEmulators.push(emulatorsOf(backend));
       return results;
     }),
   async launcher() {

@@ -12,3 +12,13 @@ export const needsReference = { skip: referenceDir ? false : 'SATLIGHT_REFERENCE
 export const referencePath = (...parts) => path.resolve(referenceDir, ...parts);
 export const readReference = (...parts) => readFileSync(referencePath(...parts), 'utf8');
 export const readReferenceCsv = (...parts) => readCsv(referencePath(...parts));
+
+export const readReferenceCandles = (interval) =>
+  readReferenceCsv('data', `btc-usd-${interval}.csv`).map(({ t, o, h, l, c, v }) => ({
+    t: Date.parse(t),
+    o: Number(o),
+    h: Number(h),
+    l: Number(l),
+    c: Number(c),
+    v: Number(v),
+  }));

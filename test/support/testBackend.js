@@ -17,7 +17,7 @@ async function takeLentBackend() {
   return backend;
 }
 
-const emulatorsOf = ({ projectId, ports: { auth, firestore } }) => ({
+export const emulatorsOf = ({ projectId, ports: { auth, firestore } }) => ({
   projectId,
   ports: { auth, firestore },
 });

@@ -11,8 +11,7 @@ import { DAY_MS, isoTime } from '@satlight/core/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { needsReference } from '../../support/reference.js';
-import { readReferenceCandles } from '../../support/referenceCandles.js';
+import { needsReference, readReferenceCandles } from '../../support/reference.js';
 
 test('a moment falls in the UTC candle that contains it, and weeks start on Monday', () => {
   const halving = Date.parse('2024-04-20T00:09:00Z');

@@ -11,8 +11,7 @@ import { refreshSeries } from '../../../functions/src/market/dailyHistory.js';
 import { refreshHashRate, refreshHeight } from '../../../functions/src/market/onchain.js';
 import { refreshQuote } from '../../../functions/src/market/quote.js';
 import { refreshRates } from '../../../functions/src/market/rates.js';
-import { needsReference, readReferenceCsv } from '../../support/reference.js';
-import { readReferenceCandles } from '../../support/referenceCandles.js';
+import { needsReference, readReferenceCandles, readReferenceCsv } from '../../support/reference.js';
 
 const TODAY = '2026-12-09';
 adapters.clock = { now: () => Date.parse(TODAY) + 12 * HOUR_MS };

@@ -4,8 +4,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { assertClose } from '../../support/assertClose.js';
-import { needsReference, readReferenceCsv } from '../../support/reference.js';
-import { readReferenceCandles } from '../../support/referenceCandles.js';
+import { needsReference, readReferenceCandles, readReferenceCsv } from '../../support/reference.js';
 
 test('a score is rounded before its band is chosen', () => {
   assert.deepEqual(
