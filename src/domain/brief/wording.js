@@ -47,7 +47,10 @@ const WORDINGS = {
       `It crossed ${up ? 'above' : 'below'} ${price(usd)}`,
       'Traders watch round prices, and the same one is often crossed several times.',
     ],
-    advanced: [`${price(usd)} ${up ? 'cleared' : 'lost'}`, `Spot is ${distance(usd)} the level.`],
+    advanced: [
+      `Break ${up ? 'above' : 'below'} ${price(usd)}`,
+      `Spot is ${distance(usd)} the level.`,
+    ],
   }),
 
   average: ({ days, usd, up }, { price, distance }) => ({

@@ -34,13 +34,22 @@ const thirdUnitText = ({ unit, sats }) => (unit === 'btc' ? format.sats(sats) : 
 
 function Small({ amount }) {
   const [given, result] = sidesOf(amount);
+  const { unit, sats } = amount;
   return (
     <View accessible className="grow justify-between gap-2">
       <View>
         <Text variant="detail" figure>
           {given.text} =
         </Text>
-        <Figure short={result.short}>{result.text}</Figure>
+        {unit === 'money' ? (
+          // With its unit on the same line, a small phone would have to round the number.
+          <>
+            <Figure short={format.compact(sats)}>{format.sats(sats, { unit: false })}</Figure>
+            <Text variant="detail">sats</Text>
+          </>
+        ) : (
+          <Figure short={result.short}>{result.text}</Figure>
+        )}
       </View>
       <View className="flex-row items-center justify-between gap-1">
         <Text variant="caption" figure className="shrink">

@@ -1,5 +1,6 @@
-import { INTERVALS, isAllowedPair } from '@satlight/core/candles';
+import { INTERVALS, isAllowedPair, RANGES } from '@satlight/core/candles';
 import { clsx } from 'clsx';
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { RangePicker } from '@/components/charts';
@@ -25,10 +26,16 @@ export function IntervalPicker({ choices: { interval, range, change }, className
   );
 }
 
-/** A row that just fits across most phones. On a narrower one it scrolls, and costs no height. */
-function Strip({ children }) {
+/**
+ * A row that just fits across most phones. On a narrower one it scrolls, and costs no height. It
+ * opens at its end if the choice is there.
+ */
+function Strip({ atEnd, children }) {
+  const scroller = useRef(null);
   return (
     <ScrollView
+      ref={scroller}
+      onLayout={() => atEnd && scroller.current?.scrollToEnd({ animated: false })}
       horizontal
       showsHorizontalScrollIndicator={false}
       style={{ flexGrow: 0, flexShrink: 0 }}
@@ -41,7 +48,7 @@ function Strip({ children }) {
 
 export function ChartRangePicker({ choices: { range, change } }) {
   return (
-    <Strip>
+    <Strip atEnd={RANGES.slice(-2).includes(range)}>
       <RangePicker
         flat
         value={range}
