@@ -2,6 +2,7 @@ import { DAY_MS } from '@satlight/core/time';
 import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { randomBytes } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 
 import {
@@ -80,4 +81,18 @@ test('a backup is due at five changes, or at one after 30 days, unless put off t
   ];
   for (const [standing, due] of cases)
     assert.equal(isBackupDue(standing, now), due, JSON.stringify(standing));
+});
+
+test('a backup that release 1.1 locked opens, and says how far it has come', async () => {
+  const file = (name) =>
+    readFileSync(new URL(`../../fixtures/1.1/${name}.json`, import.meta.url), 'utf8');
+  let done;
+  const { text } = await unlockBackup(
+    file('locked'),
+    'plum orchid café pearl',
+    (share) => (done = share),
+  );
+  // The two were made in turn, so their settings hold different times.
+  const partsOf = (backup) => ({ ...JSON.parse(backup).parts, settings: undefined });
+  assert.deepEqual([partsOf(text), done], [partsOf(file('backup')), 1]);
 });
