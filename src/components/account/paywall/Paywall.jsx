@@ -28,12 +28,13 @@ function PremiumCard({ message }) {
   );
 }
 
-function Checkout({ plan, purchase: { notice, outcome, running, buy } }) {
+function Checkout({ plan, loading, purchase: { notice, outcome, running, buy } }) {
   return (
     <>
       {OUTCOMES[outcome] && <Banner {...OUTCOMES[outcome]} />}
       {notice && <Badge tone="gold" icon="flask" title={notice} className="self-center" />}
       <View className="-mb-3">
+        {loading && <Button loading title="Getting the prices" />}
         {plan && (
           <Button
             title={`Subscribe for ${priceText(plan.price, plan.currency)} ${periodOf(plan)}`}
@@ -53,6 +54,10 @@ function Offer({ reason, purchase }) {
   const plans = useBillingPlans();
   const [chosenId, setChosenId] = useState(null);
   const chosen = plans.data?.find(({ id }) => id === chosenId) ?? plans.data?.[0];
+  const loading = plans.status === 'loading';
+  // With nothing to buy, the reason comes first, where a small phone shows it.
+  const hasOffer = loading || Boolean(chosen);
+  const choices = <PlanChoices plans={plans} chosen={chosen} onChoose={setChosenId} />;
 
   return (
     <Screen
@@ -71,12 +76,11 @@ function Offer({ reason, purchase }) {
         </Header>
       }
       notices={<OfflineNotice message="You’re offline. Reconnect to subscribe or restore." />}
-      footer={<Checkout plan={chosen} purchase={purchase} />}
+      footer={<Checkout plan={chosen} loading={loading} purchase={purchase} />}
     >
       <PremiumCard message={leadFor(reason)} />
-      <Benefits reason={reason}>
-        <PlanChoices plans={plans} chosen={chosen} onChoose={setChosenId} />
-      </Benefits>
+      {!hasOffer && choices}
+      <Benefits reason={reason}>{hasOffer && choices}</Benefits>
     </Screen>
   );
 }

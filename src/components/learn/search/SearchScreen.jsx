@@ -19,6 +19,7 @@ import {
 } from '@/components/ui';
 import { passageKey } from '@/domain/learn/search';
 import { useSearch } from '@/hooks/learn/useSearch';
+import { useRefreshShown } from '@/hooks/useRefreshShown';
 import { useTier } from '@/hooks/useTier';
 import { countOf } from '@/utils/format';
 
@@ -68,6 +69,7 @@ export function SearchScreen() {
   const query = useDeferredValue(typed.trim());
   const { courses, glossary, texts, results } = useSearch(query);
 
+  const refreshBoth = useRefreshShown();
   const define = (id) => {
     Keyboard.dismiss();
     setTopicId(id);
@@ -107,8 +109,10 @@ export function SearchScreen() {
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
           <View className="gap-3 pt-2">
-            {!courses.data && <Resource of={courses} what="the lessons" skeleton={null} />}
-            <Resource of={glossary} what="the glossary">
+            {glossary.data && !courses.data && (
+              <Resource of={courses} what="the lessons" skeleton={null} />
+            )}
+            <Resource of={{ ...glossary, refresh: refreshBoth }} what="the glossary">
               {() => results.length > 0 && <SectionTitle {...heading} />}
             </Resource>
           </View>
