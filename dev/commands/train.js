@@ -17,15 +17,20 @@ const SOURCES = [
 ];
 
 /** The server's code that training runs too. */
-const READERS = ['words', 'builtin/amounts', 'builtin/message'].map((name) =>
-  path.join(ROOT_DIR, `functions/src/assistant/${name}.js`),
-);
+const READERS = [
+  'trained',
+  'words',
+  'builtin/amounts',
+  'builtin/message',
+  'builtin/candidates',
+  'builtin/rank',
+].map((name) => path.join(ROOT_DIR, `functions/src/assistant/${name}.js`));
 
 function stampOfSources() {
   const files = [
     ...SOURCES.flatMap((folder) => filesUnder(path.join(ROOT_DIR, folder))),
     ...READERS,
-    path.join(ROOT_DIR, 'functions/core/sumCards.js'),
+    ...['sumCards', 'halving'].map((name) => path.join(ROOT_DIR, `functions/core/${name}.js`)),
   ];
   return files
     .reduce(

@@ -1,18 +1,30 @@
+import path from 'node:path';
+import { z } from 'zod';
+
+import { CONTENT_DIR, readYaml } from '../../functions/src/content/files.js';
 import { plainText, sentencesOf } from '../../functions/src/content/prose.js';
 import { allTopics, namesOf, replies, situations } from '../../functions/src/content/topics.js';
 import { WORDING_FILES, wordingsOf } from '../../functions/src/content/wordings.js';
+import { commaList } from '../../functions/src/settings.js';
 
 const AGAIN = ['simpler', 'deeper', 'changed', 'wrong'];
 
 const plain = (texts) => Object.values(texts).filter(Boolean).map(plainText);
 
-/** The plainest ways to ask about any topic, which editors then need not list. */
-const plainAsksOf = (topic) => [
-  ...namesOf(topic).flatMap((name) => [name, `what is ${name}`]),
-  ...['what is a … for', 'how does … work', 'explain …', 'can you explain … in simple terms'].map(
-    (frame) => frame.replace('…', topic.title),
-  ),
-];
+/** The plainest ways to ask about any topic or term, which editors then need not list. */
+const FRAMES = readYaml(
+  path.join(CONTENT_DIR, 'assistant', 'frames.yaml'),
+  z.record(z.string(), commaList),
+);
+const framed = (kind, names) =>
+  FRAMES[kind].flatMap((frame) => names.map((name) => frame.replace('…', name)));
+
+/** The term that a question such as "What is a nonce?" asks about, as a list of one or none. */
+const termsIn = (question) =>
+  question
+    .toLowerCase()
+    .match(/^what (?:is|are) (?:an? |the )?(\S+(?: \S+){0,2})\?$/)
+    ?.slice(1) ?? [];
 
 function topicLabels(topic) {
   const { id, asks, answers, passages, definition, simpler } = topic;
@@ -21,19 +33,21 @@ function topicLabels(topic) {
     topicId: id,
     kind: topic.category === 'scams' ? 'scam' : undefined,
   };
+  const terms = answers.flatMap((one) => termsIn(one.asks[0]));
+  const names = namesOf(topic).filter((name) => !terms.includes(name.toLowerCase()));
   return [
     {
       ...shared,
       key: `topic:${id}`,
       args: { id },
-      asks: [...asks, ...plainAsksOf(topic)],
+      asks: [...asks, ...framed('names', names), ...framed('title', [topic.title])],
       texts: plain({ ...passages, definition, simpler }).flatMap(sentencesOf),
     },
     ...answers.map((one, answer) => ({
       ...shared,
       key: `topic:${id} | ${one.asks[0]}`,
       args: { id, answer },
-      asks: one.asks,
+      asks: [...one.asks, ...framed('terms', termsIn(one.asks[0]))],
       texts: plain(one.say),
     })),
   ];

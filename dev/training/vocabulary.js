@@ -1,3 +1,4 @@
+import { PAST_HALVINGS } from '@satlight/core/halving';
 import { group } from 'd3-array';
 import { createRequire } from 'node:module';
 import path from 'node:path';
@@ -41,10 +42,23 @@ function commonWordsOf(texts) {
     .sort((a, b) => counts.get(b) - counts.get(a));
 }
 
+/** Names each past halving by its year, and makes it a landmark, so that its date is written only once. */
+function addHalvings({ halving, landmarks }) {
+  const places = Object.keys(halving);
+  PAST_HALVINGS.forEach(({ at }, place) => {
+    const latest = place === PAST_HALVINGS.length - 1 ? ['last', 'latest', 'the'] : [];
+    landmarks[at.slice(0, 10)] = [places[place], at.slice(0, 4), ...latest].map(
+      (name) => `${name} halving`,
+    );
+    halving[places[place]].push(at.slice(0, 4));
+  });
+}
+
 /** The word lists of content/assistant, ready to look words up in. */
 export function compileVocabulary(writtenTexts, exampleTexts) {
   const { rewrites, unstemmed, fillers, synonyms } = read('vocabulary', vocabularySchema);
   const { deeds, currency, ...named } = read('names', z.record(z.string(), table));
+  addHalvings(named);
   const lists = {
     ...named,
     topics: Object.fromEntries(
@@ -80,24 +94,25 @@ export function compileVocabulary(writtenTexts, exampleTexts) {
   const stemmedTable = (pairs) =>
     phraseTable(pairs.map(([phrase, name]) => [stemmed(phrase), name ? [name] : []]));
   return {
+    ...basics,
     names: Object.fromEntries(
       Object.entries(lists).map(([kind, list]) => [kind, stemmedTable(pairsOf(list))]),
     ),
-    vocabulary: {
-      ...basics,
-      spellings: new Map(group(common, (word) => word[0])),
-      ideas: stemmedTable([
-        ...fillers.map((phrase) => [phrase]),
-        ...synonyms.flatMap((phrases) =>
-          phrases.map((phrase) => [phrase, stemmed(phrases[0]).replaceAll(' ', '_')]),
-        ),
-      ]),
-      deeds: stemmedTable(pairsOf(deeds)),
-      currencies: new Map(pairsOf(currency)),
-      currencyStems: new Set(Object.values(currency).flat().map(stemmed)),
-      dollars: Object.keys(currency).filter((code) =>
-        currency[code].some((name) => name.endsWith('$')),
+    topicBlanks: stemmedTable(
+      pairsOf(lists.topics).flatMap(([name, id]) => (id === 'bitcoin' ? [] : [[name, '…']])),
+    ),
+    spellings: new Map(group(common, (word) => word[0])),
+    ideas: stemmedTable([
+      ...fillers.map((phrase) => [phrase]),
+      ...synonyms.flatMap((phrases) =>
+        phrases.map((phrase) => [phrase, stemmed(phrases[0]).replaceAll(' ', '_')]),
       ),
-    },
+    ]),
+    deeds: stemmedTable(pairsOf(deeds)),
+    currencies: new Map(pairsOf(currency)),
+    currencyStems: new Set(Object.values(currency).flat().map(stemmed)),
+    dollars: Object.keys(currency).filter((code) =>
+      currency[code].some((name) => name.endsWith('$')),
+    ),
   };
 }

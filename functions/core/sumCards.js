@@ -143,8 +143,33 @@ export const SUMS = {
     },
   },
 
+  topUp: {
+    inputs: { btc: btc('Held now'), goalBtc: btc('Goal'), price: PRICE },
+    needs: [['btc']],
+    work({ btc: held, goalBtc = 1, price }) {
+      const shortSats = btcToSats(goalBtc) - btcToSats(held);
+      return { short: satsToBtc(shortSats), shortSats, cost: satsToBtc(shortSats) * price };
+    },
+    outputs: { short: btc('Still to buy'), shortSats: sats('In sats'), cost: money('Costs') },
+  },
+
   profit: trading,
   breakEven: { ...trading, outputs: { breakEven: trading.outputs.breakEven, ...trading.outputs } },
+
+  newAverage: {
+    inputs: {
+      btc: btc('Held now'),
+      entry: money('Average cost now'),
+      goal: money('Average cost wanted'),
+      price: PRICE,
+    },
+    needs: [['btc'], ['entry'], ['goal'], ['price']],
+    work({ btc: held, entry, goal, price }) {
+      const more = (held * (entry - goal)) / (goal - price);
+      return { more, cost: more * price };
+    },
+    outputs: { more: btc('To buy'), cost: money('Costs') },
+  },
 
   shortProfit: {
     inputs: {
@@ -206,12 +231,20 @@ export const SUMS = {
       amount: money('Each buy'),
       every: choice('Every', Object.keys(BUYS_A_YEAR)),
       years: years('For'),
+      btc: btc('Held now'),
       goalBtc: btc('Goal'),
       price: PRICE,
+      later: money('Price at the end'),
+      yearlyPct: percent('Growth a year'),
     },
-    needs: [['amount']],
-    work({ goalBtc, ...plan }) {
-      const buysNeeded = Math.ceil(((goalBtc * plan.price) / plan.amount).toFixed(6));
+    needs: [
+      ['amount', 'goalBtc'],
+      ['amount', 'years'],
+    ],
+    work({ btc: held = 0, goalBtc, later, yearlyPct, ...plan }) {
+      const cost = (goalBtc - held) * plan.price;
+      if (!plan.amount) return { each: cost / (plan.years * BUYS_A_YEAR[plan.every]), putIn: cost };
+      const buysNeeded = Math.ceil((cost / plan.amount).toFixed(6));
       // A time that was given in the plan's own step, such as 300 weeks, is that many buys.
       const { unit, length } = asLength(plan.years ?? 1);
       const buys = plan.years ? unit === plan.every && length : buysNeeded;
@@ -219,9 +252,16 @@ export const SUMS = {
         ...plan,
         years: buys ? buys / BUYS_A_YEAR[plan.every] : (plan.years ?? 1),
       });
-      return { ...result, gathered: result.sats && satsToBtc(result.sats), buysNeeded };
+      const gathered = result.sats && satsToBtc(result.sats);
+      // Each buy grows from the end of its own period.
+      const step = compounded(1, yearlyPct, 1 / BUYS_A_YEAR[plan.every]);
+      const grown = (plan.amount * (step ** result.buys - 1)) / (step - 1);
+      return { ...result, gathered, buysNeeded, grown, worth: (held + gathered) * later };
     },
     outputs: {
+      each: money('Each buy needed'),
+      grown: money('With that growth'),
+      worth: money('Worth at the end'),
       buysNeeded: count('Buys to reach the goal'),
       putIn: money('Put in'),
       buys: count('Buys'),
@@ -235,9 +275,15 @@ export const SUMS = {
       end: money('End'),
       yearlyPct: percent('Growth a year'),
       years: years('Time'),
+      times: times('Multiple'),
     },
-    needs: [['start'], ['yearlyPct', 'end'], ['years', 'end'], ['years', 'yearlyPct']],
-    work({ start, end, yearlyPct, years: time }) {
+    needs: [
+      ['start'],
+      ['yearlyPct', 'end', 'times'],
+      ['years', 'end', 'times'],
+      ['years', 'yearlyPct'],
+    ],
+    work({ start, times: multiple, end = start * multiple, yearlyPct, years: time }) {
       if (!time) return { takes: Math.log(end / start) / Math.log(1 + yearlyPct / 100) };
       return yearlyPct
         ? { becomes: compounded(start, yearlyPct, time) }
@@ -285,15 +331,21 @@ export const SUMS = {
       inputs: count('Inputs'),
       outputs: count('Outputs'),
       rate: { unit: 'feeRate', label: 'Fee rate', live: 'feeRate' },
+      oldRate: { unit: 'feeRate', label: 'Rate so far' },
+      paid: btc('Fee paid'),
       price: PRICE,
     },
-    needs: [['rate']],
-    work({ inputs, outputs, vbytes = paymentVbytes(inputs, outputs), rate, price }) {
+    needs: [['rate', 'paid']],
+    work({ inputs, outputs, vbytes = paymentVbytes(inputs, outputs), rate, oldRate, paid, price }) {
+      if (paid) return { paidRate: btcToSats(paid) / vbytes, size: vbytes };
       const fee = networkFeeSats(vbytes, rate);
-      return { fee, size: vbytes, worth: satsToBtc(fee) * price };
+      const extra = oldRate && fee - networkFeeSats(vbytes, oldRate);
+      return { fee, extra, size: vbytes, worth: satsToBtc(fee) * price };
     },
     outputs: {
+      paidRate: { unit: 'feeRate', label: 'Rate paid' },
       fee: sats('Fee'),
+      extra: sats('More than before'),
       worth: money('In money'),
       size: { unit: 'vbytes', label: 'Size paid for' },
     },
@@ -319,13 +371,20 @@ export const SUMS = {
       side: choice('Side', ['long', 'short']),
       times: times('Leverage'),
       entry: money('Entry price', 'price'),
+      exit: money('Exit price'),
       movePct: percent('Price move'),
       margin: money('Margin'),
     },
     needs: [['times']],
-    work({ side, times: multiple, entry, movePct, margin }) {
+    work({ side, times: multiple, entry, exit, movePct, margin }) {
       const wipeOut = 100 / multiple;
+      const totalPct = Math.max(
+        -100,
+        percentChange(entry, exit) * (side === 'long' ? multiple : -multiple),
+      );
       return {
+        totalPct,
+        total: (margin * totalPct) / 100,
         wipeOut,
         liquidation: afterMove(entry, side === 'long' ? -wipeOut : wipeOut),
         position: margin * multiple,
@@ -334,6 +393,8 @@ export const SUMS = {
       };
     },
     outputs: {
+      total: gain('Gain or loss'),
+      totalPct: change('On the margin'),
       swingPct: percent('Share of the margin at stake'),
       swing: money('Money at stake'),
       liquidation: money('Wiped out near'),
@@ -438,11 +499,16 @@ export const SUMS = {
   },
 
   marketCapAt: {
-    inputs: { price: money('Price of one bitcoin'), cap: money('Market cap'), height: HEIGHT },
+    inputs: {
+      price: money('Price of one bitcoin'),
+      cap: money('Market cap'),
+      supply: btc('Coins'),
+      height: HEIGHT,
+    },
     needs: [['price', 'cap'], ['height']],
-    work({ price, cap, height }) {
+    work({ price, cap, supply, height }) {
       // Nothing is issued after the 33rd halving.
-      const coins = issuedAt(Math.min(Math.floor(height), 34 * HALVING_INTERVAL));
+      const coins = supply ?? issuedAt(Math.min(Math.floor(height), 34 * HALVING_INTERVAL));
       return { whole: price * coins, each: cap / coins, coins: Math.round(coins) };
     },
     outputs: {

@@ -1,7 +1,7 @@
 // Everyday arithmetic that the plan, the lessons' calculators and the assistant must agree on.
 import { btcToSats } from './money.js';
 
-export const BUYS_A_YEAR = { day: 365, week: 52, month: 12 };
+export const BUYS_A_YEAR = { day: 365, week: 52, fortnight: 26, month: 12 };
 
 export const satsBought = (money, price) => btcToSats(money / price);
 

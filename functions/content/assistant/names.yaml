@@ -38,6 +38,7 @@ interval:
 every:
   day: daily, a day, per day, each day, every day, everyday, every morning, every single day
   week: weekly, a week, per week, each week, every week, wk, every monday, every friday, every saturday, every sunday, each friday, each monday
+  fortnight: fortnightly, a fortnight, per fortnight, every fortnight, biweekly, bi weekly, every other week
   month: monthly, a month, per month, each month, every month, mo, every payday, each payday
 
 side:
@@ -72,11 +73,12 @@ also:
   price: and price, and the price, price and
   medianFee: and fees, fees and
 
+# In their order. Each one's year is added to its names.
 halving:
-  first: first, 1st, "2012", earliest, original
-  second: second, 2nd, "2016"
-  third: third, 3rd, "2020", before last
-  fourth: fourth, 4th, "2024"
+  first: first, 1st, earliest, original
+  second: second, 2nd
+  third: third, 3rd, before last
+  fourth: fourth, 4th
   earlier: one before, before that
 
 measure:
@@ -97,16 +99,13 @@ band:
   Hot: hot, greed, greedy
   Blastoff: blastoff, blast off, extreme greed, euphoria
 
-# Moments that people name in place of a date.
+# Moments that people name in place of a date. The halvings are added to these.
 landmarks:
   '2010-05-22': pizza
-  '2012-11-28': first halving, 2012 halving
   '2013-10-02': silk road
   '2014-02-28': gox, mtgox
-  '2016-07-09': second halving, 2016 halving
   '2017-08-24': segwit
   '2020-03-12': covid, pandemic, coronavirus, black thursday, lockdown
-  '2020-05-11': third halving, 2020 halving
   '2020-08-11': microstrategy, saylor
   '2021-02-08': tesla
   '2021-09-07': salvador
@@ -115,7 +114,6 @@ landmarks:
   '2022-11-11': ftx
   '2024-01-10': etf approval, etfs were approved, etf was approved, etfs got approved
   '2024-01-11': etf launch, etfs came out, etfs started, etfs opened
-  '2024-04-20': fourth halving, 2024 halving, last halving, latest halving, the halving
   '2024-11-05': election, trump won, trump was elected, trump got elected
 
 # Words that tell what the amounts after them are for.

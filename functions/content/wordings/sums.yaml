@@ -29,6 +29,13 @@ convert:
 
     Amounts are rounded to a whole [sat](topic:satoshi-unit), of which a coin has 100,000,000. Money values leave out [fees, spread](topic:trading-fees) and slippage.
 
+topUp:
+  question: How much more do I need to reach my goal?
+  topic: stacking-sats
+  beginner: You need **{{short}}** more, which is {{shortSats}}. {{#cost}}That costs **{{cost}}**, with one bitcoin at {{price}}.{{/cost}} The cost moves with the price.
+  intermediate: From {{btc}}, another **{{short}}** ({{shortSats}}) reaches the goal{{#cost}}, and costs **{{cost}}** at {{price}}{{/cost}}, before [fees](topic:trading-fees).
+  advanced: The shortfall on {{btc}} is **{{short}}** = {{shortSats}}{{#cost}}; × {{price}} = **{{cost}}**{{/cost}}, gross of [fees and spread](topic:trading-fees).
+
 profit:
   question: What is my gain or loss on these trades?
   topic: profit-and-loss
@@ -52,6 +59,13 @@ breakEven:
   intermediate: The [average cost](topic:cost-basis), and so the break-even price, is **{{breakEven}}**, on {{spent}} spent. {{#withExitFee}}A sale's own fee lifts that to **{{withExitFee}}**.{{/withExitFee}} {{#value}}With bitcoin at {{price}}, {{held}} comes to {{value}}, a {{outcome}} ({{totalPct}}).{{/value}}
   advanced: Break-even = cost ÷ size = **{{breakEven}}**, a size-weighted [average](topic:cost-basis) over an outlay of {{spent}}. {{#value}}Marking {{held}} at {{price}} gives a {{outcome}}.{{/value}} A fee on the way out raises it{{#withExitFee}} to **{{withExitFee}}**{{/withExitFee}}.
 
+newAverage:
+  question: How much would move my average cost?
+  topic: cost-basis
+  beginner: You would need **{{more}}** more at {{price}}. That costs **{{cost}}**, and brings your average to {{goal}}. It also puts more of your money at risk.
+  intermediate: Adding **{{more}}** at {{price}}, for **{{cost}}**, moves the [average cost](topic:cost-basis) from {{entry}} to {{goal}}. The position grows, and so does any further loss.
+  advanced: '{{btc}} × ({{entry}} − {{goal}}) ÷ ({{goal}} − {{price}}) = **{{more}}**, or **{{cost}}**. The [basis](topic:cost-basis) moves, but the unrealised P/L does not.'
+
 shortProfit:
   question: What is my gain or loss on a short?
   topic: short-selling
@@ -70,24 +84,24 @@ regularBuying:
   question: What would regular buys add up to?
   topic: dollar-cost-averaging
   beginner: |-
-    {{#buysNeeded}}It takes **{{buysNeeded}} {{every}}s** to reach {{goalBtc}}.{{/buysNeeded}} {{amount}} a {{every}} adds up to **{{putIn}}** over {{buys}} {{every}}s. {{#gathered}}At {{price}} a coin, that would buy {{gathered}}.{{/gathered}}
+    {{#buysNeeded}}It takes **{{buysNeeded}} {{every}}s** to reach {{goalBtc}}.{{/buysNeeded}} {{#each}}It takes **{{each}} a {{every}}** to reach {{goalBtc}} in {{years}}, at {{price}} a coin.{{/each}} {{#buys}}{{amount}} a {{every}} adds up to **{{putIn}}** over {{buys}} {{every}}s.{{/buys}} {{#gathered}}At {{price}} a coin, that would buy {{gathered}}.{{/gathered}} {{#worth}}At {{later}} it would be worth **{{worth}}**.{{/worth}} {{#grown}}At {{yearlyPct}} a year, it would grow to **{{grown}}**.{{/grown}}
 
     The price will change, so this is not a forecast.
   intermediate: |-
-    {{#buysNeeded}}{{goalBtc}} is **{{buysNeeded}} {{every}}s** away.{{/buysNeeded}} {{buys}} buys of {{amount}}, one each {{every}}, put in **{{putIn}}**{{#gathered}} and gather {{gathered}} if the price stays at {{price}}{{/gathered}}.
+    {{#buysNeeded}}{{goalBtc}} is **{{buysNeeded}} {{every}}s** away.{{/buysNeeded}} {{#each}}Gathering {{goalBtc}} within {{years}} needs **{{each}} each {{every}}** if the price stays at {{price}}, or {{putIn}} in all.{{/each}} {{#buys}}{{buys}} buys of {{amount}}, one each {{every}}, put in **{{putIn}}**{{#gathered}} and gather {{gathered}} if the price stays at {{price}}{{/gathered}}.{{/buys}} {{#worth}}A price of {{later}} values that at **{{worth}}**.{{/worth}} {{#grown}}Compounding {{yearlyPct}} a year turns the buys into **{{grown}}**.{{/grown}}
 
     That is no forecast, and fees take a share. You can follow such buys in your [plan](screen:plan).
   advanced: |-
-    {{#buysNeeded}}Reaching {{goalBtc}} needs **{{buysNeeded}} {{every}}s**.{{/buysNeeded}} {{amount}} × {{buys}} = **{{putIn}}**{{#gathered}}, or {{gathered}} at a constant {{price}}{{/gathered}}.
+    {{#buysNeeded}}Reaching {{goalBtc}} needs **{{buysNeeded}} {{every}}s**.{{/buysNeeded}} {{#each}}{{goalBtc}} × {{price}} = {{putIn}}, or **{{each}} per {{every}}** for {{years}}.{{/each}} {{#buys}}{{amount}} × {{buys}} = **{{putIn}}**{{#gathered}}, or {{gathered}} at a constant {{price}}{{/gathered}}{{#worth}}, marking to **{{worth}}** at {{later}}{{/worth}}.{{/buys}} {{#grown}}As an annuity at {{yearlyPct}} effective, the future value is **{{grown}}**.{{/grown}}
 
     A year counts as 365 days, 52 weeks or 12 months. The real cost is the harmonic mean of the prices paid, plus fees, so this is no forecast.
 
 growth:
   question: What does steady yearly growth come to?
   topic: profit-and-loss
-  beginner: '{{#becomes}}{{start}} would grow to **{{becomes}}** in {{years}}, at {{yearlyPct}} a year.{{/becomes}}{{#rate}}That is **{{rate}}** a year, to go from {{start}} to {{end}} in {{years}}.{{/rate}}{{#takes}}It would take **{{takes}}** to go from {{start}} to {{end}}, at {{yearlyPct}} a year.{{/takes}} This is a sum, not a forecast. Real prices jump up and down.'
-  intermediate: '{{#becomes}}Compounding {{yearlyPct}} for {{years}} turns {{start}} into **{{becomes}}**.{{/becomes}}{{#rate}}The compound yearly rate between {{start}} and {{end}} over {{years}} is **{{rate}}**.{{/rate}}{{#takes}}Compounding {{yearlyPct}} turns {{start}} into {{end}} after **{{takes}}**.{{/takes}} Each year builds on the last. That is no forecast.'
-  advanced: '{{#becomes}}{{start}} × (1 + {{yearlyPct}}) over {{years}} = **{{becomes}}**.{{/becomes}}{{#rate}}CAGR = ({{end}} ÷ {{start}})^(1/t) − 1 = **{{rate}}**, with t = {{years}}.{{/rate}}{{#takes}}t = ln({{end}} ÷ {{start}}) ÷ ln(1 + {{yearlyPct}}) = **{{takes}}**.{{/takes}} A constant rate hides [drawdowns](topic:drawdown), and predicts nothing.'
+  beginner: '{{#becomes}}{{start}} would grow to **{{becomes}}** in {{years}}, at {{yearlyPct}} a year.{{/becomes}}{{#rate}}That is **{{rate}}** a year, to go from {{start}} to {{end}}{{^end}}{{times}} that{{/end}} in {{years}}.{{/rate}}{{#takes}}It would take **{{takes}}** to go from {{start}} to {{end}}{{^end}}{{times}} that{{/end}}, at {{yearlyPct}} a year.{{/takes}} This is a sum, not a forecast. Real prices jump up and down.'
+  intermediate: '{{#becomes}}Compounding {{yearlyPct}} for {{years}} turns {{start}} into **{{becomes}}**.{{/becomes}}{{#rate}}The compound yearly rate between {{start}} and {{end}}{{^end}}{{times}} that{{/end}} over {{years}} is **{{rate}}**.{{/rate}}{{#takes}}Compounding {{yearlyPct}} turns {{start}} into {{end}}{{^end}}{{times}} that{{/end}} after **{{takes}}**.{{/takes}} Each year builds on the last. That is no forecast.'
+  advanced: '{{#becomes}}{{start}} × (1 + {{yearlyPct}}) over {{years}} = **{{becomes}}**.{{/becomes}}{{#rate}}CAGR = ({{end}}{{^end}}{{times}} that{{/end}} ÷ {{start}})^(1/t) − 1 = **{{rate}}**, with t = {{years}}.{{/rate}}{{#takes}}t = ln({{end}}{{^end}}{{times}} that{{/end}} ÷ {{start}}) ÷ ln(1 + {{yearlyPct}}) = **{{takes}}**.{{/takes}} A constant rate hides [drawdowns](topic:drawdown), and predicts nothing.'
 
 priceMove:
   question: What is left after a rise or a fall?
@@ -114,11 +128,11 @@ networkFee:
   question: What would this payment's fee be?
   topic: fee-rate
   beginner: |-
-    The fee is **{{fee}}**{{#worth}}, or about {{worth}}{{/worth}}. That is for a size of {{size}}, at a [rate](topic:fee-rate) of {{rate}}.
+    {{#paidRate}}You paid a [rate](topic:fee-rate) of **{{paidRate}}**, for a size of {{size}}.{{/paidRate}}{{#fee}}The fee is **{{fee}}**{{#worth}}, or about {{worth}}{{/worth}}. That is for a size of {{size}}, at a [rate](topic:fee-rate) of {{rate}}.{{/fee}} {{#extra}}It is **{{extra}}** more than before.{{/extra}}
 
     It works like postage by weight. The amount that you send does not change it.
-  intermediate: '{{size}} × {{#live.rate}}the latest {{/live.rate}}{{rate}} comes to **{{fee}}**{{#worth}} ({{worth}}){{/worth}}. Size grows with the number of inputs and outputs, and not with the amount sent.'
-  advanced: Fee = [rate](topic:fee-rate) × vsize = {{rate}} × {{size}} = **{{fee}}**{{#worth}}, {{worth}} at {{price}}{{/worth}}. With native SegWit, allow about 68 vB an input, 31 vB an output and 10.5 vB of overhead.
+  intermediate: '{{#paidRate}}Spread over {{size}}, that fee is **{{paidRate}}**.{{/paidRate}}{{#fee}}{{size}} × {{#live.rate}}the latest {{/live.rate}}{{rate}} comes to **{{fee}}**{{#worth}} ({{worth}}){{/worth}}{{#extra}}, which is **{{extra}}** more than at {{oldRate}}{{/extra}}.{{/fee}} Size grows with the number of inputs and outputs, and not with the amount sent.'
+  advanced: '{{#paidRate}}Fee ÷ {{size}} = **{{paidRate}}**.{{/paidRate}}{{#fee}}Fee = [rate](topic:fee-rate) × vsize = {{rate}} × {{size}} = **{{fee}}**{{#worth}}, {{worth}} at {{price}}{{/worth}}{{#extra}}: **{{extra}}** over {{oldRate}}{{/extra}}.{{/fee}} With native SegWit, allow about 68 vB an input, 31 vB an output and 10.5 vB of overhead.'
 
 percentFee:
   question: What does a percentage fee cost?
@@ -131,15 +145,15 @@ leverage:
   question: Where would this position be liquidated?
   topic: liquidation
   beginner: |-
-    {{#swingPct}}A {{movePct}} move wins or loses **{{swingPct}}** of your money{{#swing}}, or {{swing}}{{/swing}}.{{/swingPct}} At {{times}}, you lose it all if the price goes **{{wipeOut}}** the wrong way. {{#liquidation}}From {{entry}}, that is **{{liquidation}}**.{{/liquidation}}
+    {{#totalPct}}At {{exit}}, your money changes by **{{totalPct}}**{{#outcome}}, a **{{outcome}}**{{/outcome}}.{{/totalPct}} {{#swingPct}}A {{movePct}} move wins or loses **{{swingPct}}** of your money{{#swing}}, or {{swing}}{{/swing}}.{{/swingPct}} At {{times}}, you lose it all if the price goes **{{wipeOut}}** the wrong way. {{#liquidation}}From {{entry}}, that is **{{liquidation}}**.{{/liquidation}}
 
     This is called [liquidation](topic:liquidation). In real life it comes a bit sooner.
   intermediate: |-
-    {{#swingPct}}At {{times}}, a {{movePct}} move changes the margin by **{{swingPct}}**{{#swing}} ({{swing}}){{/swing}}.{{/swingPct}} A {{times}} {{side}} is wiped out by a move of about **{{wipeOut}}** against it{{#liquidation}}, near **{{liquidation}}** from an entry at {{entry}}{{/liquidation}}. {{#position}}The position is {{position}}.{{/position}}
+    {{#totalPct}}Closing at {{exit}} returns **{{totalPct}}** on the margin{{#outcome}}, a **{{outcome}}** before fees{{/outcome}}.{{/totalPct}} {{#swingPct}}At {{times}}, a {{movePct}} move changes the margin by **{{swingPct}}**{{#swing}} ({{swing}}){{/swing}}.{{/swingPct}} A {{times}} {{side}} is wiped out by a move of about **{{wipeOut}}** against it{{#liquidation}}, near **{{liquidation}}** from an entry at {{entry}}{{/liquidation}}. {{#position}}The position is {{position}}.{{/position}}
 
     [Liquidation](topic:liquidation) comes a little sooner, because the exchange keeps a maintenance margin.
   advanced: |-
-    {{#swingPct}}{{movePct}} × {{times}} = **{{swingPct}}** of margin{{#swing}}, {{swing}}{{/swing}}.{{/swingPct}} Bankruptcy distance for an isolated {{side}} is 1 ÷ {{times}} = **{{wipeOut}}**{{#liquidation}}: **{{liquidation}}** on an entry of {{entry}}{{/liquidation}}. {{#position}}Notional is {{position}}.{{/position}}
+    {{#totalPct}}Return on margin at {{exit}} is **{{totalPct}}**{{#outcome}}: a gross **{{outcome}}**{{/outcome}}.{{/totalPct}} {{#swingPct}}{{movePct}} × {{times}} = **{{swingPct}}** of margin{{#swing}}, {{swing}}{{/swing}}.{{/swingPct}} Bankruptcy distance for an isolated {{side}} is 1 ÷ {{times}} = **{{wipeOut}}**{{#liquidation}}: **{{liquidation}}** on an entry of {{entry}}{{/liquidation}}. {{#position}}Notional is {{position}}.{{/position}}
 
     Maintenance margin, fees and funding pull the real [liquidation](topic:liquidation) price closer, and it triggers on the mark price.
 

@@ -1,6 +1,6 @@
 import { utcDate } from '@satlight/core/time';
 
-import { readingInTopic, understand } from './builtin/understand.js';
+import { understand } from './builtin/understand.js';
 import { write } from './builtin/write.js';
 import { extrasOf } from './extras.js';
 import { checkReading, readingOfShown, toKeep } from './reading.js';
@@ -37,13 +37,14 @@ export async function readRequest({ messages, context, simpler }, setting) {
   const { text } = messages.at(-1);
   const shown = readingOfShown(context.about);
   const previous = shown ?? (await previousReading(messages, setting));
-  let reading = await understand(text, previous, setting);
+  const own = await understand(text, previous, setting);
   // The app words these questions itself, often around a title that is about something else.
-  if (shown && reading.key !== 'again:changed')
-    reading = (shown.skill === 'topic' && readingInTopic(text, shown.args.id)) || shown;
+  const isInTopic = own.skill === 'topic' && own.topicId === shown?.args.id && !own.isInDoubt;
+  const reading = !shown || isInTopic || own.key === 'again:changed' ? own : shown;
   return {
     previous,
     shown,
+    ranked: own.ranked,
     reading: simpler ? { ...reading, again: 'simpler', level: 'beginner' } : reading,
   };
 }
@@ -64,12 +65,12 @@ export async function answerBuiltIn({ level, messages }, read, setting, send) {
 }
 
 export async function answerWithModel(settings, request, read, setting, send) {
-  const { previous, shown, reading } = read;
+  const { previous, shown, reading, ranked } = read;
   // Loaded here, so that a server with no model never spends time on the client.
   const { writeWithModel } = await import('./model/write.js');
   // Only a reading that came from a screen has no `others`. It stays in view for the whole thread.
   const looked = shown ?? (previous?.others ? undefined : previous);
-  const thread = { previous, shown: looked && (await runSkill(looked, setting)) };
+  const thread = { ranked, shown: looked && (await runSkill(looked, setting)) };
   const { text, results } = await writeWithModel(settings, request, thread, setting, send);
 
   // The model never hears the router's view. It only adds the cards and lesson of a plain question.

@@ -10,59 +10,42 @@ let loaded;
 /** The classifiers and word lists that were learned from the content. */
 export const trained = () => (loaded ??= deserialize(readFileSync(TRAINED_FILE)));
 
-/**
- * Some features' rows as a vector of length 1, in which rare ones count for more. One that is under
- * the `shortest` length stays short, so that a word or two cannot count as strong evidence.
- */
-export function unitVector({ rarity, shortest }, rows) {
-  const length = Math.max(
-    shortest,
-    Math.sqrt(rows.reduce((sum, row) => sum + rarity[row] ** 2, 0)),
-  );
-  return { rows, values: rows.map((row) => rarity[row] / length) };
+/** FNV-1a. A feature's weights lie at its hash, so no list of features has to be loaded. */
+export function hashOf(text) {
+  let hash = 0x811c9dc5;
+  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
+  return hash >>> 2;
+}
+
+/** Features as a vector of length 1. Under `fewest` it stays shorter, as a word or two proves little. */
+export function vectorOf(features, fewest = 0) {
+  const rows = [...new Set(features.map(hashOf))];
+  return { rows, values: rows.map(() => 1 / Math.sqrt(Math.max(fewest, rows.length))) };
 }
 
 /**
- * A linear classifier's score for each of its labels. A feature has weights only for the labels
- * that it was seen with, and for their groups, through which a topic's answers share what they know.
+ * The probability of each option under a linear model. An option has a `vector`, and the `columns`
+ * of weights that score it. Options that share a column share what it has learned.
  */
-export function scoresOf(
-  { starts, columns, weights, groups, columnCount },
-  { rows, values },
-  sums = new Float32Array(columnCount),
-) {
-  for (let at = 0; at < rows.length; at++) {
-    const value = values[at];
-    for (let cell = starts[rows[at]], end = value && starts[rows[at] + 1]; cell < end; cell++)
-      sums[columns[cell]] += weights[cell] * value;
-  }
-  for (let label = 0; label < groups.length; label++) sums[label] += sums[groups[label]];
-  return sums.subarray(0, groups.length);
+export function chancesOf(weights, options) {
+  const last = weights.length - 1;
+  const scores = options.map(({ vector: { rows, values }, columns }) => {
+    let score = 0;
+    for (const column of columns)
+      for (let at = 0; at < rows.length; at++)
+        score += weights[(rows[at] + column) & last] * values[at];
+    return score;
+  });
+  const highest = Math.max(...scores);
+  const odds = scores.map((score) => Math.exp(score - highest));
+  const total = odds.reduce((sum, one) => sum + one);
+  return odds.map((one) => one / total);
 }
 
-export function classify(classifier, features) {
-  const rows = [...new Set(features.map((feature) => classifier.ids.get(feature)))];
-  return scoresOf(
-    classifier,
-    unitVector(
-      classifier,
-      rows.filter((row) => row !== undefined),
-    ),
-  );
-}
+export const optionsFor = (classes, vector) => classes.map((_, at) => ({ vector, columns: [at] }));
 
-/** Turns scores into probabilities, in place. */
-export function softmax(scores) {
-  let highest = -Infinity;
-  let total = 0;
-  for (let at = 0; at < scores.length; at++) if (scores[at] > highest) highest = scores[at];
-  for (let at = 0; at < scores.length; at++) total += scores[at] = Math.exp(scores[at] - highest);
-  for (let at = 0; at < scores.length; at++) scores[at] /= total;
-  return scores;
-}
-
-/** The probability of each label, by its name. */
-export function chancesOf(classifier, features) {
-  const chances = softmax(classify(classifier, features));
-  return Object.fromEntries(classifier.labels.map((label, at) => [label, chances[at]]));
+/** The probability of each of a classifier's classes, by its name. */
+export function classify({ weights, classes }, vector) {
+  const chances = chancesOf(weights, optionsFor(classes, vector));
+  return Object.fromEntries(classes.map((name, at) => [name, chances[at]]));
 }

@@ -1,8 +1,10 @@
 import { stemmer } from 'stemmer';
 
-import { trained } from './trained.js';
+import { trained, vectorOf } from './trained.js';
 
 const TOKEN = /(?:ema|sma|rsi|bip)(?=\d)|\p{L}[\p{L}\d]*|\d+(?:[.,]\d+)*|[%&@$€£¥₹₿]/gu;
+
+const FEWEST_FEATURES = 25;
 
 export const tokensOf = (text) =>
   text
@@ -32,11 +34,14 @@ export const stemsOf = (text, { rewrites, known } = trained().vocabulary) =>
   replacePhrases(tokensOf(text), rewrites).map((word) => known.get(word) || stemmer(word));
 
 /** The things of one kind, such as topics or currencies, that some stems name, in their order. */
-export const namedIn = (kind, stems) => [
-  ...new Set(replacePhrases(stems, trained().names[kind], () => [])),
+export const namedIn = (kind, stems, { names } = trained().vocabulary) => [
+  ...new Set(replacePhrases(stems, names[kind], () => [])),
 ];
 
 const pairsOf = (words) => words.slice(1).map((word, at) => `${words[at]} ${word}`);
+
+const triplesOf = (words) =>
+  words.slice(2).map((word, at) => `${words[at]} ${words[at + 1]} ${word}`);
 
 /** What some stems are about: fillers are dropped, and synonyms become one term. */
 export const termsOf = (stems, { ideas }) => replacePhrases(stems, ideas).map((term) => `~${term}`);
@@ -47,11 +52,16 @@ export function featuresOf(stems, vocabulary = trained().vocabulary) {
   return [...stems, ...pairsOf(['^', ...stems, '$']), ...terms, ...pairsOf(terms)];
 }
 
+/** The shape of a question whatever it is about, as "how is the … calculated". */
+export function frameOf(stems, { topicBlanks }) {
+  const words = ['^', ...replacePhrases(stems, topicBlanks), '$'];
+  return [...pairsOf(words), ...triplesOf(words)].filter((run) => run.includes('…'));
+}
+
 /** What the output check sees of a model's sentence. */
-export function sentenceFeatures(sentence, vocabulary) {
+export function sentenceVector(sentence, vocabulary) {
   const stems = stemsOf(sentence.replace(/\d[\d,.]*/g, '0'), vocabulary);
-  const skips = stems
-    .slice(2)
-    .flatMap((stem, at) => [`${stems[at]} _ ${stem}`, `${stems[at]} ${stems[at + 1]} ${stem}`]);
-  return ['a sentence', ...featuresOf(stems, vocabulary), ...skips];
+  const skips = stems.slice(2).map((stem, at) => `${stems[at]} _ ${stem}`);
+  const features = ['a sentence', ...featuresOf(stems, vocabulary), ...skips, ...triplesOf(stems)];
+  return vectorOf(features, FEWEST_FEATURES);
 }

@@ -14,7 +14,9 @@ import { ALL_DEAD, answerTo } from './fixedMarket.js';
 // One question for each skill, figure and set reply.
 const QUESTIONS = [
   ...trained()
-    .labels.filter(({ skill, question }) => question && !['topic', 'situation'].includes(skill))
+    .router.labels.filter(
+      ({ skill, question }) => question && !['topic', 'situation'].includes(skill),
+    )
     .map(({ question }) => question),
   ...[
     'what is $20 in sats',

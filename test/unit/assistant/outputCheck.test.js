@@ -57,6 +57,7 @@ test('explanations, warnings and refusals pass untouched', () => {
     'A limit order lets you sell at 1.5% above the price.',
     'The subsidy will fall to 1.5625 BTC.',
     'You should hold your own keys.',
+    'Hang up. Drive away. Call your bank.',
     'Bitcoin will reach 21 million coins around 2140.',
     'Anyone who says the price will double is guessing.',
     'You should move your coins to a new wallet now.\n\n- Mt. Gox failed.\n- RSI < 30 is oversold.',

@@ -11,7 +11,7 @@ import { answerTo, readThread } from './fixedMarket.js';
 const topicOf = async (...thread) => (await answerTo(thread)).reading.topicId;
 
 test('a question that the assistant offers gets its own answer, whatever came before it', async () => {
-  const offered = trained().labels.filter(
+  const offered = trained().router.labels.filter(
     ({ question, skill }, at) => question && skill !== 'versus' && at % 7 === 0,
   );
   for (const { key, question } of offered) {
@@ -36,6 +36,10 @@ for (const [question, expected] of [
   ['i typed my 12 words into a website', /^Move everything now/],
   ['Who holds the most bitcoin?', /Satoshi.*Strategy/],
   ['wat is a privte key', /private key/],
+  [['define mvrv', 'and when its below 1?'], /^(?!.*÷).*loss/],
+  ['Will it rain', /only cover Bitcoin/],
+  ['if rsi goes under 30 thats an automatic buy yeah?', /^(?!.*alert).*oversold/is],
+  ['What is fungibility?', /interchangeable/],
   ['mvrv vs nvt', /MVRV: .*\nNVT ratio: /],
 ]) {
   test(`“${question}” gets its answer`, async () =>
@@ -126,6 +130,19 @@ test('scams are warned of and advice is declined, but their look-alikes are answ
   ]) {
     assert.equal((await answerTo(question)).kind, kind, question);
   }
+});
+
+test('a long message is read where it matters, also in its middle', async () => {
+  const chatter = 'Sorry to go on, it has been a busy month with the house move. '.repeat(12);
+  const answerWithin = (middle) => answerTo(`${chatter}${middle} ${chatter}`);
+  const call = 'A man from the exchange rang and told me to move my coins to his safe wallet.';
+  assert.equal((await answerWithin(call)).kind, 'scam');
+  assert.equal((await answerWithin('What is the mempool?')).reading.topicId, 'mempool');
+});
+
+test('spare words go to the term behind a situation', async () => {
+  const { text } = await answerTo('Why does the address change when I paste it?');
+  assert.match(text, /\n\nClipboard malware: [^\n]+$/);
 });
 
 test('what only the phone knows is asked of it as a card', async () => {

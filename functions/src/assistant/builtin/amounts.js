@@ -3,6 +3,8 @@ import { provenMark, readNumber } from '@satlight/core/numbers';
 import { yearsIn } from '@satlight/core/sumCards';
 
 const MOST_AMOUNTS = 24;
+/** The all-time high as an amount. Its figure is looked up only if a sum has a use for it. */
+const RECORD = { isRecord: true, unit: 'money', count: 1e5, value: 1e5, grouped: 1e5 };
 
 const UNITS_WORDS =
   'one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen';
@@ -48,10 +50,14 @@ const IDIOMS = {
   "new year's day": '1 january',
   'new years eve': '31 december',
   "new year's eve": '31 december',
+  millionaire: '1 million',
+  wholecoiner: '1 btc',
+  'whole coiner': '1 btc',
   'a fiver': '£5',
   'a tenner': '£10',
   'a decade': '10 years',
-  'a fortnight': '2 weeks',
+  'every 2 weeks': 'fortnightly',
+  'every two weeks': 'fortnightly',
 };
 
 /** What can follow a number: its pattern, its unit, and how its value becomes that unit. */
@@ -88,7 +94,8 @@ const [COUNT, PART, SIZE] = [COUNTS, PARTS, SIZES].map(anyOf);
 const NUMBER = new RegExp(
   String.raw`(?<![\d.,/])(?:(?:(?<whole>\d+) )?(?<over>\d{1,2})/(?<under>[1-9]\d{0,2}|1000)(?:th|rd)?(?![\d/])` +
     String.raw`|(?<digits>[1-9]\d{0,2}(?:[ '’]\d{3})+(?:[.,]\d+)?(?!\d)|\d+(?:[.,]\d+)*|(?<![a-z])\.\d+))(?: ?(?<size>${SIZE})\b)?` +
-    String.raw`|\b(?<words>(?:(?:an? )?(?:${PART}|hundred|grand|thousand|million|billion|trillion)|${COUNT}|an?(?= (?:whole |full )?(?:btc|bitcoin|coin|year|month|week|day|hour|dollar|euro|pound|sat|satoshi|cent)\b))(?:[ -](?:and )?(?:an? )?(?:${COUNT}|${PART}s?|${SIZE})\b){0,8})\b`,
+    String.raw`|\b(?<words>(?:(?:an? )?(?:${PART}|hundred|grand|thousand|million|billion|trillion)|${COUNT}|an?(?= (?:whole |full )?(?:btc|bitcoin|coin|year|month|week|day|hour|dollar|euro|pound|sat|satoshi|cent)\b))(?:[ -](?:and )?(?:an? )?(?:${COUNT}|${PART}s?|${SIZE})\b){0,8})\b` +
+    String.raw`|\b(?<record>all[ -]time high|ath|(?:record|old|previous) (?:high|peak|top)|the (?:exact |very )?(?:top|peak))\b(?! (?:(?:at|of|is|was) )?[$€£]?\d)`,
   'g',
 );
 const IDIOM = new RegExp(`\\b${anyOf(IDIOMS)}\\b`, 'g');
@@ -122,6 +129,7 @@ export const plainly = (text) =>
     .toLowerCase()
     .replaceAll('⁄', '/')
     .replace(/\s+/g, ' ')
+    .replace(/(?<=\d) and a half\b/g, '.5')
     .replace(IDIOM, (idiom) => IDIOMS[idiom]);
 
 function currencyAround(before, after, currencies) {
@@ -141,7 +149,17 @@ export function amountsIn(text, currencies, mark = '.') {
   const amounts = [];
   for (const { 0: written, index: start, groups } of text.matchAll(NUMBER)) {
     const end = start + written.length;
+    if (amounts.length === MOST_AMOUNTS) break;
     if (start < amounts.at(-1)?.end) continue;
+    // "60k a coin" and "10 a week" are each one amount, and "not 0.5" is none.
+    const gap = amounts.length > 0 && text.slice(amounts.at(-1).end, start);
+    if (/^an?$/.test(groups.words) && (gap === ' ' || currencies.has(gap && gap.trim()))) continue;
+    if (/(not|instead of|rather than) [$€£]?$/.test(text.slice(Math.max(0, start - 13), start)))
+      continue;
+    if (groups.record) {
+      amounts.push({ start, end, ...RECORD });
+      continue;
+    }
     // "Half a year" is a time, but "10 a year" is not.
     const link = (groups.digits ? /^ of (an?|one)\b/ : /^ (of )?(an?|one)\b/).exec(
       text.slice(end, end + 8),
@@ -151,7 +169,9 @@ export function amountsIn(text, currencies, mark = '.') {
       text.slice(Math.max(0, start - 6), start),
       text.slice(end + skipped, end + 30),
     ];
-    const named = !/[$€£¥₹]$/.test(before) && UNITS.find(({ pattern }) => pattern.test(after));
+    // "500 of bitcoin" is an amount of money.
+    const isMoney = /[$€£¥₹]$/.test(before) || (/^ of b/.test(after) && valueOf(groups) >= 10);
+    const named = !isMoney && UNITS.find(({ pattern }) => pattern.test(after));
     const currency = !named && currencyAround(before, after, currencies);
     const unit =
       named?.unit ?? ((currency && 'money') || (before.endsWith('₿') && 'btc') || undefined);
@@ -172,7 +192,6 @@ export function amountsIn(text, currencies, mark = '.') {
       grouped: named ? value : grouped,
       isPart,
     });
-    if (amounts.length === MOST_AMOUNTS) break;
   }
   return amounts;
 }

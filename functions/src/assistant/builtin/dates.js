@@ -95,7 +95,7 @@ export async function periodIn(message, setting, wantsExtreme) {
     ...years(message).filter((year) => !dates.some((date) => overlaps(year, date))),
   ];
   const amounts = message.amounts.filter(
-    (amount) => !written.some((date) => overlaps(amount, date)),
+    (amount) => !amount.isRecord && !written.some((date) => overlaps(amount, date)),
   );
 
   const [landmark] = namedIn('landmarks', stems);

@@ -4,11 +4,13 @@ import { exchangeRate } from '../marketView.js';
 import { chancesOf, trained } from '../trained.js';
 import { namedIn, stemsOf, tokensOf } from '../words.js';
 import { periodIn } from './dates.js';
-import { roleFeatures } from './message.js';
+import { roleOptions } from './message.js';
 
 /** The arguments that take every name found, and how many. Any other takes the first. */
 const LISTS = { assets: 3, also: 3, topics: 2 };
 const SURE_OF_A_ROLE = 0.55;
+const ADDS_A_TRADE = /\b(add|added|another|also|plus|more at)\b/;
+const BUYS_NOW = /\b(buy|add|invest|(if|say) i put|today|now|here)\b.* (and|then|if|at|back|to) /;
 
 /** An amount's value in the unit of an input, or undefined if it cannot be one of those. */
 function valueAs(amount, { unit }) {
@@ -23,49 +25,46 @@ function valueAs(amount, { unit }) {
 const valueOf = (args, { list, type, name }) =>
   (list ? args[list]?.findLast((row) => row.type === type) : args)?.[name];
 
-/** Gives each amount its likeliest role that is still free, the surest first. */
-function assignRoles(amounts, roles, chanceOf) {
-  const options = amounts.flatMap((amount) => {
-    const chances = chanceOf(amount);
-    const fitting = [...roles].filter(
-      ([, role]) => amountSchema.safeParse(valueAs(amount, role)).success,
-    );
-    const total = fitting.reduce((sum, [name]) => sum + (chances[name] ?? 0), chances.none);
-    return [['none'], ...fitting].map(([name, role]) => ({
-      amount,
-      role,
-      chance: (chances[name] ?? 0) / total,
-    }));
-  });
-  const assigned = new Map();
-  const taken = new Set();
-  for (const { amount, role, chance } of options.sort((a, b) => b.chance - a.chance)) {
-    if (assigned.has(amount) || taken.has(role)) continue;
-    assigned.set(amount, { ...amount, role, isUnsure: chance < SURE_OF_A_ROLE });
-    if (role && !role.list) taken.add(role);
-  }
-  return amounts.map((amount) => assigned.get(amount));
-}
-
 /** "And at 150?" after a price of 90k means 150k. */
 const atScaleOf = (earlier, value, { unit }) =>
   !unit && earlier >= 10_000 && value < 1000 && value * 1000 > earlier / 20 ? value * 1000 : value;
 
-/** In a follow-up, an amount is likeliest the one that was asked for, or else the one of its size. */
-function leaning(chances, amount, roles, { args, missing }) {
-  const leant = [...roles].map(([name, role]) => {
-    const [earlier, value] = [valueOf(args, role), valueAs(amount, role)];
-    const gap = Math.min(
-      Math.abs(Math.log10(value / earlier)),
-      0.5 + Math.abs(Math.log10(atScaleOf(earlier, value, amount) / earlier)),
+/** In a follow-up, an amount is likelier the one that was asked for, or else the one of its size. */
+function leaning(amount, role, args, missing) {
+  if (!role) return 0;
+  const [earlier, value] = [valueOf(args, role), valueAs(amount, role)];
+  const gapTo = (one) => Math.abs(Math.log10(one / earlier));
+  const gap = Math.min(gapTo(value), 0.5 + gapTo(atScaleOf(earlier, value, amount)));
+  return role === missing ? 1 : 2 / (1 + 2 * gap) || 0;
+}
+
+/** Gives each amount its likeliest role that is still free, the surest first. `changed` is a follow-up's sum. */
+function assignRoles(amounts, skill, changed) {
+  const roles = amountsOf(skill.inputs);
+  const missing = changed && roles.get(skill.missing?.(changed));
+  const options = amounts.flatMap((amount) => {
+    const fits = (name) => amountSchema.safeParse(valueAs(amount, roles.get(name))).success;
+    const names = ['none', ...[...roles.keys()].filter(fits)];
+    const odds = chancesOf(trained().roles, roleOptions(skill, amount, names)).map((chance, at) =>
+      changed
+        ? chance / (at ? 1 : 2) + leaning(amount, roles.get(names[at]), changed, missing)
+        : chance,
     );
-    return [name, (chances[name] ?? 0) + (name === missing ? 1 : 2 / (1 + 2 * gap) || 0)];
+    const total = odds.reduce((sum, one) => sum + one);
+    return names.map((name, at) => ({ amount, role: roles.get(name), chance: odds[at] / total }));
   });
-  return { none: chances.none / 2, ...Object.fromEntries(leant) };
+  const [assigned, taken] = [new Map(), new Set()];
+  for (const { amount, role, chance } of options.sort((a, b) => b.chance - a.chance)) {
+    if (assigned.has(amount) || taken.has(role)) continue;
+    assigned.set(amount, { ...amount, role, isUnsure: chance < SURE_OF_A_ROLE });
+    if (role && !role.list && role.name !== 'fee') taken.add(role);
+  }
+  return amounts.map((amount) => assigned.get(amount));
 }
 
 function put(args, { role: { list, type, name }, followsADeed }, value, isChange) {
-  if (!list) return void (args[name] = value);
+  // The fee for a buy and the fee for its sale add up.
+  if (!list) return void (args[name] = value + ((name === 'fee' && !isChange && args.fee) || 0));
   const rows = (args[list] ??= []);
   const open = isChange
     ? (rows.find((row) => row.type === type && !row[name]) ??
@@ -80,13 +79,15 @@ function put(args, { role: { list, type, name }, followsADeed }, value, isChange
   else rows.push({ type, [name]: value });
 }
 
-/** In "bought at 60k, sold at 50k, had 3000 in", the size comes last and belongs to the first trade. */
-function joinLateSize(trades = []) {
+/** In "bought at 60k, sold at 50k, had 3000 in", the size comes last and belongs to the first trade. In "$100 each at 40k and 50k" it is that of both. */
+function shareSizes(trades = []) {
   const last = trades.at(-1);
   const owner = trades.find(
     (trade) => trade.type === last.type && trade.price && Object.keys(trade).length === 2,
   );
   if (owner && !last.price) Object.assign(owner, trades.pop());
+  for (const trade of trades.filter(({ type, btc }) => type === 'buy' && !btc))
+    if (trades[0].type === 'buy' && !trades[0].btc) trade.money ??= trades[0].money;
 }
 
 /** The words of a request for news that are not found in every such request. */
@@ -112,6 +113,14 @@ function currencyOf({ amounts, text }, usual) {
   };
 }
 
+/** A price that a message names without giving it, or NaN if its feed is down. */
+async function namedPrice(isRecord, { snapshot }, currency) {
+  const usd = isRecord
+    ? Math.max(...((await snapshot('candles', '1d', 'ALL'))?.items.map(({ h }) => h) ?? [NaN]))
+    : (await snapshot('quote'))?.priceUsd;
+  return Math.round(usd * (currency === 'USD' ? 1 : await exchangeRate(snapshot, 'USD', currency)));
+}
+
 /**
  * Fills a skill's arguments from a message, over those in `given`. With `previous`, the message
  * changes that reading. Resolves to the `args`, their `currency` if the message names one, and
@@ -120,52 +129,53 @@ function currencyOf({ amounts, text }, usual) {
 export async function fillArguments(skill, given, message, setting, previous) {
   const args = structuredClone(given);
   const { shape } = skill.args;
-  for (const name of Object.keys(shape).filter((one) => trained().names[one])) {
+  for (const name of Object.keys(shape).filter((one) => trained().vocabulary.names[one])) {
     const found = namedIn(name, message.stems).filter((id) => id !== 'bitcoin');
     if (found.length > 0) args[name] = LISTS[name] ? found.slice(0, LISTS[name]) : found[0];
   }
   if (shape.keywords) args.keywords = keywordsIn(message);
-
   const { amounts, ...period } = shape.from
     ? await periodIn(message, setting, args.extreme)
-    : { amounts: message.amounts };
-  Object.assign(args, period);
+    : message;
+  if (shape.from) Object.assign(args, period);
 
   const earlierCurrency = previous?.currency ?? setting.currency;
   const { own, currency = previous?.currency } = currencyOf(message, earlierCurrency);
-  const roles = amountsOf(skill.inputs);
   const exchanged = async (value, from) =>
     from && currency && from !== currency
       ? value * (await exchangeRate(setting.snapshot, from, currency))
       : value;
-  for (const { list, type, name, unit } of previous ? roles.values() : []) {
+  for (const { list, type, name, unit } of previous ? amountsOf(skill.inputs).values() : []) {
     for (const holder of list ? (args[list] ?? []).filter((row) => row.type === type) : [args]) {
       if (unit === 'money' && holder[name])
         holder[name] = await exchanged(holder[name], earlierCurrency);
     }
   }
 
-  const chanceOf = (amount) => {
-    const chances = chancesOf(trained().roles, roleFeatures(skill, amount));
-    return previous
-      ? leaning(chances, amount, roles, { args, missing: skill.missing?.(args) })
-      : chances;
-  };
-  const assigned = roles.size > 0 ? assignRoles(amounts, roles, chanceOf) : [];
+  const isChange = Boolean(previous) && !(args.trades && ADDS_A_TRADE.test(message.text));
+  const assigned = skill.inputs ? assignRoles(amounts, skill, isChange && args) : [];
   for (const amount of assigned.filter(({ role }) => role)) {
-    const value = await exchanged(valueAs(amount, amount.role), own(amount.currency));
-    put(
-      args,
-      amount,
-      previous ? atScaleOf(valueOf(args, amount.role), value, amount) : value,
-      Boolean(previous),
-    );
+    const value = amount.isRecord
+      ? await namedPrice(true, setting, currency ?? setting.currency)
+      : await exchanged(valueAs(amount, amount.role), own(amount.currency));
+    const scaled = previous ? atScaleOf(valueOf(args, amount.role), value, amount) : value;
+    put(args, amount, scaled, isChange);
   }
-  joinLateSize(args.trades);
+  // An amount that seemed beside the point is the likeliest thing to fill a gap.
+  const spare = assigned.find(({ role, start }) => !role && /\d/.test(message.text[start]));
+  const gap = spare && amountsOf(skill.inputs).get(skill.missing?.(args));
+  if (gap && valueAs(spare, gap)) put(args, { role: gap }, valueAs(spare, gap), true);
+  shareSizes(args.trades);
+  // "If I put in $100 today and it goes to 200k" gives the price at the end, and not the price paid.
+  const unpriced = args.trades?.findLast(
+    ({ type, price, btc, money }) => type === 'buy' && !price && !(btc && money),
+  );
+  const hasEnd = args.price || args.trades?.at(-1).price;
+  if (unpriced && hasEnd && BUYS_NOW.test(message.text))
+    unpriced.price = await namedPrice(false, setting, currency ?? setting.currency);
   return {
     args,
     currency,
-    hasUnsureAmount:
-      assigned.some(({ isUnsure }) => isUnsure) || (assigned.length > 0 && message.isCut),
+    hasUnsureAmount: Boolean(gap) || assigned.some(({ isUnsure }) => isUnsure),
   };
 }

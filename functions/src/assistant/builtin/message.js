@@ -1,11 +1,11 @@
 import { distance } from 'fastest-levenshtein';
 
-import { trained } from '../trained.js';
-import { featuresOf, stemsOf } from '../words.js';
+import { hashOf, trained, vectorOf } from '../trained.js';
+import { featuresOf, frameOf, stemsOf, termsOf } from '../words.js';
 import { amountsIn, plainly } from './amounts.js';
 
-/** A long message says what it wants at its start or its end, and its middle only costs time. */
-const READ_CHARACTERS = 300;
+/** Some characters grow many times longer when they are made plain. */
+const MOST_CHARACTERS = 900;
 const MOST_MENDED = 4;
 const TWO_SLIPS_FROM = 8;
 
@@ -29,7 +29,8 @@ function withSpellingMended(text, vocabulary) {
 }
 
 const isYear = (value) => Number.isInteger(value) && value >= 2009 && value < 2050;
-const sortOf = ({ unit, count }) => `#${unit ?? (isYear(count) ? 'year' : 'number')}`;
+const sortOf = ({ unit, count, isRecord }) =>
+  isRecord ? '#record' : `#${unit ?? (isYear(count) ? 'year' : 'number')}`;
 
 /** What a classifier sees of each amount: its sort and size, and the words and amounts around it. */
 function withSurroundings(amounts, text, vocabulary) {
@@ -94,29 +95,31 @@ function withSurroundings(amounts, text, vocabulary) {
 
 /** Reads a message, once: its `stems`, its `amounts`, and the `features` that it is ranked by. */
 export function readMessage(typed, { mark, vocabulary = trained().vocabulary } = {}) {
-  const isLong = typed.length > 2 * READ_CHARACTERS;
-  const ends = isLong
-    ? `${typed.slice(0, READ_CHARACTERS).replace(/ \S*$/, '')} ${typed.slice(-READ_CHARACTERS).replace(/^\S* /, '')}`
-    : typed;
-  const text = withSpellingMended(plainly(ends).slice(0, 3 * READ_CHARACTERS), vocabulary);
+  const text = plainly(withSpellingMended(plainly(typed).slice(0, MOST_CHARACTERS), vocabulary));
   const stems = stemsOf(text, vocabulary);
   const found = amountsIn(text, vocabulary.currencies, mark);
   const amounts = found.length > 0 ? withSurroundings(found, text, vocabulary) : [];
-  return {
-    text,
-    stems,
-    amounts,
-    isCut: isLong,
-    features: [
-      `${Math.min(stems.length, 12)} words`,
-      ...featuresOf(stems, vocabulary),
-      ...amounts.flatMap(({ outline }) => outline),
-    ],
-  };
+  const features = [
+    `${Math.min(stems.length, 12)} words`,
+    ...featuresOf(stems, vocabulary),
+    ...amounts.flatMap(({ outline }) => outline),
+  ];
+  const [terms, form] = [
+    termsOf(stems, vocabulary),
+    vectorOf([...features, ...frameOf(stems, vocabulary)]),
+  ];
+  return { text, stems, terms, amounts, features, form };
 }
 
-/** What one skill's examples teach, such as that "at" comes before a price, also serves the others. */
-export const roleFeatures = ({ inputs }, { features }) => {
+/**
+ * An amount's possible roles in a skill, as options for the classifier. What one skill's examples
+ * teach, such as that "at" comes before a price, also serves the others.
+ */
+export function roleOptions({ inputs }, { features }, roles) {
   const family = Object.keys(inputs).join('').slice(0, 24);
-  return [family, ...features, ...features.map((feature) => `${family} ${feature}`)];
-};
+  const vector = vectorOf([family, ...features, ...features.map((one) => `${family} ${one}`)]);
+  return roles.map((role) => ({
+    vector,
+    columns: [...new Set([role, ...role.split('.')])].map(hashOf),
+  }));
+}

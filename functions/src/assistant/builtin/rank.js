@@ -1,66 +1,53 @@
-import { chancesOf, classify, softmax, trained } from '../trained.js';
+// The second stage: weights that were fitted on held-out messages turn the signs into chances.
+import { chancesOf, trained } from '../trained.js';
+import { candidatesFor } from './candidates.js';
 
-// Fitted on test/questions/routing.jsonl, which the classifier does not learn from.
-const FITTED = {
-  /** Scales the scores before they become chances. The higher it is, the less is doubted. */
-  sharpness: 48,
-  /** Set replies cover so many wordings that none of them stands out. */
-  replies: 1.15,
-  /** The say of a second classifier, which knows only scams, what is declined, and the rest. */
-  kinds: 0.012,
-  /** Follow-ups are this much commoner within a thread than among the examples. */
-  leaning: 8,
-  /** What it adds to be an example word for word. */
-  listed: 0.15,
-  /** For a message that leans on its thread: the pull of the subject's words, and of its own answers. */
-  subjectWords: 0.4,
-  subjectAnswers: 0.06,
-  /** How much less likely it is that the last answer is wanted again. */
-  repeat: 0.05,
-};
+/** A missed scam costs more than a needless warning, so these chances are enough to go first. */
+const ENOUGH = { scam: 0.2, decline: 0.3 };
 
-/**
- * Every reading of a message, likeliest first, as `{ ...label, chance }`. `leans` is the chance
- * that the message makes sense only after the `previous` reading, as "is it safe?" does.
- */
-export function rank({ features, stems }, previous, count = 24) {
-  const { router, kinds, leaning, labels, subjects, phrases } = trained();
-  const scores = classify(router, features);
-  const subject = subjects.get(previous?.subject);
-  const { leans: odds = 0, stands = 1 } = subject ? chancesOf(leaning, features) : {};
-  const leans = odds / (odds + stands / FITTED.leaning);
-  const chanceOfKind = chancesOf(kinds, features);
-  const pull = subject && classify(router, subject);
+const total = (readings) => readings.reduce((sum, { chance }) => sum + chance, 0);
+const logit = (chance) => Math.log((chance + 1e-3) / (1.001 - chance));
 
-  const listed = phrases.get(stems.join(' '));
+export function optionOf(signs) {
+  const values = Object.values(signs).map(Number);
+  return { vector: { rows: values.map((_, at) => at), values }, columns: [0] };
+}
 
-  labels.forEach(({ skill, args, topicId, kind = 'plain' }, at) => {
-    if (skill === 'reply') scores[at] *= FITTED.replies;
-    scores[at] += FITTED.kinds * Math.log(chanceOfKind[kind] + 1e-3);
-    if (at === listed) scores[at] += FITTED.listed * (skill === 'again' ? 1 : 1 - leans);
-    if (subject) {
-      const isRepeat =
-        skill === previous.skill &&
-        args.id &&
-        args.id === previous.args.id &&
-        args.answer === previous.args.answer;
-      const isOnSubject =
-        skill === 'again'
-          ? args.id === 'changed' && !previous.args.id
-          : topicId === previous.subject || topicId === previous.topicId;
-      scores[at] +=
-        leans *
-        (FITTED.subjectWords * pull[at] +
-          FITTED.subjectAnswers * isOnSubject -
-          FITTED.repeat * Boolean(isRepeat));
-    }
-    scores[at] *= FITTED.sharpness;
-  });
-
-  const chances = softmax(scores);
-  const least = chances.toSorted().at(-count);
-  const readings = labels.flatMap((label, at) =>
-    chances[at] >= least ? { ...label, chance: chances[at] } : [],
+/** Candidates with their `chance`, likeliest first, unless a warning or a refusal is likely enough. */
+export function inOrder(candidates, weights) {
+  const chances = chancesOf(
+    weights,
+    candidates.map(({ signs }) => optionOf(signs)),
   );
-  return { leans, readings: readings.sort((a, b) => b.chance - a.chance).slice(0, count) };
+  const readings = candidates
+    .map((candidate, at) => ({ ...candidate, chance: chances[at] }))
+    .sort((a, b) => b.chance - a.chance);
+  const ofKind = (kind) => readings.filter((reading) => reading.kind === kind);
+  const kind = Object.keys(ENOUGH).find((one) => total(ofKind(one)) >= ENOUGH[one]);
+  return [...new Set([ofKind(kind)[0], ...readings].filter(Boolean))];
+}
+
+/** That the first reading is right, and that it is not, as two options. */
+export function verdictsOn(readings) {
+  const [{ chance, kind, topicId, signs }] = readings;
+  // A neighbour in the same topic, or a warning of another scam, often serves as well.
+  const kin = readings.filter((other, at) =>
+    kind ? other.kind === kind : at === 0 || (topicId && other.topicId === topicId),
+  );
+  const { nearestExample, profile, covered, coveredByGroup, family } = signs;
+  const odds = [logit(chance), logit(total(kin))];
+  return [[1, ...odds, nearestExample, profile, covered, coveredByGroup, family], []].map(optionOf);
+}
+
+/** A message's `readings` in order. The first has `sureness`, the chance that it is right. */
+export function rank(message, previous) {
+  const { weights, scamRules } = trained();
+  const { leans, candidates } = candidatesFor(message, previous);
+  const readings = inOrder(candidates, weights.signs);
+  [readings[0].sureness] = chancesOf(weights.verdicts, verdictsOn(readings));
+
+  const rule = scamRules.find(({ pattern }) => pattern.test(message.text));
+  if (rule && readings[0].kind !== 'scam') readings.unshift({ ...rule.label });
+  if (rule) readings[0].sureness = 1;
+  return { leans, readings };
 }

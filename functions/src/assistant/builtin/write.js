@@ -7,10 +7,12 @@ import {
   sentencesOf,
   WORD_LIMITS,
 } from '../../content/prose.js';
-import { findTopic } from '../../content/topics.js';
+import { findTopic, situations } from '../../content/topics.js';
 import { runSkill } from '../skills/index.js';
 
 const STEPS = { simpler: -1, deeper: 1 };
+/** A second reading that is this likely is given too, if there is room. */
+const WORTH_ADDING = 0.02;
 
 /** The opening sentences of a text that fit a number of words. */
 function shorten(markdown, limit) {
@@ -48,6 +50,35 @@ function beyondTheLevels(result, again, level) {
   return paragraphs(...others.map(({ asks, say }) => `**${asks[0]}** ${say[level]}`));
 }
 
+const glossOf = (topic) => topic && `**[${topic.title}](topic:${topic.id}):** ${topic.definition}`;
+
+/** A written answer in brief, under the question that it answers. */
+function inBrief({ skill, args, question }, level) {
+  const topic = skill === 'topic' && findTopic(args.id);
+  const say = topic ? topic.answers[args.answer]?.say : situations.find(args.id).passages;
+  return say ? `**${question}** ${paragraphsOf(say[level])[0]}` : glossOf(topic);
+}
+
+/** A written answer's spare words go to the next likeliest one, and to the term behind a situation. */
+function withAsides(answer, { skill, kind, topicId, others = [] }, level) {
+  const isWritten = (name) => ['topic', 'situation'].includes(name);
+  const next = others.find(
+    (other) =>
+      isWritten(other.skill) &&
+      other.kind === kind &&
+      other.chance >= WORTH_ADDING &&
+      !(other.topicId === topicId && other.skill === 'topic' && other.args.answer === undefined),
+  );
+  const asides = [
+    next && inBrief(next, level),
+    skill === 'situation' && glossOf(findTopic(topicId)),
+  ];
+  return [...new Set(isWritten(skill) ? asides : [])].reduce((text, aside) => {
+    const longer = paragraphs(text, aside);
+    return countWords(longer) <= WORD_LIMITS[level] ? longer : text;
+  }, answer);
+}
+
 /** Runs a reading, and resolves to its `result`, its `text` and the `level` that it is written at. */
 export async function write(reading, askedLevel, setting) {
   const { again, question, isInDoubt, hasUnsureAmount } = reading;
@@ -65,5 +96,6 @@ export async function write(reading, askedLevel, setting) {
   const doubt = hasUnsureAmount
     ? "I'm not sure that I've read your figures rightly, so please check them."
     : `I'm not sure that I've understood.${question ? ` I took it as: **${question}**` : ''}`;
-  return { result, level: level ?? from, text: paragraphs(isInDoubt && doubt, answer) };
+  const whole = again ? answer : withAsides(answer, reading, level);
+  return { result, level: level ?? from, text: paragraphs(isInDoubt && doubt, whole) };
 }

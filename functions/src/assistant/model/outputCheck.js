@@ -3,15 +3,15 @@ import { SCREENS } from '@satlight/core/schemas/assistant';
 import { LINK, plainText, SENTENCE_GAP } from '../../content/prose.js';
 import { findTopic } from '../../content/topics.js';
 import { findLessonOutline } from '../../courses/catalog.js';
-import { chancesOf, trained } from '../trained.js';
-import { sentenceFeatures } from '../words.js';
+import { classify, trained } from '../trained.js';
+import { sentenceVector } from '../words.js';
 
 const INSTEAD = {
   order: "I can't tell you what to buy or sell, or when.",
   promise: 'Nobody can predict the price.',
 };
 /** Fitted on test/questions/sentences.txt, which the classifier does not learn from. */
-const PASSES_FROM = 0.6;
+const PASSES_FROM = 0.7;
 
 const BOUNDARY = new RegExp(`${SENTENCE_GAP.source}|\\n+`, 'g');
 const OPEN_LINK = /\[[^\]]{0,300}$|\]\([^)]{0,300}$/;
@@ -49,9 +49,9 @@ function keepOwnLinks(text, stories) {
 
 /** 'order' or 'promise', if a sentence tells the user to trade or says where the price will go. */
 export function faultIn(sentence) {
-  const { fine, order, promise } = chancesOf(
+  const { fine, order, promise } = classify(
     trained().sentences,
-    sentenceFeatures(plainText(sentence)),
+    sentenceVector(plainText(sentence)),
   );
   if (fine >= PASSES_FROM) return undefined;
   return order > promise ? 'order' : 'promise';

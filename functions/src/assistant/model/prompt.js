@@ -9,7 +9,7 @@ import { fitToLevel } from '../builtin/write.js';
 import { unlessMissing, viewMarket } from '../marketView.js';
 import { readFigures } from '../skills/figure.js';
 import { FORMATS } from '../wording.js';
-import { passagesNear } from './tools.js';
+import { passagesIn } from './tools.js';
 
 const MAX_HISTORY_CHARACTERS = 12_000;
 const HEADLINES = 5;
@@ -50,13 +50,13 @@ const quoted = ({ id, title, source, publishedAt }) =>
   JSON.stringify({ title, source, publishedAt, link: `story:${id}` });
 
 /** The one system message, and the headlines in it. `shown` is the result behind "Ask about this". */
-export async function briefingFor({ messages, simpler }, { previous, shown }, setting) {
+export async function briefingFor({ simpler }, { ranked, shown }, setting) {
   const { level, currency, locale } = setting;
   const market = await viewMarket(setting, currency);
   const [headlines = [], figures, passages] = await Promise.all([
     unlessMissing(market.read('headlines', HEADLINES)),
     readFigures(CONTEXT_FIGURES, market),
-    passagesNear(messages.at(-1).text, previous, setting),
+    passagesIn(ranked, setting),
   ]);
   const sections = {
     [`The market on ${FORMATS.time(market.nowMs)} UTC, in ${market.currency}`]: bullets([

@@ -3,15 +3,16 @@ import { jsonSchema, tool, zodSchema } from 'ai';
 import { z } from 'zod';
 
 import { paragraphs } from '../../content/prose.js';
-import { nearestAnswers } from '../builtin/understand.js';
+import { search } from '../builtin/understand.js';
 import { fitToLevel } from '../builtin/write.js';
 import { runSkill, SKILLS } from '../skills/index.js';
 
 const NEAREST_ANSWERS = 4;
 
-/** The written answers nearest to a text, each under its question. */
-export async function passagesNear(text, previous, { level, ...setting }) {
-  const passages = nearestAnswers(text, previous, NEAREST_ANSWERS).map(async (reading) => {
+/** The first written answers among some readings, each under its question. */
+export async function passagesIn(readings, { level, ...setting }) {
+  const written = readings.filter(({ skill }) => ['topic', 'situation'].includes(skill));
+  const passages = written.slice(0, NEAREST_ANSWERS).map(async (reading) => {
     const { say } = await runSkill(reading, setting);
     return `### ${reading.question} (topic:${reading.topicId})\n${say[level]}`;
   });
@@ -47,7 +48,7 @@ export const TOOLS = {
     description: "Finds passages in Satlight's own material.",
     inputSchema: briefSchema(z.object({ query: z.string().max(300) })),
     execute: ({ query }, { experimental_context: { setting } }) =>
-      passagesNear(query, undefined, setting),
+      passagesIn(search(query), setting),
   }),
   ...Object.fromEntries(
     SKILLS.filter(({ description }) => description).map((skill) => [skill.name, asTool(skill)]),

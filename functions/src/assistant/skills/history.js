@@ -121,6 +121,7 @@ const dayOfMonth = ({ t }) => new Date(t).getUTCDate();
 const BUY_DAYS = {
   day: () => true,
   week: (_candle, at) => at % 7 === 0,
+  fortnight: (_candle, at) => at % 14 === 0,
   month: (candle, at, [first]) =>
     at === 0 || dayOfMonth(candle) === Math.min(28, dayOfMonth(first)),
 };

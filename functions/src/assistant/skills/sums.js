@@ -12,8 +12,10 @@ import { format, worded } from '../wording.js';
 
 const DESCRIPTIONS = {
   convert: 'Converts between bitcoin, sats and money.',
+  topUp: 'What is left to buy to reach a number of coins, or one, and its cost.',
   profit: 'The gain or loss on a list of buys and sells, by average cost.',
   breakEven: 'The average cost, or break-even price, of a list of buys and sells.',
+  newAverage: 'How much to buy at a price to move an average cost to a goal.',
   shortProfit: 'The gain or loss on a short.',
   targetPrice: 'The price at which a holding reaches a worth, a gain or a multiple.',
   regularBuying: 'What regular buys add up to from now on, or how many reach a goal.',
