@@ -28,15 +28,15 @@ pastPurchase:
   topic: profit-and-loss
   alone: true
   beginner: |-
-    That would now be worth **{{value}}**. It is a {{outcome}} ({{totalPct}}). {{spent}} bought {{held}} at {{breakEven}}, {{which}}. One coin now costs {{price}}.
+    That would {{#until}}have been{{/until}}{{^until}}now be{{/until}} worth **{{value}}**{{until}}. It is a {{outcome}} ({{totalPct}}). {{spent}} bought {{held}} at {{breakEven}}, {{which}}. One coin {{#until}}then cost{{/until}}{{^until}}now costs{{/until}} {{price}}.
 
     This leaves out fees and tax. The past does not tell you what comes next.
   intermediate: |-
-    At {{price}} it comes to **{{value}}**, a {{outcome}}, or {{totalPct}}. The entry is {{breakEven}}, {{which}}, where {{held}} cost {{spent}}.
+    At {{price}}{{until}} it comes to **{{value}}**, a {{outcome}}, or {{totalPct}}. The entry is {{breakEven}}, {{which}}, where {{held}} cost {{spent}}.
 
     That is before fees and tax, and assumes holding through every [drawdown](topic:drawdown) since. Another start date can give a very different result.
   advanced: |-
-    {{held}} marks to **{{value}}** at {{price}}: {{totalPct}} on {{spent}}, a {{outcome}}. Entry is taken as {{which}}, {{breakEven}}.
+    {{held}} marks to **{{value}}** at {{price}}{{until}}: {{totalPct}} on {{spent}}, a {{outcome}}. Entry is taken as {{which}}, {{breakEven}}.
 
     The sum ignores fees, spread and tax. A single start date carries hindsight bias, and the end value hides the [drawdowns](topic:drawdown) along the path.
 
@@ -88,6 +88,13 @@ pastHalving:
   advanced: Height {{height | number}} ended subsidy era {{number}} on **{{date | day}}** (UTC), {{days | number}} days back, leaving {{after | exact}} BTC a block in place of {{before | exact}}.
 
 # This follows the readings.
+fees:
+  question: How many payments are waiting?
+  topic: mempool
+  beginner: They wait in a line called the [mempool](topic:mempool).
+  intermediate: Unconfirmed transactions wait in the [mempool](topic:mempool), ordered by fee rate.
+  advanced: The count is of one node's [mempool](topic:mempool), so other nodes differ.
+
 cycle:
   question: Where are we in the cycle?
   topic: market-cycles

@@ -86,8 +86,8 @@ function span({ text, amounts }, today) {
 /** A crash's low, or a rally's high, comes some time after the event that it is named for. */
 const aftermathDays = (text) => (/\b(after|following)\b/.test(text) ? 600 : 60);
 
-/** The days that a message names as `{ from, to }`, and its `amounts` without those that are dates. */
-export async function periodIn(message, setting, wantsExtreme) {
+/** The days that a message names as `{ from, to }`, and its `amounts` without those that are dates. With `canSell`, a second date is `soldOn`. */
+export async function periodIn(message, setting, { extreme, canSell }) {
   const { text, stems } = message;
   const dates = await calendarDates(message, setting);
   const written = [
@@ -98,21 +98,25 @@ export async function periodIn(message, setting, wantsExtreme) {
     (amount) => !amount.isRecord && !written.some((date) => overlaps(amount, date)),
   );
 
-  const [landmark] = namedIn('landmarks', stems);
-  const isLandmark =
-    landmark && written.every(({ from, to }) => from <= landmark && landmark <= to);
-  const periods = isLandmark
-    ? [{ from: landmark, to: shiftDate(landmark, wantsExtreme ? aftermathDays(text) : 0) }]
-    : written;
+  const landmarks = namedIn('landmarks', stems).map((day) => ({
+    from: day,
+    to: shiftDate(day, extreme ? aftermathDays(text) : 0),
+  }));
+  const holdsALandmark = ({ from, to }) =>
+    landmarks.some((day) => from <= day.from && day.from <= to);
+  const periods = (
+    landmarks.length > 0 && written.every(holdsALandmark) ? landmarks : written
+  ).toSorted((a, b) => a.from.localeCompare(b.from));
   if (periods.length === 0) return { ...span(message, setting.today), amounts };
 
-  const days = periods.flatMap(({ from, to }) => [from, to]).sort();
+  const [first, last] = [periods[0], periods.at(-1)];
+  if (canSell && first.to < last.from)
+    return { from: first.from, to: first.to, soldOn: last.to, amounts };
   const isOpen =
-    periods.length === 1 &&
-    /\b(since|from|start(ed|ing)|began|until now|to (now|today))\b/.test(text);
+    first === last && /\b(since|from|start(ed|ing)|began|until now|to (now|today))\b/.test(text);
   return {
-    from: days[0],
-    to: isOpen || days.at(-1) > setting.today ? setting.today : days.at(-1),
+    from: first.from,
+    to: isOpen || last.to > setting.today ? setting.today : last.to,
     amounts,
   };
 }

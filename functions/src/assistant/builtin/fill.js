@@ -135,7 +135,7 @@ export async function fillArguments(skill, given, message, setting, previous) {
   }
   if (shape.keywords) args.keywords = keywordsIn(message);
   const { amounts, ...period } = shape.from
-    ? await periodIn(message, setting, args.extreme)
+    ? await periodIn(message, setting, { extreme: args.extreme, canSell: shape.soldOn })
     : message;
   if (shape.from) Object.assign(args, period);
 

@@ -65,12 +65,17 @@ export const fees = {
       market.read('fees'),
       unlessMissing(market.read('quote')),
     ]);
+    const queue = worded('history.fees').say;
     const say = atEachLevel((level) => {
       const { now, blocks } = explainFees(record, level, {
         ...printersOf(market),
         priceUsd: quote?.priceUsd,
       });
-      return paragraphs(now?.sentence, blocks?.sentence, now?.cannotTell);
+      return paragraphs(
+        now?.sentence,
+        blocks && sentences(blocks.sentence, queue[level]),
+        now?.cannotTell,
+      );
     });
     return { say, topicId: 'transaction-fees', withPassage: true };
   },

@@ -86,9 +86,9 @@ export const pastPrice = overPeriod({
 });
 
 /** A past purchase is the profit sum with the price looked up, so it has that sum's card. */
-async function sincePurchase(name, trade, facts, market) {
+async function sincePurchase(name, trade, facts, market, price) {
   const profit = sumSkills.find((skill) => skill.name === 'profit');
-  const result = await profit.run({ trades: [{ type: 'buy', ...trade }] }, market);
+  const result = await profit.run({ trades: [{ type: 'buy', ...trade }], price }, market);
   return result.facts.outcome
     ? { ...worded(`history.${name}`, { ...result.facts, ...facts }, market), card: result.card }
     : result;
@@ -100,8 +100,8 @@ export const pastPurchase = overPeriod({
   name: 'pastPurchase',
   description: 'What one purchase on a past day, or at the average of a period, is worth now.',
   inputs: { btc, money },
-  options: EXTREME,
-  answer({ extreme, when, to, ...size }, candles, market) {
+  options: { ...EXTREME, soldOn: z.iso.date().optional().describe('If not today') },
+  async answer({ extreme, when, to, soldOn, ...size }, candles, market) {
     const side = extreme?.[0];
     // A period that runs up to today is how long the coins were held, not when they were bought.
     const days = side
@@ -113,7 +113,10 @@ export const pastPurchase = overPeriod({
         ? `the average close ${when}`
         : `the ${extreme ?? 'close'} on ${dayName(days[0].t)}`;
     const trade = { btc: size.btc, money: size.money, price: Number(price.toFixed(2)) };
-    return sincePurchase('pastPurchase', trade, { which }, market);
+    const { items } = await market.read('candles', '1d', 'ALL');
+    const [end] = await market.inCurrency(items.filter(({ t }) => t === Date.parse(soldOn)));
+    const facts = { which, until: end && ` on ${dayName(end.t)}` };
+    return sincePurchase('pastPurchase', trade, facts, market, end && Number(end.c.toFixed(2)));
   },
 });
 
