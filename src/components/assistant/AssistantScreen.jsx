@@ -17,7 +17,7 @@ import { Welcome } from './Welcome';
 function LevelChip() {
   const { title, icon } = LEVEL_DETAILS[useSettings().level];
   const [choosing, setChoosing] = useState(false);
-  const icons = !useCramped() && { icon, iconAfter: 'chevron-down' };
+  const look = useCramped() ? { maxFontSizeMultiplier: 1 } : { icon, iconAfter: 'chevron-down' };
 
   return (
     <>
@@ -25,7 +25,7 @@ function LevelChip() {
         accent
         title={title}
         label={`Your level: ${title}`}
-        {...icons}
+        {...look}
         onPress={() => setChoosing(true)}
       />
       <LevelSheet visible={choosing} onClose={() => setChoosing(false)} />

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Badge, Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useCramped } from '@/hooks/useCramped';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { IS_DEMO } from '@/hooks/useStatus';
 import { goBack } from '@/utils/navigation';
@@ -54,11 +55,14 @@ export function Header({
   useBackButton(onLeave);
   const inTabs = useContext(InTabsContext);
   const Leading = LEADING[leading ?? (inTabs ? 'menu' : 'back')];
+  // A tab's title is large already, and beside its actions it would break in mid-word.
+  const fixedSize = useCramped() && inTabs;
   const heading = title && (
     <Text
       variant={inTabs ? 'title' : 'subtitle'}
       role="heading"
       numberOfLines={2}
+      maxFontSizeMultiplier={fixedSize ? 1 : undefined}
       className="shrink"
     >
       {title}

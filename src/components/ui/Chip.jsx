@@ -6,7 +6,16 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** A toggle when given `selected`; otherwise an action, which `accent` makes stand out. */
-export function Chip({ title, icon, iconAfter, selected, accent, className, ...props }) {
+export function Chip({
+  title,
+  icon,
+  iconAfter,
+  selected,
+  accent,
+  maxFontSizeMultiplier,
+  className,
+  ...props
+}) {
   const lit = selected || accent;
   const tone = lit ? 'brand' : 'soft';
 
@@ -24,7 +33,13 @@ export function Chip({ title, icon, iconAfter, selected, accent, className, ...p
         )}
       >
         {icon && <Icon name={icon} size={16} tone={tone} />}
-        <Text variant="detail" weight="bold" tone={tone} className="shrink">
+        <Text
+          variant="detail"
+          weight="bold"
+          tone={tone}
+          maxFontSizeMultiplier={maxFontSizeMultiplier}
+          className="shrink"
+        >
           {title}
         </Text>
         {iconAfter && <Icon name={iconAfter} size={14} tone={tone} />}

@@ -21,7 +21,8 @@ import {
 } from '@/components/ui';
 import { useActivity } from '@/hooks/learn/useActivity';
 import { useStanding } from '@/hooks/learn/useStanding';
-import { countOf } from '@/utils/format';
+import { useCramped } from '@/hooks/useCramped';
+import { countOf, format } from '@/utils/format';
 
 import { LevelOffer } from '../LevelOffer';
 import { TodayCard } from '../progress/goal';
@@ -35,6 +36,7 @@ import { Shortcuts } from './Shortcuts';
 /** The flame fills in once today counts. */
 function StreakButton() {
   const { streak, days, today } = useActivity();
+  const cramped = useCramped();
   if (streak === 0) return null;
 
   return (
@@ -45,7 +47,7 @@ function StreakButton() {
     >
       <Icon name="flame" size={16} tone="gold" filled={today in days} />
       <Text variant="detail" weight="bold" tone="gold">
-        {countOf(streak, 'day')}
+        {cramped ? format.number(streak) : countOf(streak, 'day')}
       </Text>
     </Touchable>
   );
