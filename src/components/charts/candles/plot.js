@@ -64,7 +64,9 @@ export function plotOf(
   const plotWidth = Math.floor(width - AXIS_WIDTH);
   const bottom = Math.floor(height - X_AXIS_HEIGHT);
   const time = timeScale(view, chart.candles.length, plotWidth);
-  const stage = timeScale(view, chart.candles.length, plotWidth, margins);
+  // On a wide screen a margin may hold no candle, and the lines would stop short of the edge.
+  const beyond = margins.map((margin) => Math.max(margin, Math.ceil(2 * time.pitch)));
+  const stage = timeScale(view, chart.candles.length, plotWidth, beyond);
   const columns = columnsOf(chart.candles, stage);
   const { price, rsi, macd } = stackPanels(bottom, panelsIn(overlays));
 

@@ -52,6 +52,8 @@ export function useDesktopInput(ref, { controls, plot, live, pointedIndex, pick 
     }
     const presses = type === 'pointerdown' && button === 0;
     if (presses) target.setPointerCapture(pointerId);
+    // A drag ends with a redraw of its own.
+    if (presses && !pick) clearTimeout(wheelRest.current);
     draggedFrom.current = presses || (isDragging && buttons > 0) ? clientX : null;
   });
 
