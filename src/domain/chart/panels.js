@@ -1,3 +1,5 @@
+import { least } from 'd3-array';
+
 import { clamp } from '../clamp.js';
 
 const SHORTEST_PANEL = 48;
@@ -15,4 +17,15 @@ export function stackPanels(height, names) {
     return [name, { top, bottom: top + each }];
   });
   return { price: { top: 0, bottom: priceHeight }, ...Object.fromEntries(below) };
+}
+
+/** Moves each of some `heights` as little as keeps it a `gap` from those before it. */
+export function spreadOut(heights, gap) {
+  const taken = [];
+  for (const height of heights.map(Math.round)) {
+    const choices = [height, ...taken.flatMap((other) => [other - gap, other + gap])];
+    const free = choices.filter((spot) => taken.every((other) => Math.abs(spot - other) >= gap));
+    taken.push(least(free, (spot) => Math.abs(spot - height)));
+  }
+  return taken;
 }

@@ -10,6 +10,7 @@ import {
   withPoint,
 } from '../../../src/domain/chart/ownMarks.js';
 import { rateLookup } from '../../../src/domain/ledger/rates.js';
+import { spreadOut } from '../../../src/domain/chart/panels.js';
 import { someCandles } from '../../support/someCandles.js';
 import { buy, sell, transfer } from '../../support/trades.js';
 
@@ -89,4 +90,8 @@ test('an average needs its length in candles, unless it counts days or weeks', (
     'Bollinger bands',
   ]);
   assert.deepEqual(names.map(candlesNeeded), [21, 0, 0, 20]);
+});
+
+test('the tags of near prices stand apart, and the first keeps its place', () => {
+  assert.deepEqual(spreadOut([100.2, 104, 97, 200, 106], 18), [100, 118, 82, 200, 136]);
 });

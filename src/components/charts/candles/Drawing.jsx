@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Rect } from 'react-native-svg';
 
+import { spreadOut } from '@/domain/chart/panels';
 import { LABEL_WIDTH, timeTicks } from '@/domain/chart/timeTicks';
 import { useTheme } from '@/theme/useTheme';
 import { format } from '@/utils/format';
@@ -52,11 +53,15 @@ function PricePane({ plot }) {
   const { xs, columns, averages, bands, own, barWidth, lineWidth } = plot;
   const { y, top, bottom, outline } = plot.panes.price;
   const tagged = [
-    ...own.levels.map(({ price }) => ({ price, tone: 'soft' })),
-    { price: own.cost, tone: 'gold' },
     { price: plot.chart.candles.at(-1).c, tone: 'brand' },
+    { price: own.cost, tone: 'gold' },
+    ...own.levels.map(({ price }) => ({ price, tone: 'soft' })),
   ].filter(({ price }) => price && y(price) > outline.top && y(price) < outline.bottom);
-  const isClear = (tick) => tagged.every(({ price }) => Math.abs(y(tick) - y(price)) >= TAG_HEIGHT);
+  const tagHeights = spreadOut(
+    tagged.map(({ price }) => y(price)),
+    TAG_HEIGHT,
+  );
+  const isClear = (tick) => tagHeights.every((height) => Math.abs(y(tick) - height) >= TAG_HEIGHT);
 
   return (
     <GridPane
@@ -67,7 +72,9 @@ function PricePane({ plot }) {
       rows={tagged.map(({ price, tone }, place) => (
         <AtValue key={place} pane={plot.panes.price} value={price} style={styles.tagged}>
           <Dashes width={plot.plotWidth} tone={tone} />
-          <AxisTag tone={tone}>{priceText(price)}</AxisTag>
+          <AxisTag tone={tone} drop={tagHeights[place] - Math.round(y(price))}>
+            {priceText(price)}
+          </AxisTag>
         </AtValue>
       ))}
     >

@@ -1,5 +1,4 @@
 import { percentChange } from '@satlight/core/quote';
-import { groups } from 'd3-array';
 import { memo } from 'react';
 import { View } from 'react-native';
 
@@ -29,20 +28,39 @@ function Reading({ title, text, tone, toneAt = () => tone, maxFontSizeMultiplier
 function lineReadings({ candles, indicators }, overlays, cost) {
   const priceOf = (name) => (index) => priceText(indicators[name][index]);
   return [
-    { title: 'V', text: (index) => volumeText(candles[index].v) },
+    { title: 'V', room: 2, text: (index) => volumeText(candles[index].v) },
     ...averagesIn(overlays).map(({ name, title, tone }) => ({
       title,
+      room: 3,
       // The line's gold is too pale for text.
       tone: tone === 'goldFill' ? 'gold' : tone,
       text: priceOf(name),
     })),
     overlays.bands && {
       title: 'Bands',
+      room: 4,
       tone: 'brand',
       text: (index) => `${priceOf('bandLow')(index)}–${priceOf('bandHigh')(index)}`,
     },
-    cost && { title: 'Your average cost', tone: 'gold', text: () => priceText(cost) },
+    cost && { title: 'Your average cost', room: 4, tone: 'gold', text: () => priceText(cost) },
   ].filter(Boolean);
+}
+
+// How much of the readings' `room` a line has on the narrowest phone.
+const LINE_ROOM = 8;
+
+function inLines(readings) {
+  const lines = [];
+  let left = 0;
+  for (const { room, ...reading } of readings) {
+    if (room > left) {
+      lines.push([]);
+      left = LINE_ROOM;
+    }
+    lines.at(-1).push(reading);
+    left -= room;
+  }
+  return lines;
 }
 
 const LINE = 'flex-row gap-x-1.5 max-[639px]:w-full';
@@ -52,10 +70,7 @@ export const CandleReadout = memo(function CandleReadout({ chart, overlays, cost
   const { candles } = chart;
   const changeAt = (index) => percentChange(candles[index].o, candles[index].c);
   const toneAt = (index) => toneOf(changeAt(index));
-  // Three readings fit the first line, since the volume's is short, and two each of the rest.
-  const lines = groups(lineReadings(chart, overlays, cost), (_, place) =>
-    Math.floor(Math.max(0, place - 1) / 2),
-  );
+  const lines = inLines(lineReadings(chart, overlays, cost));
 
   return (
     <View
@@ -79,7 +94,7 @@ export const CandleReadout = memo(function CandleReadout({ chart, overlays, cost
           />
         </View>
       </View>
-      {lines.map(([line, readings]) => (
+      {lines.map((readings, line) => (
         <View key={line} className={LINE}>
           {readings.map((reading) => (
             <Reading key={reading.title} {...reading} />

@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   },
   bold: { fontFamily: fonts.bold },
   tag: { borderRadius: 6, textAlign: 'center' },
-  onAxis: { right: 0, top: -TAG_HEIGHT / 2, width: AXIS_WIDTH - 2 },
+  onAxis: { right: 0, width: AXIS_WIDTH - 2 },
 });
 
 /** A word or figure on an axis, which has no room to grow with the text size. */
@@ -101,8 +101,10 @@ export function Tag({ tone, style, children }) {
   );
 }
 
-/** A tag on the price axis, level with the top of its parent. */
-export const AxisTag = (tag) => <Tag style={styles.onAxis} {...tag} />;
+/** A tag on the price axis, level with the top of its parent or `drop` pixels lower. */
+export function AxisTag({ drop = 0, ...tag }) {
+  return <Tag style={[styles.onAxis, { top: drop - TAG_HEIGHT / 2 }]} {...tag} />;
+}
 
 /** A dashed line, across if it has a `width` and down if it has a `height`. */
 export function Dashes({ width = 1, height = 1, tone }) {
