@@ -27,7 +27,9 @@ export function useAccountUpkeep() {
 
   useEffect(() => {
     const sync = () => dispatch(whenReachable(syncAccount()));
-    dispatch(resumeWipe()).then(sync, sync);
+    // Starting Firebase can wait until the first screen has been drawn.
+    const syncSoon = () => setTimeout(sync);
+    dispatch(resumeWipe()).then(syncSoon, syncSoon);
     const unsubscribers = [
       focusManager.subscribe(sync),
       onlineManager.subscribe(sync),
