@@ -12,7 +12,7 @@ const NONE = [];
 
 /**
  * The lessons and terms that match, out of whichever have loaded. With no query, every term.
- * `texts` are the courses that the user may read, which are fetched at the first query.
+ * `texts` are the courses that the user may read, which are fetched and indexed at the first query.
  */
 export function useSearch(query) {
   const courses = useCourses();
@@ -23,11 +23,14 @@ export function useSearch(query) {
   if (query && !searched) setSearched(true);
 
   const texts = useWholeCourses(outlines.filter((course) => searched && !isLocked(course, limits)));
-  const search = useMemo(() => createSearch(lessonsOf(outlines), terms), [outlines, terms]);
+  const search = useMemo(
+    () => searched && createSearch(lessonsOf(outlines), terms),
+    [searched, outlines, terms],
+  );
 
   const results = useMemo(
     () =>
-      query
+      query && search
         ? search(query, lessonsOf(texts.data))
         : sort(terms, ({ title }) => title.toLowerCase()).map((term) => ({ term })),
     [search, texts.data, terms, query],
