@@ -11,15 +11,23 @@ const SKELETON = (
   </>
 );
 
-/** A page that draws `children(holders)`. Each balance has its own date, so "as of" is the price's. */
-export function HoldingsPage({ header, controls, children }) {
+/** Draws `children(holders)`. Each balance has its own date, so "as of" is the price's. */
+export function WithHolders({ children }) {
   return (
-    <Screen header={header} notices={<MarketNotices />} onRefresh={useRefreshShown()}>
-      {controls}
+    <>
       <AsOf resource={useQuote()} prefix="Saved price" />
       <Resource ownAsOf of={useHolders()} what="the holdings" skeleton={SKELETON}>
         {({ items }) => children(items)}
       </Resource>
+    </>
+  );
+}
+
+export function HoldingsPage({ header, controls, children }) {
+  return (
+    <Screen header={header} notices={<MarketNotices />} onRefresh={useRefreshShown()}>
+      {controls}
+      <WithHolders>{children}</WithHolders>
     </Screen>
   );
 }

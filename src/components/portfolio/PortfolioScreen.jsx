@@ -8,6 +8,7 @@ import {
   Appear,
   Button,
   Card,
+  CardPart,
   EmptyState,
   Icon,
   IconButton,
@@ -35,7 +36,7 @@ import {
 } from './routes';
 import { SummaryCard } from './SummaryCard';
 import { TransactionFilter, useFilteredList } from './TransactionFilter';
-import { CardPart, TransactionRow } from './TransactionRow';
+import { TransactionRow } from './TransactionRow';
 
 function MonthTitle({ month, sats }) {
   const { btc } = useAmounts();

@@ -1,28 +1,9 @@
-import { clsx } from 'clsx';
-import { View } from 'react-native';
-
-import { Divider, Row, Text } from '@/components/ui';
+import { Row, Text } from '@/components/ui';
 import { hasPrice, moneyOf } from '@/domain/ledger/transaction';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { useCramped } from '@/hooks/useCramped';
 import { format } from '@/utils/format';
 import { placeText, REASONS, TYPES } from '@/utils/portfolioText';
-
-/** A virtualised list has no one parent to be its card, so each row draws its part of one. */
-export function CardPart({ first, last, children }) {
-  return (
-    <View
-      className={clsx(
-        'border-x border-line bg-card px-4',
-        first && 'rounded-t-card border-t',
-        last && 'rounded-b-card border-b',
-      )}
-    >
-      {!first && <Divider />}
-      {children}
-    </View>
-  );
-}
 
 /** A row about an amount of bitcoin of some type, with a `figure` of money at its end. */
 export function CoinRow({ type, sats, figure, figureTone, ...row }) {

@@ -73,3 +73,19 @@ export function RowGroup({ bare, className, children, ...props }) {
     </Card>
   );
 }
+
+/** A virtualised list has no one parent to be its card, so each row draws its part of one. */
+export function CardPart({ first, last, children }) {
+  return (
+    <View
+      className={clsx(
+        'border-x border-line bg-card px-4',
+        first && 'rounded-t-card border-t',
+        last && 'rounded-b-card border-b',
+      )}
+    >
+      {!first && <Divider />}
+      {children}
+    </View>
+  );
+}

@@ -14,7 +14,7 @@ export { Logo } from './Logo';
 export { Overlay } from './Overlay';
 export { ProgressBar, ProgressRing } from './Progress';
 export { AsOf, Resource, RetryCard } from './Resource';
-export { Divider, Row, RowGroup } from './Row';
+export { CardPart, Divider, Row, RowGroup } from './Row';
 export { ScrollArea } from './ScrollArea';
 export { SectionTitle } from './SectionTitle';
 export { Segmented } from './Segmented';

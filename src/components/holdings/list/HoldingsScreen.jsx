@@ -1,20 +1,22 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { View } from 'react-native';
 
-import { Header } from '@/components/shell';
+import { Header, ListScreen, MarketNotices } from '@/components/shell';
 import {
   Button,
+  CardPart,
   EmptyState,
   IconButton,
-  RowGroup,
   SearchField,
   Segmented,
   Text,
 } from '@/components/ui';
 import { chooseHolders, totalsBy } from '@/domain/holdings/lists';
-import { useWorth } from '@/hooks/holdings/useHolders';
+import { useHolders, useWorth } from '@/hooks/holdings/useHolders';
+import { useRefreshShown } from '@/hooks/useRefreshShown';
 
-import { HoldingsPage } from '../HoldingsPage';
+import { WithHolders } from '../HoldingsPage';
 import { TotalCard } from '../TotalCard';
 import { KINDS } from '../wording';
 import { Filters } from './Filters';
@@ -22,37 +24,26 @@ import { HolderRow } from './HolderRow';
 
 const NO_FILTERS = { region: null, sector: null };
 
-function HolderList({ holders, onShowAll }) {
-  const worthOf = useWorth();
-  if (holders.length === 0) {
-    return (
-      <EmptyState
-        icon="search"
-        title="No one matches"
-        message="Satlight lists governments and the largest public companies."
-      >
-        <Button title="Show all" onPress={onShowAll} />
-      </EmptyState>
-    );
-  }
+const FOOTNOTE = (
+  <Text variant="caption" className="px-4 pt-3 text-center">
+    Figures come from public trackers, which can lag or disagree. Those for countries are estimates.
+  </Text>
+);
+
+function NoMatch({ onShowAll }) {
   return (
-    <>
-      <RowGroup>
-        {holders.map((holder) => (
-          <HolderRow key={holder.id} holder={holder} worth={worthOf(holder.btc)} />
-        ))}
-      </RowGroup>
-      <Text variant="caption" className="px-4 text-center">
-        Figures come from public trackers, which can lag or disagree. Those for countries are
-        estimates.
-      </Text>
-    </>
+    <EmptyState
+      icon="search"
+      title="No one matches"
+      message="Satlight lists governments and the largest public companies."
+    >
+      <Button title="Show all" onPress={onShowAll} />
+    </EmptyState>
   );
 }
 
-function Browse({ holders, choice, onChange }) {
+function Browse({ holders, chosen, choice, onChange }) {
   const { kind } = choice;
-  const chosen = chooseHolders(holders, choice);
   const by = kind === 'company' && !choice.sector ? 'sector' : 'region';
   const compare = () => router.navigate({ pathname: '/holdings/compare', params: { kind, by } });
 
@@ -62,7 +53,6 @@ function Browse({ holders, choice, onChange }) {
         <Button title="Compare" variant="link" size="small" className="-my-3.5" onPress={compare} />
       </TotalCard>
       <Filters holders={chooseHolders(holders, { kind })} choice={choice} onChange={onChange} />
-      <HolderList holders={chosen} onShowAll={() => onChange(NO_FILTERS)} />
     </>
   );
 }
@@ -72,9 +62,12 @@ export function HoldingsScreen() {
   const [search, setSearch] = useState(null);
   const searching = search !== null;
   const change = (changes) => setChoice({ ...choice, ...changes });
+  const holders = useHolders().data?.items;
+  const chosen = chooseHolders(holders ?? [], searching ? { search } : choice);
+  const worthOf = useWorth();
 
   return (
-    <HoldingsPage
+    <ListScreen
       header={
         <Header market title="Holdings">
           <IconButton
@@ -84,34 +77,45 @@ export function HoldingsScreen() {
           />
         </Header>
       }
-      controls={
-        searching ? (
-          <SearchField
-            autoFocus
-            label="Country, company or ticker"
-            value={search}
-            onChangeText={setSearch}
-          />
-        ) : (
-          <Segmented
-            label="Holders"
-            options={KINDS}
-            value={choice.kind}
-            onChange={(kind) => change({ kind, ...NO_FILTERS })}
-          />
-        )
+      notices={<MarketNotices />}
+      onRefresh={useRefreshShown()}
+      data={chosen}
+      windowSize={7}
+      renderItem={({ item, index }) => (
+        <CardPart first={index === 0} last={index === chosen.length - 1}>
+          <HolderRow holder={item} worth={worthOf(item.btc)} />
+        </CardPart>
+      )}
+      ListHeaderComponent={
+        <View className="gap-3 pb-3">
+          {searching ? (
+            <SearchField
+              autoFocus
+              label="Country, company or ticker"
+              value={search}
+              onChangeText={setSearch}
+            />
+          ) : (
+            <Segmented
+              label="Holders"
+              options={KINDS}
+              value={choice.kind}
+              onChange={(kind) => change({ kind, ...NO_FILTERS })}
+            />
+          )}
+          <WithHolders>
+            {(all) =>
+              !searching && (
+                <Browse holders={all} chosen={chosen} choice={choice} onChange={change} />
+              )
+            }
+          </WithHolders>
+        </View>
       }
-    >
-      {(holders) =>
-        searching ? (
-          <HolderList
-            holders={chooseHolders(holders, { search })}
-            onShowAll={() => setSearch(null)}
-          />
-        ) : (
-          <Browse holders={holders} choice={choice} onChange={change} />
-        )
+      ListEmptyComponent={
+        holders && <NoMatch onShowAll={() => (searching ? setSearch(null) : change(NO_FILTERS))} />
       }
-    </HoldingsPage>
+      ListFooterComponent={chosen.length > 0 ? FOOTNOTE : null}
+    />
   );
 }

@@ -7,6 +7,7 @@ import {
   Banner,
   Button,
   Card,
+  CardPart,
   Divider,
   EmptyState,
   PremiumBadge,
@@ -30,7 +31,6 @@ import { toneOf } from '@/utils/tone';
 
 import { PriceWanted } from '../RateNotice';
 import { addTransaction } from '../routes';
-import { CardPart } from '../TransactionRow';
 import { GainsChoices, methodText, spanText } from './GainsChoices';
 import { SECTIONS } from './GainsItems';
 
