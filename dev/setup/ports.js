@@ -1,4 +1,5 @@
-import getPort from 'get-port';
+import getPort, { portNumbers } from 'get-port';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 
@@ -7,10 +8,18 @@ import { onShutdown } from './shutdown.js';
 
 export const LOOPBACK = '127.0.0.1';
 
+// An emulator takes its port many seconds after we choose it. Meanwhile the system could give that
+// port to any other socket, unless it lies below those that systems give out.
+const LAST_PORT = 32_767;
+let nextPort = randomInt(11_000, LAST_PORT - 1000);
+
 /** A free port for each name. */
 export async function freePorts(names) {
   const ports = {};
-  for (const name of names) ports[name] = await getPort();
+  for (const name of names) {
+    ports[name] = await getPort({ port: portNumbers(nextPort, LAST_PORT) });
+    nextPort = Math.max(nextPort, ports[name] + 1);
+  }
   return ports;
 }
 
