@@ -19,13 +19,16 @@ const backend = await useBackend();
 await warmUp(backend);
 const screens = await listScreens(backend);
 
-async function faultsOn(page) {
+async function faultsOn(page, [first, second]) {
   const faults = [];
   const note = (where, found) => faults.push(...found.map((fault) => `${where}: ${fault}`));
 
-  note('In light', await accessFaults(page));
-  await page.emulateMedia({ colorScheme: 'dark' });
-  note('In dark', await accessFaults(page, { runOnly: ['color-contrast', 'link-in-text-block'] }));
+  note(`In ${first}`, await accessFaults(page));
+  await page.emulateMedia({ colorScheme: second });
+  note(
+    `In ${second}`,
+    await accessFaults(page, { runOnly: ['color-contrast', 'link-in-text-block'] }),
+  );
   note('By keyboard', await keyboardFaults(page));
 
   await page.setViewportSize({ width: 320, height: 844 });
@@ -39,13 +42,15 @@ async function walk(t, stops, device) {
   const page = await openApp(t, { path: stops[0].path, ...device });
   const usualSize = page.viewportSize();
 
-  for (const screen of stops) {
+  for (const [index, screen] of stops.entries()) {
+    // A change of theme redraws everything, so each screen starts in the one that the last ended in.
+    const themes = index % 2 === 0 ? ['light', 'dark'] : ['dark', 'light'];
     await t.test(`${screen.file} is accessible, fits a small phone and leads back`, async () => {
-      await page.emulateMedia({ colorScheme: 'light' });
+      await page.emulateMedia({ colorScheme: themes[0] });
       await page.setViewportSize(usualSize);
       if (screen !== stops[0]) await followLink(page, screen.path);
       await screenLoaded(page, screen);
-      assert.deepEqual(await faultsOn(page), []);
+      assert.deepEqual(await faultsOn(page, themes), []);
       if (!screen.freshInstall) await leaveToTabs(page);
     });
   }

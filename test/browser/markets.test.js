@@ -12,6 +12,8 @@ import { buy, ledgerOf } from '../support/trades.js';
 
 const backend = await useBackend();
 await backend.controls.setPrice(70_000, -2.5);
+// Left to the clock, the chain would reach its fifth halving in 2028.
+await backend.controls.setBlockHeight(930_000);
 await historyFetched(backend);
 
 const whole = (value) => Math.round(value).toLocaleString('en-US');

@@ -7,6 +7,8 @@ import { scrollUntil, serveStories, someStories } from '../support/newsPage.js';
 import { restart } from '../support/savedState.js';
 
 const backend = await useBackend();
+// The simulated stories come round by the clock, so at some hours the ones used here are not out.
+await backend.controls.setClock('2026-12-09T12:10:00Z');
 
 test('the news from the feeds', async (t) => {
   const page = await openApp(t, { path: '/news', allowErrors: [FAILED_REQUESTS] });

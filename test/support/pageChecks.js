@@ -13,18 +13,29 @@ const settled = (page) =>
     observer.disconnect();
   });
 
+// None of what this leaves out bears on a serious fault.
+const LEAN_AXE = {
+  resultTypes: ['violations'],
+  selectors: false,
+  preload: false,
+  rules: { region: { enabled: false } },
+};
+
 /** What axe-core calls serious or critical. `options` go to axe. */
 export async function accessFaults(page, options = {}) {
   await settled(page);
   if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source);
-  return page.evaluate(async (asked) => {
-    const { violations } = await globalThis.axe.run({ ...asked, resultTypes: ['violations'] });
-    return violations
-      .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-      .flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
-      );
-  }, options);
+  return page.evaluate(
+    async (asked) => {
+      const { violations } = await globalThis.axe.run(asked);
+      return violations
+        .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+        .flatMap(({ id, nodes }) =>
+          nodes.map((node) => `${id}: ${node.failureSummary} ${node.html}`),
+        );
+    },
+    { ...LEAN_AXE, ...options },
+  );
 }
 
 /** The controls that are not in the Tab order, or that show no ring when the keyboard is on them. */
