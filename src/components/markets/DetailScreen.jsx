@@ -3,8 +3,19 @@ import { View } from 'react-native';
 import { AskAbout } from '@/components/assistant/AskAbout';
 import { LessonLink } from '@/components/learn/LessonLink';
 import { Header, MarketNotices, Screen } from '@/components/shell';
-import { Card, ChipRow, Icon, SectionTitle, Text } from '@/components/ui';
+import {
+  Appear,
+  Button,
+  Card,
+  ChipRow,
+  Icon,
+  PremiumBadge,
+  Row,
+  SectionTitle,
+  Text,
+} from '@/components/ui';
 import { useRefreshShown } from '@/hooks/useRefreshShown';
+import { openPaywall } from '@/utils/navigation';
 
 /** The way from a market screen to the assistant and to its lesson. `asks` are AskAbout's props. */
 export function LearnMore({ asks, topicId }) {
@@ -52,5 +63,20 @@ export function CannotTell({ children }) {
       </View>
       <Text variant="detail">{children}</Text>
     </View>
+  );
+}
+
+/** Stands in for a history that the tier's `limit` locks. Other props describe it, as a Row's. */
+export function HistoryOffer({ limit, ...row }) {
+  return (
+    <Appear order={1}>
+      <Card className="gap-1">
+        <SectionTitle title="History">
+          <PremiumBadge />
+        </SectionTitle>
+        <Row icon="analytics" tone="gold" {...row} />
+        <Button title="Unlock the history" onPress={() => openPaywall(limit)} />
+      </Card>
+    </Appear>
   );
 }

@@ -1,36 +1,10 @@
-import {
-  Button,
-  Card,
-  PremiumBadge,
-  Resource,
-  Row,
-  SectionTitle,
-  Skeleton,
-  TitledCard,
-} from '@/components/ui';
+import { HistoryOffer } from '@/components/markets/DetailScreen';
+import { Resource, Row, Skeleton, TitledCard } from '@/components/ui';
 import { useHolderHistory } from '@/hooks/holdings/useHolders';
 import { format } from '@/utils/format';
-import { openPaywall } from '@/utils/navigation';
 
 import { Changes } from './Changes';
 import { HistoryChart } from './HistoryChart';
-
-function Offer({ trackedSince }) {
-  return (
-    <Card className="gap-1">
-      <SectionTitle title="History">
-        <PremiumBadge />
-      </SectionTitle>
-      <Row
-        icon="analytics"
-        tone="gold"
-        title="See how this holding has moved"
-        detail={`Each known balance since ${format.date(trackedSince, 'month')}, charted, with its source.`}
-      />
-      <Button title="Unlock the history" onPress={() => openPaywall('holderHistory')} />
-    </Card>
-  );
-}
 
 function NothingToChart({ title, detail }) {
   return (
@@ -51,7 +25,15 @@ function KnownHistory({ holder }) {
       />
     );
   }
-  if (record.locked) return <Offer trackedSince={holder.trackedSince} />;
+  if (record.locked) {
+    return (
+      <HistoryOffer
+        limit="holderHistory"
+        title="See how this holding has moved"
+        detail={`Each known balance since ${format.date(holder.trackedSince, 'month')}, charted, with its source.`}
+      />
+    );
+  }
 
   return (
     <Resource of={record} what="the history" skeleton={<Skeleton className="h-72" />}>

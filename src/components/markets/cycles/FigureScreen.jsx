@@ -1,22 +1,10 @@
 import { CYCLE_FIGURES } from '@satlight/core/cycleWording';
 
-import {
-  Appear,
-  Button,
-  Card,
-  PremiumBadge,
-  Resource,
-  Row,
-  SectionTitle,
-  Skeleton,
-  Text,
-  TitledCard,
-} from '@/components/ui';
+import { Appear, Card, Resource, SectionTitle, Skeleton, Text, TitledCard } from '@/components/ui';
 import { useCycleHistory, useExplainedCycle } from '@/hooks/markets/useAnalytics';
 import { format } from '@/utils/format';
-import { openPaywall } from '@/utils/navigation';
 
-import { CannotTell, DetailScreen } from '../DetailScreen';
+import { CannotTell, DetailScreen, HistoryOffer } from '../DetailScreen';
 import { OverlayChart, TimelineChart } from './charts';
 import { askAboutFigure, FigureReading, RealisedPriceCredit, usesRealisedPrice } from './parts';
 import { HoldingTable, MonthGrid } from './tables';
@@ -26,25 +14,6 @@ const OFFERS = {
   months: 'The return of every month, in one grid.',
   holding: 'How each length of wait turned out, from a day to five years.',
 };
-
-function Offer({ id }) {
-  return (
-    <Appear order={1}>
-      <Card className="gap-1">
-        <SectionTitle title="History">
-          <PremiumBadge />
-        </SectionTitle>
-        <Row
-          icon="analytics"
-          tone="gold"
-          title="See it through every cycle"
-          detail={OFFERS[id] ?? 'Its whole history, charted, with the reading of any day.'}
-        />
-        <Button title="Unlock the history" onPress={() => openPaywall('cycleHistory')} />
-      </Card>
-    </Appear>
-  );
-}
 
 function Picture({ id, series, months, periods }) {
   if (months) return <MonthGrid months={months} />;
@@ -74,7 +43,13 @@ export function FigureScreen({ id }) {
             </Appear>
             {history.locked ? (
               // A figure whose source is away may have no history to sell.
-              cycle.explain(id).reading && <Offer id={id} />
+              cycle.explain(id).reading && (
+                <HistoryOffer
+                  limit="cycleHistory"
+                  title="See it through every cycle"
+                  detail={OFFERS[id] ?? 'Its whole history, charted, with the reading of any day.'}
+                />
+              )
             ) : (
               <TitledCard title="History" order={1}>
                 <Resource
