@@ -1,1 +1,1 @@
-export { HoldingsScreen as default } from '@/components/holdings/list/HoldingsScreen';
+export { HoldingsScreen as default } from '@/components/holders/list/HoldingsScreen';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { View } from 'react-native';
 
-import { btcText } from '@/components/holdings/wording';
+import { btcText } from '@/components/holders/wording';
 import { FlowBars, flowText, flowTone } from '@/components/markets/etf/FlowBars';
 import { FundRow } from '@/components/markets/etf/FundsCard';
 import { RowGroup, SectionTitle, Text } from '@/components/ui';

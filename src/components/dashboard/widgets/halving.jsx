@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { View } from 'react-native';
 
 import { BarChart } from '@/components/charts';
-import { shareText } from '@/components/holdings/wording';
+import { shareText } from '@/components/holders/wording';
 import { HalvingCountdown } from '@/components/markets/HalvingCountdown';
 import { rewardAt } from '@/components/markets/onchain/Halvings';
 import { Text } from '@/components/ui';

@@ -1,4 +1,4 @@
-import { btcText, shareText } from '@/components/holdings/wording';
+import { btcText, shareText } from '@/components/holders/wording';
 import {
   AsOf,
   Resource,
@@ -9,7 +9,7 @@ import {
   Text,
   TitledCard,
 } from '@/components/ui';
-import { useWorth } from '@/hooks/holdings/useHolders';
+import { useWorth } from '@/hooks/holders/useHolders';
 import { useEtf, useQuote } from '@/hooks/useMarket';
 import { format } from '@/utils/format';
 

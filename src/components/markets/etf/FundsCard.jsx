@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { btcText } from '@/components/holdings/wording';
+import { btcText } from '@/components/holders/wording';
 import { Row, RowGroup, Text, TitledCard } from '@/components/ui';
 import { format } from '@/utils/format';
 

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { CONTENT_DIR } from '../../../functions/src/content/files.js';
 import { readHolders } from '../../../functions/src/holders/readHolders.js';
-import { chooseHolders } from '../../../src/domain/holdings/lists.js';
+import { chooseHolders } from '../../../src/domain/holders/lists.js';
 import { folderWith } from '../../support/folderWith.js';
 import { needsReference, readReferenceCsv } from '../../support/reference.js';
 

@@ -1,6 +1,6 @@
 import { HistoryOffer } from '@/components/markets/DetailScreen';
 import { Resource, Row, Skeleton, TitledCard } from '@/components/ui';
-import { useHolderHistory } from '@/hooks/holdings/useHolders';
+import { useHolderHistory } from '@/hooks/holders/useHolders';
 import { format } from '@/utils/format';
 
 import { Changes } from './Changes';

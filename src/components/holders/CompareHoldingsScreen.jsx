@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { Header } from '@/components/shell';
 import { ProgressBar, RowGroup, Segmented, Text } from '@/components/ui';
-import { chooseHolders, totalOf, totalsBy } from '@/domain/holdings/lists';
-import { useWorth } from '@/hooks/holdings/useHolders';
+import { chooseHolders, totalOf, totalsBy } from '@/domain/holders/lists';
+import { useWorth } from '@/hooks/holders/useHolders';
 
 import { HoldingsPage } from './HoldingsPage';
 import { TotalCard } from './TotalCard';

@@ -1,6 +1,6 @@
 import { MarketNotices, Screen } from '@/components/shell';
 import { AsOf, Resource, RowsSkeleton, Skeleton } from '@/components/ui';
-import { useHolders } from '@/hooks/holdings/useHolders';
+import { useHolders } from '@/hooks/holders/useHolders';
 import { useQuote } from '@/hooks/useMarket';
 import { useRefreshShown } from '@/hooks/useRefreshShown';
 

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 
 import { Legend, SERIES_TONES, ShareBar } from '@/components/charts';
 import { Card, SectionTitle, Text } from '@/components/ui';
-import { totalOf, withOther } from '@/domain/holdings/lists';
+import { totalOf, withOther } from '@/domain/holders/lists';
 
 import { btcText, shareText } from './wording';
 

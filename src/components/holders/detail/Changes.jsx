@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, RowGroup, Text, TitledCard } from '@/components/ui';
-import { stepsOf } from '@/domain/holdings/steps';
+import { stepsOf } from '@/domain/holders/steps';
 import { format } from '@/utils/format';
 
 import { BASES, describeStep, exactBtc } from './balanceText';

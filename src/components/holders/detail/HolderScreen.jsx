@@ -1,8 +1,8 @@
 import { AskAbout } from '@/components/assistant/AskAbout';
 import { Header, NotFound } from '@/components/shell';
 import { Text, TitledCard } from '@/components/ui';
-import { rankOf } from '@/domain/holdings/lists';
-import { useHolders } from '@/hooks/holdings/useHolders';
+import { rankOf } from '@/domain/holders/lists';
+import { useHolders } from '@/hooks/holders/useHolders';
 import { format } from '@/utils/format';
 
 import { HoldingsPage } from '../HoldingsPage';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { Chip, ChipRow, RadioMark, Row, RowGroup, Sheet } from '@/components/ui';
-import { totalsBy } from '@/domain/holdings/lists';
+import { totalsBy } from '@/domain/holders/lists';
 
 /** A chip that opens a sheet of `options`, each `{ value, title }`. It lights up off the first. */
 function PickerChip({ label, options, value, onChange }) {

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { rankOf, totalsBy, withOther } from '../../../src/domain/holdings/lists.js';
-import { stepsOf } from '../../../src/domain/holdings/steps.js';
+import { rankOf, totalsBy, withOther } from '../../../src/domain/holders/lists.js';
+import { stepsOf } from '../../../src/domain/holders/steps.js';
 
 const holder = (region, btc, kind = 'company') => ({
   name: 'Acme',

@@ -12,8 +12,8 @@ import {
   Segmented,
   Text,
 } from '@/components/ui';
-import { chooseHolders, totalsBy } from '@/domain/holdings/lists';
-import { useHolders, useWorth } from '@/hooks/holdings/useHolders';
+import { chooseHolders, totalsBy } from '@/domain/holders/lists';
+import { useHolders, useWorth } from '@/hooks/holders/useHolders';
 import { useRefreshShown } from '@/hooks/useRefreshShown';
 
 import { WithHolders } from '../HoldingsPage';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { logoAddress } from '@/hooks/holdings/useHolders';
+import { logoAddress } from '@/hooks/holders/useHolders';
 
 function initialsOf(name) {
   const [first, second] = name.replace(/^The /, '').split(' ');

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { Appear, Card, Divider, Icon, Stat, StatRow, Text } from '@/components/ui';
-import { useWorth } from '@/hooks/holdings/useHolders';
+import { useWorth } from '@/hooks/holders/useHolders';
 import { format } from '@/utils/format';
 
 import { HolderLogo } from '../HolderLogo';
