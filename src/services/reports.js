@@ -1,8 +1,9 @@
+import { REPORT_SLOTS } from '@satlight/core/schemas/account';
 import { MAX_ANSWER_CHARACTERS } from '@satlight/core/schemas/assistant';
 import { DAY_MS } from '@satlight/core/time';
 import { doc, serverTimestamp, setDoc } from 'firebase/firestore/lite';
 
-import { REPORT_KEPT_DAYS, REPORT_SLOTS } from '@/domain/assistant/reports';
+import { REPORT_KEPT_DAYS } from '@/domain/assistant/reports';
 
 import { firebase } from './firebase';
 import { requireUser } from './identity';

@@ -1,5 +1,6 @@
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { LEVELS } from '@satlight/core/levels';
+import { REPORT_SLOTS } from '@satlight/core/schemas/account';
 import { MAX_ANSWER_CHARACTERS, MAX_QUESTION_CHARACTERS } from '@satlight/core/schemas/assistant';
 import { DAY_MS } from '@satlight/core/time';
 import { deleteField, serverTimestamp, setLogLevel } from 'firebase/firestore';
@@ -8,11 +9,7 @@ import { readFileSync } from 'node:fs';
 import { after, beforeEach, test } from 'node:test';
 
 import { LOOPBACK } from '../../dev/setup/ports.js';
-import {
-  REPORT_KEPT_DAYS,
-  REPORT_REASONS,
-  REPORT_SLOTS,
-} from '../../src/domain/assistant/reports.js';
+import { REPORT_KEPT_DAYS, REPORT_REASONS } from '../../src/domain/assistant/reports.js';
 import { useBackend } from '../support/backend.js';
 
 const SERVER_ONLY = [

@@ -1,5 +1,3 @@
-export { REPORT_SLOTS } from '@satlight/core/schemas/account';
-
 export const REPORT_KEPT_DAYS = 30;
 
 export const REPORT_REASONS = {
