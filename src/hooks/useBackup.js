@@ -42,10 +42,11 @@ function useKeyProgress() {
   return { percent, onProgress: (share) => setPercent(Math.floor(share * 100)) };
 }
 
-/** The form that makes a backup. `status` is 'editing', 'locking' or 'saving'. */
+/** The form that makes a backup. `status` is 'editing', 'locking' or 'saving'. `problem` is the last try's. */
 export function useBackupForm(onSaved) {
   const { dispatch, getState } = useStore();
-  const offer = useFileOffer();
+  const [problem, setProblem] = useState(null);
+  const offer = useFileOffer(setProblem);
   const [status, setStatus] = useState('editing');
   const { percent, onProgress } = useKeyProgress();
   const isOpen = useRef(true);
@@ -59,6 +60,7 @@ export function useBackupForm(onSaved) {
   });
 
   async function save({ locked, passphrase }) {
+    setProblem(null);
     const createdAt = new Date().toISOString();
     let text = writeBackup(getState(), createdAt);
     if (locked) {
@@ -71,7 +73,7 @@ export function useBackupForm(onSaved) {
     dispatch(dataRestored(recordOfBackup(getState(), createdAt)));
     onSaved();
   }
-  return { control, status, percent, save: () => handleSubmit(save)() };
+  return { control, status, percent, problem, save: () => handleSubmit(save)() };
 }
 
 /** `file` is what `choose` last picked, until `forget`. */

@@ -6,20 +6,24 @@ const MIME_TYPES = { csv: 'text/csv', json: 'application/json' };
 
 /**
  * Returns `offer(title, extension, text)`, which saves a dated file where the user chooses, says
- * how that went, and resolves with whether it was saved.
+ * how that went, and resolves with whether it was saved. A sheet, which would cover a toast, gives
+ * `onUnsaved(message)` to say so itself.
  */
-export function useFileOffer() {
+export function useFileOffer(onUnsaved) {
   const today = useToday();
   const showToast = useToast();
+  const toast = (message) => showToast({ message });
+  const sayUnsaved = onUnsaved ?? toast;
 
   return async (title, extension, text) => {
     const name = `satlight-${title}-${today}.${extension}`;
     try {
       const saved = await saveFile({ name, mimeType: MIME_TYPES[extension], text });
-      showToast({ message: saved ? `File ${SAVED_WORD}` : 'No file was saved.' });
+      if (saved) toast(`File ${SAVED_WORD}`);
+      else sayUnsaved('No file was saved.');
       return saved;
     } catch {
-      showToast({ message: 'Couldn’t save the file. Free some space, or choose another folder.' });
+      sayUnsaved('Couldn’t save the file. Free some space, or choose another folder.');
       return false;
     }
   };

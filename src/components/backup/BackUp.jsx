@@ -6,6 +6,7 @@ import {
   Button,
   Card,
   Field,
+  FieldError,
   Icon,
   Row,
   RowGroup,
@@ -50,7 +51,7 @@ export function PassphraseField({ control, name, ...props }) {
 }
 
 function BackupSheet({ onClose }) {
-  const { control, status, percent, save } = useBackupForm(onClose);
+  const { control, status, percent, problem, save } = useBackupForm(onClose);
   const { value: locked, onChange: setLocked } = useController({ control, name: 'locked' }).field;
   const passphrase = useWatch({ control, name: 'passphrase' });
   const locking = status === 'locking';
@@ -61,11 +62,14 @@ function BackupSheet({ onClose }) {
       visible={status !== 'saving'}
       title="Back up to a file"
       footer={
-        <Button
-          title={locking ? `Locking… ${format.percent(percent, { decimals: 0 })}` : 'Save backup'}
-          loading={locking}
-          onPress={save}
-        />
+        <>
+          <FieldError message={problem} />
+          <Button
+            title={locking ? `Locking… ${format.percent(percent, { decimals: 0 })}` : 'Save backup'}
+            loading={locking}
+            onPress={save}
+          />
+        </>
       }
       onClose={onClose}
     >

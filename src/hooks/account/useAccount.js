@@ -12,16 +12,16 @@ import { signOut } from '@/workflows/session';
 export function useAccount() {
   const dispatch = useDispatch();
   const showToast = useToast();
-  const { mutate, isPending } = useMutation({
+  const { mutate, isPending, isError } = useMutation({
     mutationFn: () => dispatch(signOut()),
     onSuccess: () => showToast({ message: 'Signed out. Your data is still on this device.' }),
-    onError: () => showToast({ message: 'Couldn’t sign out. Try again.' }),
   });
 
   return {
     signedInAs: useSelector(selectAccount).signedInAs,
     signOut: () => mutate(),
     signingOut: isPending,
+    signOutFailed: isError,
   };
 }
 

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { ConfirmSheet, Row } from '@/components/ui';
+import { ConfirmSheet, FieldError, Row } from '@/components/ui';
 import { useAccount } from '@/hooks/account/useAccount';
 
-function SignOutRow({ signedInAs, signOut, signingOut }) {
+function SignOutRow({ signedInAs, signOut, signingOut, signOutFailed }) {
   const [confirming, setConfirming] = useState(false);
   return (
     <>
@@ -22,7 +22,9 @@ function SignOutRow({ signedInAs, signOut, signingOut }) {
         loading={signingOut}
         onConfirm={signOut}
         onClose={() => setConfirming(false)}
-      />
+      >
+        <FieldError message={signOutFailed && 'Couldn’t sign out. Try again.'} />
+      </ConfirmSheet>
     </>
   );
 }
