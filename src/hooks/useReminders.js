@@ -1,9 +1,7 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 
 import { allowReminders, onReminderOpened, setReminders } from '@/services/reminders';
-
-import { useToast } from './useToast';
 
 export { CAN_REMIND } from '@/services/reminders';
 
@@ -15,17 +13,16 @@ export function useReminders(group, reminders) {
   }, [group, wanted]);
 }
 
-/** Returns `ask()`, which resolves to whether reminders can be shown, and explains a refusal. */
+/** `ask()` resolves to whether reminders can be shown, and `refused` says that they could not. */
 export function useReminderPermission() {
-  const showToast = useToast();
+  const [refused, setRefused] = useState(false);
 
-  return async () => {
+  async function ask() {
     const allowed = await allowReminders();
-    if (!allowed) {
-      showToast({ message: 'Reminders need notifications. Allow them in your device’s settings.' });
-    }
+    setRefused(!allowed);
     return allowed;
-  };
+  }
+  return { ask, refused };
 }
 
 export function useOpenedReminders() {

@@ -2,10 +2,10 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { SANDBOX_KINDS } from '@satlight/core/schemas/figures';
 import { Paths } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
-import { getAllScheduledNotificationsAsync } from 'expo-notifications';
+import * as Notifications from 'expo-notifications';
 import { act, fireEvent, renderRouter, screen, within } from 'expo-router/testing-library';
 import { shareAsync } from 'expo-sharing';
-import { AccessibilityInfo, Share } from 'react-native';
+import { AccessibilityInfo, Modal, Share } from 'react-native';
 
 import { TUTOR_CARDS } from '@/components/learn/tutor';
 import { clearOldExports } from '@/services/cachedFiles';
@@ -171,15 +171,20 @@ test('the tutor’s cards fill themselves in, and a miss in its quiz becomes a m
 
 test('reminders are off until asked for, then fill a week, and go when turned off', async () => {
   const hours = async () =>
-    (await getAllScheduledNotificationsAsync()).map(({ trigger }) =>
+    (await Notifications.getAllScheduledNotificationsAsync()).map(({ trigger }) =>
       new Date(trigger.date).getHours(),
     );
   await launch('/progress');
   await press('Set your daily goal');
   expect(await hours()).toEqual([]);
 
+  jest.spyOn(Notifications, 'requestPermissionsAsync').mockResolvedValueOnce({ granted: false });
   await press(/Remind me/, 'switch');
-  await press(/^Time/);
+  // A toast would lie under the sheet.
+  within(screen.UNSAFE_getByType(Modal)).getByText(/^Reminders need notifications/);
+
+  await press(/Remind me/, 'switch');
+  await press(/^Reminder time/);
   const [picker] = DateTimePickerAndroid.open.mock.lastCall;
   await act(async () => picker.onValueChange({}, new Date(2026, 0, 1, 0, 0)));
   // Today's midnight has passed.

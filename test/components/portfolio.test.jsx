@@ -94,6 +94,12 @@ test('a weekly plan’s reminders fall on its buy days, and a pause cancels them
   await waitFor(async () => expect((await scheduled()).length).toBeGreaterThan(12));
   const moments = (await scheduled()).map((at) => `${at.getDay()} ${at.getHours()}`);
   expect(new Set(moments)).toEqual(new Set([`${new Date().getDay()} 9`]));
+  if (Platform.OS === 'ios') {
+    // The compact picker's popover would open under a sheet, where the study reminder is set.
+    await press(/^Reminder time/);
+    expect(DateTimePicker.mock.lastCall[0].display).toBe('spinner');
+    await press('Done');
+  }
   await press('Pause');
   await waitFor(async () => expect(await scheduled()).toEqual([]));
 });

@@ -8,7 +8,10 @@ import { ThemeScope } from '@/theme/ThemeScope';
 import { Appear } from './Appear';
 import { useSingleTap } from './Touchable';
 
-/** iOS drops a modal or a picker that is presented while another is going, so none is used there. */
+/**
+ * iOS drops a modal or a picker that is presented while another is going, so none is used there.
+ * The layer covers toasts, and on iOS the system's popovers too: a sheet must show both in itself.
+ */
 function TopLayer({ label, onClose, children }) {
   if (Platform.OS === 'ios') return <FullWindowOverlay>{children}</FullWindowOverlay>;
   return (

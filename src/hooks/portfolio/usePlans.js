@@ -13,7 +13,7 @@ import {
   startPlan,
 } from '@/domain/plan/plan';
 import { useToday } from '@/hooks/useClock';
-import { useReminderPermission, useReminders } from '@/hooks/useReminders';
+import { useReminders } from '@/hooks/useReminders';
 import { useToast } from '@/hooks/useToast';
 import {
   changePlans,
@@ -26,7 +26,6 @@ import { newId } from '@/utils/newId';
 import { useLedger, useRateLookup } from './useLedger';
 
 const REMINDERS_AHEAD = 14;
-const USUAL_REMINDER = '09:00:00';
 
 /** All the `plans`, and among them the `current`, `next` and `past` ones. */
 export function usePlans() {
@@ -65,16 +64,10 @@ export function usePlanProgress(plan) {
   );
 }
 
-/** The `time` of the reminder on buy days, null while it is off, and the ways to change it. */
+/** The time of the reminder on buy days, null while it is off, and a function that changes it. */
 export function usePlanReminder() {
   const dispatch = useDispatch();
-  const ask = useReminderPermission();
-  const setTime = (time) => dispatch(planReminderSet(time));
-  return {
-    time: useSelector(selectPlanReminder),
-    setTime,
-    turn: async (on) => setTime(on && (await ask()) ? USUAL_REMINDER : null),
-  };
+  return [useSelector(selectPlanReminder), (time) => dispatch(planReminderSet(time))];
 }
 
 /** Keeps a reminder scheduled for each coming buy day. It names no amount, since a lock screen shows it. */

@@ -1,20 +1,14 @@
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { lightFormat } from 'date-fns/lightFormat';
-import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Button, Card, Choice, Row, RowGroup, Sheet, SwitchRow, Text } from '@/components/ui';
+import { ReminderSwitch } from '@/components/preferences/ReminderSwitch';
+import { Button, Card, Choice, Sheet, Text } from '@/components/ui';
 import { USUAL_GOAL } from '@/domain/learn/activity';
 import { useActivity } from '@/hooks/learn/useActivity';
 import { useChoice } from '@/hooks/learn/useProgress';
-import { useToday } from '@/hooks/useClock';
-import { CAN_REMIND, useReminderPermission } from '@/hooks/useReminders';
-import { format } from '@/utils/format';
 
 import { goalLine, streakLine, WeekStrip } from './week';
 
-const USUAL_TIME = '19:00';
 const GOALS = [
   { steps: 3, title: 'Light', icon: 'leaf', detail: 'a few questions' },
   { steps: USUAL_GOAL, title: 'Steady', icon: 'walk', detail: 'one lesson' },
@@ -24,40 +18,17 @@ const GOALS = [
 export const STREAK_RULE =
   'A step is a lesson read to its end, an exercise or an answer. One step a day keeps your streak, whatever your goal.';
 
-function TimeRow({ time, onChange }) {
-  const picker = {
-    mode: 'time',
-    value: parseISO(`${useToday()}T${time}`),
-    onValueChange: (_event, date) => onChange(lightFormat(date, 'HH:mm')),
-  };
-
-  return Platform.OS === 'android' ? (
-    <Row
-      icon="time"
-      title="Time"
-      value={format.date(picker.value, 'time')}
-      onPress={() => DateTimePickerAndroid.open(picker)}
-    />
-  ) : (
-    <Row icon="time" title="Time" trailing={<DateTimePicker {...picker} display="compact" />} />
-  );
-}
-
-function Reminder() {
+function StudyReminder() {
+  // Progress keeps the time without its seconds.
   const [time, setTime] = useChoice('reminderTime');
-  const ask = useReminderPermission();
-
   return (
-    <RowGroup>
-      <SwitchRow
-        icon="notifications"
-        title="Remind me"
-        detail="Never on a day you’ve already studied"
-        on={time !== null}
-        onChange={async (on) => setTime(on && (await ask()) ? USUAL_TIME : null)}
-      />
-      {time && <TimeRow time={time} onChange={setTime} />}
-    </RowGroup>
+    <ReminderSwitch
+      title="Remind me"
+      detail="Never on a day you’ve already studied"
+      time={time && `${time}:00`}
+      usualTime="19:00:00"
+      onChange={(chosen) => setTime(chosen && chosen.slice(0, 5))}
+    />
   );
 }
 
@@ -82,7 +53,7 @@ export function GoalSheet({ onClose }) {
           />
         ))}
       </View>
-      {CAN_REMIND && <Reminder />}
+      <StudyReminder />
     </Sheet>
   );
 }

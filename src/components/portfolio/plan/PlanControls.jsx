@@ -1,23 +1,14 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import {
-  Banner,
-  Button,
-  Card,
-  ConfirmSheet,
-  Sheet,
-  SheetGuard,
-  SwitchRow,
-  Text,
-} from '@/components/ui';
+import { ReminderSwitch } from '@/components/preferences/ReminderSwitch';
+import { Banner, Button, ConfirmSheet, Sheet, SheetGuard, Text } from '@/components/ui';
 import { isPaused } from '@/domain/plan/plan';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { usePlanForm } from '@/hooks/portfolio/usePlanForm';
 import { usePlanActions, usePlanReminder } from '@/hooks/portfolio/usePlans';
 import { format } from '@/utils/format';
 
-import { TimeField } from '../form/fields';
 import { PlanFields } from './PlanFields';
 
 /** A change of amount that is still to come. */
@@ -42,17 +33,14 @@ export function NextPlan({ plan: { amount, currency, every, startDate } }) {
 }
 
 export function PlanReminder() {
-  const { time, setTime, turn } = usePlanReminder();
+  const [time, setTime] = usePlanReminder();
   return (
-    <Card flush className="px-4">
-      <SwitchRow
-        icon="notifications"
-        title="Remind me on buy days"
-        on={time !== null}
-        onChange={turn}
-      />
-      {time && <TimeField label="Reminder time" value={time} className="mb-4" onChange={setTime} />}
-    </Card>
+    <ReminderSwitch
+      title="Remind me on buy days"
+      time={time}
+      usualTime="09:00:00"
+      onChange={setTime}
+    />
   );
 }
 

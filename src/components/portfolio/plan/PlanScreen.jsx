@@ -4,7 +4,6 @@ import { isPaused } from '@/domain/plan/plan';
 import { usePlanForm } from '@/hooks/portfolio/usePlanForm';
 import { usePlanProgress, usePlans } from '@/hooks/portfolio/usePlans';
 import { useToday } from '@/hooks/useClock';
-import { CAN_REMIND } from '@/hooks/useReminders';
 import { RHYTHMS } from '@/utils/portfolioText';
 
 import { RecordOnlyNote } from '../form/fields';
@@ -72,7 +71,7 @@ function RunningPlan({ plan, next }) {
         <PlanProgress plan={plan} progress={progress} />
       </Appear>
       <UncountedBuys plan={plan} buys={progress.uncounted} />
-      {CAN_REMIND && <PlanReminder />}
+      <PlanReminder />
       <RecordOnlyNote />
       <Appear order={2}>
         <Projection plan={plan} />
