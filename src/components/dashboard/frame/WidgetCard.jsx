@@ -7,6 +7,7 @@ import {
   Icon,
   IconButton,
   Resource,
+  RetryCard,
   Skeleton,
   Text,
   Touchable,
@@ -56,18 +57,20 @@ export function WidgetCard({ title, note, feature, onOpen, children }) {
       onPress={open}
       onLongPress={onEdit}
     >
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <Touchable
-          label={`${title}, open`}
-          className="-my-3.5 min-h-11 shrink grow justify-center py-3.5"
-          onPress={open}
-          onLongPress={onEdit}
-        >
-          <Text variant="eyebrow" tone={feature ? 'onFeatureSoft' : 'soft'}>
-            {title}
-          </Text>
-        </Touchable>
-        {roomy && note}
+      <View className="flex-row items-start gap-2">
+        <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <Touchable
+            label={`${title}, open`}
+            className="-my-3.5 min-h-11 shrink grow justify-center py-3.5"
+            onPress={open}
+            onLongPress={onEdit}
+          >
+            <Text variant="eyebrow" tone={feature ? 'onFeatureSoft' : 'soft'}>
+              {title}
+            </Text>
+          </Touchable>
+          {roomy && note}
+        </View>
         {roomy && onOptions && (
           <IconButton
             icon="options"
@@ -99,12 +102,18 @@ export function ResourceCard({ of: resource, what, savedAs, note, children, ...c
   const { size } = useCell().widget;
   const saved = resource.status === 'saved';
 
-  if (resource.status === 'failed' && size === 'S') {
+  if (resource.status === 'failed') {
     return (
-      <WidgetCard {...card}>
-        <Notice role="alert" icon="cloud-offline" message={`Couldn’t load ${what}`}>
-          <Button title="Retry" variant="quiet" size="small" onPress={resource.refresh} />
-        </Notice>
+      <WidgetCard {...card} note={note}>
+        {size === 'S' ? (
+          <Notice role="alert" icon="cloud-offline" message={`Couldn’t load ${what}`}>
+            <Button title="Retry" variant="quiet" size="small" onPress={resource.refresh} />
+          </Notice>
+        ) : (
+          <View className="grow justify-center">
+            <RetryCard bare what={what} error={resource.error} onRetry={resource.refresh} />
+          </View>
+        )}
       </WidgetCard>
     );
   }
