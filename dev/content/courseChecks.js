@@ -1,5 +1,5 @@
 import { questionsOf } from '@satlight/core/lessons';
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { topicFiles } from '../../functions/src/content/topics.js';
@@ -28,9 +28,19 @@ function courseFaults({ file, id, icon, lessonFiles }) {
   ];
 }
 
+/** Progress is saved under a lesson's id, so one that has been released must stay. */
+function lostLessonFaults(lessonIds) {
+  return readFileSync(new URL('releasedLessons.txt', import.meta.url), 'utf8')
+    .match(/\S+/g)
+    .filter((id) => !lessonIds.includes(id))
+    .map(
+      (id) => `the released lesson ${id}.md is gone, and its learners would lose their progress`,
+    );
+}
+
 /**
  * Every fault in the courses, or in those with `ids`, each as "file: fault". Content that is
- * `shipped` must also reach Satlight's totals.
+ * `shipped` must also reach Satlight's totals, and keep every lesson that was released.
  */
 export function checkCourses(contentDir, { ids = [], shipped } = {}) {
   const courses = readEach(courseFiles(contentDir), (file) => ({ file, ...readCourseFile(file) }));
@@ -40,7 +50,8 @@ export function checkCourses(contentDir, { ids = [], shipped } = {}) {
     chosen.flatMap((course) => course.lessonFiles),
     (file) => ({ file, courseId: path.basename(path.dirname(file)), ...readLesson(file) }),
   );
-  const repeatedIds = repeatsIn(lessonFiles.map(idOf));
+  const lessonIds = lessonFiles.map(idOf);
+  const repeatedIds = repeatsIn(lessonIds);
   const topicIds = topicFiles(contentDir).map(idOf);
   const links = new Set([
     ...topicIds.map((id) => `topic:${id}`),
@@ -62,7 +73,9 @@ export function checkCourses(contentDir, { ids = [], shipped } = {}) {
     ...lessons.read.flatMap((lesson) => inFile(lesson.file, lessonFaults(lesson, links))),
     ...inFile(path.join(contentDir, 'courses'), [
       ...guessingFaults(lessons.read.flatMap(questionsOf)),
-      ...(shipped ? shippedFaults(lessons.read, topicIds) : []),
+      ...(shipped
+        ? [...shippedFaults(lessons.read, topicIds), ...lostLessonFaults(lessonIds)]
+        : []),
     ]),
   ];
   return [...new Set(faults)];

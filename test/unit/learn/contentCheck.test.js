@@ -127,3 +127,11 @@ test('content that ships must reach the totals', () => {
     /the least is 96 in 16.*no lesson teaches dust.*no lesson uses predict.*mystery-year/,
   );
 });
+
+test('a released lesson may move to another course, but not be renamed', () => {
+  const faultsAs = (id) =>
+    faultsWith({ ...inCourse('[keys]', `[keys, ${id}]`), [`${id}.md`]: LESSON }, { shipped: true });
+
+  assert.doesNotMatch(faultsAs('counting-in-sats'), /counting-in-sats\.md is gone/);
+  assert.match(faultsAs('counting-sats'), /the released lesson counting-in-sats\.md is gone/);
+});
