@@ -1,4 +1,5 @@
 import { liveRsi } from '@satlight/core/alerts';
+import { latestRateDate } from '@satlight/core/money';
 import { QUOTE_STALE_MS } from '@satlight/core/quote';
 import { DAY_MS, MINUTE_MS } from '@satlight/core/time';
 
@@ -36,10 +37,10 @@ async function priceIn(currency, readers) {
   const { priceUsd } = await soundQuote(readers);
   if (currency === 'USD') return priceUsd;
   // Rates are set once a day, so one failed refresh does not make them doubtful.
-  const { rates, date, at } = await readers.getRates();
-  requireWithin(DAY_MS, at);
-  requireWithin(RATE_DATE_MS, date);
-  return priceUsd * rates[currency];
+  const latest = await readers.getRates();
+  requireWithin(DAY_MS, latest.at);
+  requireWithin(RATE_DATE_MS, latestRateDate(latest, currency));
+  return priceUsd * latest.rates[currency];
 }
 
 async function dailyCandles({ getCandles }, range) {

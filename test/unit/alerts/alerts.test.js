@@ -141,6 +141,7 @@ test('no figure is given that is stale or doubtful', async () => {
     ['change', 2, 'getQuote', { refreshFailed: true }],
     ['priceEUR', 63_000, 'getRates', { at: ago(2 * DAY_MS) }],
     ['priceEUR', 63_000, 'getRates', { date: '2020-01-02' }],
+    ['priceEUR', 63_000, 'getRates', { olderDates: { EUR: utcDate(Date.now() - 7 * DAY_MS) } }],
     ['priceEUR', 63_000, 'getRates', { rates: {} }],
     ['fee', 3, 'getFees', { at: ago(11 * MINUTE_MS) }],
     ['sentiment', 72, 'getSentiment', { date: '2020-01-02' }],
