@@ -94,7 +94,9 @@ export async function viewMarket({ snapshot, nowMs }, wantedCurrency) {
   const currency = latestRate(rates, wantedCurrency) ? wantedCurrency : 'USD';
 
   function convert(usd) {
-    if (currency !== 'USD') checkAge(FEEDS.rates.name, rates.at, FEEDS.rates.staleMs);
+    const { name, staleMs } = FEEDS.rates;
+    // A rate that the last refresh lacked is older than its reply.
+    if (currency !== 'USD') checkAge(name, rates.olderDates?.[currency] ?? rates.at, staleMs);
     return fromUsd(usd, latestRate(rates, currency));
   }
 

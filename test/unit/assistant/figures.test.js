@@ -72,6 +72,14 @@ test('an old figure gives its age first', async () => {
   assert.match(text, /^The live price is 3 hours old, from 28 February 2027 at 21:00 UTC\./);
 });
 
+test('so does an exchange rate that a fresh reply kept from an earlier day', async () => {
+  const getRates = () => ({ rates: { EUR: 0.9 }, olderDates: { EUR: '2027-02-09' }, at: QUOTE.at });
+  assert.match(
+    await textOf('btc price', { currency: 'EUR', readers: { getRates } }),
+    /^The exchange rate is 20 days old, from 9 February 2027/,
+  );
+});
+
 test('one dead feed does not stop the rest of an answer', async () => {
   const text = await textOf('sentiment and hash rate today', { readers: { getSentiment: dead } });
   assert.match(text, /The sentiment score is unavailable right now/);
