@@ -2,6 +2,7 @@ import { DAY_MS } from '@satlight/core/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { ask } from '../../dev/eval/ask.js';
 import { assistantOn } from '../support/assistantPage.js';
 import { useBackend } from '../support/backend.js';
 import { FAILED_REQUESTS, openApp } from '../support/browser.js';
@@ -86,4 +87,19 @@ test('a free user’s 11th message is blocked and offers the Paywall, and sendin
   await page.clock.setSystemTime(Date.now() + DAY_MS);
   await chat.seesLeft(10);
   await askUntil(9, 10);
+});
+
+test('a question that met the limit is answered once Premium is bought', async (t) => {
+  const { user, chat } = await openAsFreeUser(t);
+  for (let sent = 0; sent < 10; sent++)
+    await ask(backend, user, 'hello', { context: { timeZone: timezoneId } });
+  await chat.ask('What is Taproot?');
+  await chat.button(/^Subscribe for/).click();
+
+  await chat.answers
+    .getByText(/Taproot/)
+    .first()
+    .waitFor();
+  await chat.hasSaved('done');
+  assert.equal(await chat.field.inputValue(), '');
 });

@@ -81,12 +81,14 @@ test('an opened course works with no server: live figures, pictures, the quiz an
   await see(page, 'Not quite');
 });
 
-test('opening a course saves the figures of live blocks that were never seen', async (t) => {
+test('opening a course saves the exchange rate, and the figures of live blocks that were never seen', async (t) => {
   const page = await openApp(t, {
     path: '/courses/reading-charts',
+    state: { settings: { currency: 'EUR' } },
     allowErrors: [FAILED_REQUESTS],
   });
   await hasSavedReply(page, 'candles');
+  await hasSavedReply(page, 'rates');
   await page.route(`${backend.apiUrl}/**`, (route) => route.abort());
 
   const { id } = lessonsIn('reading-charts').find(({ figures }) =>

@@ -50,9 +50,11 @@ test('Compare for a free user', async (t) => {
     await touch.lift();
   });
 
-  await t.test('a second asset opens the Paywall', async () => {
+  await t.test('a second asset opens the Paywall, and is drawn after a purchase', async () => {
     await page.getByRole('checkbox', { name: 'Silver' }).click();
     await page.waitForURL('**/paywall?reason=comparisonAssets');
+    await page.getByRole('button', { name: /^Subscribe for/ }).click();
+    await page.getByRole('row', { name: 'Silver' }).waitFor();
   });
 });
 

@@ -35,6 +35,7 @@ test('a buy of 0.01 BTC at $60,000 with a $5 fee costs $605, and gains $95 at $7
   await app.press(/^Bought/);
   await app.press('Delete');
   await app.sees('Track your bitcoin');
+  await app.button('Restore a backup').waitFor();
   await app.press('Show amounts');
 });
 

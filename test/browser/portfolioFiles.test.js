@@ -31,6 +31,8 @@ test('importing trades', async (t) => {
     );
     await app.press('Keep them all');
     await app.sees(/No place to My wallet/);
+    await page.getByLabel('Bitcoin held: 0 BTC before, 0.002 BTC after').waitFor();
+    await page.getByLabel('Spent on buys: $0.00 before, $1.20 after').waitFor();
     await app.press('Import 3 transactions');
     await app.seesStat('Cost basis', '$1.20');
 
@@ -98,6 +100,13 @@ test('a spreadsheet of the user’s own leads to the year’s gains', async (t) 
   await app.press('Import 1 transaction');
   await app.press(/^Gains/);
   await app.seesStat('Realised in 2024', '+€40.00');
+  assert.equal(
+    await page
+      .getByText(/^Sold 0\.5 BTC|Export CSV/)
+      .filter({ visible: true })
+      .count(),
+    0,
+  );
   await app.press('See Premium');
   await page.waitForURL('**/paywall?reason=gainsReport');
 });

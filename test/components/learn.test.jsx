@@ -114,7 +114,7 @@ function figureWith(text) {
   return within(figure);
 }
 
-test('a phone draws every kind of block, speaks each exercise’s verdict, marks a quiz and shares the course', async () => {
+test('a phone draws every kind of block, runs the sandboxes, speaks each exercise’s verdict, marks a quiz and shares the course', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({});
   await launch('/learn');
 
@@ -129,6 +129,18 @@ test('a phone draws every kind of block, speaks each exercise’s verdict, marks
   expect(screen.queryByText('Too new')).toBeNull();
   expect(screen.getAllByText('A sandbox')).toHaveLength(SANDBOX_KINDS.length);
 
+  fireEvent.changeText(screen.getByLabelText('Payment in block 2'), 'Ben pays Cleo 200');
+  expect(screen.getAllByText('Broken')).toHaveLength(2);
+  await press('Coin of 80,000 sats', 'checkbox');
+  for (const [names, outcome] of [
+    [['Sign and send'], 'Sent, for a fee of 705 sats'],
+    [[/546 sats in/, 'Send'], 'The thief has your 50,000 sats'],
+    [['Place the practice order'], 'Bought 1 BTC at $60,070'],
+  ]) {
+    for (const name of names) await press(name);
+    expect(screen.getByText(outcome)).toBeOnTheScreen();
+  }
+
   for (const { exercise, presses, verdict } of EXERCISES) {
     const figure = figureWith(exercise.prompt);
     for (const [role, name] of presses) await press(name, role, figure);
@@ -142,6 +154,7 @@ test('a phone draws every kind of block, speaks each exercise’s verdict, marks
   await press('A key', 'radio');
   expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
   await press('See result');
+  expect(screen.getByText('Full marks')).toBeOnTheScreen();
   await press('Finish the course');
   await press('Share card');
   const [card] = Paths.cache.list();

@@ -1,16 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { courseSchema, coursesSchema } from '@satlight/core/schemas/courses';
 import { newsSchema } from '@satlight/core/schemas/market';
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { sum } from 'd3-array';
+import { Directory, Paths } from 'expo-file-system';
+import { act, fireEvent, screen, within } from 'expo-router/testing-library';
+import { Buffer } from 'node:buffer';
 import { readdirSync } from 'node:fs';
 import { format } from 'node:util';
 import { Appearance, DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
+import { z } from 'zod';
 
 import { server } from './support/realServer';
 
+import { WIDGET_TYPES } from '@/components/dashboard/widgets';
 import { request } from '@/services/http';
 import { signedRequest } from '@/services/identity';
 import { queryClient } from '@/services/queryClient';
+import { savedReplies } from '@/services/savedReplies';
 
 import { livedInRows } from './support/livedIn';
 import { nativeFaults } from './support/nativeFaults';
@@ -64,6 +70,24 @@ function drawingOf(labelled) {
   return frame;
 }
 
+/** Has the server say, of each reply under `path`, that its sources have failed. */
+async function failFeeds(path) {
+  const predicate = ({ queryKey: [key], state }) => key.startsWith(path) && state.data?.at;
+  queryClient.setQueriesData({ predicate }, (data) => ({ ...data, refreshFailed: true }));
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+const MAIN_FEEDS = {
+  '(tabs)/markets': 'candles',
+  chart: 'candles',
+  compare: 'assets/gold',
+  sentiment: 'sentiment',
+  etf: 'etf',
+  fees: 'fees',
+  'cycles/index': 'cycle',
+  'news/index': 'news',
+};
+
 test('every route is listed', () => {
   expect(Object.keys(ROUTES).sort()).toEqual(routeFiles.sort());
 });
@@ -88,6 +112,15 @@ describe.each(Object.entries(ROUTES))('%s', (file, route) => {
   });
 
   if (!onAndroid) return;
+
+  if (MAIN_FEEDS[file]) {
+    test('gives the time of its figures once their sources fail', async () => {
+      await openRoute();
+      expect(screen.queryAllByText(/as of/)).toHaveLength(0);
+      await failFeeds(MAIN_FEEDS[file]);
+      expectSound(/^Delayed · as of/);
+    });
+  }
   test('holds up when the server cannot be reached', async () => {
     server.reachable = false;
     await openRoute();
@@ -108,6 +141,8 @@ test.each([
   ['/assistant', 'New thread', 'What would you like to know?'],
   ['/assistant', 'Report', 'Report this answer'],
   ['/plan', 'Change the amount', 'Daily amount'],
+  ['/sentiment', /^Alert me/, /^Sentiment turns /],
+  ['/settings', /^Back up to a file/, /^Left out: chats, price alerts/],
   ['/settings', /Currency/, 'Euro'],
   ['/settings', /Delete my data/, 'Delete everything'],
 ])('on %s, %s opens its view', async (url, button, text) => {
@@ -148,6 +183,13 @@ if (onAndroid) {
     expect(screen.getByRole('heading', { name })).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
     expectSound(/% 24h$/);
+
+    await failFeeds('');
+    const dated = nativeViews()
+      .filter((view) => view.props.role === 'group' && within(view).queryByText(/as of/))
+      .map(({ props }) => props.accessibilityLabel);
+    const fed = WIDGET_TYPES.filter(({ id }) => id !== 'learn').map(({ title }) => title);
+    expect(dated).toEqual(expect.arrayContaining(fed));
   });
 
   test('a new dashboard draws its empty state', async () => {
@@ -157,6 +199,52 @@ if (onAndroid) {
     fireEvent.changeText(screen.getByLabelText('Name'), 'Fresh');
     await press('Create');
     expectSound('Make this screen yours');
+  });
+
+  test('Progress shows a finished course as 100%, beside its labelled average', async () => {
+    await open('/progress');
+    const course = screen.getByRole('button', { name: /quiz average/ });
+    expect(course).toHaveTextContent(/Bitcoin basics.* · quiz average 80%.*100%/);
+
+    expectSound(/One step a day keeps your streak/);
+
+    const labels = screen.getByLabelText(/active day/).findAllByType('RNSVGTSpan');
+    expect(labels.map(({ props }) => props.content).join('')).toBe('MTWTFSS');
+  });
+
+  test('a subscriber saves the itemised gains as a file', async () => {
+    const folder = new Directory(Paths.document, 'gains');
+    folder.create();
+    jest.spyOn(Directory, 'pickDirectoryAsync').mockResolvedValue(folder);
+    await open('/gains');
+    await press('Export CSV');
+
+    expectSound(/^This is not tax advice/);
+    expect(await folder.list()[0].text()).toMatch(
+      /^Disposal,[\d-]+,Sell,,0\.10000000,[\d-]*,6000,/m,
+    );
+  });
+
+  test('every course stays saved at once, within Android’s storage', async () => {
+    await open('/learn');
+    const { items } = await request('courses', { schema: coursesSchema });
+    const paths = items.map(({ id }) => `courses/${id}`);
+    const others = [
+      'glossary?level=beginner',
+      'assets/bitcoin',
+      'rates/EUR',
+      'candles?interval=1h',
+    ];
+    for (const path of [...paths, ...others]) {
+      await savedReplies.write(path, await signedRequest(path, { schema: z.any() }));
+    }
+
+    expect(paths.filter((path) => !savedReplies.read(path, courseSchema))).toEqual([]);
+    const saved = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    const sizes = saved.map(([, text]) => Buffer.byteLength(text));
+    // Android reads no row over 2 MB, and half of its 6 MB is left for the user's own data.
+    expect(Math.max(...sizes)).toBeLessThan(2e6);
+    expect(sum(sizes)).toBeLessThan(3e6);
   });
 
   test('every kind of live figure is drawn in a lesson', async () => {

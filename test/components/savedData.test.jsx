@@ -1,7 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DAY_MS } from '@satlight/core/time';
 import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 
+import { resourceQuery } from '@/hooks/useResource';
+import { queryClient } from '@/services/queryClient';
 import { savedReplies } from '@/services/savedReplies';
 import { openStore } from '@/store/openStore';
 import { createSavedSlice, dataRestored } from '@/store/savedSlice';
@@ -245,6 +248,21 @@ describe('cached replies', () => {
     AsyncStorage.multiGet.mockResolvedValueOnce([['satlight:live:cache:news', '1 "saved"']]);
     await Promise.all([savedReplies.loadRest(), savedReplies.clear()]);
     expect(kept(keys)).toEqual([]);
+  });
+
+  test('a reply that came while the clock was fast is fetched again once it is put right', async () => {
+    const read = jest.fn(async () => 'courses');
+    const use = () =>
+      queryClient.fetchQuery(resourceQuery('courses', { schema: z.string(), read }));
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 30 * DAY_MS);
+    await use();
+    await use();
+    clock.mockRestore();
+    expect(read).toHaveBeenCalledTimes(1);
+
+    await use();
+    queryClient.clear();
+    expect(read).toHaveBeenCalledTimes(2);
   });
 
   test('a reply that no longer fits its schema is ignored', async () => {

@@ -68,10 +68,14 @@ test('a made-up token and an unknown course are refused', async () => {
   }
 });
 
-test('the glossary holds no premium text at any level', async () => {
+test('at each level the glossary links every term to a lesson, and holds no premium text', async () => {
   for (const level of LEVELS) {
-    const { status, text } = await backend.get(`glossary?level=${level}`);
+    const { status, body, text } = await backend.get(`glossary?level=${level}`);
     assert.equal(status, 200);
+    assert.deepEqual(
+      body.items.filter(({ lesson }) => !lesson),
+      [],
+    );
     assert.deepEqual(premiumTextIn(text), []);
   }
 });

@@ -111,7 +111,7 @@ export const ROUTES = {
     chart: /^Your \$1,000 is now/,
     failed: failing('past prices'),
   },
-  privacy: { shows: 'What stays on this device' },
+  privacy: { shows: /^The server keeps your alerts and their inbox/ },
   progress: {
     shows: 'Finished courses',
     chart: /^[12] active day/,

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { buildSettings } from '../../../config/buildSettings.cjs';
+import { expoEnvironment } from '../../../dev/expo/cli.js';
 import { EXAMPLE_SERVER } from '../../../dev/expo/exportApp.js';
 import { ROOT_DIR } from '../../../dev/setup/paths.js';
 import { guardDeployment } from '../../../functions/src/localSettings.js';
@@ -65,4 +66,9 @@ test('a deployed server needs its digest key, and is given its keys as secrets',
     const secrets = deployed.__endpoint.secretEnvironmentVariables.map(({ key }) => key);
     assert.deepEqual(secrets, ['DIGEST_KEY', 'MODEL_API_KEY']);
   }
+});
+
+test('Expo stays offline, unless an iPhone needs it signed in', () => {
+  assert.equal(expoEnvironment('dev').EXPO_OFFLINE, '1');
+  assert.equal('EXPO_OFFLINE' in expoEnvironment('dev', { online: true }), false);
 });

@@ -1,5 +1,6 @@
 import { blocksOf, lessonsOf } from '@satlight/core/lessons';
 import { LIVE_KINDS } from '@satlight/core/schemas/figures';
+import { wordlist } from '@scure/bip39/wordlists/english.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -12,8 +13,8 @@ const courses = readCourses(CONTENT_DIR);
 const lessons = lessonsOf(courses);
 const questions = lessons.flatMap(({ quiz }) => quiz);
 
-test('there are ten courses or more, of six lessons or more, and only advanced ones are premium', () => {
-  assert.ok(courses.length >= 10);
+test('there are sixteen courses or more, of six lessons or more, and only advanced ones are premium', () => {
+  assert.ok(courses.length >= 16);
   for (const course of courses) {
     assert.ok(course.lessons.length >= 6, course.id);
     assert.equal(course.premium, course.level === 'advanced');
@@ -33,6 +34,20 @@ test('each figure has its place in its lesson’s text', () => {
       blocksOf(lesson).filter(({ text }) => !text),
       lesson.figures,
     );
+  }
+});
+
+test('no lesson has twelve recovery words in a row, which someone could fund', () => {
+  const listed = new Set(wordlist);
+  const textsIn = (value) =>
+    typeof value === 'string' ? [value] : Object.values(value ?? {}).flatMap(textsIn);
+
+  for (const lesson of lessons) {
+    const words = textsIn(lesson)
+      .join(' ')
+      .toLowerCase()
+      .match(/[a-z]+/g);
+    assert.doesNotMatch(words.map((word) => +listed.has(word)).join(''), /1{12}/, lesson.id);
   }
 });
 
