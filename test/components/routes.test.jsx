@@ -54,7 +54,11 @@ beforeEach(async () => {
   }
 });
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  // The stand-ins' records of their calls would keep every screen that was drawn in memory.
+  jest.clearAllMocks();
+});
 
 function expectSound(text) {
   expect(logged).toEqual([]);
