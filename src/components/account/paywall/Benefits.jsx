@@ -96,17 +96,13 @@ function FeatureList({ reason }) {
   );
 }
 
-/**
- * What Premium holds, in two cards. The first leads with what the user just tried. Children go
- * between the two, which keeps the plans on the first screen.
- */
-export function Benefits({ reason, children }) {
+/** What Premium holds, in two cards. The first leads with what the user just tried. */
+export function Benefits({ reason }) {
   const metLimit = LIMITS.some(({ key }) => key === reason);
   const [First, Second] = metLimit ? [TierTable, FeatureList] : [FeatureList, TierTable];
   return (
     <>
       <First reason={reason} />
-      {children}
       <Second />
     </>
   );

@@ -28,14 +28,13 @@ function PremiumCard({ message }) {
   );
 }
 
-function Checkout({ plan, loading, purchase: { notice, outcome, running, buy } }) {
+/** With no `plan`, the prices are still on their way. */
+function Checkout({ plan, purchase: { notice, outcome, running, buy } }) {
   return (
     <>
-      {OUTCOMES[outcome] && <Banner {...OUTCOMES[outcome]} />}
       {notice && <Badge tone="gold" icon="flask" title={notice} className="self-center" />}
       <View className="-mb-3">
-        {loading && <Button loading title="Getting the prices" />}
-        {plan && (
+        {plan ? (
           <Button
             title={`Subscribe for ${priceText(plan.price, plan.currency)} ${periodOf(plan)}`}
             loading={running === 'buy'}
@@ -43,6 +42,8 @@ function Checkout({ plan, loading, purchase: { notice, outcome, running, buy } }
             disabled={running === 'restore' || outcome === 'unconfirmed'}
             onPress={() => buy(plan.id)}
           />
+        ) : (
+          <Button loading title="Getting the prices" />
         )}
         <SmallPrint lead="Renews until you cancel" pages={['terms', 'privacy']} />
       </View>
@@ -54,10 +55,8 @@ function Offer({ reason, purchase }) {
   const plans = useBillingPlans();
   const [chosenId, setChosenId] = useState(null);
   const chosen = plans.data?.find(({ id }) => id === chosenId) ?? plans.data?.[0];
-  const loading = plans.status === 'loading';
-  // With nothing to buy, the reason comes first, where a small phone shows it.
-  const hasOffer = loading || Boolean(chosen);
-  const choices = <PlanChoices plans={plans} chosen={chosen} onChoose={setChosenId} />;
+  const hasOffer = plans.status === 'loading' || Boolean(chosen);
+  const outcome = OUTCOMES[purchase.outcome];
 
   return (
     <Screen
@@ -76,11 +75,18 @@ function Offer({ reason, purchase }) {
         </Header>
       }
       notices={<OfflineNotice message="You’re offline. Reconnect to subscribe or restore." />}
-      footer={<Checkout plan={chosen} loading={loading} purchase={purchase} />}
+      footer={
+        (outcome || hasOffer) && (
+          <>
+            {outcome && <Banner {...outcome} />}
+            {hasOffer && <Checkout plan={chosen} purchase={purchase} />}
+          </>
+        )
+      }
     >
       <PremiumCard message={leadFor(reason)} />
-      {!hasOffer && choices}
-      <Benefits reason={reason}>{hasOffer && choices}</Benefits>
+      <PlanChoices plans={plans} chosen={chosen} onChoose={setChosenId} />
+      <Benefits reason={reason} />
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { Badge, Card, Choice, RadioMark, Resource, Row, Skeleton, Text } from '@/components/ui';
+import { useCramped } from '@/hooks/useCramped';
 import { format } from '@/utils/format';
 
 /** From 1,000 up `format.money` drops the cents, which a price must keep. */
@@ -11,6 +12,7 @@ export const priceText = (amount, currency) =>
 
 function PlanChoice({ plan, ...choice }) {
   const { title, price, currency, months, perMonth, savingPct } = plan;
+  const stacked = useCramped();
   return (
     <Choice
       {...choice}
@@ -18,7 +20,7 @@ function PlanChoice({ plan, ...choice }) {
       title={title}
       detail={months > 1 && `${format.money(perMonth, currency)} a month`}
       trailing={
-        <View className="max-w-[48%] flex-row flex-wrap-reverse items-center justify-end gap-x-2">
+        <View className={stacked ? 'flex-col-reverse items-end' : 'flex-row items-center gap-2'}>
           {savingPct > 0 && (
             <Badge tone="gold" title={`Save ${format.percent(savingPct, { decimals: 0 })}`} />
           )}
@@ -49,7 +51,7 @@ export function PlanChoices({ plans, chosen, onChoose }) {
       of={plans}
       what="the plans"
       skeleton={[1, 2].map((key) => (
-        <Skeleton key={key} className="h-[74px] rounded-card" />
+        <Skeleton key={key} className="h-[74px]" />
       ))}
       empty={(items) => items.length === 0 && <Unavailable />}
     >

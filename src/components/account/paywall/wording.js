@@ -68,7 +68,7 @@ export const FEATURES = [
   },
 ];
 
-const PITCH = `Every course, the history behind the figures, ${premium.alerts} alerts and ${premium.messagesPerDay} messages a day.`;
+const PITCH = `Every course, the history behind the figures and ${premium.messagesPerDay} messages a day.`;
 
 /** The Paywall's first words. `reason` is the key of what the user just tried, if anything. */
 export const leadFor = (reason) =>
