@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, EmptyState } from '@/components/ui';
 import { usePageTitle } from '@/hooks/usePageTitle';
+import { layout } from '@/theme/tokens';
 
 import { Backdrop } from './Backdrop';
 
@@ -13,7 +14,14 @@ export function MessagePage(props) {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Backdrop>
-      <ScrollView contentContainerStyle={{ flexGrow: 1, paddingTop: top, paddingBottom: bottom }}>
+      <ScrollView
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingTop: top,
+          paddingBottom: bottom,
+          paddingHorizontal: layout.margin,
+        }}
+      >
         <EmptyState {...props} />
       </ScrollView>
     </Backdrop>

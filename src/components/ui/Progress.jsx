@@ -31,7 +31,7 @@ export function ProgressBar({ percent, label, className }) {
 
   return (
     <View
-      className={clsx('h-1.5 overflow-hidden rounded-full bg-line', className)}
+      className={clsx('h-1.5 overflow-hidden rounded-full bg-track', className)}
       {...spoken(label, percent)}
     >
       <Animated.View style={[BAR_FILL, width]}>
@@ -62,7 +62,7 @@ export function ProgressRing({ percent, label, size = 76, onFeature }) {
     >
       <View style={[StyleSheet.absoluteFill, { transform: [{ rotate: '-90deg' }] }]}>
         <Svg width={size} height={size}>
-          <Circle {...ring} stroke={onFeature ? colors.featureGlass : colors.line} />
+          <Circle {...ring} stroke={onFeature ? colors.featureGlass : colors.track} />
           {percent > 0 && (
             <AnimatedCircle
               {...ring}

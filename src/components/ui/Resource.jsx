@@ -1,3 +1,4 @@
+import { clsx } from 'clsx';
 import { View } from 'react-native';
 
 import { format } from '@/utils/format';
@@ -28,11 +29,11 @@ export function AsOf({ resource, part = resource.data, prefix, plain }) {
   return <Badge tone="gold" icon="time" title={`${reason} · ${time}`} className="self-start" />;
 }
 
-/** `bare` leaves out the card, for use inside another. */
+/** `bare` leaves out the card, for use inside another, whose spare room it takes. */
 export function RetryCard({ what, error, onRetry, bare }) {
   const Box = bare ? View : Card;
   return (
-    <Box role="alert" className="items-center justify-center gap-2">
+    <Box role="alert" className={clsx('items-center justify-center gap-2', bare && 'grow')}>
       <IconBox icon="cloud-offline" />
       <View>
         <Text weight="bold" className="text-center">

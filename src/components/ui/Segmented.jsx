@@ -16,7 +16,7 @@ export function Segmented({ label, options, value, onChange, snug, even, flat, c
       aria-label={label}
       className={clsx(
         'flex-row',
-        !flat && 'rounded-control border border-line bg-tint px-1',
+        !flat && 'rounded-control border border-track bg-tint px-1',
         className,
       )}
     >

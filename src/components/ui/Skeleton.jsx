@@ -18,6 +18,7 @@ const SWEEP_MS = 1300;
 /** A shimmering block. Size it like the content that it stands for. */
 export function Skeleton({ className, style }) {
   const { colors } = useTheme();
+  const clear = `${colors.background}00`;
   const offset = useSharedValue(-100);
   const sweep = useAnimatedStyle(() => ({ transform: [{ translateX: `${offset.get()}%` }] }));
 
@@ -26,10 +27,10 @@ export function Skeleton({ className, style }) {
   }, [offset]);
 
   return (
-    <View className={clsx('overflow-hidden rounded-xl bg-tint', className)} style={style}>
+    <View className={clsx('overflow-hidden rounded-xl bg-track', className)} style={style}>
       <Animated.View style={[StyleSheet.absoluteFill, sweep]}>
         <LinearGradient
-          colors={[colors.tint, colors.background, colors.tint]}
+          colors={[clear, colors.background, clear]}
           start={[0, 0]}
           end={[1, 0]}
           style={StyleSheet.absoluteFill}
