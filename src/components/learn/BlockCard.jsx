@@ -9,7 +9,7 @@ export function BlockCard({ badge, title, market, done, children }) {
     <Card role="figure" aria-label={title} className="gap-3">
       <View className="flex-row flex-wrap items-center gap-2">
         <Badge {...(done ? { title: 'Done', icon: 'checkmark-circle', tone: 'up' } : badge)} />
-        <Text variant="eyebrow" className="min-w-20 flex-1">
+        <Text variant="eyebrow" className="max-w-full grow">
           {title}
         </Text>
         {market && <DemoPill />}

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { ProgressRing, Text } from '@/components/ui';
+import { useCramped } from '@/hooks/useCramped';
 
 /** Large figures side by side on a feature card. `stats` are `[value, label]`. */
 export function FeatureStats({ stats }) {
@@ -20,22 +21,37 @@ export function FeatureStats({ stats }) {
   );
 }
 
-/** A feature card's title and `detail`, beside a progress ring with the props in `ring`. */
+/**
+ * A feature card's title and `detail`, beside a progress ring with the props in `ring`. On a small
+ * phone only the title stands beside the ring, and the other two lines take the whole width.
+ */
 export function FeatureProgress({ eyebrow, title, detail, ring }) {
+  const cramped = useCramped();
+  const above = (
+    <Text variant="eyebrow" tone="onFeatureSoft">
+      {eyebrow}
+    </Text>
+  );
+  const below = (
+    <Text variant="detail" tone="onFeatureSoft">
+      {detail}
+    </Text>
+  );
+
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1 gap-1">
-        <Text variant="eyebrow" tone="onFeatureSoft">
-          {eyebrow}
-        </Text>
-        <Text variant="title" tone="onFeature" role="heading" aria-level={2}>
-          {title}
-        </Text>
-        <Text variant="detail" tone="onFeatureSoft">
-          {detail}
-        </Text>
+    <View className="gap-1">
+      {cramped && above}
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1 gap-1">
+          {!cramped && above}
+          <Text variant="title" tone="onFeature" role="heading" aria-level={2}>
+            {title}
+          </Text>
+          {!cramped && below}
+        </View>
+        <ProgressRing onFeature size={cramped ? 64 : 72} {...ring} />
       </View>
-      <ProgressRing onFeature size={72} {...ring} />
+      {cramped && below}
     </View>
   );
 }

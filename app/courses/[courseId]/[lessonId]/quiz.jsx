@@ -5,5 +5,7 @@ import { QuizScreen } from '@/components/learn/quiz/QuizScreen';
 
 export default function Quiz() {
   const { courseId, lessonId } = useLocalSearchParams();
-  return <LessonGate courseId={courseId} lessonId={lessonId} screen={QuizScreen} />;
+  return (
+    <LessonGate courseId={courseId} lessonId={lessonId} screen={QuizScreen} shape="question" />
+  );
 }

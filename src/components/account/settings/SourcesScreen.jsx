@@ -10,7 +10,7 @@ const INTRODUCTION = IS_DEMO
 
 function SourceRow({ name, credit, lastSuccess }) {
   const lastRead = useServerClock((now) =>
-    lastSuccess ? format.ago(lastSuccess, now) : 'Not yet',
+    lastSuccess ? format.ago(lastSuccess, now) : 'not yet',
   );
   return <Row title={name} detail={credit} value={lastRead} />;
 }

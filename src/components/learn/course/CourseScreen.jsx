@@ -21,6 +21,7 @@ import {
 import { TEST_PASS_MARK } from '@/domain/learn/progress';
 import { PASS_MARK } from '@/domain/learn/quiz';
 import { useCourseStanding } from '@/hooks/learn/useStanding';
+import { useCramped } from '@/hooks/useCramped';
 import { countOf } from '@/utils/format';
 
 import { SaveLiveFigures } from '../live/SaveLiveFigures';
@@ -30,9 +31,10 @@ import { LessonRow } from './LessonRow';
 import { Unavailable, UnlockButton } from './Unavailable';
 
 function Fact({ icon, title }) {
+  const cramped = useCramped();
   return (
     <View className="flex-row items-center gap-1.5 rounded-full border border-line bg-card px-3 py-1.5">
-      <Icon name={icon} size={15} tone="soft" />
+      {!cramped && <Icon name={icon} size={15} tone="soft" />}
       <Text variant="detail" weight="bold">
         {title}
       </Text>

@@ -55,7 +55,8 @@ export function FinishedScreen({ courseId }) {
   const { share, sharing } = useSharePicture(`satlight-${courseId}`);
   const shareText = useShareText();
   const course = standing.data?.courses.find(({ id }) => id === courseId);
-  if (!course) return <Unavailable resource={standing} what="course" backTo="/learn" />;
+  if (!course)
+    return <Unavailable resource={standing} what="course" shape="medal" backTo="/learn" />;
   if (!course.finished) return <Redirect href={coursePath(courseId)} />;
 
   const { next } = standing.data;

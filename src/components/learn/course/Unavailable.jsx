@@ -4,11 +4,23 @@ import { Header, Screen } from '@/components/shell';
 import { Button, EmptyState, Resource, RowsSkeleton, Skeleton } from '@/components/ui';
 import { openPaywall } from '@/utils/navigation';
 
-const SKELETONS = {
-  course: <RowsSkeleton count={6} />,
-  lesson: ['h-4', 'h-4', 'h-4 w-2/3', 'h-40', 'h-4', 'h-4 w-1/2'].map((size, index) => (
-    <Skeleton key={index} className={size} />
-  )),
+const blocks = (...sizes) => sizes.map((size, index) => <Skeleton key={index} className={size} />);
+
+export const SKELETONS = {
+  course: (
+    <>
+      {blocks('h-8 w-2/3', 'h-4', 'h-4 w-1/2')}
+      <RowsSkeleton count={6} />
+    </>
+  ),
+  lesson: blocks('h-8 w-3/4', 'h-4', 'h-4', 'h-4 w-2/3', 'h-40', 'h-4', 'h-4 w-1/2'),
+  question: blocks('h-6', 'h-6 w-2/3', 'h-14', 'h-14', 'h-14', 'h-14'),
+  medal: (
+    <>
+      {blocks('h-64')}
+      <RowsSkeleton count={3} />
+    </>
+  ),
 };
 
 export const unlockCourses = () => openPaywall('advancedCourses');
@@ -17,7 +29,7 @@ export function UnlockButton() {
   return <Button title="Unlock with Premium" icon="lock-open" onPress={unlockCourses} />;
 }
 
-function Reason({ resource, what }) {
+function Reason({ resource, what, shape = what }) {
   if (resource.standing?.locked) {
     return (
       <EmptyState
@@ -40,14 +52,8 @@ function Reason({ resource, what }) {
   );
   if (resource.missing) return gone;
 
-  const skeleton = (
-    <>
-      <Skeleton className="h-16 w-3/4" />
-      {SKELETONS[what]}
-    </>
-  );
   return (
-    <Resource of={resource} what={`this ${what}`} skeleton={skeleton}>
+    <Resource of={resource} what={`this ${what}`} skeleton={SKELETONS[shape]}>
       {() => gone}
     </Resource>
   );

@@ -4,7 +4,7 @@ import { Unavailable } from '../course/Unavailable';
 import { coursePath } from '../routes';
 
 /** Shows `screen` once the server has given out the lesson's text and quiz, now or earlier. */
-export function LessonGate({ courseId, lessonId, screen: LessonPage, ...props }) {
+export function LessonGate({ courseId, lessonId, screen: LessonPage, shape, ...props }) {
   const resource = useCourseStanding(courseId);
   const course = resource.standing;
   const lesson = course?.lessons.find(({ id }) => id === lessonId);
@@ -12,6 +12,6 @@ export function LessonGate({ courseId, lessonId, screen: LessonPage, ...props })
   return lesson?.quiz ? (
     <LessonPage key={lessonId} course={course} lesson={lesson} {...props} />
   ) : (
-    <Unavailable resource={resource} what="lesson" backTo={coursePath(courseId)} />
+    <Unavailable resource={resource} what="lesson" shape={shape} backTo={coursePath(courseId)} />
   );
 }

@@ -30,7 +30,18 @@ import { FeatureStats } from '../featureParts';
 import { coursePath, lessonPath, subjectReviewPath } from '../routes';
 import { MASTERY, Orbit } from './Orbit';
 
-const SKELETON = ['h-24', 'h-72', 'h-44'].map((size) => <Skeleton key={size} className={size} />);
+const SKELETON = (
+  <>
+    <Skeleton className="mb-6 h-40" />
+    {range(3).map((row) => (
+      <View key={row} className="flex-row justify-around pb-6">
+        {range(3).map((orbit) => (
+          <Skeleton key={orbit} style={{ width: 80, height: 80, borderRadius: 40 }} />
+        ))}
+      </View>
+    ))}
+  </>
+);
 const ROWS_AT_FIRST = 5;
 const THREE_ACROSS_FROM = 300;
 

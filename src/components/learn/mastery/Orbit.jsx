@@ -7,7 +7,7 @@ import { useTheme } from '@/theme/useTheme';
 
 /** `tone` colours words and icons, `fill` a stretch of an orbit, and `tint` its centre. */
 export const MASTERY = {
-  new: { title: 'New', tone: 'soft', fill: 'line', tint: 'card', rule: 'Nothing answered yet' },
+  new: { title: 'New', tone: 'soft', fill: 'track', tint: 'card', rule: 'Nothing answered yet' },
   learning: {
     title: 'Learning',
     tone: 'brand',

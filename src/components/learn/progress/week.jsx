@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 
 import { Icon, Text } from '@/components/ui';
+import { useCramped } from '@/hooks/useCramped';
 import { useTheme } from '@/theme/useTheme';
 import { countOf, format } from '@/utils/format';
 
@@ -28,7 +29,7 @@ export function DayRing({ count, goal, size = 32, showUnlit }) {
         <Svg width={size} height={size} viewBox="0 0 32 32">
           <Circle
             {...RING}
-            stroke={met ? colors.goldFill : colors.line}
+            stroke={met ? colors.goldFill : colors.track}
             fill={met ? colors.goldTint : 'none'}
           />
           {count > 0 && !met && (
@@ -49,6 +50,7 @@ export function DayRing({ count, goal, size = 32, showUnlit }) {
 }
 
 export function WeekStrip({ activity: { week, goal, today } }) {
+  const size = useCramped() ? 28 : 32;
   return (
     <View
       accessible
@@ -58,7 +60,7 @@ export function WeekStrip({ activity: { week, goal, today } }) {
     >
       {week.days.map(({ day, count }) => (
         <View key={day} className="items-center gap-1">
-          <DayRing count={count} goal={goal} />
+          <DayRing count={count} goal={goal} size={size} />
           <View className={clsx('min-w-5 items-center rounded-full', day === today && 'bg-brand')}>
             <Text variant="caption" weight="bold" tone={day === today ? 'onBrand' : 'soft'}>
               {format.date(day, 'weekdayInitial')}

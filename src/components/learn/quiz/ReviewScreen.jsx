@@ -5,6 +5,7 @@ import { useReview, useRounds } from '@/hooks/learn/useSitting';
 import { useToday } from '@/hooks/useClock';
 import { goBack, openTab } from '@/utils/navigation';
 
+import { SKELETONS } from '../course/Unavailable';
 import { TodayCard } from '../progress/goal';
 import { Actions, Outcome } from './Outcome';
 import { QuestionScreen } from './QuestionScreen';
@@ -72,7 +73,7 @@ export function ReviewScreen({ courseId }) {
     );
   return (
     <Screen header={HEADER}>
-      <Resource of={rounds} what="your review">
+      <Resource of={rounds} what="your review" skeleton={SKELETONS.question}>
         {() => (
           <EmptyState
             icon="checkmark-done"

@@ -58,7 +58,7 @@ export function TestScreen({ courseId }) {
   const [tries, setTries] = useState(0);
   const course = resource.standing;
   if (!course?.lessons[0].quiz)
-    return <Unavailable resource={resource} what="course" backTo="/learn" />;
+    return <Unavailable resource={resource} what="course" shape="medal" backTo="/learn" />;
 
   const header = <Header leading="close" title="Course test" backTo={coursePath(courseId)} />;
   const begin = () => setTries(tries + 1);

@@ -43,12 +43,6 @@ function LessonResult({ lesson, excerpt }) {
   );
 }
 
-function TermResult({ term, onPress }) {
-  return (
-    <Row icon="text" tone="gold" title={term.title} detail={term.definition} onPress={onPress} />
-  );
-}
-
 function NoResults({ texts: { status }, onClear }) {
   if (status === 'loading') return <RowsSkeleton />;
   const message =
@@ -103,7 +97,13 @@ export function SearchScreen() {
           lesson ? (
             <LessonResult lesson={lesson} excerpt={excerpt} />
           ) : (
-            <TermResult term={term} onPress={() => define(term.id)} />
+            // The icon tells a term from a lesson, which the glossary alone does not need.
+            <Row
+              icon={query ? 'text' : undefined}
+              title={term.title}
+              detail={term.definition}
+              onPress={() => define(term.id)}
+            />
           )
         }
         ItemSeparatorComponent={Divider}

@@ -156,7 +156,7 @@ export function PathScreen() {
               <Row
                 icon="compass"
                 title="Know some of it already?"
-                detail="Find your level in ten questions or fewer"
+                detail="Find your level in three minutes"
                 onPress={() => router.navigate('/placement')}
               />
               {path?.next && (
