@@ -47,7 +47,8 @@ function networkPrompt({ onChain, halving }, wording, format) {
     return { kind: 'fees', question: wording.fees, detail };
   }
   if (!halving) return null;
-  const days = (Date.parse(halving.estDate) - Date.parse(halving.at)) / DAY_MS;
+  // Whole days, as the countdown shows them.
+  const days = Math.floor((Date.parse(halving.estDate) - Date.parse(halving.at)) / DAY_MS);
   const detail = days < 2 ? 'Nearly here' : `About ${format.number(days)} days to go`;
   return { kind: 'halving', question: wording.halving, detail };
 }

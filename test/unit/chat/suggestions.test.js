@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { marketPrompts } from '../../../src/domain/assistant/suggestions.js';
 
-const halving = { at: '2026-01-01T00:00:00Z', estDate: '2026-04-11T00:00:00Z' };
+const halving = { at: '2026-01-01T00:00:00Z', estDate: '2026-04-11T18:00:00Z' };
 
 const prompts = (market, level) =>
   marketPrompts(market, level, createFormat('en-US')).map(({ question, detail }) => [
