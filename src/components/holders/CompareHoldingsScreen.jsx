@@ -27,7 +27,7 @@ function GroupRow({ group: { name, btc, members }, total, worth }) {
         <Text weight="bold" className="shrink">
           {name}
         </Text>
-        <Text weight="bold" figure>
+        <Text weight="bold" figure className="ml-auto">
           {btcText(btc)}
         </Text>
       </View>
@@ -36,7 +36,7 @@ function GroupRow({ group: { name, btc, members }, total, worth }) {
         <Text variant="detail" className="shrink">
           {others.length > 0 ? `${largest.name} and ${others.length} more` : largest.name}
         </Text>
-        <Text variant="detail" figure>
+        <Text variant="detail" figure className="ml-auto">
           {worth} · {shareText(btc, total)}
         </Text>
       </View>

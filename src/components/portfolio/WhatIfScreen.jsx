@@ -103,8 +103,9 @@ function Comparison({ portfolio }) {
       })),
     [gains],
   );
+  // The user's own line is drawn last, so that no other hides it.
   const series = useMemo(
-    () => drawn.map(({ title, ...line }) => ({ ...line, endDot: true })),
+    () => drawn.map(({ title, ...line }) => ({ ...line, endDot: true })).reverse(),
     [drawn],
   );
   const outcomes = drawn.map(

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useWindowDimensions, View } from 'react-native';
 
+import { panelsIn } from '@/components/charts/candles/plot';
 import { Card, Divider, IconButton } from '@/components/ui';
 import { useCramped } from '@/hooks/useCramped';
 
@@ -11,12 +12,15 @@ import { PriceChart } from './PriceChart';
 // From this width every control fits over the chart.
 const ONE_TOOLBAR_FROM = 1180;
 const SHORTEST_CHART = 256;
+// Each indicator panel lengthens the page, so that the candles keep their room.
+const ROOM_FOR_PANEL = 64;
 
 /** The chart with its controls. It grows to fill its parent. */
 export function ChartCard({ priceChart }) {
-  const { choices } = priceChart;
+  const { choices, overlays } = priceChart;
   const oneToolbar = useWindowDimensions().width >= ONE_TOOLBAR_FROM;
   const cramped = useCramped();
+  const minHeight = SHORTEST_CHART + panelsIn(overlays).length * ROOM_FOR_PANEL;
 
   return (
     <>
@@ -37,7 +41,7 @@ export function ChartCard({ priceChart }) {
               onPress={() => router.navigate('/chart')}
             />
           </View>
-          <PriceChart priceChart={priceChart} minHeight={SHORTEST_CHART} />
+          <PriceChart priceChart={priceChart} minHeight={minHeight} />
         </View>
         {!oneToolbar && <Divider />}
         {!oneToolbar && <ChartRangePicker choices={choices} />}

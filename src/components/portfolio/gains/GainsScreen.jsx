@@ -11,6 +11,7 @@ import {
   Divider,
   EmptyState,
   PremiumBadge,
+  RetryCard,
   RowsSkeleton,
   SectionTitle,
   Segmented,
@@ -113,15 +114,8 @@ function Waiting({ waiting, unpriced, loading }) {
     );
   }
   if (unpriced.length > 0) return <PriceWanted unpriced={unpriced} />;
-  return (
-    <EmptyState
-      icon="cloud-offline"
-      title="Couldn’t load past prices"
-      message={`${countOf(waiting, 'transaction waits', 'transactions wait')} for a past price or exchange rate, and a report without them would mislead.`}
-    >
-      <Button title="Retry" icon="refresh" variant="quiet" onPress={refresh} />
-    </EmptyState>
-  );
+  const message = `${countOf(waiting, 'transaction waits', 'transactions wait')} for a past price or exchange rate, so the report would mislead.`;
+  return <RetryCard what="past prices" error={{ message }} onRetry={refresh} />;
 }
 
 function Locked() {

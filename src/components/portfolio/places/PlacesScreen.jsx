@@ -2,7 +2,7 @@ import { satsToBtc } from '@satlight/core/money';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Header, Screen } from '@/components/shell';
+import { Header, OfflineNotice, Screen } from '@/components/shell';
 import {
   Banner,
   Button,
@@ -78,6 +78,8 @@ function Balances({ custody }) {
             title={placeText(place.name)}
             detail={`${btc(place.sats)}${place.kind === 'tradesOnly' ? '\nIts file listed no withdrawals' : ''}`}
             value={price ? whole(satsToBtc(place.sats) * price, figures.currency) : undefined}
+            // The values stay in a column, though this row has no chevron.
+            trailing={place.name === null ? <View className="w-[18px]" /> : undefined}
             onPress={place.name === null ? undefined : () => setEditing(place)}
           />
         ))}
@@ -112,6 +114,7 @@ export function PlacesScreen() {
   return (
     <Screen
       header={<Header title="Places" backTo="/portfolio" market={hasPlaces} />}
+      notices={hasPlaces && <OfflineNotice />}
       footer={<Button title="Record a transfer" icon="arrow-forward" onPress={addTransfer} />}
     >
       {hasPlaces ? (

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { Icon, IconButton, Text, Touchable } from '@/components/ui';
 import { lastSevenBuyDays, monthOf, weeksOf } from '@/domain/plan/calendar';
+import { useCramped } from '@/hooks/useCramped';
 import { format } from '@/utils/format';
 
 import { logPlanBuy } from '../routes';
@@ -33,6 +34,7 @@ const MARKS = {
 };
 
 function Day({ date, mark: { box, tone, icon, words, loggable }, numbered }) {
+  const cramped = useCramped();
   const label = `${format.date(date, 'weekdayAndDay')}, ${words}`;
   const [Box, props] = loggable
     ? [Touchable, { label, onPress: () => logPlanBuy(date) }]
@@ -42,7 +44,8 @@ function Day({ date, mark: { box, tone, icon, words, loggable }, numbered }) {
     <Box className="min-h-11 flex-1 items-center justify-center" {...props}>
       <View
         className={clsx(
-          'h-9 w-9 items-center justify-center rounded-full',
+          'items-center justify-center rounded-full',
+          cramped && !numbered ? 'h-8 w-8' : 'h-9 w-9',
           box ?? (!numbered && 'border border-line'),
         )}
       >
