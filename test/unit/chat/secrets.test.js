@@ -108,6 +108,15 @@ test('lets ordinary sentences and public ids through', () => {
     'Can you please explain how people safely store large amounts over many years without losing access?',
     'hardware wallet versus paper wallet versus exchange account security comparison please',
     'my husband told me never trust online exchange because people often lose money over time',
+    'A coin costs $5, and 2 million exist. Each is then split into ten, and nothing else changes. What is the cap?',
+    'Is the whole thing one long bubble? Supporters say that burst bubbles stay burst.',
+    [
+      'My uncle gave me a small metal card',
+      'he said it was from a hardware wallet company',
+      'his old laptop broke last winter',
+      'I found one yellow paper inside',
+      'should I order another safe device',
+    ].join(`, and ${'honestly I am not sure what I should be doing with it, '.repeat(2)}but `),
     'Who owns 1A1zP1eP5QGefi2DMPTfTL5SLmv7DivfNa or bc1qar0srrr7xfkvy5l643lydnw9re59gtzzwf5mdq?',
   ]) {
     assert.equal(findSecret(text), null, text);

@@ -1,7 +1,7 @@
 import { validateMnemonic } from '@scure/bip39';
 import { wordlist } from '@scure/bip39/wordlists/english.js';
 
-import { folded, isEnglishWord, isListed, isMistyped } from './wordlists.js';
+import { folded, inOneLanguage, isEnglishWord, isListed, isMistyped } from './wordlists.js';
 
 const PHRASE_WORDS = 12;
 // A computer finds two missing words in minutes, so ten give the phrase away.
@@ -13,6 +13,8 @@ const LONGEST_WORD = 8;
 // Sentences seldom have this many listed words in a row.
 const SHORTEST_PIECE = 4;
 const HALF_A_PHRASE = 6;
+// Any long text has a few such pieces, but far apart.
+const LONGEST_ASIDE = 20;
 
 const wordSet = (text) => new Set(text.split(' '));
 
@@ -49,16 +51,21 @@ const runsOf = (words) =>
   );
 
 function looksLikePhrase(run) {
-  const exact = run.filter(isListed);
-  if (exact.length < LEAST_EXACT) return false;
+  if (run.filter(isListed).length < LEAST_EXACT) return false;
+  // Prose repeats its words, which chance seldom does.
+  const words = [...new Set(run)];
   const [grammar, everyday] = [GRAMMAR, EVERYDAY].map(
-    (list) => new Set(run.filter((word) => list.has(word))).size,
+    (list) => words.filter((word) => list.has(word)).length,
   );
   if (grammar + everyday <= PHRASE_WORDS / 2 && validateMnemonic(run.join(' '), wordlist))
     return true;
+  const exact = inOneLanguage(words);
   const allowed = exact.length === PHRASE_WORDS ? 4 : 2;
-  if (grammar > allowed || grammar + everyday > allowed + 1) return false;
-  const mistyped = run.filter((word) => !isListed(word) && !GRAMMAR.has(word) && isMistyped(word));
+  if (exact.length < LEAST_EXACT || grammar > allowed || grammar + everyday > allowed + 1)
+    return false;
+  const mistyped = words.filter(
+    (word) => !exact.includes(word) && !GRAMMAR.has(word) && isMistyped(word),
+  );
   return exact.length + mistyped.length * MISTYPED_WEIGHT >= TELLING_WORDS;
 }
 
@@ -75,19 +82,21 @@ function longestChain(letters) {
   return Math.max(...endingAt);
 }
 
-/** The stretches of listed words, joined, without whatever was said between them. */
+/** The stretches of listed words, each joined to the next if little was said between them. */
 function piecesIn(words) {
-  const stretches = words
-    .map((word) => (isEnglishWord(word) ? word : '\n'))
-    .join(' ')
-    .split('\n');
-  return stretches
-    .map((stretch) => stretch.split(' ').filter(Boolean))
-    .filter(
-      (piece) =>
-        piece.length >= SHORTEST_PIECE && piece.filter(isUnusual).length >= piece.length / 2,
-    )
-    .flat();
+  const groups = [];
+  let [start, lastEnd] = [0, -Infinity];
+  for (let end = 0; end <= words.length; end++) {
+    if (isEnglishWord(words[end])) continue;
+    const piece = words.slice(start, end);
+    if (piece.length >= SHORTEST_PIECE && piece.filter(isUnusual).length >= piece.length / 2) {
+      if (start - lastEnd > LONGEST_ASIDE) groups.push([]);
+      groups.at(-1).push(...piece);
+      lastEnd = end;
+    }
+    start = end + 1;
+  }
+  return groups;
 }
 
 /** Whether a text has a stretch of listed words, or little besides them. */
@@ -119,7 +128,8 @@ export function hasRecoveryPhrase(text) {
   const words = wordsOf(text);
   const listed = withoutFillers(words);
   return (
-    [words, listed, piecesIn(words), piecesIn(listed)].flatMap(runsOf).some(looksLikePhrase) ||
-    words.some((letters) => longestChain(letters) >= TELLING_WORDS)
+    [words, listed, ...piecesIn(words), ...piecesIn(listed)]
+      .flatMap(runsOf)
+      .some(looksLikePhrase) || words.some((letters) => longestChain(letters) >= TELLING_WORDS)
   );
 }

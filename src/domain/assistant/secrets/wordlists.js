@@ -8,6 +8,7 @@ import { wordlist as portuguese } from '@scure/bip39/wordlists/portuguese.js';
 import { wordlist as simplifiedChinese } from '@scure/bip39/wordlists/simplified-chinese.js';
 import { wordlist as spanish } from '@scure/bip39/wordlists/spanish.js';
 import { wordlist as traditionalChinese } from '@scure/bip39/wordlists/traditional-chinese.js';
+import { greatest } from 'd3-array';
 
 // Four letters tell the English words apart, and metal backups hold no more.
 const STEM_LENGTH = 4;
@@ -40,14 +41,25 @@ let index;
 const words = () =>
   (index ??= {
     english: new Set(english),
-    listed: new Set([
-      ...english.flatMap((word) => [word, word.slice(0, STEM_LENGTH)]),
-      ...folded(OTHER_LANGUAGES.flat().join(' ')).split(' '),
-    ]),
+    languages: [
+      english.flatMap((word) => [word, word.slice(0, STEM_LENGTH)]),
+      ...OTHER_LANGUAGES.map((list) => folded(list.join(' ')).split(' ')),
+    ].map((list) => new Set(list)),
     slips: new Set(english.flatMap(slipsOf)),
   });
 
 export const isEnglishWord = (word) => words().english.has(word);
-export const isListed = (word) => words().listed.has(word);
+export const isListed = (word) => words().languages.some((list) => list.has(word));
+
+/** The most of these words that any one language lists, since no phrase mixes two. */
+export const inOneLanguage = (some) =>
+  greatest(
+    words().languages.map((list) => some.filter((word) => list.has(word))),
+    ({ length }) => length,
+  );
+
+/** Whether a word is one slip from a listed one. A plural is a sign of a sentence instead. */
 export const isMistyped = (word) =>
-  word.length > 2 && slipsOf(word).some((slip) => words().slips.has(slip));
+  word.length > 2 &&
+  !isEnglishWord(word.replace(/s$/, '')) &&
+  slipsOf(word).some((slip) => words().slips.has(slip));
