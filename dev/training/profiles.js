@@ -24,12 +24,13 @@ export function tabulate(texts) {
 /**
  * Gives each set of texts the profile of its features, listed by feature. With some 1,800 labels of a
  * few dozen examples each, profiles find a stranger's answer more often than a fitted classifier does.
+ * `evenness` is how far a profile of many texts is scaled down.
  */
 export function indexOf(sets, rarity, evenness) {
   const starts = new Uint32Array(rarity.length + 1);
   const profiles = sets.map((texts) => {
     const uses = new Map();
-    for (const rows of texts)
+    for (const { rows } of texts)
       for (const row of rows) uses.set(row, (uses.get(row) ?? 0) + 1 / Math.sqrt(rows.length));
     const rows = [...uses.keys()];
     for (const row of rows) starts[row + 1] += 1;

@@ -7,9 +7,6 @@ import { allTopics } from '../../functions/src/content/topics.js';
 import { fitClassifier, fitWeights } from './fit.js';
 import { indexOf, tabulate } from './profiles.js';
 
-/** How far a profile of many examples is scaled down. */
-const EVENNESS = 0.7;
-
 /** A topic's answers, situations and figures share a profile, as do the refusals of advice. */
 const groupOf = ({ skill, topicId, kind, key }) =>
   kind === 'decline'
@@ -25,73 +22,45 @@ function familyOf({ skill, args, kind, key }) {
 
 /** What the first stage looks a message up in. */
 export function buildRouter(labels, examples, vocabulary, read) {
+  const termsIn = (text) => termsOf(stemsOf(text, vocabulary), vocabulary);
   const written = labels.flatMap((label) =>
-    label.texts.map((text) => ({
-      label,
-      features: termsOf(stemsOf(text, vocabulary), vocabulary),
-    })),
+    label.texts.map((text) => ({ label, features: termsIn(text) })),
   );
   const asked = examples.map(({ label, message }) => ({ label, features: message.features }));
-  const { ids, rarity } = tabulate([...written, ...asked]);
-  for (const text of [...written, ...asked]) text.rows = rowsOf(text.features, ids);
-
-  const rowsBy = (texts, keyOf) =>
-    new Map(
-      [...group(texts, ({ label }) => keyOf(label))].map(([key, some]) => [
-        key,
-        some.map(({ rows }) => rows),
-      ]),
-    );
-  const [ownOf, askedOf] = [[...written, ...asked], asked].map((texts) =>
-    rowsBy(texts, (label) => label),
-  );
-  const groups = rowsBy([...written, ...asked], groupOf);
+  const all = [...written, ...asked];
+  const { ids, rarity } = tabulate(all);
+  for (const text of all) text.rows = rowsOf(text.features, ids);
+  const [ownOf, askedOf] = [all, asked].map((texts) => group(texts, ({ label }) => label));
+  const groups = group(all, ({ label }) => groupOf(label));
   const groupNames = [...groups.keys()];
+  const sets = [...labels.map((label) => ownOf.get(label)), ...groups.values()];
+  const singles = labels.flatMap((label) => askedOf.get(label) ?? []).map((text) => [text]);
 
-  const classifierOf = (nameOf, size) =>
-    fitClassifier(
-      examples.map((one) => ({ vector: one.message.form, name: nameOf(one) })),
-      { size, passes: 2, rate: 1 },
-    );
-
+  function classifierOf(nameOf, size) {
+    const named = examples.map((one) => ({ vector: one.message.form, name: nameOf(one) }));
+    return fitClassifier(named, { size, passes: 2, rate: 1 });
+  }
   const families = classifierOf(({ label }) => familyOf(label), 2 ** 20);
+  const leans = ({ key, after }) => (after || key === 'again:changed' ? 'leans' : 'stands');
+  const subjectOf = (title) => read(title).features.filter((feature) => !/[$^]/.test(feature));
 
   let seen = 0;
   return {
     ids,
     rarity,
-    labels: labels.map((label, at) => {
-      const { asks, texts, ...kept } = label;
-      return {
-        ...kept,
-        at,
-        question: asks[0],
-        family: families.classes.indexOf(familyOf(label)),
-        group: labels.length + groupNames.indexOf(groupOf(label)),
-        examples: [seen, (seen += askedOf.get(label)?.length ?? 0)],
-      };
-    }),
-    profiles: indexOf(
-      [...labels.map((label) => ownOf.get(label)), ...groups.values()],
-      rarity,
-      EVENNESS,
-    ),
-    examples: indexOf(
-      labels.flatMap((label) => askedOf.get(label) ?? []).map((rows) => [rows]),
-      rarity,
-      1,
-    ),
-    subjects: new Map(
-      [...allTopics().values()].map(({ id, title }) => [
-        id,
-        read(title).features.filter((feature) => !/[$^]/.test(feature)),
-      ]),
-    ),
     families,
-    leaning: classifierOf(
-      ({ key, after }) => (after || key === 'again:changed' ? 'leans' : 'stands'),
-      2 ** 18,
-    ),
+    leaning: classifierOf(leans, 2 ** 18),
+    profiles: indexOf(sets, rarity, 0.7),
+    examples: indexOf(singles, rarity, 1),
+    subjects: new Map([...allTopics()].map(([id, { title }]) => [id, subjectOf(title)])),
+    labels: labels.map(({ asks, texts, ...label }, at) => ({
+      ...label,
+      at,
+      question: asks[0],
+      family: families.classes.indexOf(familyOf(label)),
+      group: labels.length + groupNames.indexOf(groupOf(label)),
+      examples: [seen, (seen += askedOf.get(labels[at])?.length ?? 0)],
+    })),
   };
 }
 
@@ -111,10 +80,8 @@ export function fitSecondStage(tried) {
     options: candidates.map(({ signs }) => optionOf(signs)),
     right: candidates.flatMap(({ key }, at) => (right.includes(key) ? at : [])),
   }));
-  const signs = fitWeights(
-    choices.filter(({ right }) => right.length > 0),
-    settings,
-  );
+  const answerable = choices.filter(({ right }) => right.length > 0);
+  const signs = fitWeights(answerable, settings);
   const verdicts = tried.map(({ candidates, right }) => {
     const readings = inOrder(candidates, signs);
     return { options: verdictsOn(readings), right: [right.includes(readings[0].key) ? 0 : 1] };

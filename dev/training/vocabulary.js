@@ -1,5 +1,5 @@
 import { PAST_HALVINGS } from '@satlight/core/halving';
-import { group } from 'd3-array';
+import { group, rollups } from 'd3-array';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { z } from 'zod';
@@ -35,11 +35,9 @@ const phraseTable = (pairs) =>
 
 /** The words that a typo may be mended to, commonest first. */
 function commonWordsOf(texts) {
-  const counts = new Map();
-  for (const word of texts.flatMap(tokensOf)) counts.set(word, (counts.get(word) ?? 0) + 1);
-  return [...counts.keys()]
-    .filter((word) => counts.get(word) > 2 && /^[a-z]{4,}$/.test(word))
-    .sort((a, b) => counts.get(b) - counts.get(a));
+  const words = texts.flatMap(tokensOf).filter((word) => /^[a-z]{4,}$/.test(word));
+  const counts = rollups(words, ({ length }) => length, String);
+  return counts.sort((a, b) => b[1] - a[1]).flatMap(([word, count]) => (count > 2 ? word : []));
 }
 
 /** Names each past halving by its year, and makes it a landmark, so that its date is written only once. */
@@ -97,9 +95,6 @@ export function compileVocabulary(writtenTexts, exampleTexts) {
     ...basics,
     names: Object.fromEntries(
       Object.entries(lists).map(([kind, list]) => [kind, stemmedTable(pairsOf(list))]),
-    ),
-    topicBlanks: stemmedTable(
-      pairsOf(lists.topics).flatMap(([name, id]) => (id === 'bitcoin' ? [] : [[name, '…']])),
     ),
     spellings: new Map(group(common, (word) => word[0])),
     ideas: stemmedTable([

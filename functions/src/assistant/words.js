@@ -40,9 +40,6 @@ export const namedIn = (kind, stems, { names } = trained().vocabulary) => [
 
 const pairsOf = (words) => words.slice(1).map((word, at) => `${words[at]} ${word}`);
 
-const triplesOf = (words) =>
-  words.slice(2).map((word, at) => `${words[at]} ${words[at + 1]} ${word}`);
-
 /** What some stems are about: fillers are dropped, and synonyms become one term. */
 export const termsOf = (stems, { ideas }) => replacePhrases(stems, ideas).map((term) => `~${term}`);
 
@@ -52,16 +49,11 @@ export function featuresOf(stems, vocabulary = trained().vocabulary) {
   return [...stems, ...pairsOf(['^', ...stems, '$']), ...terms, ...pairsOf(terms)];
 }
 
-/** The shape of a question whatever it is about, as "how is the … calculated". */
-export function frameOf(stems, { topicBlanks }) {
-  const words = ['^', ...replacePhrases(stems, topicBlanks), '$'];
-  return [...pairsOf(words), ...triplesOf(words)].filter((run) => run.includes('…'));
-}
-
 /** What the output check sees of a model's sentence. */
 export function sentenceVector(sentence, vocabulary) {
   const stems = stemsOf(sentence.replace(/\d[\d,.]*/g, '0'), vocabulary);
-  const skips = stems.slice(2).map((stem, at) => `${stems[at]} _ ${stem}`);
-  const features = ['a sentence', ...featuresOf(stems, vocabulary), ...skips, ...triplesOf(stems)];
-  return vectorOf(features, FEWEST_FEATURES);
+  const runs = stems
+    .slice(2)
+    .flatMap((stem, at) => [`${stems[at]} _ ${stem}`, `${stems[at]} ${stems[at + 1]} ${stem}`]);
+  return vectorOf(['a sentence', ...featuresOf(stems, vocabulary), ...runs], FEWEST_FEATURES);
 }

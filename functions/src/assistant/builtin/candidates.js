@@ -57,13 +57,19 @@ export function candidatesFor(message, previous, router = trained().router) {
   const pull = ({ at, group }) => leans * (pulled[at] + GROUP_SHARE * pulled[group]);
   const stays = (label) => Boolean(previous) && staysWith(previous, label);
 
+  // Words that no example has are the best sign of another subject.
+  const unknown = message.terms.filter((term) => !router.ids.has(term)).length;
+  const strange = ({ key }) =>
+    key === 'reply:off-topic' ? unknown / (message.terms.length + 1) : 0;
+
   const rough = new Float32Array(labels.length);
   for (const label of labels) {
     const { at, group, family, skill } = label;
     const inThread = previous
       ? 0.4 * pull(label) + 0.1 * leans * stays(label)
       : -(skill === 'again');
-    rough[at] = like[at] + GROUP_SHARE * like[group] + 0.015 * fits[family] + inThread;
+    rough[at] =
+      like[at] + GROUP_SHARE * like[group] + 0.015 * fits[family] + strange(label) + inThread;
   }
   const least = rough.toSorted().at(-SHORTLIST);
 
@@ -83,18 +89,13 @@ export function candidatesFor(message, previous, router = trained().router) {
       nearestThree: 2 * (first + second + third),
       isAnExample: first > 0.95,
       covered: 2 * covered[at],
-      coveredByGroup: 2 * covered[group],
       family: fits[family] / 3,
       familyOfAmounts: message.amounts.length && fits[family] / 3,
       isOverview: skill === 'topic' && args.answer === undefined,
-      isReply: skill === 'reply',
-      isFigure: skill === 'figure',
-      isAgain: skill === 'again',
-      isScam: label.kind === 'scam',
       leansAndNear: 2 * leans * (first + second + third) * (skill !== 'again'),
+      strange: 8 * strange(label),
       pull: 5 * pull(label),
       stays: stays(label),
-      leansAndStays: leans * stays(label),
     };
   }
   const shortlist = labels.filter(({ at }) => rough[at] >= least).slice(0, SHORTLIST);

@@ -79,7 +79,10 @@ function put(args, { role: { list, type, name }, followsADeed }, value, isChange
   else rows.push({ type, [name]: value });
 }
 
-/** In "bought at 60k, sold at 50k, had 3000 in", the size comes last and belongs to the first trade. In "$100 each at 40k and 50k" it is that of both. */
+/**
+ * In "bought at 60k, sold at 50k, had 3000 in", the size comes last and belongs to the first trade.
+ * In "$100 each at 40k and 50k" it belongs to both.
+ */
 function shareSizes(trades = []) {
   const last = trades.at(-1);
   const owner = trades.find(
@@ -173,9 +176,6 @@ export async function fillArguments(skill, given, message, setting, previous) {
   const hasEnd = args.price || args.trades?.at(-1).price;
   if (unpriced && hasEnd && BUYS_NOW.test(message.text))
     unpriced.price = await namedPrice(false, setting, currency ?? setting.currency);
-  return {
-    args,
-    currency,
-    hasUnsureAmount: Boolean(gap) || assigned.some(({ isUnsure }) => isUnsure),
-  };
+  const hasUnsureAmount = Boolean(gap) || assigned.some(({ isUnsure }) => isUnsure);
+  return { args, currency, hasUnsureAmount };
 }

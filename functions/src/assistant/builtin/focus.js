@@ -25,6 +25,7 @@ function best(pieces, worth) {
 export function focusOf(typed) {
   if (typed.length <= READ_CHARACTERS) return typed;
   const { router, scamRules } = trained();
+  const answers = router.labels.filter(({ skill }) => skill !== 'reply');
   const pieces = (typed.match(PIECE) ?? []).slice(0, MOST_PIECES).map((text) => {
     const plain = plainly(text).slice(0, READ_CHARACTERS);
     const features = featuresOf(stemsOf(plain));
@@ -32,12 +33,8 @@ export function focusOf(typed) {
     const scam = scamRules.some(({ pattern }) => pattern.test(plain)) ? 1 : chances.scam;
     const terms = features.filter((feature) => feature.startsWith('~'));
     const like = likeness(terms, router.profiles, router);
-    const nearest = router.labels.reduce(
-      (most, { at, group, skill }) =>
-        skill === 'reply' ? most : Math.max(most, like[at] + like[group]),
-      0,
-    );
-    return { text, scam, weight: nearest * (text.includes('?') ? 1.5 : 1) };
+    const nearness = answers.map(({ at, group }) => like[at] + like[group]);
+    return { text, scam, weight: Math.max(...nearness) * (text.includes('?') ? 1.5 : 1) };
   });
 
   const alarm = best(pieces, ({ scam }) => scam - 0.4);

@@ -1,7 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 import { hashOf, trained, vectorOf } from '../trained.js';
-import { featuresOf, frameOf, stemsOf, termsOf } from '../words.js';
+import { featuresOf, stemsOf, termsOf } from '../words.js';
 import { amountsIn, plainly } from './amounts.js';
 
 /** Some characters grow many times longer when they are made plain. */
@@ -104,11 +104,8 @@ export function readMessage(typed, { mark, vocabulary = trained().vocabulary } =
     ...featuresOf(stems, vocabulary),
     ...amounts.flatMap(({ outline }) => outline),
   ];
-  const [terms, form] = [
-    termsOf(stems, vocabulary),
-    vectorOf([...features, ...frameOf(stems, vocabulary)]),
-  ];
-  return { text, stems, terms, amounts, features, form };
+  const terms = termsOf(stems, vocabulary);
+  return { text, stems, terms, amounts, features, form: vectorOf(features) };
 }
 
 /**

@@ -6,7 +6,6 @@ import { candidatesFor } from './candidates.js';
 const ENOUGH = { scam: 0.2, decline: 0.3 };
 
 const total = (readings) => readings.reduce((sum, { chance }) => sum + chance, 0);
-const logit = (chance) => Math.log((chance + 1e-3) / (1.001 - chance));
 
 export function optionOf(signs) {
   const values = Object.values(signs).map(Number);
@@ -15,10 +14,8 @@ export function optionOf(signs) {
 
 /** Candidates with their `chance`, likeliest first, unless a warning or a refusal is likely enough. */
 export function inOrder(candidates, weights) {
-  const chances = chancesOf(
-    weights,
-    candidates.map(({ signs }) => optionOf(signs)),
-  );
+  const options = candidates.map(({ signs }) => optionOf(signs));
+  const chances = chancesOf(weights, options);
   const readings = candidates
     .map((candidate, at) => ({ ...candidate, chance: chances[at] }))
     .sort((a, b) => b.chance - a.chance);
@@ -28,15 +25,9 @@ export function inOrder(candidates, weights) {
 }
 
 /** That the first reading is right, and that it is not, as two options. */
-export function verdictsOn(readings) {
-  const [{ chance, kind, topicId, signs }] = readings;
-  // A neighbour in the same topic, or a warning of another scam, often serves as well.
-  const kin = readings.filter((other, at) =>
-    kind ? other.kind === kind : at === 0 || (topicId && other.topicId === topicId),
-  );
-  const { nearestExample, profile, covered, coveredByGroup, family } = signs;
-  const odds = [logit(chance), logit(total(kin))];
-  return [[1, ...odds, nearestExample, profile, covered, coveredByGroup, family], []].map(optionOf);
+export function verdictsOn([{ chance, signs }]) {
+  const logit = Math.log((chance + 1e-3) / (1.001 - chance));
+  return [[1, logit, signs.profile, signs.covered, signs.family], []].map(optionOf);
 }
 
 /** A message's `readings` in order. The first has `sureness`, the chance that it is right. */

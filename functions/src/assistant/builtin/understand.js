@@ -10,9 +10,8 @@ const OFFERED = 3;
 const CHANGED = { key: 'again:changed', skill: 'again', args: { id: 'changed' } };
 /** A message this short is first tried as the amount that the last answer asked for. */
 const AMOUNT_WORDS = 6;
-
 /** Below this chance of being right, an answer shows its doubt. */
-const SURE = 0.8;
+const SURE = 0.84;
 
 /** A label as a reading that can be run, or undefined if the message gives it nothing to work on. */
 async function complete(label, message, previous, setting) {
@@ -26,13 +25,8 @@ async function complete(label, message, previous, setting) {
   const { skill: name, args: given } = isAgain ? previous : label;
   const skill = findSkill(name);
   if (label.isFilled) return { ...label, missing: skill.missing?.(given) };
-  const filled = await fillArguments(
-    skill,
-    given,
-    message,
-    setting,
-    isAgain ? previous : undefined,
-  );
+  const changing = isAgain ? previous : undefined;
+  const filled = await fillArguments(skill, given, message, setting, changing);
   // "What did it cost then?" and "How is it different from gold?" take the rest from the thread.
   if (skill.args.shape.from && !filled.args.extreme) filled.args.from ??= previous?.date;
   if (filled.args.topics?.length === 1 && previous?.subject)
@@ -50,14 +44,7 @@ async function complete(label, message, previous, setting) {
   const changed =
     isSameSum && (await complete({ ...label, ...CHANGED }, message, previous, setting));
   if (changed) return { ...changed, key: label.key };
-  return {
-    ...label,
-    ...filled,
-    skill: name,
-    args,
-    missing,
-    ...(isAgain && { topicId: previous.topicId }),
-  };
+  return { ...label, ...filled, skill: name, args, missing, topicId: (changing ?? label).topicId };
 }
 
 /** The likeliest readings that can be run. A sum that lacks an amount gives way to a likely one that has all. */

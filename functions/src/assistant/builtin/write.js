@@ -10,6 +10,7 @@ import {
 import { findTopic, situations } from '../../content/topics.js';
 import { runSkill } from '../skills/index.js';
 
+const WRITTEN = ['topic', 'situation'];
 const STEPS = { simpler: -1, deeper: 1 };
 /** A second reading that is this likely is given too, if there is room. */
 const WORTH_ADDING = 0.02;
@@ -61,19 +62,12 @@ function inBrief({ skill, args, question }, level) {
 
 /** A written answer's spare words go to the next likeliest one, and to the term behind a situation. */
 function withAsides(answer, { skill, kind, topicId, others = [] }, level) {
-  const isWritten = (name) => ['topic', 'situation'].includes(name);
-  const next = others.find(
-    (other) =>
-      isWritten(other.skill) &&
-      other.kind === kind &&
-      other.chance >= WORTH_ADDING &&
-      !(other.topicId === topicId && other.skill === 'topic' && other.args.answer === undefined),
-  );
-  const asides = [
-    next && inBrief(next, level),
-    skill === 'situation' && glossOf(findTopic(topicId)),
-  ];
-  return [...new Set(isWritten(skill) ? asides : [])].reduce((text, aside) => {
+  const isOwnPassage = (other) => other.key === `topic:${topicId}`;
+  const next = others
+    .filter((other) => WRITTEN.includes(other.skill) && other.kind === kind && !isOwnPassage(other))
+    .find(({ chance }) => chance >= WORTH_ADDING);
+  const term = skill === 'situation' && glossOf(findTopic(topicId));
+  return [next && inBrief(next, level), term].reduce((text, aside) => {
     const longer = paragraphs(text, aside);
     return countWords(longer) <= WORD_LIMITS[level] ? longer : text;
   }, answer);
@@ -96,6 +90,7 @@ export async function write(reading, askedLevel, setting) {
   const doubt = hasUnsureAmount
     ? "I'm not sure that I've read your figures rightly, so please check them."
     : `I'm not sure that I've understood.${question ? ` I took it as: **${question}**` : ''}`;
-  const whole = again ? answer : withAsides(answer, reading, level);
+  const whole =
+    !again && WRITTEN.includes(reading.skill) ? withAsides(answer, reading, level) : answer;
   return { result, level: level ?? from, text: paragraphs(isInDoubt && doubt, whole) };
 }
