@@ -56,6 +56,8 @@ sizes:
 idioms:
   double: 2x
   doubled: 2x
+  doubles: 2x
+  triples: 3x
   triple: 3x
   tripled: 3x
   quadruple: 4x

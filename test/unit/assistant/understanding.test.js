@@ -37,6 +37,7 @@ for (const [question, expected] of [
   ['Who holds the most bitcoin?', /Satoshi.*Strategy/],
   ['wat is a privte key', /private key/],
   [['define mvrv', 'and when its below 1?'], /^(?!.*÷).*loss/],
+  [['what did I miss', 'tell me more'], /Miners move north/],
   ['Will it rain', /only cover Bitcoin/],
   ['if rsi goes under 30 thats an automatic buy yeah?', /^(?!.*alert).*oversold/is],
   ['What is fungibility?', /interchangeable/],

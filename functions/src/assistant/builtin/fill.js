@@ -56,7 +56,11 @@ function assignRoles(amounts, skill, changed) {
   const [assigned, taken] = [new Map(), new Set()];
   for (const { amount, role, chance } of options.sort((a, b) => b.chance - a.chance)) {
     if (assigned.has(amount) || taken.has(role)) continue;
-    assigned.set(amount, { ...amount, role, isUnsure: chance < SURE_OF_A_ROLE });
+    assigned.set(amount, {
+      ...amount,
+      role,
+      isUnsure: chance < SURE_OF_A_ROLE || (!role && amount.unit === 'times'),
+    });
     if (role && !role.list && role.name !== 'fee') taken.add(role);
   }
   return amounts.map((amount) => assigned.get(amount));

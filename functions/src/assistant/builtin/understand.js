@@ -19,6 +19,9 @@ async function complete(label, message, previous, setting) {
   if (isAgain && !previous) return undefined;
   if (isAgain && label.args.id === 'wrong')
     return previous.others?.[0] && { ...label, ...previous.others[0] };
+  // The brief is drawn by the phone, so all that the server can add to it is the news.
+  if (label.key === 'again:deeper' && previous.skill === 'brief')
+    return { ...label, skill: 'news', args: { keywords: [] } };
   if (isAgain && label.args.id !== 'changed')
     return { ...label, ...previous, question: undefined, again: label.args.id };
 
