@@ -60,11 +60,13 @@ function inBrief({ skill, args, question }, level) {
   return say ? `**${question}** ${paragraphsOf(say[level])[0]}` : glossOf(topic);
 }
 
-/** A written answer's spare words go to the next likeliest one, and to the term behind a situation. */
+/** A written answer's spare words go to the next likeliest one, and to the term behind a situation. A warning gets no second answer. */
 function withAsides(answer, { skill, kind, topicId, others = [] }, level) {
   const isOwnPassage = (other) => other.key === `topic:${topicId}`;
   const next = others
-    .filter((other) => WRITTEN.includes(other.skill) && other.kind === kind && !isOwnPassage(other))
+    .filter(
+      (other) => WRITTEN.includes(other.skill) && !kind && !other.kind && !isOwnPassage(other),
+    )
     .find(({ chance }) => chance >= WORTH_ADDING);
   const term = skill === 'situation' && glossOf(findTopic(topicId));
   return [next && inBrief(next, level), term].reduce((text, aside) => {
