@@ -19,7 +19,7 @@ export const colors = {
     tint: '#F1EAF8',
     line: '#E9E1F0',
     // See-through, so that a shimmer or an empty ring also shows over the page's glow.
-    track: 'rgba(124, 72, 184, 0.13)',
+    track: 'rgba(124, 72, 184, 0.15)',
     ink: '#2A2236',
     soft: '#675877',
     brand: '#71509E',
@@ -45,7 +45,7 @@ export const colors = {
     scrim: 'rgba(0, 0, 0, 0.62)',
     tint: '#271F35',
     line: '#2E2640',
-    track: 'rgba(194, 166, 226, 0.14)',
+    track: 'rgba(178, 146, 236, 0.15)',
     ink: '#F7F3FC',
     soft: '#B5A6C9',
     brand: '#C2A6E2',

@@ -7,7 +7,7 @@ import { Text } from './Text';
 export function EmptyState({ icon, title, message, children }) {
   return (
     <View className="w-full max-w-[328px] grow items-center justify-center gap-3 self-center px-2 py-8">
-      <View className="h-[104px] w-[104px] items-center justify-center rounded-full bg-track">
+      <View className="h-[104px] w-[104px] items-center justify-center rounded-full bg-tint">
         <Icon name={icon} size={46} />
       </View>
       <Text variant="title" role="heading" aria-level={2} className="text-center">

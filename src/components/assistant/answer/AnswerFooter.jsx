@@ -62,8 +62,8 @@ export function AnswerFooter({ answer }) {
   const origin = [status === 'stopped' && 'Stopped', LEVEL_DETAILS[level].title, ENGINES[engine]];
 
   return (
-    <View className="-mb-2 -mr-2.5 flex-row flex-wrap items-center justify-end">
-      <View className="max-w-full grow">
+    <View className="-mb-2 -mr-3.5 flex-row flex-wrap items-center justify-end">
+      <View className="min-w-32 flex-1">
         <Text variant="caption" weight="bold">
           {origin.filter(Boolean).join(' · ')}
         </Text>

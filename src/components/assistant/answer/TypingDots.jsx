@@ -17,7 +17,7 @@ function Dot({ order }) {
   const { colors } = useTheme();
   const lift = useSharedValue(0);
   const pulse = useAnimatedStyle(() => ({
-    opacity: 0.35 + 0.65 * lift.get(),
+    opacity: 0.55 + 0.45 * lift.get(),
     transform: [{ translateY: -3 * lift.get() }],
   }));
 

@@ -195,7 +195,7 @@ export function Preview({ header, step }) {
         </>
       }
     >
-      <BeforeAndAfter {...preview} />
+      {changes > 0 && <BeforeAndAfter {...preview} />}
       {blocked && <Banner icon="alert-circle" tone="down" message={blocked} />}
       {reading.namesNoCurrency && (
         <UnnamedCurrency
