@@ -11,5 +11,5 @@ test('the Paywall lists everything in the tiers table once', () => {
 
 test('it opens with what was tried, and with the pitch for any other reason', () => {
   assert.equal(leadFor('alerts'), 'The free plan has 3 alerts at a time. Premium has 50.');
-  assert.match(leadFor('nonsense'), /50 alerts and 100 messages a day/);
+  assert.match(leadFor('nonsense'), /^Every course, .* 100 messages a day/);
 });
