@@ -3,7 +3,9 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@satlight/core/time';
 import { isToday } from 'date-fns/isToday';
 import { getLocales } from 'expo-localization';
 
-const [{ languageTag: locale }] = getLocales();
+const [{ languageTag: locale, decimalSeparator }] = getLocales();
+
+export const DECIMAL_MARK = decimalSeparator === ',' ? ',' : '.';
 
 const DAY = { day: 'numeric', month: 'short' };
 const TIME = { hour: 'numeric', minute: '2-digit' };

@@ -1,11 +1,8 @@
 import { code as findCurrency } from 'currency-codes';
-import { getLocales } from 'expo-localization';
 
 import { MAX_TRANSACTIONS } from '@/domain/ledger/transaction';
 
 import { format } from './format';
-
-export const DECIMAL_MARK = getLocales()[0].decimalSeparator === ',' ? ',' : '.';
 
 const WHOLE_FROM = 1_000_000;
 

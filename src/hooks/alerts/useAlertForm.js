@@ -2,15 +2,14 @@ import { isMet, liveRsi } from '@satlight/core/alerts';
 import { fromUsd, latestRate } from '@satlight/core/money';
 import { parseTyped, toTyped } from '@satlight/core/numbers';
 import { alertIdSchema, alertSchema } from '@satlight/core/schemas/alerts';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
+import { useFinish } from '@/hooks/useFinish';
 import { useCandles, useFees, useQuote, useRates, useSentiment } from '@/hooks/useMarket';
 import { useSettings } from '@/hooks/useSettings';
 import { useToast } from '@/hooks/useToast';
-import { haptics } from '@/utils/haptics';
-import { goBack } from '@/utils/navigation';
+import { DECIMAL_MARK } from '@/utils/format';
 import { newId } from '@/utils/newId';
-import { DECIMAL_MARK } from '@/utils/portfolioText';
 
 import { useSaveAlert } from './useAlerts';
 
@@ -64,17 +63,13 @@ export function useAlertForm(params) {
   const showToast = useToast();
   const [id] = useState(() => alertIdSchema.safeParse(params).data?.id ?? newId());
   const [draft, setDraft] = useState(() => draftFrom(params, currency));
-  const [isSet, setIsSet] = useState(false);
+  const { finished, finish } = useFinish('/alerts');
   const [submitted, setSubmitted] = useState(false);
   const now = useFigureNow(draft);
-  const { save, saving, error } = useSaveAlert(() => setIsSet(true));
-
-  useEffect(() => {
-    if (!isSet) return;
-    haptics.success();
+  const { save, saving, error } = useSaveAlert(() => {
     showToast({ message: 'Alert set' });
-    goBack('/alerts');
-  }, [isSet, showToast]);
+    finish();
+  });
 
   const number = draft.field && parseTyped(draft.text, DECIMAL_MARK)?.toNumber();
   // Until the user chooses, the direction is the way that the figure would have to go.
@@ -89,8 +84,8 @@ export function useAlertForm(params) {
     isMetAlready: checked.success && isMet(checked.data, now),
     fieldError: submitted ? checked.error?.issues[0].message : undefined,
     error,
-    saving: saving || isSet,
-    unsaved: Boolean(draft.isTyped && draft.text) && !isSet,
+    saving: saving || finished,
+    unsaved: Boolean(draft.isTyped && draft.text) && !finished,
     change,
     type: (text) => change({ text, isTyped: true }),
     setNumber: (value) => change({ text: toTyped(value, DECIMAL_MARK), direction: undefined }),

@@ -5,6 +5,7 @@ import { doubtsAbout, previewImport, standingOf } from '@/domain/csv/preview';
 import { ImportProblem } from '@/domain/csv/problems';
 import { readFile } from '@/domain/csv/readFile';
 import { isBackup } from '@/domain/saved/backupFile';
+import { useFinish } from '@/hooks/useFinish';
 import { useAsset } from '@/hooks/useMarket';
 import { useSettings } from '@/hooks/useSettings';
 import { pickTextFile } from '@/services/pickTextFile';
@@ -13,7 +14,7 @@ import { countOf } from '@/utils/format';
 import { newId } from '@/utils/newId';
 import { refusalText } from '@/utils/portfolioText';
 
-import { useFinish, useLedger, useLedgerChange, useRateLookup } from './useLedger';
+import { useLedger, useLedgerChange, useRateLookup } from './useLedger';
 
 function examine(text, options) {
   try {
@@ -82,7 +83,7 @@ export function useImportPreview({ reading, answers, mapping }) {
   const dispatch = useDispatch();
   const change = useLedgerChange();
   const { currency: own } = useSettings();
-  const { finish } = useFinish();
+  const { finish } = useFinish('/portfolio');
   const [choices, setChoices] = useState({ prices: {}, twins: {}, moves: {} });
   const [failure, setFailure] = useState(null);
   // While the import is saved and the screen slides away, the preview stays as it was confirmed.

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { custodyOf } from '@/domain/ledger/places';
@@ -6,8 +6,6 @@ import { needsOwnPrice, rateLookup, withMarketPrices } from '@/domain/ledger/rat
 import { useAsset, useRateHistories, useRates } from '@/hooks/useMarket';
 import { useToast } from '@/hooks/useToast';
 import { changeLedger, selectLedger } from '@/store/slices/ledger';
-import { haptics } from '@/utils/haptics';
-import { goBack } from '@/utils/navigation';
 import { refusalText } from '@/utils/portfolioText';
 
 /** The `transactions`, in ledger order, and the `places` that they name. */
@@ -83,17 +81,4 @@ export function useLedgerChange() {
     if (saved && !isRepeat) showToast({ message, action });
     return refusal;
   };
-}
-
-/** `finish()` leaves a screen whose work is saved, once its guard against leaving has seen that. */
-export function useFinish() {
-  const [finished, setFinished] = useState(false);
-
-  useEffect(() => {
-    if (!finished) return;
-    haptics.success();
-    goBack('/portfolio');
-  }, [finished]);
-
-  return { finished, finish: () => setFinished(true) };
 }

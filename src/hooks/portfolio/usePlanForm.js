@@ -3,9 +3,9 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { amountRange, planFormSchema } from '@/domain/plan/planForm';
 import { useSettings } from '@/hooks/useSettings';
-import { format } from '@/utils/format';
+import { DECIMAL_MARK, format } from '@/utils/format';
 import { haptics } from '@/utils/haptics';
-import { DECIMAL_MARK, wholeMoney } from '@/utils/portfolioText';
+import { wholeMoney } from '@/utils/portfolioText';
 
 import { useRateLookup } from './useLedger';
 import { usePlanActions, usePlans } from './usePlans';

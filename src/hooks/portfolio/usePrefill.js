@@ -9,8 +9,7 @@ import { closeOn } from '@/domain/ledger/rates';
 import { amountText } from '@/domain/ledger/tradeForm';
 import { useToday } from '@/hooks/useClock';
 import { useAsset, useQuote } from '@/hooks/useMarket';
-import { format } from '@/utils/format';
-import { DECIMAL_MARK } from '@/utils/portfolioText';
+import { DECIMAL_MARK, format } from '@/utils/format';
 
 import { useRateLookup } from './useLedger';
 

@@ -6,12 +6,14 @@ import { useForm } from 'react-hook-form';
 import { usualPlace } from '@/domain/ledger/places';
 import { BLANK_TRADE_FORM, tradeFormSchema, tradeFormValues } from '@/domain/ledger/tradeForm';
 import { useToday } from '@/hooks/useClock';
+import { useFinish } from '@/hooks/useFinish';
 import { useSettings } from '@/hooks/useSettings';
+import { DECIMAL_MARK } from '@/utils/format';
 import { haptics } from '@/utils/haptics';
 import { newId } from '@/utils/newId';
-import { DECIMAL_MARK, refusalText } from '@/utils/portfolioText';
+import { refusalText } from '@/utils/portfolioText';
 
-import { useFinish, useLedger, useLedgerChange } from './useLedger';
+import { useLedger, useLedgerChange } from './useLedger';
 import { usePrefill } from './usePrefill';
 
 /** The form that edits `original` or adds a transaction of a `type`, perhaps `plan`'s buy for a `date`. */
@@ -23,7 +25,7 @@ export function useTransactionForm({ original, type, plan, date }) {
   // One id for the form's whole life makes a second tap on Save replace the first.
   const [id] = useState(() => original?.id ?? newId());
   const [chosenPlaces, setChosenPlaces] = useState([]);
-  const { finished, finish } = useFinish();
+  const { finished, finish } = useFinish('/portfolio');
 
   const [defaultValues] = useState(() =>
     original

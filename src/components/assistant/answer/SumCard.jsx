@@ -11,8 +11,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, Card, Field, IconButton, Segmented, Text } from '@/components/ui';
-import { format } from '@/utils/format';
-import { DECIMAL_MARK } from '@/utils/portfolioText';
+import { DECIMAL_MARK, format } from '@/utils/format';
 
 const SUFFIXES = { btc: 'BTC', percent: '%', times: '×', vbytes: 'vB', feeRate: 'sat/vB' };
 const TONES = { 1: 'up', '-1': 'down' };

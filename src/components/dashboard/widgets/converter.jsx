@@ -6,9 +6,8 @@ import { AsOf, Icon, Segmented, Sheet, Text, Touchable } from '@/components/ui';
 import { afterKey, convert, entrySchema, roundSums } from '@/domain/dashboards/converter';
 import { useQuote } from '@/hooks/useMarket';
 import { useMoney } from '@/hooks/useMoney';
-import { format } from '@/utils/format';
+import { DECIMAL_MARK, format } from '@/utils/format';
 import { openTab } from '@/utils/navigation';
-import { DECIMAL_MARK } from '@/utils/portfolioText';
 
 import { Figure, useTwoPanes } from '../frame/parts';
 import { ResourceCard } from '../frame/WidgetCard';

@@ -5,8 +5,7 @@ import { View } from 'react-native';
 
 import { Field, IconButton } from '@/components/ui';
 import { clamp } from '@/domain/clamp';
-import { format } from '@/utils/format';
-import { DECIMAL_MARK } from '@/utils/portfolioText';
+import { DECIMAL_MARK, format } from '@/utils/format';
 
 const write = (number) => format.number(number, { maxDecimals: 2 });
 

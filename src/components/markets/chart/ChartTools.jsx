@@ -23,8 +23,7 @@ import { isTrade } from '@/domain/ledger/transaction';
 import { useAmounts } from '@/hooks/portfolio/useAmounts';
 import { useLedger } from '@/hooks/portfolio/useLedger';
 import { useCramped } from '@/hooks/useCramped';
-import { format } from '@/utils/format';
-import { DECIMAL_MARK } from '@/utils/portfolioText';
+import { DECIMAL_MARK, format } from '@/utils/format';
 
 const USUAL_AVERAGES = ['sma50d', 'sma200d', 'sma200w'];
 const KINDS = [

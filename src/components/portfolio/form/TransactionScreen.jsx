@@ -8,7 +8,8 @@ import { dayField, FIELDS_OF, takesClose, typedTotal } from '@/domain/ledger/tra
 import { useLedger } from '@/hooks/portfolio/useLedger';
 import { usePlans } from '@/hooks/portfolio/usePlans';
 import { useTransactionForm } from '@/hooks/portfolio/useTransactionForm';
-import { DECIMAL_MARK, exactMoney } from '@/utils/portfolioText';
+import { DECIMAL_MARK } from '@/utils/format';
+import { exactMoney } from '@/utils/portfolioText';
 
 import { PlaceField, PlanSwitch, ReasonField, TypeField } from './choiceFields';
 import { DateField, RecordOnlyNote, TextField, TimeField } from './fields';

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { CurrencySheet } from '@/components/preferences/CurrencySheet';
 import { Badge, Button, Field, Segmented, Text } from '@/components/ui';
 import { switchUnit } from '@/domain/ledger/tradeForm';
-import { DECIMAL_MARK } from '@/utils/portfolioText';
+import { DECIMAL_MARK } from '@/utils/format';
 
 import { TextField } from './fields';
 

@@ -5,9 +5,8 @@ import { useForm } from 'react-hook-form';
 import { Button, Sheet, SheetGuard, Text } from '@/components/ui';
 import { openingBuy } from '@/domain/csv/preview';
 import { tradeFormSchema, tradeFormValues } from '@/domain/ledger/tradeForm';
-import { format } from '@/utils/format';
+import { DECIMAL_MARK, format } from '@/utils/format';
 import { newId } from '@/utils/newId';
-import { DECIMAL_MARK } from '@/utils/portfolioText';
 
 import { DateField, TextField } from '../form/fields';
 
