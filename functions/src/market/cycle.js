@@ -36,9 +36,12 @@ const workOut = derive((days, halvings, realised) =>
   cycleOf(toDailySeries(days.map(toClose)), halvings, realised),
 );
 
+// The last value is also a headline, and rounding it twice could make the two differ.
 const rounded = ({ start, values }) => ({
   start,
-  values: values.map((value) => Number(value.toPrecision(DRAWN_DIGITS))),
+  values: values.map((value, at) =>
+    at === values.length - 1 ? value : Number(value.toPrecision(DRAWN_DIGITS)),
+  ),
 });
 
 const toCycle = derive(({ value: days, ...stamp }, halvings, realised) => {
