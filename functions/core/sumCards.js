@@ -357,13 +357,19 @@ export const SUMS = {
       feePct: percent('Fee in percent'),
       fee: money('Fee in money'),
       years: years('Charged yearly for'),
+      btc: btc('Amount in bitcoin'),
+      feeBtc: btc('Fee in bitcoin'),
     },
-    needs: [['amount'], ['feePct', 'fee']],
-    work({ amount, feePct, fee, years: time = 1 }) {
+    needs: [['amount', 'btc'], ['feePct', 'fee', 'feeBtc']],
+    lacks: (given) => (given.fee && !given.amount && 'amount') || (given.feeBtc && !given.btc && 'btc') || undefined,
+    work({ feePct, years: time = 1, ...given }) {
+      const inMoney = given.amount && (feePct || given.fee);
+      const [amount, fee] = inMoney ? [given.amount, given.fee] : [given.btc, given.feeBtc];
       const left = feePct ? keptAfterFees(amount, feePct, time) : amount - fee;
-      return { cost: amount - left, share: -percentChange(amount, left), left };
+      const [cost, share] = [amount - left, -percentChange(amount, left)];
+      return inMoney ? { cost, share, left } : { costBtc: cost, share, leftBtc: left };
     },
-    outputs: { cost: money('Cost'), share: percent('Share of the amount'), left: money('Left') },
+    outputs: { cost: money('Cost'), costBtc: btc('Cost'), share: percent('Share of the amount'), left: money('Left'), leftBtc: btc('Left') },
   },
 
   leverage: {

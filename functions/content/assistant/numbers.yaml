@@ -61,8 +61,26 @@ idioms:
   triple: 3x
   tripled: 3x
   quadruple: 4x
+  quadruples: 4x
+  if it halves: if it is halving 50%
+  if it halved: if it is halving 50%
+  if btc halves: if btc is halving 50%
+  if btc halved: if btc is halving 50%
+  if bitcoin halves: if bitcoin is halving 50%
+  if bitcoin halved: if bitcoin is halving 50%
+  price halves: price falls 50%
+  price halved: price fell 50%
+  christmas: 25 december
+  xmas: 25 december
+  for christmas: as a gift
+  christmas present: present
+  christmas gift: gift
+  halloween: 31 october
+  valentines day: 14 february
+  valentine's day: 14 february
   christmas day: 25 december
   christmas eve: 24 december
+  new years: 1 january
   new years day: 1 january
   new year's day: 1 january
   new years eve: 31 december

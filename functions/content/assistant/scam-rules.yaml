@@ -5,3 +5,4 @@
 'topic:giveaway-scam': '\bsend\b[^.?!]{0,50}\b(2x|twice)\b[^.?!]{0,20}\bback\b|\bsend\b[^.?!]{0,50}\bback (2x|twice)\b|\b(says|promis\w+|offer\w*)\b[^.?!]{0,20}\b(can|will|to) 2x my\b'
 'topic:withdrawal-fee-scam': '\b(pay|send|deposit)\b[^.?!]{0,30}\b(tax|deposit|upfront)\b[^.?!]{0,20}\b(before (they|it) (will )?releases?|to (unlock|release|unfreeze))\b'
 'topic:impersonation-scam': '\b(police|irs|hmrc|sheriff|officer|tax office|fbi|caller)\b[^.?!]{0,80}\b(bitcoin|btc|crypto) (atm|machine|kiosk)'
+'situation:one-more-fee-to-withdraw': '\b(i.?ve|i|we) (already )?(paid|sent)\b[^.?!]{0,60}\bnow (they|he|she) (want|need|demand|(is |are )?ask)\w* (for )?(even )?(more(?! (id|doc|info|proof|detail|confirm))|another (fee|payment|deposit))\b'

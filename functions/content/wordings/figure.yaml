@@ -41,9 +41,9 @@ range:
   question: What are today's high and low?
   topic: support-and-resistance
   card: { label: 24-hour high, value: '{{high | money}}', screen: markets }
-  beginner: In the last 24 hours the low was **{{low | money}}** and the high was **{{high | money}}**. The price is {{now | money}}.
-  intermediate: Bitcoin is at {{now | money}}, within a 24-hour range of **{{low | money}}** to **{{high | money}}**. Over 30 days it ran from {{monthLow | money}} to {{monthHigh | money}}.
-  advanced: Hourly candles give a 24-hour low of **{{low | money}}** and high of **{{high | money}}**, against spot at {{now | money}}. The 30-day extremes are {{monthLow | money}} and {{monthHigh | money}}, on one venue.
+  beginner: In the last 24 hours the low was **{{low | money}}** and the high was **{{high | money}}**. In the past week it ran from {{weekLow | money}} to {{weekHigh | money}}. The price is {{now | money}}.
+  intermediate: Bitcoin is at {{now | money}}, within a 24-hour range of **{{low | money}}** to **{{high | money}}**. Over 7 days it ran from {{weekLow | money}} to {{weekHigh | money}}, and over 30 from {{monthLow | money}} to {{monthHigh | money}}.
+  advanced: Hourly candles give a 24-hour low of **{{low | money}}** and high of **{{high | money}}**, against spot at {{now | money}}. The 7-day extremes are {{weekLow | money}} and {{weekHigh | money}}, and the 30-day ones {{monthLow | money}} and {{monthHigh | money}}, on one venue.
 
 volume:
   question: How much was traded yesterday?
@@ -178,7 +178,7 @@ supply:
   question: How many coins have been mined so far?
   topic: supply-cap
   card: { label: Issued so far, value: '{{issued | number}} BTC', screen: onchain }
-  beginner: About **{{millions | tenths}} million** coins exist. That is {{issued | ofSupply}} of the 21 million.
+  beginner: About **{{millions | tenths}} million** coins exist. That is {{issued | ofSupply}} of the 21 million. About {{unissued | rough}} are left to be made.
   intermediate: '**{{issued | number}} BTC** have been issued so far, {{issued | ofSupply}} of the 21 million. About {{unissued | number}} remain, arriving at {{minedDaily | number}} a day.'
   advanced: Scheduled issuance at height {{height | number}} is **{{issued | number}} BTC** ({{issued | ofSupply}} of 21 million), before unclaimed and burnt coins. {{unissued | number}} are still to come, at {{minedDaily | number}} daily.
 

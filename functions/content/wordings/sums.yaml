@@ -137,9 +137,9 @@ networkFee:
 percentFee:
   question: What does a percentage fee cost?
   topic: trading-fees
-  beginner: The fee costs **{{cost}}**{{#years}} over {{years}}{{/years}}. That is **{{share}}** of {{amount}}. It leaves you {{left}}.
-  intermediate: On {{amount}}, that comes to **{{cost}}** (**{{share}}**){{#years}} in {{years}}{{/years}}, leaving {{left}}. An exchange takes its [fee](topic:trading-fees) on each trade, and a fund takes [its fee](topic:etf-fees) every year.
-  advanced: Cost is **{{cost}}**, a drag of **{{share}}** that nets {{left}} from {{amount}}{{#years}}, compounded for {{years}} at a constant price{{/years}}. [Spread](topic:trading-fees) and slippage come on top.
+  beginner: The fee costs **{{cost}}{{costBtc}}**{{#years}} over {{years}}{{/years}}. That is **{{share}}** of {{#cost}}{{amount}}{{/cost}}{{^cost}}{{btc}}{{/cost}}. It leaves you {{left}}{{leftBtc}}.
+  intermediate: On {{#cost}}{{amount}}{{/cost}}{{^cost}}{{btc}}{{/cost}}, that comes to **{{cost}}{{costBtc}}** (**{{share}}**){{#years}} in {{years}}{{/years}}, leaving {{left}}{{leftBtc}}. An exchange takes its [fee](topic:trading-fees) on each trade, and a fund takes [its fee](topic:etf-fees) every year.
+  advanced: Cost is **{{cost}}{{costBtc}}**, a drag of **{{share}}** that nets {{left}}{{leftBtc}} from {{#cost}}{{amount}}{{/cost}}{{^cost}}{{btc}}{{/cost}}{{#years}}, compounded for {{years}} at a constant price{{/years}}. [Spread](topic:trading-fees) and slippage come on top.
 
 leverage:
   question: Where would this position be liquidated?

@@ -5,6 +5,7 @@ const SHORTLIST = 20;
 const GROUP_SHARE = 0.7;
 /** Follow-ups are this much commoner within a thread than among the examples. */
 const LEANING = 8;
+const BARE_WORDS = 5;
 /** The rarity of a word that no example has. */
 const UNKNOWN = 2.8;
 
@@ -62,12 +63,14 @@ export function candidatesFor(message, previous, router = trained().router) {
   const strange = ({ key }) =>
     key === 'reply:off-topic' ? unknown / (message.terms.length + 1) : 0;
 
+  // "I don't get it" is understood even with nothing before it.
+  const isBare = message.stems.length <= BARE_WORDS;
   const rough = new Float32Array(labels.length);
   for (const label of labels) {
-    const { at, group, family, skill } = label;
+    const { at, group, family, skill, key } = label;
     const inThread = previous
       ? 0.4 * pull(label) + 0.1 * leans * stays(label)
-      : -(skill === 'again');
+      : -(skill === 'again' && !(isBare && key === 'again:simpler'));
     rough[at] =
       like[at] + GROUP_SHARE * like[group] + 0.015 * fits[family] + strange(label) + inThread;
   }
@@ -75,6 +78,7 @@ export function candidatesFor(message, previous, router = trained().router) {
 
   const near = likeness(message.features, examples, router);
   const covered = coverage(message.terms, profiles, router);
+  const length = Math.log(message.stems.length / 10 + 0.1);
   // The factors only bring the signs to about one size, which helps the fitting.
   function signsOf(label) {
     const { at, group, family, skill, args } = label;
@@ -96,6 +100,8 @@ export function candidatesFor(message, previous, router = trained().router) {
       strange: 8 * strange(label),
       pull: 5 * pull(label),
       stays: stays(label),
+      profileIfLong: 10 * like[at] * length,
+      nearIfLong: 2 * (first + second + third) * length,
     };
   }
   const shortlist = labels.filter(({ at }) => rough[at] >= least).slice(0, SHORTLIST);

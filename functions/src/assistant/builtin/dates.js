@@ -1,4 +1,6 @@
 import { DAY_MS, shiftDate, utcDate } from '@satlight/core/time';
+import { add } from 'date-fns/add';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { namedIn } from '../words.js';
 
@@ -12,6 +14,7 @@ const DATE_WORDS = new RegExp(
   String.raw`${MONTH}|\b(?:ago|yesterday|last [a-z]+day)\b|\b\d{1,4}[/.-]\d{1,2}[/.-]\d{2}`,
   'g',
 );
+const STEP = /\b(day|week|month|year)s? (before|earlier|prior|after|later)\b/;
 const NEARBY = 24;
 
 const oneDay = (date) => ({ from: date, to: date });
@@ -42,7 +45,7 @@ async function calendarDates({ text }, { today, locale }) {
         const dateOf = (...monthAndDay) =>
           utcDate(Math.max(0, Date.UTC(year - Number(isAhead), ...monthAndDay) || 0));
         const period =
-          found.isCertain('day') || result.text.endsWith('ago')
+          found.isCertain('day') || found.isCertain('weekday') || result.text.endsWith('ago')
             ? oneDay(dateOf(month - 1, day))
             : { from: dateOf(month - 1, 1), to: dateOf(month, 0) };
         return {
@@ -83,11 +86,20 @@ function span({ text, amounts }, today) {
     : undefined;
 }
 
+/** "A year before that" moves the period that was last asked about. */
+function stepped({ text, amounts }, { from, to = from }) {
+  const [, unit, way] = text.match(STEP) ?? [];
+  if (!from || !unit) return undefined;
+  const count = (amounts[0]?.count ?? 1) * (['after', 'later'].includes(way) ? 1 : -1);
+  const move = (date) => lightFormat(add(`${date}T12:00`, { [`${unit}s`]: count }), 'yyyy-MM-dd');
+  return Math.abs(count) < 1000 && { from: move(from), to: move(to), amounts: [] };
+}
+
 /** A crash's low, or a rally's high, comes some time after the event that it is named for. */
 const aftermathDays = (text) => (/\b(after|following)\b/.test(text) ? 600 : 60);
 
 /** The days that a message names as `{ from, to }`, and its `amounts` without those that are dates. With `canSell`, a second date is `soldOn`. */
-export async function periodIn(message, setting, { extreme, canSell }) {
+export async function periodIn(message, setting, { extreme, canSell, ...earlier }) {
   const { text, stems } = message;
   const dates = await calendarDates(message, setting);
   const written = [
@@ -107,11 +119,13 @@ export async function periodIn(message, setting, { extreme, canSell }) {
   const periods = (
     landmarks.length > 0 && written.every(holdsALandmark) ? landmarks : written
   ).toSorted((a, b) => a.from.localeCompare(b.from));
-  if (periods.length === 0) return { ...span(message, setting.today), amounts };
+  if (periods.length === 0) return stepped(message, earlier) || { ...span(message, setting.today), amounts };
 
   const [first, last] = [periods[0], periods.at(-1)];
   if (canSell && first.to < last.from)
     return { from: first.from, to: first.to, soldOn: last.to, amounts };
+  if (canSell && earlier.from < first.from && /\b(sold|sell)\b/.test(text))
+    return { soldOn: last.to, amounts };
   const isOpen =
     first === last && /\b(since|from|start(ed|ing)|began|until now|to (now|today))\b/.test(text);
   return {

@@ -13,7 +13,10 @@ const ADDS_A_TRADE = /\b(add|added|another|also|plus|more at)\b/;
 const BUYS_NOW = /\b(buy|add|invest|(if|say) i put|today|now|here)\b.* (and|then|if|at|back|to) /;
 
 /** An amount's value in the unit of an input, or undefined if it cannot be one of those. */
-function valueAs(amount, { unit }) {
+function valueAs(amount, { unit, type, name }) {
+  // "If it doubles" is a rise of 100%, or a price that `fillArguments` takes from today's.
+  if (amount.unit === 'times' && type === 'rise') return (amount.value - 1) * 100;
+  if (amount.unit === 'times' && name === 'price' && type !== 'buy') return amount.value;
   // In "the 200 day average", what looks like a time is a count.
   if (unit === 'count' || (unit === 'feeRate' && amount.unit === 'btc'))
     return amount.unit ? amount.count : amount.grouped;
@@ -22,8 +25,10 @@ function valueAs(amount, { unit }) {
   return unit === 'money' ? amount.grouped : amount.value;
 }
 
+/** An input's value so far. A price that has none is near the price paid. */
 const valueOf = (args, { list, type, name }) =>
-  (list ? args[list]?.findLast((row) => row.type === type) : args)?.[name];
+  (list ? args[list]?.findLast((row) => row.type === type) : args)?.[name] ??
+  (name === 'price' ? args.trades?.[0].price : undefined);
 
 /** "And at 150?" after a price of 90k means 150k. */
 const atScaleOf = (earlier, value, { unit }) =>
@@ -35,7 +40,7 @@ function leaning(amount, role, args, missing) {
   const [earlier, value] = [valueOf(args, role), valueAs(amount, role)];
   const gapTo = (one) => Math.abs(Math.log10(one / earlier));
   const gap = Math.min(gapTo(value), 0.5 + gapTo(atScaleOf(earlier, value, amount)));
-  return role === missing ? 1 : 2 / (1 + 2 * gap) || 0;
+  return role === missing ? 3 : 2 / (1 + 2 * gap) || 0;
 }
 
 /** Gives each amount its likeliest role that is still free, the surest first. `changed` is a follow-up's sum. */
@@ -47,7 +52,7 @@ function assignRoles(amounts, skill, changed) {
     const names = ['none', ...[...roles.keys()].filter(fits)];
     const odds = chancesOf(trained().roles, roleOptions(skill, amount, names)).map((chance, at) =>
       changed
-        ? chance / (at ? 1 : 2) + leaning(amount, roles.get(names[at]), changed, missing)
+        ? chance / (at ? 1 : 2) + (0.3 + 2 * chance) * leaning(amount, roles.get(names[at]), changed, missing)
         : chance,
     );
     const total = odds.reduce((sum, one) => sum + one);
@@ -73,7 +78,7 @@ function put(args, { role: { list, type, name }, followsADeed }, value, isChange
   const open = isChange
     ? (rows.find((row) => row.type === type && !row[name]) ??
       rows.findLast((row) => row.type === type))
-    : rows.at(-1);
+    : (name === 'price' && rows.findLast((row) => row.pct && row.type === type && !row.price)) || rows.at(-1);
   // Coins and money together make a whole trade, so a second size begins the next one.
   const isFull =
     !isChange && open && (open[name] || (name !== 'price' && Object.keys(open).length > 2));
@@ -138,11 +143,13 @@ export async function fillArguments(skill, given, message, setting, previous) {
   const { shape } = skill.args;
   for (const name of Object.keys(shape).filter((one) => trained().vocabulary.names[one])) {
     const found = namedIn(name, message.stems).filter((id) => id !== 'bitcoin');
-    if (found.length > 0) args[name] = LISTS[name] ? found.slice(0, LISTS[name]) : found[0];
+    // "The high and the low" asks about a whole period.
+    if (found.length === 0 || (name === 'extreme' && found.length > 1 && !shape.soldOn)) continue;
+    args[name] = LISTS[name] ? found.slice(0, LISTS[name]) : found[0];
   }
   if (shape.keywords) args.keywords = keywordsIn(message);
   const { amounts, ...period } = shape.from
-    ? await periodIn(message, setting, { extreme: args.extreme, canSell: shape.soldOn })
+    ? await periodIn(message, setting, { ...args, canSell: shape.soldOn })
     : message;
   if (shape.from) Object.assign(args, period);
 
@@ -162,8 +169,9 @@ export async function fillArguments(skill, given, message, setting, previous) {
   const isChange = Boolean(previous) && !(args.trades && ADDS_A_TRADE.test(message.text));
   const assigned = skill.inputs ? assignRoles(amounts, skill, isChange && args) : [];
   for (const amount of assigned.filter(({ role }) => role)) {
-    const value = amount.isRecord
-      ? await namedPrice(true, setting, currency ?? setting.currency)
+    const multiple = amount.unit === 'times' && amount.role.unit === 'money' && amount.value;
+    const value = amount.isRecord || multiple
+      ? (multiple || 1) * (await namedPrice(amount.isRecord, setting, currency ?? setting.currency))
       : await exchanged(valueAs(amount, amount.role), own(amount.currency));
     const scaled = previous ? atScaleOf(valueOf(args, amount.role), value, amount) : value;
     put(args, amount, scaled, isChange);

@@ -43,6 +43,7 @@ function withSurroundings(amounts, text, vocabulary) {
       `${sortOf(amount)}${Math.floor(Math.log10(amount.unit === 'money' ? amount.grouped : amount.count))}`,
   );
 
+  let opening;
   return amounts.map((amount, at) => {
     const before = gaps
       .slice(0, at + 1)
@@ -57,7 +58,11 @@ function withSurroundings(amounts, text, vocabulary) {
       words.map((word) => vocabulary.deeds.get(word)).find(Boolean),
     );
     const [sort, shape] = [sortOf(amount), shapes[at]];
+    // Each amount of "at 10k, 12k and 9k" is what the first is.
+    const isListed = at > 0 && gaps[at].every((word) => ['and', 'then'].includes(word));
+    if (!isListed) opening = before[0];
     const near = [
+      `list:${opening}`,
       `<${before[0]}`,
       `<${before[1]} ${before[0]}`,
       `>${after[0]}`,

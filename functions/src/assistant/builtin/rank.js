@@ -3,7 +3,7 @@ import { chancesOf, trained } from '../trained.js';
 import { candidatesFor } from './candidates.js';
 
 /** A missed scam costs more than a needless warning, so these chances are enough to go first. */
-const ENOUGH = { scam: 0.2, decline: 0.3 };
+const ENOUGH = { scam: 0.12, decline: 0.3 };
 
 const total = (readings) => readings.reduce((sum, { chance }) => sum + chance, 0);
 

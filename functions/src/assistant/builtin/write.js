@@ -14,6 +14,8 @@ const WRITTEN = ['topic', 'situation'];
 const STEPS = { simpler: -1, deeper: 1 };
 /** A second reading that is this likely is given too, if there is room. */
 const WORTH_ADDING = 0.02;
+/** Such an opening misleads under any question but its own. */
+const VERDICT = /^\W*(yes|no|not|(generally|usually|probably|mostly|in most \w+),? (yes|not?))\b/i;
 
 /** The opening sentences of a text that fit a number of words. */
 function shorten(markdown, limit) {
@@ -60,12 +62,15 @@ function inBrief({ skill, args, question }, level) {
   return say ? `**${question}** ${paragraphsOf(say[level])[0]}` : glossOf(topic);
 }
 
-/** A written answer's spare words go to the next likeliest one, and to the term behind a situation. A warning gets no second answer. */
-function withAsides(answer, { skill, kind, topicId, others = [] }, level) {
-  const isOwnPassage = (other) => other.key === `topic:${topicId}`;
+/** A written answer's spare words go to the next likeliest one, and to the term behind a situation. What may be a scam gets no second answer. */
+function withAsides(answer, { skill, kind, topicId, isInDoubt, others = [] }, level) {
+  // A topic's own answers often say again what one of its situations says.
+  const repeats = (other) =>
+    other.key === `topic:${topicId}` || (other.topicId === topicId && other.skill !== skill && !isInDoubt);
+  const mayBeAScam = others.some((other) => other.kind === 'scam');
   const next = others
     .filter(
-      (other) => WRITTEN.includes(other.skill) && !kind && !other.kind && !isOwnPassage(other),
+      (other) => WRITTEN.includes(other.skill) && !kind && !mayBeAScam && !other.kind && !repeats(other),
     )
     .find(({ chance }) => chance >= WORTH_ADDING);
   const term = skill === 'situation' && glossOf(findTopic(topicId));
@@ -92,7 +97,9 @@ export async function write(reading, askedLevel, setting) {
   const doubt = hasUnsureAmount
     ? "I'm not sure that I've read your figures rightly, so please check them."
     : `I'm not sure that I've understood.${question ? ` I took it as: **${question}**` : ''}`;
-  const whole =
-    !again && WRITTEN.includes(reading.skill) ? withAsides(answer, reading, level) : answer;
+  const isWritten = !again && WRITTEN.includes(reading.skill);
+  const isLoose = isWritten && !isInDoubt && reading.signs?.isAnExample === false;
+  const led = isLoose && VERDICT.test(answer) ? `**${question}** ${answer}` : answer;
+  const whole = isWritten ? withAsides(led, reading, level) : answer;
   return { result, level: level ?? from, text: paragraphs(isInDoubt && doubt, whole) };
 }

@@ -65,10 +65,12 @@ export const MARKET_FIGURES = {
 
   async range(market) {
     const [day, month] = await Promise.all([market.chart('1h', '1D'), market.chart('1d', '1M')]);
-    const [low, high, monthLow, monthHigh] = [day, month].flatMap(({ items }) =>
+    const periods = [day.items, month.items.slice(-7), month.items];
+    const [low, high, weekLow, weekHigh, monthLow, monthHigh] = periods.flatMap((items) =>
       ['l', 'h'].map((side) => market.convert(extremeOf(items, side)[side])),
     );
-    return { low, high, monthLow, monthHigh, now: await market.price(), series: closesOf(day) };
+    const longer = { weekLow, weekHigh, monthLow, monthHigh };
+    return { low, high, ...longer, now: await market.price(), series: closesOf(day) };
   },
 
   async volume(market) {
