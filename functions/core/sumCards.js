@@ -360,8 +360,14 @@ export const SUMS = {
       btc: btc('Amount in bitcoin'),
       feeBtc: btc('Fee in bitcoin'),
     },
-    needs: [['amount', 'btc'], ['feePct', 'fee', 'feeBtc']],
-    lacks: (given) => (given.fee && !given.amount && 'amount') || (given.feeBtc && !given.btc && 'btc') || undefined,
+    needs: [
+      ['amount', 'btc'],
+      ['feePct', 'fee', 'feeBtc'],
+    ],
+    lacks: (given) =>
+      (given.fee && !given.amount && 'amount') ||
+      (given.feeBtc && !given.btc && 'btc') ||
+      undefined,
     work({ feePct, years: time = 1, ...given }) {
       const inMoney = given.amount && (feePct || given.fee);
       const [amount, fee] = inMoney ? [given.amount, given.fee] : [given.btc, given.feeBtc];
@@ -369,7 +375,13 @@ export const SUMS = {
       const [cost, share] = [amount - left, -percentChange(amount, left)];
       return inMoney ? { cost, share, left } : { costBtc: cost, share, leftBtc: left };
     },
-    outputs: { cost: money('Cost'), costBtc: btc('Cost'), share: percent('Share of the amount'), left: money('Left'), leftBtc: btc('Left') },
+    outputs: {
+      cost: money('Cost'),
+      costBtc: btc('Cost'),
+      share: percent('Share of the amount'),
+      left: money('Left'),
+      leftBtc: btc('Left'),
+    },
   },
 
   leverage: {

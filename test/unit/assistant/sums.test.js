@@ -41,7 +41,10 @@ const SUMS_ASKED = [
   ['i paid 47,500, at what price have I tripled', '$142,500'],
   ['what would $100 of bitcoin from january 2020 be worth today', '$500', '$10,000'],
   ['short 2 btc from 55000, pnl?', '$10,000'],
-  ['bought 1.15 btc for $565 total and another 2 for $1020 total, sold the lot for $5000', '$3,415'],
+  [
+    'bought 1.15 btc for $565 total and another 2 for $1020 total, sold the lot for $5000',
+    '$3,415',
+  ],
   ['one coin each at 10,500 7,700 11,900 and 5,900, where is break even', '$9,000'],
   ['sold half my 0.6 btc at 70k, bought at 35k, whats my gain', '+$10,500'],
   ['withdrawal fee is 0.0002 btc and im taking out 0.005, what percent am i losing', '4%'],

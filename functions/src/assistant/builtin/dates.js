@@ -119,7 +119,8 @@ export async function periodIn(message, setting, { extreme, canSell, ...earlier 
   const periods = (
     landmarks.length > 0 && written.every(holdsALandmark) ? landmarks : written
   ).toSorted((a, b) => a.from.localeCompare(b.from));
-  if (periods.length === 0) return stepped(message, earlier) || { ...span(message, setting.today), amounts };
+  if (periods.length === 0)
+    return stepped(message, earlier) || { ...span(message, setting.today), amounts };
 
   const [first, last] = [periods[0], periods.at(-1)];
   if (canSell && first.to < last.from)

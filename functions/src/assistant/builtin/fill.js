@@ -52,7 +52,8 @@ function assignRoles(amounts, skill, changed) {
     const names = ['none', ...[...roles.keys()].filter(fits)];
     const odds = chancesOf(trained().roles, roleOptions(skill, amount, names)).map((chance, at) =>
       changed
-        ? chance / (at ? 1 : 2) + (0.3 + 2 * chance) * leaning(amount, roles.get(names[at]), changed, missing)
+        ? chance / (at ? 1 : 2) +
+          (0.3 + 2 * chance) * leaning(amount, roles.get(names[at]), changed, missing)
         : chance,
     );
     const total = odds.reduce((sum, one) => sum + one);
@@ -78,7 +79,8 @@ function put(args, { role: { list, type, name }, followsADeed }, value, isChange
   const open = isChange
     ? (rows.find((row) => row.type === type && !row[name]) ??
       rows.findLast((row) => row.type === type))
-    : (name === 'price' && rows.findLast((row) => row.pct && row.type === type && !row.price)) || rows.at(-1);
+    : (name === 'price' && rows.findLast((row) => row.pct && row.type === type && !row.price)) ||
+      rows.at(-1);
   // Coins and money together make a whole trade, so a second size begins the next one.
   const isFull =
     !isChange && open && (open[name] || (name !== 'price' && Object.keys(open).length > 2));
@@ -170,9 +172,11 @@ export async function fillArguments(skill, given, message, setting, previous) {
   const assigned = skill.inputs ? assignRoles(amounts, skill, isChange && args) : [];
   for (const amount of assigned.filter(({ role }) => role)) {
     const multiple = amount.unit === 'times' && amount.role.unit === 'money' && amount.value;
-    const value = amount.isRecord || multiple
-      ? (multiple || 1) * (await namedPrice(amount.isRecord, setting, currency ?? setting.currency))
-      : await exchanged(valueAs(amount, amount.role), own(amount.currency));
+    const value =
+      amount.isRecord || multiple
+        ? (multiple || 1) *
+          (await namedPrice(amount.isRecord, setting, currency ?? setting.currency))
+        : await exchanged(valueAs(amount, amount.role), own(amount.currency));
     const scaled = previous ? atScaleOf(valueOf(args, amount.role), value, amount) : value;
     put(args, amount, scaled, isChange);
   }

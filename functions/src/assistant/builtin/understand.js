@@ -12,6 +12,7 @@ const PAST_PRICE = { key: 'pastPrice', skill: 'pastPrice', args: {} };
 const UNCLEAR = { key: 'reply:explain-what', skill: 'reply', args: { id: 'explain-what' } };
 /** A scam that is this likely is always among the choices. */
 const POSSIBLE_SCAM = 0.01;
+/** A sum that lacks an amount is a poor choice below this chance. */
 const WORTH_ASKING = 0.05;
 /** A message this short is first tried as the amount that the last answer asked for. */
 const AMOUNT_WORDS = 6;
@@ -31,7 +32,10 @@ async function complete(label, message, previous, setting) {
     return { ...label, ...previous, question: undefined, again: label.args.id };
 
   // "And yesterday?" after the price asks for a past one.
-  const past = isAgain && previous.args.id === 'price' && (await complete({ ...label, ...PAST_PRICE }, message, undefined, setting));
+  const past =
+    isAgain &&
+    previous.args.id === 'price' &&
+    (await complete({ ...label, ...PAST_PRICE }, message, undefined, setting));
   if (past && !past.missing) return past;
 
   const { skill: name, args: given } = isAgain ? previous : label;
@@ -59,7 +63,8 @@ async function complete(label, message, previous, setting) {
     isSameSum && (await complete({ ...label, ...CHANGED }, message, previous, setting));
   if (changed) return { ...changed, key: label.key };
   // "Put that in sats" and "what is my break-even?" work on the figures of the last sum.
-  const { data: kept } = missing && message.amounts.length === 0 ? skill.args.safeParse(previous?.args) : {};
+  const { data: kept } =
+    missing && message.amounts.length === 0 ? skill.args.safeParse(previous?.args) : {};
   if (kept && !skill.missing(kept)) return { ...label, args: kept, currency: previous.currency };
   return { ...label, ...filled, skill: name, args, missing, topicId: (changing ?? label).topicId };
 }
@@ -79,7 +84,7 @@ async function firstReadings(ranked, message, previous, setting) {
   }
   found.push(...spare.slice(0, OFFERED + 1 - found.length));
   const scam = ranked.find(({ kind, chance }) => kind === 'scam' && chance >= POSSIBLE_SCAM);
-  if (scam && !found.some(({ kind }) => kind === 'scam')) found[OFFERED] = scam;
+  if (scam && !found.some(({ kind }) => kind === 'scam')) found.splice(OFFERED, 1, scam);
   const isWhole = ({ skill, missing, chance }) =>
     findSkill(skill).inputs && !missing && chance > found[0].chance / 20;
   const whole = found[0].missing && message.amounts.length > 0 && found.find(isWhole);

@@ -9,6 +9,8 @@ import {
 } from '../../content/prose.js';
 import { findTopic, situations } from '../../content/topics.js';
 import { runSkill } from '../skills/index.js';
+import { trained } from '../trained.js';
+import { stemsOf, termsOf } from '../words.js';
 
 const WRITTEN = ['topic', 'situation'];
 const STEPS = { simpler: -1, deeper: 1 };
@@ -62,15 +64,20 @@ function inBrief({ skill, args, question }, level) {
   return say ? `**${question}** ${paragraphsOf(say[level])[0]}` : glossOf(topic);
 }
 
+/** Two questions that share most of their terms have much the same answer. */
+function areAlike(...questions) {
+  const terms = questions.flatMap((one) => [...new Set(termsOf(stemsOf(one), trained().vocabulary))]);
+  return new Set(terms).size <= 0.72 * terms.length;
+}
+
 /** A written answer's spare words go to the next likeliest one, and to the term behind a situation. What may be a scam gets no second answer. */
-function withAsides(answer, { skill, kind, topicId, isInDoubt, others = [] }, level) {
-  // A topic's own answers often say again what one of its situations says.
-  const repeats = (other) =>
-    other.key === `topic:${topicId}` || (other.topicId === topicId && other.skill !== skill && !isInDoubt);
+function withAsides(answer, { skill, kind, topicId, question = '', others = [] }, level) {
+  const repeats = (other) => other.key === `topic:${topicId}` || areAlike(question, other.question);
   const mayBeAScam = others.some((other) => other.kind === 'scam');
   const next = others
     .filter(
-      (other) => WRITTEN.includes(other.skill) && !kind && !mayBeAScam && !other.kind && !repeats(other),
+      (other) =>
+        WRITTEN.includes(other.skill) && !kind && !mayBeAScam && !other.kind && !repeats(other),
     )
     .find(({ chance }) => chance >= WORTH_ADDING);
   const term = skill === 'situation' && glossOf(findTopic(topicId));
@@ -98,7 +105,7 @@ export async function write(reading, askedLevel, setting) {
     ? "I'm not sure that I've read your figures rightly, so please check them."
     : `I'm not sure that I've understood.${question ? ` I took it as: **${question}**` : ''}`;
   const isWritten = !again && WRITTEN.includes(reading.skill);
-  const isLoose = isWritten && !isInDoubt && reading.signs?.isAnExample === false;
+  const isLoose = isWritten && question && !isInDoubt && reading.signs?.isAnExample === false;
   const led = isLoose && VERDICT.test(answer) ? `**${question}** ${answer}` : answer;
   const whole = isWritten ? withAsides(led, reading, level) : answer;
   return { result, level: level ?? from, text: paragraphs(isInDoubt && doubt, whole) };
