@@ -46,7 +46,7 @@ for (const [question, expected] of [
   [['what was the price on jan 1 2023', 'and a year before that'], /1 January 2022/],
   [['which company holds the most bitcoin', 'whos second'], /^(?!.*United States).*Strategy/s],
   ['high and low this week?', /7 days/],
-  ['does the halving mean my own coins get halved as well', /^Does a halving [^.]+\? No/],
+  ['does the halving mean my own coins get halved as well', /Does a halving [^.]+\?\s+No\./],
   ['Will it rain', /only cover Bitcoin/],
   ['if rsi goes under 30 thats an automatic buy yeah?', /^(?!.*alert).*oversold/is],
   ['What is fungibility?', /interchangeable/],

@@ -66,7 +66,9 @@ function inBrief({ skill, args, question }, level) {
 
 /** Two questions that share most of their terms have much the same answer. */
 function areAlike(...questions) {
-  const terms = questions.flatMap((one) => [...new Set(termsOf(stemsOf(one), trained().vocabulary))]);
+  const terms = questions.flatMap((one) => [
+    ...new Set(termsOf(stemsOf(one), trained().vocabulary)),
+  ]);
   return new Set(terms).size <= 0.72 * terms.length;
 }
 
