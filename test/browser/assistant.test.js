@@ -81,7 +81,7 @@ test('the Assistant screen', async (t) => {
     await page.waitForFunction(() => JSON.stringify(localStorage).includes('legal winner'));
     await chat.hasSaved('done');
     const sentBefore = sent.length;
-    await chat.ask('sausage worth useful legal winner');
+    await chat.ask('sausage worth useful legal yellow');
     await page.getByText('is now erased from this chat').waitFor();
     await page.waitForFunction(() => !JSON.stringify(localStorage).includes('legal winner'));
     await chat.button('Edit it').click();

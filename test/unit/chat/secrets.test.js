@@ -73,6 +73,11 @@ test('catches a phrase that earlier messages began, and names only those to be e
   }
 });
 
+test('catches ten words of which one comes twice', () => {
+  const start = 'legal winner thank year wave';
+  assert.equal(findSecret('sausage worth useful legal yellow', [start]), 'restOfPhrase');
+});
+
 const HEX = hash('sha256', 'an example');
 
 test('catches private keys, even with a character missing', () => {

@@ -52,14 +52,15 @@ const runsOf = (words) =>
 
 function looksLikePhrase(run) {
   if (run.filter(isListed).length < LEAST_EXACT) return false;
-  // Prose repeats its words, which chance seldom does.
   const words = [...new Set(run)];
   const [grammar, everyday] = [GRAMMAR, EVERYDAY].map(
     (list) => words.filter((word) => list.has(word)).length,
   );
   if (grammar + everyday <= PHRASE_WORDS / 2 && validateMnemonic(run.join(' '), wordlist))
     return true;
-  const exact = inOneLanguage(words);
+  // Prose repeats its words, which chance hardly ever does twice.
+  if (words.length < run.length - 1) return false;
+  const exact = inOneLanguage(run);
   const allowed = exact.length === PHRASE_WORDS ? 4 : 2;
   if (exact.length < LEAST_EXACT || grammar > allowed || grammar + everyday > allowed + 1)
     return false;
