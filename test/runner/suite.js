@@ -41,6 +41,12 @@ async function withBackend(job) {
 const runEach = async (files, job) =>
   (await Promise.all(files.map((file) => onWorker(() => job(file))))).flat();
 
+async function runInTurn(files, env) {
+  const results = [];
+  for (const file of files) if (!isShuttingDown()) results.push(...(await runTestFile(file, env)));
+  return results;
+}
+
 const check =
   (...command) =>
   (name) =>
@@ -67,19 +73,17 @@ const STAGES = {
   server: () =>
     onWorker(async () => {
       const backend = await startBackend({ functionsEmulator: true });
-      const results = [];
-      for (const file of testFilesIn('server')) {
-        if (!isShuttingDown()) results.push(...(await runTestFile(file, lend(backend))));
-      }
+      const results = await runInTurn(testFilesIn('server'), lend(backend));
       // The tests that follow are served sooner by one process than by that emulator's four.
       spareEmulators.push(emulatorsOf(backend));
       return results;
     }),
-  async launcher() {
-    // Two Metros at once would write NativeWind's one style file.
-    await webBuild?.catch(() => {});
-    return runEach(testFilesIn('launcher'), runTestFile);
-  },
+  launcher: () =>
+    onWorker(async () => {
+      // Two Metros at once would write NativeWind's one style file.
+      await webBuild?.catch(() => {});
+      return runInTurn(testFilesIn('launcher'));
+    }),
   lint: check('eslint', '.', '--max-warnings', '0'),
   format: check('prettier', '--check', '--cache', '.'),
   content: check(process.execPath, 'dev/run.js', 'contentCheck'),

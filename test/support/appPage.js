@@ -2,7 +2,7 @@ import { launchChromium } from './chromium.js';
 import { storageState } from './savedState.js';
 import { ensureWebBuild, metroUrl } from './webBuild.js';
 
-const WAIT_LIMIT_MS = 30_000;
+export const WAIT_LIMIT_MS = 30_000;
 const BUNDLING_LIMIT_MS = 240_000;
 const LOCAL_HOSTS = ['', 'localhost', '127.0.0.1'];
 

@@ -1,6 +1,9 @@
 import cors from 'cors';
 import express from 'express';
 import { EventEmitter, on, once } from 'node:events';
+import pTimeout from 'p-timeout';
+
+import { WAIT_LIMIT_MS } from './appPage.js';
 
 const ENDPOINT = '**/api/assistant';
 
@@ -50,7 +53,7 @@ export async function scriptAssistant(page) {
   const url = `http://127.0.0.1:${server.address().port}/`;
   await page.route(ENDPOINT, (route) => route.continue({ url }));
   return {
-    next: async () => (await asked.next()).value[0],
+    next: async () => (await pTimeout(asked.next(), { milliseconds: WAIT_LIMIT_MS })).value[0],
     handBack: () => page.unroute(ENDPOINT),
   };
 }
