@@ -31,7 +31,7 @@ function topicLabels(topic) {
   const shared = {
     skill: 'topic',
     topicId: id,
-    kind: topic.category === 'scams' ? 'scam' : undefined,
+    kind: topic.scam || topic.category === 'scams' ? 'scam' : undefined,
   };
   const terms = answers.flatMap((one) => termsIn(one.asks[0]));
   const names = namesOf(topic).filter((name) => !terms.includes(name.toLowerCase()));

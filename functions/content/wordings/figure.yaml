@@ -190,7 +190,7 @@ etfFlow:
   beginner: US bitcoin funds, called [ETFs](topic:spot-etf), {{#isOut}}lost{{/isOut}}{{^isOut}}took in{{/isOut}} about **{{size | rough}} BTC** on {{date | day}}. That is called a [net {{#isOut}}outflow{{/isOut}}{{^isOut}}inflow{{/isOut}}](topic:etf-flows).
   intermediate: US spot [ETFs](topic:spot-etf) had a **{{net | flow}}**{{#worth}} ({{worth | largeMoney}}){{/worth}} on {{date | day}}. The last five trading days add up to a {{week | flow}}.
   advanced: >-
-    Creations less redemptions for {{date | day}} came to a **{{net | flow}}**{{#worth}}, or {{worth | largeMoney}}{{/worth}}{{#timesMined}}, which is {{timesMined | tenths}} times daily issuance{{/timesMined}}.
+    US spot ETF creations less redemptions for {{date | day}} came to a **{{net | flow}}**{{#worth}}, or {{worth | largeMoney}}{{/worth}}{{#timesMined}}, which is {{timesMined | tenths}} times daily issuance{{/timesMined}}.
     Five sessions sum to a {{week | flow}}. {{#estimated}}The BTC amounts are estimated from dollar flows.{{/estimated}}
 
 etfHoldings:
