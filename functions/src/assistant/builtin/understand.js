@@ -17,7 +17,7 @@ const WORTH_ASKING = 0.05;
 /** A message this short is first tried as the amount that the last answer asked for. */
 const AMOUNT_WORDS = 6;
 /** Below this chance of being right, an answer shows its doubt. */
-const SURE = 0.86;
+const SURE = 0.88;
 
 /** A label as a reading that can be run, or undefined if the message gives it nothing to work on. */
 async function complete(label, message, previous, setting) {
