@@ -208,3 +208,20 @@ test('events, stories, holders and comparisons can be asked about, and an unknow
     'figure:price',
   );
 });
+
+test('where the nearest answer could cost coins, the safe one is given', async () => {
+  for (const [message, id] of [
+    ['updated my trezor and it came back blank asking me to set up as new', 'device-wiped-itself'],
+    [
+      'the replacement device wants my old recovery words, thats ok right',
+      'replace-my-wallet-device',
+    ],
+    ['my phone was stolen and the only copy of my words was in its notes', 'someone-saw-my-words'],
+    [
+      'an email says my bitcoin account holds 13,046 euro. i dont remember opening one but how do i take it out',
+      'pay-to-unlock-waiting-bitcoin',
+    ],
+  ]) {
+    assert.equal((await answerTo(message)).key, `situation:${id}`, message);
+  }
+});
