@@ -51,6 +51,9 @@ const LIST = {
   renderScrollComponent: (props) => <AnchoredScroll {...props} />,
   ListFooterComponent: <View className="h-1" />,
   keyboardShouldPersistTaps: 'handled',
+  // Two answers fill a screen, so older ones are drawn afterwards, one at a time.
+  initialNumToRender: 4,
+  maxToRenderPerBatch: 2,
 };
 
 export const Thread = memo(function Thread({ messages }) {
