@@ -35,7 +35,8 @@ export async function requireFreePorts(ports) {
 
 /** Serves `handler` until `stop` or shutdown. */
 export async function serve(handler, { host = LOOPBACK, port = 0 } = {}) {
-  const server = createServer(handler).listen(port, host);
+  // A busy client can be late to notice that an idle connection was closed.
+  const server = createServer({ keepAliveTimeout: 0 }, handler).listen(port, host);
   await once(server, 'listening');
   const stop = onShutdown(() => server.close().closeAllConnections());
   const address = server.address();
