@@ -1,3 +1,4 @@
+import { group } from 'd3-array';
 import { execa } from 'execa';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
@@ -46,25 +47,39 @@ export const runCheck = (name, command) =>
     readResults: (failed) => [{ name, outcome: failed ? 'failed' : 'passed' }],
   });
 
-export const testFilesIn = (folder) =>
-  readdirSync(path.join(ROOT_DIR, 'test', folder), { recursive: true })
+// What such a file sets, and what its imports then read, would outlast it in a shared process.
+const setsEnvironment = (file) =>
+  readFileSync(path.join(ROOT_DIR, file), 'utf8').includes('process.env');
+
+/** A folder's test files, in groups that each share a process, as `groupOf(file, index)` names them. */
+export function testFilesIn(folder, groupOf = (file) => file) {
+  const files = readdirSync(path.join(ROOT_DIR, 'test', folder), { recursive: true })
     .filter((file) => file.endsWith('.test.js'))
     .map((file) => path.join('test', folder, file))
     .sort();
+  const groups = group(files, (file, index) =>
+    setsEnvironment(file) ? file : groupOf(file, index),
+  );
+  return [...groups.values()];
+}
 
-export function runTestFile(file, env) {
+/** Runs test files one after another, in one process. */
+export function runTestFiles(files, env) {
   const report = newReport();
   return runProgram({
-    name: file,
+    name: files.length > 1 ? `${files[0]} and ${files.length - 1} more` : files[0],
     command: [
       process.execPath,
       ...['--test-reporter=spec', '--test-reporter-destination=stdout'],
       ...[`--test-reporter=${REPORTER}`, `--test-reporter-destination=${report}`],
-      file,
+      ...[path.join(import.meta.dirname, 'severalFiles.js'), ...files],
     ],
     env,
     readResults: () =>
-      (readReport(report) ?? []).map((test) => ({ ...test, name: `${file}: ${test.name}` })),
+      (readReport(report) ?? []).map(({ file, name, outcome }) => ({
+        name: `${path.basename(file)}: ${name}`,
+        outcome,
+      })),
   });
 }
 

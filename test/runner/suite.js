@@ -1,22 +1,24 @@
-import { statSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import pLimit from 'p-limit';
 
-import { ensureTrained } from '../../dev/commands/train.js';
 import { chooseFrom } from '../../dev/setup/chooseFrom.js';
-import { ROOT_DIR } from '../../dev/setup/paths.js';
 import { printError } from '../../dev/setup/setupError.js';
 import { isShuttingDown, shutDown } from '../../dev/setup/shutdown.js';
 import { launchChromium } from '../support/chromium.js';
 import { emulatorsOf, startTestBackend } from '../support/testBackend.js';
 import { ensureWebBuild } from '../support/webBuild.js';
-import { runCheck, runJest, runTestFile, testFilesIn } from './runTests.js';
+import { runCheck, runJest, runTestFiles, testFilesIn } from './runTests.js';
 
 // One more than the cores, since tests spend much of their time waiting. With more than three, a
 // backend that is starting can miss the server's own time limits.
 const workers = pLimit(Math.min(availableParallelism() + 1, 3));
 const onWorker = (job) => workers(() => (isShuttingDown() ? [] : job()));
+
+// Two for each worker: fewer would end far apart, and each one more loads Playwright again.
+const BROWSER_GROUPS = 6;
+
+const devCommand = (name) => [process.execPath, 'dev/run.js', name];
 
 const idleBackends = [];
 const spareEmulators = [];
@@ -38,40 +40,42 @@ async function withBackend(job) {
   return job(lend(backend)).finally(() => idleBackends.push(backend));
 }
 
-const runEach = async (files, job) =>
-  (await Promise.all(files.map((file) => onWorker(() => job(file))))).flat();
+let training;
 
-async function runInTurn(files, env) {
+/** Trains the assistant, or every job that needs it would do so at the same time. */
+const train = () => (training ??= onWorker(() => runCheck('training', devCommand('train'))));
+
+function onceTrained(job) {
+  const trained = train();
+  return onWorker(() => trained.then(job));
+}
+
+const runEach = async (groups, job) =>
+  (await Promise.all(groups.map((files) => onceTrained(() => job(files))))).flat();
+
+async function runInTurn(groups, env) {
   const results = [];
-  for (const file of files) if (!isShuttingDown()) results.push(...(await runTestFile(file, env)));
+  for (const files of groups) {
+    if (!isShuttingDown()) results.push(...(await runTestFiles(files, env)));
+  }
   return results;
 }
 
-const check =
-  (...command) =>
-  (name) =>
-    onWorker(() => runCheck(name, command));
-
-// These walk through every screen or lesson. The length of any other file tells how long it runs.
-const WALKS = /everyScreen|lessons/;
-const lengthOf = (file) =>
-  WALKS.test(file) ? Number.MAX_SAFE_INTEGER : statSync(path.join(ROOT_DIR, file)).size;
-
 let webBuild;
 
-// All stages share the workers. Those that cannot be split come first, so that none is left to last.
+async function buildForBrowser() {
+  await ensureWebBuild();
+  // If a browser has to be installed, that happens here, where its progress shows.
+  await (await launchChromium()).close();
+}
+
+// The stages share the workers, in this order. Short jobs come last, so that all end together.
 const STAGES = {
-  async browser() {
-    webBuild = onWorker(ensureWebBuild);
-    // If a browser has to be installed, that happens here, where its progress shows.
-    await Promise.all([webBuild, launchChromium().then((browser) => browser.close())]);
-    const longestFirst = testFilesIn('browser').sort((a, b) => lengthOf(b) - lengthOf(a));
-    return runEach(longestFirst, (file) => withBackend((env) => runTestFile(file, env)));
-  },
-  components: () => onWorker(() => withBackend(runJest)),
+  lint: (name) => onWorker(() => runCheck(name, ['eslint', '.', '--max-warnings', '0'])),
+  components: () => onceTrained(() => withBackend(runJest)),
   // The Functions emulator spreads requests over several processes, which races in the API need.
   server: () =>
-    onWorker(async () => {
+    onceTrained(async () => {
       const backend = await startBackend({ functionsEmulator: true });
       const results = await runInTurn(testFilesIn('server'), lend(backend));
       // The tests that follow are served sooner by one process than by that emulator's four.
@@ -79,15 +83,19 @@ const STAGES = {
       return results;
     }),
   launcher: () =>
-    onWorker(async () => {
+    onceTrained(async () => {
       // Two Metros at once would write NativeWind's one style file.
       await webBuild?.catch(() => {});
       return runInTurn(testFilesIn('launcher'));
     }),
-  lint: check('eslint', '.', '--max-warnings', '0'),
-  format: check('prettier', '--check', '--cache', '.'),
-  content: check(process.execPath, 'dev/run.js', 'contentCheck'),
-  unit: () => runEach(testFilesIn('unit'), runTestFile),
+  browser: () =>
+    runEach(
+      testFilesIn('browser', (_file, index) => index % BROWSER_GROUPS),
+      (files) => webBuild.then(() => withBackend((env) => runTestFiles(files, env))),
+    ),
+  format: (name) => onWorker(() => runCheck(name, ['prettier', '--check', '--cache', '.'])),
+  content: (name) => onceTrained(() => runCheck(name, devCommand('contentCheck'))),
+  unit: () => runEach(testFilesIn('unit', path.dirname), runTestFiles),
 };
 
 const runStage = (name) =>
@@ -98,11 +106,13 @@ const runStage = (name) =>
 
 export async function run(args) {
   const stages = chooseFrom(Object.keys(STAGES), args, 'stage');
-  // Compilers and linters make so much garbage that Node's small nursery costs a tenth of their time.
-  process.env.NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
-  // Done here once, or every part would do it at the same time.
-  await ensureTrained();
+  // Compilers and linters make so much garbage that Node's small nursery costs a tenth of their
+  // time, and on busy cores V8's helper threads only get in each other's way.
+  const tuning = '--max-semi-space-size=64 --v8-pool-size=1';
+  process.env.NODE_OPTIONS = `${tuning} ${process.env.NODE_OPTIONS ?? ''}`;
   console.log(`Running ${stages.join(', ')}. Each part prints its results when it ends.`);
+  // The build goes first, long before its stage, which then reports it if it failed.
+  if (stages.includes('browser')) (webBuild = onWorker(buildForBrowser)).catch(() => {});
   const results = (await Promise.all(stages.map(runStage))).flat();
   if (isShuttingDown()) return 1;
   await shutDown();

@@ -1,3 +1,4 @@
+import { onShutdown } from '../../dev/setup/shutdown.js';
 import { launchChromium } from './chromium.js';
 import { storageState } from './savedState.js';
 import { ensureWebBuild, metroUrl } from './webBuild.js';
@@ -10,9 +11,14 @@ const PHONE = { viewport: { width: 390, height: 844 }, locale: 'en-US', timezone
 
 let browser;
 
+function launchForThisFile() {
+  onShutdown(() => (browser = undefined));
+  return launchChromium();
+}
+
 /** A new device with nothing saved. Its console errors and outside requests go to `onProblem`. */
 export async function newDevice({ onProblem = console.error, ...contextOptions } = {}) {
-  browser ??= launchChromium();
+  browser ??= launchForThisFile();
   const context = await (await browser).newContext({ ...PHONE, ...contextOptions });
   context.setDefaultTimeout(WAIT_LIMIT_MS);
   context.setDefaultNavigationTimeout(BUNDLING_LIMIT_MS);

@@ -1,11 +1,16 @@
 import { after } from 'node:test';
 
-import { shutDown } from '../../dev/setup/shutdown.js';
+import { onShutdown, shutDown } from '../../dev/setup/shutdown.js';
 import { joinOrStartBackend, startTestBackend } from './testBackend.js';
 
 after(shutDown);
 
 let ordinary;
+
+function joinForThisFile() {
+  onShutdown(() => (ordinary = undefined));
+  return joinOrStartBackend();
+}
 
 /**
  * The backend for a test file, empty at the file's start. Under `npm test` it is the worker's, which
@@ -14,7 +19,7 @@ let ordinary;
  */
 export async function useBackend(options) {
   try {
-    return await (options ? startTestBackend(options) : (ordinary ??= joinOrStartBackend()));
+    return await (options ? startTestBackend(options) : (ordinary ??= joinForThisFile()));
   } catch (error) {
     // A file that throws while it loads runs no `after` hook.
     await shutDown();

@@ -3,16 +3,18 @@ import path from 'node:path';
 
 import { connectBackend, startScratchBackend } from '../../dev/emulators/scratchBackend.js';
 import { FUNCTIONS_DIR } from '../../dev/setup/paths.js';
+import { onShutdown } from '../../dev/setup/shutdown.js';
 import { serveWebBuild } from './webBuild.js';
 
-let lent = process.env.SATLIGHT_TEST_BACKEND;
+const lent = process.env.SATLIGHT_TEST_BACKEND;
+let isTaken = false;
 
-/** The backend that `npm test` lent this process, wiped. Only the first to ask gets it. */
+/** The backend that `npm test` lent this process, wiped. Only a file's first to ask gets it. */
 async function takeLentBackend() {
-  if (!lent) return undefined;
-  const location = JSON.parse(lent);
-  lent = undefined;
-  const backend = await connectBackend(location);
+  if (!lent || isTaken) return undefined;
+  isTaken = true;
+  onShutdown(() => (isTaken = false));
+  const backend = await connectBackend(JSON.parse(lent));
   await backend.wipe();
   return backend;
 }
