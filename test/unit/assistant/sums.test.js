@@ -187,6 +187,28 @@ for (const [question, opening] of [
   });
 }
 
+for (const [question, bought, sold] of [
+  [
+    '$2k on the day of the 2020 halving, sold on the day of the 2024 one. result?',
+    '2020-05-11',
+    '2024-04-20',
+  ],
+  [
+    'what if i bought $100 at the halving in 2016 and sold at the last halving',
+    '2016-07-09',
+    '2024-04-20',
+  ],
+  ['if i had bought $100 and sold it at the 2016 and 2020 halvings', '2016-07-09', '2020-05-11'],
+  ['what if i bought $100 when ftx collapsed and sold on 5 may 2024', '2022-11-11', '2024-05-05'],
+  ['what if i bought $100 on 2 jan 2020 and sold at the 2024 halving', '2020-01-02', '2024-04-20'],
+  ['bought $100 on 2 jan 2021 because of covid and sold on 5 may 2024', '2021-01-02', '2024-05-05'],
+]) {
+  test(`“${question}” takes each of its two dates`, async () => {
+    const { args } = (await answerTo(question)).reading;
+    assert.deepEqual([args.from, args.soldOn], [bought, sold]);
+  });
+}
+
 test("a past amount converts at its own date's rate, and its value at today's", async () => {
   const { text } = await answerTo('if i put 800 in on 2 jan 2020 what would i have', {
     currency: 'EUR',

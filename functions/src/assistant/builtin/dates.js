@@ -2,7 +2,7 @@ import { DAY_MS, shiftDate, utcDate } from '@satlight/core/time';
 import { add } from 'date-fns/add';
 import { lightFormat } from 'date-fns/lightFormat';
 
-import { namedIn } from '../words.js';
+import { namedIn, stemsOf } from '../words.js';
 
 const YEAR = /(?<![$€£¥₹\d.,/-])\b20(?:09|[1-4]\d)\b(?![.,/-]\d)/g;
 const NAMED_SPAN =
@@ -15,6 +15,7 @@ const DATE_WORDS = new RegExp(
   'g',
 );
 const STEP = /\b(day|week|month|year)s? (before|earlier|prior|after|later)\b/;
+const TWO_ENDS = /\b(sold|sell|between|until)\b/;
 const NEARBY = 24;
 
 const oneDay = (date) => ({ from: date, to: date });
@@ -98,9 +99,31 @@ function stepped({ text, amounts }, { from, to = from }) {
 /** A crash's low, or a rally's high, comes some time after the event that it is named for. */
 const aftermathDays = (text) => (/\b(after|following)\b/.test(text) ? 600 : 60);
 
+/** "The 2024 one", "the halving of 2016" and "the 2016 and 2020 halvings" each name a halving. */
+const withHalvingsNamed = (text) =>
+  text
+    .replace(/\bhalving (?:in|of) (20\d\d)\b/g, '$1 halving')
+    .replace(/\b(20\d\d)(?= (?:and|to) (?:the )?20\d\d halving)/g, '$1 halving')
+    .replace(/(?<=halving.*\bthe )(20\d\d|last|latest|second|third|fourth) one\b/g, '$1 halving');
+
+/**
+ * A landmark stands for the written date that holds it. Any other counts only where no date is
+ * written, or where one is and the message needs a second.
+ */
+function withLandmarks(written, text, extreme) {
+  const landmarks = namedIn('landmarks', stemsOf(withHalvingsNamed(text))).map((day) => ({
+    from: day,
+    to: shiftDate(day, extreme ? aftermathDays(text) : 0),
+  }));
+  const heldBy = ({ from, to }) => landmarks.filter((day) => from <= day.from && day.from <= to);
+  const plain = written.filter((period) => heldBy(period).length === 0);
+  const lacksAnEnd = written.length === 1 && TWO_ENDS.test(text);
+  return [...plain, ...(plain.length === 0 || lacksAnEnd ? landmarks : written.flatMap(heldBy))];
+}
+
 /** The days that a message names as `{ from, to }`, and its `amounts` without those that are dates. With `canSell`, a second date is `soldOn`. */
 export async function periodIn(message, setting, { extreme, canSell, ...earlier }) {
-  const { text, stems } = message;
+  const { text } = message;
   const dates = await calendarDates(message, setting);
   const written = [
     ...dates,
@@ -110,15 +133,9 @@ export async function periodIn(message, setting, { extreme, canSell, ...earlier 
     (amount) => !amount.isRecord && !written.some((date) => overlaps(amount, date)),
   );
 
-  const landmarks = namedIn('landmarks', stems).map((day) => ({
-    from: day,
-    to: shiftDate(day, extreme ? aftermathDays(text) : 0),
-  }));
-  const holdsALandmark = ({ from, to }) =>
-    landmarks.some((day) => from <= day.from && day.from <= to);
-  const periods = (
-    landmarks.length > 0 && written.every(holdsALandmark) ? landmarks : written
-  ).toSorted((a, b) => a.from.localeCompare(b.from));
+  const periods = withLandmarks(written, text, extreme).sort((a, b) =>
+    a.from.localeCompare(b.from),
+  );
   if (periods.length === 0)
     return stepped(message, earlier) || { ...span(message, setting.today), amounts };
 
