@@ -127,6 +127,17 @@ test('cycle figures are of the last closed day, and only a subscriber gets their
   }
 });
 
+test('a cycle history ends on exactly the figure that its headline shows', async () => {
+  const { token } = await newUser({ premium: true });
+  const lastOf = async (id) => (await get(`cycle/${id}`, { token })).body.series[0].values.at(-1);
+  const { drawdownPct, mayerMultiple, mvrv } = await read('cycle');
+  assert.deepEqual(await Promise.all(['drawdown', 'mayer', 'mvrv'].map(lastOf)), [
+    drawdownPct,
+    mayerMultiple,
+    mvrv,
+  ]);
+});
+
 test('the going fee is judged against the last month', async () => {
   for (const [rate, verdict] of [
     [0.5, 'cheap'],
