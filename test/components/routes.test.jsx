@@ -197,8 +197,8 @@ if (onAndroid) {
   });
 
   test('a new dashboard draws its empty state', async () => {
-    await open('/');
-    await press(/^All Full/);
+    await openOneWidget();
+    await press(/^One widget/);
     await press('New dashboard');
     fireEvent.changeText(screen.getByLabelText('Name'), 'Fresh');
     await press('Create');

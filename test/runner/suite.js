@@ -1,3 +1,4 @@
+import { sort } from 'd3-array';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import pLimit from 'p-limit';
@@ -14,9 +15,6 @@ import { runCheck, runJest, runTestFiles, testFilesIn } from './runTests.js';
 // backend that is starting can miss the server's own time limits.
 const workers = pLimit(Math.min(availableParallelism() + 1, 3));
 const onWorker = (job) => workers(() => (isShuttingDown() ? [] : job()));
-
-// Two for each worker: fewer would end far apart, and each one more loads Playwright again.
-const BROWSER_GROUPS = 6;
 
 const devCommand = (name) => [process.execPath, 'dev/run.js', name];
 
@@ -61,6 +59,17 @@ async function runInTurn(groups, env) {
   return results;
 }
 
+// Each of these takes as long as a group of others, so it runs alone, and early.
+const LONG_FILES = /\b(everyScreen|learn|lessons|portfolio|recovery)\.test/;
+const BROWSER_GROUPS = 7;
+
+function browserGroups() {
+  const groups = testFilesIn('browser', (file, index) =>
+    LONG_FILES.test(file) ? file : index % BROWSER_GROUPS,
+  );
+  return sort(groups, ([first]) => !LONG_FILES.test(first));
+}
+
 let webBuild;
 
 async function buildForBrowser() {
@@ -89,9 +98,8 @@ const STAGES = {
       return runInTurn(testFilesIn('launcher'));
     }),
   browser: () =>
-    runEach(
-      testFilesIn('browser', (_file, index) => index % BROWSER_GROUPS),
-      (files) => webBuild.then(() => withBackend((env) => runTestFiles(files, env))),
+    runEach(browserGroups(), (files) =>
+      webBuild.then(() => withBackend((env) => runTestFiles(files, env))),
     ),
   format: (name) => onWorker(() => runCheck(name, ['prettier', '--check', '--cache', '.'])),
   content: (name) => onceTrained(() => runCheck(name, devCommand('contentCheck'))),
