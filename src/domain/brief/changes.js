@@ -122,14 +122,15 @@ function etfChange({ flows }, start) {
 }
 
 function feeChange({ goingRate: to, month }, start) {
-  const from = month && valueOn(month.daily, utcDate(start.at));
+  const date = utcDate(start.at);
+  const from = month && valueOn(month.daily, date);
   if (from === null) return OUT_OF_REACH;
   // Below 2 sat/vB, even a doubling is a few cents.
   const factor = factorBetween(Math.max(2, from), Math.max(2, to));
   if (factor < LEAST_FEE_FACTOR) return null;
   const isUnusual = factor >= UNUSUAL_FEE_FACTOR && month.verdict !== 'usual';
   const weight = isUnusual ? UNUSUAL : 35;
-  return { kind: 'fees', from, to, usual: month.usualRate, up: to > from, weight };
+  return { kind: 'fees', date, from, to, usual: month.usualRate, up: to > from, weight };
 }
 
 /**
@@ -173,7 +174,13 @@ export function briefOf({ candles, news, ...feeds }, { start, end, rate, rateAt 
 /** What prices added to a position over a brief. Money paid in or taken out since is no gain. */
 export function ownChange(position, { start, move }, rate) {
   const startDay = lightFormat(start.at, 'yyyy-MM-dd');
-  const dayIndex = position.days.findLastIndex(({ date }) => date <= startDay);
-  const then = figuresAt(position, move.from * rate, dayIndex).gain;
-  return then === null ? null : figuresAt(position, move.to * rate).gain - then;
+  const [from, to] = [move.from * rate, move.to * rate];
+  const eve = position.days.findLastIndex(({ date }) => date < startDay);
+  const day = position.days.findLastIndex(({ date }) => date <= startDay);
+  const gainAt = (price, dayIndex) => figuresAt(position, price, dayIndex).gain;
+  if (gainAt(to) === null) return null;
+
+  // The first day's trades may have no time. Made nearer to today's price, they came after the start.
+  const gapTo = (price) => Math.abs(gainAt(price, day) - gainAt(price, eve));
+  return gainAt(to) - gainAt(from, gapTo(to) < gapTo(from) ? eve : day);
 }

@@ -119,17 +119,19 @@ const WORDINGS = {
     };
   },
 
-  fees({ from, to, usual, up }, write) {
+  // The earlier rate is a whole day's median, which the user may never have seen.
+  fees({ date, from, to, usual, up }, write) {
+    const day = write.format.date(date, 'day');
     const rate = (satVb) => feeRateText(satVb, write.format);
     const cost = (satVb) => paymentCostText(satVb, write);
     return {
       beginner: [
         `Sending bitcoin costs ${up ? 'more' : 'less'}`,
-        `A usual payment costs about ${cost(to)} now. It was about ${cost(from)}.`,
+        `A usual payment costs about ${cost(to)} now. Its typical cost on ${day} was ${cost(from)}.`,
       ],
       intermediate: [
         `Network fees ${up ? 'rose' : 'fell'} to ${rate(to)}`,
-        `They were around ${rate(from)}. Confirming in half an hour costs about ${cost(to)}.`,
+        `The median on ${day} was ${rate(from)}. Confirming in half an hour costs about ${cost(to)}.`,
       ],
       advanced: [
         `Three-block estimate ${up ? 'up' : 'down'} to ${rate(to)}`,

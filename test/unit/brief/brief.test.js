@@ -14,7 +14,7 @@ import { buy, sell } from '../../support/trades.js';
 const NOW = Date.parse('2026-05-14T12:00:00Z');
 const at = isoTime(NOW);
 const daysAgo = (days) => utcDate(NOW - days * DAY_MS);
-const format = createFormat('en-US');
+const format = { ...createFormat('en-US'), date: (day) => day };
 const write = { format, money: (usd, options) => format.money(usd, 'USD', options) };
 
 // Every earlier day moved by 1%, and the last day touched 60,500 and 62,500.
@@ -251,4 +251,9 @@ test('the user’s change counts coins from the price they were bought or sold a
   assert.equal(change(held, buy(1, 62_500, { date: daysAgo(0) })), 1500);
   assert.equal(change(held, sell(0.5, 62_000, { date: daysAgo(0) })), 500);
   assert.equal(change(), 0);
+
+  const onFirstDay = { date: daysAgo(1), fee: 5 };
+  assert.equal(change(held, buy(1, 63_000, onFirstDay)), 995);
+  assert.equal(change(held, buy(1, 60_900, onFirstDay)), 3000);
+  assert.equal(change(held, sell(0.5, 63_000, onFirstDay)), 995);
 });
