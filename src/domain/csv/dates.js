@@ -1,6 +1,12 @@
 import { DAY_MS, HOUR_MS, isoTime } from '@satlight/core/time';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
+import { de } from 'date-fns/locale/de';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { fr } from 'date-fns/locale/fr';
+import { it } from 'date-fns/locale/it';
+import { nl } from 'date-fns/locale/nl';
 import { parse } from 'date-fns/parse';
 
 import { ImportProblem } from './problems.js';
@@ -17,6 +23,8 @@ const PATTERNS = {
   monthFirst: withYears('M d'),
   named: withYears('MMMM do', 'do MMMM'),
 };
+
+const MONTH_LANGUAGES = [enUS, de, fr, es, it, nl];
 
 const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,\s]+/i;
 const TIME = /(?:T|\bat )?(\d{1,2}):(\d{2})(?::(\d{2}))?(?:[.,]\d+)?\s*(?:([ap])\.?m\b)?/i;
@@ -70,10 +78,14 @@ function readDay(text, order) {
   const spaced = text
     .replace(/[\s.,/年月日-]+/g, ' ')
     .replace(/\bsept\b/i, 'Sep')
+    .replace(/\bmrt\b/i, 'Mar')
+    .replace(/ de /gi, ' ')
     .trim();
-  for (const pattern of patternsFor(text, order)) {
-    const date = parse(spaced, pattern, MID_CENTURY);
-    if (isValid(date)) return lightFormat(date, 'yyyy-MM-dd');
+  for (const locale of /[a-z]/i.test(text) ? MONTH_LANGUAGES : [enUS]) {
+    for (const pattern of patternsFor(text, order)) {
+      const date = parse(spaced, pattern, MID_CENTURY, { locale });
+      if (isValid(date)) return lightFormat(date, 'yyyy-MM-dd');
+    }
   }
   return undefined;
 }

@@ -225,7 +225,8 @@ export function findTwins(rows, transactions, layout) {
 
 /**
  * The one transaction that a row and its twin become. A service's figures replace those typed by
- * hand, and a whole move replaces half of one. The note and the place in a plan always stay.
+ * hand, and a whole move replaces half of one. The note and the place in a plan always stay, and so
+ * does a day that differs from the file's only by the time zone.
  */
 export function merged(row, { twin, isPart }, layout) {
   if (layout.own || row.refs.every((ref) => twin.refs.includes(ref))) return twin;
@@ -237,7 +238,8 @@ export function merged(row, { twin, isPart }, layout) {
   if (isPart || !knowsMore) return { ...twin, refs };
 
   const { id, note, dcaPlanId, date, time } = twin;
-  const keepsItsDay = dcaPlanId !== null && date !== row.date;
+  const keepsItsDay =
+    date !== row.date && (dcaPlanId !== null || date === localDay({ of: row }, layout));
   return {
     ...row,
     id,

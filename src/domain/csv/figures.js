@@ -66,8 +66,13 @@ function exchanged({ draft, layout, kind, way, written, fees, read }) {
   const quoted = money.length > 0 && draft.quotesPrice && read('price', draft.price).abs();
   const leeway = value.times(AGREE_WITHIN.share).plus(fees.money).plus(AGREE_WITHIN.rounding);
   const disagrees = quoted && quoted.times(traded).minus(value).abs().gt(leeway);
+  // The price may be the total ÷ the coins, or the total may be the price × the coins.
+  const isUnclear = layout.handmade && isTotal && quoted && fees.money.gt(AGREE_WITHIN.rounding);
   return {
     sats,
+    mayLackFee:
+      isUnclear &&
+      quoted.times(traded).minus(read('total', money).abs()).abs().lte(AGREE_WITHIN.rounding),
     price: toMoney(price),
     fee: toMoney(fees.money.plus(fees.btc.times(price))),
     quotedPrice: disagrees ? toMoney(quoted) : undefined,

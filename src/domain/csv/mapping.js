@@ -61,9 +61,11 @@ const ROLE_NAMES = Object.entries({
   value:
     /\b(excl\w*|without|before)\b.*\bfees?\b|^(subtotal|(total |fiat )?value|gross|quote amount)$/,
   fee: /\b(fees?|commissions?|charges?|brokerage|frais|comisi[oó]n|commissione|courtage)\b|geb(ü|ue)hr/,
-  date: /^(\w+ )?(date|datum|fecha|data)( ?(and |& |\/)?time)?$|^(timestamp|day|when|\w+ed (at|on))$/,
+  date: /^(\w+ )?(date|\w*datum|fecha|data)( ?(and |& |\/)?time)?$|^(timestamp|day|when|\w+ed (at|on))$/,
   time: oneOf('time|zeit|uhrzeit|heure|hora'),
-  kind: oneOf('side|buy/sell|direction|(transaction |trade )?type|action|operation|typ|art|tipo'),
+  kind: oneOf(
+    'side|buy/sell|kauf/verkauf|vorgang|direction|(transaction |trade )?type|action|operation|typ|art|tipo',
+  ),
   status: oneOf('status|state'),
   asset: oneOf(
     '(asset|coin|token)( name| symbol)?|symbol|ticker|pair|market|product|instrument|crypto(currency)?|base( currency| asset)?',
@@ -74,10 +76,10 @@ const ROLE_NAMES = Object.entries({
   sent: oneOf('(sent|sell|from|outgoing) (amount|quantity)|sell'),
   received: oneOf('(received|buy|to|incoming) (amount|quantity)|buy'),
   amount: oneOf(
-    '|((base|filled|executed|asset|coin|crypto) )?(amount|quantity|qty)|units|coins|size|volume|(amount )?(bought|purchased|received)|menge|anzahl|betrag|quantité|montant|cantidad|aantal',
+    '|((base|filled|executed|asset|coin|crypto) )?(amount|quantity|qty)|units|coins|size|volume|(amount )?(bought|purchased|received)|menge|anzahl|stück(zahl)?|betrag|quantité|montant|cantidad|aantal',
   ),
   price: oneOf(
-    '(\\S+ ){0,2}price( per( \\w+)?)?|(exchange )?rate|cost per|kurs|preis|prix|precio|koers',
+    '(\\S+ ){0,2}price( per( \\w+)?)?|(exchange )?rate|cost per|(kauf)?kurs|preis|prix|precio|koers',
   ),
   place: oneOf('exchange|wallet|platform|broker|place'),
   note: oneOf('notes?|comments?|memo|description|remarks?|notiz'),

@@ -128,6 +128,8 @@ function noticesAbout(found, { layout, columns }, { serialDates, brokenText }) {
     layout.columns?.fee &&
       !columns.has('fee') &&
       'The file has no column of fees, so none are counted.',
+    found.some(({ mayLackFee }) => mayLackFee) &&
+      'Each total is read as having the fee in it, but it equals the price times the amount. If the fee came on top, choose Change columns and mark the total as “Value, before the fee”.',
     brokenText && `Some notes have characters that can’t be read. ${HOW_TO_SAVE}`,
     uncounted.length > 0 &&
       `${linesText(uncounted)}: a fee is left out, since it was paid in another asset, such as BNB, or in money on a move. The transaction’s note will name it.`,
@@ -187,6 +189,7 @@ function readRows(text, header, { nowMs, newId, places: knownPlaces = [], ...ans
       line,
       quotedPrice: figures.quotedPrice,
       feeLeftOut: figures.feeLeftOut,
+      mayLackFee: figures.mayLackFee,
       namesNoCurrency: !named[index] && (figures.price > 0 || figures.fee > 0),
     });
   });

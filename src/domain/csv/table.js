@@ -122,8 +122,9 @@ function overflows(cells, { names, columns }) {
 }
 
 const isHeading = (cells, { titles }) =>
-  /^(grand |sub)?totals?:?$/i.test(cells.find(Boolean)) ||
-  titles.every((title, at) => title.trim() === (cells[at] ?? ''));
+  /^((grand |sub)?totals?|sum|(gesamt|zwischen)?summe|gesamt|totaal|totale):?$/i.test(
+    cells.find(Boolean),
+  ) || titles.every((title, at) => title.trim() === (cells[at] ?? ''));
 
 /** Visits the filled rows under a header one by one, so that a long file is never held as rows. */
 export function forEachRow(text, header, visit) {

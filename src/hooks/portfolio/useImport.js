@@ -121,7 +121,7 @@ export function useImportPreview({ reading, answers, mapping }) {
   async function confirm(openingBuy) {
     setConfirmedOn(ledger);
     const put = [...(openingBuy ? [openingBuy] : []), ...preview.change.put];
-    const message = `${preview.additions.length > 0 ? 'Imported' : 'Updated'} ${countOf(changes, 'transaction')}`;
+    const message = `${preview.additions.length > 0 ? 'Imported' : 'Updated'} ${countOf(changes, 'transaction')}${openingBuy ? ' and an opening buy' : ''}`;
     const refusal = await change({ ...preview.change, put }, { message, undoable: true });
     if (refusal) {
       setConfirmedOn(null);

@@ -131,6 +131,14 @@ test('the fills of an order are the same trade as their sum in a statement or a 
   );
 });
 
+test('a trade typed on New Year’s Eve stays in that year when its statement is in UTC', () => {
+  process.env.TZ = 'America/Los_Angeles';
+  const typed = ledgerWith(buy(0.00025, 100_000, { date: '2025-12-31' }));
+  const file = strike('r1,Jan 01 2026 01:30:00,Purchase,-25,0.25,0.000245');
+  const [{ date, sats }, ...others] = importInto(typed, file).transactions;
+  assert.deepEqual([date, sats, others], ['2025-12-31', 24_500, []]);
+});
+
 test('evening plan buys take the figures of the statement, and keep their plan days', () => {
   process.env.TZ = 'America/New_York';
   const logged = ledgerWith(

@@ -216,3 +216,38 @@ test('junk is refused by its length or at its first rows', () => {
   assert.equal(outcome(junk('lorem,ipsum,dolor,sit', 190_000)), 'missing date');
   assert.equal(outcome(junk('2024-03-05,ipsum,1,1', 190_000)), 'unknown type');
 });
+
+test('a month is read by its name in six languages', () => {
+  const days = Array.from({ length: 12 }, (_, month) => new Date(Date.UTC(2024, month, 5)));
+  for (const language of ['en', 'de', 'fr', 'es', 'it', 'nl']) {
+    for (const month of ['long', 'short']) {
+      const style = { day: 'numeric', month, year: 'numeric', timeZone: 'UTC' };
+      const file = withDates(...days.map((day) => day.toLocaleDateString(language, style)));
+      assert.deepEqual(
+        transactionsIn(file).map(({ date }) => date),
+        days.map((day) => day.toISOString().slice(0, 10)),
+      );
+    }
+  }
+});
+
+test('a German spreadsheet’s sales stay sales, and its closing sum is no trade', () => {
+  for (const [header, bought, sold] of [
+    ['Datum;Vorgang;BTC;Kurs EUR', 'gekauft', 'verkauft'],
+    ['Kaufdatum;Kauf/Verkauf;Stück;Kurs EUR', 'K', 'V'],
+  ]) {
+    const rows = [`05.03.2024;${bought};0,01;67016`, `06.10.2025;${sold};0,005;108075`];
+    assert.deepEqual(outcome([header, ...rows, 'Summe;;0,015;']), [
+      '2024-03-05 buy 1000000 at 67016 EUR fee 0',
+      '2025-10-06 sell 500000 at 108075 EUR fee 0',
+      1,
+    ]);
+  }
+});
+
+test('a total that may be before its fee is pointed out', () => {
+  const noticesFor = (total) =>
+    read(['Date,BTC,Price,Fee,Total', `2024-03-05,0.01,72000,10,${total}`]).notices;
+  assert.match(noticesFor(720).join(), /^Each total is read as having the fee in it/);
+  assert.deepEqual(noticesFor(730), []);
+});

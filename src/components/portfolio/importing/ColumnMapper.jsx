@@ -19,6 +19,8 @@ export function ColumnMapper({ header, mapping, onDone, onOtherFile }) {
     roles === mapping.roles && mapping.doubt,
     !roles.some((role) => ['asset', 'sentAsset'].includes(role)) &&
       'With no coin column, every row is read as bitcoin.',
+    !roles.some((role) => ['kind', 'sent'].includes(role)) &&
+      'With no type column, every row is read as a buy, unless its amount is negative.',
     !roles.includes('fee') && 'With no fee column, no fees are counted.',
   ].filter(Boolean);
 
