@@ -59,6 +59,20 @@ test('Delete my data returns to onboarding with an empty portfolio, and leaves n
   await app.seesTier('Premium');
 });
 
+test('an account that was signed out of is offered for deletion, though Settings was opened by a link', async (t) => {
+  const account = {
+    signedInAs: null,
+    signedOutOf: ['ada@example.com'],
+    pushOn: false,
+    savedPushToken: null,
+  };
+  const app = accountOn(await openApp(t, { path: '/settings', state: { account } }));
+  await app.deleteData();
+  await app.sees('Delete your account too?');
+  await app.press(/^(Back|Close)$/);
+  await app.button('Get started').waitFor();
+});
+
 test('an account that could not be deleted is not used again, and goes at the next start', async (t) => {
   const page = await openApp(t, {
     path: '/settings',

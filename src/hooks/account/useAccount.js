@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useNavigationContainerRef } from 'expo-router';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useToast } from '@/hooks/useToast';
@@ -30,6 +30,18 @@ const NOT_WIPED = 'Some data couldn’t be erased from this device. Delete it ag
 const ACCOUNT_WAITS =
   'This device is wiped. Your account will be deleted once Satlight can connect.';
 
+/** A wipe redirects to onboarding, which would replace a screen that was opened any sooner. */
+const untilOnboarding = (navigation) =>
+  new Promise((resolve) => {
+    const stop = navigation.addListener('state', check);
+    function check() {
+      if (navigation.getCurrentRoute()?.name !== 'onboarding') return;
+      stop();
+      resolve();
+    }
+    check();
+  });
+
 /**
  * `signedOutOf` lists the addresses whose accounts this device has used and can no longer reach.
  * After `deleteData()` the user is asked to sign in to each, so that it can be deleted too.
@@ -37,6 +49,7 @@ const ACCOUNT_WAITS =
 export function useDeleteData() {
   const dispatch = useDispatch();
   const showToast = useToast();
+  const navigation = useNavigationContainerRef();
   const account = useSelector(selectAccount);
   const signedOutOf = account.signedOutOf.filter((address) => address !== account.signedInAs);
 
@@ -49,8 +62,10 @@ export function useDeleteData() {
     const [wipe] = await Promise.allSettled([wiping]);
     const [deletion] = await Promise.allSettled([dispatch(deleteAccount())]);
     const problem = (wipe.reason && NOT_WIPED) || (deletion.reason && ACCOUNT_WAITS);
-    if (toDelete.length > 0) openWithErrand('/sign-in', { toDelete });
     if (problem || toDelete.length === 0) showToast({ message: problem || DELETED });
+    if (toDelete.length === 0) return;
+    await untilOnboarding(navigation);
+    openWithErrand('/sign-in', { toDelete });
   }
   return { signedOutOf, deleteData };
 }
