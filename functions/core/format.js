@@ -63,6 +63,13 @@ export function createFormat(locale) {
   const percent = (value, { decimals = 1, signed } = {}) =>
     write((value ?? NaN) / 100, { style: 'percent', decimals, signed });
 
+  /** A share of a whole, which reads 0% or 100% only if it is none or all of it. */
+  function share(value) {
+    const whole = (part) => percent(part, { decimals: 0 });
+    if (value > 0 && value < 1) return `<${whole(1)}`;
+    return value > 99 && value < 100 ? `>${whole(99)}` : whole(value);
+  }
+
   /** "516K" or "1.29M", and with a currency "$1.42T". */
   function compact(value, { currency, signed } = {}) {
     if (!Number.isFinite(value)) return NO_VALUE;
@@ -88,5 +95,5 @@ export function createFormat(locale) {
   const sats = (amountSats, { signed, unit = true } = {}) =>
     withUnit(number(amountSats, { signed }), unit && (Math.abs(amountSats) === 1 ? 'sat' : 'sats'));
 
-  return { money, price, number, percent, compact, btc, sats };
+  return { money, price, number, percent, share, compact, btc, sats };
 }

@@ -92,7 +92,7 @@ function Reports() {
         <Report
           icon="key"
           title="Places"
-          detail={`${format.percent(ownPct ?? 0, { decimals: 0 })} in wallets`}
+          detail={ownPct === null ? 'Where it is' : `${format.share(ownPct)} in wallets`}
           onPress={openPlaces}
         />
       )}

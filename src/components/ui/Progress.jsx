@@ -80,7 +80,7 @@ export function ProgressRing({ percent, label, size = 76, onFeature }) {
         tone={onFeature ? 'onFeature' : 'ink'}
         maxFontSizeMultiplier={1.2}
       >
-        {format.percent(percent, { decimals: 0 })}
+        {format.share(percent)}
       </Text>
     </View>
   );

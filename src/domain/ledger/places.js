@@ -67,7 +67,8 @@ export function moveCoins(balances, transaction) {
 
 /**
  * Each place with its `sats`, fullest first, and the share of all coins that is in wallets. Coins
- * with no place come last, under the name null. A balance below zero shows that a record is missing.
+ * with no place come last, under the name null. A balance below zero shows that a record is missing,
+ * and the share is then null.
  */
 export function custodyOf({ transactions, places }) {
   const balances = transactions.reduce(moveCoins, new Map());
@@ -78,11 +79,8 @@ export function custodyOf({ transactions, places }) {
 
   const heldIn = (some) => sum(some, ({ sats }) => Math.max(sats, 0));
   const ownSats = heldIn(rows.filter(({ kind }) => kind === 'wallet'));
-  return {
-    balances: rows,
-    ownSats,
-    ownPct: heldIn(rows) > 0 ? (100 * ownSats) / heldIn(rows) : null,
-  };
+  const isKnown = heldIn(rows) > 0 && rows.every(({ sats }) => sats >= 0);
+  return { balances: rows, ownSats, ownPct: isKnown ? (100 * ownSats) / heldIn(rows) : null };
 }
 
 /** The place to offer: for incoming coins the last one entered by hand, for others the fullest. */

@@ -7,10 +7,11 @@ import { buyDay, buyNumberOn, coversDay, isPausedOn, plannedBy } from './plan.js
 /** A weekly or monthly buy that is made late still stands for the buy day before it. */
 const buyDayFor = (plan, date) => buyDay(plan, buyNumberOn(plan, date));
 
-/** How a calendar marks a day: 'logged', 'due', 'missed', 'paused' or 'outside' the plan so far. */
+/** How a calendar marks a day: 'logged', 'due', 'missed', 'paused', 'ahead' or 'outside' the plan. */
 export function markOf(plan, loggedDays, date, today) {
   if (loggedDays.has(date)) return 'logged';
-  if (date > today || !coversDay(plan, date) || buyDayFor(plan, date) !== date) return 'outside';
+  if (!coversDay(plan, date) || buyDayFor(plan, date) !== date) return 'outside';
+  if (date > today) return 'ahead';
   if (isPausedOn(plan, date)) return 'paused';
   return date === today ? 'due' : 'missed';
 }

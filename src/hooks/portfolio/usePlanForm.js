@@ -15,8 +15,8 @@ import { usePlanActions, usePlans } from './usePlans';
  * typed so far, once they are valid.
  */
 export function usePlanForm({ startDate, earliestStart, onSaved }) {
-  const { plans, current: { currency, every } = { currency: 'USD', every: 'day' } } = usePlans();
   const own = useSettings().currency;
+  const { plans, current: { currency, every } = { currency: own, every: 'day' } } = usePlans();
   const { rateOf } = useRateLookup(own, plans);
   const { start } = usePlanActions();
 

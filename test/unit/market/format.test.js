@@ -23,6 +23,13 @@ test('what rounds to zero has no sign', () => {
   assert.equal(format.money(-0.001, 'USD'), '$0.00');
   assert.equal(format.money(-0, 'USD', { signed: true }), '$0.00');
   assert.equal(format.percent(-0.04, { signed: true }), '0.0%');
+  assert.deepEqual([0, 0.2, 36.4, 99.8, 100].map(format.share), [
+    '0%',
+    '<1%',
+    '36%',
+    '>99%',
+    '100%',
+  ]);
   assert.equal(format.number(-0.4), '0');
   assert.equal(format.compact(-0.001, { signed: true }), '0');
 });

@@ -173,6 +173,11 @@ test('places have balances, and one that sends more than it has draws on coins w
   assert.deepEqual(ledgerWith(buy(1, 100)).places, []);
 });
 
+test('no share in wallets is given while a balance is below zero', () => {
+  const ledger = ledgerWith(buy(1, 100, { place: 'Trezor' }), sell(0.5, 100));
+  assert.equal(custodyOf(ledger).ownPct, null);
+});
+
 test('a place can be renamed or removed, and that can be undone', () => {
   const before = ledgerWith(buy(1, 100, { place: 'Kraken' }), transfer(0.25, 'Kraken', 'Safe'));
   const after = (place) => applyChange(before, placeChange(before, 'Safe', place)).ledger;

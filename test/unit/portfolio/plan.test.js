@@ -164,7 +164,7 @@ test('the calendar marks each kind of day', () => {
   const resumed = resume(pause(plan, june(3)), june(4));
   assert.deepEqual(
     [1, 2, 3, 4, 5].map((day) => markOf(resumed, new Set([june(1)]), june(day), june(4))),
-    ['logged', 'missed', 'paused', 'due', 'outside'],
+    ['logged', 'missed', 'paused', 'due', 'ahead'],
   );
 });
 

@@ -30,6 +30,7 @@ const MARKS = {
     loggable: true,
   },
   paused: { box: 'bg-goldTint', tone: 'gold', icon: 'pause', words: 'paused' },
+  ahead: { tone: 'soft', words: 'a buy day to come' },
   outside: { tone: 'soft', words: 'not a plan day' },
 };
 

@@ -53,7 +53,8 @@ function NewAmountSheet({ startDate, earliestStart, onClose }) {
       onClose={onClose}
     >
       <Text tone="soft">
-        A new amount starts a new plan. This one runs until then, and stays under past plans.
+        A new amount starts a new plan. This one runs until the start date, and stays under past
+        plans.
       </Text>
       <PlanFields {...fields} />
       <SheetGuard unsaved={fields.values.amount !== ''} />
