@@ -8,6 +8,7 @@ import { savedReplies } from '@/services/savedReplies';
 import { takeTabLock } from '@/services/tabLock';
 import { openStore } from '@/store/openStore';
 import { saveNow } from '@/store/saving';
+import { savedSlices } from '@/store/slices';
 import { setRowAside } from '@/store/stateRows';
 
 const load = () =>
@@ -69,6 +70,8 @@ export function useSavedData() {
   return {
     ...data,
     reopen,
+    // The one row that is no slice is the journal of the last save.
+    damagedText: savedSlices.find(({ name }) => name === data.damagedPart)?.holds ?? 'last changes',
     setDamagedAside: () => setRowAside(data.damagedPart).then(reopen, reopen),
   };
 }

@@ -9,11 +9,13 @@ export const dataRestored = createAction('saved/restored');
 /**
  * A Redux slice that is kept on the device as a versioned row, of any length.
  *
+ * - `holds` names it to the user, as in "your chart lines".
  * - `schema` checks a row on every read, and may transform it into the state.
  * - `pack` turns the state into its row, where the two differ.
  * - `migrations[n]` turns a row of version n - 1 into one of version n.
  */
 export function createSavedSlice({
+  holds,
   version = 1,
   schema,
   pack = (state) => state,
@@ -32,6 +34,7 @@ export function createSavedSlice({
 
   return {
     ...slice,
+    holds,
     version,
     pack,
     unpack,

@@ -8,7 +8,7 @@ import { useSavedData } from '@/hooks/useSavedData';
 
 import { MessagePage } from './MessagePage';
 
-function LoadFailed({ damagedPart, reopen, setDamagedAside }) {
+function LoadFailed({ damagedPart, damagedText, reopen, setDamagedAside }) {
   const [confirming, setConfirming] = useState(false);
 
   return (
@@ -25,7 +25,7 @@ function LoadFailed({ damagedPart, reopen, setDamagedAside }) {
         danger
         visible={confirming}
         title="Continue without it?"
-        message={`Your saved ${damagedPart} can’t be read. Satlight will keep the damaged copy aside on this device and start that part afresh. Everything else stays.`}
+        message={`Satlight can’t read your ${damagedText}. It will keep the damaged copy aside on this device and start that part afresh. Everything else stays.`}
         confirmTitle="Set it aside"
         onConfirm={setDamagedAside}
         onClose={() => setConfirming(false)}

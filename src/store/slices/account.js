@@ -5,6 +5,7 @@ import { createSavedSlice } from '../savedSlice';
 /** Apart from the settings, because none of this belongs in a backup file. */
 export const accountSlice = createSavedSlice({
   name: 'account',
+  holds: 'sign-in details',
   schema: z.object({
     signedInAs: z.string().nullable(),
     signedOutOf: z.array(z.string()).default([]),

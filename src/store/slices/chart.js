@@ -15,6 +15,7 @@ const schema = z.object({
 
 export const chartSlice = createSavedSlice({
   name: 'chart',
+  holds: 'chart choices',
   schema,
   initialState: schema.parse({}),
   reducers: {

@@ -53,6 +53,7 @@ const indexOf = (state, id) => state.messages.findIndex((message) => message.id 
 
 export const chatSlice = createSavedSlice({
   name: 'chat',
+  holds: 'chats',
   schema: z.object({
     messages: z
       .array(z.discriminatedUnion('role', [questionSchema, answerSchema]))

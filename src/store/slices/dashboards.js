@@ -5,6 +5,7 @@ import { createSavedSlice } from '../savedSlice';
 
 export const dashboardsSlice = createSavedSlice({
   name: 'dashboards',
+  holds: 'dashboards',
   schema: recordsSchema,
   pack: toRecords,
   initialState: () => firstState(new Date().toISOString()),

@@ -9,6 +9,7 @@ const without = (items, id) => items.filter((drawing) => drawing.id !== id);
 /** The levels and trend lines that the user has drawn on the chart. */
 export const drawingsSlice = createSavedSlice({
   name: 'drawings',
+  holds: 'chart lines',
   schema: z.object({ items: z.array(drawingSchema) }),
   initialState: { items: [] },
   reducers: {

@@ -8,6 +8,7 @@ const NO_PURCHASE = { followsStore: false, purchase: null };
 
 export const entitlementSlice = createSavedSlice({
   name: 'entitlement',
+  holds: 'Premium status',
   schema: entitlementSchema.extend({
     lastChecked: z.iso.datetime().nullable(),
     // Set by Subscribe or Restore. Until then the store is never asked what the user owns.

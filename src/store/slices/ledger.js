@@ -9,6 +9,7 @@ import { saveNow } from '../saving';
 
 export const ledgerSlice = createSavedSlice({
   name: 'ledger',
+  holds: 'portfolio’s transactions',
   version: 2,
   migrations: { 2: (row) => ({ places: [], ...row }) },
   schema: z

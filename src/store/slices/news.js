@@ -10,6 +10,7 @@ const schema = z.object({ read: z.array(z.string()).default([]) });
 
 export const newsSlice = createSavedSlice({
   name: 'news',
+  holds: 'list of stories read',
   schema,
   initialState: schema.parse({}),
   reducers: {

@@ -7,6 +7,7 @@ import { saveNow } from '../saving';
 
 export const plansSlice = createSavedSlice({
   name: 'plans',
+  holds: 'plans',
   version: 2,
   migrations: {
     2: ({ items }) => ({

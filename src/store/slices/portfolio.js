@@ -9,6 +9,7 @@ const MAPPINGS_KEPT = 20;
 /** What the portfolio's screens remember: the gains report's choices, and spreadsheets' columns. */
 export const portfolioSlice = createSavedSlice({
   name: 'portfolio',
+  holds: 'gains and import choices',
   schema: z.object({
     gains: z.object({
       method: z.enum(METHODS),

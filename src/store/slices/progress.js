@@ -22,6 +22,7 @@ const reducerFor = (step) => (state, action) => step(original(state), action.pay
 
 export const progressSlice = createSavedSlice({
   name: 'progress',
+  holds: 'course progress',
   schema: progressSchema,
   initialState: NO_PROGRESS,
   reducers: {

@@ -11,6 +11,7 @@ const isSameStory = (a, b) => idsOf(a).some((id) => idsOf(b).includes(id));
 /** Whole cards, newest first, so that they outlast the server's archive. */
 export const savedStoriesSlice = createSavedSlice({
   name: 'savedStories',
+  holds: 'saved stories',
   schema: z.object({ items: z.array(storyCardSchema) }),
   initialState: { items: [] },
   reducers: {

@@ -5,6 +5,7 @@ import { createSavedSlice } from '../savedSlice';
 
 export const settingsSlice = createSavedSlice({
   name: 'settings',
+  holds: 'settings',
   schema: z.object({
     level: z.enum(LEVELS),
     currency: z.string().regex(/^[A-Z]{3}$/),

@@ -19,6 +19,7 @@ export const nothingSince = (ledger) => schema.parse({ backedUp: ledger.transact
 /** What has happened to the portfolio since the last backup, for the reminder to make another. */
 export const sinceBackupSlice = createSavedSlice({
   name: 'sinceBackup',
+  holds: 'backup reminder',
   schema,
   initialState: schema.parse({}),
   reducers: {

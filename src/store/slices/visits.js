@@ -9,6 +9,7 @@ const look = z.object({ at: z.number(), priceUsd: z.number().positive() }).nulla
 /** The `latest` price that the user saw, and the last one of their `previous` visit. */
 export const visitsSlice = createSavedSlice({
   name: 'visits',
+  holds: 'last visit’s price',
   schema: z.object({ latest: look, previous: look }),
   initialState: { latest: null, previous: null },
   reducers: { priceSeen: (visits, { payload }) => afterLook(visits, payload) },
