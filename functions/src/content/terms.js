@@ -15,7 +15,7 @@ const NAME = /"[^"]*"|'[^']*'|\w[^,\]\n]*/g;
 const NOT_TERMS = `allocation, backup, bitcoin, btc, catalyst, channel, commission, consensus, dust,
   explorer, indicator, protocol, sat, scaling, seed, spread, support, turnover, worthless, yield,
   address, call, put, long, short, margin, premium, profit, loss, price, security, signature,
-  bitcoin transfer, bitcoin mining, rebalancing`;
+  bitcoin transfer, bitcoin mining, rebalancing, custodian`;
 const NOT_NEWS = /^(satlight-|bitcoin$|bitcoin-price$)/;
 
 // How headlines name topics, where a question would not.

@@ -177,6 +177,7 @@ test('a headline’s terms are its longest names, and never everyday words', () 
   const ids = (title) => termsIn(title).map(({ id }) => id);
   assert.deepEqual(ids('Two mining pools lift Bitcoin’s hashrate'), ['mining-pool', 'hash-rate']);
   assert.deepEqual(ids('Mt. Gox Repays as the Fed Meets'), ['mt-gox', 'interest-rates']);
+  assert.deepEqual(ids('Bitcoin ETF issuer adds a custodian'), ['spot-etf']);
   assert.deepEqual(ids('Seed round to spread support for the future of Bitcoin'), []);
 });
 

@@ -21,14 +21,18 @@ const TAP_SLACK = 12;
 const COMPACT_FROM = 100_000;
 const GUIDE_TONES = ['rose', 'sky', 'soft'];
 
-const shortDigits = (size) =>
-  size < COMPACT_FROM ? format.number(size, { maxDecimals: 2 }) : format.compact(size);
+function shortDigits(size, isMoney) {
+  if (size >= COMPACT_FROM) return format.compact(size);
+  return format.number(size, { decimals: isMoney && size % 1 ? 2 : 0, maxDecimals: 2 });
+}
+
+const singular = (unit) => unit.replace(/(sh)es$|([a-z]{3})s$/, '$1$2');
 
 /** Writes a plot's values, with the sign ahead of a prefix: -$500. */
 export const valueWriter =
   ({ prefix = '', suffix = '' }, digitsOf = shortDigits) =>
   (value) =>
-    `${value < 0 ? '-' : ''}${prefix}${digitsOf(Math.abs(value))}${suffix}`;
+    `${value < 0 ? '-' : ''}${prefix}${digitsOf(Math.abs(value), prefix !== '')}${value === 1 ? singular(suffix) : suffix}`;
 
 function Band({ from, to, tone, x, bottom, plotWidth }) {
   const { colors } = useTheme();

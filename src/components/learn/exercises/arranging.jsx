@@ -173,7 +173,9 @@ export function Sort({ groups, items, seed, finished, onFinish }) {
             key={text}
             verdict={verdictOf(right)}
             title={text}
-            reason={(!right || text === last.text) && why}
+            reason={
+              right ? text === last.text && why : `You missed this one, which belongs here. ${why}`
+            }
           />
         ))}
       </View>

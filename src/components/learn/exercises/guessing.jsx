@@ -100,7 +100,7 @@ function describePoint(diagram, at) {
         (name, part) => `${name} ${write(diagram.candles[at][part])}`,
       )
     : diagram.series.map(({ name, values: all }) => `${name} ${write(all[at])}`);
-  return `${at + 1} of ${pointCount(diagram)}: ${values.join(', ')}`;
+  return `Point ${at + 1} of ${pointCount(diagram)}: ${values.join(', ')}`;
 }
 
 /** The arrows and the line between them let the chart be read and answered without seeing it. */
