@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { openApp } from '../support/browser.js';
+import { button, press } from '../support/learnPage.js';
+import { wholeLessons } from '../support/lessons.js';
 
 const hasTitle = (page, title) => page.waitForFunction((text) => document.title === text, title);
 
@@ -52,4 +54,32 @@ test('a sheet closes in each of its ways, and Enter follows a link once', async 
   await page.getByRole('link', { name: 'Privacy' }).press('Enter');
   await hasTitle(page, 'Privacy · Satlight');
   assert.equal(await page.getByText('What stays on this device').count(), 1);
+});
+
+const untilInView = async (page, locator) =>
+  page.waitForFunction(
+    (element) => {
+      const { x, y, width, height } = element.getBoundingClientRect();
+      return element.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+    },
+    await locator.elementHandle(),
+  );
+
+test('on a small phone, a form’s error and a restarted exercise come into view', async (t) => {
+  const page = await openApp(t, { path: '/settings', viewport: { width: 320, height: 568 } });
+  await press(page, /^Back up to a file/);
+  await page.getByRole('switch', { name: /^Lock with a passphrase/ }).click();
+  await page.getByLabel('Passphrase', { exact: true }).fill('four long words here');
+  await press(page, 'Save backup');
+  await untilInView(page, page.getByText('The two don’t match.'));
+
+  const lesson = wholeLessons.find(({ id }) => id === 'reading-a-candle');
+  const { prompt, right } = lesson.figures.find(
+    ({ exercise }) => exercise?.kind === 'predict',
+  ).exercise;
+  await page.goto(`/courses/${lesson.courseId}/${lesson.id}`);
+  await page.getByRole('radio', { name: right }).click();
+  await button(page, 'Try again').evaluate((link) => link.scrollIntoView({ block: 'start' }));
+  await press(page, 'Try again');
+  await untilInView(page, page.getByText(prompt));
 });

@@ -35,9 +35,10 @@ const CONTENTS = [
 
 export function PassphraseField({ control, name, ...props }) {
   const { field, fieldState } = useController({ control, name });
-  const { value, onChange, onBlur } = field;
+  const { ref, value, onChange, onBlur } = field;
   return (
     <Field
+      ref={ref}
       secureTextEntry
       autoCapitalize="none"
       autoCorrect={false}

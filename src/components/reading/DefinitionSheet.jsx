@@ -80,7 +80,7 @@ export function DefinitionSheet({ topicId, title = 'Definition', onClose, childr
   }
 
   const footer = trail.at(-1) && (
-    <View className="flex-row gap-2 pt-2">
+    <View className="flex-row gap-2">
       {trail.length > 1 && (
         <Button
           title="Back"

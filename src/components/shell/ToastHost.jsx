@@ -29,7 +29,7 @@ function Toast({ message, action, onDone }) {
       style={{ boxShadow: shadows.floating }}
       {...dismiss}
     >
-      <Text variant="detail" weight="bold" tone="onFeature" className="flex-1 py-2">
+      <Text variant="detail" weight="bold" tone="onFeature" className="min-w-0 flex-1 py-2">
         {message}
       </Text>
       {action && <Button title={action.title} variant="onFeature" size="small" onPress={act} />}

@@ -13,7 +13,7 @@ export function Banner({ icon, message, tone = 'gold', children }) {
       className={clsx('min-h-11 flex-row items-center gap-2 rounded-control px-3', TINTS[tone])}
     >
       <Icon name={icon} size={18} tone={tone} />
-      <Text variant="detail" weight="bold" tone={tone} className="flex-1 py-2">
+      <Text variant="detail" weight="bold" tone={tone} className="min-w-0 flex-1 py-2">
         {message}
       </Text>
       {children}

@@ -1,10 +1,11 @@
 import { clsx } from 'clsx';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { useTheme } from '@/theme/useTheme';
 
 import { Icon } from './Icon';
+import { useReveal } from './ScrollArea';
 import { Text } from './Text';
 
 export function FieldError({ message }) {
@@ -35,8 +36,14 @@ export function Field({
   const [focused, setFocused] = useState(false);
   const border = error ? 'border-down' : focused ? 'border-brand' : 'border-line';
 
+  const whole = useRef(null);
+  const reveal = useReveal();
+  useEffect(() => {
+    if (error && focused) reveal(whole.current);
+  }, [error, focused, reveal]);
+
   return (
-    <View className={clsx('gap-1.5', className)}>
+    <View ref={whole} collapsable={false} className={clsx('gap-1.5', className)}>
       {!hideLabel && (
         <Text variant="detail" weight="bold" tone="ink">
           {label}

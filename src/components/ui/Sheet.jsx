@@ -8,6 +8,7 @@ import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { layout, motion } from '@/theme/tokens';
 
 import { Button } from './Button';
+import { FieldError } from './Field';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { ScrollArea } from './ScrollArea';
@@ -71,7 +72,7 @@ function Panel({ title, tall, top, footer, scrollKey, onClose, children }) {
         onClose={afterDraggedAway}
       >
         <BottomSheetView style={{ [tall ? 'height' : 'maxHeight']: room, paddingBottom: below }}>
-          <View className="-mt-11 min-h-11 justify-center pl-4 pr-14">
+          <View className="-mt-11 min-h-11 justify-center py-2 pl-4 pr-14">
             <Text variant="subtitle" role="heading" aria-level={2}>
               {title}
             </Text>
@@ -85,7 +86,7 @@ function Panel({ title, tall, top, footer, scrollKey, onClose, children }) {
           >
             {children}
           </ScrollArea>
-          {footer && <View className="gap-2 px-4 pb-4">{footer}</View>}
+          {footer && <View className="gap-2 px-4 pb-4 pt-2">{footer}</View>}
         </BottomSheetView>
       </BottomSheet>
     </View>
@@ -138,6 +139,7 @@ export function ConfirmSheet({
   cancelTitle = 'Cancel',
   danger,
   loading,
+  error,
   onConfirm,
   children,
   ...sheet
@@ -147,6 +149,7 @@ export function ConfirmSheet({
       {...sheet}
       footer={
         <>
+          <FieldError message={error} />
           <Button
             title={confirmTitle}
             variant={danger ? 'danger' : 'primary'}

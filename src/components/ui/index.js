@@ -15,7 +15,7 @@ export { Overlay } from './Overlay';
 export { ProgressBar, ProgressRing } from './Progress';
 export { AsOf, Resource, RetryCard } from './Resource';
 export { CardPart, Divider, Row, RowGroup } from './Row';
-export { ScrollArea } from './ScrollArea';
+export { ScrollArea, useReveal } from './ScrollArea';
 export { SectionTitle } from './SectionTitle';
 export { Segmented } from './Segmented';
 export { ConfirmSheet, DiscardSheet, Sheet, SheetGuard } from './Sheet';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { ConfirmSheet, FieldError, Row } from '@/components/ui';
+import { ConfirmSheet, Row } from '@/components/ui';
 import { useAccount } from '@/hooks/account/useAccount';
 
 function SignOutRow({ signedInAs, signOut, signingOut, signOutFailed }) {
@@ -20,11 +20,10 @@ function SignOutRow({ signedInAs, signOut, signingOut, signOutFailed }) {
         message="Your portfolio, chats and progress stay on this device. So does Premium, if you bought or restored it here."
         confirmTitle="Sign out"
         loading={signingOut}
+        error={signOutFailed && 'Couldn’t sign out. Try again.'}
         onConfirm={signOut}
         onClose={() => setConfirming(false)}
-      >
-        <FieldError message={signOutFailed && 'Couldn’t sign out. Try again.'} />
-      </ConfirmSheet>
+      />
     </>
   );
 }

@@ -6,7 +6,7 @@ import { useDeleteData } from '@/hooks/account/useAccount';
 import { useTier } from '@/hooks/useTier';
 
 const WHAT_GOES = [
-  { icon: 'wallet', text: 'Your portfolio and daily plans' },
+  { icon: 'wallet', text: 'Your portfolio and plans' },
   { icon: 'school', text: 'Your course progress, chats and saved stories' },
   { icon: 'grid', text: 'Your dashboards and settings' },
   { icon: 'person', text: 'Your account and alerts on the server' },

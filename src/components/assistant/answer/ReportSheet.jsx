@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { ConfirmSheet, FieldError, RadioMark, Row, RowGroup } from '@/components/ui';
+import { ConfirmSheet, RadioMark, Row, RowGroup } from '@/components/ui';
 import { REPORT_KEPT_DAYS, REPORT_REASONS } from '@/domain/assistant/reports';
 import { useReport } from '@/hooks/assistant/useThread';
 import { useToast } from '@/hooks/useToast';
@@ -16,9 +16,10 @@ export function ReportSheet({ answer, onClose }) {
   return (
     <ConfirmSheet
       title="Report this answer"
-      message={`This answer and your question will be saved on Satlight’s server for ${REPORT_KEPT_DAYS} days, so that we can review them. The rest of your thread is not.`}
+      message={`This answer and your question will be saved on Satlight’s server for ${REPORT_KEPT_DAYS} days, so that we can review them. The rest of your thread isn’t included.`}
       confirmTitle="Send report"
       loading={report.sending}
+      error={report.failed && 'The report wasn’t sent. Check your connection and try again.'}
       onConfirm={() => report.send(reason)}
       onClose={onClose}
     >
@@ -34,9 +35,6 @@ export function ReportSheet({ answer, onClose }) {
           />
         ))}
       </RowGroup>
-      <FieldError
-        message={report.failed && 'The report wasn’t sent. Check your connection and try again.'}
-      />
     </ConfirmSheet>
   );
 }

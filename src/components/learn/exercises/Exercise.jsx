@@ -1,6 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
 
-import { Button, Text } from '@/components/ui';
+import { Button, Text, useReveal } from '@/components/ui';
 import { useExercise } from '@/hooks/learn/useProgress';
 
 import { Verdict } from '../answering';
@@ -26,7 +27,14 @@ const KINDS = {
 export function Exercise({ lesson, id, kind, prompt, explanation, ...content }) {
   const { title, Body } = KINDS[kind];
   const { done, finish } = useExercise(lesson, id);
-  const [{ seed, outcome }, setTurn] = useState(() => ({ seed: Math.random() }));
+  const [{ seed, outcome, isRetry }, setTurn] = useState(() => ({ seed: Math.random() }));
+
+  // Starting again shrinks the card, which would leave the reader far below it.
+  const card = useRef(null);
+  const reveal = useReveal();
+  useEffect(() => {
+    if (isRetry) reveal(card.current);
+  }, [isRetry, reveal]);
 
   function end(result) {
     setTurn({ seed, outcome: result });
@@ -34,26 +42,28 @@ export function Exercise({ lesson, id, kind, prompt, explanation, ...content }) 
   }
 
   return (
-    <BlockCard badge={YOUR_TURN} title={title} done={done}>
-      <Text variant="subtitle">{prompt}</Text>
-      <Body key={seed} {...content} seed={seed} finished={Boolean(outcome)} onFinish={end} />
-      {outcome && (
-        <>
-          <Verdict
-            verdict={outcome.right ? 'right' : 'noted'}
-            title={outcome.title}
-            message={explanation}
-          />
-          <Button
-            title="Try again"
-            icon="refresh"
-            variant="link"
-            size="small"
-            className="-my-2 self-center"
-            onPress={() => setTurn({ seed: Math.random() })}
-          />
-        </>
-      )}
-    </BlockCard>
+    <View ref={card} collapsable={false}>
+      <BlockCard badge={YOUR_TURN} title={title} done={done}>
+        <Text variant="subtitle">{prompt}</Text>
+        <Body key={seed} {...content} seed={seed} finished={Boolean(outcome)} onFinish={end} />
+        {outcome && (
+          <>
+            <Verdict
+              verdict={outcome.right ? 'right' : 'noted'}
+              title={outcome.title}
+              message={explanation}
+            />
+            <Button
+              title="Try again"
+              icon="refresh"
+              variant="link"
+              size="small"
+              className="-my-2 self-center"
+              onPress={() => setTurn({ seed: Math.random(), isRetry: true })}
+            />
+          </>
+        )}
+      </BlockCard>
+    </View>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { proposeAlert } from '@/components/alerts/kinds';
@@ -39,17 +39,20 @@ const UNITS = [
 /** A field whose text `read` turns into a `{ value }` to add, or an `{ error }` to show. */
 function AddField({ action, read, onAdd, ...field }) {
   const [{ text, error }, setEntry] = useState({ text: '' });
+  const input = useRef(null);
 
   function add() {
     const result = read(text);
     setEntry(result.error ? { text, error: result.error } : { text: '' });
-    if (!result.error) onAdd(result.value);
+    if (result.error) input.current.focus();
+    else onAdd(result.value);
   }
 
   return (
     <>
       <Field
         {...field}
+        ref={input}
         value={text}
         error={error}
         maxLength={24}
