@@ -27,6 +27,9 @@ const CANNOT_TELL = {
   ],
 };
 
+/** Undefined while there is no month to judge by. */
+export const feeVerdict = ({ month }) => VERDICTS[month?.verdict]?.headline;
+
 /** A source that gives whole numbers reports a low rate as 0. */
 export const feeRateText = (rate, format) =>
   rate === 0
@@ -83,7 +86,7 @@ export function explainFees(fees, level, write) {
     cannotTell: CANNOT_TELL[name][step],
   });
   return {
-    headline: VERDICTS[fees.month?.verdict]?.headline ?? 'The cost of moving coins',
+    headline: feeVerdict(fees) ?? 'The cost of moving coins',
     now: part('now', nowSentences(fees, write)),
     blocks: fees.blocks && part('blocks', blockSentences(fees.blocks, write)),
     difficulty: fees.difficulty && part('difficulty', difficultySentences(fees.difficulty, write)),

@@ -42,12 +42,19 @@ const rows = (types, fields) => ({ types, fields });
 const PRICE = money('Price of one bitcoin', 'price');
 const HEIGHT = count('Block height', 'height');
 
+/** The sats that were sold, if a single buy must have brought them all. */
+function soldFromOneBuy(trades) {
+  const sales = trades.filter(({ type }) => type === 'sell');
+  const sold = sales.reduce((sum, sale) => sum + btcToSats(sale.btc ?? 0), 0);
+  return trades.length === sales.length + 1 ? sold : 0;
+}
+
 /** A trade with no size is of all that is held or sold, or else of one coin. */
 function sizeOf(trade, held, trades) {
   if (trade.btc) return btcToSats(trade.btc);
   if (trade.money && trade.price) return satsBought(trade.money, trade.price);
   if (trade.type === 'sell') return Math.round((held.sats * (trade.pct ?? 100)) / 100);
-  return btcToSats(trades.find((other) => other.btc)?.btc ?? 1);
+  return soldFromOneBuy(trades) || btcToSats(trades.find((other) => other.btc)?.btc ?? 1);
 }
 
 const trading = {
@@ -67,9 +74,8 @@ const trading = {
   },
   lacks: ({ trades = [] }) => {
     const buys = trades.filter(({ type }) => type === 'buy');
-    return buys.length > 0 && buys.every((buy) => buy.price || (buy.btc && buy.money))
-      ? undefined
-      : 'buy.price';
+    const isPriced = (buy) => buy.price || (buy.money && (buy.btc || soldFromOneBuy(trades)));
+    return buys.length > 0 && buys.every(isPriced) ? undefined : 'buy.price';
   },
   work({ trades, fee = 0, feePct = 0, price: now }) {
     const held = { sats: 0, cost: 0n };
@@ -582,19 +588,20 @@ export const SUMS = {
 export const amountSchema = z.number().min(1e-8).max(1e15);
 
 const UNIT_NOTES = {
-  btc: ', in BTC',
-  percent: ', in percent',
-  years: ', in years',
-  vbytes: ', in vB',
-  feeRate: ', in sat/vB',
+  btc: 'in BTC',
+  percent: 'in percent',
+  years: 'in years',
+  vbytes: 'in vB',
+  feeRate: 'in sat/vB',
 };
 
 function schemaOf({ label, unit, live, options, types, fields }) {
   if (options) return z.enum(options).default(options[0]);
+  const note = UNIT_NOTES[unit] && !label.endsWith(UNIT_NOTES[unit]) && `, ${UNIT_NOTES[unit]}`;
   if (!types)
     return amountSchema
       .optional()
-      .describe(`${label}${UNIT_NOTES[unit] ?? ''}${live ? '; the latest if left out' : ''}`);
+      .describe(`${label}${note || ''}${live ? '; the latest if left out' : ''}`);
   return z
     .array(inputsSchema(fields).extend({ type: z.enum(Object.keys(types)) }))
     .max(MOST_ROWS)
@@ -669,10 +676,12 @@ export function printAmount({ unit, value }, format, currency) {
       maxDecimals: Math.min(14, Math.max(2, 2 - Math.floor(Math.log10(Math.abs(number) || 1)))),
       signed: unit === 'change',
     });
-  const cash = (amount) =>
-    Number.isInteger(Number(amount.toFixed(2))) && amount >= 1
-      ? format.money(amount, currency, { decimals: 0 })
-      : format.price(amount, currency);
+  function cash(amount) {
+    // Only what is under a cent, such as the worth of a sat, needs more places than money has.
+    if (amount < 0.01) return format.price(amount, currency);
+    const isWhole = Number.isInteger(Number(amount.toFixed(2)));
+    return format.money(amount, currency, { decimals: amount < 1 ? 2 : isWhole ? 0 : undefined });
+  }
   if (unit === 'money') return cash(value);
   if (unit === 'gain') return `${value < 0 ? '-' : '+'}${cash(Math.abs(Number(value.toFixed(2))))}`;
   if (unit === 'btc') return format.btc(btcToSats(value));

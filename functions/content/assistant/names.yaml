@@ -84,7 +84,7 @@ halving:
 measure:
   mvrv: mvrv
   mayer: mayer
-  realised: realised, realized
+  realised: realised price, realized price, realised cap, realized cap
   average200w: 200 week, 200w, 200 wma
   drawdown: drawdown
 
@@ -118,7 +118,7 @@ landmarks:
 
 # Words that tell what the amounts after them are for.
 deeds:
-  buy: buy, bought, purchased, got, grabbed, added, invested, put, paid, picked, stacked, spent, entered, entry, aped
+  buy: buy, bought, purchased, got, grabbed, added, invested, put, paid, cost, picked, stacked, spent, entered, entry, aped
   sell: sell, sold, dumped, cashed, offloaded, exited, closed, exit, unloaded
   rise: up, rise, rises, rose, gains, pumps, climbs, jumps, rallies, bounces, recovers
   fall: down, fall, fell, drops, dumps, crashes, loses, dips, tanks

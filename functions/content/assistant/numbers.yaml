@@ -70,6 +70,8 @@ idioms:
   if bitcoin halved: if bitcoin is halving 50%
   price halves: price falls 50%
   price halved: price fell 50%
+  the other half at: 100% at
+  the other half for: 100% for
   christmas: 25 december
   xmas: 25 december
   for christmas: as a gift

@@ -7,7 +7,7 @@ unknown:
   advanced: No record has that id.
 
 holders:
-  question: Who holds the most bitcoin?
+  question: Who holds how much bitcoin?
   topic: whales
   alone: true
   beginner: |-
@@ -93,7 +93,7 @@ mistakes:
 brief:
   question: What did I miss?
   alone: true
-  followUps: [What's in the news today?, Why did the price move today?]
+  followUps: [What's in the news?, Why did the price move today?]
   beginner: Here is what changed since you last looked.
   intermediate: This brief covers the time you were away, with the unusual first.
   advanced: Changes over the interval follow, ranked by rarity, with no cause implied.

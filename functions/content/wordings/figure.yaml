@@ -38,7 +38,7 @@ allTimeHigh:
   advanced: '{{date | day}} printed the intraday all-time high, **{{high | money}}**. Spot of {{now | money}} sits {{gap | gap}} it. {{#climb}}Regaining it takes a rise of {{climb | percent}}.{{/climb}}'
 
 range:
-  question: What are today's high and low?
+  question: What are the recent highs and lows?
   topic: support-and-resistance
   card: { label: 24-hour high, value: '{{high | money}}', screen: markets }
   beginner: In the last 24 hours the low was **{{low | money}}** and the high was **{{high | money}}**. In the past week it ran from {{weekLow | money}} to {{weekHigh | money}}. The price is {{now | money}}.
@@ -46,11 +46,11 @@ range:
   advanced: Hourly candles give a 24-hour low of **{{low | money}}** and high of **{{high | money}}**, against spot at {{now | money}}. The 7-day extremes are {{weekLow | money}} and {{weekHigh | money}}, and the 30-day ones {{monthLow | money}} and {{monthHigh | money}}, on one venue.
 
 volume:
-  question: How much was traded yesterday?
+  question: How much is being traded in a day?
   topic: volume
   card: { label: Volume · daily, value: '{{btc | rough}} BTC', screen: markets }
   beginner: About **{{btc | rough}} BTC** changed hands on the last full day. That counts just the [exchange](topic:exchange) behind our chart. A usual day this month saw {{usual | rough}} BTC.
-  intermediate: Yesterday's [volume](topic:volume) was **{{btc | rough}} BTC**, against a 30-day average of {{usual | rough}} BTC, on one exchange.
+  intermediate: The last full day's [volume](topic:volume) was **{{btc | rough}} BTC**, against a 30-day average of {{usual | rough}} BTC, on one exchange.
   advanced: The last closed daily candle has a volume of **{{btc | rough}} BTC** (30-day mean {{usual | rough}} BTC). That is a single spot venue, without derivatives or ETFs.
 
 volatility:
@@ -64,7 +64,7 @@ volatility:
 rsi:
   question: What is RSI right now?
   topic: rsi
-  followUps: [What is the daily MACD?, Why did the price move today?]
+  followUps: [What is MACD right now?, Why did the price move today?]
   card: { label: 'RSI 14 · {{name}}', value: '{{rsi | tenths}}', screen: markets }
   beginner: >-
     The {{name}} [RSI](topic:rsi) reads **{{rsi | tenths}}** out of 100.
@@ -80,7 +80,7 @@ rsi:
     {{#isHigh}}overbought{{/isHigh}}{{#isLow}}oversold{{/isLow}}{{#isBetween}}neutral, neither overbought nor oversold,{{/isBetween}} by the 70/30 convention.
 
 macd:
-  question: What is the daily MACD?
+  question: What is MACD right now?
   topic: macd
   followUps: [What is RSI right now?, Where are the EMAs today?]
   card: { label: 'MACD · {{name}}', value: '{{line | signed}}', screen: markets }
@@ -98,7 +98,7 @@ ema:
   advanced: 'On {{name}} candles, the open one included, spot of {{now | money}} sits {{#averages}}{{gap | gap}} [EMA({{length}})](topic:ema), **{{average | money}}**; {{/averages}}each lags by about half its length.'
 
 sma:
-  question: Where is the 200-day average?
+  question: Where is the moving average now?
   topic: simple-moving-average
   card: { label: 'SMA {{length}} · {{name}}', value: '{{average | money}}', screen: markets }
   beginner: 'The price is {{now | money}}. {{#averages}}Its {{length}}-{{candle}} [average](topic:simple-moving-average) is **{{average | money}}**. The price is {{gap | gap}} that. {{/averages}}'
@@ -134,17 +134,17 @@ medianFee:
   question: Are fees high right now?
   topic: fee-rate
   alone: true
-  card: { label: Median fee, value: '{{rate | feeRate}}', screen: onchain }
+  card: { label: Median fee, value: '{{median | feeRate}}', screen: onchain }
   beginner: |-
-    A simple payment costs about **{{fee | sats}}{{#cost}}, or {{cost | smallMoney}}{{/cost}}**. The network is {{state}}. The going [fee rate](topic:fee-rate) is {{rate | feeRate}}.
+    {{#verdict}}**{{verdict}}.**{{/verdict}} A usual payment costs about **{{cost}}**{{#goingRate}}, at the going [rate](topic:fee-rate) of {{goingRate}}{{/goingRate}}. {{#median}}The [median](topic:fee-rate), or middle, fee is {{median | feeRate}}.{{/median}} {{^verdict}}I can't tell just now if that is high or low.{{/verdict}}
 
     A [sat](topic:satoshi-unit) is the smallest piece of a bitcoin. The fee depends on how busy things are, and not on how much you send. Your [wallet](topic:wallet) shows the exact fee before you pay.
   intermediate: |-
-    The median [fee rate](topic:fee-rate) is **{{rate | feeRate}}**, so the network is {{state}}. A typical {{size}} vB payment costs about {{fee | sats}}{{#cost}}, or {{cost | smallMoney}}{{/cost}}.
+    {{#verdict}}**{{verdict}}.**{{/verdict}} A typical {{size}} vB payment costs about **{{cost}}**{{#goingRate}}, at the half-hour [rate](topic:fee-rate) of {{goingRate}}{{/goingRate}}. {{#median}}The median [fee rate](topic:fee-rate) is **{{median | feeRate}}**.{{/median}} {{^verdict}}The last month's fees are unavailable, so I can't say whether that is high.{{/verdict}}
 
-    Fee = rate × size, whatever the amount sent. Bid above the median for a quick confirmation, or below it if you can wait in the [mempool](topic:mempool). Exchanges set their own withdrawal fees.
+    Fee = rate × size, whatever the amount sent. Bid more for a quick confirmation, or less if you can wait in the [mempool](topic:mempool). Exchanges set their own withdrawal fees.
   advanced: |-
-    At a median of **{{rate | feeRate}}**, the [fee market](topic:fee-rate) is {{state}}. A one-input, two-output native SegWit spend of about {{size}} vB pays {{fee | sats}}{{#cost}}, or {{cost | smallMoney}}{{/cost}}.
+    {{#verdict}}**{{verdict}}**, against the last 30 days.{{/verdict}} A one-input, two-output native SegWit spend of {{size}} vB pays **{{cost}}**{{#goingRate}} at the three-block estimate of {{goingRate}}{{/goingRate}}. {{#median}}The median [fee rate](topic:fee-rate) stands at **{{median | feeRate}}**.{{/median}} {{^verdict}}The 30-day history is unavailable, so there is no verdict.{{/verdict}}
 
     A median describes recent demand and lags a sudden burst, so check the virtual size queued above your bid in the [mempool](topic:mempool). Each extra native SegWit input adds about 68 vB. A low bid can be raised later with [RBF or CPFP](topic:stuck-transaction).
 

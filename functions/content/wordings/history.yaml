@@ -7,7 +7,7 @@ beforeHistory:
   advanced: No candle covers that date, as the series opens on {{start | day}}.
 
 pastPrice:
-  question: What was the price on a past date?
+  question: What was the price on a past day or period?
   topic: price-milestones
   alone: true
   beginner: |-
@@ -24,7 +24,7 @@ pastPrice:
     These are UTC candles from one exchange, and extremes differ by venue.
 
 pastPurchase:
-  question: What would a past purchase be worth now?
+  question: How would a past purchase have done?
   topic: profit-and-loss
   alone: true
   beginner: |-
@@ -58,7 +58,7 @@ pastRegularBuying:
     The return is on total outlay and is not time-weighted. It ignores fees and depends on the window.
 
 returns:
-  question: How has bitcoin done over the past year?
+  question: How has bitcoin done over a period?
   topic: bitcoin-price
   alone: true
   beginner: |-
@@ -81,7 +81,7 @@ chart:
   advanced: "The range from {{start | day}} is **{{change | move}}**: base {{open | money}}, last {{close | money}}, low **{{low | money}}** ({{lowDate | day}}), high **{{high | money}}** ({{highDate | day}}), on one venue's candles."
 
 pastHalving:
-  question: When was the last halving?
+  question: When was a past halving?
   topic: halving-history
   beginner: '[Halving](topic:halving) number {{number}} was on **{{date | day}}**. It cut the new coins in each [block](topic:block) from {{before | exact}} to {{after | exact}} BTC. That was block {{height | number}}.'
   intermediate: On **{{date | day}}**, {{days | number}} days ago, [halving](topic:halving) {{number}} took the subsidy from {{before | exact}} down to {{after | exact}} BTC at block {{height | number}}.
@@ -96,7 +96,7 @@ fees:
   advanced: The count is of one node's [mempool](topic:mempool), so other nodes differ.
 
 cycle:
-  question: Where are we in the cycle?
+  question: What do the cycle measures show now?
   topic: market-cycles
   beginner: There have been only a few cycles. Nobody knows if the next will look the same.
   intermediate: Four cycles are too few to rely on, and nobody can tell a top or a bottom until later.

@@ -1,7 +1,7 @@
 # How headlines and events are worded.
 
 news:
-  question: What's in the news today?
+  question: What's in the news?
   alone: true
   followUps: [Why did the price move today?, What did I miss?]
   beginner: |-

@@ -81,7 +81,7 @@ targetPrice:
   advanced: Solving for price gives **{{target}}**{{#fromToday}} ({{fromToday}} against {{price}}){{/fromToday}}, gross of exit costs and tax. It implies no probability of getting there.
 
 regularBuying:
-  question: What would regular buys add up to?
+  question: How would regular buys work out?
   topic: dollar-cost-averaging
   beginner: |-
     {{#buysNeeded}}It takes **{{buysNeeded}} {{every}}s** to reach {{goalBtc}}.{{/buysNeeded}} {{#each}}It takes **{{each}} a {{every}}** to reach {{goalBtc}} in {{years}}, at {{price}} a coin.{{/each}} {{#buys}}{{amount}} a {{every}} adds up to **{{putIn}}** over {{buys}} {{every}}s.{{/buys}} {{#gathered}}At {{price}} a coin, that would buy {{gathered}}.{{/gathered}} {{#worth}}At {{later}} it would be worth **{{worth}}**.{{/worth}} {{#grown}}At {{yearlyPct}} a year, it would grow to **{{grown}}**.{{/grown}}
@@ -97,7 +97,7 @@ regularBuying:
     A year counts as 365 days, 52 weeks or 12 months. The real cost is the harmonic mean of the prices paid, plus fees, so this is no forecast.
 
 growth:
-  question: What does steady yearly growth come to?
+  question: How does steady yearly growth work out?
   topic: profit-and-loss
   beginner: '{{#becomes}}{{start}} would grow to **{{becomes}}** in {{years}}, at {{yearlyPct}} a year.{{/becomes}}{{#rate}}That is **{{rate}}** a year, to go from {{start}} to {{end}}{{^end}}{{times}} that{{/end}} in {{years}}.{{/rate}}{{#takes}}It would take **{{takes}}** to go from {{start}} to {{end}}{{^end}}{{times}} that{{/end}}, at {{yearlyPct}} a year.{{/takes}} This is a sum, not a forecast. Real prices jump up and down.'
   intermediate: '{{#becomes}}Compounding {{yearlyPct}} for {{years}} turns {{start}} into **{{becomes}}**.{{/becomes}}{{#rate}}The compound yearly rate between {{start}} and {{end}}{{^end}}{{times}} that{{/end}} over {{years}} is **{{rate}}**.{{/rate}}{{#takes}}Compounding {{yearlyPct}} turns {{start}} into {{end}}{{^end}}{{times}} that{{/end}} after **{{takes}}**.{{/takes}} Each year builds on the last. That is no forecast.'
@@ -125,17 +125,17 @@ recovery:
   advanced: Required return = d ÷ (1 − d) = **{{rise}}** for d = {{fallPct}}. It is convex, so deep [drawdowns](topic:drawdown) cost disproportionately.
 
 networkFee:
-  question: What would this payment's fee be?
+  question: What is this payment's fee or its rate?
   topic: fee-rate
   beginner: |-
     {{#paidRate}}You paid a [rate](topic:fee-rate) of **{{paidRate}}**, for a size of {{size}}.{{/paidRate}}{{#fee}}The fee is **{{fee}}**{{#worth}}, or about {{worth}}{{/worth}}. That is for a size of {{size}}, at a [rate](topic:fee-rate) of {{rate}}.{{/fee}} {{#extra}}It is **{{extra}}** more than before.{{/extra}}
 
     It works like postage by weight. The amount that you send does not change it.
-  intermediate: '{{#paidRate}}Spread over {{size}}, that fee is **{{paidRate}}**.{{/paidRate}}{{#fee}}{{size}} × {{#live.rate}}the latest {{/live.rate}}{{rate}} comes to **{{fee}}**{{#worth}} ({{worth}}){{/worth}}{{#extra}}, which is **{{extra}}** more than at {{oldRate}}{{/extra}}.{{/fee}} Size grows with the number of inputs and outputs, and not with the amount sent.'
+  intermediate: '{{#paidRate}}Spread over {{size}}, that fee is **{{paidRate}}**.{{/paidRate}}{{#fee}}{{size}} × {{#live.rate}}the median of {{/live.rate}}{{rate}} comes to **{{fee}}**{{#worth}} ({{worth}}){{/worth}}{{#extra}}, which is **{{extra}}** more than at {{oldRate}}{{/extra}}.{{/fee}} Size grows with the number of inputs and outputs, and not with the amount sent.'
   advanced: '{{#paidRate}}Fee ÷ {{size}} = **{{paidRate}}**.{{/paidRate}}{{#fee}}Fee = [rate](topic:fee-rate) × vsize = {{rate}} × {{size}} = **{{fee}}**{{#worth}}, {{worth}} at {{price}}{{/worth}}{{#extra}}: **{{extra}}** over {{oldRate}}{{/extra}}.{{/fee}} With native SegWit, allow about 68 vB an input, 31 vB an output and 10.5 vB of overhead.'
 
 percentFee:
-  question: What does a percentage fee cost?
+  question: What is this fee in money and in percent?
   topic: trading-fees
   beginner: The fee costs **{{cost}}{{costBtc}}**{{#years}} over {{years}}{{/years}}. That is **{{share}}** of {{#cost}}{{amount}}{{/cost}}{{^cost}}{{btc}}{{/cost}}. It leaves you {{left}}{{leftBtc}}.
   intermediate: On {{#cost}}{{amount}}{{/cost}}{{^cost}}{{btc}}{{/cost}}, that comes to **{{cost}}{{costBtc}}** (**{{share}}**){{#years}} in {{years}}{{/years}}, leaving {{left}}{{leftBtc}}. An exchange takes its [fee](topic:trading-fees) on each trade, and a fund takes [its fee](topic:etf-fees) every year.
@@ -193,7 +193,7 @@ supplyShare:
   advanced: '{{btc}} ÷ 21,000,000 = **{{share}}**, or 1 in {{people}}. [Lost](topic:lost-coins) and unissued coins make the effective share larger.'
 
 marketCapAt:
-  question: What market cap goes with that price?
+  question: What price and market cap go together?
   topic: market-cap
   beginner: '{{#whole}}At {{price}} each, all coins would be worth **{{whole}}**.{{/whole}} {{#each}}If all coins were worth {{cap}}, one would cost **{{each}}**.{{/each}} There are {{coins}} so far. This is a sum, not a forecast.'
   intermediate: 'With {{coins}} issued, {{#whole}}a price of {{price}} means a [market cap](topic:market-cap) of **{{whole}}**.{{/whole}} {{#each}}a [market cap](topic:market-cap) of {{cap}} means a price of **{{each}}**.{{/each}} That is only arithmetic.'
@@ -221,7 +221,7 @@ rsiFrom:
   advanced: With RS = {{gain}} ÷ {{loss}}, [RSI](topic:rsi) = 100 − 100 ÷ (1 + RS) = **{{rsi}}**.
 
 basis:
-  question: What is this future's premium a year?
+  question: What is this future's premium?
   topic: futures
   beginner: The [future](topic:futures) is **{{premium}}** from the plain price of {{price}}. {{#yearly}}Over a full year, that would be **{{yearly}}**.{{/yearly}}
   intermediate: '{{future}} against spot at {{price}} is a [basis](topic:futures) of **{{premium}}**{{#yearly}}, or **{{yearly}}** a year with {{years}} to run{{/yearly}}.'

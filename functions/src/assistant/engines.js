@@ -1,4 +1,6 @@
+import { tz } from '@date-fns/tz';
 import { utcDate } from '@satlight/core/time';
+import { lightFormat } from 'date-fns/lightFormat';
 
 import { understand } from './builtin/understand.js';
 import { write } from './builtin/write.js';
@@ -9,14 +11,20 @@ import { runSkill } from './skills/index.js';
 const NAMES_A_SCAM = /scam|fraud|phishing|malware|stolen|thie[fv]/i;
 const REREAD_QUESTIONS = 2;
 
+/** A phone can name a zone that this server has not heard of, and then gets the UTC day. */
+function dateIn(timeZone, nowMs) {
+  const local = tz(timeZone)(nowMs);
+  return Number.isNaN(local.getTime()) ? utcDate(nowMs) : lightFormat(local, 'yyyy-MM-dd');
+}
+
 /** What both engines need to know of a request, besides its messages. */
-export const settingOf = ({ level, context: { currency, locale } }, snapshot, nowMs) => ({
+export const settingOf = ({ level, context: { currency, locale, timeZone } }, snapshot, nowMs) => ({
   level,
   currency,
   locale,
   snapshot,
   nowMs,
-  today: utcDate(nowMs),
+  today: dateIn(timeZone, nowMs),
   mark: (0.5).toLocaleString(locale).includes(',') ? ',' : '.',
 });
 

@@ -41,7 +41,6 @@ export const FORMATS = {
   exactMove: upOrDown(2),
   gap: (percent) => `${format.percent(Math.abs(percent))} ${percent < 0 ? 'below' : 'above'}`,
   money: (value, market) => printAmount({ unit: 'money', value }, format, market.printedCurrency()),
-  smallMoney: (value, market) => format.money(value, market.printedCurrency()),
   exactMoney: (value, market) => format.money(value, market.printedCurrency(), { decimals: 2 }),
   /** "$1.42 trillion", which also reads well aloud. */
   largeMoney: (value, market) =>
@@ -53,6 +52,13 @@ export const FORMATS = {
   time: inUtc({ dateStyle: 'long', timeStyle: 'short' }),
   capital: capitalise,
 };
+
+/** For the wording that the Cycles and Fees screens share with the assistant. */
+export const printersOf = (market) => ({
+  format,
+  date: FORMATS.day,
+  money: (usd) => format.money(market.convert(usd), market.printedCurrency()),
+});
 
 export const FORMAT_TAG = /(?<=\{\{)(\w+) \| (\w+)/g;
 
@@ -84,7 +90,9 @@ export function worded(path, given = {}, market) {
   const tags = [...JSON.stringify([templates, card]).matchAll(FORMAT_TAG)];
   const facts = withFormats(given, tags, market);
   const fill = (template) =>
-    Mustache.render(template, facts, {}, { escape: String }).replace(/ {2,}/g, ' ').trim();
+    Mustache.render(template, facts, {}, { escape: String })
+      .replace(/ +(?=[ \n])/g, '')
+      .trim();
   return {
     facts,
     say: atEachLevel((level) => fill(templates[level])),

@@ -3,7 +3,7 @@ import { lexer, walkTokens } from 'marked';
 import { test } from 'node:test';
 
 import { wordingsOf } from '../../../functions/src/content/wordings.js';
-import { ALL_DEAD, answerTo, dead, QUOTE, storyTitled } from './fixedMarket.js';
+import { ALL_DEAD, answerTo, dead, feesAt, getCycle, QUOTE, storyTitled } from './fixedMarket.js';
 
 const textOf = async (...args) => (await answerTo(...args)).text;
 
@@ -91,6 +91,47 @@ test('with every feed dead, nothing is guessed and topics still answer', async (
   assert.match(price.text, /^The live price is unavailable right now[^$]*$/);
   assert.deepEqual(price.figures, []);
   assert.match(await textOf('What is the halving?', { readers: ALL_DEAD }), /210,000 blocks/);
+});
+
+test('fees get the verdict and the cost of the Fees screen, with the median under its own name', async () => {
+  for (const question of ['are fees high right now?', 'is it a cheap time to move coins?']) {
+    assert.match(
+      await textOf(question, { level: 'beginner', readers: feesAt(7.2, [1, 2, 2, 3]) }),
+      /^A costly time to move coins\. .* \$0\.50, at the going rate of 7\.2 sat\/vB\. The median, or middle, fee is 3 sat\/vB\.\n/,
+    );
+  }
+  assert.match(
+    await textOf('fees right now', { readers: feesAt(40, [60, 70, 80, 90]) }),
+    /^A cheap time to move coins\. .* half-hour rate of 40 sat\/vB\. The median fee rate is 3 sat/,
+  );
+});
+
+test('fees are given from whichever feed is up, and not judged without their month', async () => {
+  const ask = (readers) => answerTo('are fees high right now?', { readers });
+  assert.match(
+    (await ask()).text,
+    /^A typical .* \$0\.21\. The median .* 3 sat\/vB\. .* can't say/,
+  );
+  assert.match((await ask(feesAt(7.2))).text, /^A typical .* \$0\.50, .* can't say/);
+  const { text, figures } = await ask({ ...feesAt(2, [1, 2, 2, 3]), getOnChain: dead });
+  assert.match(text, /^Fees are about usual\. .* \$0\.14, at the half-hour rate of 2 sat\/vB\.\n/);
+  assert.deepEqual(figures, []);
+});
+
+test('a question about a cycle measure gets its figure, and no card of another', async () => {
+  for (const [question, reading] of [
+    ['what is the mayer multiple now', /^Mayer multiple: 1\.22\./],
+    ['what is the mayer multiple', /^The Mayer multiple is .*Mayer multiple: 1\.22\./s],
+    ['what is the 200 week moving average', /200-week average: \$34,914\./],
+  ]) {
+    const { text, figures } = await answerTo(question, { readers: { getCycle } });
+    assert.match(text, reading);
+    assert.deepEqual(figures, []);
+  }
+  assert.doesNotMatch(
+    await textOf('How do realised and unrealised profit differ?', { readers: { getCycle } }),
+    /Realised price:/,
+  );
 });
 
 test('a move comes with the headlines and no claim of a cause', async () => {

@@ -1,5 +1,7 @@
 import { nextHalving, PAST_HALVINGS } from '@satlight/core/halving';
 import { INTERVAL_MS, selectRange } from '@satlight/core/candles';
+import { cycleOf } from '@satlight/core/cycle';
+import { judgeFee } from '@satlight/core/fees';
 import { assistantRequestSchema } from '@satlight/core/schemas/assistant';
 import { toDailySeries } from '@satlight/core/series';
 import { utcDate } from '@satlight/core/time';
@@ -100,17 +102,23 @@ const READERS = {
   getRateHistory: (currency) => ({ currency, ...series({ '2015-01-01': 0.8, '2027-01-01': 0.9 }) }),
 };
 
+/** These two feeds are down unless a test passes them as `readers`. */
+export const getCycle = () => ({ ...cycleOf(ASSETS.bitcoin, PAST_HALVINGS).readings, at });
+export const feesAt = (goingRate, pastRates) => ({
+  getFees: () => ({ goingRate, month: pastRates && judgeFee(goingRate, pastRates), at }),
+});
+
 export const ALL_DEAD = Object.fromEntries(Object.keys(READERS).map((name) => [name, dead]));
 
 /** A thread's request as the server checks and reads it, on a market that never moves. */
 export async function readThread(
   messages,
-  { level = 'intermediate', readers, simpler, ...context } = {},
+  { level = 'intermediate', readers, simpler, now = at, ...context } = {},
 ) {
   const request = assistantRequestSchema.parse(
     JSON.parse(JSON.stringify({ level, messages, context, simpler })),
   );
-  const setting = settingOf(request, snapshotOf({ ...READERS, ...readers }), NOW_MS);
+  const setting = settingOf(request, snapshotOf({ ...READERS, ...readers }), Date.parse(now));
   return [request, await readRequest(request, setting), setting];
 }
 

@@ -1,4 +1,4 @@
-import { printAmount, SUMS, workOut } from '@satlight/core/sumCards';
+import { inputsSchema, printAmount, SUMS, workOut } from '@satlight/core/sumCards';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -40,6 +40,19 @@ const SUMS_ASKED = [
   ['bought at 105k sold at 84k, had 3000 in. how much did i lose', '$600'],
   ['i paid 47,500, at what price have I tripled', '$142,500'],
   ['what would $100 of bitcoin from january 2020 be worth today', '$500', '$10,000'],
+  ['sold 0.3 btc for $21,000, I paid $15,000 for it. gain?', '$6,000', '+40%'],
+  ['sold 0.3 btc at 70k, I paid $15,000 for it. gain?', '$6,000'],
+  ['I sold 1.5 btc for 120k, they cost me 75k. profit?', '$45,000'],
+  ['sold 0.1 at 90k and 0.1 at 110k, both bought at 50k', '$10,000', '+100%'],
+  [
+    'I own 2 btc at avg 90k. how much do I need to buy at 64k to get my average down to 75k',
+    '2.72727273 BTC',
+  ],
+  ['my average is 84k on 5 btc, how many btc at 60k gets it to 80k', '1 BTC', '$60,000'],
+  ['I bought 0.2 btc at 80k and sold half at 100k', '+$2,000', '0.1 BTC'],
+  ['I bought $5,000 worth at 80k and sold half at 100k', '+$625'],
+  ['bought 2 btc at 30k and sold half a bitcoin at 60k, gain?', '+$15,000'],
+  ['bought 1 at 30k, sold half at 60k and the other half at 90k', '$45,000'],
   ['short 2 btc from 55000, pnl?', '$10,000'],
   [
     'bought 1.15 btc for $565 total and another 2 for $1020 total, sold the lot for $5000',
@@ -57,6 +70,8 @@ const SUMS_ASKED = [
   [['if i bought $500 in march 2020', 'what if id sold in may 2024'], '$1,500'],
   ['141 vB at 3.5 sat/vB', '494 sats'],
   ['fee for a 200 byte transaction', '600 sats'],
+  ['142 vB at 5 sat/vB', '$0.36'],
+  ['what is 1 sat worth', '$0.0005'],
   ['what is a 1.5% fee on $2,000', '$30'],
   ['$10 a day for a year is how much', '$3,650'],
   ['$10 a day for 60 years', '$219,000'],
@@ -150,6 +165,19 @@ test('a card holds the trades as they were read', async () => {
   ]);
 });
 
+test('a second buy whose size had to be guessed is shown with doubt', async () => {
+  const { text } = await answerTo('bought 0.5 btc at 40k, bought again at 60k, what is my profit');
+  assert.match(text, /^I'm not sure that I've read your figures/);
+});
+
+test('a model is told the unit of a percentage once', () => {
+  for (const { inputs } of Object.values(SUMS)) {
+    for (const [name, { description }] of Object.entries(inputsSchema(inputs).shape)) {
+      if (inputs[name].unit === 'percent') assert.equal(description.match(/in percent/g).length, 1);
+    }
+  }
+});
+
 test('a missing amount is asked for, and selling more than was bought has no result', async () => {
   assert.match(
     (await answerTo('What is my gain or loss on these trades?')).text,
@@ -208,6 +236,37 @@ for (const [question, bought, sold] of [
     assert.deepEqual([args.from, args.soldOn], [bought, sold]);
   });
 }
+
+test("relative days are the user's, and a period up to now ends on the latest candle", async () => {
+  // 7 PM on 28 February in Los Angeles, and 8 AM on 2 March in Sydney.
+  const west = { timeZone: 'America/Los_Angeles', now: '2027-03-01T03:00:00Z' };
+  const east = { timeZone: 'Australia/Sydney', now: '2027-03-01T21:00:00Z' };
+  for (const [question, place, from, to = from] of [
+    ['what was the price yesterday', west, '2027-02-27'],
+    ['what was the price 3 days ago', west, '2027-02-25'],
+    ['what was the price yesterday', east, '2027-03-01'],
+    ['what was the price on 2 march', east, '2027-03-01'],
+    ['what was the price yesterday', { ...west, timeZone: 'Mars/Olympus' }, '2027-02-28'],
+    ['how has bitcoin done this week', west, '2027-02-23', '2027-03-01'],
+    ['how has bitcoin done this week', east, '2027-02-23', '2027-03-01'],
+    ['how has bitcoin done since 5 january', west, '2027-01-05', '2027-03-01'],
+  ]) {
+    const { args } = (await answerTo(question, place)).reading;
+    assert.deepEqual([args.from, args.to], [from, to], `${question} in ${place.timeZone}`);
+  }
+  assert.match((await answerTo('price yesterday', east)).text, /has not ended.*\$50,000/s);
+  assert.doesNotMatch((await answerTo('price yesterday', west)).text, /has not ended/);
+});
+
+test('a monthly buy keeps its date, or takes the last day of a shorter month', async () => {
+  const buysIn = async (from, to) =>
+    (await answerTo(`if i had put in $100 a month from ${from} to ${to}`)).cards[0].args.trades[0]
+      .money / 100;
+  assert.equal(await buysIn('31 january 2024', '28 february 2024'), 1);
+  assert.equal(await buysIn('31 january 2024', '30 march 2024'), 2);
+  assert.equal(await buysIn('31 january 2024', '30 april 2024'), 4);
+  assert.equal(await buysIn('29 january 2025', '28 march 2025'), 2);
+});
 
 test("a past amount converts at its own date's rate, and its value at today's", async () => {
   const { text } = await answerTo('if i put 800 in on 2 jan 2020 what would i have', {

@@ -116,6 +116,20 @@ test('a sure answer names its question and three more, and one in doubt says so 
   assert.equal(unsure.choices.length, 3);
 });
 
+test('the question that an answer names fixes no period or subject that the message can change', async () => {
+  for (const [message, understood] of [
+    ['how has bitcoin done this week', 'How has bitcoin done over a period?'],
+    ['how has bitcoin done year to date', 'How has bitcoin done over a period?'],
+    ['where is the 50 day average', 'Where is the moving average now?'],
+    ['weekly macd right now', 'What is MACD right now?'],
+    ['how much bitcoin does tesla hold', 'Who holds how much bitcoin?'],
+    ['bought $100 on 2 jan 2020 and sold on 5 may 2024', 'How would a past purchase have done?'],
+  ]) {
+    assert.equal((await answerTo(message)).understood, understood);
+  }
+  assert.match((await answerTo('How has bitcoin done over a period?')).text, /^Since 2 March 2026/);
+});
+
 test('asking for it simpler or deeper steps through the levels, and past Beginner', async () => {
   const { simpler, passages } = findTopic('utxo');
   const after = async (level, ...more) =>

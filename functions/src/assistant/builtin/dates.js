@@ -25,10 +25,11 @@ async function calendarDates({ text }, { today, locale }) {
   const places = [...text.matchAll(DATE_WORDS)].map(({ index }) => index);
   if (places.length === 0) return [];
   const offset = text.lastIndexOf(' ', places[0] - NEARBY) + 1;
-  // Chrono takes "going for 5 years ago" as a time to come, and "2017 be worth" as a Buddhist year.
+  // Chrono takes "going for 5 years ago" as a time to come, "2017 be worth" as a Buddhist year, and
+  // "$100 a month from 31 January" as a day in February.
   const excerpt = text
     .slice(offset, places[0] + 3 * NEARBY)
-    .replace(/\b(for|in|be|bc)\b/g, (word) => '*'.repeat(word.length));
+    .replace(/\b(for|in|be|bc|from)\b/g, (word) => '*'.repeat(word.length));
   const chrono = await import('chrono-node/en');
   // Noon in the server's own zone, so that chrono's "yesterday" is the same on any machine.
   const results = (locale.endsWith('US') ? chrono.casual : chrono.GB).parse(
@@ -73,17 +74,17 @@ function years({ text, amounts }) {
 }
 
 /** A time that runs up to today, or last year. */
-function span({ text, amounts }, today) {
+function span({ text, amounts }, today, latest) {
   const year = Number(today.slice(0, 4));
   if (/\b(ytd|year to date|this year|(start|beginning) of the year)\b/.test(text))
-    return { from: `${year}-01-01`, to: today };
+    return { from: `${year}-01-01`, to: latest };
   if (/(?<!the |time )\blast year\b/.test(text)) return wholeYear(year - 1);
   const length =
     SPAN_YEARS[text.match(NAMED_SPAN)?.[1]] ??
     Math.max(...amounts.map(({ unit, value }) => (unit === 'years' ? value : 0)), 0);
   const days = Math.floor(length * 365.25);
   return days > 1
-    ? { from: utcDate(Math.max(0, Date.parse(today) - (days - 1) * DAY_MS)), to: today }
+    ? { from: utcDate(Math.max(0, Date.parse(latest) - (days - 1) * DAY_MS)), to: latest }
     : undefined;
 }
 
@@ -121,8 +122,7 @@ function withLandmarks(written, text, extreme) {
   return [...plain, ...(plain.length === 0 || lacksAnEnd ? landmarks : written.flatMap(heldBy))];
 }
 
-/** The days that a message names as `{ from, to }`, and its `amounts` without those that are dates. With `canSell`, a second date is `soldOn`. */
-export async function periodIn(message, setting, { extreme, canSell, ...earlier }) {
+async function namedPeriod(message, setting, { extreme, canSell, ...earlier }) {
   const { text } = message;
   const dates = await calendarDates(message, setting);
   const written = [
@@ -137,7 +137,9 @@ export async function periodIn(message, setting, { extreme, canSell, ...earlier 
     a.from.localeCompare(b.from),
   );
   if (periods.length === 0)
-    return stepped(message, earlier) || { ...span(message, setting.today), amounts };
+    return (
+      stepped(message, earlier) || { ...span(message, setting.today, setting.latest), amounts }
+    );
 
   const [first, last] = [periods[0], periods.at(-1)];
   if (canSell && first.to < last.from)
@@ -148,7 +150,20 @@ export async function periodIn(message, setting, { extreme, canSell, ...earlier 
     first === last && /\b(since|from|start(ed|ing)|began|until now|to (now|today))\b/.test(text);
   return {
     from: first.from,
-    to: isOpen || last.to > setting.today ? setting.today : last.to,
+    to: isOpen || last.to > setting.today ? setting.latest : last.to,
     amounts,
   };
+}
+
+/**
+ * The days that a message names as `{ from, to }`, and its `amounts` without those that are dates.
+ * With `canSell`, a second date is `soldOn`. Days count from the user's `today`, but candles are
+ * UTC: the `latest` ends a period that runs up to now, and stands in for a today that has none yet.
+ */
+export async function periodIn(message, setting, earlier) {
+  const latest = utcDate(setting.nowMs);
+  const period = await namedPeriod(message, { ...setting, latest }, earlier);
+  return period.from > latest && period.from <= setting.today
+    ? { ...period, from: latest, to: latest }
+    : period;
 }

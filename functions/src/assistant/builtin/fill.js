@@ -21,7 +21,10 @@ function valueAs(amount, { unit, type, name }) {
   if (unit === 'count' || (unit === 'feeRate' && amount.unit === 'btc'))
     return amount.unit ? amount.count : amount.grouped;
   if (amount.unit && amount.unit !== unit) return undefined;
-  if (unit === 'percent' && amount.isPart && !amount.unit) return amount.value * 100;
+  const isShare = amount.isPart && !amount.unit;
+  if (isShare && unit === 'percent') return amount.value * 100;
+  // "Sold half" is half of the coins, and never half a coin.
+  if (isShare && type === 'sell') return undefined;
   return unit === 'money' ? amount.grouped : amount.value;
 }
 
@@ -102,6 +105,12 @@ function shareSizes(trades = []) {
   if (owner && !last.price) Object.assign(owner, trades.pop());
   for (const trade of trades.filter(({ type, btc }) => type === 'buy' && !btc))
     if (trades[0].type === 'buy' && !trades[0].btc) trade.money ??= trades[0].money;
+}
+
+/** A buy with only a price, beside one with a size, is more often a misreading than as much again. */
+function hasGuessedSize({ trades = [] }, { text }) {
+  const sizes = trades.filter(({ type }) => type === 'buy').map(({ btc, money }) => btc ?? money);
+  return sizes.some(Boolean) && !sizes.every(Boolean) && !/\beach\b/.test(text);
 }
 
 /** The words of a request for news that are not found in every such request. */
@@ -192,6 +201,9 @@ export async function fillArguments(skill, given, message, setting, previous) {
   const hasEnd = args.price || args.trades?.at(-1).price;
   if (unpriced && hasEnd && BUYS_NOW.test(message.text))
     unpriced.price = await namedPrice(false, setting, currency ?? setting.currency);
-  const hasUnsureAmount = Boolean(gap) || assigned.some(({ isUnsure }) => isUnsure);
+  const hasUnsureAmount =
+    Boolean(gap) ||
+    assigned.some(({ isUnsure }) => isUnsure) ||
+    (!isChange && hasGuessedSize(args, message));
   return { args, currency, hasUnsureAmount };
 }

@@ -51,7 +51,7 @@ const quoted = ({ id, title, source, publishedAt }) =>
 
 /** The one system message, and the headlines in it. `shown` is the result behind "Ask about this". */
 export async function briefingFor({ simpler }, { ranked, shown }, setting) {
-  const { level, currency, locale } = setting;
+  const { level, currency, locale, today } = setting;
   const market = await viewMarket(setting, currency);
   const [headlines = [], figures, passages] = await Promise.all([
     unlessMissing(market.read('headlines', HEADLINES)),
@@ -72,7 +72,7 @@ export async function briefingFor({ simpler }, { ranked, shown }, setting) {
   const system = paragraphs(
     role,
     bullets(rules),
-    `The user's level is ${level}. ${levels[level]} Write at most ${WORD_LIMITS[level]} words. Their currency is ${currency}, and they write numbers as in ${locale}.`,
+    `The user's level is ${level}. ${levels[level]} Write at most ${WORD_LIMITS[level]} words. Their date is ${today}, their currency is ${currency}, and they write numbers as in ${locale}.`,
     simpler &&
       'They did not follow an answer at this level, so use half as many words, and plainer ones.',
     ...Object.entries(sections).map(([heading, text]) => text && `## ${heading}\n\n${text}`),

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { paragraphs, sentences } from '../../content/prose.js';
 import { unlessMissing } from '../marketView.js';
-import { atEachLevel, format, FORMATS, worded } from '../wording.js';
+import { atEachLevel, printersOf, worded } from '../wording.js';
 
 const PLACES = { first: 0, second: 1, third: 2, fourth: 3, earlier: -2, last: -1 };
 
@@ -24,13 +24,6 @@ export const pastHalving = {
     return { ...worded('history.pastHalving', facts), date };
   },
 };
-
-// The Cycles and Fees screens share their wording with these two.
-const printersOf = (market) => ({
-  format,
-  date: FORMATS.day,
-  money: (usd) => FORMATS.money(market.convert(usd), market),
-});
 
 const OVERVIEW = ['halvings', 'drawdown', 'mvrv'];
 

@@ -22,7 +22,7 @@ async function readFigure(id, market, options) {
   const { series, chart, ...facts } = await FIGURES[id](market, options);
   const result = worded(`figure.${id}`, facts, market);
   const card = { ...result.figures[0], kind: id, series: sparkline(series), chart };
-  return { ...result, figures: [card] };
+  return { ...result, figures: card.value ? [card] : [] };
 }
 
 /** Several figures side by side, each with its reading and without its explanation. */

@@ -2,7 +2,7 @@ import { HISTORY_START } from '@satlight/core/candles';
 import { btcToSats, satsToBtc } from '@satlight/core/money';
 import { percentChange } from '@satlight/core/quote';
 import { inputsSchema, SUMS } from '@satlight/core/sumCards';
-import { shiftDate, utcDate } from '@satlight/core/time';
+import { DAY_MS, shiftDate, utcDate } from '@satlight/core/time';
 import { z } from 'zod';
 
 import { extremeOf, MissingFigure, unlessMissing } from '../marketView.js';
@@ -15,6 +15,7 @@ export const PERIOD = {
   from: z.iso.date().optional().describe('The first day, or the only one'),
   to: z.iso.date().optional().describe('The last day'),
 };
+const UNFINISHED = 'That day has not ended in world time (UTC), so its figures can still change.';
 const EXTREME = { extreme: z.enum(['high', 'low']).optional() };
 
 /** "on 12 March 2020", "in March 2020", "in 2020" or "from … to …". */
@@ -56,6 +57,7 @@ function overPeriod({ inputs = {}, options, missing, runsOn, answer, ...skill })
       if (first > items.at(-1).t) throw new MissingFigure('price for that date');
       const candles = await market.inCurrency(items.filter(({ t }) => t >= first && t <= last));
       if (candles.length === 0) return beforeHistory();
+      if (first + DAY_MS > market.nowMs) market.caveats.add(UNFINISHED);
       const when = periodName(utcDate(candles[0].t), utcDate(candles.at(-1).t));
       return answer({ ...args, when }, candles, market);
     },
@@ -120,13 +122,15 @@ export const pastPurchase = overPeriod({
   },
 });
 
-const dayOfMonth = ({ t }) => new Date(t).getUTCDate();
+const dayOfMonth = (time) => new Date(time).getUTCDate();
 const BUY_DAYS = {
   day: () => true,
   week: (_candle, at) => at % 7 === 0,
   fortnight: (_candle, at) => at % 14 === 0,
-  month: (candle, at, [first]) =>
-    at === 0 || dayOfMonth(candle) === Math.min(28, dayOfMonth(first)),
+  // As in the plan, a date that a month lacks falls on its last day.
+  month: ({ t }, _at, [first]) =>
+    dayOfMonth(t) === dayOfMonth(first.t) ||
+    (dayOfMonth(t) < dayOfMonth(first.t) && dayOfMonth(t + DAY_MS) === 1),
 };
 
 export const pastRegularBuying = overPeriod({

@@ -1,17 +1,17 @@
-import { TYPICAL_PAYMENT_VBYTES, typicalFeeSats } from '@satlight/core/fees';
+import { TYPICAL_PAYMENT_VBYTES } from '@satlight/core/fees';
+import { feeRateText, feeVerdict, paymentCostText } from '@satlight/core/feeWording';
 import { BLOCK_MS, issuedAt, subsidyAt } from '@satlight/core/halving';
-import { MAX_SUPPLY_BTC, satsToBtc } from '@satlight/core/money';
+import { MAX_SUPPLY_BTC } from '@satlight/core/money';
 import { percentChange } from '@satlight/core/quote';
 import { lastDateOf } from '@satlight/core/series';
 import { DAY_MS } from '@satlight/core/time';
 
 import { listOf } from '../../content/prose.js';
-import { unlessMissing } from '../marketView.js';
-import { FORMATS } from '../wording.js';
+import { MissingFigure, unlessMissing } from '../marketView.js';
+import { FORMATS, printersOf } from '../wording.js';
 
 const BLOCKS_A_DAY = DAY_MS / BLOCK_MS;
 const DIFFICULTY_PERIOD = 2016;
-const [QUIET_UP_TO_SAT_VB, BUSY_FROM_SAT_VB] = [5, 30];
 const MONTH_DAYS = 30;
 
 /** A daily figure of the chain, with its last month. */
@@ -54,17 +54,24 @@ export const NETWORK_FIGURES = {
   halving: schedule,
   supply: schedule,
 
+  /** The verdict and the cost are the Fees screen's. The median alone gives a cost, but no verdict. */
   async medianFee(market) {
-    const [{ medianFeeSatVb: rate }, now] = await Promise.all([
-      market.onChain('medianFeeSatVb', 'fee rate'),
-      unlessMissing(market.price()),
-    ]);
-    const fee = typicalFeeSats(rate);
-    const state =
-      (rate >= BUSY_FROM_SAT_VB && 'busy') ||
-      (rate <= QUIET_UP_TO_SAT_VB && 'quiet') ||
-      'neither quiet nor crowded';
-    return { rate, state, size: TYPICAL_PAYMENT_VBYTES, fee, cost: satsToBtc(fee) * now };
+    const [chain, fees, quote] = await Promise.all(
+      [
+        market.onChain('medianFeeSatVb', 'median fee'),
+        market.read('fees'),
+        market.read('quote'),
+      ].map(unlessMissing),
+    );
+    if (!chain && !fees) throw new MissingFigure('fee data');
+    const write = { ...printersOf(market), priceUsd: quote?.priceUsd };
+    return {
+      median: chain?.medianFeeSatVb,
+      verdict: fees && feeVerdict(fees),
+      goingRate: fees && feeRateText(fees.goingRate, write.format),
+      cost: paymentCostText(fees?.goingRate ?? chain.medianFeeSatVb, write),
+      size: TYPICAL_PAYMENT_VBYTES,
+    };
   },
 
   async marketCap(market) {

@@ -41,7 +41,7 @@ const DESCRIPTIONS = {
 
 const LIVE = {
   price: async (market) => Number((await market.price()).toFixed(2)),
-  feeRate: async (market) => (await market.onChain('medianFeeSatVb', 'fee rate')).medianFeeSatVb,
+  feeRate: async (market) => (await market.onChain('medianFeeSatVb', 'median fee')).medianFeeSatVb,
   height: async (market) => (await market.read('halving')).blockHeight,
 };
 

@@ -1,13 +1,27 @@
 // The skills that give out what editors wrote.
 import { z } from 'zod';
 
-import { bullets } from '../../content/prose.js';
+import { bullets, paragraphsOf } from '../../content/prose.js';
 import { findTopic, replies, situations } from '../../content/topics.js';
 import { findCourseOutline, findLessonOutline } from '../../courses/catalog.js';
+import { unlessMissing } from '../marketView.js';
 import { atEachLevel, worded } from '../wording.js';
+import { namedIn, stemsOf } from '../words.js';
+import { cycle } from './cycles.js';
 import { readFigures } from './figure.js';
 
 const id = z.string().max(200);
+
+/** An answer about a cycle measure ends on that measure's reading, and any other on its topic's figure. */
+async function liveBeside(question, figure, market) {
+  const [measure] = namedIn('measure', stemsOf(question));
+  if (measure) {
+    const read = await unlessMissing(cycle.run({ measure }, market));
+    return read && { say: atEachLevel((level) => paragraphsOf(read.say[level])[0]) };
+  }
+  const read = figure && (await readFigures([figure], market));
+  return read?.figures.length > 0 && read;
+}
 
 export const topic = {
   name: 'topic',
@@ -17,14 +31,14 @@ export const topic = {
   knows: (args) => Boolean(findTopic(args.id)),
   async run(args, market) {
     const { answers, passages, simpler, figure } = findTopic(args.id);
-    const direct = answers[args.answer]?.say;
-    const live = figure && (await readFigures([figure], market));
+    const { say: direct, asks: [question] = [''] } = answers[args.answer] ?? {};
+    const live = await liveBeside(question, figure, market);
     return {
       say: direct ?? passages,
       withPassage: Boolean(direct),
       simpler,
       topicId: args.id,
-      ...(live?.figures.length && { closing: live.say, figures: live.figures, isTimeless: true }),
+      ...(live && { closing: live.say, figures: live.figures, isTimeless: true }),
     };
   },
 };
