@@ -78,6 +78,8 @@ function withSurroundings(amounts, text, vocabulary) {
       `${shape} ${shapes[at + 1]}`,
       `${shape} did ${deed}`,
       `did ${deed} <${before[0]}`,
+      // After "sold for 21k", what was paid is a total too, and after "sold at 70k" a price.
+      `did ${deed} after ${gaps[at - 1]?.at(-1)}`,
       ...near,
       ...near.map((feature) => `${sort} ${feature}`),
       ...gaps[at].slice(-5).flatMap((word) => [`«${word}`, `${sort} «${word}`]),
