@@ -14,24 +14,20 @@ export function openTab(href) {
 
 let errand;
 
-/** Opens a screen with something that must not be in its address, or cannot be. */
-export function openWithErrand(href, given) {
-  errand = given;
-  router.navigate(href);
+/**
+ * `reason` is the name of the limit that was met, a key of the tiers table. `onUnlocked` finishes
+ * what the user was doing, if the Paywall closes with premium.
+ */
+export function openPaywall(reason, onUnlocked) {
+  errand = { onUnlocked };
+  router.navigate({ pathname: '/paywall', params: { reason } });
 }
 
-/** The screen takes its errand once, as it opens, so that a later link to it brings none. */
+/** The Paywall takes its errand once, as it opens, so that a later link to it brings none. */
 export function takeErrand() {
   const taken = errand ?? {};
   errand = undefined;
   return taken;
 }
-
-/**
- * `reason` is the name of the limit that was met, a key of the tiers table. `onUnlocked` finishes
- * what the user was doing, if the Paywall closes with premium.
- */
-export const openPaywall = (reason, onUnlocked) =>
-  openWithErrand({ pathname: '/paywall', params: { reason } }, { onUnlocked });
 
 export const openRoute = ({ href, isTab }) => (isTab ? openTab(href) : router.navigate(href));

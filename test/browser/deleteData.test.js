@@ -6,7 +6,7 @@ import { accountsOn } from '../support/accounts.js';
 import { assistantOn } from '../support/assistantPage.js';
 import { useBackend } from '../support/backend.js';
 import { FAILED_REQUESTS, openApp } from '../support/browser.js';
-import { uidOf } from '../support/savedState.js';
+import { restart, savedSlice, uidOf } from '../support/savedState.js';
 import { scriptAssistant } from '../support/scriptedAssistant.js';
 import { buy, ledgerOf } from '../support/trades.js';
 
@@ -59,18 +59,24 @@ test('Delete my data returns to onboarding with an empty portfolio, and leaves n
   await app.seesTier('Premium');
 });
 
-test('an account that was signed out of is offered for deletion, though Settings was opened by a link', async (t) => {
-  const account = {
-    signedInAs: null,
-    signedOutOf: ['ada@example.com'],
-    pushOn: false,
-    savedPushToken: null,
-  };
-  const app = accountOn(await openApp(t, { path: '/settings', state: { account } }));
+test('each account that was signed out of is offered for deletion until that is answered', async (t) => {
+  const signedOutOf = ['ada@example.com', 'bo@example.com'];
+  const account = { signedInAs: null, signedOutOf, pushOn: false, savedPushToken: null };
+  const page = await openApp(t, { path: '/settings', state: { account } });
+  const app = accountOn(page);
   await app.deleteData();
-  await app.sees('Delete your account too?');
-  await app.press(/^(Back|Close)$/);
+  await app.sees('ada@example.com');
+  await restart(page, '/');
+  await app.sees('ada@example.com');
+  await app.press('Keep the account');
+  await app.sees('bo@example.com');
+  await restart(page);
+  await app.sees('bo@example.com');
+  await app.press('Keep the account');
   await app.button('Get started').waitFor();
+  await restart(page);
+  await app.button('Get started').waitFor();
+  assert.deepEqual((await savedSlice(page, 'account')).toDelete, []);
 });
 
 test('an account that could not be deleted is not used again, and goes at the next start', async (t) => {

@@ -12,6 +12,7 @@ import { CurrencySheet } from '@/components/preferences/CurrencySheet';
 import { LevelChoices } from '@/components/preferences/LevelChoices';
 import { Screen } from '@/components/shell';
 import { Button, Chip, ChipRow, Logo, SectionTitle, Text, Touchable } from '@/components/ui';
+import { useDeletionOffers } from '@/hooks/account/useAccount';
 import { useCramped } from '@/hooks/useCramped';
 import { usePageTitle } from '@/hooks/usePageTitle';
 import { useSettings } from '@/hooks/useSettings';
@@ -64,6 +65,7 @@ function SignInLink({ signedIn }) {
 
 export function Onboarding() {
   usePageTitle('Welcome');
+  useDeletionOffers();
   const settings = useSettings();
   const [level, setLevel] = useState(settings.level);
   const [currency, setCurrency] = useState(deviceCurrency);

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useNavigationContainerRef } from 'expo-router';
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useToast } from '@/hooks/useToast';
-import { selectAccount } from '@/store/slices/account';
-import { openWithErrand } from '@/utils/navigation';
+import { accountChanged, selectAccount } from '@/store/slices/account';
 import { deleteAccount, wipeDevice } from '@/workflows/deleteData';
 import { signOut } from '@/workflows/session';
 
@@ -30,18 +30,6 @@ const NOT_WIPED = 'Some data couldn’t be erased from this device. Delete it ag
 const ACCOUNT_WAITS =
   'This device is wiped. Your account will be deleted once Satlight can connect.';
 
-/** A wipe redirects to onboarding, which would replace a screen that was opened any sooner. */
-const untilOnboarding = (navigation) =>
-  new Promise((resolve) => {
-    const stop = navigation.addListener('state', check);
-    function check() {
-      if (navigation.getCurrentRoute()?.name !== 'onboarding') return;
-      stop();
-      resolve();
-    }
-    check();
-  });
-
 /**
  * `signedOutOf` lists the addresses whose accounts this device has used and can no longer reach.
  * After `deleteData()` the user is asked to sign in to each, so that it can be deleted too.
@@ -49,7 +37,6 @@ const untilOnboarding = (navigation) =>
 export function useDeleteData() {
   const dispatch = useDispatch();
   const showToast = useToast();
-  const navigation = useNavigationContainerRef();
   const account = useSelector(selectAccount);
   const signedOutOf = account.signedOutOf.filter((address) => address !== account.signedInAs);
 
@@ -60,12 +47,17 @@ export function useDeleteData() {
     if (router.canDismiss()) router.dismissAll();
 
     const [wipe] = await Promise.allSettled([wiping]);
+    // Saved, since a phone may end the app while its user fetches the code.
+    if (toDelete.length > 0) dispatch(accountChanged({ toDelete }));
     const [deletion] = await Promise.allSettled([dispatch(deleteAccount())]);
     const problem = (wipe.reason && NOT_WIPED) || (deletion.reason && ACCOUNT_WAITS);
     if (problem || toDelete.length === 0) showToast({ message: problem || DELETED });
-    if (toDelete.length === 0) return;
-    await untilOnboarding(navigation);
-    openWithErrand('/sign-in', { toDelete });
   }
   return { signedOutOf, deleteData };
+}
+
+/** For the screen that a wipe leads to: opens the offer to delete each account that is left. */
+export function useDeletionOffers() {
+  const [next] = useSelector(selectAccount).toDelete;
+  useFocusEffect(useCallback(() => void (next && router.navigate('/sign-in')), [next]));
 }

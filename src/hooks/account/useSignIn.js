@@ -1,15 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { CODE_LENGTH, codeSchema, recipientSchema } from '@satlight/core/schemas/account';
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useNavigation } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useClock } from '@/hooks/useClock';
 import { useToast } from '@/hooks/useToast';
 import { requestCode } from '@/services/accountApi';
+import { offerClosed, selectAccount } from '@/store/slices/account';
 import { haptics } from '@/utils/haptics';
-import { goBack, takeErrand } from '@/utils/navigation';
+import { goBack } from '@/utils/navigation';
 import { signIn } from '@/workflows/session';
 
 import { useDeleteData } from './useAccount';
@@ -18,7 +20,13 @@ const RESEND_AFTER_SECONDS = 30;
 
 /** What a sign-in is for. With `toDelete`, an address, it is to delete that account. */
 export function useSignInErrand() {
-  const [{ toDelete: [toDelete, ...others] = [] }] = useState(takeErrand);
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const [[toDelete, ...others]] = useState(useSelector(selectAccount).toDelete);
+  useEffect(
+    () => toDelete && navigation.addListener('beforeRemove', () => dispatch(offerClosed(toDelete))),
+    [dispatch, navigation, toDelete],
+  );
   const { deleteData } = useDeleteData();
   const showToast = useToast();
 

@@ -9,6 +9,8 @@ export const accountSlice = createSavedSlice({
   schema: z.object({
     signedInAs: z.string().nullable(),
     signedOutOf: z.array(z.string()).default([]),
+    // After a wipe, the addresses whose accounts the user has yet to delete or keep.
+    toDelete: z.array(z.string()).default([]),
     pushOn: z.boolean(),
     // Release 1.0 gave its token to the account alone, so alerts could not reach it.
     savedPushToken: z
@@ -22,6 +24,7 @@ export const accountSlice = createSavedSlice({
   initialState: {
     signedInAs: null,
     signedOutOf: [],
+    toDelete: [],
     pushOn: false,
     savedPushToken: null,
     expectsAlerts: false,
@@ -33,9 +36,12 @@ export const accountSlice = createSavedSlice({
     sessionLeft({ signedInAs, signedOutOf }) {
       if (signedInAs && !signedOutOf.includes(signedInAs)) signedOutOf.push(signedInAs);
     },
+    offerClosed(state, { payload: address }) {
+      state.toDelete = state.toDelete.filter((other) => other !== address);
+    },
   },
   selectors: { selectAccount: (state) => state },
 });
 
-export const { accountChanged, sessionLeft } = accountSlice.actions;
+export const { accountChanged, offerClosed, sessionLeft } = accountSlice.actions;
 export const { selectAccount } = accountSlice.selectors;
