@@ -33,7 +33,7 @@ function LevelChip() {
   );
 }
 
-export function AssistantScreen() {
+export function AssistantScreen({ isStacked }) {
   const thread = useThread();
   // Fetched ahead, so that definitions and scam help open at once, and offline.
   useGlossary();
@@ -46,7 +46,7 @@ export function AssistantScreen() {
         </Header>
       }
       notices={<OfflineNotice message="You’re offline. Reconnect to ask a question." />}
-      footer={<Composer thread={thread} />}
+      footer={<Composer thread={thread} isStacked={isStacked} />}
     >
       <View className="w-full max-w-reading flex-1 self-center">
         {thread.messages.length > 0 ? (

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 
+import { LeaveGuard } from '@/components/shell';
 import { FieldError, IconButton, Text } from '@/components/ui';
 import { useAllowance } from '@/hooks/assistant/useAsk';
 import { useDraft } from '@/hooks/assistant/useDraft';
@@ -27,7 +28,8 @@ function SmallPrint() {
   );
 }
 
-export function Composer({ thread: { messages, answering, stop, startNew } }) {
+/** A tab keeps its draft while the user is elsewhere, but a screen that `isStacked` would lose it. */
+export function Composer({ thread: { messages, answering, stop, startNew }, isStacked }) {
   const draft = useDraft(messages);
   const online = useOnline();
   const ready = online && draft.canSend && !answering;
@@ -83,6 +85,7 @@ export function Composer({ thread: { messages, answering, stop, startNew } }) {
         </QuestionField>
       </View>
       <SmallPrint />
+      {isStacked && <LeaveGuard unsaved={draft.text.trim() !== ''} />}
       {draft.secret && <SecretSheet {...draft.secret} />}
     </View>
   );
