@@ -3,6 +3,10 @@ import { percentChange } from './quote.js';
 import { lastDateOf, valueOn } from './series.js';
 import { daysBetween, shiftDate } from './time.js';
 
+/** An asset's name, with the token that stands in for its prices if one does. */
+export const withStandIn = (name, { standIn } = {}) =>
+  standIn ? `${name} (${standIn} token)` : name;
+
 /** How far each close stands below the highest so far, in percent: 0 or below. */
 export function drawdowns(closes) {
   let high = closes[0];
@@ -34,9 +38,13 @@ export function compareBetween(assets, from, to) {
   const lines = assets.map((asset) => {
     const closes = closesFrom(asset, start, daysBetween(start, to) + 1);
     const values = closes.map((close) => percentChange(closes[0], close));
-    const { id, standIn } = asset;
-    const name = standIn ? `${asset.name} (${standIn} token)` : asset.name;
-    return { id, name, values, returnPct: values.at(-1), worstFallPct: worstFall(closes) };
+    return {
+      id: asset.id,
+      name: withStandIn(asset.name, asset),
+      values,
+      returnPct: values.at(-1),
+      worstFallPct: worstFall(closes),
+    };
   });
   return { start, end: to, lines };
 }

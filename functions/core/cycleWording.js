@@ -170,7 +170,7 @@ export const CYCLE_FIGURES = {
     value: ({ thisMonth }) => thisMonth,
     reading: ({ returnPct }, w) => w.fine(returnPct),
     says: ({ returnPct, risenMonths, earlierMonths }, { date, places: { months } }, w) => [
-      `The price is ${w.moved(returnPct)} since the start of the month, as of ${w.date(date)}.`,
+      `The price is ${w.moved(returnPct)} from the start of the month to ${w.date(date)}.`,
       `The month stood at ${w.fine(returnPct)} on ${w.date(date)}, and ${w.number(risenMonths)} of the ${w.number(earlierMonths)} before it ended higher.`,
       `Month to date is ${w.fine(returnPct)}, at percentile ${w.number(months.percentile)} of monthly returns that run from ${w.signed(months.low)} to ${w.signed(months.high)}.`,
     ],

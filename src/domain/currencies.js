@@ -10,6 +10,8 @@ export const isCurrency = (code) =>
 /** The everyday name, "British Pound", where there is one. ISO's is "Pound Sterling". */
 export const currencyName = (code) => currencies[code]?.name ?? currencyCodes.code(code).currency;
 
+const SHORT_COUNTRIES = { AED: 'UAE', GBP: 'UK', USD: 'USA' };
+
 const wordsOf = (text) =>
   text
     .normalize('NFKD')
@@ -22,7 +24,7 @@ const wordsOf = (text) =>
 function waysToFind(code) {
   const { currency, countries } = currencyCodes.code(code);
   const { name, native, symbol, symbolNative } = currencies[code] ?? {};
-  const names = [code, currency, name, native, symbol, symbolNative];
+  const names = [code, currency, name, native, symbol, symbolNative, SHORT_COUNTRIES[code]];
   return [[code], names, [...names, ...countries]].map((texts) => wordsOf(texts.join(' ')));
 }
 

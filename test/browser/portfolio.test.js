@@ -199,9 +199,10 @@ test('with no rate the portfolio is in labelled dollars, and then in yen', async
   const at = new Date().toISOString();
   const serve = (path, json) =>
     page.route(`**/api/${path}`, (route) => route.fulfill({ json: { ...json, at } }));
-  await serve('rates', { date: at.slice(0, 10), rates: { JPY: 150 } });
+  await serve('rates', { date: '2025-06-02', rates: { JPY: 150 } });
   await serve('rates/JPY', { currency: 'JPY', start: '2025-01-01', values: [160] });
   await app.returnToApp();
   await app.sees('¥105,000');
   await app.seesStat('Cost basis', '¥96,000');
+  await app.sees('The JPY rate is as of Jun 2, 2025.');
 });

@@ -87,6 +87,7 @@ const MAIN_FEEDS = {
   compare: 'assets/gold',
   sentiment: 'sentiment',
   etf: 'etf',
+  'alerts/new': 'quote',
   fees: 'fees',
   'cycles/index': 'cycle',
   'news/index': 'news',

@@ -2,8 +2,9 @@ import { describeAlert, describeRepeat } from '@satlight/core/alerts';
 import { SENTIMENT_BANDS } from '@satlight/core/sentiment';
 import { View } from 'react-native';
 
-import { Header, LeaveGuard, OfflineNotice, Screen } from '@/components/shell';
+import { AgeNotices, Header, LeaveGuard, Screen } from '@/components/shell';
 import {
+  AsOf,
   Banner,
   Button,
   Card,
@@ -92,7 +93,7 @@ export function AlertFormScreen({ params }) {
           backTo="/alerts"
         />
       }
-      notices={<OfflineNotice message="You’re offline. Reconnect to set an alert." />}
+      notices={<AgeNotices message="You’re offline. Reconnect to set an alert." />}
       footer={
         <>
           <FieldError message={form.error} />
@@ -117,6 +118,7 @@ export function AlertFormScreen({ params }) {
             {sayNow(now, draft)}
           </Text>
         )}
+        {form.oldFeed && <AsOf resource={form.oldFeed} />}
       </Card>
       <KindChoice chosen={draft.kind} onChange={form.setKind} />
       {about && <Text variant="detail">{about}</Text>}

@@ -17,7 +17,7 @@ export const ALERT_KINDS = {
     label: 'Price of one bitcoin',
     unfinished: 'Bitcoin reaches my price',
     directions: SIDES,
-    sayNow: (price, { currency }) => `It is ${format.money(price, currency)} now`,
+    sayNow: (price, { currency }) => `The latest price is ${format.money(price, currency)}`,
   },
   move: {
     title: 'Big move',
@@ -56,7 +56,7 @@ export const ALERT_KINDS = {
     icon: 'thermometer',
     screen: '/sentiment',
     about: 'Sentiment describes the market’s mood, and changes once a day.',
-    sayNow: (score) => `It is ${bandOf(score)} now, at ${score}`,
+    sayNow: (score) => `The latest is ${bandOf(score)}, at ${score}`,
   },
   rsi: {
     title: 'RSI',
@@ -67,7 +67,7 @@ export const ALERT_KINDS = {
     directions: SIDES,
     about:
       'RSI runs from 0 to 100. Traders call a reading over 70 overbought, and one under 30 oversold.',
-    sayNow: (rsi) => `It is ${format.number(rsi, { decimals: 1 })} now`,
+    sayNow: (rsi) => `The latest is ${format.number(rsi, { decimals: 1 })}`,
   },
 };
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Header, OfflineNotice, Screen } from '@/components/shell';
+import { AgeNotices, Header, Screen } from '@/components/shell';
 import {
   Button,
   Card,
@@ -130,7 +130,7 @@ export function BriefScreen() {
   return (
     <Screen
       header={<Header market title={PERIOD_TITLES[period]} pageTitle="Your brief" />}
-      notices={<OfflineNotice message="You’re offline. This is the last brief that was saved." />}
+      notices={<AgeNotices message="You’re offline. This is the last brief that was saved." />}
       onRefresh={useRefreshShown()}
     >
       <Segmented even label="Period" options={periods} value={period} onChange={setChosen} />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { BackupReminder } from '@/components/backup/BackUp';
 import { RestoreButton } from '@/components/backup/Restore';
-import { Header, ListScreen, OfflineNotice } from '@/components/shell';
+import { AgeNotices, Header, ListScreen } from '@/components/shell';
 import {
   Appear,
   Button,
@@ -195,7 +195,7 @@ export function PortfolioScreen() {
       notices={
         filled && (
           <>
-            <OfflineNotice />
+            <AgeNotices />
             <RateNotice portfolio={portfolio} />
           </>
         )

@@ -1,9 +1,10 @@
+import { withStandIn } from '@satlight/core/comparison';
 import { shiftDate } from '@satlight/core/time';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { LineChart, SERIES_TONES } from '@/components/charts';
-import { Header, OfflineNotice, Screen } from '@/components/shell';
+import { AgeNotices, Header, Screen } from '@/components/shell';
 import {
   Button,
   Card,
@@ -61,7 +62,7 @@ function Outcome({ line: { title, detail, tone }, gain, putIn, currency, prices,
   return (
     <Row
       leading={<View className="h-3 w-3 rounded-full" style={{ backgroundColor: colors[tone] }} />}
-      title={title}
+      title={withStandIn(title, prices.data)}
       detail={
         isKnown
           ? `${detail}${asOf}`
@@ -177,7 +178,7 @@ export function WhatIfScreen() {
       header={<Header title="What if" backTo="/portfolio" market />}
       notices={
         <>
-          <OfflineNotice />
+          <AgeNotices />
           <RateNotice portfolio={portfolio} />
         </>
       }

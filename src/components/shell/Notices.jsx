@@ -24,16 +24,26 @@ export function OfflineNotice({ message = 'You’re offline. Showing saved value
   return useOnline() ? null : <Banner icon="cloud-offline" message={message} />;
 }
 
-/** What a screen of market figures may need to say about them. */
-export function MarketNotices() {
-  const { currency, missingRate } = useMoney();
+/** Says when money on a screen rests on saved values or an old rate. `message` is for offline. */
+export function AgeNotices({ message }) {
+  const { currency } = useMoney();
   const rateDate = useOldRateDate();
   return (
     <>
-      <OfflineNotice />
+      <OfflineNotice message={message} />
       {rateDate && (
         <Banner icon="time" message={`The ${currency} rate is as of ${format.date(rateDate)}.`} />
       )}
+    </>
+  );
+}
+
+/** What a screen of market figures may need to say about them. */
+export function MarketNotices() {
+  const { missingRate } = useMoney();
+  return (
+    <>
+      <AgeNotices />
       {missingRate && (
         <Banner
           icon="swap-horizontal"

@@ -20,7 +20,7 @@ const edgesOf = (view) =>
 /** A ScrollView that keeps the focused field in view. Its parent makes room for the keyboard. */
 export function ScrollArea({ ref, ...props }) {
   const scroller = useRef(null);
-  useImperativeHandle(ref, () => scroller.current);
+  useImperativeHandle(ref, () => scroller.current, []);
 
   const reveal = useCallback(async (view) => {
     const views = [

@@ -39,22 +39,27 @@ function draftFrom({ kind: wanted, ...params }, currency) {
   return draft;
 }
 
-/** Where the figure that a draft watches stands now, or null. */
+/** Where the figure that a draft watches stands `now`, or null, and the `oldFeed` behind it, if any. */
 function useFigureNow({ kind, currency }) {
-  const quote = useQuote().data;
+  const quote = useQuote();
   const rates = useRates({ enabled: currency !== 'USD' }).data;
-  const fees = useFees({ enabled: kind === 'fee' }).data;
-  const sentiment = useSentiment({ enabled: kind === 'sentiment' }).data;
-  const days = useCandles('1d', '1M', { enabled: kind === 'rsi' }).data;
+  const fees = useFees({ enabled: kind === 'fee' });
+  const sentiment = useSentiment({ enabled: kind === 'sentiment' });
+  const days = useCandles('1d', '1M', { enabled: kind === 'rsi' });
 
-  const read = {
-    price: () => quote && fromUsd(quote.priceUsd, latestRate(rates, currency)),
-    move: () => quote?.change24hPct,
-    fee: () => fees?.goingRate,
-    sentiment: () => sentiment?.score,
-    rsi: () => quote && days && liveRsi(days, quote.priceUsd),
+  const [feeds = [], read] =
+    {
+      price: [[quote], ({ priceUsd }) => fromUsd(priceUsd, latestRate(rates, currency))],
+      move: [[quote], ({ change24hPct }) => change24hPct],
+      fee: [[fees], ({ goingRate }) => goingRate],
+      sentiment: [[sentiment], ({ score }) => score],
+      rsi: [[quote, days], ({ priceUsd }, candles) => liveRsi(candles, priceUsd)],
+    }[kind] ?? [];
+  const replies = feeds.map(({ data }) => data);
+  return {
+    now: replies.every(Boolean) ? (read?.(...replies) ?? null) : null,
+    oldFeed: feeds.find(({ status }) => status === 'saved'),
   };
-  return read[kind]?.() ?? null;
 }
 
 /** The form for a new alert, or with `params.id` for a change to one. */
@@ -65,7 +70,7 @@ export function useAlertForm(params) {
   const [draft, setDraft] = useState(() => draftFrom(params, currency));
   const { finished, finish } = useFinish('/alerts');
   const [submitted, setSubmitted] = useState(false);
-  const now = useFigureNow(draft);
+  const { now, oldFeed } = useFigureNow(draft);
   const { save, saving, error } = useSaveAlert(() => {
     showToast({ message: 'Alert set' });
     finish();
@@ -81,7 +86,8 @@ export function useAlertForm(params) {
     draft: { ...draft, direction },
     alert: checked.data,
     now,
-    isMetAlready: checked.success && isMet(checked.data, now),
+    oldFeed,
+    isMetAlready: checked.success && !oldFeed && isMet(checked.data, now),
     fieldError: submitted ? checked.error?.issues[0].message : undefined,
     error,
     saving: saving || finished,

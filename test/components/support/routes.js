@@ -26,7 +26,7 @@ export const ROUTES = {
   '(tabs)/portfolio': { shows: '0.401 BTC', chart: /Now worth \$\d/, failed: failing('the price') },
   '+not-found': { url: '/nowhere', shows: 'Nothing in this orbit' },
   'alerts/index': { url: '/alerts', shows: 'Stop checking the price' },
-  'alerts/new': { shows: /^It is \$[\d,]+ now$/, failed: 'Bitcoin reaches my price' },
+  'alerts/new': { shows: /^The latest price is \$[\d,]+$/, failed: 'Bitcoin reaches my price' },
   brief: { shows: 'Most covered', chart: /^Bitcoin from /, failed: failing('your brief') },
   chart: { shows: /^RSI 14 \d/, chart: CANDLES, failed: failing('the chart') },
   compare: { shows: /^Gold [+-]?\d/, chart: /^Change since/, failed: failing('the comparison') },

@@ -9,6 +9,8 @@ test('a currency is found by what people call it', () => {
   for (const [typed, found] of Object.entries({
     british: 'GBP USD',
     sterling: 'GBP',
+    UK: 'GBP',
+    usa: 'USD',
     japan: 'JPY',
     dollars: 'USD AUD CAD',
     'american dollars': 'USD',

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Header, ListScreen, OfflineNotice, Screen } from '@/components/shell';
+import { AgeNotices, Header, ListScreen, Screen } from '@/components/shell';
 import {
   AsOf,
   Banner,
@@ -166,7 +166,7 @@ export function GainsScreen() {
   return (
     <ListScreen
       header={HEADER}
-      notices={<OfflineNotice />}
+      notices={<AgeNotices />}
       data={items}
       windowSize={7}
       keyExtractor={(_item, index) => `${shown} ${index}`}

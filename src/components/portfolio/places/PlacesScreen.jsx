@@ -2,7 +2,7 @@ import { satsToBtc } from '@satlight/core/money';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Header, OfflineNotice, Screen } from '@/components/shell';
+import { AgeNotices, Header, Screen } from '@/components/shell';
 import {
   Banner,
   Button,
@@ -114,7 +114,7 @@ export function PlacesScreen() {
   return (
     <Screen
       header={<Header title="Places" backTo="/portfolio" market={hasPlaces} />}
-      notices={hasPlaces && <OfflineNotice />}
+      notices={hasPlaces && <AgeNotices />}
       footer={<Button title="Record a transfer" icon="arrow-forward" onPress={addTransfer} />}
     >
       {hasPlaces ? (

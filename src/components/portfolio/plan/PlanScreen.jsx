@@ -1,4 +1,4 @@
-import { Header, LeaveGuard, OfflineNotice, Screen } from '@/components/shell';
+import { AgeNotices, Header, LeaveGuard, Screen } from '@/components/shell';
 import { Appear, Badge, Button, Card, Text } from '@/components/ui';
 import { isPaused } from '@/domain/plan/plan';
 import { usePlanForm } from '@/hooks/portfolio/usePlanForm';
@@ -61,7 +61,7 @@ function RunningPlan({ plan, next }) {
           <Badge size="regular" {...STATUS_BADGES[isPaused(plan) ? 'paused' : 'active']} />
         </Header>
       }
-      notices={<OfflineNotice />}
+      notices={<AgeNotices />}
     >
       <Appear>
         <PlanHero plan={plan} progress={progress} />
