@@ -121,5 +121,5 @@ deeds:
   buy: buy, bought, purchased, got, grabbed, added, invested, put, paid, cost, picked, stacked, spent, entered, entry, aped
   sell: sell, sold, dumped, cashed, offloaded, exited, closed, exit, unloaded
   rise: up, rise, rises, rose, gains, pumps, climbs, jumps, rallies, bounces, recovers
-  fall: down, fall, fell, drops, dumps, crashes, loses, dips, tanks
+  fall: down, fall, fell, drops, crashes, loses, dips, tanks
   now: now, today, currently

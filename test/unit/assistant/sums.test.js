@@ -51,6 +51,8 @@ const SUMS_ASKED = [
   ['my average is 84k on 5 btc, how many btc at 60k gets it to 80k', '1 BTC', '$60,000'],
   ['I bought 0.2 btc at 80k and sold half at 100k', '+$2,000', '0.1 BTC'],
   ['I bought $5,000 worth at 80k and sold half at 100k', '+$625'],
+  ['got 0.3 btc at 20k and dumped half at 60k, profit', '+$6,000'],
+  ['what is my $1000 worth if it dumps 30%', '$700'],
   ['bought 2 btc at 30k and sold half a bitcoin at 60k, gain?', '+$15,000'],
   ['bought 1 at 30k, sold half at 60k and the other half at 90k', '$45,000'],
   ['short 2 btc from 55000, pnl?', '$10,000'],
