@@ -26,13 +26,17 @@ const REPLY_WITHIN_MS = 9000;
 /**
  * Firebase's clients wait minutes for an answer, and the app gives up after 10 seconds, so it hears
  * the reason before then. A public read is left to its feed, which has a saved value to fall back on.
+ * The handler runs on, so one with a step that must not follow a 503 checks `res.locals.deadline`.
  */
 function limitWait(req, res, next) {
   if (req.method !== 'GET' || req.get('Authorization')) {
-    const timer = setTimeout(
-      () => res.headersSent || sendError(outage(), req, res),
-      REPLY_WITHIN_MS,
-    );
+    const deadline = new AbortController();
+    res.locals.deadline = deadline.signal;
+    const timer = setTimeout(() => {
+      if (res.headersSent) return;
+      deadline.abort(outage());
+      sendError(deadline.signal.reason, req, res);
+    }, REPLY_WITHIN_MS);
     res.once('close', () => clearTimeout(timer));
   }
   next();

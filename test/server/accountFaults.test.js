@@ -1,6 +1,6 @@
 import express from 'express';
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { test } from 'node:test';
@@ -17,7 +17,10 @@ const ADA = { channel: 'mail', to: 'ada@example.com' };
 
 // The server runs in this process, where what it depends on can be broken.
 const { newUser } = await useBackend();
-const { url } = await serve(express().use(express.json(), app));
+let lastResponse;
+const { url } = await serve(
+  express().use(express.json(), (req, res) => app(req, (lastResponse = res))),
+);
 
 const never = () => new Promise(() => {});
 
@@ -95,6 +98,60 @@ test('a store that hangs is given 7 seconds, and its last word stands', async (t
     });
   assert.equal(refusalOf(await whileItHangs({ ...newcomer, body })), '503 adapter_failed');
   assert.equal((await whileItHangs(subscriber)).body.premium, true);
+});
+
+/** The reply to a request that `stall(hold)` keeps past its deadline, once its handler has ended. */
+async function afterDeadline(t, path, body, stall) {
+  const steps = new EventEmitter();
+  const reply = await afterHanging(t, 9000, (hang) => {
+    stall(() => Promise.race([hang(), once(steps, 'resume')]));
+    return call(path, { body });
+  });
+  // A handler's last act is to set its reply's headers or, after an error, to end the response.
+  t.mock.method(lastResponse, 'set', function (...args) {
+    setImmediate(() => steps.emit('end'));
+    return express.response.set.apply(this, args);
+  });
+  t.mock.method(lastResponse, 'end', () => setImmediate(() => steps.emit('end')));
+  steps.emit('resume');
+  await once(steps, 'end');
+  return reply;
+}
+
+test('a request that was refused at its deadline leaves the earlier code working', async (t) => {
+  const codes = [];
+  const sendMail = async ({ text }) => codes.push(text.slice(0, 6));
+  const batches = Object.getPrototypeOf(db().batch());
+  const holdOnce = (object, name, hold) => {
+    const original = object[name];
+    async function held(...args) {
+      await hold();
+      return original.apply(this, args);
+    }
+    t.mock.method(object, name, held, { times: 1 });
+  };
+  const afterMail = (object, name) => (hold) => {
+    adapters.mail.sendMail = (message) =>
+      sendMail(message).then(() => holdOnce(object, name, hold));
+  };
+  const { mock } = t.mock.method(process.stderr, 'write', () => true);
+
+  for (const [name, path, mails, stall] of [
+    ['limits', 'auth/code', 1, (hold) => holdOnce(db(), 'getAll', hold)],
+    ['read', 'auth/code', 2, afterMail(db(), 'getAll')],
+    ['write', 'auth/code', 2, afterMail(batches, 'commit')],
+    ['token', 'auth/verify', 1, (hold) => holdOnce(auth(), 'createCustomToken', hold)],
+  ]) {
+    codes.length = 0;
+    adapters.mail = { sendMail };
+    const body = { ...ADA, to: `${name}@example.com` };
+    await call('auth/code', { body });
+    body.code = codes[0];
+    assert.equal(refusalOf(await afterDeadline(t, path, body, stall)), '503 unavailable', name);
+    assert.equal(codes.length, mails, name);
+    assert.equal((await call('auth/verify', { body })).status, 200, name);
+  }
+  assert.doesNotMatch(mock.calls.map(({ arguments: [line] }) => line).join(''), /Request failed/);
 });
 
 test('while Firestore hangs, a request is refused after 9 seconds', async (t) => {

@@ -18,14 +18,27 @@ const wrongCode = () =>
 const spentCode = () =>
   new ApiError(400, 'spent_code', 'That code no longer works. Ask for a new one.');
 
-/** Makes a code and calls `send(code)`. Only a code that went out replaces the earlier one. */
-export async function issueCode(to, send) {
+/**
+ * Makes a code and calls `send(code)`. It replaces the earlier one only if it went out and was saved
+ * before the `deadline` signal, when the caller is told that the send failed.
+ */
+export async function issueCode(to, send, deadline) {
+  const ref = codeRef(to);
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const salt = randomBytes(16);
   const digest = await digestOf(code, salt);
+  deadline.throwIfAborted();
   await send(code);
   const expireAt = new Date(now() + CODE_MINUTES * MINUTE_MS);
-  await codeRef(to).set({ salt, digest, tries: 0, used: false, expireAt });
+  const earlier = await changeDocument(ref, (saved) =>
+    deadline.aborted
+      ? {}
+      : { write: { salt, digest, tries: 0, used: false, expireAt }, result: saved },
+  );
+  // A write that is under way cannot be called back, only undone.
+  if (earlier && deadline.aborted) {
+    await changeDocument(ref, (saved) => ({ write: saved?.digest.equals(digest) && earlier }));
+  }
 }
 
 /**

@@ -30,7 +30,7 @@ async function standardForm({ channel, to }) {
 }
 
 /** No account is looked up here, so neither the reply nor its timing can tell if one exists. */
-export async function sendCode(recipient, address) {
+export async function sendCode(recipient, address, deadline) {
   const { channel } = recipient;
   requireAdapter(channel);
   const to = await standardForm(recipient);
@@ -41,7 +41,7 @@ export async function sendCode(recipient, address) {
       'Never share it. If you did not ask for it, ignore this message.';
     return callAdapter(channel, (adapter) => CHANNELS[channel].send(adapter, { to, text }));
   }
-  await withinLimits({ channel, to }, address, () => issueCode(to, send));
+  await withinLimits({ channel, to }, address, () => issueCode(to, send, deadline));
 }
 
 /** The account with this profile. One from release 1.0 may hold its number as it was typed. */
@@ -58,15 +58,18 @@ async function accountWith(profile, asTyped) {
  * Trades a right code for a custom token, making the account on its first sign-in. `claims` and
  * `device` are those of the session that this one replaces, if there is one.
  */
-export async function signInToken(recipient, code, { claims, device = randomUUID() } = {}) {
+export async function signInToken(recipient, code, { claims, device = randomUUID() }, deadline) {
   const { profileOf } = CHANNELS[recipient.channel];
   const to = await standardForm(recipient);
 
   return redeemCode(to, code, async () => {
     const { uid } = await accountWith(profileOf(to), profileOf(recipient.to));
     const token = await auth().createCustomToken(uid, { device });
+    deadline.throwIfAborted();
     // Nobody could reach the anonymous account again, not even to delete it.
     if (claims && isAnonymous(claims)) await deleteAccount({ uid: claims.uid }, uid);
+    // A token that comes after the 503 reaches nobody, so the code must not be spent on it.
+    deadline.throwIfAborted();
     return token;
   });
 }

@@ -37,6 +37,8 @@ function asApiError(error, req) {
 }
 
 export function sendError(error, req, res) {
+  // A handler that ends after its deadline finds the 503 already sent.
+  if (error.code === 'ERR_HTTP_HEADERS_SENT' && res.locals.deadline?.aborted) return;
   const { status, code, message } = asApiError(error, req);
   if (res.headersSent) return res.end();
   res.status(status).set('Cache-Control', 'no-store').json({ error: { code, message } });

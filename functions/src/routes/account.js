@@ -41,7 +41,7 @@ accountRoutes.post('/entitlement', async (req, res) => {
 });
 
 accountRoutes.post('/auth/code', async (req, res) => {
-  await sendCode(checked(recipientSchema, req.body), callerAddress(req));
+  await sendCode(checked(recipientSchema, req.body), callerAddress(req), res.locals.deadline);
   reply(res, { sent: true });
 });
 
@@ -50,7 +50,7 @@ accountRoutes.post('/auth/verify', async (req, res) => {
   const { code } = checked(codeSchema, req.body);
   const claims = await claimsOf(req);
   const previous = claims ? { claims, ...(await deviceOf(req, claims)) } : {};
-  reply(res, { token: await signInToken(recipient, code, previous) });
+  reply(res, { token: await signInToken(recipient, code, previous, res.locals.deadline) });
 });
 
 accountRoutes.post('/push-token', async (req, res) => {
