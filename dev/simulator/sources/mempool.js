@@ -12,6 +12,7 @@ const RETARGET_BLOCKS = 2016;
 const MONTH_BLOCKS = 30 * 144;
 const FULL_VBYTES = 997_900;
 const PROJECTED_BLOCKS = 8;
+const LONGEST_QUEUE_BLOCKS = 500;
 
 function tiersAt(rate, write) {
   const shares = {
@@ -28,7 +29,7 @@ function tiersAt(rate, write) {
 
 /** The dearer the fees, the longer the queue. The eighth block holds all the rest of it. */
 function queueAt(rate) {
-  const depth = 2.6 * rate;
+  const depth = Math.min(LONGEST_QUEUE_BLOCKS, 2.6 * rate);
   return range(Math.min(PROJECTED_BLOCKS, Math.ceil(depth))).map((place) => {
     const blocks = place < PROJECTED_BLOCKS - 1 ? Math.min(1, depth - place) : depth - place;
     return {

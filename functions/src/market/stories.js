@@ -7,6 +7,8 @@ import { isAboutBitcoin, tagsOf } from './newsTags.js';
 
 const ARCHIVE_SIZE = 2000;
 const SAME_HEADLINE_MS = 2 * DAY_MS;
+// The white paper's date. A story from before it is misdated.
+const EARLIEST_NEWS = '2008-10-31';
 
 const idOf = (url) => hash('sha1', url).slice(0, 16);
 const headlineOf = ({ title }) => title.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
@@ -53,9 +55,10 @@ export function addToArchive(archive, fetched) {
     ...story,
     title: titles.get(story.id) ?? story.title,
   }));
-  return withoutRepeats([...corrected, ...fetched], headlineAtOutlet)
-    .sort(inListOrder)
-    .slice(0, ARCHIVE_SIZE);
+  const dated = [...corrected, ...fetched].filter(
+    ({ publishedAt }) => publishedAt >= EARLIEST_NEWS,
+  );
+  return withoutRepeats(dated, headlineAtOutlet).sort(inListOrder).slice(0, ARCHIVE_SIZE);
 }
 
 /** The list that readers see: the archive with the editors' additions, pins and removals. */

@@ -44,7 +44,40 @@ test('two layouts give the same fee tiers, and a slower tier never costs more', 
   const body = { fastestFee: 6, halfHourFee: 4.5, hourFee: 5, economyFee: 0.2 };
   assert.deepEqual(await mempool.feeTiers(answering(body)), tiers);
   assert.deepEqual(await esplora.feeTiers(answering({ 144: 0.2, 1: 6, 3: 4.5, 6: 5 })), tiers);
-  await assert.rejects(mempool.feeTiers(answering({ ...body, fastestFee: 6e8 })));
+});
+
+test('a fee rate may be as low as 0.1, and one that nobody pays is refused', async () => {
+  const tiers = { fastestFee: 6, halfHourFee: 4, hourFee: 2 };
+  for (const read of [
+    async (economyFee) => (await mempool.feeTiers(answering({ ...tiers, economyFee }))).economy,
+    (medianFee) => mempool.fee(answering([{ tx_count: 9, extras: { medianFee } }])),
+    (rate) => esplora.fee(answering({ 3: rate })),
+    async (medianFee) =>
+      (await mempool.nextBlocks(answering([{ blockVSize: 9000, nTx: 9, medianFee }])))[0]
+        .medianRate,
+    async (avgFee_50) =>
+      (await mempool.feeHistory(answering([{ timestamp: DAY, avgFee_50 }])))[0].rate,
+  ]) {
+    assert.equal(await read(0.1), 0.1);
+    for (const rate of [1e-9, 30_000]) await assert.rejects(read(rate));
+  }
+});
+
+test('a month of fees is kept without its wild row, and with its empty blocks', async () => {
+  const rows = [...Array(200).fill(0), 6e8].map((avgFee_50) => ({ timestamp: DAY, avgFee_50 }));
+  assert.equal((await mempool.feeHistory(answering(rows))).length, 200);
+});
+
+test('a projected block of an impossible size or count is refused', async () => {
+  const block = { blockVSize: 998_000, nTx: 3000, medianFee: 2 };
+  for (const queue of [
+    [{ ...block, nTx: 3e5 }],
+    [{ ...block, nTx: -1 }],
+    [{ ...block, blockVSize: 1e8 }, block],
+    [block, { ...block, blockVSize: 1e10 }],
+  ]) {
+    await assert.rejects(mempool.nextBlocks(answering(queue)));
+  }
 });
 
 test('the last projected block counts for the whole rest of the queue', async () => {

@@ -1,3 +1,4 @@
+import { shiftDate } from '@satlight/core/time';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -96,4 +97,31 @@ test("ETF dollars become BTC at each day's close, without holidays or unreported
     },
   );
   await assert.rejects(tftc.etfFlows(answering({ attribution: 'A', units: 'USD millions', days })));
+});
+
+test('an ETF day with a wild figure or date is left out', async () => {
+  const days = Array.from({ length: 200 }, (_, day) => ({
+    date: shiftDate(date, day - 199),
+    netFlowUsd: 5e7,
+    totalNetAssetsUsd: 5e10,
+    btcCloseUsd: 50_000,
+    perEtfUsd: { IBIT: 5e7 },
+  }));
+  const read = (days) => tftc.etfFlows(answering({ attribution: 'A', units: 'USD', days }));
+  const withNewest = (fault) => read(days.with(199, { ...days[199], ...fault }));
+
+  const withoutNewest = await read(days.slice(0, -1));
+  for (const fault of [
+    { btcCloseUsd: 6.2 },
+    { btcCloseUsd: 5e6 },
+    { netFlowUsd: -5e11 },
+    { perEtfUsd: { IBIT: 5e11 } },
+    { totalNetAssetsUsd: 5e14 },
+    { date: '2015-01-05' },
+  ]) {
+    assert.deepEqual(await withNewest(fault), withoutNewest);
+  }
+  for (const totalNetAssetsUsd of [6.2, 5e11]) {
+    assert.equal((await withNewest({ totalNetAssetsUsd })).totalBtc, 1_000_000);
+  }
 });

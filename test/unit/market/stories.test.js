@@ -59,6 +59,13 @@ test('no story is kept twice, by link or by headline', () => {
   assert.equal(next[0].publishedAt, archive[0].publishedAt);
 });
 
+test('a story dated before Bitcoin is left out, and takes its true date if it was saved', () => {
+  const [story] = fetched([item('Bitcoin rises', 1)]);
+  const misdated = { ...story, publishedAt: '1970-01-21T00:00:00.000Z' };
+  assert.deepEqual(addToArchive([], [misdated]), []);
+  assert.deepEqual(addToArchive([misdated], [story]), [story]);
+});
+
 test('a weekly column may repeat its headline', () => {
   const columns = fetched([item('Bitcoin this week', 1), item('Bitcoin this week', 2, 168)]);
   assert.equal(addToArchive([], columns).length, 2);

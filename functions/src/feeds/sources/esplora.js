@@ -1,13 +1,13 @@
 import { FEE_TIERS } from '@satlight/core/fees';
 import { z } from 'zod';
 
-import { nonNegative, positive, readJson, row, unixTime } from '../parse.js';
+import { numeric, readJson, row, unixTime } from '../parse.js';
+
+// Nodes relay down to 0.1 sat/vB. The worst hours on record, at the 2024 halving, cost under 3,000.
+export const feeRate = numeric.pipe(z.number().min(0.01).max(10_000));
 
 // Esplora has no median. Its estimate for three blocks is close to one.
-const feeSchema = z.object({ 3: nonNegative }).transform((byTarget) => byTarget[3]);
-
-// The worst hours on record, at the 2024 halving, cost under 3,000 sat/vB.
-export const feeRate = positive.pipe(z.number().max(50_000));
+const feeSchema = z.object({ 3: feeRate }).transform((byTarget) => byTarget[3]);
 
 /** The rate of each tier by id. No tier costs more than a faster one. */
 export function neverRising(rateOf) {

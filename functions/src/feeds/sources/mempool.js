@@ -3,11 +3,18 @@ import { isoTime } from '@satlight/core/time';
 import { z } from 'zod';
 
 import { ifReadable, nonNegative, numeric, positive, readJson, unixDate } from '../parse.js';
+import { mostlySound } from '../plausible.js';
 import { esplora, feeRate, neverRising } from './esplora.js';
 
 const FEE_BLOCKS = 6;
 const HASHES_PER_EXAHASH = 1e18;
 const BLOCK_VBYTES = 1e6;
+const SMALLEST_PAYMENT_VBYTES = 60;
+// The longest queues have been of a few hundred blocks.
+const LONGEST_QUEUE_BLOCKS = 3000;
+
+// A median is 0 for empty blocks, and where rates are rounded to whole numbers.
+const medianRate = numeric.pipe(z.literal(0)).or(feeRate);
 
 const blocksSchema = z.array(
   z.object({ tx_count: positive, extras: z.object({ medianFee: nonNegative }).nullish() }),
@@ -27,7 +34,8 @@ const tiersSchema = z
 
 // The last projected block holds the whole of the remaining queue.
 const nextBlockSchema = z
-  .object({ blockVSize: positive, nTx: z.int(), medianFee: nonNegative })
+  .object({ blockVSize: positive, nTx: z.int().min(0), medianFee: medianRate })
+  .refine(({ blockVSize, nTx }) => nTx <= Math.ceil(blockVSize / SMALLEST_PAYMENT_VBYTES))
   .transform(({ blockVSize, nTx, medianFee }) => ({
     medianRate: medianFee,
     payments: nTx,
@@ -35,9 +43,21 @@ const nextBlockSchema = z
     blocks: Math.ceil(blockVSize / BLOCK_VBYTES),
   }));
 
+// A projected block can run a little over its size.
+const queueSchema = z
+  .array(nextBlockSchema)
+  .min(1)
+  .refine((queue) =>
+    queue.every(({ blocks }, at) => blocks <= (queue[at + 1] ? 2 : LONGEST_QUEUE_BLOCKS)),
+  );
+
 const pastFeeSchema = z
-  .object({ timestamp: unixDate, avgFee_50: nonNegative })
+  .object({ timestamp: unixDate, avgFee_50: medianRate })
   .transform(({ timestamp, avgFee_50 }) => ({ date: timestamp, rate: avgFee_50 }));
+
+const pastFeesSchema = z
+  .array(ifReadable(pastFeeSchema))
+  .transform((rows) => mostlySound(rows.filter(Boolean), rows));
 
 const difficultySchema = z
   .object({
@@ -65,15 +85,15 @@ export const mempool = {
   height: esplora.height,
   blockTime: esplora.blockTime,
   feeTiers: reading('fees/precise', tiersSchema),
-  nextBlocks: reading('fees/mempool-blocks', z.array(nextBlockSchema).min(1)),
-  feeHistory: reading('mining/blocks/fee-rates/1m/precise', z.array(pastFeeSchema).min(1)),
+  nextBlocks: reading('fees/mempool-blocks', queueSchema),
+  feeHistory: reading('mining/blocks/fee-rates/1m/precise', pastFeesSchema),
   difficulty: reading('difficulty-adjustment', difficultySchema),
 
   async fee(get) {
     const blocks = readJson(await get('/api/v1/blocks'), blocksSchema);
     // An empty block holds only the miner's own transaction, and reports a fee of 0.
     const filled = blocks.filter(({ extras, tx_count }) => extras && tx_count > 1);
-    return nonNegative.parse(
+    return medianRate.parse(
       median(filled.slice(0, FEE_BLOCKS).map(({ extras }) => extras.medianFee)),
     );
   },
@@ -89,5 +109,5 @@ export const mempool = {
 export const mempoolWhole = {
   ...mempool,
   feeTiers: reading('fees/recommended', tiersSchema),
-  feeHistory: reading('mining/blocks/fee-rates/1m', z.array(pastFeeSchema).min(1)),
+  feeHistory: reading('mining/blocks/fee-rates/1m', pastFeesSchema),
 };

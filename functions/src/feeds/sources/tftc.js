@@ -1,6 +1,12 @@
+import { MAX_SUPPLY_BTC } from '@satlight/core/money';
 import { z } from 'zod';
 
 import { isoDate, numeric, readJson } from '../parse.js';
+import { mostlySound, withoutSpikes } from '../plausible.js';
+
+const FIRST_TRADING_DAY = '2024-01-11';
+// The largest flow so far is under 20,000 BTC in a day.
+const LARGEST_FLOW_BTC = 100_000;
 
 const amount = numeric.nullish();
 
@@ -28,6 +34,13 @@ const isTradingDay = (day) =>
 /** The file has only dollars, so each BTC figure is an estimate at that day's close. */
 const toBtc = (usd, day) => Math.round(usd / day.btcCloseUsd);
 
+const isPossible = (day) =>
+  day.date >= FIRST_TRADING_DAY &&
+  toBtc(day.totalNetAssetsUsd ?? 0, day) <= MAX_SUPPLY_BTC &&
+  [day.netFlowUsd, ...Object.values(day.perEtfUsd ?? {})].every(
+    (usd) => Math.abs(toBtc(usd ?? 0, day)) <= LARGEST_FLOW_BTC,
+  );
+
 export const tftc = {
   id: 'tftc',
   name: 'TFTC',
@@ -39,9 +52,11 @@ export const tftc = {
     const priced = days
       .filter(({ btcCloseUsd }) => btcCloseUsd > 0)
       .sort((a, b) => a.date.localeCompare(b.date));
-    const traded = priced.filter(isTradingDay);
+    const sound = mostlySound(withoutSpikes(priced.filter(isPossible), 'btcCloseUsd'), priced);
+    const traded = sound.filter(isTradingDay);
     const latest = traded.at(-1);
-    const valued = priced.findLast(({ totalNetAssetsUsd }) => totalNetAssetsUsd > 0);
+    const withAssets = sound.filter(({ totalNetAssetsUsd }) => totalNetAssetsUsd > 0);
+    const valued = withoutSpikes(withAssets, 'totalNetAssetsUsd').at(-1);
     if (!latest || !valued) throw new Error('No reported day');
 
     return {
