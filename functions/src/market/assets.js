@@ -16,6 +16,9 @@ import { notFound } from '../http/errors.js';
 import { readHistory } from './candles.js';
 import { extendSeries, refreshSeries, seriesRequest } from './dailyHistory.js';
 
+// Oil fell from $18 to -$37 in a day in 2020, which is no spike when measured from here.
+export const OIL_FLOOR = -150;
+
 const refreshFrom = (asset, sources, options) => (ask, last) =>
   refreshSeries(ask, last, { sources, method: 'closes', asset, ...options });
 
@@ -57,7 +60,7 @@ const ASSETS = [
     id: 'oil',
     name: 'Oil',
     unit: 'USD per barrel',
-    refresh: refreshFrom('oil', [fred], { mayCollapse: true }),
+    refresh: refreshFrom('oil', [fred], { floor: OIL_FLOOR }),
   },
   { id: 'ether', name: 'Ether', unit: 'USD', refresh: refreshFrom('ether', [bitstamp]) },
 ].map(defineAsset);

@@ -15,7 +15,7 @@ import { DAY_MS, MINUTE_MS } from '@satlight/core/time';
 import { defineFeed, required } from '../cache/defineFeed.js';
 import { derive, oncePerKey } from '../cache/derive.js';
 import { now } from '../clock.js';
-import { isWellFormed } from '../feeds/candles.js';
+import { soundCandles } from '../feeds/candles.js';
 import { couldFollow } from '../feeds/plausible.js';
 import { bitstamp } from '../feeds/sources/bitstamp.js';
 import { coinbase } from '../feeds/sources/coinbase.js';
@@ -40,7 +40,7 @@ function oldestWanted(interval) {
 export async function refreshCandles(interval, ask, { saved = [], ageMs, recheck }) {
   const stepMs = INTERVAL_MS[interval];
   const oldest = oldestWanted(interval);
-  const kept = saved.filter((candle) => candle.t >= oldest && isWellFormed(candle, interval));
+  const kept = soundCandles(saved, interval).filter(({ t }) => t >= oldest);
   const unsettled = kept.findIndex(
     ({ t, source }, at) =>
       source !== bitstamp.name ||
@@ -60,7 +60,8 @@ export async function refreshCandles(interval, ask, { saved = [], ageMs, recheck
   const byTime = new Map(kept.map((candle) => [candle.t, candle]));
   function accept(candles) {
     const ratios = candles.flatMap(({ t, o }) => (byTime.has(t) ? o / byTime.get(t).o : []));
-    if (couldFollow(median(ratios), 1, ageMs)) return candles;
+    const joins = couldFollow(candles[0].o, byTime.get(candles[0].t - stepMs)?.c, ageMs);
+    if (joins && couldFollow(median(ratios), 1, ageMs)) return candles;
     throw new Error('The saved candles read otherwise');
   }
   const { source, value } = await ask.first([bitstamp, coinbase, kraken], 'candles', span, accept);

@@ -18,13 +18,13 @@ export function recentDates(days = LAG_DAYS) {
 
 /**
  * Of a reply's `{ date, value }` points, the sound ones on the dates asked for, oldest first. Throws
- * if they stop long before today. A series that `mayCollapse`, as oil once did, can hold any value.
+ * if they stop long before today. A series that can fall below zero gives its `floor`.
  */
-export function pointsWithin({ from, to, mayCollapse }, points) {
+export function pointsWithin({ from, to, floor }, points) {
   const within = points
     .filter(({ date }) => date >= from && date <= to)
     .sort((a, b) => daysBetween(b.date, a.date));
-  const sound = mostlySound(mayCollapse ? within : withoutSpikes(within, 'value'), within);
+  const sound = mostlySound(withoutSpikes(within, 'value', floor), within);
   if (daysBetween(sound.at(-1).date, to) > LAG_DAYS) throw new Error('The figures are stale');
   return sound;
 }

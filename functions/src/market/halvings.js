@@ -5,7 +5,7 @@ import {
   PAST_HALVINGS,
   subsidyAt,
 } from '@satlight/core/halving';
-import { DAY_MS, isoTime, utcDate } from '@satlight/core/time';
+import { DAY_MS, HOUR_MS, isoTime, utcDate } from '@satlight/core/time';
 
 import { defineFeed, required } from '../cache/defineFeed.js';
 import { derive, oncePerKey } from '../cache/derive.js';
@@ -15,11 +15,18 @@ import { mempool } from '../feeds/sources/mempool.js';
 import { readEventsFile } from './content.js';
 import { readHeight } from './onchain.js';
 
+/** A miner may date a block up to two hours ahead. */
+export function sinceLastHalving(time) {
+  if (time > Date.parse(PAST_HALVINGS.at(-1).at) && time <= now() + 2 * HOUR_MS) return time;
+  throw new Error(`A halving cannot be at ${time}`);
+}
+
 const blockTimeFeed = oncePerKey((height) =>
   defineFeed({
     key: `onchain-height-${height}`,
     periodMs: DAY_MS,
-    refresh: async (ask) => (await ask.first([mempool, esplora], 'blockTime', { height })).value,
+    refresh: async (ask) =>
+      (await ask.first([mempool, esplora], 'blockTime', { height }, sinceLastHalving)).value,
   }),
 );
 

@@ -18,7 +18,7 @@ const lastYearOf = (points) => pointsWithin(recentDates(HISTORY_DAYS), points);
 
 export async function refreshHeight(ask, { saved, ageMs }) {
   function accept(height) {
-    if (!saved || couldBeHeight(height, saved, ageMs, now())) return height;
+    if (couldBeHeight(height, saved, ageMs, now())) return height;
     throw new Error(`Height ${height} cannot follow ${saved}`);
   }
   return (await ask.first([mempool, esplora], 'height', {}, accept)).value;

@@ -8,31 +8,31 @@ import { now } from '../clock.js';
 import { couldFollow } from '../feeds/plausible.js';
 import { EXCHANGES } from '../feeds/sources/index.js';
 
-/** The price at the whole hour nearest to 24 hours ago. */
+/** The price at the whole hour nearest to 24 hours ago. The two hours before vouch for it. */
 async function priceDayAgo(ask, exchanges) {
-  const from = candleStart(now() - DAY_MS + HOUR_MS / 2, '1h');
-  const span = { asset: 'bitcoin', interval: '1h', from, to: from };
+  const to = candleStart(now() - DAY_MS + HOUR_MS / 2, '1h');
+  const span = { asset: 'bitcoin', interval: '1h', from: to - 2 * HOUR_MS, to, reach: to };
   const withCandles = exchanges.filter(({ candles }) => candles);
-  return (await ask.first(withCandles, 'candles', span)).value[0].o;
+  return (await ask.first(withCandles, 'candles', span)).value.at(-1).o;
 }
 
 export async function refreshQuote(ask, { saved, ageMs }) {
   const answers = await ask.all(EXCHANGES, 'ticker', now());
   const tickers = answers.map(({ source, value }) => ({ name: source.name, ...value }));
+  const expectedUsd = saved?.priceUsd ?? median(tickers.flatMap(({ dayAgo }) => dayAgo ?? []));
+
+  const quote = combineTickers(tickers, expectedUsd);
+  if (Number.isNaN(quote.change24hPct)) {
+    const exchanges = answers.map(({ source }) => source);
+    quote.change24hPct = percentChange(await priceDayAgo(ask, exchanges), quote.priceUsd);
+  }
   const known = saved
     ? { usd: saved.priceUsd, ageMs }
-    : { usd: median(tickers.flatMap(({ dayAgo }) => dayAgo ?? [])), ageMs: DAY_MS };
-
-  const quote = combineTickers(tickers, known.usd);
+    : { usd: quote.priceUsd / (1 + quote.change24hPct / 100), ageMs: DAY_MS };
   if (quote.sources.length === 1 && !couldFollow(quote.priceUsd, known.usd, known.ageMs)) {
     throw new Error(`No other exchange confirms ${quote.priceUsd}`);
   }
-  if (!Number.isNaN(quote.change24hPct)) return quote;
-  const dayAgo = await priceDayAgo(
-    ask,
-    answers.map(({ source }) => source),
-  );
-  return { ...quote, change24hPct: percentChange(dayAgo, quote.priceUsd) };
+  return quote;
 }
 
 const readQuote = defineFeed({ key: 'quote', periodMs: 10_000, refresh: refreshQuote });

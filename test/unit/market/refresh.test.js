@@ -6,8 +6,10 @@ import { test } from 'node:test';
 import { adapters } from '../../../functions/src/adapters.js';
 import { candlesWithin } from '../../../functions/src/feeds/candles.js';
 import { withoutSpikes } from '../../../functions/src/feeds/plausible.js';
+import { OIL_FLOOR } from '../../../functions/src/market/assets.js';
 import { refreshCandles } from '../../../functions/src/market/candles.js';
-import { refreshSeries } from '../../../functions/src/market/dailyHistory.js';
+import { pointsWithin, refreshSeries } from '../../../functions/src/market/dailyHistory.js';
+import { sinceLastHalving } from '../../../functions/src/market/halvings.js';
 import { refreshHashRate, refreshHeight } from '../../../functions/src/market/onchain.js';
 import { refreshQuote } from '../../../functions/src/market/quote.js';
 import { refreshRates } from '../../../functions/src/market/rates.js';
@@ -20,7 +22,7 @@ adapters.clock = { now: () => Date.parse(TODAY) + 12 * HOUR_MS };
 function replying(...replies) {
   const ask = {
     all: async (sources) => replies.map((value, at) => ({ source: sources[at], value })),
-    async first(sources, _method, request, accept) {
+    async first(sources, _method, request, accept = (reply) => reply) {
       ask.request = request;
       let refusal;
       for (const [at, reply] of replies.entries()) {
@@ -76,6 +78,17 @@ test('the daily recheck heals a wrong history, and a hole in it flattens nothing
   assert.equal(valueOn(series, '2020-03-01'), valueOn(SERIES, '2020-03-01'));
 });
 
+test('oil may close below zero, but not at just any price', () => {
+  const days = lastDays(10, (date) => ({ date, value: 18 }));
+  const endingAt = (value) =>
+    pointsWithin(
+      { from: days[0].date, to: TODAY, floor: OIL_FLOOR },
+      days.with(9, { date: TODAY, value }),
+    );
+  assert.equal(endingAt(-36.98).at(-1).value, -36.98);
+  for (const value of [1800, -1800]) assert.throws(() => endingAt(value), /9 of 10/);
+});
+
 const RATES = { date: '2026-12-08', rates: { EUR: 0.8, GBP: 0.7, JPY: 150, NGN: 1400, USD: 1 } };
 const FETCHED = { date: TODAY, rates: { EUR: 0.9, GBP: 0.75, JPY: 155 } };
 
@@ -108,6 +121,14 @@ test('a height that halves or doubles is refused, and one that was saved wrong h
   assert.equal(await after(980_000, 490_000, 980_001), 980_001);
   await assert.rejects(after(980_000, 1_960_000), /cannot follow/);
   assert.equal(await after(490_000, 980_001), 980_001);
+  assert.equal(await after(undefined, 98e8, 98, 980_001), 980_001);
+});
+
+test('a new halving is dated between the last one and now', () => {
+  assert.equal(sinceLastHalving(Date.parse(TODAY)), Date.parse(TODAY));
+  for (const date of ['1970-01-02', '2031-01-01']) {
+    assert.throws(() => sinceLastHalving(Date.parse(date)), /cannot be/);
+  }
 });
 
 test("a hash rate that is missing, 0 or wild gives way to the last week's average", async () => {
@@ -122,14 +143,31 @@ test("a hash rate that is missing, 0 or wild gives way to the last week's averag
   }
 });
 
+/** The quote from these tickers, where the exchanges' candles open at `dayAgo` 24 hours ago. */
+const quoteFrom = (tickers, last, dayAgo = 61_000) =>
+  refreshQuote({ all: replying(...tickers).all, first: replying([{ o: dayAgo }]).first }, last);
+
 test('a lone exchange is believed only near the saved price, or its own of yesterday', async () => {
   const last = { saved: { priceUsd: 62_000 }, ageMs: MINUTE_MS };
   await assert.rejects(refreshQuote(replying({ last: 6.2, dayAgo: 6.1 }), last), /confirms/);
-  await assert.rejects(refreshQuote(replying({ last: 6.2, dayAgo: 61_000 }), {}), /confirms/);
+  await assert.rejects(quoteFrom([{ last: 6.2, dayAgo: 61_000 }], {}), /confirms/);
   assert.equal(
     (await refreshQuote(replying({ last: 45_000, dayAgo: 60_000 }), last)).change24hPct,
     -25,
   );
+});
+
+test('a wild price for 24 hours ago gives way to the candles, which bear out a true crash', async () => {
+  for (const last of [{}, { saved: { priceUsd: 62_000 }, ageMs: MINUTE_MS }]) {
+    for (const others of [[], [{ last: 62_000 }]]) {
+      const quote = await quoteFrom([{ last: 62_000, dayAgo: 6.2 }, ...others], last, 49_600);
+      assert.equal(quote.change24hPct, 25);
+    }
+  }
+  const falling = { saved: { priceUsd: 8100 }, ageMs: MINUTE_MS };
+  const crashed = { last: 8000, dayAgo: 64_000 };
+  assert.equal((await quoteFrom([crashed], falling, 64_000)).change24hPct, -87.5);
+  assert.equal((await quoteFrom([crashed, crashed], falling)).change24hPct, -87.5);
 });
 
 const candlesAt = (c, length, source) =>
@@ -143,6 +181,55 @@ test('a bad saved candle is fetched again at once, and the whole history at a re
   assert.equal(ask.request.from, good[8].t);
   await refreshCandles('1d', ask, { saved: good, ageMs: 0, recheck: true });
   assert.equal(ask.request.from, Date.parse('2011-08-18'));
+});
+
+const WILD_CANDLES = [
+  { h: 1000 },
+  { l: 0.01 },
+  { l: 0.01, c: 0.01 },
+  { h: 1e4, c: 1e4 },
+  { o: 0.01, l: 0.01 },
+  { v: 2e7 },
+];
+
+/** The refresh of `saved`, where every source has these candles. */
+const candlesAfter = (saved, candles) =>
+  refreshCandles(
+    '1d',
+    {
+      first: async ([source], _method, span, accept) => ({
+        source,
+        value: accept(candlesWithin({ ...span, reach: 0 }, candles)),
+      }),
+    },
+    { saved, ageMs: 0 },
+  );
+
+test('a wild wick, open, close or volume is refused, and heals if it was saved', async () => {
+  const good = candlesAt(100, 20, 'Bitstamp');
+  for (const fault of WILD_CANDLES) {
+    for (const at of [18, 19]) {
+      const bad = good.with(at, { ...good[at], ...fault });
+      await assert.rejects(candlesAfter(good, bad), /are sound|read otherwise/);
+    }
+    for (const at of [5, 19]) {
+      assert.deepEqual(await candlesAfter(good.with(at, { ...good[at], ...fault }), good), good);
+    }
+  }
+});
+
+test('a crash of 80% is taken at once, and a deeper one when the next candle opens there', async () => {
+  const good = candlesAt(100, 20, 'Bitstamp');
+  const crashed = good.with(19, { ...good[19], l: 15, c: 20 });
+  assert.deepEqual(await candlesAfter(good, crashed), crashed);
+
+  const collapsed = [
+    ...good.slice(0, 18),
+    { ...good[18], l: 1, c: 1 },
+    ...candlesAt(1, 1, 'Bitstamp'),
+  ];
+  assert.deepEqual(await candlesAfter(good.slice(0, 19), collapsed), collapsed);
+  assert.deepEqual(await candlesAfter(collapsed, collapsed), collapsed);
 });
 
 test("candles on another scale give way to a fall-back, which leaves Bitstamp's past alone", async () => {
@@ -161,7 +248,15 @@ test('no real price or network figure is taken for a bad one', needsReference, (
       candlesWithin({ interval, from: 0, to: Infinity }, candles).length,
       candles.length,
     );
+    // Each was once the newest. This throws if it would have been refused then.
+    candles.forEach(({ t }, at) =>
+      candlesWithin({ interval, from: 0, to: t }, candles.slice(Math.max(0, at - 3), at + 1)),
+    );
   }
+  const oil = readReferenceCsv('data', 'oil-wti-1d.csv').map(({ close }) => ({
+    value: Number(close),
+  }));
+  assert.equal(withoutSpikes(oil, 'value', OIL_FLOOR).length, oil.length);
   for (const [file, field] of [
     ...['gold', 'silver', 'sp500', 'nasdaq', 'ether'].map((name) => [name, 'close']),
     ['onchain', 'hash_rate_ehs'],
