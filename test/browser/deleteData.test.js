@@ -62,21 +62,21 @@ test('Delete my data returns to onboarding with an empty portfolio, and leaves n
 test('each account that was signed out of is offered for deletion until that is answered', async (t) => {
   const signedOutOf = ['ada@example.com', 'bo@example.com'];
   const account = { signedInAs: null, signedOutOf, pushOn: false, savedPushToken: null };
+  const { uid } = await signIn('ada@example.com');
   const page = await openApp(t, { path: '/settings', state: { account } });
-  const app = accountOn(page);
+  const app = accountOn(page, backend);
   await app.deleteData();
   await app.sees('ada@example.com');
-  await restart(page, '/');
-  await app.sees('ada@example.com');
-  await app.press('Keep the account');
-  await app.sees('bo@example.com');
   await restart(page);
+  await app.press('Sign in and delete it');
+  await app.enterCode('ada@example.com');
   await app.sees('bo@example.com');
   await app.press('Keep the account');
   await app.button('Get started').waitFor();
+  await page.waitForFunction(() => !localStorage.getItem('satlight:demo:deletion'));
   await restart(page);
   await app.button('Get started').waitFor();
-  assert.deepEqual((await savedSlice(page, 'account')).toDelete, []);
+  assert.deepEqual([await exists(uid), (await savedSlice(page, 'account')).toDelete], [false, []]);
 });
 
 test('an account that could not be deleted is not used again, and goes at the next start', async (t) => {

@@ -71,7 +71,7 @@ test('a locked backup brings everything back in onboarding, and no double tap ac
   await app.sees('That passphrase doesn’t open this file.');
   await app.fill({ Passphrase: PASSPHRASE });
   await app.press('Unlock');
-  await app.seesStat(/^Backup of/, '1,500 transactions, 0 plans, 1 dashboard');
+  await app.seesStat(/^Backup of/, '1,500 transactions, 0 plans, 1 dashboard, 0 lessons passed');
   await doubleTap(app.button('Restore'), () => app.button('Undo').tap({ trial: true }));
   await app.holds(['halving', 'etf']);
 

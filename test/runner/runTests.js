@@ -31,8 +31,9 @@ async function runProgram({ name, command: [file, ...args], env, readResults }) 
   console.log(`\n# ${name} (${Math.round(durationMs / 1000)} s)${output && `\n${output}`}`);
 
   const results = readResults(failed);
-  // A program that crashed, or could not load a file, has no test to carry its failure.
-  const isUnexplained = failed && results.every(({ outcome }) => outcome !== 'failed');
+  // A program that crashed, or ended before it reported, has no test to carry its failure.
+  const isUnexplained =
+    (failed || results.length === 0) && results.every(({ outcome }) => outcome !== 'failed');
   return isUnexplained ? [...results, { name, outcome: 'failed' }] : results;
 }
 

@@ -121,7 +121,7 @@ export async function run(args) {
   console.log(`Running ${stages.join(', ')}. Each part prints its results when it ends.`);
   // The build goes first, long before its stage, which then reports it if it failed.
   if (stages.includes('browser')) (webBuild = onWorker(buildForBrowser)).catch(() => {});
-  const results = (await Promise.all(stages.map(runStage))).flat();
+  const results = (await Promise.all([...stages.map(runStage), training ?? []])).flat();
   if (isShuttingDown()) return 1;
   await shutDown();
 

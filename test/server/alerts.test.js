@@ -50,7 +50,7 @@ test('each kind waits for its figure, and arrives once however many checks overl
   assert.equal(await fired(), '0000011');
   await checkAt(66_000, -6);
   assert.equal(await fired(), '1010011');
-  await controls.setPrice(400_000);
+  await controls.setPrice(300_000);
   await Promise.all([1, 2, 3].map(() => controls.checkAlerts()));
   assert.equal(await fired(), '1111111');
   assert.equal((await inboxOf(user)).length, 7);

@@ -99,6 +99,25 @@ band:
   Hot: hot, greed, greedy
   Blastoff: blastoff, blast off, extreme greed, euphoria
 
+# What "quiz me on…" can name, by each course's folder.
+course:
+  bitcoin-basics: bitcoin basics
+  bitcoin-etfs: bitcoin etfs
+  buying-bitcoin: buying bitcoin
+  dca-and-risk: dollar-cost averaging and risk
+  first-wallet: first wallet
+  hash-rate-and-mining: hash rate and mining
+  inside-the-protocol: inside the protocol
+  lightning: lightning
+  market-cycles: market cycles
+  money-and-history: money and its history, history of money
+  on-chain-analytics: on-chain analytics, onchain analytics
+  privacy: privacy
+  reading-charts: reading charts
+  staying-safe: staying safe
+  tax-and-records: tax and records
+  transactions-and-fees: transactions and fees
+
 # Moments that people name in place of a date. The halvings are added to these.
 landmarks:
   '2010-05-22': pizza

@@ -4,11 +4,14 @@ import { countOf, format } from '@/utils/format';
 
 import { PassphraseField } from './BackUp';
 
-const contentsOf = ({ ledger, plans, dashboards }) =>
+const isPassed = ({ completedAt }) => Boolean(completedAt);
+
+const contentsOf = ({ ledger, plans, dashboards, progress }) =>
   [
     countOf(ledger.transactions.length, 'transaction'),
     countOf(plans.items.length, 'plan'),
     countOf(dashboards.items.length, 'dashboard'),
+    `${countOf(Object.values(progress.lessons).filter(isPassed).length, 'lesson')} passed`,
   ].join(', ');
 
 /** Takes a picked `file` through its passphrase and a last question, or says what is wrong with it. */

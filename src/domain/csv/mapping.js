@@ -64,7 +64,7 @@ const ROLE_NAMES = Object.entries({
   date: /^(\w+ )?(date|\w*datum|fecha|data)( ?(and |& |\/)?time)?$|^(timestamp|day|when|\w+ed (at|on))$/,
   time: oneOf('time|zeit|uhrzeit|heure|hora'),
   kind: oneOf(
-    'side|buy/sell|kauf/verkauf|vorgang|direction|(transaction |trade )?type|action|operation|typ|art|tipo',
+    'side|buy/sell|kauf/verkauf|direction|(transaction |trade )?type|action|operation|typ|art|tipo',
   ),
   status: oneOf('status|state'),
   asset: oneOf(
@@ -79,7 +79,7 @@ const ROLE_NAMES = Object.entries({
     '|((base|filled|executed|asset|coin|crypto) )?(amount|quantity|qty)|units|coins|size|volume|(amount )?(bought|purchased|received)|menge|anzahl|stück(zahl)?|betrag|quantité|montant|cantidad|aantal',
   ),
   price: oneOf(
-    '(\\S+ ){0,2}price( per( \\w+)?)?|(exchange )?rate|cost per|(kauf)?kurs|preis|prix|precio|koers',
+    '(\\S+ ){0,2}price( per( \\w+)?)?|(exchange )?rate|cost per|kurs|preis|prix|precio|koers',
   ),
   place: oneOf('exchange|wallet|platform|broker|place'),
   note: oneOf('notes?|comments?|memo|description|remarks?|notiz'),
@@ -133,8 +133,12 @@ function roleByCells(cells) {
 }
 
 /** How plainly a column holds the coins. Beside a plainer one, a bare Amount is the money. */
-const plainness = ({ words, unit, cells }) =>
-  isBitcoinUnit(unit ?? unitOf(cells[0])) ? 2 : Number(!/^(amount|betrag|montant)$/.test(words));
+function plainness({ words, unit, cells }) {
+  if (isBitcoinUnit(unit ?? unitOf(cells[0]))) return 3;
+  if (/^(amount|betrag|montant)$/.test(words)) return 0;
+  // Brokers count coins in Stück, but beside another size it counts orders.
+  return words.startsWith('stück') ? 1 : 2;
+}
 
 /** Each column's likeliest role, or undefined where nothing suggests one. */
 function guessRoles(columns) {

@@ -122,7 +122,7 @@ function overflows(cells, { names, columns }) {
 }
 
 const isHeading = (cells, { titles }) =>
-  /^((grand |sub)?totals?|sum|(gesamt|zwischen)?summe|gesamt|totaal|totale):?$/i.test(
+  /^((grand |sub)?totals?|(gesamt|zwischen)?summe|gesamt|totaal|totale):?$/i.test(
     cells.find(Boolean),
   ) || titles.every((title, at) => title.trim() === (cells[at] ?? ''));
 

@@ -6,9 +6,12 @@ const isUnpassed = ({ status }) => status !== 'passed';
 const onwardFrom = (items, start) =>
   start > 0 ? [...items.slice(start), ...items.slice(0, start)] : items;
 
-/** The latest quiz, if it or its result still waits. A dropped retake leaves nothing to finish. */
+/**
+ * The latest quiz with an answer, if it or its result still waits. A dropped retake leaves nothing
+ * to finish.
+ */
 function waitingQuiz(lessons) {
-  const touchedAt = ({ record }) => record?.attempt?.at;
+  const touchedAt = ({ record }) => (record?.attempt?.answers.length ? record.attempt.at : null);
   const latest = max(lessons, touchedAt);
   return lessons.find(
     (lesson) =>

@@ -165,9 +165,10 @@ export function finishTest(progress, { courseId, lessons, answers, now }) {
   let marked = { ...progress, testScores: { ...progress.testScores, [courseId]: best } };
 
   for (const lesson of score >= TEST_PASS_MARK ? lessons : []) {
-    marked = changeRecord(marked, lesson, ({ completedAt }) =>
-      completedAt ? {} : { completedAt: isoTime(now.at), quizScore: score, testedOut: true },
-    );
+    marked = changeRecord(marked, lesson, ({ completedAt, testedOut, quizScore }) => {
+      if (!completedAt) return { completedAt: isoTime(now.at), quizScore: score, testedOut: true };
+      return testedOut ? { quizScore: Math.max(quizScore, score) } : {};
+    });
   }
   for (const answer of answers.filter(({ lesson }) => marked.lessons[lesson.id])) {
     marked = answerReview(marked, { ...answer, now });

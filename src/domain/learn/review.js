@@ -80,6 +80,12 @@ export function lessonsOnTopic({ lessons, openLessons }, topicId) {
   return [...new Set([...lessonsTeaching(openLessons, topicId), ...kin])];
 }
 
+/** A course's open lessons, or undefined if there is no such course. */
+export const lessonsOfCourse = ({ courses, openLessons }, courseId) =>
+  courses.some(({ id }) => id === courseId)
+    ? openLessons.filter((lesson) => lesson.courseId === courseId)
+    : undefined;
+
 /**
  * The words for those questions, from the `wholeLessons` that have loaded. A missed one comes back
  * as it was. One that was right gives way to another from its lesson, on the same topic if there is

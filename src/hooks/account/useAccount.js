@@ -45,6 +45,7 @@ export function useDeleteData() {
     showToast(null);
     const wiping = dispatch(wipeDevice());
     if (router.canDismiss()) router.dismissAll();
+    else router.replace('/onboarding');
 
     const [wipe] = await Promise.allSettled([wiping]);
     // Saved, since a phone may end the app while its user fetches the code.

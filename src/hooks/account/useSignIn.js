@@ -7,6 +7,7 @@ import { useController, useForm } from 'react-hook-form';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { useClock } from '@/hooks/useClock';
+import { useSettings } from '@/hooks/useSettings';
 import { useToast } from '@/hooks/useToast';
 import { requestCode } from '@/services/accountApi';
 import { offerClosed, selectAccount } from '@/store/slices/account';
@@ -22,7 +23,9 @@ const RESEND_AFTER_SECONDS = 30;
 export function useSignInErrand() {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const [[toDelete, ...others]] = useState(useSelector(selectAccount).toDelete);
+  const offered = useSelector(selectAccount).toDelete;
+  // Deleting wipes the device again, so the offer ends once the app is back in use.
+  const [[toDelete, ...others]] = useState(useSettings().onboarded ? [] : offered);
   useEffect(
     () => toDelete && navigation.addListener('beforeRemove', () => dispatch(offerClosed(toDelete))),
     [dispatch, navigation, toDelete],

@@ -6,6 +6,8 @@ import { findTopic } from '../../../functions/src/content/topics.js';
 import { WORDING_FILES, wordingsOf } from '../../../functions/src/content/wordings.js';
 import { findCourseOutline } from '../../../functions/src/courses/catalog.js';
 import { STARTERS } from '../../../src/domain/assistant/suggestions.js';
+import { CONTENT_DIR } from '../../../functions/src/content/files.js';
+import { readCourses } from '../../../functions/src/courses/readCourses.js';
 import { answerTo, readThread } from './fixedMarket.js';
 
 const topicOf = async (...thread) => (await answerTo(thread)).reading.topicId;
@@ -179,8 +181,11 @@ test('what only the phone knows is asked of it as a card', async () => {
   assert.equal((await cardFor('what did I miss?')).skill, 'brief');
   assert.deepEqual(await cardFor('quiz me on wallets'), {
     skill: 'quizMe',
-    args: { topic: 'wallet' },
+    args: { topic: 'wallet', course: undefined },
   });
+  for (const { id, title } of readCourses(CONTENT_DIR, () => null)) {
+    assert.equal((await cardFor(`Quiz me on ${title}`))?.args.course, id);
+  }
   assert.deepEqual((await cardFor('alert me if it drops below 42000')).args, {
     kind: 'price',
     direction: 'below',

@@ -11,6 +11,9 @@ import { wordBrief } from '../../../src/domain/brief/wording.js';
 import { replay } from '../../../src/domain/ledger/replay.js';
 import { buy, sell } from '../../support/trades.js';
 
+// The ledger's days are local, and those below are written in UTC.
+process.env.TZ = 'UTC';
+
 const NOW = Date.parse('2026-05-14T12:00:00Z');
 const at = isoTime(NOW);
 const daysAgo = (days) => utcDate(NOW - days * DAY_MS);

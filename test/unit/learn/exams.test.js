@@ -64,6 +64,12 @@ test('seven of ten passes nothing, fills no review and undoes nothing', () => {
   assert.deepEqual([percent, testScore], [100, 90]);
 });
 
+test('a better test raises the score of the lessons that the test passed', () => {
+  const scoreAfter = (first, second) =>
+    sitTest(sitTest(NO_PROGRESS, first), second).lessons.b1.quizScore;
+  assert.deepEqual([scoreAfter(8, 10), scoreAfter(10, 8)], [100, 100]);
+});
+
 /** The check as taken by someone who gets right the questions that `knows` accepts. */
 function place(knows, tier = 'free') {
   const standing = standingOf(COURSES, NO_PROGRESS, TIERS[tier]);

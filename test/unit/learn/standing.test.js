@@ -87,6 +87,12 @@ test('a glance at another lesson displaces neither a quiz nor a half-read lesson
   assert.equal(nextId(takeQuiz(atFifth, lessonNamed('c1'), { at: '2026-03-02' })), 'c2');
 });
 
+test('a quiz that was only opened does not hold the learner back', () => {
+  const opened = takeQuiz(NO_PROGRESS, lessonNamed('b2'), { answered: 0, at: '2026-03-01' });
+  assert.equal(nextId(opened), 'b2');
+  assert.equal(nextId(read(opened, 'c1', 0.5)), 'c1');
+});
+
 test('a retake that is dropped leaves its course finished', () => {
   for (const answered of [0, 2]) {
     const dropped = takeQuiz(passAll([basics]), lessonNamed('b2'), { answered });

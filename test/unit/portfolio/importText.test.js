@@ -234,7 +234,7 @@ test('a month is read by its name in six languages', () => {
 test('a German spreadsheet’s sales stay sales, and its closing sum is no trade', () => {
   for (const [header, bought, sold] of [
     ['Datum;Vorgang;BTC;Kurs EUR', 'gekauft', 'verkauft'],
-    ['Kaufdatum;Kauf/Verkauf;Stück;Kurs EUR', 'K', 'V'],
+    ['Kaufdatum;Kauf/Verkauf;Stück;Kurs EUR', 'Kauf', 'Verkauf'],
   ]) {
     const rows = [`05.03.2024;${bought};0,01;67016`, `06.10.2025;${sold};0,005;108075`];
     assert.deepEqual(outcome([header, ...rows, 'Summe;;0,015;']), [
@@ -243,6 +243,18 @@ test('a German spreadsheet’s sales stay sales, and its closing sum is no trade
       1,
     ]);
   }
+});
+
+test('a word about a sale, or a count of orders, does not change a German buy', () => {
+  for (const [name, cell] of [
+    ['Verkauft?', 'nicht verkauft'],
+    ['Stück', '1'],
+  ]) {
+    const file = [`Datum;${name};Menge;Kurs USD;Gebühr`, `05.03.2024;${cell};0,01;60000;0`];
+    assert.deepEqual(outcome(file), ONE_BUY, name);
+  }
+  const initials = ['Datum;Kauf/Verkauf;BTC;Kurs EUR', '05.03.2024;V;0,01;60000'];
+  assert.equal(outcome(initials), 'unknown type');
 });
 
 test('a total that may be before its fee is pointed out', () => {

@@ -12,9 +12,9 @@ const phoneCard = (name, description, { isFree = true, shape = {} } = {}) => ({
   description,
   isFree,
   args: z.object(shape),
-  run: async ({ topics }) => ({
+  run: async ({ topics, course }) => ({
     ...worded(`app.${name}`),
-    card: { skill: name, args: { topic: topics?.[0] } },
+    card: { skill: name, args: { topic: topics?.[0], course } },
   }),
 });
 
@@ -23,8 +23,11 @@ export const cardSkills = [
   phoneCard('brief', 'Shows what changed since the user last looked.'),
   phoneCard('nextLesson', 'Shows which lesson the user should take next.'),
   phoneCard('mistakes', 'Shows the quiz questions that the user got wrong.'),
-  phoneCard('quizMe', 'Shows a short quiz, on a topic if one is given by its id.', {
-    shape: { topics: z.array(z.string().max(80)).max(2).default([]) },
+  phoneCard('quizMe', 'Shows a short quiz, on a topic or a course if one is given by its id.', {
+    shape: {
+      topics: z.array(z.string().max(80)).max(2).default([]),
+      course: z.string().max(80).optional(),
+    },
   }),
 ];
 

@@ -45,7 +45,7 @@ function StreakButton() {
       className="min-h-11 flex-row items-center gap-1.5 rounded-full border border-line bg-card px-3"
       onPress={() => router.navigate('/progress')}
     >
-      <Icon name="flame" size={16} tone="gold" filled={today in days} />
+      <Icon name="flame" size={16} tone="gold" filled={days[today] > 0} />
       <Text variant="detail" weight="bold" tone="gold">
         {cramped ? format.number(streak) : countOf(streak, 'day')}
       </Text>

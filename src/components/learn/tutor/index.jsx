@@ -11,7 +11,7 @@ import {
   Skeleton,
   Text,
 } from '@/components/ui';
-import { lessonsOnTopic, practiceQuestions } from '@/domain/learn/review';
+import { lessonsOfCourse, lessonsOnTopic, practiceQuestions } from '@/domain/learn/review';
 import { useQuestions, useReview, useRounds } from '@/hooks/learn/useSitting';
 import { useStanding } from '@/hooks/learn/useStanding';
 import { useToday } from '@/hooks/useClock';
@@ -109,6 +109,7 @@ function Round({ questions, onMore }) {
   return (
     <>
       <QuizSteps quiz={quiz} />
+      <Text variant="eyebrow">{question.lesson.title}</Text>
       <Text variant="subtitle">{question.question}</Text>
       <Options
         key={quiz.index}
@@ -127,16 +128,16 @@ function Round({ questions, onMore }) {
   );
 }
 
-/** Questions on a `topic`, or else on whatever has been begun, or else on the next lesson. */
-function QuizMe({ topic }) {
+/** Questions on a `course` or a `topic`, or else on whatever has been begun, or else on the next lesson. */
+function QuizMe({ course, topic }) {
   const today = useToday();
   const rounds = useRounds((standing) => {
     const begun = standing.openLessons.filter(({ record }) => record);
     const general = begun.length > 0 || !standing.next ? begun : [standing.next.lesson];
-    return practiceQuestions(lessonsOnTopic(standing, topic) ?? general, today).slice(
-      0,
-      ROUND_SIZE,
-    );
+    return practiceQuestions(
+      lessonsOfCourse(standing, course) ?? lessonsOnTopic(standing, topic) ?? general,
+      today,
+    ).slice(0, ROUND_SIZE);
   });
   const { round, nextCount, begin } = rounds;
 

@@ -51,7 +51,7 @@ export function PlanLink() {
       {current ? (
         <CurrentPlan plan={current} />
       ) : (
-        <Row {...ROW} title="Daily plan" detail="Set $1 to $99 a day (DCA)" />
+        <Row {...ROW} title="Daily plan" detail="Buy a set amount regularly (DCA)" />
       )}
     </Card>
   );
