@@ -53,7 +53,7 @@ const KINDS = {
     trigger: ({ band }) => ({ figure: 'sentiment', band }),
     line: ({ band }) => `Sentiment turns ${band}`,
     news: ({ band }, value, format) => ({
-      title: `Sentiment turned ${band}`,
+      title: `Sentiment is ${band}`,
       body: `It scored ${format.number(value)} out of 100`,
     }),
   },

@@ -61,8 +61,8 @@ export async function checkAlerts() {
   await loadAdapters();
   const { watches } = await readChecks();
   const names = new Set(watches.map(figureOf));
-  // An alert for a new high watches the price, and needs the high to beat when its rest ends.
-  if (watches.includes('priceUSD_above')) names.add('high');
+  // An alert for a new high watches the price, and needs the high to beat after a rest or a pause.
+  if (watches.includes('priceUSD_above')) names.add('high').add('pastHigh');
   const figures = await readFigures(names);
 
   const inTurn = pLimit(DEVICES_AT_ONCE);

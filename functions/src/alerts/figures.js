@@ -58,6 +58,10 @@ const FIGURES = {
     return score;
   },
   rsi: async (readers) => liveRsi(await dailyCandles(readers, '1M'), await priceIn('USD', readers)),
+  async pastHigh(readers) {
+    const { items } = await dailyCandles(readers, 'ALL');
+    return Math.max(...items.slice(0, -1).map(({ h }) => h));
+  },
   async high(readers) {
     const { items } = await dailyCandles(readers, 'ALL');
     return Math.max(...items.map(({ h }) => h), await priceIn('USD', readers));

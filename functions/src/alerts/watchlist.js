@@ -75,6 +75,10 @@ export function indexed({ alerts, inbox = [], limit }) {
   };
 }
 
+/** A record may have been set while the alert was paused, or no check ran. */
+const withLatestRecord = (alert, { pastHigh }) =>
+  pastHigh > alert.highUsd ? { ...alert, highUsd: pastHigh } : alert;
+
 function woken(alert, { high }, nowMs) {
   if (!alert.restsUntil || nowMs < alert.restsUntil) return alert;
   if (alert.kind !== 'high') return { ...alert, restsUntil: null };
@@ -93,7 +97,7 @@ export function afterCheck(device, { figures, nowMs, canPush }) {
 
   const alerts = device.alerts.map((saved) => {
     if (!active.includes(saved)) return saved;
-    const alert = woken(saved, figures, nowMs);
+    const alert = woken(withLatestRecord(saved, figures), figures, nowMs);
     const value = figures[triggerOf(alert).figure];
     if (alert.restsUntil || !isMet(alert, value)) return alert;
     arrivals.push({ id: randomUUID(), alert, value, firedAt, pushAt: nowMs });

@@ -130,7 +130,11 @@ export function BriefScreen() {
   return (
     <Screen
       header={<Header market title={PERIOD_TITLES[period]} pageTitle="Your brief" />}
-      notices={<AgeNotices message="You’re offline. This is the last brief that was saved." />}
+      notices={
+        brief.data && (
+          <AgeNotices message="You’re offline. This is the last brief that was saved." />
+        )
+      }
       onRefresh={useRefreshShown()}
     >
       <Segmented even label="Period" options={periods} value={period} onChange={setChosen} />

@@ -116,6 +116,11 @@ export function SummaryCard({ portfolio }) {
       {gain !== null && (
         <RangeGain period={PERIODS[range]} gain={gain} currency={figures.currency} />
       )}
+      {gain !== null && Boolean(figures.givenAway) && (
+        <Text variant="caption">
+          This counts coins that you gave away or lost, at their price on that day.
+        </Text>
+      )}
       <Divider />
       <StatRow>
         <Stat label="Cost basis" value={text.cost} />

@@ -86,6 +86,7 @@ export function figuresAt({ currency, days, waiting }, price, dayIndex = days.le
     profit,
     profitPct: profit !== null && cost > 0n ? (100 * profit) / toAmount(cost) : null,
     realised: hasCost ? toAmount(realised) : null,
+    givenAway: hasCost ? toAmount(givenAway) : null,
     putIn: hasCost ? toAmount(putIn) : null,
     gain: profit === null ? null : toAmount(value - cost + realised + givenAway),
   };

@@ -31,6 +31,7 @@ export async function refreshAlerts() {
   await queryClient.prefetchQuery(query);
 }
 
+const isPaused = ({ status }) => status === 'paused';
 const isStanding = ({ status }) => status !== 'done';
 
 /** The entries that came after the one with this id. */
@@ -99,15 +100,19 @@ export function useSaveAlert(onSaved) {
 }
 
 export function useRemoveAlert() {
+  // Over the plan's limit, the server would refuse the alert that Undo sends back.
+  const isOverLimit = () =>
+    queryClient.getQueryData(resourceQuery('alerts', ALERTS).queryKey)?.items.some(isPaused);
   const dispatch = useDispatch();
   const showToast = useToast();
   const onError = ({ message }) => showToast({ message });
 
   const { mutate, isPending } = useMutation({
     mutationFn: ({ id }) => send(`alerts/${id}`, { method: 'DELETE' }).finally(refreshAlerts),
-    onSuccess(_reply, alert) {
+    onMutate: () => ({ canUndo: !isOverLimit() }),
+    onSuccess(_reply, alert, { canUndo }) {
       const action = { title: 'Undo', onPress: () => dispatch(setAlert(alert)).catch(onError) };
-      showToast({ message: 'Alert removed', action });
+      showToast({ message: 'Alert removed', action: canUndo && action });
     },
     onError,
   });

@@ -38,7 +38,12 @@ export function useBrief(period = 'visit') {
   const history = pastRates.data;
   const pair = useServerClock((now) => candlesFor(now - startOf(period, visits, now).at).join());
 
-  const resource = useCandles(...pair.split(','));
+  const wanted = useCandles(...pair.split(','));
+  // Offline, the clock moves on to a span whose candles were never saved.
+  const hourly = useCandles(...candlesFor(0), { enabled: wanted.status === 'failed' });
+  const reachesBack = ({ items, at }) => items[0].t <= startOf(period, visits, Date.parse(at)).at;
+  const resource =
+    wanted.status === 'failed' && hourly.data && reachesBack(hourly.data) ? hourly : wanted;
   const candles = resource.data;
   const quote = useQuote().data;
   const closes = useAsset('bitcoin').data;

@@ -43,7 +43,7 @@ for (const [alert, line, quiet, firing, news] of [
     'Bitcoin rose 3.0% in 24 hours',
   ],
   [{ kind: 'fee', satVb: 2 }, 'Fees fall under 2 sat/vB', 2, 1.99, 'Fees fell under 2 sat/vB'],
-  [{ kind: 'sentiment', band: 'Hot' }, 'Sentiment turns Hot', 81, 61, 'Sentiment turned Hot'],
+  [{ kind: 'sentiment', band: 'Hot' }, 'Sentiment turns Hot', 81, 61, 'Sentiment is Hot'],
   [
     { kind: 'rsi', direction: 'below', rsi: 30 },
     'Daily RSI falls below 30',
@@ -94,6 +94,13 @@ test('after its rest, a new high must beat those that were set meanwhile', () =>
     device.inbox.map(({ value }) => value),
     [111, 101],
   );
+});
+
+test('a new high must beat a record that was set while the alert was not checked', () => {
+  let device = deviceWith([{ kind: 'high', highUsd: 100 }]);
+  device = check(device, { priceUSD: 105, pastHigh: 110 });
+  assert.deepEqual([device.inbox, device.watch], [[], { priceUSD_above: 110.01 }]);
+  assert.equal(check(device, { priceUSD: 111, pastHigh: 110 }).inbox.length, 1);
 });
 
 test('a lapse pauses all but the oldest three, and each that fires makes room', () => {

@@ -50,6 +50,7 @@ test('selling everything leaves exactly nothing', () => {
     realised: 3300,
     putIn: 48_700,
     gain: 3300,
+    givenAway: 0,
   });
 });
 
