@@ -11,8 +11,8 @@ const buyDayFor = (plan, date) => buyDay(plan, buyNumberOn(plan, date));
 export function markOf(plan, loggedDays, date, today) {
   if (loggedDays.has(date)) return 'logged';
   if (!coversDay(plan, date) || buyDayFor(plan, date) !== date) return 'outside';
+  if (isPausedOn(plan, date)) return date > today ? 'outside' : 'paused';
   if (date > today) return 'ahead';
-  if (isPausedOn(plan, date)) return 'paused';
   return date === today ? 'due' : 'missed';
 }
 
