@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { openApp } from '../support/browser.js';
-import { button, press } from '../support/learnPage.js';
-import { wholeLessons } from '../support/lessons.js';
+import { button, lessonsIn, press } from '../support/learnPage.js';
 
 const hasTitle = (page, title) => page.waitForFunction((text) => document.title === text, title);
 
@@ -73,7 +72,7 @@ test('on a small phone, a form’s error and a restarted exercise come into view
   await press(page, 'Save backup');
   await untilInView(page, page.getByText('The two don’t match.'));
 
-  const lesson = wholeLessons.find(({ id }) => id === 'reading-a-candle');
+  const lesson = lessonsIn('reading-charts').find(({ id }) => id === 'reading-a-candle');
   const { prompt, right } = lesson.figures.find(
     ({ exercise }) => exercise?.kind === 'predict',
   ).exercise;

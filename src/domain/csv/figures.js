@@ -58,21 +58,21 @@ function exchanged({ draft, layout, kind, way, written, fees, read }) {
     );
 
   const hasFeeInIt = isTotal || layout.moneyAfterFee?.includes(way);
-  const value = afterFee(read('total', money).abs(), hasFeeInIt ? fees.money : ZERO);
+  const stated = read('total', money).abs();
+  const value = afterFee(stated, hasFeeInIt ? fees.money : ZERO);
   const price = money.length > 0 ? value.div(traded) : read('price', draft.price ?? '').abs();
   const sats = toSats(afterFee(traded, fees.btc));
   if (price.lt(0) || sats <= 0) throw problemAt(draft.line, 'the fee is larger than the trade');
 
   const quoted = money.length > 0 && draft.quotesPrice && read('price', draft.price).abs();
   const leeway = value.times(AGREE_WITHIN.share).plus(fees.money).plus(AGREE_WITHIN.rounding);
-  const disagrees = quoted && quoted.times(traded).minus(value).abs().gt(leeway);
+  const quoteMisses = (amount, by) => quoted.times(traded).minus(amount).abs().gt(by);
+  const disagrees = quoted && quoteMisses(value, leeway);
   // The price may be the total ÷ the coins, or the total may be the price × the coins.
   const isUnclear = layout.handmade && isTotal && quoted && fees.money.gt(AGREE_WITHIN.rounding);
   return {
     sats,
-    mayLackFee:
-      isUnclear &&
-      quoted.times(traded).minus(read('total', money).abs()).abs().lte(AGREE_WITHIN.rounding),
+    mayLackFee: isUnclear && !quoteMisses(stated, AGREE_WITHIN.rounding),
     price: toMoney(price),
     fee: toMoney(fees.money.plus(fees.btc.times(price))),
     quotedPrice: disagrees ? toMoney(quoted) : undefined,
